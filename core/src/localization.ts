@@ -1,0 +1,27 @@
+import type { TranslatedText } from './schemas/alert';
+import { LANGUAGES, type Headsigns, type Language } from './schemas/primitives';
+import type { Stop } from './schemas/stop';
+
+export type StopNames = Pick<Stop, 'localName' | 'nameNl' | 'nameFr' | 'nameEn'>;
+
+export interface Translation {
+  language: string;
+  text: string;
+}
+
+export function getStopName(stop: StopNames, language: Language): string {
+  return { nl: stop.nameNl, fr: stop.nameFr, en: stop.nameEn }[language] ?? stop.localName;
+}
+
+export function getHeadsign(headsigns: Headsigns, language: Language): string {
+  return { nl: headsigns.headsignNl, fr: headsigns.headsignFr, en: null }[language] ?? headsigns.headsign;
+}
+
+/** Falls back from `language` to the other interface languages, then to any language. */
+export function findTranslation(translatedText: TranslatedText, language: Language): Translation | undefined {
+  for (const candidate of [language, ...LANGUAGES, ...Object.keys(translatedText)]) {
+    const text = translatedText[candidate];
+    if (text) return { language: candidate, text };
+  }
+  return undefined;
+}

@@ -1,0 +1,70 @@
+/** What a feed adapter produces, whatever the wire format. All ids are public ids. */
+import type { ActivePeriod, AlertEffect, Coordinate, Headsigns, TranslatedText } from '@transit/core';
+
+export interface TripDescriptor {
+  tripId: string;
+  /** Absent: the trip instance nearest to the feed's timestamp. */
+  serviceDate?: string;
+  /** `HH:MM:SS`; selects a run of a trip from `frequencies.txt`. */
+  startTime?: string;
+  routeId?: string;
+}
+
+/** `timeSec` (epoch seconds) takes precedence over `delaySec`. */
+export interface StopTimeEvent {
+  timeSec?: number;
+  delaySec?: number;
+}
+
+export interface StopTimeUpdate {
+  relationship: 'scheduled' | 'skipped' | 'noData';
+  stopSequence?: number;
+  stopId?: string;
+  assignedStopId?: string;
+  arrival?: StopTimeEvent;
+  departure?: StopTimeEvent;
+}
+
+export interface TripUpdate {
+  trip: TripDescriptor;
+  relationship: 'scheduled' | 'cancelled' | 'deleted' | 'added' | 'duplicated';
+  /** The new trip that a `duplicated` update creates from `trip`. */
+  duplicate?: TripDescriptor;
+  /** Replaces the timetable's headsigns. An added trip without them is named after its last stop. */
+  headsigns?: Headsigns;
+  /** Applies until the first stop time update. */
+  delaySec?: number;
+  stopTimeUpdates: StopTimeUpdate[];
+}
+
+export interface VehicleReport {
+  trip: TripDescriptor;
+  /** Absent: the feed's timestamp. */
+  timestampSec?: number;
+  /** Only a report with a coordinate is displayed as a reported position. */
+  coordinate?: Coordinate;
+  bearing?: number;
+  /** Metres from the start of the trip's shape, from a feed that has no coordinates. */
+  shapeDistanceMeters?: number;
+  /** The first stop that the vehicle has not yet departed. */
+  currentStopSequence?: number;
+}
+
+export interface FeedAlert {
+  /** Stable from poll to poll. */
+  id: string;
+  routeIds: string[];
+  stopIds: string[];
+  header: TranslatedText;
+  description: TranslatedText;
+  effect: AlertEffect;
+  activePeriods: ActivePeriod[];
+}
+
+export interface FeedContent {
+  /** The feed's own timestamp. Absent: the time at which the body last changed. */
+  timestampSec?: number;
+  tripUpdates: TripUpdate[];
+  vehicleReports: VehicleReport[];
+  alerts: FeedAlert[];
+}

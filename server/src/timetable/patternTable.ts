@@ -1,0 +1,66 @@
+import { getIndexList, NO_INDEX } from '../arrays/indexLists';
+import type { PatternIndex, RouteIndex, StopIndex, StopPosition, TripIndex } from './indexes';
+import type { Shape } from './shape';
+import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG, type PatternData, type ShapeData } from './timetableData';
+
+export class PatternTable {
+  readonly count: number;
+
+  constructor(
+    private readonly data: PatternData,
+    private readonly shapes: ShapeData,
+  ) {
+    this.count = data.routeIndexes.length;
+  }
+
+  /** Returns the patterns that allow boarding or alighting at a member stop. */
+  getIndexesAtStop(stopIndex: StopIndex): Iterable<PatternIndex> {
+    return getIndexList(this.data.patternIndexesByStop, stopIndex);
+  }
+
+  getRouteIndex(patternIndex: PatternIndex): RouteIndex {
+    return this.data.routeIndexes[patternIndex];
+  }
+
+  /** Returns the pattern's trips, ordered by start time. `end` is exclusive. */
+  getTripRange(patternIndex: PatternIndex): { start: TripIndex; end: TripIndex } {
+    return { start: this.data.tripStarts[patternIndex], end: this.data.tripStarts[patternIndex + 1] };
+  }
+
+  /** Includes passing points. */
+  getStopCount(patternIndex: PatternIndex): number {
+    return this.data.stopStarts[patternIndex + 1] - this.data.stopStarts[patternIndex];
+  }
+
+  getStopIndex(patternIndex: PatternIndex, position: StopPosition): StopIndex {
+    return this.data.stopIndexes[this.data.stopStarts[patternIndex] + position];
+  }
+
+  getStopSequence(patternIndex: PatternIndex, position: StopPosition): number {
+    return this.data.stopSequences[this.data.stopStarts[patternIndex] + position];
+  }
+
+  canBoard(patternIndex: PatternIndex, position: StopPosition): boolean {
+    return (this.data.stopFlags[this.data.stopStarts[patternIndex] + position] & CAN_BOARD_FLAG) !== 0;
+  }
+
+  canAlight(patternIndex: PatternIndex, position: StopPosition): boolean {
+    return (this.data.stopFlags[this.data.stopStarts[patternIndex] + position] & CAN_ALIGHT_FLAG) !== 0;
+  }
+
+  getShapeDistanceMeters(patternIndex: PatternIndex, position: StopPosition): number {
+    return this.data.shapeDistancesMeters[this.data.stopStarts[patternIndex] + position];
+  }
+
+  findShape(patternIndex: PatternIndex): Shape | undefined {
+    const shapeIndex = this.data.shapeIndexes[patternIndex];
+    if (shapeIndex === NO_INDEX) return undefined;
+    const start = this.shapes.pointStarts[shapeIndex];
+    const end = this.shapes.pointStarts[shapeIndex + 1];
+    return {
+      lats: this.shapes.lats.subarray(start, end),
+      lons: this.shapes.lons.subarray(start, end),
+      distancesMeters: this.shapes.distancesMeters.subarray(start, end),
+    };
+  }
+}

@@ -1,0 +1,8 @@
+/** A public id is `<operatorId>:<id in the operator's feed>`. */
+export function formatPublicId(operatorId: string, localId: string): string {
+  return `${operatorId}:${localId}`;
+}
+
+export function getOperatorId(publicId: string): string {
+  return publicId.slice(0, publicId.indexOf(':'));
+}

@@ -1,0 +1,107 @@
+import {
+  TRANSIT_MODES,
+  type BoundingBox,
+  type Coordinate,
+  type Stop,
+  type StopNames,
+  type TransitMode,
+} from '@transit/core';
+import Flatbush from 'flatbush';
+import { findIdIndex } from '../arrays/idTable';
+import { getIndexList, NO_INDEX } from '../arrays/indexLists';
+import { getString } from '../arrays/stringTable';
+import type { StopIndex } from './indexes';
+import { getOperatorId } from './publicId';
+import { WHEELCHAIR_ACCESS_BY_CODE, type StopData } from './timetableData';
+
+export type StopNameRecord = StopNames & Pick<Stop, 'aliases' | 'municipality'>;
+
+export function getModeMask(modes: readonly TransitMode[]): number {
+  return modes.reduce((mask, mode) => mask | (1 << TRANSIT_MODES.indexOf(mode)), 0);
+}
+
+export class StopTable {
+  readonly count: number;
+  private readonly spatialIndex: Flatbush;
+
+  constructor(private readonly data: StopData) {
+    this.count = data.lats.length;
+    this.spatialIndex = Flatbush.from(data.spatialIndex.buffer, data.spatialIndex.byteOffset);
+  }
+
+  findIndex(stopId: string): StopIndex | undefined {
+    return findIdIndex(this.data.ids, stopId);
+  }
+
+  /** Returns stop groups and member stops, served or not. */
+  findIndexesInBounds({ west, south, east, north }: BoundingBox): StopIndex[] {
+    return this.spatialIndex.search(west, south, east, north);
+  }
+
+  getId(stopIndex: StopIndex): string {
+    return getString(this.data.ids, stopIndex);
+  }
+
+  getOperatorId(stopIndex: StopIndex): string {
+    return getOperatorId(this.getId(stopIndex));
+  }
+
+  getCoordinate(stopIndex: StopIndex): Coordinate {
+    return { lat: this.data.lats[stopIndex], lon: this.data.lons[stopIndex] };
+  }
+
+  getGroupIndex(stopIndex: StopIndex): StopIndex {
+    return this.data.groupIndexes[stopIndex];
+  }
+
+  isGroup(stopIndex: StopIndex): boolean {
+    return this.getGroupIndex(stopIndex) === stopIndex;
+  }
+
+  /** Returns the members of a stop group, or the member stop itself. */
+  getMemberIndexes(stopIndex: StopIndex): StopIndex[] {
+    return this.isGroup(stopIndex) ? [...getIndexList(this.data.memberIndexes, stopIndex)] : [stopIndex];
+  }
+
+  isServed(stopIndex: StopIndex, modes: readonly TransitMode[] = TRANSIT_MODES): boolean {
+    return (this.data.modeMasks[stopIndex] & getModeMask(modes)) !== 0;
+  }
+
+  getDailyStopTimeCount(stopIndex: StopIndex): number {
+    return this.data.dailyStopTimeCounts[stopIndex];
+  }
+
+  getPlatformCode(stopIndex: StopIndex): string | null {
+    return getString(this.data.platformCodes, stopIndex) || null;
+  }
+
+  getNames(stopIndex: StopIndex): StopNameRecord {
+    return JSON.parse(getString(this.data.names, this.data.nameIndexes[stopIndex])) as StopNameRecord;
+  }
+
+  getStop(stopIndex: StopIndex): Stop {
+    const id = this.getId(stopIndex);
+    const operatorId = getOperatorId(id);
+    const memberOperatorIds = this.getMemberIndexes(stopIndex)
+      .filter((memberIndex) => this.isServed(memberIndex))
+      .map((memberIndex) => this.getOperatorId(memberIndex));
+    const nextStopIndex = this.data.nextStopIndexes[stopIndex];
+    return {
+      id,
+      operatorId,
+      operatorIds: [...new Set([operatorId, ...memberOperatorIds])],
+      ...this.getNames(stopIndex),
+      ...this.getCoordinate(stopIndex),
+      parentStationId: this.isGroup(stopIndex) ? null : this.getId(this.getGroupIndex(stopIndex)),
+      modes: TRANSIT_MODES.filter((mode) => this.isServed(stopIndex, [mode])),
+      wheelchairBoarding: WHEELCHAIR_ACCESS_BY_CODE[this.data.wheelchairCodes[stopIndex]],
+      platformCode: this.getPlatformCode(stopIndex),
+      nextStopName: nextStopIndex === NO_INDEX ? null : this.getNames(nextStopIndex).localName,
+    };
+  }
+
+  /** Returns each distinct stop once, for the `stops` array of a response. */
+  getStops(stopIndexes: Iterable<StopIndex>): Stop[] {
+    return [...new Set(stopIndexes)].map((stopIndex) => this.getStop(stopIndex));
+  }
+}

@@ -1,0 +1,34 @@
+import { getIndexList } from '../arrays/indexLists';
+import type { StopIndex } from './indexes';
+import { PatternTable } from './patternTable';
+import { RouteTable } from './routeTable';
+import { ServiceCalendar } from './serviceCalendar';
+import { StopTable } from './stopTable';
+import type { OperatorDataset, TimetableData } from './timetableData';
+import { TripTable } from './tripTable';
+
+/** The read API over the timetable's arrays. Each thread creates its own from the shared `TimetableData`. */
+export class Timetable {
+  readonly datasets: readonly OperatorDataset[];
+  readonly stops: StopTable;
+  readonly routes: RouteTable;
+  readonly patterns: PatternTable;
+  readonly trips: TripTable;
+  readonly calendar: ServiceCalendar;
+
+  constructor(readonly data: TimetableData) {
+    this.datasets = data.datasets;
+    this.stops = new StopTable(data.stops);
+    this.routes = new RouteTable(data.routes);
+    this.patterns = new PatternTable(data.patterns, data.shapes);
+    this.trips = new TripTable(data);
+    this.calendar = new ServiceCalendar(data.calendar, data.trips.maxTimeSec);
+  }
+
+  /** Returns the feed's `min_transfer_time` or `FORBIDDEN_TRANSFER_SEC` for two member stops. */
+  findMinTransferSec(fromStopIndex: StopIndex, toStopIndex: StopIndex): number | undefined {
+    const { toStopIndexes, minTransferTimesSec } = this.data.transferRules;
+    const offset = getIndexList(toStopIndexes, fromStopIndex).indexOf(toStopIndex);
+    return offset === -1 ? undefined : minTransferTimesSec[toStopIndexes.starts[fromStopIndex] + offset];
+  }
+}
