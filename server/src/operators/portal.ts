@@ -1,0 +1,23 @@
+/** Belgian Mobility Company's portal, which publishes the feeds of all four operators. */
+
+export const PORTAL_ORIGIN_WITH_KEY = 'https://api-management-opendata-production.azure-api.net';
+export const PORTAL_ORIGIN_WITHOUT_KEY = 'https://api-management-discovery-production.azure-api.net';
+export const PORTAL_KEY_HEADER = 'bmc-partner-key';
+
+/** Operator id → its name in the portal's paths and id prefixes. */
+export const PORTAL_SLUGS = { nmbs: 'nmbssncb', stib: 'stibmivb', delijn: 'delijn', tec: 'tec' } as const;
+
+export type OperatorId = keyof typeof PORTAL_SLUGS;
+
+export const OPERATOR_IDS = Object.keys(PORTAL_SLUGS) as OperatorId[];
+
+const ID_PREFIX_PATTERN = new RegExp(`^g[strcw]:(${Object.values(PORTAL_SLUGS).join('|')}):`);
+
+/** `gs:nmbssncb:8892007_8` becomes `8892007_8`. An id without a prefix is unchanged. */
+export function stripPortalPrefix(feedId: string): string {
+  return feedId.replace(ID_PREFIX_PATTERN, '');
+}
+
+export function getPortalFeedPath(operatorId: OperatorId, resource: string): string {
+  return `/api/gtfs/feed/${PORTAL_SLUGS[operatorId]}/${resource}`;
+}
