@@ -1,0 +1,112 @@
+import type { ActivePeriod, Alert } from '@transit/core';
+import { createIndexLists, NO_INDEX, type IndexLists } from '../../arrays/indexLists';
+import { createStringTable, type StringTable } from '../../arrays/stringTable';
+import type { RouteIndex, StopIndex } from '../../timetable/indexes';
+import { getOperatorId } from '../../timetable/publicId';
+import type { Timetable } from '../../timetable/timetable';
+import { getAlertSortKey } from './alertOrder';
+import type { FeedAlert, InformedEntity } from './feedAlert';
+
+/** A stop that the timetable lacks. It equals no StopIndex, whereas `NO_INDEX` selects every stop. */
+const UNKNOWN_STOP_INDEX = -2;
+
+/** The part of an alert that depends on neither the time nor the language of a request. */
+export type AlertRecord = Omit<Alert, 'activeFrom' | 'activeTo'>;
+
+/** The key of every array is an alert index. Alerts are ordered by sort key. */
+export interface AlertData {
+  /** `AlertRecord`s as JSON. */
+  records: StringTable;
+  sortKeys: Float64Array;
+  operatorIds: string[];
+  /** Alerts with a lower index are operator-wide. */
+  operatorWideCount: number;
+  /** The start of the first active period, or -Infinity. */
+  startTimesSec: Float64Array;
+  /** The end of the last active period, or Infinity. */
+  endTimesSec: Float64Array;
+  /** The RouteIndex of each selector; `NO_INDEX` selects every route. */
+  selectorRouteIndexes: IndexLists;
+  /** Parallel to `selectorRouteIndexes.values`: a member stop; `NO_INDEX` selects every stop. */
+  selectorStopIndexes: Int32Array;
+}
+
+interface Selector {
+  routeIndex: RouteIndex;
+  stopIndex: StopIndex;
+}
+
+interface ResolvedAlert {
+  record: AlertRecord;
+  sortKey: number;
+  selectors: Selector[];
+}
+
+function resolveEntity({ routes, stops }: Timetable, { routeId, stopId }: InformedEntity): Selector {
+  return {
+    routeIndex: routeId === undefined ? NO_INDEX : (routes.findIndex(routeId) ?? NO_INDEX),
+    stopIndex: stopId === undefined ? NO_INDEX : (stops.findIndex(stopId) ?? UNKNOWN_STOP_INDEX),
+  };
+}
+
+/** An alert on a station applies to its platforms, and not to other operators' stops in the same group. */
+function expandStopGroup({ stops }: Timetable, selector: Selector, operatorId: string): Selector[] {
+  if (selector.stopIndex < 0) return selector.routeIndex === NO_INDEX ? [] : [selector];
+  return stops
+    .getMemberIndexes(selector.stopIndex)
+    .filter((stopIndex) => stops.getOperatorId(stopIndex) === operatorId)
+    .map((stopIndex) => ({ routeIndex: selector.routeIndex, stopIndex }));
+}
+
+function getKnownIndexes(indexes: number[]): number[] {
+  return [...new Set(indexes)].filter((index) => index >= 0);
+}
+
+function resolveAlert(timetable: Timetable, alert: FeedAlert): ResolvedAlert {
+  const { informedEntities, activePeriods, ...content } = alert;
+  const operatorId = getOperatorId(alert.id);
+  const selectors = informedEntities.map((entity) => resolveEntity(timetable, entity));
+  const routes = timetable.routes.getRoutes(getKnownIndexes(selectors.map(({ routeIndex }) => routeIndex)));
+  const stopIndexes = getKnownIndexes(selectors.map(({ stopIndex }) => stopIndex));
+  return {
+    record: {
+      ...content,
+      operatorIds: [operatorId],
+      routeIds: routes.map((route) => route.id),
+      stopIds: stopIndexes.map((stopIndex) => timetable.stops.getId(stopIndex)),
+      isOperatorWide: informedEntities.length === 0,
+      activePeriods: activePeriods.toSorted((a, b) => (a.activeFrom ?? 0) - (b.activeFrom ?? 0)),
+    },
+    sortKey: getAlertSortKey(alert, routes.at(0)),
+    selectors: selectors.flatMap((selector) => expandStopGroup(timetable, selector, operatorId)),
+  };
+}
+
+function getEndTimeSec(activePeriods: ActivePeriod[]): number {
+  if (activePeriods.length === 0) return Infinity;
+  return Math.max(...activePeriods.map(({ activeTo }) => activeTo ?? Infinity));
+}
+
+/** Ids that the timetable lacks are omitted from an alert, which does not make it operator-wide. */
+export function buildAlertData(timetable: Timetable, feedAlerts: readonly FeedAlert[]): AlertData {
+  const alerts = feedAlerts
+    .map((alert) => resolveAlert(timetable, alert))
+    .sort((a, b) => a.sortKey - b.sortKey);
+  const records = alerts.map(({ record }) => record);
+  const selectorLists = alerts.map(({ selectors }) => selectors);
+  return {
+    records: createStringTable(records.map((record) => JSON.stringify(record))),
+    sortKeys: Float64Array.from(alerts, ({ sortKey }) => sortKey),
+    operatorIds: records.map(({ id }) => getOperatorId(id)),
+    operatorWideCount: records.filter(({ isOperatorWide }) => isOperatorWide).length,
+    startTimesSec: Float64Array.from(
+      records,
+      ({ activePeriods }) => activePeriods.at(0)?.activeFrom ?? -Infinity,
+    ),
+    endTimesSec: Float64Array.from(records, ({ activePeriods }) => getEndTimeSec(activePeriods)),
+    selectorRouteIndexes: createIndexLists(
+      selectorLists.map((list) => list.map(({ routeIndex }) => routeIndex)),
+    ),
+    selectorStopIndexes: Int32Array.from(selectorLists.flat(), ({ stopIndex }) => stopIndex),
+  };
+}

@@ -1,0 +1,20 @@
+import type { ActivePeriod, AlertEffect, TranslatedText } from '@transit/core';
+
+/** A route, a stop, or with both ids that route at that stop only. The ids are public ids. */
+export interface InformedEntity {
+  routeId?: string;
+  stopId?: string;
+}
+
+/** What an alert adapter produces, whatever the wire format. */
+export interface FeedAlert {
+  /** A public id that is stable from poll to poll. */
+  id: string;
+  /** Empty for an operator-wide alert. */
+  informedEntities: InformedEntity[];
+  header: TranslatedText;
+  description: TranslatedText;
+  effect: AlertEffect;
+  /** Empty for an alert that is active while its feed lists it. */
+  activePeriods: ActivePeriod[];
+}
