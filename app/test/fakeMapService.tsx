@@ -30,7 +30,7 @@ export function createFakeMapService(): FakeMapService {
     const { center, zoom } = props.cameraTransition;
     const finishTransition = useEffectEvent(() => {
       camera = { center, zoom };
-      props.onCameraChange(camera, false);
+      props.onCameraChange(camera);
     });
     useEffect(() => {
       viewProps = props;
@@ -66,7 +66,8 @@ export function createFakeMapService(): FakeMapService {
     getClearCacheCount: () => clearCacheCount,
     moveCamera: async (nextCamera) => {
       camera = nextCamera;
-      await act(() => viewProps.onCameraChange(camera, true));
+      await act(() => viewProps.onGestureStart());
+      await act(() => viewProps.onCameraChange(camera));
     },
     pressFeature: async (sourceId, featureId) => {
       const feature = getSource(sourceId).data.features.find(

@@ -44,8 +44,10 @@ export interface MapViewProps {
   pressRadiusPoints: number;
   accessibilityLabel: string;
   onPress: (press: MapPress) => void;
+  /** Called when the rider starts to pan or zoom. */
+  onGestureStart: () => void;
   /** Called when the camera comes to rest. */
-  onCameraChange: (camera: MapCamera, isUserGesture: boolean) => void;
+  onCameraChange: (camera: MapCamera) => void;
   onStyleError: () => void;
   /** MapSource elements. Layers are stacked in mounting order, so keep every source mounted. */
   children: ReactNode;
