@@ -1,6 +1,6 @@
 import { getIndexList, NO_INDEX } from '../arrays/indexLists';
 import type { PatternIndex, RouteIndex, StopIndex, StopPosition, TripIndex } from './indexes';
-import type { Shape } from './shape';
+import { getShape, type Shape } from './shape';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG, type PatternData, type ShapeData } from './timetableData';
 
 export class PatternTable {
@@ -54,13 +54,6 @@ export class PatternTable {
 
   findShape(patternIndex: PatternIndex): Shape | undefined {
     const shapeIndex = this.data.shapeIndexes[patternIndex];
-    if (shapeIndex === NO_INDEX) return undefined;
-    const start = this.shapes.pointStarts[shapeIndex];
-    const end = this.shapes.pointStarts[shapeIndex + 1];
-    return {
-      lats: this.shapes.lats.subarray(start, end),
-      lons: this.shapes.lons.subarray(start, end),
-      distancesMeters: this.shapes.distancesMeters.subarray(start, end),
-    };
+    return shapeIndex === NO_INDEX ? undefined : getShape(this.shapes, shapeIndex);
   }
 }

@@ -11,6 +11,16 @@ export interface ShapeLocation extends Coordinate {
   bearing: number;
 }
 
+export function getShape(shapes: ShapeData, shapeIndex: number): Shape {
+  const start = shapes.pointStarts[shapeIndex];
+  const end = shapes.pointStarts[shapeIndex + 1];
+  return {
+    lats: shapes.lats.subarray(start, end),
+    lons: shapes.lons.subarray(start, end),
+    distancesMeters: shapes.distancesMeters.subarray(start, end),
+  };
+}
+
 function getPoint({ lons, lats }: Shape, pointIndex: number): LonLat {
   return [lons[pointIndex], lats[pointIndex]];
 }

@@ -1,0 +1,71 @@
+import { createIndexLists, createStarts, NO_INDEX, type IndexLists } from '../../arrays/indexLists';
+import { getShape } from '../../timetable/shape';
+import type { PatternData, ShapeData } from '../../timetable/timetableData';
+import type { FeedPattern } from '../gtfs/gtfsFeed';
+import type { HeadsignCollector } from './headsignCollector';
+import type { MergedFeed } from './operatorFeed';
+import { projectStops } from './projectStops';
+
+interface PatternEntry {
+  feed: MergedFeed;
+  pattern: FeedPattern;
+}
+
+function indexPatternsByStop(entries: readonly PatternEntry[], stopCount: number): IndexLists {
+  const patternIndexesByStop = Array.from({ length: stopCount }, (): number[] => []);
+  entries.forEach(({ feed, pattern }, patternIndex) => {
+    pattern.stopIndexes.forEach((stopIndex, position) => {
+      const patternIndexes = patternIndexesByStop[feed.firstStopIndex + stopIndex];
+      if (pattern.stopFlags[position] !== 0 && patternIndexes.at(-1) !== patternIndex) {
+        patternIndexes.push(patternIndex);
+      }
+    });
+  });
+  return createIndexLists(patternIndexesByStop);
+}
+
+export function buildPatternData(
+  feeds: readonly MergedFeed[],
+  stopCount: number,
+  shapes: ShapeData,
+  headsigns: HeadsignCollector,
+): PatternData {
+  const entries = feeds.flatMap((feed) => feed.patterns.map((pattern) => ({ feed, pattern })));
+  const stopStarts = createStarts(entries.map(({ pattern }) => pattern.stopIndexes.length));
+  const patternStopCount = stopStarts[entries.length];
+  const data: PatternData = {
+    routeIndexes: Int32Array.from(entries, ({ feed, pattern }) => feed.firstRouteIndex + pattern.routeIndex),
+    shapeIndexes: Int32Array.from(entries, ({ feed, pattern: { shapeIndex } }) =>
+      shapeIndex === NO_INDEX ? NO_INDEX : feed.firstShapeIndex + shapeIndex,
+    ),
+    tripStarts: createStarts(entries.map(({ pattern }) => pattern.trips.length)),
+    stopStarts,
+    stopIndexes: new Int32Array(patternStopCount),
+    stopFlags: new Uint8Array(patternStopCount),
+    stopSequences: new Uint32Array(patternStopCount),
+    stopHeadsignIndexes: new Int32Array(patternStopCount),
+    shapeDistancesMeters: new Float32Array(patternStopCount),
+    patternIndexesByStop: indexPatternsByStop(entries, stopCount),
+  };
+
+  entries.forEach(({ feed, pattern }, patternIndex) => {
+    const start = stopStarts[patternIndex];
+    const stopIndexes = pattern.stopIndexes.map((stopIndex) => feed.firstStopIndex + stopIndex);
+    const stopHeadsignIndexes = pattern.stopHeadsignIndexes.map((headsignIndex) => {
+      const names = headsignIndex === NO_INDEX ? null : feed.headsignNames[headsignIndex];
+      return names ? headsigns.add(names) : NO_INDEX;
+    });
+    data.stopIndexes.set(stopIndexes, start);
+    data.stopFlags.set(pattern.stopFlags, start);
+    data.stopSequences.set(pattern.stopSequences, start);
+    data.stopHeadsignIndexes.set(stopHeadsignIndexes, start);
+    if (pattern.shapeIndex === NO_INDEX) return;
+
+    const stops = pattern.stopIndexes.map((stopIndex) => feed.stops[stopIndex]);
+    data.shapeDistancesMeters.set(
+      projectStops(getShape(shapes, data.shapeIndexes[patternIndex]), stops),
+      start,
+    );
+  });
+  return data;
+}

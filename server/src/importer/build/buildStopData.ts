@@ -1,0 +1,82 @@
+import type { Coordinate } from '@transit/core';
+import Flatbush from 'flatbush';
+import { DistinctStrings } from '../../arrays/distinctStrings';
+import { createIdTable } from '../../arrays/idTable';
+import { createIndexLists, NO_INDEX } from '../../arrays/indexLists';
+import { createStringTable } from '../../arrays/stringTable';
+import type { StopNameRecord } from '../../timetable/stopTable';
+import type { StopData } from '../../timetable/timetableData';
+import { getRepresentativeMembers } from '../stopGroups/describeGroup';
+import { groupStops } from '../stopGroups/groupStops';
+import type { LabelledLocation, MemberStop, StopGroup } from '../stopGroups/memberStop';
+import { createMemberStops } from './memberStops';
+import { findNextStopIndexes } from './nextStops';
+import type { MergedFeed } from './operatorFeed';
+
+export type MunicipalityFinder = (coordinate: Coordinate) => string | null;
+
+type StopEntry = Omit<MemberStop, 'stopIndex' | 'station'> & Partial<Pick<StopGroup, 'members'>>;
+
+const UNKNOWN_WHEELCHAIR_CODE = 0;
+
+function createGroupEntry(group: StopGroup): StopEntry {
+  const members = getRepresentativeMembers(group.members);
+  const { wheelchairCode } = members[0];
+  const isWheelchairCodeShared = members.every((member) => member.wheelchairCode === wheelchairCode);
+  return {
+    ...group,
+    wheelchairCode: isWheelchairCodeShared ? wheelchairCode : UNKNOWN_WHEELCHAIR_CODE,
+    modeMask: members.reduce((mask, member) => mask | member.modeMask, 0),
+    dailyStopTimeCount: members.reduce((count, member) => count + member.dailyStopTimeCount, 0),
+  };
+}
+
+function createGroupIndexes(entries: readonly StopEntry[]): Int32Array {
+  const groupIndexes = Int32Array.from(entries.keys());
+  entries.forEach(({ members = [] }, groupIndex) => {
+    for (const { stopIndex } of members) groupIndexes[stopIndex] = groupIndex;
+  });
+  return groupIndexes;
+}
+
+function createNameRecord(location: LabelledLocation, findMunicipality: MunicipalityFinder): StopNameRecord {
+  const { localName, nameNl, nameFr, aliases } = location.label;
+  return { localName, nameNl, nameFr, nameEn: null, aliases, municipality: findMunicipality(location) };
+}
+
+function createSpatialIndex(coordinates: readonly Coordinate[]): Uint8Array {
+  const spatialIndex = new Flatbush(coordinates.length);
+  for (const { lat, lon } of coordinates) spatialIndex.add(lon, lat);
+  spatialIndex.finish();
+  return new Uint8Array(spatialIndex.data);
+}
+
+/** The member stops of all feeds come first, in feed order, and the stop groups follow them. */
+export function buildStopData(feeds: readonly MergedFeed[], findMunicipality: MunicipalityFinder): StopData {
+  const memberStops = feeds.flatMap(createMemberStops);
+  const entries: StopEntry[] = [...memberStops, ...groupStops(memberStops).map(createGroupEntry)];
+  const groupIndexes = createGroupIndexes(entries);
+  const nextStopIndexes = new Int32Array(entries.length).fill(NO_INDEX);
+  nextStopIndexes.set(feeds.flatMap((feed) => findNextStopIndexes(feed, groupIndexes)));
+  const names = new DistinctStrings();
+  const nameIndexes = Int32Array.from(entries, (entry) =>
+    names.add(JSON.stringify(createNameRecord(entry, findMunicipality))),
+  );
+  return {
+    ids: createIdTable(entries.map(({ id }) => id)),
+    lats: Float64Array.from(entries, ({ lat }) => lat),
+    lons: Float64Array.from(entries, ({ lon }) => lon),
+    groupIndexes,
+    memberIndexes: createIndexLists(
+      entries.map(({ members = [] }) => members.map(({ stopIndex }) => stopIndex)),
+    ),
+    modeMasks: Uint8Array.from(entries, ({ modeMask }) => modeMask),
+    dailyStopTimeCounts: Float32Array.from(entries, ({ dailyStopTimeCount }) => dailyStopTimeCount),
+    wheelchairCodes: Uint8Array.from(entries, ({ wheelchairCode }) => wheelchairCode),
+    nameIndexes,
+    names: createStringTable(names.values),
+    platformCodes: createStringTable(entries.map(({ label }) => label.platformCode)),
+    nextStopIndexes,
+    spatialIndex: createSpatialIndex(entries),
+  };
+}

@@ -1,0 +1,24 @@
+import { createIndexLists } from '../../arrays/indexLists';
+import type { TransferRuleData } from '../../timetable/timetableData';
+import type { MergedFeed } from './operatorFeed';
+
+/** Of several rules for one pair of stops, the last applies. */
+export function buildTransferRuleData(feeds: readonly MergedFeed[], stopCount: number): TransferRuleData {
+  const rulesByStop = new Map<number, Map<number, number>>();
+  for (const { firstStopIndex, stopTransfers } of feeds) {
+    for (const { fromStopIndexes, toStopIndexes, minTransferSec } of stopTransfers) {
+      for (const fromStopIndex of fromStopIndexes) {
+        const rules = rulesByStop.get(firstStopIndex + fromStopIndex) ?? new Map<number, number>();
+        for (const toStopIndex of toStopIndexes) rules.set(firstStopIndex + toStopIndex, minTransferSec);
+        rulesByStop.set(firstStopIndex + fromStopIndex, rules);
+      }
+    }
+  }
+  const ruleLists = Array.from({ length: stopCount }, (_, stopIndex) => [
+    ...(rulesByStop.get(stopIndex) ?? []),
+  ]);
+  return {
+    toStopIndexes: createIndexLists(ruleLists.map((rules) => rules.map(([toStopIndex]) => toStopIndex))),
+    minTransferTimesSec: Int32Array.from(ruleLists.flat(), ([, minTransferSec]) => minTransferSec),
+  };
+}

@@ -1,0 +1,64 @@
+import { MINUTE_SEC } from '@transit/core';
+import { NO_INDEX } from '../../arrays/indexLists';
+import { groupBy } from '../../arrays/groupBy';
+import type { FeedPattern, FeedStop, FeedTrip, GtfsFeed } from '../gtfs/gtfsFeed';
+
+const MAX_LAYOVER_SEC = 25 * MINUTE_SEC;
+
+interface PatternTrip {
+  pattern: FeedPattern;
+  trip: FeedTrip;
+}
+
+function getStationOrStop(feed: GtfsFeed, stopIndex: number): FeedStop {
+  const stop = feed.stops[stopIndex];
+  return stop.stationIndex === NO_INDEX ? stop : feed.stations[stop.stationIndex];
+}
+
+function isBlockContinuation(feed: GtfsFeed, from: PatternTrip, to: PatternTrip): boolean {
+  const layoverSec = to.trip.startTimeSec - from.trip.endTimeSec;
+  if (from === to || layoverSec < 0 || layoverSec > MAX_LAYOVER_SEC) return false;
+
+  const fromStations = from.pattern.stopIndexes.map((stopIndex) => getStationOrStop(feed, stopIndex));
+  const toStations = to.pattern.stopIndexes.map((stopIndex) => getStationOrStop(feed, stopIndex));
+  return fromStations.at(-1) === toStations[0];
+}
+
+function findTrips(feed: GtfsFeed, isMatch: (trip: FeedTrip) => boolean): PatternTrip[] {
+  return feed.patterns.flatMap((pattern) => pattern.trips.filter(isMatch).map((trip) => ({ pattern, trip })));
+}
+
+function findBlockContinuations(feed: GtfsFeed): Map<FeedTrip, Set<FeedTrip>> {
+  const continuations = new Map<FeedTrip, Set<FeedTrip>>();
+  const blockTrips = findTrips(feed, ({ blockId }) => blockId !== '');
+  for (const block of groupBy(blockTrips, ({ trip }) => trip.blockId).values()) {
+    for (const from of block) {
+      const nextTrips = block.filter((to) => isBlockContinuation(feed, from, to)).map(({ trip }) => trip);
+      continuations.set(from.trip, new Set(nextTrips));
+    }
+  }
+  return continuations;
+}
+
+/** Returns the trips that continue each trip with riders aboard. `transfers.txt` overrides `block_id`. */
+export function findContinuations(feed: GtfsFeed): Map<FeedTrip, Set<FeedTrip>> {
+  const continuations = findBlockContinuations(feed);
+  const linkedTripIds = new Set(
+    feed.inSeatTransfers.flatMap(({ fromTripId, toTripId }) => [fromTripId, toTripId]),
+  );
+  const tripsById = new Map(
+    findTrips(feed, ({ id }) => linkedTripIds.has(id)).map(({ trip }) => [trip.id, trip]),
+  );
+  for (const { fromTripId, toTripId, isAllowed } of feed.inSeatTransfers) {
+    const fromTrip = tripsById.get(fromTripId);
+    const toTrip = tripsById.get(toTripId);
+    // A link to an earlier start time refers to the next service date, which continuations do not span.
+    if (!fromTrip || !toTrip || toTrip.startTimeSec < fromTrip.endTimeSec) continue;
+
+    const nextTrips = continuations.get(fromTrip) ?? new Set();
+    if (isAllowed) nextTrips.add(toTrip);
+    else nextTrips.delete(toTrip);
+    continuations.set(fromTrip, nextTrips);
+  }
+  return continuations;
+}

@@ -1,0 +1,47 @@
+import { getModeMask } from '../../timetable/stopTable';
+import { formatPublicId } from '../../timetable/publicId';
+import { countTripInstances, countTripsByDate } from '../gtfs/feedStatistics';
+import type { MemberStop, Station } from '../stopGroups/memberStop';
+import type { MergedFeed } from './operatorFeed';
+
+function createStations(feed: MergedFeed): Station[] {
+  // A railway's station remains one while only replacement buses serve it.
+  const isRail = feed.routes.some(({ mode }) => mode === 'rail');
+  return feed.stations.map(({ id, lat, lon }, stationIndex) => ({
+    id: formatPublicId(feed.operatorId, id),
+    label: feed.stationLabels[stationIndex],
+    lat,
+    lon,
+    isRail,
+  }));
+}
+
+function addServiceLevels(feed: MergedFeed, members: readonly MemberStop[]): void {
+  const serviceDateCount = countTripsByDate(feed).size;
+  for (const pattern of feed.patterns) {
+    const modeMask = getModeMask([feed.routes[pattern.routeIndex].mode]);
+    const dailyTripCount = countTripInstances(feed, pattern) / serviceDateCount;
+    pattern.stopIndexes.forEach((stopIndex, position) => {
+      if (pattern.stopFlags[position] === 0) return;
+      members[stopIndex].modeMask |= modeMask;
+      members[stopIndex].dailyStopTimeCount += dailyTripCount;
+    });
+  }
+}
+
+export function createMemberStops(feed: MergedFeed): MemberStop[] {
+  const stations = createStations(feed);
+  const members = feed.stops.map(({ id, lat, lon, stationIndex, wheelchairCode }, stopIndex) => ({
+    id: formatPublicId(feed.operatorId, id),
+    label: feed.stopLabels[stopIndex],
+    lat,
+    lon,
+    stopIndex: feed.firstStopIndex + stopIndex,
+    station: stations[stationIndex],
+    wheelchairCode,
+    modeMask: 0,
+    dailyStopTimeCount: 0,
+  }));
+  addServiceLevels(feed, members);
+  return members;
+}

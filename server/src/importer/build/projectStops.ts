@@ -1,0 +1,82 @@
+import type { Coordinate } from '@transit/core';
+import type { Shape } from '../../timetable/shape';
+
+/** The best placements of the stops so far, by the segment on which the latest stop lies. */
+interface Placements {
+  /** The sum of the distances between those stops and the shape, in degrees of latitude. */
+  costs: Float64Array;
+  /** How far along the segment the latest stop lies, from 0 to 1. */
+  fractions: Float32Array;
+  /** The segment on which the previous stop lies. */
+  previousSegments: Int32Array;
+}
+
+/** Updates `costs`, which all placements of one shape share. */
+function placeStop({ lats, lons }: Shape, stop: Coordinate, previous: Placements, current: Placements): void {
+  const { costs } = current;
+  const lonScale = Math.cos((stop.lat * Math.PI) / 180);
+  let bestEarlierCost = Infinity;
+  let bestEarlierSegment = 0;
+  for (let segment = 0; segment < costs.length; segment++) {
+    const segmentX = (lons[segment + 1] - lons[segment]) * lonScale;
+    const segmentY = lats[segment + 1] - lats[segment];
+    const stopX = (stop.lon - lons[segment]) * lonScale;
+    const stopY = stop.lat - lats[segment];
+    const projection =
+      (stopX * segmentX + stopY * segmentY) / (segmentX * segmentX + segmentY * segmentY || 1);
+    const nearestFraction = Math.min(Math.max(projection, 0), 1);
+    const forwardFraction = Math.max(nearestFraction, previous.fractions[segment]);
+
+    const previousCost = costs[segment];
+    const costFromEarlierSegment =
+      bestEarlierCost + getLength(stopX - nearestFraction * segmentX, stopY - nearestFraction * segmentY);
+    const costFromSameSegment =
+      previousCost + getLength(stopX - forwardFraction * segmentX, stopY - forwardFraction * segmentY);
+    const isSameSegment = costFromSameSegment < costFromEarlierSegment;
+    costs[segment] = isSameSegment ? costFromSameSegment : costFromEarlierSegment;
+    current.fractions[segment] = isSameSegment ? forwardFraction : nearestFraction;
+    current.previousSegments[segment] = isSameSegment ? segment : bestEarlierSegment;
+
+    if (previousCost < bestEarlierCost) {
+      bestEarlierCost = previousCost;
+      bestEarlierSegment = segment;
+    }
+  }
+}
+
+function getLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}
+
+function allocatePlacements(count: number, segmentCount: number): Placements[] {
+  const costs = new Float64Array(segmentCount);
+  const fractions = new Float32Array(count * segmentCount);
+  const previousSegments = new Int32Array(count * segmentCount);
+  return Array.from({ length: count }, (_, index) => ({
+    costs,
+    fractions: fractions.subarray(index * segmentCount),
+    previousSegments: previousSegments.subarray(index * segmentCount),
+  }));
+}
+
+/**
+ * Returns each stop's metres along `shape`, never decreasing, with the least total distance to the shape.
+ * The nearest point alone is wrong where a route passes one street twice, so this is a dynamic program.
+ */
+export function projectStops(shape: Shape, stops: readonly Coordinate[]): number[] {
+  const [start, ...placements] = allocatePlacements(stops.length + 1, shape.lats.length - 1);
+  stops.forEach((stop, position) =>
+    placeStop(shape, stop, placements[position - 1] ?? start, placements[position]),
+  );
+
+  const distancesMeters: number[] = [];
+  let segment = start.costs.indexOf(start.costs.reduce((least, cost) => Math.min(least, cost)));
+  for (const { fractions, previousSegments } of placements.reverse()) {
+    const startMeters = shape.distancesMeters[segment];
+    distancesMeters.push(
+      startMeters + fractions[segment] * (shape.distancesMeters[segment + 1] - startMeters),
+    );
+    segment = previousSegments[segment];
+  }
+  return distancesMeters.reverse();
+}

@@ -1,0 +1,13 @@
+export class CsvRow {
+  constructor(
+    private readonly columnIndexes: ReadonlyMap<string, number>,
+    private readonly fields: readonly string[],
+    readonly lineNumber: number,
+  ) {}
+
+  /** `columnName` is in lower case. Returns the trimmed value, which is empty when the column is absent. */
+  get(columnName: string): string {
+    const columnIndex = this.columnIndexes.get(columnName);
+    return columnIndex === undefined ? '' : this.fields[columnIndex].trim();
+  }
+}

@@ -1,0 +1,103 @@
+import { inferSchema, initParser, type Schema } from 'udsv';
+import { CsvRow } from './csvRow';
+import { InputError } from './inputError';
+import type { InputFile } from './inputFile';
+import { MAX_LINE_LENGTH, readTextBlocks, type TextBlock } from './textBlocks';
+
+const BLANK_LINE_PATTERN = /^[\s,"]*$/;
+
+function createSchema(columnCount: number): Schema {
+  const header = `${Array(columnCount).fill('column').join(',')}\n`;
+  return inferSchema(header, { col: ',', row: '\n', trim: true, header: () => [] });
+}
+
+/** Returns the rows that end within `text`. */
+function parseCompleteRows(text: string, schema: Schema): string[][] {
+  const rows: string[][] = [];
+  const parser = initParser(schema);
+  parser.chunk<string[]>(text, parser.stringArrs, (fields) => void rows.push(fields));
+  return rows;
+}
+
+class CsvReader {
+  private readonly columnIndexes = new Map<string, number>();
+  private columnCount = 0;
+  private blockSchema = createSchema(1);
+  /** Has one more column than the header, which takes any surplus fields. */
+  private lineSchema = createSchema(1);
+  /** The lines of a row whose quoted value is still open. */
+  private openRow: { text: string; lineNumber: number } | null = null;
+
+  constructor(
+    private readonly fileName: string,
+    private readonly requiredColumns: readonly string[],
+    private readonly onRow: (row: CsvRow) => void,
+  ) {}
+
+  readBlock({ text, firstLineNumber, lineCount }: TextBlock): void {
+    const rows = this.columnCount > 0 && !this.openRow ? parseCompleteRows(text, this.blockSchema) : [];
+    if (rows.length === lineCount) {
+      rows.forEach((fields, lineIndex) => this.emitRow(fields, firstLineNumber + lineIndex));
+    } else {
+      // uDSV reports no line numbers, skips blank lines and continues a short row on the next line.
+      text
+        .split('\n', lineCount)
+        .forEach((line, lineIndex) => this.readLine(line, firstLineNumber + lineIndex));
+    }
+  }
+
+  /** Throws when a quoted value is open. */
+  checkRowClosed(): void {
+    if (this.openRow) {
+      throw new InputError(`${this.fileName} line ${this.openRow.lineNumber}: a quoted value is not closed`);
+    }
+  }
+
+  private readLine(line: string, lineNumber: number): void {
+    if (this.columnCount === 0) {
+      if (!BLANK_LINE_PATTERN.test(line)) this.readHeader(line, lineNumber);
+      return;
+    }
+    const row = this.openRow
+      ? { ...this.openRow, text: `${this.openRow.text} ${line}` }
+      : { text: line, lineNumber };
+    const fields = parseCompleteRows(`${row.text}${','.repeat(this.columnCount)}\n`, this.lineSchema).at(0);
+    this.openRow = fields ? null : row;
+    if (fields) this.emitRow(fields.slice(0, this.columnCount), row.lineNumber);
+    else if (row.text.length > MAX_LINE_LENGTH) this.checkRowClosed();
+  }
+
+  private readHeader(line: string, lineNumber: number): void {
+    const location = `${this.fileName} line ${lineNumber}`;
+    const names = line.split(',').map((name) => name.replaceAll('"', '').trim().toLowerCase());
+    names.forEach((name, columnIndex) => {
+      if (this.columnIndexes.has(name)) throw new InputError(`${location}: column ${name} occurs twice`);
+      if (name !== '') this.columnIndexes.set(name, columnIndex);
+    });
+    const missingName = this.requiredColumns.find((name) => !this.columnIndexes.has(name));
+    if (missingName)
+      throw new InputError(`${location}: the comma-separated header has no column ${missingName}`);
+
+    this.columnCount = names.length;
+    this.blockSchema = createSchema(names.length);
+    this.lineSchema = createSchema(names.length + 1);
+  }
+
+  private emitRow(fields: string[], lineNumber: number): void {
+    if (fields.some((field) => field !== '')) this.onRow(new CsvRow(this.columnIndexes, fields, lineNumber));
+  }
+}
+
+/**
+ * Streams the rows of a UTF-8 CSV file. `requiredColumns` are in lower case. A value that outlives `onRow` can
+ * keep its whole block of text in memory.
+ */
+export async function readCsv(
+  file: InputFile,
+  requiredColumns: readonly string[],
+  onRow: (row: CsvRow) => void,
+): Promise<void> {
+  const reader = new CsvReader(file.name, requiredColumns, onRow);
+  for await (const block of readTextBlocks(file)) reader.readBlock(block);
+  reader.checkRowClosed();
+}

@@ -1,0 +1,51 @@
+import { isUtf8 } from 'node:buffer';
+import { InputError } from './inputError';
+import type { InputFile } from './inputFile';
+
+export const MAX_LINE_LENGTH = 65_536;
+
+const MAX_UTF8_BYTES_PER_CHARACTER = 4;
+
+/** Whole lines, each of which ends in `\n`. */
+export interface TextBlock {
+  text: string;
+  firstLineNumber: number;
+  lineCount: number;
+}
+
+const textDecoder = new TextDecoder();
+
+function createLineLengthError(file: InputFile, lineNumber: number): InputError {
+  return new InputError(
+    `${file.name} line ${lineNumber}: longer than the limit of ${MAX_LINE_LENGTH} characters`,
+  );
+}
+
+function createBlock(file: InputFile, bytes: Buffer, firstLineNumber: number): TextBlock {
+  if (!isUtf8(bytes)) throw new InputError(`${file.name} is not encoded in UTF-8`);
+  const text = textDecoder.decode(bytes).replace(/\r\n?/g, '\n');
+  let lineCount = 0;
+  for (let lineStart = 0; lineStart < text.length; lineCount++) {
+    const lineEnd = text.indexOf('\n', lineStart);
+    if (lineEnd - lineStart > MAX_LINE_LENGTH) throw createLineLengthError(file, firstLineNumber + lineCount);
+    lineStart = lineEnd + 1;
+  }
+  return { text, firstLineNumber, lineCount };
+}
+
+export async function* readTextBlocks(file: InputFile): AsyncGenerator<TextBlock> {
+  let remainder = Buffer.alloc(0);
+  let lineNumber = 1;
+  for await (const chunk of file.readChunks()) {
+    const bytes = Buffer.concat([remainder, chunk]);
+    // A final \r stays in the remainder, because the next chunk can begin with its \n.
+    const blockEnd = Math.max(bytes.lastIndexOf('\n'), bytes.subarray(0, -1).lastIndexOf('\r')) + 1;
+    const block = createBlock(file, bytes.subarray(0, blockEnd), lineNumber);
+    yield block;
+    lineNumber += block.lineCount;
+    remainder = bytes.subarray(blockEnd);
+    if (remainder.length > MAX_LINE_LENGTH * MAX_UTF8_BYTES_PER_CHARACTER)
+      throw createLineLengthError(file, lineNumber);
+  }
+  yield createBlock(file, Buffer.concat([remainder, Buffer.from('\n')]), lineNumber);
+}

@@ -1,0 +1,90 @@
+/** One validated GTFS archive. Ids have no operator prefix, and indexes refer to the arrays of the same feed. */
+import type { Coordinate, Route } from '@transit/core';
+import type { IndexLists } from '../../arrays/indexLists';
+
+export interface FeedStop extends Coordinate {
+  id: string;
+  name: string;
+  /** Index of the `parent_station` in `GtfsFeed.stations`, or `NO_INDEX`. */
+  stationIndex: number;
+  platformCode: string;
+  wheelchairCode: number;
+}
+
+export interface FeedRoute extends Pick<Route, 'id' | 'shortName' | 'longName' | 'mode'> {
+  color: string | null;
+  textColor: string | null;
+}
+
+/** The arrays are parallel, with one entry per stop time. */
+export interface FeedPattern {
+  routeIndex: number;
+  /** `NO_INDEX` when the trips have no shape. */
+  shapeIndex: number;
+  stopIndexes: number[];
+  stopSequences: number[];
+  stopFlags: number[];
+  /** Index into `GtfsFeed.headsigns`, or `NO_INDEX`. */
+  stopHeadsignIndexes: number[];
+  trips: FeedTrip[];
+}
+
+export interface FeedTrip {
+  id: string;
+  serviceIndex: number;
+  /** Index into `GtfsFeed.headsigns`, or `NO_INDEX`. */
+  headsignIndex: number;
+  /** Empty except for trains: other modes use `trip_short_name` for internal numbers. */
+  trainNumber: string;
+  /** Empty except for trains: riders leave other vehicles at the terminus. */
+  blockId: string;
+  wheelchairCode: number;
+  startTimeSec: number;
+  endTimeSec: number;
+  /** Key in `GtfsFeed.timeOffsetsSec`. */
+  timeOffsetsIndex: number;
+}
+
+export interface FeedShape {
+  lats: Float32Array;
+  lons: Float32Array;
+}
+
+/** A row of `transfers.txt` between stops; a station stands for all of its platforms. */
+export interface StopTransfer {
+  fromStopIndexes: number[];
+  toStopIndexes: number[];
+  /** `min_transfer_time` or `FORBIDDEN_TRANSFER_SEC`. */
+  minTransferSec: number;
+}
+
+/** A row of `transfers.txt` with `transfer_type` 4 (allowed) or 5. */
+export interface InSeatTransfer {
+  fromTripId: string;
+  toTripId: string;
+  isAllowed: boolean;
+}
+
+/** Language → text. */
+export type Translations = Partial<Record<string, string>>;
+
+export interface GtfsFeed {
+  /** `feed_start_date`. */
+  startDate: string | null;
+  /** The stops and platforms at which vehicles call. */
+  stops: FeedStop[];
+  stations: FeedStop[];
+  routes: FeedRoute[];
+  /** Service index → its service dates, ascending. */
+  serviceDates: string[][];
+  patterns: FeedPattern[];
+  /** Each list alternates arrival and departure, in seconds after the trip's start time. */
+  timeOffsetsSec: IndexLists;
+  headsigns: string[];
+  shapes: FeedShape[];
+  /** Ordered from the least to the most specific. */
+  stopTransfers: StopTransfer[];
+  inSeatTransfers: InSeatTransfer[];
+  /** Stop name or headsign → its translations. */
+  translations: Map<string, Translations>;
+}

@@ -1,0 +1,44 @@
+import type { Coordinate } from '@transit/core';
+import type { StopLabel } from '../names/stopLabel';
+import type { MemberStop, StopGroup } from './memberStop';
+
+const GROUP_ID_SUFFIX = '~group';
+const COORDINATE_DECIMALS = 6;
+
+/** Returns the members that trips serve, or all of them when no trip serves any. */
+export function getRepresentativeMembers(members: readonly MemberStop[]): readonly MemberStop[] {
+  const servedMembers = members.filter(({ modeMask }) => modeMask !== 0);
+  return servedMembers.length > 0 ? servedMembers : members;
+}
+
+function getCentroid(members: readonly MemberStop[]): Coordinate {
+  const getMean = (axis: keyof Coordinate): number =>
+    Number(
+      (members.reduce((sum, member) => sum + member[axis], 0) / members.length).toFixed(COORDINATE_DECIMALS),
+    );
+  return { lat: getMean('lat'), lon: getMean('lon') };
+}
+
+/** Prefers a name in both official languages, then the name of the busiest member. */
+function chooseLabel(members: readonly MemberStop[]): StopLabel {
+  const busiestFirst = members.toSorted(
+    (first, second) => second.dailyStopTimeCount - first.dailyStopTimeCount,
+  );
+  const member = busiestFirst.find(({ label }) => label.nameNl !== null) ?? busiestFirst[0];
+  return { ...(member.station ?? member).label, platformCode: '' };
+}
+
+/** A rail station gives its group its id, name and position. Any other id derives from the lowest member id. */
+export function describeGroup(members: MemberStop[]): StopGroup {
+  const railStation = members.find(({ station }) => station?.isRail)?.station;
+  if (railStation) return { ...railStation, members };
+
+  const [lowestMemberId] = members.map(({ id }) => id).sort();
+  const representativeMembers = getRepresentativeMembers(members);
+  return {
+    id: lowestMemberId + GROUP_ID_SUFFIX,
+    label: chooseLabel(representativeMembers),
+    ...getCentroid(representativeMembers),
+    members,
+  };
+}

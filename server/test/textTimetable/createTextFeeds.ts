@@ -1,0 +1,161 @@
+import type { TransitMode } from '@transit/core';
+import { DistinctStrings } from '../../src/arrays/distinctStrings';
+import { groupBy } from '../../src/arrays/groupBy';
+import { NO_INDEX } from '../../src/arrays/indexLists';
+import type { OperatorFeed } from '../../src/importer/build/operatorFeed';
+import { createFeedShape } from '../../src/importer/gtfs/feedShape';
+import type { FeedRoute, FeedStop, StopTransfer } from '../../src/importer/gtfs/gtfsFeed';
+import { PatternCollector, type StopTimeRecord } from '../../src/importer/gtfs/patternCollector';
+import {
+  createBilingualNames,
+  createMonolingualNames,
+  type OfficialNames,
+  type StopLabel,
+} from '../../src/importer/names/stopLabel';
+import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG, FORBIDDEN_TRANSFER_SEC } from '../../src/timetable/timetableData';
+import type { TextStop, TextTimetable, TextTrip } from './parseTimetableText';
+
+export const TEST_SERVICE_DATE = '2026-03-24';
+
+const FLAGS_BY_CELL_SUFFIX: Record<string, number> = { ')': 0, b: CAN_BOARD_FLAG, a: CAN_ALIGHT_FLAG };
+
+function parseNames(text: string): OfficialNames {
+  const [name, nameNl] = text.split(' / ');
+  return nameNl ? createBilingualNames(name, nameNl) : createMonolingualNames(name);
+}
+
+function createLabel(stopId: string, { options }: TextStop): StopLabel {
+  const aliases = (options.aliases?.split(',') ?? []).map((alias) => alias.split(':'));
+  return {
+    ...parseNames(options.name ?? options.station ?? stopId),
+    aliases: aliases.map(([language, name]) => ({ language, name })),
+    locality: options.locality ?? '',
+    platformCode: options.platform ?? '',
+  };
+}
+
+function createStops(
+  textStops: [string, TextStop][],
+): Pick<OperatorFeed, 'stops' | 'stopLabels' | 'stations' | 'stationLabels'> {
+  const stationIds = [...new Set(textStops.flatMap(([, { options }]) => options.station ?? []))];
+  const stopLabels = textStops.map(([id, stop]) => createLabel(id, stop));
+  const stops = textStops.map(([id, { lat, lon, options }]) => ({
+    id,
+    name: id,
+    lat,
+    lon,
+    stationIndex: stationIds.indexOf(options.station ?? ''),
+    platformCode: '',
+    wheelchairCode: Number(options.wheelchair ?? 0),
+  }));
+  const firstPlatformIndexes = stationIds.map((_, index) =>
+    stops.findIndex((stop) => stop.stationIndex === index),
+  );
+  return {
+    stops,
+    stopLabels,
+    stations: firstPlatformIndexes.map((stopIndex, index) => ({
+      ...stops[stopIndex],
+      id: stationIds[index],
+    })),
+    stationLabels: firstPlatformIndexes.map((stopIndex) => ({ ...stopLabels[stopIndex], platformCode: '' })),
+  };
+}
+
+function createRoute({ options }: TextTrip): FeedRoute {
+  return {
+    id: options.route,
+    shortName: options.line ?? options.route,
+    longName: '',
+    mode: (options.mode ?? (options.operator === 'nmbs' ? 'rail' : 'bus')) as TransitMode,
+    color: options.color ?? null,
+    textColor: null,
+  };
+}
+
+function createStopTimes({ calls, options }: TextTrip, stops: FeedStop[]): StopTimeRecord[] {
+  const stopSequences = options.sequences?.split(',').map(Number);
+  return calls.map(({ stopId, cell }, position) => {
+    const [arrivalSec, departureSec = arrivalSec] = [...cell.matchAll(/(\d+):(\d\d)(?::(\d\d))?/g)].map(
+      ([, hours, minutes, seconds = '0']) => Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds),
+    );
+    return {
+      stopIndex: stops.findIndex(({ id }) => id === stopId),
+      stopSequence: stopSequences?.[position] ?? position + 1,
+      flags: FLAGS_BY_CELL_SUFFIX[cell.slice(-1)] ?? CAN_BOARD_FLAG | CAN_ALIGHT_FLAG,
+      headsignIndex: NO_INDEX,
+      arrivalSec,
+      departureSec,
+    };
+  });
+}
+
+function createTransfers(timetable: TextTimetable, stops: FeedStop[], stations: FeedStop[]): StopTransfer[] {
+  const findStopIndexes = (id: string) =>
+    [...stops.keys()].filter(
+      (index) => stops[index].id === id || stations[stops[index].stationIndex]?.id === id,
+    );
+  return timetable.transfers.map(({ fromId, toId, rule }) => ({
+    fromStopIndexes: findStopIndexes(fromId),
+    toStopIndexes: findStopIndexes(toId),
+    minTransferSec: rule === 'forbidden' ? FORBIDDEN_TRANSFER_SEC : Number(rule),
+  }));
+}
+
+/** A stop belongs to every operator that calls at it. One without calls belongs to the first, unless it names one. */
+function getOperatorStops({ stops, trips }: TextTimetable, operatorId: string): [string, TextStop][] {
+  return [...stops].filter(([id, { options }]) => {
+    const callingTrips = trips.filter(({ calls }) => calls.some(({ stopId }) => stopId === id));
+    if (callingTrips.length === 0) return operatorId === (options.operator ?? trips[0].options.operator);
+    return callingTrips.some((trip) => trip.options.operator === operatorId);
+  });
+}
+
+function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTrip[]): OperatorFeed {
+  const { stops, stations, ...labels } = createStops(getOperatorStops(timetable, operatorId));
+  const routes = [...groupBy(trips, ({ options }) => options.route).values()].map(([trip]) =>
+    createRoute(trip),
+  );
+  const [services, headsigns, shapes] = [new DistinctStrings(), new DistinctStrings(), new DistinctStrings()];
+  const patternCollector = new PatternCollector();
+  for (const trip of trips) {
+    const { options } = trip;
+    const stopTimes = createStopTimes(trip, stops);
+    const shape =
+      timetable.shapes.get(options.shape ?? '') ?? stopTimes.map(({ stopIndex }) => stops[stopIndex]);
+    const shapeKey = JSON.stringify(shape.map(({ lat, lon }) => [lon, lat]));
+    const tripRecord = {
+      id: trip.id,
+      routeIndex: routes.findIndex(({ id }) => id === options.route),
+      shapeIndex: options.shape === 'none' ? NO_INDEX : shapes.add(shapeKey),
+      serviceIndex: services.add(options.dates ?? TEST_SERVICE_DATE),
+      headsignIndex: options.headsign ? headsigns.add(options.headsign) : NO_INDEX,
+      trainNumber: options.number ?? '',
+      blockId: options.block ?? '',
+      wheelchairCode: Number(options.wheelchair ?? 0),
+    };
+    patternCollector.addTrip(tripRecord, stopTimes);
+  }
+  return {
+    operatorId,
+    startDate: null,
+    stops,
+    stations,
+    ...labels,
+    routes,
+    serviceDates: services.values.map((dates) => dates.split(',').sort()),
+    ...patternCollector.getResult(),
+    headsigns: headsigns.values,
+    headsignNames: headsigns.values.map(parseNames),
+    shapes: shapes.values.map((shapeKey) => createFeedShape(JSON.parse(shapeKey))),
+    stopTransfers: createTransfers(timetable, stops, stations),
+    inSeatTransfers: [],
+    translations: new Map(),
+  };
+}
+
+export function createTextFeeds(timetable: TextTimetable): OperatorFeed[] {
+  return [...groupBy(timetable.trips, ({ options }) => options.operator)].map(([operatorId, trips]) =>
+    createFeed(timetable, operatorId, trips),
+  );
+}
