@@ -1,0 +1,40 @@
+import { HOUR_SEC, MINUTE_SEC } from '@transit/core';
+import type { transit_realtime } from 'gtfs-realtime-bindings';
+import { PORTAL_SLUGS, type OperatorId } from '../../../src/operators/portal';
+import { getOperatorId } from '../../../src/timetable/publicId';
+import type { Timetable } from '../../../src/timetable/timetable';
+import type { TripInstance } from '../../../src/timetable/tripTable';
+
+const PORTAL_PREFIXES = { stop: 'gs', trip: 'gt', route: 'gr' };
+
+export type FeedIdFormatter = (publicId: string, kind: keyof typeof PORTAL_PREFIXES) => string;
+
+/** Returns an id as the operator's own feeds write it. */
+export function formatLocalId(publicId: string): string {
+  return publicId.slice(getOperatorId(publicId).length + 1);
+}
+
+export const formatPortalId: FeedIdFormatter = (publicId, kind) =>
+  `${PORTAL_PREFIXES[kind]}:${PORTAL_SLUGS[getOperatorId(publicId) as OperatorId]}:${formatLocalId(publicId)}`;
+
+function formatGtfsTime(timeSec: number): string {
+  return [timeSec / HOUR_SEC, (timeSec % HOUR_SEC) / MINUTE_SEC, timeSec % MINUTE_SEC]
+    .map((part) => String(Math.floor(part)).padStart(2, '0'))
+    .join(':');
+}
+
+/** `startTimeErrorSec` falsifies `start_time`, except where it identifies a run from `frequencies.txt`. */
+export function buildTripDescriptor(
+  { trips, patterns, routes }: Timetable,
+  { tripIndex, serviceDay }: TripInstance,
+  formatId: FeedIdFormatter,
+  startTimeErrorSec: number = 0,
+): transit_realtime.ITripDescriptor {
+  const [tripId, runStartTime] = trips.getId(tripIndex).split(/@(?=\d+:\d\d:\d\d$)/);
+  return {
+    tripId: formatId(tripId, 'trip'),
+    routeId: formatId(routes.getRoute(patterns.getRouteIndex(trips.getPatternIndex(tripIndex))).id, 'route'),
+    startDate: serviceDay.serviceDate.replaceAll('-', ''),
+    startTime: runStartTime ?? formatGtfsTime(trips.getDepartureTimeSec(tripIndex, 0) + startTimeErrorSec),
+  };
+}

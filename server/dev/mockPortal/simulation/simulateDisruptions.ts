@@ -1,0 +1,109 @@
+import { addDays, getBelgianDate, parseBelgianTime, type Route } from '@transit/core';
+import type { OperatorId } from '../../../src/operators/portal';
+import type { PatternIndex, RouteIndex, StopIndex } from '../../../src/timetable/indexes';
+import type { Timetable } from '../../../src/timetable/timetable';
+import { createRandomSource, getRandomInteger } from './seededRandom';
+import { getOperatorPatternIndexes, type Simulation } from './simulation';
+
+const DISRUPTION_KINDS = ['detour', 'plannedWorks', 'movedStop'] as const;
+const DISRUPTED_ROUTE_SHARE = 0.04;
+
+export type DisruptionKind = (typeof DISRUPTION_KINDS)[number];
+
+/** Epoch seconds. */
+export interface TimeRange {
+  start: number;
+  end: number;
+}
+
+export interface SimulatedDisruption {
+  /** Unique within the operator. */
+  serialNumber: number;
+  kind: DisruptionKind;
+  route: Route;
+  /** Consecutive member stops of the route. A moved stop has one. */
+  stopIndexes: StopIndex[];
+  activePeriods: TimeRange[];
+}
+
+/** Returns the operating hours from `firstDayOffset` to `lastDayOffset` days after `nowSec`. */
+export function getDayRange(nowSec: number, firstDayOffset: number, lastDayOffset: number): TimeRange {
+  const date = getBelgianDate(nowSec);
+  return {
+    start: parseBelgianTime(addDays(date, firstDayOffset), '05:00'),
+    end: parseBelgianTime(addDays(date, lastDayOffset), '23:59'),
+  };
+}
+
+function countTrips({ patterns }: Timetable, patternIndex: PatternIndex): number {
+  const { start, end } = patterns.getTripRange(patternIndex);
+  return end - start;
+}
+
+/** Returns the pattern with the most trips of each route. */
+function getMainPatternIndexes(timetable: Timetable, operatorId: OperatorId): PatternIndex[] {
+  const patternIndexByRoute = new Map<RouteIndex, PatternIndex>(
+    getOperatorPatternIndexes(timetable, operatorId)
+      .sort((a, b) => countTrips(timetable, a) - countTrips(timetable, b))
+      .map((patternIndex) => [timetable.patterns.getRouteIndex(patternIndex), patternIndex]),
+  );
+  return [...patternIndexByRoute.values()];
+}
+
+function getRandomSection(
+  { patterns }: Timetable,
+  patternIndex: PatternIndex,
+  stopCount: number,
+  fraction: number,
+): StopIndex[] {
+  const servedStopIndexes = Array.from(
+    { length: patterns.getStopCount(patternIndex) },
+    (_, position) => position,
+  )
+    .filter(
+      (position) => patterns.canBoard(patternIndex, position) || patterns.canAlight(patternIndex, position),
+    )
+    .map((position) => patterns.getStopIndex(patternIndex, position));
+  const start = getRandomInteger(fraction, 0, Math.max(1, servedStopIndexes.length - stopCount + 1));
+  return servedStopIndexes.slice(start, start + stopCount);
+}
+
+/** The seed selects the routes and stops. The periods follow the date, so that both current and planned ones always exist. */
+export function simulateDisruptions(
+  { timetable, seed }: Simulation,
+  operatorId: OperatorId,
+  nowSec: number,
+): SimulatedDisruption[] {
+  const candidates = getMainPatternIndexes(timetable, operatorId).map((patternIndex) => {
+    const route = timetable.routes.getRoute(timetable.patterns.getRouteIndex(patternIndex));
+    const random = createRandomSource(seed, route.id);
+    return { patternIndex, route, random, rank: random('disruptionRank') };
+  });
+  const disruptionCount = Math.max(
+    DISRUPTION_KINDS.length,
+    Math.round(candidates.length * DISRUPTED_ROUTE_SHARE),
+  );
+  return candidates
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, disruptionCount)
+    .map(({ patternIndex, route, random }, serialNumber) => {
+      const kind = DISRUPTION_KINDS[serialNumber % DISRUPTION_KINDS.length];
+      const dayCount = getRandomInteger(random('dayCount'), 2, 10);
+      return {
+        serialNumber,
+        kind,
+        route,
+        stopIndexes: getRandomSection(
+          timetable,
+          patternIndex,
+          kind === 'movedStop' ? 1 : 3,
+          random('section'),
+        ),
+        activePeriods:
+          kind === 'plannedWorks'
+            ? [getDayRange(nowSec, dayCount, dayCount + 1), getDayRange(nowSec, dayCount + 7, dayCount + 8)]
+            : [getDayRange(nowSec, -dayCount, dayCount)],
+      };
+    })
+    .filter(({ stopIndexes }) => stopIndexes.length > 0);
+}
