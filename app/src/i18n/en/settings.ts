@@ -1,0 +1,5 @@
+export const settings = {
+  title: 'Settings',
+  dataSources: { title: 'Data sources' },
+  privacy: { title: 'Privacy' },
+} as const;

@@ -1,0 +1,43 @@
+import {
+  StackActions,
+  useNavigation,
+  type NavigationProp,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { MapSelection, PlannerParams, RootStackParamList, TabParamList } from './paramLists';
+
+interface AppNavigation {
+  openTab: (params: NavigatorScreenParams<TabParamList>) => void;
+  showOnMap: (selection: MapSelection) => void;
+  /** Changes the given fields of the planner's form and keeps the others. */
+  updatePlanner: (params: PlannerParams) => void;
+  /** Like `updatePlanner`, but leaves now unless `params` has a time. */
+  planJourney: (params: PlannerParams) => void;
+  openSearch: (purpose: RootStackParamList['Search']['purpose']) => void;
+  openSettings: () => void;
+}
+
+/** The transitions between tabs, which work from every screen and from the tab bar. */
+export function useAppNavigation(): AppNavigation {
+  const navigation = useNavigation<NavigationProp<RootStackParamList>>();
+
+  return useMemo(() => {
+    function openTab(params: NavigatorScreenParams<TabParamList>): void {
+      navigation.dispatch(StackActions.popTo('Tabs', params));
+    }
+
+    function updatePlanner(params: PlannerParams): void {
+      openTab({ screen: 'Plan', params: { screen: 'Planner', params, merge: true, pop: true } });
+    }
+
+    return {
+      openTab,
+      showOnMap: (selection) => openTab({ screen: 'Map', params: { selection } }),
+      updatePlanner,
+      planJourney: (params) => updatePlanner({ time: undefined, ...params }),
+      openSearch: (purpose) => navigation.navigate('Search', { purpose }),
+      openSettings: () => navigation.navigate('Settings'),
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader } from '../../ui';
+
+export function DisruptionsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('general.tabs.disruptions')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from '../primitives/Touchable';
+import { Banner } from '../status/Banner';
+import { SIZE, SPACING } from '../theme/tokens';
+import { useEntryAnimation } from './useEntryAnimation';
+
+interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: Action;
+}
+
+const CONFIRMATION_DURATION_MS = 4000;
+const ACTION_OR_ERROR_DURATION_MS = 8000;
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
+  const { message, isError, action } = toast;
+  const insets = useSafeAreaInsets();
+  const animation = useEntryAnimation(SPACING.md);
+  // An error can follow typing, when the keyboard hides the bottom of the screen.
+  const position = isError
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + SIZE.tabBar + SPACING.md };
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View style={[styles.toast, position, animation]}>
+      <Banner
+        tone="inverse"
+        icon={isError ? TriangleAlert : Check}
+        message={message}
+        action={action && { label: action.label, onPress: runAction }}
+      />
+    </Animated.View>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (toast === null) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.isError ? ACTION_OR_ERROR_DURATION_MS : CONFIRMATION_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    </ShowToastContext>
+  );
+}
+
+/** Returns a function that shows a toast in place of the current one. */
+export function useShowToast(): (toast: Toast) => void {
+  const showToast = useContext(ShowToastContext);
+  if (showToast === null) throw new Error('useShowToast requires an OverlayProvider ancestor');
+  return showToast;
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter },
+});

@@ -1,0 +1,100 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../primitives/useBackButton';
+import { SurfaceContext } from '../theme/surfaceContext';
+import { createThemedStyles } from '../theme/themeContext';
+import { RADIUS, SPACING } from '../theme/tokens';
+
+interface SheetProps {
+  /** Ascending heights above the footer, in points or as percentages such as `'50%'`. */
+  snapPoints: (number | string)[];
+  /** The snap point to rest at; changing it moves the sheet. */
+  index?: number;
+  /** Handles Android's back button while the screen is focused. */
+  onBack?: () => void;
+  /** Reports how much of the parent the resting sheet and its footer cover, for the map's camera padding. */
+  onHeightChange?: (height: number) => void;
+  /** Receives the distance from the top of the parent to the top of the sheet on every frame. */
+  animatedPosition?: SharedValue<number>;
+  /** Stays at the bottom at every snap point. */
+  footer?: ReactNode;
+  children: ReactNode;
+  ref?: Ref<BottomSheet>;
+}
+
+// The library's own handle and background carry English accessibility labels.
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** A draggable sheet over the map. It fills its parent and lets touches outside itself through. */
+export function Sheet({ onBack, onHeightChange, footer, children, ...sheetProps }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top + SPACING.sm;
+  const [parentHeight, setParentHeight] = useState<number>();
+  const [restingPosition, setRestingPosition] = useState<number>();
+  useBackButton(useIsFocused() ? onBack : undefined);
+
+  useEffect(() => {
+    if (parentHeight === undefined || restingPosition === undefined) return;
+    onHeightChange?.(parentHeight - topInset - restingPosition);
+  }, [onHeightChange, parentHeight, restingPosition, topInset]);
+
+  return (
+    <SurfaceContext value="card">
+      <View style={styles.parent} onLayout={({ nativeEvent }) => setParentHeight(nativeEvent.layout.height)}>
+        <View style={styles.sheetArea}>
+          <BottomSheet
+            {...sheetProps}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={topInset}
+            enableDynamicSizing={false}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+            onChange={(_index, position) => setRestingPosition(position)}
+          >
+            {children}
+          </BottomSheet>
+        </View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  parent: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  sheetArea: { flex: 1, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+    boxShadow: floatingShadow,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: colors.muted,
+    opacity: 0.6,
+  },
+  footer: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

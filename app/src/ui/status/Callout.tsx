@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../primitives/Icon';
+import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+import { useToneColors } from '../theme/surfaceContext';
+import type { Tone } from '../theme/themes';
+import { RADIUS, SPACING } from '../theme/tokens';
+
+interface CalloutProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  tone?: Exclude<Tone, 'inverse'>;
+  /** Controls under the message. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The main message of a screen, such as "Get off at the next stop". A `Banner` is the slim form. */
+export function Callout({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  children,
+  style,
+}: CalloutProps): ReactElement {
+  const { foreground, backgroundColor } = useToneColors(tone);
+  const isHighlighted = tone === 'highlight';
+  return (
+    <Row gap={SPACING.md} style={[styles.callout, { backgroundColor }, style]}>
+      <Icon icon={icon} size={26} color={foreground} />
+      <View style={styles.body}>
+        <View accessible aria-live="polite">
+          <Text variant="destination" weight="bold" color={isHighlighted ? foreground : 'text'}>
+            {title}
+          </Text>
+          {message !== undefined && <Text color={isHighlighted ? foreground : 'secondary'}>{message}</Text>}
+        </View>
+        {children}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { paddingHorizontal: SPACING.gutter, paddingVertical: 14, borderRadius: RADIUS.card },
+  body: { flex: 1 },
+});

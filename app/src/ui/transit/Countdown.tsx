@@ -1,0 +1,58 @@
+import { formatClockTime, MINUTE_SEC } from '@transit/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { InlineText, Text } from '../primitives/Text';
+import { useTheme } from '../theme/themeContext';
+import { TONE_COLORS } from '../theme/themes';
+import { TYPOGRAPHY } from '../theme/tokens';
+import { TIME_STATE_TONES, type TimeDisplay } from './timeDisplay';
+
+const MAX_COUNTDOWN_MIN = 59;
+
+/** Returns the difference between the two clock minutes, or undefined when a clock time is shown instead. */
+export function findCountdownMin(timeSec: number, nowSec: number): number | undefined {
+  const remainingMin = Math.floor(timeSec / MINUTE_SEC) - Math.floor(nowSec / MINUTE_SEC);
+  return remainingMin > MAX_COUNTDOWN_MIN ? undefined : Math.max(0, remainingMin);
+}
+
+function LiveMarker({ time }: { time: TimeDisplay }): ReactElement {
+  const color = useTheme().colors[TONE_COLORS[TIME_STATE_TONES[time.state]].foreground];
+  return (
+    <Svg width={13} height={13}>
+      <Path
+        d="M1.5 11A9.5 9.5 0 0 1 11 1.5M6 11a5 5 0 0 1 5-5"
+        fill="none"
+        stroke={color}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}
+
+/** The dominant number of a row: minutes below an hour, else the clock time, with a marker when it is live. */
+export function Countdown({ time, nowSec }: { time: TimeDisplay; nowSec: number }): ReactElement | null {
+  const { t } = useTranslation();
+  if (time.state === 'cancelled') return null;
+
+  const isLive = time.state !== 'scheduled';
+  const remainingMin = findCountdownMin(time.liveSec, nowSec);
+  return (
+    <View style={styles.countdown}>
+      {isLive && <LiveMarker time={time} />}
+      <Text variant="rowTime" color={isLive ? 'text' : 'secondary'}>
+        {remainingMin === 0 ? t('general.time.now') : (remainingMin ?? formatClockTime(time.liveSec))}
+        {remainingMin ? (
+          <InlineText weight="medium" style={styles.unit}>{` ${t('general.units.minuteSymbol')}`}</InlineText>
+        ) : null}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { flexDirection: 'row', gap: 1 },
+  unit: { fontSize: TYPOGRAPHY.detail.fontSize, letterSpacing: 0 },
+});

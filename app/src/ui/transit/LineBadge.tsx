@@ -1,0 +1,74 @@
+import { getReadableTextColor, type Route } from '@transit/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+import { useFontScale } from '../theme/fontScale';
+import { useSurfaceColor } from '../theme/surfaceContext';
+import { useTheme } from '../theme/themeContext';
+import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { needsOutline } from './lineColors';
+import { MODE_ICONS } from './modeIcons';
+
+interface LineBadgeProps {
+  route: Pick<Route, 'shortName' | 'mode' | 'color'>;
+  /** Default: only trains show their mode icon. */
+  hasIcon?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const ICON_SIZE = 14;
+
+export function LineBadge({ route, hasIcon = route.mode === 'rail', style }: LineBadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatLineName } = useFormatters();
+  const fontScale = useFontScale();
+  const borderColor = needsOutline(route.color, useSurfaceColor()) ? colors.muted : route.color;
+  const textColor = getReadableTextColor(route.color);
+  const ModeIcon = MODE_ICONS[route.mode];
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={formatLineName(route)}
+      gap={3}
+      style={[styles.badge, styles[route.mode], { backgroundColor: route.color, borderColor }, style]}
+    >
+      {(hasIcon || route.shortName === '') && (
+        <View>
+          <ModeIcon size={ICON_SIZE * fontScale} color={textColor} />
+        </View>
+      )}
+      <Text weight="bold" numberOfLines={1} style={[styles.label, { color: textColor }]}>
+        {route.shortName}
+      </Text>
+    </Row>
+  );
+}
+
+/** Centres a badge in the column that aligns the rows of a list. */
+export function LineBadgeColumn({ route }: Pick<LineBadgeProps, 'route'>): ReactElement {
+  return (
+    <View style={styles.column}>
+      <LineBadge route={route} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: SIZE.lineBadgeHeight,
+    minWidth: SIZE.lineBadgeColumn,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.badge,
+  },
+  rail: { paddingHorizontal: 2 },
+  metro: { minWidth: SIZE.lineBadgeHeight },
+  tram: { borderRadius: RADIUS.capsule },
+  bus: {},
+  label: { flexShrink: 1, letterSpacing: -0.3 },
+  column: { minWidth: SIZE.lineBadgeColumn, alignItems: 'center' },
+});

@@ -1,0 +1,30 @@
+import { formatClockTime } from '@transit/core';
+import type { ReactElement } from 'react';
+import { Row } from '../primitives/Row';
+import { Text } from '../primitives/Text';
+import { TONE_COLORS } from '../theme/themes';
+import { DelayBadge } from './DelayBadge';
+import { TIME_STATE_TONES, type TimeDisplay } from './timeDisplay';
+
+/** The scheduled time, the live time when it differs, and the delay badge. */
+export function LiveTime({ time }: { time: TimeDisplay }): ReactElement {
+  const hasMoved = time.delayMin !== 0;
+  return (
+    <Row gap={6} isWrapping>
+      <Text variant="detail" color="secondary" isTabular isStruck={hasMoved || time.state === 'cancelled'}>
+        {formatClockTime(time.scheduledSec)}
+      </Text>
+      {hasMoved && (
+        <Text
+          variant="detail"
+          weight="semibold"
+          color={TONE_COLORS[TIME_STATE_TONES[time.state]].foreground}
+          isTabular
+        >
+          {formatClockTime(time.liveSec)}
+        </Text>
+      )}
+      <DelayBadge time={time} />
+    </Row>
+  );
+}
