@@ -1,0 +1,28 @@
+import type { Route, StopResponse } from '@transit/core';
+import { TRANSIT_MODES } from '@transit/core';
+import { UnknownIdError } from '../timetable/queryErrors';
+import type { Timetable } from '../timetable/timetable';
+
+const lineNameCollator = new Intl.Collator('en', { numeric: true });
+
+function compareRoutes(first: Route, second: Route): number {
+  const modeOrder = TRANSIT_MODES.indexOf(first.mode) - TRANSIT_MODES.indexOf(second.mode);
+  return modeOrder || lineNameCollator.compare(first.shortName, second.shortName);
+}
+
+/** `members` holds the served members of the stop's group; `routes` holds the routes at the stop itself. */
+export function getStop({ stops, patterns, routes }: Timetable, stopId: string): StopResponse {
+  const stopIndex = stops.findIndex(stopId);
+  if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
+
+  const routeIndexes = stops
+    .getMemberIndexes(stopIndex)
+    .flatMap((memberIndex) => [...patterns.getIndexesAtStop(memberIndex)])
+    .map((patternIndex) => patterns.getRouteIndex(patternIndex));
+  const memberIndexes = stops.getMemberIndexes(stops.getGroupIndex(stopIndex));
+  return {
+    stop: stops.getStop(stopIndex),
+    members: stops.getStops(memberIndexes.filter((memberIndex) => stops.isServed(memberIndex))),
+    routes: routes.getRoutes(routeIndexes).sort(compareRoutes),
+  };
+}
