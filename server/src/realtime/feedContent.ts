@@ -1,5 +1,6 @@
 /** What a feed adapter produces, whatever the wire format. All ids are public ids. */
-import type { ActivePeriod, AlertEffect, Coordinate, Headsigns, TranslatedText } from '@transit/core';
+import type { Coordinate, Headsigns } from '@transit/core';
+import type { FeedAlert } from './alerts/feedAlert';
 
 export interface TripDescriptor {
   tripId: string;
@@ -21,17 +22,22 @@ export interface StopTimeUpdate {
   stopSequence?: number;
   stopId?: string;
   assignedStopId?: string;
+  /** The live platform, when the timetable has no member stop for it. */
+  platformCode?: string;
   arrival?: StopTimeEvent;
   departure?: StopTimeEvent;
 }
 
 export interface TripUpdate {
   trip: TripDescriptor;
-  relationship: 'scheduled' | 'cancelled' | 'deleted' | 'added' | 'duplicated';
+  /** A `replacement` serves only the stops that it lists. */
+  relationship: 'scheduled' | 'cancelled' | 'deleted' | 'added' | 'duplicated' | 'replacement';
   /** The new trip that a `duplicated` update creates from `trip`. */
   duplicate?: TripDescriptor;
   /** Replaces the timetable's headsigns. An added trip without them is named after its last stop. */
   headsigns?: Headsigns;
+  /** Replaces the timetable's train number. */
+  shortName?: string;
   /** Applies until the first stop time update. */
   delaySec?: number;
   stopTimeUpdates: StopTimeUpdate[];
@@ -48,17 +54,10 @@ export interface VehicleReport {
   shapeDistanceMeters?: number;
   /** The first stop that the vehicle has not yet departed. */
   currentStopSequence?: number;
-}
-
-export interface FeedAlert {
-  /** Stable from poll to poll. */
-  id: string;
-  routeIds: string[];
-  stopIds: string[];
-  header: TranslatedText;
-  description: TranslatedText;
-  effect: AlertEffect;
-  activePeriods: ActivePeriod[];
+  /** Identifies the current stop when `currentStopSequence` is absent. */
+  currentStopId?: string;
+  /** True once the vehicle has arrived at the current stop. */
+  isAtStop?: boolean;
 }
 
 export interface FeedContent {

@@ -1,0 +1,112 @@
+/** Trips that the timetable does not have. */
+import { getBelgianDate, type Headsigns } from '@transit/core';
+import { parseGtfsTime } from '../../timetable/gtfsTime';
+import type { RouteIndex, StopIndex } from '../../timetable/indexes';
+import { getOperatorId } from '../../timetable/publicId';
+import type { Timetable } from '../../timetable/timetable';
+import type { TripDescriptor, TripUpdate } from '../feedContent';
+import { getRunningStatus, type LiveStopTime, type LiveTrip } from '../liveTrips/liveTrip';
+import { getScheduledStopTimes, getScheduledTripSummary } from '../liveTrips/scheduledTrip';
+import { clampTimes } from './delays';
+import { matchTripIndex } from './matchTrip';
+import { createUnscheduledStopTime } from './unscheduledStops';
+import { updateStopTimes } from './updateStopTimes';
+
+function getRouteIndexesAtGroup({ stops, patterns }: Timetable, stopIndex: StopIndex): Set<RouteIndex> {
+  return new Set(
+    stops
+      .getMemberIndexes(stops.getGroupIndex(stopIndex))
+      .flatMap((memberIndex) => [...patterns.getIndexesAtStop(memberIndex)])
+      .map((patternIndex) => patterns.getRouteIndex(patternIndex)),
+  );
+}
+
+/** Without a known `routeId`, takes the operator's route that serves most of the trip's stops. */
+function findRouteIndex(
+  timetable: Timetable,
+  { tripId, routeId }: TripDescriptor,
+  stopTimes: readonly LiveStopTime[],
+): RouteIndex | undefined {
+  const statedRouteIndex = routeId === undefined ? undefined : timetable.routes.findIndex(routeId);
+  if (statedRouteIndex !== undefined) return statedRouteIndex;
+
+  const stopCountsByRoute = new Map<RouteIndex, number>();
+  for (const { stopIndex } of stopTimes) {
+    for (const routeIndex of getRouteIndexesAtGroup(timetable, stopIndex)) {
+      stopCountsByRoute.set(routeIndex, (stopCountsByRoute.get(routeIndex) ?? 0) + 1);
+    }
+  }
+  return [...stopCountsByRoute]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([routeIndex]) => routeIndex)
+    .find((routeIndex) => timetable.routes.getRoute(routeIndex).operatorId === getOperatorId(tripId));
+}
+
+function getStopHeadsigns({ stops }: Timetable, stopIndex: StopIndex): Headsigns {
+  const { localName, nameNl, nameFr } = stops.getNames(stopIndex);
+  return { headsign: localName, headsignNl: nameNl, headsignFr: nameFr };
+}
+
+function createAddedStopTimes(
+  { stops }: Timetable,
+  update: TripUpdate,
+  feedTimestampSec: number,
+): LiveStopTime[] {
+  const stopTimes = update.stopTimeUpdates.flatMap((stopTimeUpdate, index) => {
+    const stopTime = createUnscheduledStopTime(stops, stopTimeUpdate, feedTimestampSec);
+    return stopTime ? [{ ...stopTime, stopSequence: stopTimeUpdate.stopSequence ?? index + 1 }] : [];
+  });
+  clampTimes(stopTimes);
+  return stopTimes;
+}
+
+export function createAddedTrip(
+  timetable: Timetable,
+  update: TripUpdate,
+  feedTimestampSec: number,
+): LiveTrip | undefined {
+  const stopTimes = createAddedStopTimes(timetable, update, feedTimestampSec);
+  if (stopTimes.length < 2) return undefined;
+  const serviceDay = timetable.calendar.findDay(
+    update.trip.serviceDate ?? getBelgianDate(stopTimes[0].scheduledDepartureSec),
+  );
+  const routeIndex = findRouteIndex(timetable, update.trip, stopTimes);
+  if (!serviceDay || routeIndex === undefined) return undefined;
+
+  const headsigns =
+    update.headsigns ?? getStopHeadsigns(timetable, stopTimes[stopTimes.length - 1].stopIndex);
+  return {
+    tripIndex: null,
+    serviceDay,
+    routeIndex,
+    status: getRunningStatus(stopTimes),
+    isDeleted: false,
+    overrides: { addedTripId: update.trip.tripId, headsigns, shortName: update.shortName },
+    feedTimestampSec,
+    stopTimes,
+  };
+}
+
+export function createDuplicatedTrip(
+  timetable: Timetable,
+  update: TripUpdate,
+  feedTimestampSec: number,
+): LiveTrip | undefined {
+  const { duplicate, headsigns, shortName } = update;
+  const tripIndex = matchTripIndex(timetable, update.trip);
+  const startTimeSec = parseGtfsTime(duplicate?.startTime ?? '');
+  const serviceDay = timetable.calendar.findDay(duplicate?.serviceDate ?? getBelgianDate(feedTimestampSec));
+  if (!duplicate || tripIndex === undefined || startTimeSec === undefined || !serviceDay) return undefined;
+
+  const shiftSec = startTimeSec - timetable.trips.getDepartureTimeSec(tripIndex, 0);
+  const shiftedDay = { ...serviceDay, startSec: serviceDay.startSec + shiftSec };
+  const shiftedStopTimes = getScheduledStopTimes(timetable, { tripIndex, serviceDay: shiftedDay });
+  const stopTimes = updateStopTimes(timetable.stops, shiftedStopTimes, update, feedTimestampSec);
+  return {
+    ...getScheduledTripSummary(timetable, { tripIndex, serviceDay }),
+    status: getRunningStatus(stopTimes),
+    overrides: { addedTripId: duplicate.tripId, headsigns, shortName },
+    feedTimestampSec,
+    stopTimes,
+  };
+}

@@ -1,0 +1,26 @@
+import type { TripIndex } from '../../timetable/indexes';
+import type { Timetable } from '../../timetable/timetable';
+import type { TripInstance } from '../../timetable/tripTable';
+import type { TripDescriptor } from '../feedContent';
+import { findTripInstance } from '../liveTrips/scheduledTrip';
+
+/** `startTime` only selects among the runs of `frequencies.txt`: feeds have had it 12 hours off for other trips. */
+export function matchTripIndex(
+  { trips }: Timetable,
+  { tripId, startTime }: TripDescriptor,
+): TripIndex | undefined {
+  return (
+    trips.findIndex(tripId) ??
+    (startTime === undefined ? undefined : trips.findIndex(`${tripId}@${startTime}`))
+  );
+}
+
+export function matchTripInstance(
+  timetable: Timetable,
+  descriptor: TripDescriptor,
+  feedTimestampSec: number,
+): TripInstance | undefined {
+  const tripIndex = matchTripIndex(timetable, descriptor);
+  if (tripIndex === undefined) return undefined;
+  return findTripInstance(timetable, tripIndex, descriptor.serviceDate, feedTimestampSec);
+}

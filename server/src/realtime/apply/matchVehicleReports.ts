@@ -1,0 +1,48 @@
+import { BELGIUM_BOUNDS, getBelgianDate, isInBounds, type BoundingBox } from '@transit/core';
+import type { Timetable } from '../../timetable/timetable';
+import type { TripDescriptor, VehicleReport } from '../feedContent';
+import { getTripKey, type TripIdentity, type TripKey } from '../liveTrips/tripKey';
+import { matchTripInstance } from './matchTrip';
+
+export type MatchedReport = Omit<VehicleReport, 'trip'> & { timestampSec: number };
+
+export type VehicleTable = Map<TripKey, MatchedReport>;
+
+/** Lines cross the border to Aachen, Breda and Luxembourg. A receiver without a fix reports 0,0. */
+const BORDER_MARGIN_DEGREES = 1;
+const PLAUSIBLE_BOUNDS: BoundingBox = {
+  west: BELGIUM_BOUNDS.west - BORDER_MARGIN_DEGREES,
+  south: BELGIUM_BOUNDS.south - BORDER_MARGIN_DEGREES,
+  east: BELGIUM_BOUNDS.east + BORDER_MARGIN_DEGREES,
+  north: BELGIUM_BOUNDS.north + BORDER_MARGIN_DEGREES,
+};
+
+/** A trip that the timetable lacks may be one that the operator's trip update feed adds. */
+function findTripIdentity(
+  timetable: Timetable,
+  descriptor: TripDescriptor,
+  feedTimestampSec: number,
+): TripIdentity | undefined {
+  const instance = matchTripInstance(timetable, descriptor, feedTimestampSec);
+  if (instance) return instance;
+  const serviceDay = timetable.calendar.findDay(descriptor.serviceDate ?? getBelgianDate(feedTimestampSec));
+  return serviceDay && { tripIndex: null, serviceDay, overrides: { addedTripId: descriptor.tripId } };
+}
+
+/** Keeps the newest report of each trip instance. */
+export function matchVehicleReports(
+  timetable: Timetable,
+  reports: readonly VehicleReport[],
+  feedTimestampSec: number,
+  receivedAtSec: number,
+): VehicleTable {
+  const table: VehicleTable = new Map();
+  for (const { trip, ...report } of reports) {
+    const identity = findTripIdentity(timetable, trip, feedTimestampSec);
+    if (!identity || (report.coordinate && !isInBounds(report.coordinate, PLAUSIBLE_BOUNDS))) continue;
+    const key = getTripKey(timetable, identity);
+    const timestampSec = Math.min(report.timestampSec ?? feedTimestampSec, receivedAtSec);
+    if (timestampSec >= (table.get(key)?.timestampSec ?? 0)) table.set(key, { ...report, timestampSec });
+  }
+  return table;
+}

@@ -1,0 +1,86 @@
+/** Stops that the timetable does not have for a trip: those of a diversion and those of an added trip. */
+import { DAY_SEC } from '@transit/core';
+import type { StopTable } from '../../timetable/stopTable';
+import type { StopTimeEvent, StopTimeUpdate } from '../feedContent';
+import { isServed, type LiveStopTime } from '../liveTrips/liveTrip';
+import { findPlausibleDelaySec } from './delays';
+import type { StopTimeMatch } from './matchStopTimeUpdates';
+
+const MAX_DISTANCE_FROM_FEED_TIME_SEC = 2 * DAY_SEC;
+
+function findTimedEvent(
+  event: StopTimeEvent | undefined,
+  feedTimestampSec: number,
+): Required<StopTimeEvent> | undefined {
+  if (event?.timeSec === undefined) return undefined;
+  if (Math.abs(event.timeSec - feedTimestampSec) > MAX_DISTANCE_FROM_FEED_TIME_SEC) return undefined;
+  return { timeSec: event.timeSec, delaySec: findPlausibleDelaySec(event.delaySec) ?? 0 };
+}
+
+/** Returns nothing unless `update` names a known member stop and an absolute time. */
+export function createUnscheduledStopTime(
+  stops: StopTable,
+  update: StopTimeUpdate,
+  feedTimestampSec: number,
+): Omit<LiveStopTime, 'stopSequence'> | undefined {
+  const stopId = update.assignedStopId ?? update.stopId;
+  const stopIndex = stopId === undefined ? undefined : stops.findIndex(stopId);
+  const departure =
+    findTimedEvent(update.departure, feedTimestampSec) ?? findTimedEvent(update.arrival, feedTimestampSec);
+  if (stopIndex === undefined || stops.isGroup(stopIndex) || !departure) return undefined;
+
+  const arrival = findTimedEvent(update.arrival, feedTimestampSec) ?? departure;
+  const isSkipped = update.relationship === 'skipped';
+  return {
+    stopIndex,
+    scheduledStopIndex: stopIndex,
+    position: null,
+    canBoard: true,
+    canAlight: true,
+    status: isSkipped ? 'skipped' : 'live',
+    scheduledArrivalSec: arrival.timeSec - arrival.delaySec,
+    scheduledDepartureSec: departure.timeSec - departure.delaySec,
+    arrivalDelaySec: isSkipped ? null : arrival.delaySec,
+    departureDelaySec: isSkipped ? null : departure.delaySec,
+    arrivalSec: arrival.timeSec,
+    departureSec: departure.timeSec,
+    unlistedPlatformCode: update.platformCode ?? null,
+  };
+}
+
+/** Scheduled stops keep their sequences, because a followed ride refers to them. */
+function getSequenceBetween(previous: LiveStopTime | undefined, next: LiveStopTime | undefined): number {
+  const lower = previous?.stopSequence ?? Math.ceil(next?.stopSequence ?? 0) - 1;
+  const upper = Math.min(next?.stopSequence ?? Infinity, Math.floor(lower) + 1);
+  return (lower + upper) / 2;
+}
+
+/**
+ * Inserts each unscheduled stop after the stop that the feed lists before it. A feed can list only some stops, so
+ * the stop's time orders it among the following ones. `scheduledStopTimes` is indexed by StopPosition.
+ */
+export function insertUnscheduledStops(
+  stops: StopTable,
+  scheduledStopTimes: readonly LiveStopTime[],
+  matches: readonly StopTimeMatch[],
+  feedTimestampSec: number,
+): LiveStopTime[] {
+  const stopTimes = [...scheduledStopTimes];
+  let listedStopTime: LiveStopTime | undefined;
+  for (const { update, position } of matches) {
+    if (position !== undefined) {
+      listedStopTime = scheduledStopTimes[position];
+      continue;
+    }
+    const unscheduled = createUnscheduledStopTime(stops, update, feedTimestampSec);
+    if (!unscheduled) continue;
+    const previousIndex = stopTimes.findLastIndex(
+      (stopTime) =>
+        stopTime === listedStopTime || (isServed(stopTime) && stopTime.departureSec < unscheduled.arrivalSec),
+    );
+    const stopSequence = getSequenceBetween(stopTimes[previousIndex], stopTimes[previousIndex + 1]);
+    listedStopTime = { ...unscheduled, stopSequence };
+    stopTimes.splice(previousIndex + 1, 0, listedStopTime);
+  }
+  return stopTimes;
+}

@@ -1,0 +1,57 @@
+import type { StopTable } from '../../timetable/stopTable';
+import type { StopTimeUpdate, TripUpdate } from '../feedContent';
+import type { LiveStopTime } from '../liveTrips/liveTrip';
+import { isPassengerStop } from '../liveTrips/scheduledTrip';
+import { clampTimes, propagateDelays } from './delays';
+import { matchStopTimeUpdates, type StopTimeMatch } from './matchStopTimeUpdates';
+import { insertUnscheduledStops } from './unscheduledStops';
+
+/** An update that names the station, or its member without a platform, keeps the scheduled platform. */
+function applyPlatformChange(
+  stops: StopTable,
+  stopTime: LiveStopTime,
+  { update, stopIndex }: StopTimeMatch,
+): void {
+  const isOtherPlatform =
+    stopIndex !== undefined &&
+    stopIndex !== stopTime.stopIndex &&
+    !stops.isGroup(stopIndex) &&
+    stops.getGroupIndex(stopIndex) === stops.getGroupIndex(stopTime.stopIndex) &&
+    (update.platformCode ?? stops.getPlatformCode(stopIndex)) !== null;
+  const assignedStopIndex =
+    update.assignedStopId === undefined ? undefined : stops.findIndex(update.assignedStopId);
+  stopTime.stopIndex = assignedStopIndex ?? (isOtherPlatform ? stopIndex : stopTime.stopIndex);
+  stopTime.unlistedPlatformCode = update.platformCode ?? null;
+}
+
+/** The sequences of a replacement trip are its own, not the timetable's. */
+function getStopTimeUpdates({ relationship, stopTimeUpdates }: TripUpdate): StopTimeUpdate[] {
+  return relationship === 'replacement'
+    ? stopTimeUpdates.map((update) => ({ ...update, stopSequence: undefined }))
+    : stopTimeUpdates;
+}
+
+/** Returns the live stop times of a running trip. It modifies `scheduledStopTimes`, indexed by StopPosition. */
+export function updateStopTimes(
+  stops: StopTable,
+  scheduledStopTimes: readonly LiveStopTime[],
+  tripUpdate: TripUpdate,
+  feedTimestampSec: number,
+): LiveStopTime[] {
+  const matches = matchStopTimeUpdates(stops, scheduledStopTimes, getStopTimeUpdates(tripUpdate));
+  const unlistedStopUpdate: StopTimeUpdate | undefined =
+    tripUpdate.relationship === 'replacement' ? { relationship: 'skipped' } : undefined;
+  const updatesByPosition = scheduledStopTimes.map(() => unlistedStopUpdate);
+  for (const match of matches) {
+    if (match.position === undefined) continue;
+    updatesByPosition[match.position] = match.update;
+    applyPlatformChange(stops, scheduledStopTimes[match.position], match);
+  }
+  propagateDelays(scheduledStopTimes, updatesByPosition, tripUpdate.delaySec);
+
+  const stopTimes = insertUnscheduledStops(stops, scheduledStopTimes, matches, feedTimestampSec).filter(
+    isPassengerStop,
+  );
+  clampTimes(stopTimes);
+  return stopTimes;
+}

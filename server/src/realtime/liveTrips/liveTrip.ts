@@ -1,0 +1,101 @@
+/** One trip instance as riders see it now, whether it is scheduled, updated, added or duplicated. */
+import type { Departure, Headsigns, StopTimeStatus, Trip } from '@transit/core';
+import type { RouteIndex, StopIndex, StopPosition, TripIndex } from '../../timetable/indexes';
+import type { ServiceDay } from '../../timetable/serviceCalendar';
+import type { Timetable } from '../../timetable/timetable';
+
+/** All times are epoch seconds. */
+export interface LiveStopTime {
+  /** The member stop after any platform change. */
+  stopIndex: StopIndex;
+  scheduledStopIndex: StopIndex;
+  /** The position in the trip pattern; null for an unscheduled stop. */
+  position: StopPosition | null;
+  stopSequence: number;
+  /** What the timetable allows, regardless of `status`. */
+  canBoard: boolean;
+  canAlight: boolean;
+  status: StopTimeStatus;
+  scheduledArrivalSec: number;
+  scheduledDepartureSec: number;
+  arrivalDelaySec: number | null;
+  departureDelaySec: number | null;
+  /** The live time, else the scheduled time, moved where needed so that times never decrease over served stops. */
+  arrivalSec: number;
+  departureSec: number;
+  /** Set when the live platform has no member stop. Read platforms with `getPlatformCodes`. */
+  unlistedPlatformCode: string | null;
+}
+
+/** Values from a feed that take precedence over the timetable's. */
+export interface TripOverrides {
+  /** Present exactly when the trip is added or duplicated. */
+  addedTripId?: string;
+  headsigns?: Headsigns;
+  shortName?: string;
+}
+
+export interface TripSummary {
+  /** The timetable's trip, which is the original for a duplicated trip; null for an added trip. */
+  tripIndex: TripIndex | null;
+  serviceDay: ServiceDay;
+  routeIndex: RouteIndex;
+  status: Trip['status'];
+  /** A deleted trip is cancelled and hidden from riders. */
+  isDeleted: boolean;
+  overrides: TripOverrides | undefined;
+  /** The timestamp of the current trip update feed; null when no such feed mentions the trip. */
+  feedTimestampSec: number | null;
+}
+
+export interface LiveTrip extends TripSummary {
+  /** Without passing points. */
+  stopTimes: LiveStopTime[];
+}
+
+type TripDescription = Pick<Departure, 'tripId' | 'serviceDate' | 'routeId' | 'tripShortName'> & Headsigns;
+
+const NO_HEADSIGNS: Headsigns = { headsign: '', headsignNl: null, headsignFr: null };
+
+export function isServed({ status }: LiveStopTime): boolean {
+  return status === 'scheduled' || status === 'live';
+}
+
+export function getTripId(timetable: Timetable, { tripIndex, overrides }: TripSummary): string {
+  return overrides?.addedTripId ?? (tripIndex === null ? '' : timetable.trips.getId(tripIndex));
+}
+
+/** Returns the fields that name a trip in a response. `stopTime` selects that stop's own headsign. */
+export function describeTrip(
+  timetable: Timetable,
+  trip: TripSummary,
+  stopTime?: LiveStopTime,
+): TripDescription {
+  const { trips, routes } = timetable;
+  const { tripIndex, overrides } = trip;
+  const position = stopTime?.position ?? undefined;
+  return {
+    tripId: getTripId(timetable, trip),
+    serviceDate: trip.serviceDay.serviceDate,
+    routeId: routes.getRoute(trip.routeIndex).id,
+    tripShortName: overrides?.shortName ?? (tripIndex === null ? null : trips.getShortName(tripIndex)),
+    ...(overrides?.headsigns ??
+      (tripIndex === null ? NO_HEADSIGNS : trips.getHeadsigns(tripIndex, position))),
+  };
+}
+
+export function getPlatformCodes(
+  { stops }: Timetable,
+  stopTime: LiveStopTime,
+): Pick<Departure, 'platformCode' | 'scheduledPlatformCode'> {
+  return {
+    platformCode: stopTime.unlistedPlatformCode ?? stops.getPlatformCode(stopTime.stopIndex),
+    scheduledPlatformCode: stops.getPlatformCode(stopTime.scheduledStopIndex),
+  };
+}
+
+/** A trip that serves fewer than two stops takes no rider anywhere. */
+export function getRunningStatus(stopTimes: readonly LiveStopTime[]): Trip['status'] {
+  if (stopTimes.filter(isServed).length < 2) return 'cancelled';
+  return stopTimes.some(({ status }) => status === 'live') ? 'live' : 'scheduled';
+}
