@@ -1,0 +1,6 @@
+import type { Stop } from '@transit/core';
+import { useStopCacheQuery } from './useStopCacheQuery';
+
+export function useStations(): Stop[] | undefined {
+  return useStopCacheQuery({ scope: 'stations', key: [], read: (stops) => stops.findStations() });
+}

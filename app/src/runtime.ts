@@ -1,0 +1,37 @@
+import type { i18n as I18n } from 'i18next';
+import { createApi, type Api } from './api/createApi';
+import { startOfflineSync } from './api/offlineSync';
+import { connectQueryClient } from './api/queryClient';
+import { createI18n } from './i18n/createI18n';
+import type { AppServices } from './services/appServices';
+import { LocationTracker } from './services/locationTracker';
+import { createAppStorage, type AppStorage } from './storage/appStorage';
+
+/** The app's state outside React, which keeps running while no screen is mounted. */
+export interface AppRuntime {
+  services: AppServices;
+  storage: AppStorage;
+  api: Api;
+  i18n: I18n;
+  locationTracker: LocationTracker;
+  /** Stops every timer, request and subscription. */
+  dispose: () => void;
+}
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  const storage = createAppStorage(services);
+  const api = createApi(services, storage);
+  const i18n = createI18n(storage.language.get());
+  const locationTracker = new LocationTracker(services.location);
+
+  const stopFunctions = [
+    connectQueryClient(api.queryClient, services),
+    storage.language.listen((language) => void i18n.changeLanguage(language)),
+    api.ticker.start(services.isInForeground),
+    locationTracker.start(services.isInForeground),
+    startOfflineSync(api, storage),
+  ];
+  const dispose = (): void => stopFunctions.reverse().forEach((stop) => stop());
+
+  return { services, storage, api, i18n, locationTracker, dispose };
+}

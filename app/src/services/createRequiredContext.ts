@@ -1,0 +1,14 @@
+import { createContext, useContext, type Context } from 'react';
+
+/** Returns a context without a default value, and a hook that throws outside its provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredContext(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`${name} has no value: render inside RuntimeProvider`);
+    return value;
+  }
+
+  return [context, useRequiredContext];
+}

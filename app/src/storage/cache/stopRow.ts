@@ -1,0 +1,29 @@
+import { getCanonicalWord, splitSearchWords, type BoundingBox, type Stop } from '@transit/core';
+import type { SqlRow } from '../../services/sqlDatabase';
+
+export const IN_BOUNDS_CONDITION = 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?';
+
+export function getBoundsParameters({ south, north, west, east }: BoundingBox): number[] {
+  return [south, north, west, east];
+}
+
+/** Returns the distinct words of all names, each after a space, so that " gen" matches a word's start. */
+function getSearchText({ localName, nameNl, nameFr, nameEn, municipality, aliases }: Stop): string {
+  const names = [localName, nameNl, nameFr, nameEn, municipality, ...aliases.map(({ name }) => name)];
+  const words = splitSearchWords(names.join(' '));
+  return ` ${[...new Set([...words, ...words.map(getCanonicalWord)])].join(' ')}`;
+}
+
+export function formatStopRow(stop: Stop, snapshotVersion: string): SqlRow {
+  return {
+    id: stop.id,
+    lat: stop.lat,
+    lon: stop.lon,
+    is_station: Number(stop.modes.includes('rail')),
+    // A bilingual localName would rank every Brussels stop last.
+    name_length: (stop.nameFr ?? stop.localName).length,
+    search_text: getSearchText(stop),
+    snapshot_version: snapshotVersion,
+    stop_json: JSON.stringify(stop),
+  };
+}

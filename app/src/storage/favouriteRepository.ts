@@ -1,0 +1,57 @@
+import type { UserDatabase, WriteResult } from './database/userDatabase';
+import { truncateLabel } from './label';
+import {
+  createLabelledList,
+  type AddResult,
+  type LabelledList,
+  type LabelledListDefinition,
+  type RecordServices,
+} from './labelledList';
+import type { DepartureFilter, FavouriteStop, StopSummary } from './records';
+
+export const MAX_FAVOURITE_COUNT = 50;
+
+type FavouriteContent = Pick<FavouriteStop, 'stop' | 'filter'>;
+type FavouriteRow = { stop_id: string; stop_json: string; filter_json: string };
+
+const FAVOURITE_LIST: LabelledListDefinition<FavouriteContent, FavouriteRow> = {
+  tableName: 'favourite_stops',
+  maxItemCount: MAX_FAVOURITE_COUNT,
+  getKey: ({ stop }) => stop.id,
+  parseContent: (row) => ({
+    stop: JSON.parse(row.stop_json) as StopSummary,
+    filter: JSON.parse(row.filter_json) as DepartureFilter | null,
+  }),
+  formatContent: ({ stop, filter }) => ({
+    stop_id: stop.id,
+    stop_json: JSON.stringify(stop),
+    filter_json: JSON.stringify(filter),
+  }),
+};
+
+export interface FavouriteRepository extends Omit<LabelledList<FavouriteContent>, 'insert' | 'update'> {
+  /** `label` defaults to the stop's local name. */
+  add: (stop: StopSummary, label?: string) => AddResult;
+  setFilter: (id: string, filter: DepartureFilter | null) => WriteResult | 'duplicate';
+  /** Leaves the favourite unchanged if `stop` is already another favourite. */
+  replaceStop: (previousStopId: string, stop: StopSummary) => void;
+}
+
+export function createFavouriteRepository(
+  database: UserDatabase,
+  services: RecordServices,
+): FavouriteRepository {
+  const { insert, update, ...list } = createLabelledList(database, services, FAVOURITE_LIST);
+
+  return {
+    ...list,
+    add: (stop, label = truncateLabel(stop.localName)) => insert({ stop, filter: null }, label),
+    setFilter: (id, filter) => update(id, () => ({ filter })),
+    replaceStop(previousStopId, stop) {
+      const favourite = list.items.get().find((item) => item.stop.id === previousStopId);
+      if (!favourite) return;
+      // The member stop ids change together with the id of their group.
+      update(favourite.id, ({ filter }) => ({ stop, filter: filter?.type === 'memberStop' ? null : filter }));
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { ReadableAtom } from 'nanostores';
+import { createStoredTable, type TableMapping } from './database/storedTable';
+import type { UserDatabase, WriteResult } from './database/userDatabase';
+import { getEndpointKey, replaceEndpointStop } from './endpoints';
+import type { JourneyEndpoint, PlaceEndpoint, StopSummary } from './records';
+
+const MAX_RECENT_SEARCH_COUNT = 10;
+
+const RECENT_SEARCH_TABLE: TableMapping<PlaceEndpoint[], { endpoint_json: string }> = {
+  tableName: 'recent_searches',
+  parseRows: (rows) => rows.map((row) => JSON.parse(row.endpoint_json) as PlaceEndpoint),
+  formatRows: (endpoints) => endpoints.map((endpoint) => ({ endpoint_json: JSON.stringify(endpoint) })),
+};
+
+export interface RecentSearchRepository {
+  /** Newest first. */
+  items: ReadableAtom<PlaceEndpoint[]>;
+  /** Ignores `currentLocation`. */
+  add: (endpoint: JourneyEndpoint) => WriteResult;
+  clear: () => WriteResult;
+  replaceStop: (previousStopId: string, stop: StopSummary) => void;
+}
+
+export function createRecentSearchRepository(database: UserDatabase): RecentSearchRepository {
+  const { value: items, save } = createStoredTable(database, RECENT_SEARCH_TABLE);
+  const getItemsWithout = (key: string): PlaceEndpoint[] =>
+    items.get().filter((item) => getEndpointKey(item) !== key);
+
+  return {
+    items,
+    add(endpoint) {
+      if (endpoint.type === 'currentLocation') return 'ok';
+      return save([endpoint, ...getItemsWithout(getEndpointKey(endpoint))].slice(0, MAX_RECENT_SEARCH_COUNT));
+    },
+    clear: () => save([]),
+    replaceStop(previousStopId, stop) {
+      if (!items.get().map(getEndpointKey).includes(previousStopId)) return;
+      save(getItemsWithout(stop.id).map((item) => replaceEndpointStop(item, previousStopId, stop)));
+    },
+  };
+}
