@@ -1,12 +1,18 @@
-const CANONICAL_WORDS = new Map([
-  ['st', 'sint'],
-  ['ste', 'sint'],
-  ['saint', 'sint'],
-  ['sainte', 'sint'],
-  ['sankt', 'sint'],
-  ['gare', 'station'],
-  ['bahnhof', 'station'],
-]);
+/** Words that riders type for one another. The first of each list is canonical. */
+const SYNONYM_LISTS = [
+  ['sint', 'saint', 'sainte', 'sankt', 'st', 'ste'],
+  ['station', 'gare', 'bahnhof'],
+  ['airport', 'luchthaven', 'aeroport', 'flughafen'],
+  ['centraal', 'central', 'centrale'],
+  ['centrum', 'centre', 'center', 'zentrum'],
+  ['boulevard', 'bd', 'bld', 'blvd'],
+  ['chaussee', 'chee'],
+  ['steenweg', 'stwg'],
+  ['route', 'rte'],
+];
+const SYNONYMS_BY_WORD = new Map(
+  SYNONYM_LISTS.flatMap((synonyms) => synonyms.map((word) => [word, synonyms])),
+);
 
 /** Splits `text` into lower-case words without accents or punctuation. */
 export function splitSearchWords(text: string): string[] {
@@ -19,7 +25,12 @@ export function splitSearchWords(text: string): string[] {
   return unaccentedText.match(/[a-z0-9]+/g) ?? [];
 }
 
-/** Maps the spellings of "Sint" and "station" in Belgium's languages to one word. */
+/** Returns `word` with its translations and abbreviations, such as "saint" and "st" for "sint". */
+export function getSynonyms(word: string): readonly string[] {
+  return SYNONYMS_BY_WORD.get(word) ?? [word];
+}
+
+/** Maps all synonyms to one word. */
 export function getCanonicalWord(word: string): string {
-  return CANONICAL_WORDS.get(word) ?? word;
+  return getSynonyms(word)[0];
 }

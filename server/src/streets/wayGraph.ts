@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
-import { createStarts, getIndexList, type IndexLists } from '../arrays/indexLists';
+import { getIndexList, type IndexLists } from '../arrays/indexLists';
+import { groupIndexesByKey } from '../arrays/groupIndexesByKey';
 import { getVectorLength, type PlanarPoint } from './planarPoint';
 
 /** One spatial index entry per segment would be as large as the graph itself. */
@@ -48,18 +49,10 @@ function sortNodesSpatially({ xs, ys, segmentNodeIndexes }: SegmentList): number
 }
 
 function createNeighborIndexes(nodeCount: number, segmentNodeIndexes: Int32Array): IndexLists {
-  const degrees = new Int32Array(nodeCount);
-  for (const nodeIndex of segmentNodeIndexes) degrees[nodeIndex]++;
-  const starts = createStarts(degrees);
-  const nextOffsets = starts.slice();
-  const values = new Int32Array(segmentNodeIndexes.length);
-  for (let offset = 0; offset < segmentNodeIndexes.length; offset += 2) {
-    const fromNodeIndex = segmentNodeIndexes[offset];
-    const toNodeIndex = segmentNodeIndexes[offset + 1];
-    values[nextOffsets[fromNodeIndex]++] = toNodeIndex;
-    values[nextOffsets[toNodeIndex]++] = fromNodeIndex;
-  }
-  return { starts, values };
+  const { starts, values: offsets } = groupIndexesByKey(segmentNodeIndexes, nodeCount);
+  const getOtherEnd = (offset: number): number =>
+    segmentNodeIndexes[offset % 2 === 0 ? offset + 1 : offset - 1];
+  return { starts, values: offsets.map(getOtherEnd) };
 }
 
 function createSpatialIndex(xs: Float32Array, ys: Float32Array, neighborIndexes: IndexLists): Uint8Array {

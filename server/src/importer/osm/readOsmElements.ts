@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
+import { getErrorMessage, InputError } from '../files/inputError';
 import { WAY_TAG_KEYS, type WayTags } from './wayRules';
 
 export type OsmElement =
@@ -17,6 +18,6 @@ export async function readOsmElements(path: string, onElement: (element: OsmElem
       for await (const block of blocks) block.forEach(onElement);
     });
   } catch (error) {
-    throw new Error(`${path} is not a complete OSM PBF file: ${String(error)}`, { cause: error });
+    throw new InputError(`not a complete OSM PBF file (${getErrorMessage(error)})`, { cause: error });
   }
 }

@@ -1,0 +1,17 @@
+import type { DistinctStrings } from './distinctStrings';
+
+export interface SortedStrings {
+  sortedValues: string[];
+  /** Index in the `DistinctStrings` → index into `sortedValues`. */
+  sortedIndexes: Int32Array;
+}
+
+export function sortDistinctStrings(
+  strings: DistinctStrings,
+  compare?: (first: string, second: string) => number,
+): SortedStrings {
+  const sortedValues = strings.values.toSorted(compare);
+  const sortedIndexes = new Int32Array(sortedValues.length);
+  for (const [sortedIndex, value] of sortedValues.entries()) sortedIndexes[strings.add(value)] = sortedIndex;
+  return { sortedValues, sortedIndexes };
+}

@@ -1,0 +1,23 @@
+import { splitSearchWords, type PlacesQuery, type PlacesResponse } from '@transit/core';
+import type { Timetable } from '../timetable/timetable';
+import { describePlace } from './describePlace';
+import { getTarget, type PlaceData } from './placeData';
+import { rankPlaces } from './rankPlaces';
+
+const MIN_QUERY_LENGTH = 2;
+/** Bounds the work of one request. The longest addresses have about ten words. */
+const MAX_QUERY_WORD_COUNT = 14;
+
+export function searchPlaces(
+  { stops }: Timetable,
+  places: PlaceData,
+  { q, lang }: PlacesQuery,
+): PlacesResponse {
+  const words = splitSearchWords(q).slice(0, MAX_QUERY_WORD_COUNT);
+  const matches = words.join('').length < MIN_QUERY_LENGTH ? [] : rankPlaces(places, words);
+  const targets = matches.map(({ entryIndex }) => getTarget(places, entryIndex));
+  return {
+    places: matches.map((match) => describePlace(stops, places, match, lang)),
+    stops: stops.getStops(targets.filter(({ kind }) => kind === 'stop').map(({ index }) => index)),
+  };
+}

@@ -1,0 +1,68 @@
+import { splitSearchWords } from '@transit/core';
+import type { StopIndex } from '../timetable/indexes';
+import type { StopTable } from '../timetable/stopTable';
+import type { LocalityFinder } from './localityFinder';
+import { getDistinctWords, getLocalityTexts, getOfficialNames, type SearchDocument } from './searchDocument';
+
+const IMPORTANCE_PER_TENFOLD_STOP_TIMES = 15;
+/** A train carries far more riders than a bus, and riders name a station by its town. */
+const RAIL_IMPORTANCE = 25;
+
+function getServedGroupIndexes(stops: StopTable): StopIndex[] {
+  return [...Array(stops.count).keys()].filter(
+    (stopIndex) => stops.isGroup(stopIndex) && stops.isServed(stopIndex),
+  );
+}
+
+function createStopDocument(
+  stops: StopTable,
+  groupIndex: StopIndex,
+  findLocality: LocalityFinder,
+): SearchDocument {
+  const names = stops.getNames(groupIndex);
+  const officialNames = getOfficialNames(names);
+  const memberNames = stops
+    .getMemberIndexes(groupIndex)
+    .flatMap((index) => getOfficialNames(stops.getNames(index)));
+  const aliases = [...new Set([...names.aliases.map(({ name }) => name), ...memberNames])];
+  const locality = findLocality(stops.getCoordinate(groupIndex));
+  const isRail = stops.isServed(groupIndex, ['rail']);
+  const modeTexts = [isRail ? 'station' : '', stops.isServed(groupIndex, ['metro']) ? 'metro station' : ''];
+  const stopTimeCount = stops.getDailyStopTimeCount(groupIndex);
+  return {
+    target: { kind: 'stop', index: groupIndex },
+    officialNames,
+    aliases,
+    townWords: getDistinctWords([names.municipality ?? '', ...(locality ? getLocalityTexts(locality) : [])]),
+    // The words of its other names let a query mix languages, as in "brussel midi".
+    extraWords: getDistinctWords([...officialNames, ...aliases, ...modeTexts]),
+    importance:
+      IMPORTANCE_PER_TENFOLD_STOP_TIMES * Math.log10(1 + stopTimeCount) + (isRail ? RAIL_IMPORTANCE : 0),
+  };
+}
+
+export function* createStopDocuments(
+  stops: StopTable,
+  findLocality: LocalityFinder,
+): Generator<SearchDocument> {
+  for (const groupIndex of getServedGroupIndexes(stops))
+    yield createStopDocument(stops, groupIndex, findLocality);
+}
+
+/**
+ * Returns municipality name → the words that replace it in its stations' aliases, such as "ghent" in
+ * "Ghent-Dampoort". The address data has no English names, and few French ones in Flanders.
+ */
+export function getMunicipalityAliases(stops: StopTable): Map<string, string[]> {
+  const aliasesByMunicipality = new Map<string, string[]>();
+  for (const groupIndex of getServedGroupIndexes(stops).filter((index) => stops.isServed(index, ['rail']))) {
+    const { localName, municipality, aliases } = stops.getNames(groupIndex);
+    if (municipality === null || !`${localName}-`.startsWith(`${municipality}-`)) continue;
+    const firstWords = aliases.flatMap(({ name }) => splitSearchWords(name).slice(0, 1));
+    aliasesByMunicipality.set(municipality, [
+      ...(aliasesByMunicipality.get(municipality) ?? []),
+      ...firstWords,
+    ]);
+  }
+  return aliasesByMunicipality;
+}
