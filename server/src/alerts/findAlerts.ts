@@ -2,13 +2,9 @@ import type { Alert, Language } from '@transit/core';
 import { NO_INDEX } from '../arrays/indexLists';
 import type { QueryContext } from '../realtime/queryContext';
 import type { RouteIndex, StopIndex } from '../timetable/indexes';
-import {
-  filterAlertIndexes,
-  getServingRouteIndexes,
-  hasSelector,
-  type SelectorPredicate,
-} from './alertSelectors';
+import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
+import { getServingRouteIndexes } from './servingRoutes';
 
 export interface AlertScope {
   /** Member stops. */
@@ -25,7 +21,6 @@ export function findAlerts(
   scope: AlertScope,
   lang?: Language,
 ): Alert[] {
-  const data = realtime.alerts;
   const stopIndexes = new Set(scope.stopIndexes);
   const routeIndexes = new Set(scope.routeIndexes ?? getServingRouteIndexes(timetable, stopIndexes));
   const operatorIds = new Set(timetable.routes.getRoutes(routeIndexes).map((route) => route.operatorId));
@@ -37,11 +32,12 @@ export function findAlerts(
     return scope.routeIndexes === undefined || routeIndex === NO_INDEX || routeIndexes.has(routeIndex);
   };
 
-  return filterAlertIndexes(data, scope.fromSec, (alertIndex) =>
-    alertIndex < data.operatorWideCount
-      ? operatorIds.has(data.operatorIds[alertIndex])
-      : hasSelector(data, alertIndex, isInScope),
+  return filterAlerts(realtime.alertTables, scope.fromSec, (table, alertIndex) =>
+    isOperatorWide(table, alertIndex)
+      ? operatorIds.has(table.operatorIds[alertIndex])
+      : hasSelector(table, alertIndex, isInScope),
   )
-    .map((alertIndex) => readAlert(data, alertIndex, scope.fromSec, lang))
+    .sort((a, b) => a.table.sortKeys[a.alertIndex] - b.table.sortKeys[b.alertIndex])
+    .map((locator) => readAlert(locator, scope.fromSec, lang))
     .filter(({ activeFrom }) => activeFrom === null || activeFrom <= scope.toSec);
 }

@@ -6,7 +6,8 @@ import {
   type TranslatedText,
 } from '@transit/core';
 import { getString } from '../arrays/stringTable';
-import type { AlertData, AlertRecord } from '../realtime/alerts/alertData';
+import type { AlertRecord } from '../realtime/alerts/alertData';
+import type { AlertLocator } from './filterAlerts';
 
 const UNBOUNDED_PERIOD: ActivePeriod = { activeFrom: null, activeTo: null };
 
@@ -16,8 +17,8 @@ function selectLanguage(translatedText: TranslatedText, lang: Language | undefin
 }
 
 /** Reads an alert whose last active period ends after `timeSec`. With `lang`, texts have one language. */
-export function readAlert(data: AlertData, alertIndex: number, timeSec: number, lang?: Language): Alert {
-  const record = JSON.parse(getString(data.records, alertIndex)) as AlertRecord;
+export function readAlert({ table, alertIndex }: AlertLocator, timeSec: number, lang?: Language): Alert {
+  const record = JSON.parse(getString(table.records, alertIndex)) as AlertRecord;
   const period = record.activePeriods.find(({ activeTo }) => activeTo === null || activeTo > timeSec);
   return {
     ...record,

@@ -1,0 +1,22 @@
+import type { AlertEntity } from '../../realtime/alertDecoding/alertEntities';
+import { readGtfsAlert } from '../../realtime/alertDecoding/readGtfsAlert';
+import { createPortalAlertFeed } from '../portalAlertFeed';
+import { buildStationNameIndex, findNamedStationIds } from './alertStations';
+
+/** The entity id changes on each fetch, so it is never used. */
+function getMessageId({ alert }: AlertEntity): string {
+  return alert.url?.translation?.at(0)?.text.match(/messageID=(\w+)/)?.[1] ?? '';
+}
+
+export const NMBS_ALERT_FEED = createPortalAlertFeed({
+  operatorId: 'nmbs',
+  defaultLanguage: 'fr',
+  readAlerts: (entities, source) => {
+    const stationNameIndex = buildStationNameIndex(source.timetable.stops);
+    return entities.map((entity) => {
+      const alert = readGtfsAlert({ ...entity, id: getMessageId(entity) }, source);
+      const stations = findNamedStationIds(stationNameIndex, alert.header).map((stopId) => ({ stopId }));
+      return { ...alert, informedEntities: [...alert.informedEntities, ...stations] };
+    });
+  },
+});

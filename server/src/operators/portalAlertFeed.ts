@@ -1,0 +1,43 @@
+import { MINUTE_SEC, type Language } from '@transit/core';
+import { decodeAlertEntities, type AlertEntity } from '../realtime/alertDecoding/alertEntities';
+import { resolveDuplicateIds } from '../realtime/alertDecoding/alertIds';
+import type { AlertSource } from '../realtime/alertDecoding/readGtfsAlert';
+import type { FeedAlert } from '../realtime/alerts/feedAlert';
+import type { LiveFeed } from '../realtime/liveFeed';
+import { formatPublicId } from '../timetable/publicId';
+import { getPortalFeedPath, PORTAL_SLUGS, stripPortalPrefix, type OperatorId } from './portal';
+
+export const ALERT_INTERVAL_SEC = 5 * MINUTE_SEC;
+
+interface PortalAlertAdapter {
+  operatorId: OperatorId;
+  defaultLanguage: Language;
+  readAlerts: (entities: AlertEntity[], source: AlertSource) => FeedAlert[];
+}
+
+export function createPortalAlertFeed({
+  operatorId,
+  defaultLanguage,
+  readAlerts,
+}: PortalAlertAdapter): LiveFeed {
+  const id = `${operatorId}.alerts`;
+  const entityIdPrefix = `rs:${PORTAL_SLUGS[operatorId]}:`;
+  const getPublicId = (feedId: string): string =>
+    formatPublicId(operatorId, stripPortalPrefix(feedId).replace(entityIdPrefix, ''));
+  const path = getPortalFeedPath(operatorId, 'rt/alert?format=protobuf');
+  return {
+    id,
+    operatorId,
+    endpoints: [{ id, path, kinds: ['alerts'], preferredIntervalSec: ALERT_INTERVAL_SEC }],
+    decode: ({ bodies, timetable, nowSec }) => {
+      const [body] = bodies.values();
+      const alerts = readAlerts(decodeAlertEntities(body.pages[0]), {
+        timetable,
+        nowSec,
+        defaultLanguage,
+        getPublicId,
+      });
+      return { content: { tripUpdates: [], vehicleReports: [], alerts: resolveDuplicateIds(alerts) } };
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { MINUTE_SEC } from '@transit/core';
+import type { FeedEndpoint, FeedInput, LiveFeed } from '../../realtime/liveFeed';
+import { describeDataset } from './live/dataset';
+import { parseVehiclePositions } from './live/vehiclePositions';
+import { parseWaitingTimes } from './live/waitingTimes';
+import { buildTripContent } from './matching/buildTripContent';
+import { matchVehicles, type Assignments } from './matching/matchVehicles';
+import { matchWaitingTimes, type TripPredictions } from './matching/matchWaitingTimes';
+
+/** Each body is matched once. `changedAtSec` identifies the body that the result is from. */
+interface StibState {
+  positions?: { changedAtSec: number; assignments: Assignments };
+  waitingTimes?: { changedAtSec: number; predictions: TripPredictions };
+}
+
+const POSITIONS_ENDPOINT: FeedEndpoint = {
+  id: 'stib.vehiclePositions',
+  kinds: ['vehiclePositions'],
+  preferredIntervalSec: 30,
+  ...describeDataset({ name: 'VehiclePositions', expectedPageCount: 1 }),
+};
+
+const WAITING_TIMES_ENDPOINT: FeedEndpoint = {
+  id: 'stib.waitingTimes',
+  kinds: ['tripUpdates'],
+  preferredIntervalSec: 3 * MINUTE_SEC,
+  ...describeDataset({ name: 'WaitingTimes', expectedPageCount: 4 }),
+};
+
+function updatePositions({ bodies, timetable, previousState }: FeedInput<StibState>): StibState['positions'] {
+  const body = bodies.get(POSITIONS_ENDPOINT.id);
+  const previous = previousState?.positions;
+  if (!body || body.changedAtSec === previous?.changedAtSec) return previous;
+  const poll = { vehicles: parseVehiclePositions(body.pages), observedAtSec: body.changedAtSec };
+  const { assignments } = matchVehicles(poll, timetable, previous?.assignments ?? new Map());
+  return { changedAtSec: body.changedAtSec, assignments };
+}
+
+function updateWaitingTimes(
+  { bodies, timetable, previousState }: FeedInput<StibState>,
+  assignments: Assignments,
+): StibState['waitingTimes'] {
+  const body = bodies.get(WAITING_TIMES_ENDPOINT.id);
+  if (!body) return undefined;
+  if (body.changedAtSec === previousState?.waitingTimes?.changedAtSec) return previousState.waitingTimes;
+  const predictions = matchWaitingTimes(parseWaitingTimes(body.pages), timetable, assignments);
+  return { changedAtSec: body.changedAtSec, predictions };
+}
+
+/** STIB publishes neither trip ids nor vehicle ids, so this adapter infers the trips. */
+export const STIB_TRIP_FEED: LiveFeed<StibState> = {
+  id: 'stib.trips',
+  operatorId: 'stib',
+  endpoints: [POSITIONS_ENDPOINT, WAITING_TIMES_ENDPOINT],
+  decode: (input) => {
+    const positions = updatePositions(input);
+    const assignments = positions?.assignments ?? new Map();
+    const waitingTimes = updateWaitingTimes(input, assignments);
+    return {
+      content: buildTripContent(
+        input.timetable,
+        assignments,
+        waitingTimes?.predictions ?? new Map(),
+        input.nowSec,
+      ),
+      state: { positions, waitingTimes },
+    };
+  },
+};

@@ -1,0 +1,44 @@
+import type { TranslatedText } from '@transit/core';
+import { compile } from 'html-to-text';
+
+const MAX_DERIVED_HEADER_LENGTH = 80;
+
+/** A first sentence shorter than 20 characters ("Works.") says too little, so the next one is included. */
+const FIRST_SENTENCE_PATTERN = /^.{20,}?(?=[.!?](?:\s|$))|^.*/;
+
+const convertHtml = compile({
+  wordwrap: false,
+  preserveNewlines: true,
+  limits: { maxDepth: 50 },
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'hr', format: 'lineBreak' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'td', 'th'].map((selector) => ({ selector, format: 'block' })),
+  ],
+});
+
+/** Omits a language whose result is empty. */
+export function mapTranslations(
+  translatedText: TranslatedText,
+  transform: (text: string, language: string) => string,
+): TranslatedText {
+  const entries = Object.entries(translatedText).map(
+    ([language, text]) => [language, transform(text, language)] as const,
+  );
+  return Object.fromEntries(entries.filter(([, text]) => text !== ''));
+}
+
+export function convertToPlainText(html: string): string {
+  return convertHtml(html)
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+/** Returns the first sentence of a plain text description, shortened at a word boundary. */
+export function deriveHeader(description: string): string {
+  const sentence = FIRST_SENTENCE_PATTERN.exec(description)?.[0] ?? '';
+  if (sentence.length <= MAX_DERIVED_HEADER_LENGTH) return sentence;
+  return `${sentence.slice(0, MAX_DERIVED_HEADER_LENGTH).replace(/[\s,]+\S*$/, '')}…`;
+}
