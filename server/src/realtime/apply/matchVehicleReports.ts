@@ -4,7 +4,7 @@ import type { TripDescriptor, VehicleReport } from '../feedContent';
 import { getTripKey, type TripIdentity, type TripKey } from '../liveTrips/tripKey';
 import { matchTripInstance } from './matchTrip';
 
-export type MatchedReport = Omit<VehicleReport, 'trip'> & { timestampSec: number };
+export type MatchedReport = Omit<VehicleReport, 'trip'> & { trip: TripIdentity; timestampSec: number };
 
 export type VehicleTable = Map<TripKey, MatchedReport>;
 
@@ -37,12 +37,13 @@ export function matchVehicleReports(
   receivedAtSec: number,
 ): VehicleTable {
   const table: VehicleTable = new Map();
-  for (const { trip, ...report } of reports) {
-    const identity = findTripIdentity(timetable, trip, feedTimestampSec);
+  for (const report of reports) {
+    const identity = findTripIdentity(timetable, report.trip, feedTimestampSec);
     if (!identity || (report.coordinate && !isInBounds(report.coordinate, PLAUSIBLE_BOUNDS))) continue;
     const key = getTripKey(timetable, identity);
     const timestampSec = Math.min(report.timestampSec ?? feedTimestampSec, receivedAtSec);
-    if (timestampSec >= (table.get(key)?.timestampSec ?? 0)) table.set(key, { ...report, timestampSec });
+    if (timestampSec >= (table.get(key)?.timestampSec ?? 0))
+      table.set(key, { ...report, trip: identity, timestampSec });
   }
   return table;
 }

@@ -1,5 +1,6 @@
 /** Stops that the timetable does not have for a trip: those of a diversion and those of an added trip. */
 import { DAY_SEC } from '@transit/core';
+import type { StopIndex } from '../../timetable/indexes';
 import type { StopTable } from '../../timetable/stopTable';
 import type { StopTimeEvent, StopTimeUpdate } from '../feedContent';
 import { isServed, type LiveStopTime } from '../liveTrips/liveTrip';
@@ -17,17 +18,29 @@ function findTimedEvent(
   return { timeSec: event.timeSec, delaySec: findPlausibleDelaySec(event.delaySec) ?? 0 };
 }
 
-/** Returns nothing unless `update` names a known member stop and an absolute time. */
+/** A stop time needs a member stop. For a station, that member's platform code is not shown. */
+function findMemberIndex(stops: StopTable, stopIndex: StopIndex): StopIndex | undefined {
+  const memberIndexes = stops
+    .getMemberIndexes(stopIndex)
+    .filter((memberIndex) => stops.getOperatorId(memberIndex) === stops.getOperatorId(stopIndex));
+  return (
+    memberIndexes.find((memberIndex) => stops.getPlatformCode(memberIndex) === null) ?? memberIndexes.at(0)
+  );
+}
+
+/** Returns nothing unless `update` names a known stop and an absolute time. */
 export function createUnscheduledStopTime(
   stops: StopTable,
   update: StopTimeUpdate,
   feedTimestampSec: number,
 ): Omit<LiveStopTime, 'stopSequence'> | undefined {
   const stopId = update.assignedStopId ?? update.stopId;
-  const stopIndex = stopId === undefined ? undefined : stops.findIndex(stopId);
+  const namedStopIndex = stopId === undefined ? undefined : stops.findIndex(stopId);
+  if (namedStopIndex === undefined) return undefined;
+  const stopIndex = findMemberIndex(stops, namedStopIndex);
   const departure =
     findTimedEvent(update.departure, feedTimestampSec) ?? findTimedEvent(update.arrival, feedTimestampSec);
-  if (stopIndex === undefined || stops.isGroup(stopIndex) || !departure) return undefined;
+  if (stopIndex === undefined || !departure) return undefined;
 
   const arrival = findTimedEvent(update.arrival, feedTimestampSec) ?? departure;
   const isSkipped = update.relationship === 'skipped';
@@ -44,7 +57,7 @@ export function createUnscheduledStopTime(
     departureDelaySec: isSkipped ? null : departure.delaySec,
     arrivalSec: arrival.timeSec,
     departureSec: departure.timeSec,
-    unlistedPlatformCode: update.platformCode ?? null,
+    unlistedPlatformCode: update.platformCode ?? (stopIndex === namedStopIndex ? null : ''),
   };
 }
 

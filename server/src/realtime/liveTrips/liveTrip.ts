@@ -23,7 +23,7 @@ export interface LiveStopTime {
   /** The live time, else the scheduled time, moved where needed so that times never decrease over served stops. */
   arrivalSec: number;
   departureSec: number;
-  /** Set when the live platform has no member stop. Read platforms with `getPlatformCodes`. */
+  /** Replaces the platform code of `stopIndex`; empty for an unknown platform. See `getPlatformCodes`. */
   unlistedPlatformCode: string | null;
 }
 
@@ -89,7 +89,7 @@ export function getPlatformCodes(
   stopTime: LiveStopTime,
 ): Pick<Departure, 'platformCode' | 'scheduledPlatformCode'> {
   return {
-    platformCode: stopTime.unlistedPlatformCode ?? stops.getPlatformCode(stopTime.stopIndex),
+    platformCode: (stopTime.unlistedPlatformCode ?? stops.getPlatformCode(stopTime.stopIndex)) || null,
     scheduledPlatformCode: stops.getPlatformCode(stopTime.scheduledStopIndex),
   };
 }

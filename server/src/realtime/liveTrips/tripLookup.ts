@@ -48,6 +48,13 @@ export function getLiveTrip(context: TripContext, instance: TripInstance): LiveT
   );
 }
 
+export function findTripByIdentity(context: TripContext, identity: TripIdentity): LiveTrip | undefined {
+  const { tripIndex, serviceDay, overrides } = identity;
+  return tripIndex === null || overrides?.addedTripId !== undefined
+    ? findUpdatedTrip(context, identity)
+    : getLiveTrip(context, { tripIndex, serviceDay });
+}
+
 function findAddedTrip(
   context: TripContext,
   addedTripId: string,

@@ -1,0 +1,86 @@
+import {
+  DAY_SEC,
+  formatIsoTime,
+  MINUTE_SEC,
+  type Departure,
+  type DeparturesQuery,
+  type DeparturesResponse,
+} from '@transit/core';
+import { getAlertReferences } from '../alerts/alertReferences';
+import { findAlerts } from '../alerts/findAlerts';
+import { createLiveResponse } from '../realtime/liveResponse';
+import { describeTrip, getPlatformCodes, isServed } from '../realtime/liveTrips/liveTrip';
+import type { QueryContext } from '../realtime/queryContext';
+import type { StopIndex } from '../timetable/indexes';
+import { UnknownIdError } from '../timetable/queryErrors';
+import type { Timetable } from '../timetable/timetable';
+import { findDepartures, type LiveDeparture } from './findDepartures';
+
+const WINDOW_SEC = 90 * MINUTE_SEC;
+
+/** Longer than the summer holidays, during which some stops have no service. */
+const NEXT_DEPARTURE_HORIZON_SEC = 128 * DAY_SEC;
+
+/** Doubles the range each time, so that a busy stop at night does not collect a whole day of departures. */
+function findNextDeparture(
+  context: QueryContext,
+  stopIndex: StopIndex,
+  startSec: number,
+): LiveDeparture | undefined {
+  for (let lengthSec = WINDOW_SEC; lengthSec <= NEXT_DEPARTURE_HORIZON_SEC; lengthSec *= 2) {
+    const departures = findDepartures(context, stopIndex, { startSec, endSec: startSec + lengthSec });
+    const departure = departures.find(({ stopTime }) => isServed(stopTime));
+    if (departure) return departure;
+  }
+  return undefined;
+}
+
+function formatDeparture(timetable: Timetable, { trip, stopTime }: LiveDeparture): Departure {
+  return {
+    ...describeTrip(timetable, trip, stopTime),
+    stopId: timetable.stops.getId(stopTime.stopIndex),
+    stopSequence: stopTime.stopSequence,
+    ...getPlatformCodes(timetable, stopTime),
+    status: stopTime.status,
+    scheduledTime: formatIsoTime(stopTime.scheduledDepartureSec),
+    delaySec: stopTime.departureDelaySec,
+  };
+}
+
+export function getDepartures(
+  context: QueryContext,
+  stopId: string,
+  query: DeparturesQuery = {},
+): DeparturesResponse {
+  const { timetable } = context;
+  const stopIndex = timetable.stops.findIndex(stopId);
+  if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
+
+  const startSec = query.time ?? context.nowSec;
+  const endSec = startSec + WINDOW_SEC;
+  const allDepartures = findDepartures(context, stopIndex, { startSec, endSec });
+  const departures = allDepartures.slice(0, query.limit);
+  const hasService = allDepartures.some(({ stopTime }) => isServed(stopTime));
+  const nextDeparture = hasService ? undefined : findNextDeparture(context, stopIndex, endSec);
+
+  const stopIndexes = timetable.stops.getMemberIndexes(stopIndex);
+  const alerts = findAlerts(context, { stopIndexes, fromSec: startSec, toSec: endSec }, query.lang);
+  const alertReferences = getAlertReferences(timetable, alerts);
+  const listedDepartures = nextDeparture ? [...departures, nextDeparture] : departures;
+  const stops = timetable.stops.getStops([
+    stopIndex,
+    ...listedDepartures.map(({ stopTime }) => stopTime.stopIndex),
+    ...alertReferences.stopIndexes,
+  ]);
+  return {
+    ...createLiveResponse(context, stops[0].operatorIds),
+    departures: departures.map((departure) => formatDeparture(timetable, departure)),
+    nextDeparture: nextDeparture ? formatDeparture(timetable, nextDeparture) : null,
+    alerts,
+    routes: timetable.routes.getRoutes([
+      ...listedDepartures.map(({ trip }) => trip.routeIndex),
+      ...alertReferences.routeIndexes,
+    ]),
+    stops,
+  };
+}

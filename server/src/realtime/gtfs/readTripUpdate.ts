@@ -1,0 +1,63 @@
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import type { StopTimeEvent, StopTimeUpdate, TripUpdate } from '../feedContent';
+import { findEpochSec, findNumber } from './feedMessage';
+import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescriptor';
+
+const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
+const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+
+/** Any other value means `scheduled`. That includes UNSCHEDULED, which marks a run of `frequencies.txt`. */
+const TRIP_RELATIONSHIPS: Partial<Record<number, TripUpdate['relationship']>> = {
+  [TripRelationship.ADDED]: 'added',
+  [TripRelationship.NEW]: 'added',
+  [TripRelationship.CANCELED]: 'cancelled',
+  [TripRelationship.DELETED]: 'deleted',
+  [TripRelationship.DUPLICATED]: 'duplicated',
+  [TripRelationship.REPLACEMENT]: 'replacement',
+};
+
+const STOP_RELATIONSHIPS: Partial<Record<number, StopTimeUpdate['relationship']>> = {
+  [StopRelationship.SKIPPED]: 'skipped',
+  [StopRelationship.NO_DATA]: 'noData',
+};
+
+function readEvent(
+  event: transit_realtime.TripUpdate.IStopTimeEvent | null | undefined,
+): StopTimeEvent | undefined {
+  if (!event) return undefined;
+  const timeSec = findEpochSec(event.time);
+  const scheduledSec = findEpochSec(event.scheduledTime);
+  const delaySec = timeSec && scheduledSec ? timeSec - scheduledSec : findNumber(event, 'delay');
+  return { timeSec, delaySec };
+}
+
+function readStopTimeUpdate(
+  update: transit_realtime.TripUpdate.IStopTimeUpdate,
+  toPublicId: IdMapper,
+): StopTimeUpdate {
+  return {
+    relationship:
+      STOP_RELATIONSHIPS[update.scheduleRelationship ?? StopRelationship.SCHEDULED] ?? 'scheduled',
+    stopSequence: findNumber(update, 'stopSequence'),
+    stopId: findPublicId(update.stopId, toPublicId),
+    assignedStopId: findPublicId(update.stopTimeProperties?.assignedStopId, toPublicId),
+    arrival: readEvent(update.arrival),
+    departure: readEvent(update.departure),
+  };
+}
+
+export function readTripUpdate(update: transit_realtime.ITripUpdate, toPublicId: IdMapper): TripUpdate {
+  const { trip, tripProperties } = update;
+  const headsign = tripProperties?.tripHeadsign;
+  return {
+    trip: readTripDescriptor(trip, toPublicId),
+    relationship: TRIP_RELATIONSHIPS[trip.scheduleRelationship ?? TripRelationship.SCHEDULED] ?? 'scheduled',
+    duplicate: tripProperties?.tripId ? readTripDescriptor(tripProperties, toPublicId) : undefined,
+    headsigns: headsign ? { headsign, headsignNl: null, headsignFr: null } : undefined,
+    shortName: tripProperties?.tripShortName || undefined,
+    delaySec: findNumber(update, 'delay'),
+    stopTimeUpdates: (update.stopTimeUpdate ?? []).map((stopUpdate) =>
+      readStopTimeUpdate(stopUpdate, toPublicId),
+    ),
+  };
+}

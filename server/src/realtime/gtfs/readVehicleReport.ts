@@ -1,0 +1,29 @@
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import type { VehicleReport } from '../feedContent';
+import { findEpochSec, findNumber } from './feedMessage';
+import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescriptor';
+
+const { STOPPED_AT } = bindings.transit_realtime.VehiclePosition.VehicleStopStatus;
+
+function findBearing(position: transit_realtime.IPosition): number | undefined {
+  const bearing = findNumber(position, 'bearing');
+  return bearing !== undefined && bearing >= 0 && bearing <= 360 ? bearing : undefined;
+}
+
+/** Returns nothing for a vehicle that is on no trip. */
+export function readVehicleReport(
+  vehicle: transit_realtime.IVehiclePosition,
+  toPublicId: IdMapper,
+): VehicleReport | undefined {
+  const { trip, position } = vehicle;
+  if (!trip?.tripId) return undefined;
+  return {
+    trip: readTripDescriptor(trip, toPublicId),
+    timestampSec: findEpochSec(vehicle.timestamp),
+    coordinate: position ? { lat: position.latitude, lon: position.longitude } : undefined,
+    bearing: position ? findBearing(position) : undefined,
+    currentStopSequence: findNumber(vehicle, 'currentStopSequence'),
+    currentStopId: findPublicId(vehicle.stopId, toPublicId),
+    isAtStop: vehicle.currentStatus === STOPPED_AT,
+  };
+}

@@ -1,0 +1,122 @@
+import { getEpochSec, type Clock } from '@transit/core';
+import type { BaseLogger } from 'pino';
+import type { FeedApi } from '../liveFeed';
+import type { RealtimeService } from '../service/realtimeService';
+import { DEFAULT_FETCH_LIMITS, fetchPages, type FetchLimits } from './fetchPages';
+import { getErrorCode, PollError } from './pollError';
+import { PollSchedule, type PollTarget } from './pollSchedule';
+import { PollStatistics, type RequestCount } from './pollStatistics';
+
+const TICK_INTERVAL_MS = 1000;
+
+interface FeedPollerOptions {
+  apis: readonly FeedApi[];
+  clock: Clock;
+  logger: Pick<BaseLogger, 'info' | 'warn'>;
+  limits?: Partial<FetchLimits>;
+}
+
+interface PollCounters {
+  /** Since start-up. */
+  requests: RequestCount[];
+  /** `usedCount` covers the last 24 hours. */
+  quotas: { apiId: string; usedCount: number; dailyQuota: number }[];
+}
+
+/** Fetches the live feeds for the attached service. It outlives snapshots, and so do its quota and pauses. */
+export class FeedPoller {
+  private readonly schedules: PollSchedule[];
+  private readonly statistics: PollStatistics;
+  private readonly runningPolls = new Map<PollTarget, Promise<void>>();
+  private service: RealtimeService | undefined;
+  private timer: NodeJS.Timeout | undefined;
+
+  constructor(private readonly options: FeedPollerOptions) {
+    this.schedules = options.apis.filter(({ key }) => key !== undefined).map((api) => new PollSchedule(api));
+    this.statistics = new PollStatistics(options.logger);
+  }
+
+  /** Resolves once `service` has the live data of the previously attached service. It sends no request. */
+  async attach(service: RealtimeService): Promise<void> {
+    const previousService = this.service;
+    this.service = service;
+    if (previousService) await service.rebuildFrom(previousService);
+  }
+
+  /** Polls every feed at once, then each on its interval. */
+  start(): void {
+    this.timer = setInterval(() => void this.pollDue(), TICK_INTERVAL_MS);
+    void this.pollDue();
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.timer);
+    await Promise.all(this.runningPolls.values());
+  }
+
+  pollDue(): Promise<void> {
+    return this.pollTargetsDueBy(this.getNowSec());
+  }
+
+  /** Polls regardless of the intervals, but within the quota and any `Retry-After`. */
+  async pollAll(): Promise<void> {
+    await Promise.all(this.runningPolls.values());
+    await this.pollTargetsDueBy(Infinity);
+    await Promise.all(this.runningPolls.values());
+  }
+
+  getCounters(): PollCounters {
+    return {
+      requests: this.statistics.getRequestCounts(),
+      quotas: this.schedules.map(({ api, quota }) => ({
+        apiId: api.id,
+        usedCount: quota.countUsed(this.getNowSec()),
+        dailyQuota: api.dailyQuota,
+      })),
+    };
+  }
+
+  private async pollTargetsDueBy(dueSec: number): Promise<void> {
+    const { service } = this;
+    const nowSec = this.getNowSec();
+    const polls: Promise<void>[] = [];
+    for (const schedule of this.schedules) {
+      for (const target of schedule.targets) {
+        if (target.nextPollAtSec > dueSec || this.runningPolls.has(target)) continue;
+        if (!service?.hasOperator(target.feed.operatorId) || schedule.isPaused(target, nowSec)) continue;
+        schedule.recordStart(target, service, nowSec);
+        const poll = this.pollTarget(schedule, target).finally(() => this.runningPolls.delete(target));
+        this.runningPolls.set(target, poll);
+        polls.push(poll);
+      }
+    }
+    await Promise.all(polls);
+  }
+
+  private async pollTarget(schedule: PollSchedule, target: PollTarget): Promise<void> {
+    const { feed, endpoint } = target;
+    const limits = { ...DEFAULT_FETCH_LIMITS, ...this.options.limits };
+    let requestCount = 0;
+    try {
+      const pages = await fetchPages(schedule.api, endpoint, limits, () => {
+        schedule.consumeQuota(this.getNowSec());
+        requestCount++;
+      });
+      // The service is read after the fetch, during which a snapshot switch can have replaced it.
+      const outcome = await this.service?.applyBody(feed, endpoint, pages);
+      schedule.recordSuccess(target, pages.length);
+      if (outcome) this.statistics.recordSuccess(endpoint.id, outcome, requestCount);
+    } catch (error) {
+      const pollError =
+        error instanceof PollError
+          ? error
+          : new PollError('invalidBody', `Decoding failed with ${getErrorCode(error)}`);
+      schedule.recordFailure(target, pollError, this.getNowSec());
+      this.statistics.recordFailure(endpoint.id, pollError, requestCount);
+    }
+  }
+
+  private getNowSec(): number {
+    return getEpochSec(this.options.clock);
+  }
+}

@@ -1,0 +1,106 @@
+import { DAY_SEC, MINUTE_SEC } from '@transit/core';
+import type { FeedApi, FeedEndpoint, LiveFeed } from '../liveFeed';
+import type { RealtimeService } from '../service/realtimeService';
+import { PollError, type PollFault } from './pollError';
+import { getPollInterval, type PollDemand } from './pollIntervals';
+import { RequestQuota } from './requestQuota';
+import { parseRetryAfter } from './retryAfter';
+
+/** Covers the predictions before an operator's first trip and the delay of its last one. */
+const SERVICE_MARGIN_SEC = 30 * MINUTE_SEC;
+
+const RETRY_DELAY_SEC = 30;
+const RETRY_QUOTA_SHARE = 0.02;
+const TRANSIENT_FAULTS: readonly PollFault[] = ['timeout', 'networkError', 'httpError', 'invalidBody'];
+
+export interface PollTarget {
+  feed: LiveFeed;
+  endpoint: FeedEndpoint;
+  requestsPerPoll: number;
+  nextPollAtSec: number;
+  /** The last second of a pause that `Retry-After` asked for. */
+  pausedUntilSec: number;
+  hasFailed: boolean;
+}
+
+/** Decides when each endpoint of one API is polled. It sends no requests. */
+export class PollSchedule {
+  readonly targets: readonly PollTarget[];
+  readonly quota: RequestQuota;
+  private readonly retryQuota: RequestQuota;
+  private readonly plannedRequestCount: number;
+
+  constructor(readonly api: FeedApi) {
+    const retryCount = Math.floor(api.dailyQuota * RETRY_QUOTA_SHARE);
+    this.quota = new RequestQuota(api.dailyQuota);
+    this.retryQuota = new RequestQuota(retryCount);
+    this.plannedRequestCount = api.dailyQuota - retryCount;
+    this.targets = api.feeds.flatMap((feed) =>
+      feed.endpoints.map((endpoint) => ({
+        feed,
+        endpoint,
+        requestsPerPoll: endpoint.paging?.expectedPageCount ?? 1,
+        nextPollAtSec: 0,
+        pausedUntilSec: 0,
+        hasFailed: false,
+      })),
+    );
+  }
+
+  /** A pause for one operator's feed leaves the others running. Pauses for two operators show that the key is limited. */
+  isPaused(target: PollTarget, nowSec: number): boolean {
+    const pausedTargets = this.targets.filter(({ pausedUntilSec }) => pausedUntilSec >= nowSec);
+    return (
+      pausedTargets.includes(target) || new Set(pausedTargets.map(({ feed }) => feed.operatorId)).size > 1
+    );
+  }
+
+  consumeQuota(nowSec: number): void {
+    if (!this.quota.tryConsume(nowSec)) {
+      throw new PollError('quotaExhausted', `${this.api.dailyQuota} requests were sent in the last 24 hours`);
+    }
+  }
+
+  recordStart(target: PollTarget, service: RealtimeService, nowSec: number): void {
+    const interval = getPollInterval(
+      target.endpoint,
+      this.getDemands(service, nowSec),
+      this.plannedRequestCount,
+    );
+    const isRunning = service.serviceHours.isRunning(target.feed.operatorId, nowSec, SERVICE_MARGIN_SEC);
+    target.nextPollAtSec = nowSec + (isRunning ? interval.runningIntervalSec : interval.idleIntervalSec);
+  }
+
+  recordSuccess(target: PollTarget, pageCount: number): void {
+    target.hasFailed = false;
+    target.requestsPerPoll = Math.max(pageCount, target.endpoint.paging?.expectedPageCount ?? 1);
+  }
+
+  /** The first of a run of transient faults is retried early: two long intervals would leave the feed stale. */
+  recordFailure(target: PollTarget, { fault, retryAfter }: PollError, nowSec: number): void {
+    const retryAfterSec = retryAfter === undefined ? undefined : parseRetryAfter(retryAfter, nowSec);
+    const retryAtSec = nowSec + RETRY_DELAY_SEC;
+    const isRetryUseful =
+      !target.hasFailed && TRANSIENT_FAULTS.includes(fault) && retryAtSec < target.nextPollAtSec;
+    target.hasFailed = true;
+    if (retryAfterSec !== undefined) target.pausedUntilSec = nowSec + retryAfterSec;
+    else if (isRetryUseful && this.retryQuota.tryConsume(nowSec, target.requestsPerPoll))
+      target.nextPollAtSec = retryAtSec;
+  }
+
+  /** Takes the busier of the last and the next 24 hours, because the quota holds for every such window. */
+  private getDemands(service: RealtimeService, nowSec: number): PollDemand[] {
+    const windows = [nowSec - DAY_SEC, nowSec].map((startSec) => ({ startSec, endSec: startSec + DAY_SEC }));
+    return this.targets
+      .filter(({ feed }) => service.hasOperator(feed.operatorId))
+      .map(({ feed, endpoint, requestsPerPoll }) => ({
+        endpoint,
+        requestsPerPoll,
+        runningSec: Math.max(
+          ...windows.map((window) =>
+            service.serviceHours.getRunningSec(feed.operatorId, window, SERVICE_MARGIN_SEC),
+          ),
+        ),
+      }));
+  }
+}

@@ -1,0 +1,36 @@
+import type { AppliedFeed } from '../apply/applyFeedContent';
+import { isStale } from '../feedAge';
+import type { FeedBodies, FeedBody, LiveFeed } from '../liveFeed';
+import type { FeedRecord } from '../realtimeState';
+import type { ProcessedFeed } from './feedProcessor';
+
+/** The last usable bodies of a feed, and what they gave. */
+export interface AcceptedFeed extends ProcessedFeed {
+  bodies: FeedBodies;
+}
+
+export function hasSamePages(body: FeedBody | undefined, pages: readonly Uint8Array[]): boolean {
+  return (
+    body?.pages.length === pages.length &&
+    pages.every((page, index) => Buffer.compare(page, body.pages[index]) === 0)
+  );
+}
+
+/** A cache can serve an older body than the last one. A stale body must not withdraw a known cancellation. */
+export function isOutdated(candidate: AppliedFeed, accepted: AppliedFeed, nowSec: number): boolean {
+  if (candidate.timestampSec < accepted.timestampSec) return true;
+  return accepted.cancellationTable !== undefined && isStale(candidate.timestampSec, nowSec);
+}
+
+export function createFeedRecord(
+  feed: LiveFeed,
+  isEnabled: boolean,
+  accepted: AcceptedFeed | undefined,
+): FeedRecord {
+  const timestamps = feed.endpoints.flatMap((endpoint) => {
+    const body = accepted?.bodies.get(endpoint.id);
+    const timestampSec = accepted && body ? Math.min(accepted.applied.timestampSec, body.changedAtSec) : null;
+    return endpoint.kinds.map((kind) => ({ kind, timestampSec }));
+  });
+  return { operatorId: feed.operatorId, isEnabled, timestamps, applied: accepted?.applied };
+}

@@ -1,0 +1,59 @@
+/** Decodes a feed's bodies and applies them to the timetable: the expensive step of a poll. */
+import { Piscina } from 'piscina';
+import type { Timetable } from '../../timetable/timetable';
+import { applyFeedContent, type AppliedFeed } from '../apply/applyFeedContent';
+import { isStale } from '../feedAge';
+import type { FeedBodies, LiveFeed } from '../liveFeed';
+
+const WORKER_TIMEOUT_MS = 30_000;
+const WORKER_MAX_HEAP_MB = 768;
+
+interface FeedTask {
+  bodies: FeedBodies;
+  previousState: unknown;
+}
+
+export interface WorkerFeedTask extends FeedTask {
+  feedId: string;
+}
+
+export interface ProcessedFeed {
+  applied: AppliedFeed;
+  adapterState: unknown;
+}
+
+export interface FeedProcessor {
+  processFeed(feed: LiveFeed, task: FeedTask): Promise<ProcessedFeed>;
+  close(): Promise<void>;
+}
+
+export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask): ProcessedFeed {
+  const nowSec = Math.max(...[...task.bodies.values()].map(({ changedAtSec }) => changedAtSec));
+  const bodies = new Map([...task.bodies].filter(([, body]) => !isStale(body.changedAtSec, nowSec)));
+  const { content, state } = feed.decode({ bodies, timetable, nowSec, previousState: task.previousState });
+  return { applied: applyFeedContent(timetable, content, nowSec), adapterState: state };
+}
+
+export function createSameThreadFeedProcessor(timetable: Timetable): FeedProcessor {
+  return {
+    processFeed: (feed, task) => Promise.resolve().then(() => processFeed(timetable, feed, task)),
+    close: () => Promise.resolve(),
+  };
+}
+
+/** The worker holds no state, so nothing is lost when Piscina replaces one that crashed or timed out. */
+export function createWorkerFeedProcessor(workerUrl: URL, timetable: Timetable): FeedProcessor {
+  const pool = new Piscina<WorkerFeedTask, ProcessedFeed>({
+    filename: workerUrl.href,
+    execArgv: ['--import', 'tsx'],
+    workerData: timetable.data,
+    minThreads: 1,
+    maxThreads: 1,
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_MAX_HEAP_MB },
+  });
+  return {
+    processFeed: (feed, task) =>
+      pool.run({ ...task, feedId: feed.id }, { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) }),
+    close: () => pool.destroy(),
+  };
+}

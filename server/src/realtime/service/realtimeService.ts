@@ -1,0 +1,125 @@
+import { getEpochSec, type Clock } from '@transit/core';
+import type { Timetable } from '../../timetable/timetable';
+import type { FeedApi, FeedBodies, FeedEndpoint, LiveFeed } from '../liveFeed';
+import type { QueryContext } from '../queryContext';
+import { createRealtimeState } from '../realtimeState';
+import { createFeedRecord, hasSamePages, isOutdated, type AcceptedFeed } from './acceptedFeed';
+import type { FeedProcessor } from './feedProcessor';
+import { ServiceHours } from './serviceHours';
+
+interface RealtimeServiceOptions {
+  timetable: Timetable;
+  apis: readonly FeedApi[];
+  clock: Clock;
+  /** Closed with the service. */
+  processor: FeedProcessor;
+}
+
+export type BodyOutcome = 'applied' | 'unchanged' | 'outdated';
+
+interface TripUpdateCounts {
+  operatorId: string;
+  matchedCount: number;
+  unmatchedCount: number;
+}
+
+/** Turns feed bodies into the realtime state of one snapshot. */
+export class RealtimeService {
+  readonly serviceHours: ServiceHours;
+  private readonly acceptedFeeds = new Map<LiveFeed, AcceptedFeed>();
+  private context: QueryContext;
+  /** Tasks run one at a time, because each builds on the bodies and adapter state of the one before. */
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly options: RealtimeServiceOptions) {
+    this.serviceHours = new ServiceHours(options.timetable);
+    this.context = this.createContext();
+  }
+
+  /** Feeds also age between polls, so a new second gives a new state. */
+  getContext(): QueryContext {
+    if (this.context.nowSec !== getEpochSec(this.options.clock))
+      this.context = this.createContext(this.context);
+    return this.context;
+  }
+
+  hasOperator(operatorId: string): boolean {
+    return this.options.timetable.datasets.some((dataset) => dataset.operatorId === operatorId);
+  }
+
+  /** Returns the counts of each operator's latest trip update feed. */
+  getTripUpdateCounts(): TripUpdateCounts[] {
+    return [...this.acceptedFeeds]
+      .filter(([feed]) => feed.endpoints.some(({ kinds }) => kinds.includes('tripUpdates')))
+      .map(([{ operatorId }, { applied }]) => ({
+        operatorId,
+        matchedCount: applied.matchedTripUpdateCount,
+        unmatchedCount: applied.unmatchedTripUpdateCount,
+      }));
+  }
+
+  /** Rejects when the body cannot be decoded, and then keeps the feed's previous content. */
+  applyBody(feed: LiveFeed, endpoint: FeedEndpoint, pages: Uint8Array[]): Promise<BodyOutcome> {
+    const nowSec = getEpochSec(this.options.clock);
+    return this.enqueue(async () => {
+      const accepted = this.acceptedFeeds.get(feed);
+      // Only where content is expected to change does an equal body suggest a frozen feed, and keep its age.
+      const isChangeExpected =
+        !endpoint.kinds.includes('alerts') && this.serviceHours.isRunning(feed.operatorId, nowSec);
+      if (isChangeExpected && hasSamePages(accepted?.bodies.get(endpoint.id), pages)) return 'unchanged';
+
+      const bodies = new Map(accepted?.bodies).set(endpoint.id, { pages, changedAtSec: nowSec });
+      const candidate = await this.processBodies(feed, bodies, accepted?.adapterState);
+      if (accepted && isOutdated(candidate.applied, accepted.applied, nowSec)) return 'outdated';
+      this.acceptFeed(feed, candidate);
+      return 'applied';
+    });
+  }
+
+  /** Applies the bodies of `previous` to this snapshot. A feed that fails on it stays down until its next poll. */
+  rebuildFrom(previous: RealtimeService): Promise<void> {
+    return this.enqueue(async () => {
+      await previous.lastTask;
+      await Promise.allSettled(
+        [...previous.acceptedFeeds].map(async ([feed, { bodies }]) =>
+          this.acceptFeed(feed, await this.processBodies(feed, bodies)),
+        ),
+      );
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.lastTask;
+    await this.options.processor.close();
+  }
+
+  private async processBodies(
+    feed: LiveFeed,
+    bodies: FeedBodies,
+    previousState?: unknown,
+  ): Promise<AcceptedFeed> {
+    return { bodies, ...(await this.options.processor.processFeed(feed, { bodies, previousState })) };
+  }
+
+  private acceptFeed(feed: LiveFeed, accepted: AcceptedFeed): void {
+    this.acceptedFeeds.set(feed, accepted);
+    this.context = this.createContext(this.context);
+  }
+
+  private createContext(previous?: QueryContext): QueryContext {
+    const { timetable, apis, clock } = this.options;
+    const nowSec = getEpochSec(clock);
+    const records = apis.flatMap((api) =>
+      api.feeds
+        .filter((feed) => this.hasOperator(feed.operatorId))
+        .map((feed) => createFeedRecord(feed, api.key !== undefined, this.acceptedFeeds.get(feed))),
+    );
+    return { timetable, realtime: createRealtimeState(records, nowSec, previous?.realtime), nowSec };
+  }
+
+  private enqueue<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    const task = this.lastTask.then(runTask);
+    this.lastTask = Promise.allSettled([task]);
+    return task;
+  }
+}
