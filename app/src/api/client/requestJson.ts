@@ -43,21 +43,17 @@ export async function requestJson(
   { apiBaseUrl, fetch }: BackendConnection,
   { path, parameters = {}, etag, signal }: JsonRequest,
 ): Promise<JsonResponse> {
-  // React Native's AbortSignal has neither timeout() nor any().
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timeoutId = setTimeout(abort, REQUEST_TIMEOUT_MS);
-  signal?.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
+  // Unlike AbortSignal.timeout, this timer ends with the request.
+  const timeout = new AbortController();
+  const timeoutId = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
 
   try {
     const response = await fetch(`${apiBaseUrl}${path}${formatQueryString(parameters)}`, {
       headers: etag ? { 'If-None-Match': etag } : {},
-      signal: controller.signal,
+      signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
     });
     return await readResponse(response);
   } finally {
     clearTimeout(timeoutId);
-    signal?.removeEventListener('abort', abort);
   }
 }

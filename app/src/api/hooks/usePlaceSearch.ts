@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { getStopName, MAX_SEARCH_TEXT_LENGTH } from '@transit/core';
-import type { Language, Place, PlacesResponse, Stop } from '@transit/core';
+import { MAX_SEARCH_TEXT_LENGTH, type PlacesResponse } from '@transit/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../services/servicesContext';
 import { useLanguage } from '../../storage/storageHooks';
+import { convertStopToPlace } from '../client/stopPlace';
 import { isConnectionFailure, useQueryState, type QueryState } from '../queryState';
 import { useStopCacheQuery } from './useStopCacheQuery';
 
@@ -25,20 +25,6 @@ function useDebouncedText(text: string): string {
     return () => clearTimeout(timeoutId);
   }, [text]);
   return debouncedText;
-}
-
-export function convertStopToPlace(stop: Stop, language: Language): Place {
-  return {
-    type: 'stop',
-    name: getStopName(stop, language),
-    municipality: stop.municipality,
-    postcode: null,
-    lat: stop.lat,
-    lon: stop.lon,
-    stopId: stop.id,
-    matchedAlias: null,
-    isMunicipality: false,
-  };
 }
 
 /** Keeps the previous results until new ones arrive. Without a connection it searches the cached stops. */

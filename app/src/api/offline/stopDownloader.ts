@@ -13,10 +13,6 @@ const BRUSSELS_CENTER: Coordinate = { lat: 50.846, lon: 4.352 };
 
 const unvalidatedStopsSchema = z.object({ stops: z.array(z.unknown()) });
 
-function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The stop download was aborted');
-}
-
 /** Fills the stop cache one portion at a time. An interrupted download resumes at the missing portions. */
 export class StopDownloader {
   /** The cells nearest to this coordinate are downloaded first. */
@@ -69,13 +65,13 @@ export class StopDownloader {
       this.onPortionChange(portion);
     }
     // After a cache reset the portion's earlier batches are gone, so it must not count as complete.
-    throwIfAborted(signal);
+    signal.throwIfAborted();
     await this.repository.saveVersion(portion, { snapshotVersion, etag });
   }
 
   private async saveInBatches(stops: unknown[], snapshotVersion: string, signal: AbortSignal): Promise<void> {
     for (let startIndex = 0; startIndex < stops.length; startIndex += STOP_BATCH_SIZE) {
-      throwIfAborted(signal);
+      signal.throwIfAborted();
       const batch = stopsResponseSchema.parse({
         stops: stops.slice(startIndex, startIndex + STOP_BATCH_SIZE),
       });

@@ -1,0 +1,34 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+/** These packages publish only ES modules, JSX or TypeScript. */
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@gorhom',
+  '@legendapp',
+  '@maplibre',
+  '@nanostores',
+  '@react-native',
+  '@react-navigation',
+  '@sayem314',
+  'cheap-ruler',
+  'lucide-react-native',
+  'nanostores',
+  'react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { ...reactNativePreset.haste, defaultPlatform: platform },
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeLibraries.ts'],
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

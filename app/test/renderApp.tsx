@@ -1,0 +1,11 @@
+import type { InitialState } from '@react-navigation/native';
+import { App } from '../src/App';
+import { renderRoot, type RenderOptions, type TestApp } from './renderWithRuntime';
+
+/** Renders the whole app on fake services, real SQL and the fixtures' backend. */
+export function renderApp({
+  initialState,
+  ...options
+}: RenderOptions & { initialState?: InitialState } = {}): Promise<TestApp> {
+  return renderRoot((runtime) => <App runtime={runtime} initialState={initialState} />, options);
+}
