@@ -1,0 +1,29 @@
+import { BELGIUM_BOUNDS, widenBoundsToGrid, type BoundingBox } from '@transit/core';
+import type { MapFocus, MapViewport } from './viewport';
+
+export const MIN_ZOOM = 5;
+export const MAX_ZOOM = 19;
+/** Below this zoom the map has only stations and trains. */
+export const ALL_STOPS_ZOOM = 10;
+/** From this zoom stops are discs, and vehicles have a line number and a heading. */
+export const STREET_ZOOM = 13;
+export const STOP_NAME_ZOOM = 14;
+export const MEMBER_STOP_ZOOM = 15;
+
+export const COUNTRY_FOCUS: MapFocus = {
+  key: 'country',
+  coordinates: [
+    { lat: BELGIUM_BOUNDS.south, lon: BELGIUM_BOUNDS.west },
+    { lat: BELGIUM_BOUNDS.north, lon: BELGIUM_BOUNDS.east },
+  ],
+  marginPoints: 8,
+};
+
+/**
+ * Returns the area whose stops and vehicles to load, or null at country zoom.
+ * Its grid grows with the viewport, so that a small pan loads nothing new.
+ */
+export function findLoadingBounds({ bounds, zoom }: MapViewport): BoundingBox | null {
+  if (zoom < ALL_STOPS_ZOOM) return null;
+  return widenBoundsToGrid(bounds, 2 ** Math.max(0, STREET_ZOOM - Math.ceil(zoom)));
+}

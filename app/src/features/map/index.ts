@@ -1,0 +1,3 @@
+export { getItineraryFocus } from './paths/itineraryFeatures';
+export { ItineraryOverlay } from './paths/ItineraryOverlay';
+export { TransitMap } from './TransitMap';

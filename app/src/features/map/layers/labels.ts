@@ -1,0 +1,35 @@
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Theme, ThemeName } from '../../../ui';
+
+type SymbolLayerStyle = Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'>;
+
+/** The base map's land colour. */
+export const LAND_COLORS: Record<ThemeName, string> = { light: '#F4F3EE', dark: '#191C21' };
+
+/** The glyph stacks that the backend serves. */
+export const MAP_FONTS = { regular: ['Inter Regular'], semibold: ['Inter SemiBold'], bold: ['Inter Bold'] };
+
+/** The opacity of stops and vehicles behind a selected route. */
+export const FADED_OPACITY = 0.25;
+
+/** Writes a point's `name` property on whichever side of it has room. */
+export function buildNameLabel(
+  { name, colors }: Theme,
+  font: string[],
+  offsetEms: number = 0.9,
+): SymbolLayerStyle {
+  return {
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': font,
+      'text-size': 12,
+      'text-line-height': 1.15,
+      'text-max-width': 11,
+      'text-variable-anchor': ['left', 'right'],
+      'text-radial-offset': offsetEms,
+      'text-justify': 'auto',
+    },
+    paint: { 'text-color': colors.text, 'text-halo-color': LAND_COLORS[name], 'text-halo-width': 1.5 },
+  };
+}

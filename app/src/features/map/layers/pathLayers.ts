@@ -1,0 +1,55 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapLayer } from '../../../services/map';
+import type { Theme } from '../../../ui';
+import { buildNameLabel, MAP_FONTS } from './labels';
+
+export type PathPart = 'transit' | 'walk' | 'stop';
+
+const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+function matchPart(part: PathPart): ExpressionSpecification {
+  return ['==', ['get', 'part'], part];
+}
+
+/** The lines and stops of a trip or an itinerary. */
+export function buildPathLayers(theme: Theme, idPrefix: string): MapLayer[] {
+  return [
+    {
+      id: `${idPrefix}-casings`,
+      type: 'line',
+      filter: matchPart('transit'),
+      layout: ROUND_LINE,
+      paint: { 'line-color': ['get', 'casingColor'], 'line-width': 7.5 },
+    },
+    {
+      id: `${idPrefix}-lines`,
+      type: 'line',
+      filter: matchPart('transit'),
+      layout: ROUND_LINE,
+      paint: { 'line-color': ['get', 'color'], 'line-width': 5 },
+    },
+    {
+      id: `${idPrefix}-walks`,
+      type: 'line',
+      filter: matchPart('walk'),
+      layout: ROUND_LINE,
+      paint: { 'line-color': theme.colors.secondary, 'line-width': 4, 'line-dasharray': [0, 1.8] },
+    },
+    {
+      id: `${idPrefix}-stops`,
+      type: 'circle',
+      filter: matchPart('stop'),
+      paint: {
+        'circle-radius': ['case', ['==', ['get', 'isEmphasized'], true], 5, 3.2],
+        'circle-color': theme.colors.card,
+        'circle-stroke-width': ['case', ['==', ['get', 'isEmphasized'], true], 3.5, 2.2],
+        'circle-stroke-color': ['get', 'color'],
+      },
+    },
+    {
+      id: `${idPrefix}-stop-names`,
+      filter: ['has', 'name'],
+      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1),
+    },
+  ];
+}

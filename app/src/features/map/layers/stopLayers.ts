@@ -1,0 +1,139 @@
+import type { MapLayer } from '../../../services/map';
+import type { Theme } from '../../../ui';
+import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
+import { buildNameLabel, FADED_OPACITY, MAP_FONTS } from './labels';
+
+const STATION_NAME_ZOOM = 12;
+
+export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
+export const PRESSABLE_STOP_LAYER_IDS = ['station-discs', 'stop-clusters', 'stop-discs', 'member-stop-discs'];
+
+export function buildStationLayers(theme: Theme, isFaded: boolean): MapLayer[] {
+  const opacity = isFaded ? FADED_OPACITY : 1;
+  const { card, secondary, text } = theme.colors;
+  return [
+    {
+      id: 'station-discs',
+      type: 'circle',
+      paint: {
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 0.7, 9, 2.2, 12, 4, 14, 5.5],
+        'circle-color': card,
+        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 6, 0.7, 9, 1.2, 12, 2, 14, 3],
+        'circle-stroke-color': ['step', ['zoom'], secondary, ALL_STOPS_ZOOM, text],
+        'circle-opacity': opacity,
+        'circle-stroke-opacity': opacity,
+      },
+    },
+    {
+      id: 'station-names',
+      minzoom: STATION_NAME_ZOOM,
+      filter: !isFaded,
+      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1),
+    },
+  ];
+}
+
+export function buildStopLayers(theme: Theme, isFaded: boolean): MapLayer[] {
+  const opacity = isFaded ? FADED_OPACITY : 1;
+  const { card, secondary, text } = theme.colors;
+  return [
+    {
+      id: 'stop-clusters',
+      type: 'circle',
+      minzoom: ALL_STOPS_ZOOM,
+      maxzoom: STREET_ZOOM,
+      paint: {
+        'circle-radius': ['case', ['has', 'point_count'], 2.6, 1.8],
+        'circle-color': secondary,
+        'circle-opacity': 0.4 * opacity,
+      },
+    },
+    {
+      id: 'stop-discs',
+      type: 'circle',
+      minzoom: STREET_ZOOM,
+      paint: {
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], STREET_ZOOM, 2.6, 16, 4.5],
+        'circle-color': card,
+        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], STREET_ZOOM, 1.4, 16, 2.2],
+        'circle-stroke-color': text,
+        'circle-opacity': opacity,
+        'circle-stroke-opacity': 0.85 * opacity,
+      },
+    },
+    {
+      id: 'stop-names',
+      minzoom: STOP_NAME_ZOOM,
+      filter: !isFaded,
+      ...buildNameLabel(theme, MAP_FONTS.regular),
+    },
+  ];
+}
+
+/** The poles and platforms of the selected stop. */
+export function buildMemberStopLayers({ colors }: Theme): MapLayer[] {
+  return [
+    {
+      id: 'member-stop-discs',
+      type: 'circle',
+      minzoom: MEMBER_STOP_ZOOM,
+      paint: {
+        'circle-radius': ['case', ['==', ['get', 'platformCode'], ''], 4.5, 9],
+        'circle-color': colors.secondary,
+        'circle-stroke-width': 1.5,
+        'circle-stroke-color': colors.card,
+      },
+    },
+    {
+      id: 'member-stop-platforms',
+      type: 'symbol',
+      minzoom: MEMBER_STOP_ZOOM,
+      layout: { 'text-field': ['get', 'platformCode'], 'text-font': MAP_FONTS.bold, 'text-size': 10 },
+      paint: { 'text-color': colors.card },
+    },
+  ];
+}
+
+/** The selected stop, member stop or address. */
+export function buildSelectionLayers({ colors }: Theme): MapLayer[] {
+  return [
+    {
+      id: 'selection-halo',
+      type: 'circle',
+      paint: { 'circle-radius': 20, 'circle-color': colors.text, 'circle-opacity': 0.14 },
+    },
+    {
+      id: 'selection-disc',
+      type: 'circle',
+      paint: {
+        'circle-radius': 5,
+        'circle-color': colors.card,
+        'circle-stroke-width': 5,
+        'circle-stroke-color': colors.text,
+      },
+    },
+  ];
+}
+
+/** The stops that an alert affects. */
+export function buildHighlightedStopLayers(theme: Theme): MapLayer[] {
+  const { card, danger } = theme.colors;
+  return [
+    {
+      id: 'highlighted-stop-halos',
+      type: 'circle',
+      paint: { 'circle-radius': 16, 'circle-color': danger, 'circle-opacity': 0.16 },
+    },
+    {
+      id: 'highlighted-stop-discs',
+      type: 'circle',
+      paint: {
+        'circle-radius': 4,
+        'circle-color': card,
+        'circle-stroke-width': 4,
+        'circle-stroke-color': danger,
+      },
+    },
+    { id: 'highlighted-stop-names', ...buildNameLabel(theme, MAP_FONTS.semibold, 1.5) },
+  ];
+}

@@ -1,0 +1,66 @@
+import { decodePolyline, type Coordinate, type Language, type Stop, type TripResponse } from '@transit/core';
+import type { Feature } from 'geojson';
+import type { Theme } from '../../../ui';
+import type { MapFocus } from '../camera/viewport';
+import { formatMapLabel } from '../overlays/features';
+import { buildPathStopFeature, buildTransitLineFeatures } from './pathFeatures';
+import { splitShape } from './splitShape';
+
+const FOCUSED_STOP_COUNT = 2;
+const MAX_TRIP_ZOOM = 15;
+
+type ServedStop = Stop & { stopSequence: number; isDeparted: boolean };
+
+function listServedStops({ stopTimes, stops, lastDepartedStopSequence }: TripResponse): ServedStop[] {
+  return stopTimes.flatMap(({ stopId, stopSequence, status }) => {
+    const stop = stops.find(({ id }) => id === stopId);
+    if (stop === undefined || status === 'skipped') return [];
+    return { ...stop, stopSequence, isDeparted: stopSequence <= (lastDepartedStopSequence ?? -Infinity) };
+  });
+}
+
+/** The part behind the vehicle is grey, as is the whole of a cancelled trip. */
+export function buildTripFeatures(
+  response: TripResponse,
+  riderStopSequence: number | undefined,
+  theme: Theme,
+  language: Language,
+): Feature[] {
+  const { trip, shape, vehicle, routes } = response;
+  const { muted } = theme.colors;
+  const routeColor = routes.find(({ id }) => id === trip.routeId)?.color ?? muted;
+  const color = trip.status === 'cancelled' ? muted : routeColor;
+
+  const stops = listServedStops(response);
+  const passedCoordinates: Coordinate[] = stops.filter(({ isDeparted }) => isDeparted);
+  if (vehicle) passedCoordinates.push(vehicle);
+  const { behind, ahead } = splitShape(decodePolyline(shape ?? ''), passedCoordinates);
+
+  const stopFeatures = stops.map((stop) => {
+    const style = stop.isDeparted ? { color: muted } : { color, name: formatMapLabel(stop, language) };
+    return buildPathStopFeature(
+      stop,
+      { ...style, isEmphasized: stop.stopSequence === riderStopSequence },
+      theme,
+    );
+  });
+  return [
+    ...buildTransitLineFeatures(behind, muted, theme),
+    ...buildTransitLineFeatures(ahead, color, theme),
+    ...stopFeatures,
+  ];
+}
+
+/** Frames the vehicle with the stops up to the rider's, else with its next stops, else the whole trip. */
+export function getTripFocus(response: TripResponse, riderStopSequence: number | undefined): MapFocus {
+  const { trip, vehicle } = response;
+  const stops = listServedStops(response);
+  const nextStops = stops.filter(({ isDeparted }) => !isDeparted);
+  const riderStopIndex = nextStops.findIndex(({ stopSequence }) => stopSequence === riderStopSequence);
+  const framedStops = nextStops.slice(0, riderStopIndex < 0 ? FOCUSED_STOP_COUNT : riderStopIndex + 1);
+  return {
+    key: `${trip.id} ${trip.serviceDate}`,
+    coordinates: vehicle ? [vehicle, ...framedStops] : stops,
+    maxZoom: MAX_TRIP_ZOOM,
+  };
+}

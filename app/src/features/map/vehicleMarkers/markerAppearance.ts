@@ -1,0 +1,72 @@
+import { getReadableTextColor, type PositionSource } from '@transit/core';
+import { needsOutline, type Theme } from '../../../ui';
+import { LAND_COLORS } from '../layers/labels';
+
+/** `outlined` is an estimated position with dimming switched off; `greyed` is any position that is not live. */
+export type MarkerAppearance = 'bright' | 'dimmed' | 'outlined' | 'greyed';
+
+export interface MarkerColors {
+  lineColor: string;
+  fillColor: string;
+  /** The fill at low zoom, where a marker is a small dot and needs a stronger tint. */
+  dotColor: string;
+  outlineColor: string;
+  outlineWidth: number;
+  textColor: string;
+}
+
+const RIM_COLOR = '#FFFFFF';
+
+export function getMarkerAppearance(
+  source: PositionSource,
+  { isLive, dimEstimated }: { isLive: boolean; dimEstimated: boolean },
+): MarkerAppearance {
+  if (!isLive) return 'greyed';
+  if (source === 'reported') return 'bright';
+  return dimEstimated ? 'dimmed' : 'outlined';
+}
+
+/** Mixes `share` (0 to 1) of `color` into `baseColor`. Both are `#RRGGBB`. */
+function mixColors(color: string, baseColor: string, share: number): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const channel = parseInt(color.slice(offset, offset + 2), 16);
+    const baseChannel = parseInt(baseColor.slice(offset, offset + 2), 16);
+    return Math.round(channel * share + baseChannel * (1 - share));
+  });
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+export function getMarkerColors(
+  routeColor: string,
+  appearance: MarkerAppearance,
+  theme: Theme,
+): MarkerColors {
+  const { card, muted, secondary, text } = theme.colors;
+  const isCloseToLand = needsOutline(routeColor, LAND_COLORS[theme.name]);
+  const visibleColor = isCloseToLand ? mixColors(text, routeColor, 0.35) : routeColor;
+
+  if (appearance === 'bright' || appearance === 'outlined') {
+    const rimColor = isCloseToLand && theme.name === 'light' ? visibleColor : RIM_COLOR;
+    const estimatedOutlineColor = theme.name === 'light' ? text : muted;
+    return {
+      lineColor: visibleColor,
+      fillColor: routeColor,
+      dotColor: routeColor,
+      outlineColor: appearance === 'bright' ? rimColor : estimatedOutlineColor,
+      outlineWidth: 2,
+      textColor: getReadableTextColor(routeColor),
+    };
+  }
+
+  const isGreyed = appearance === 'greyed';
+  const tintColor = isGreyed ? muted : routeColor;
+  const lineColor = isGreyed ? muted : visibleColor;
+  return {
+    lineColor,
+    fillColor: mixColors(tintColor, card, 0.22),
+    dotColor: mixColors(tintColor, card, 0.35),
+    outlineColor: lineColor,
+    outlineWidth: 1.2,
+    textColor: isGreyed ? secondary : mixColors(text, card, 0.85),
+  };
+}
