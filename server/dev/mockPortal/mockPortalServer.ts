@@ -1,5 +1,6 @@
 import type { Clock } from '@transit/core';
 import Fastify, { type FastifyRequest } from 'fastify';
+import { DELIJN_KEY_HEADER } from '../../src/operators/delijn/tripFeeds';
 import { PORTAL_KEY_HEADER } from '../../src/operators/portal';
 import { registerArchiveRoutes } from './archiveRoutes';
 import { DELIJN_API_PATH, registerGtfsRealtimeRoutes } from './gtfsRealtimeRoutes';
@@ -32,7 +33,8 @@ export interface MockPortalServer {
 
 /** Only the static archives are available without a key. */
 function isAuthorized(requestPath: string, { headers }: FastifyRequest): boolean {
-  if (requestPath === DELIJN_API_PATH) return headers['ocp-apim-subscription-key'] === MOCK_DELIJN_API_KEY;
+  if (requestPath === DELIJN_API_PATH)
+    return headers[DELIJN_KEY_HEADER.toLowerCase()] === MOCK_DELIJN_API_KEY;
   const key = headers[PORTAL_KEY_HEADER];
   return key === MOCK_PORTAL_API_KEY || (key === undefined && requestPath.endsWith('/static'));
 }

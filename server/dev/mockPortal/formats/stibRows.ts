@@ -34,7 +34,7 @@ function formatPointId({ stops }: Timetable, stopIndex: StopIndex): string {
   return formatLocalId(stops.getId(stopIndex)).replace(/(?<=^\d+)[A-Z]$/, '');
 }
 
-export function findStibPosition(
+function findStibPosition(
   timetable: Timetable,
   trip: SimulatedTrip,
   nowSec: number,

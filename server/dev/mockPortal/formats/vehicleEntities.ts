@@ -31,7 +31,7 @@ function getLocation(
 }
 
 export function buildVehicleEntities(
-  { timetable, seed }: Simulation,
+  { timetable, seed, delaysEveryTrip }: Simulation,
   trips: SimulatedTrip[],
   formatId: FeedIdFormatter,
   nowSec: number,
@@ -40,7 +40,8 @@ export function buildVehicleEntities(
     const random = createRandomSource(seed, timetable.trips.getId(trip.tripIndex));
     const timestamp = nowSec - getRandomInteger(random('positionAge'), 0, MAX_POSITION_AGE_SEC);
     const progress = findTripProgress(trip, timestamp);
-    if (!progress || random('missingPosition') < MISSING_POSITION_PROBABILITY) return [];
+    const isReporting = delaysEveryTrip || random('missingPosition') >= MISSING_POSITION_PROBABILITY;
+    if (!progress || !isReporting) return [];
 
     const { lat, lon, bearing } = getLocation(timetable, trip, progress);
     const isStopped = progress.fraction === 0;

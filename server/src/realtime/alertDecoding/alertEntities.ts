@@ -8,9 +8,9 @@ export interface AlertEntity {
 }
 
 /** A FeedMessage whose parts remain encoded. */
-const ENVELOPE_TYPE = new protobuf.Type('FeedMessage')
-  .add(new protobuf.Field('header', 1, 'bytes', 'required'))
-  .add(new protobuf.Field('entity', 2, 'bytes', 'repeated'));
+const ENVELOPE_TYPE = protobuf
+  .parse('syntax = "proto2"; message FeedMessage { required bytes header = 1; repeated bytes entity = 2; }')
+  .root.lookupType('FeedMessage');
 
 /** The bindings reject a whole message when one entity lacks its id. An entity's own id overrides this prefix. */
 const EMPTY_ID_PREFIX = bindings.transit_realtime.FeedEntity.encode({ id: '' }).finish();

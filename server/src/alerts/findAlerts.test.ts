@@ -1,0 +1,118 @@
+import { describe, expect, it } from 'vitest';
+import { buildFeedAlert } from '../../test/buildFeedAlert';
+import { parseTestTime } from '../../test/buildFeedContent';
+import { buildQueryContext } from '../../test/buildQueryContext';
+import { getDepartures } from '../departures/getDepartures';
+import type { FeedAlert } from '../realtime/alerts/feedAlert';
+import { getTrip } from '../trips/getTrip';
+
+const timetable = `
+  trip  A      B      route=R1
+  T1    10:00  10:05
+  trip  B      C      route=R2
+  T2    10:10  10:15
+  trip  P1     Q      operator=nmbs route=IC
+  IC1   10:00  10:30
+  stop  P1     A+50m  station=S name=Aalst
+  stop  A             name="Aalst Station"`;
+
+function buildContext(...alerts: Partial<FeedAlert>[]) {
+  return buildQueryContext({
+    timetable,
+    now: '09:55',
+    alerts: alerts.map((alert) => buildFeedAlert({ id: 'delijn:1', ...alert })),
+  });
+}
+
+describe('the alerts of a stop', () => {
+  it('include an alert on a route that serves it', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:R1' }] });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toHaveLength(1);
+  });
+
+  it('omit an alert on a route that does not serve it', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:R2' }] });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toEqual([]);
+  });
+
+  it('omit an alert on another stop of its route', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:R1', stopId: 'delijn:B' }] });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toEqual([]);
+  });
+
+  it('omit an alert on a stop of its route that the timetable lacks', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:R1', stopId: 'delijn:unknown' }] });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toEqual([]);
+  });
+
+  it('include an alert at it on a route that no longer serves it', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:R2', stopId: 'delijn:A' }] });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toHaveLength(1);
+  });
+
+  it('begin with an operator-wide alert', () => {
+    const context = buildContext(
+      { id: 'delijn:closure', effect: 'NO_SERVICE', informedEntities: [{ stopId: 'delijn:A' }] },
+      { id: 'delijn:strike', informedEntities: [] },
+    );
+
+    expect(getDepartures(context, 'delijn:A').alerts.map(({ id }) => id)).toEqual([
+      'delijn:strike',
+      'delijn:closure',
+    ]);
+  });
+
+  it('omit the strike of an operator that does not serve it', () => {
+    const context = buildContext({ id: 'nmbs:strike', informedEntities: [] });
+
+    expect(getDepartures(context, 'delijn:B').alerts).toEqual([]);
+  });
+
+  it('include an alert that starts within the listed departures', () => {
+    const context = buildContext({ activePeriods: [{ activeFrom: parseTestTime('11:00'), activeTo: null }] });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toHaveLength(1);
+  });
+
+  it('omit an alert between two of its active periods', () => {
+    const context = buildContext({
+      activePeriods: [
+        { activeFrom: parseTestTime('06:00'), activeTo: parseTestTime('09:00') },
+        { activeFrom: parseTestTime('16:00'), activeTo: parseTestTime('19:00') },
+      ],
+    });
+
+    expect(getDepartures(context, 'delijn:A').alerts).toEqual([]);
+  });
+});
+
+describe('the alerts of a trip', () => {
+  it('include an alert on one of its stops', () => {
+    const context = buildContext({ informedEntities: [{ stopId: 'delijn:B' }] });
+
+    expect(getTrip(context, 'delijn:T1', {}).alerts).toHaveLength(1);
+  });
+
+  it('omit an alert on another route at one of its stops', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:R2', stopId: 'delijn:B' }] });
+
+    expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
+  });
+
+  it('include an alert on the station of its platform', () => {
+    const context = buildContext({ id: 'nmbs:1', informedEntities: [{ stopId: 'nmbs:S' }] });
+
+    expect(getTrip(context, 'nmbs:IC1', {}).alerts).toHaveLength(1);
+  });
+
+  it('omit a rail alert when the trip is a bus that stops at the station', () => {
+    const context = buildContext({ id: 'nmbs:1', informedEntities: [{ stopId: 'nmbs:S' }] });
+
+    expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
+  });
+});

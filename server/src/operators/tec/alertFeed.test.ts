@@ -1,0 +1,82 @@
+import { describe, expect, it } from 'vitest';
+import { buildTimetable } from '../../../test/buildTimetable';
+import { buildTranslatedString, decodeAlertFeed, encodeAlertMessage } from '../../../test/decodeAlertFeed';
+import { TEC_ALERT_FEED } from './alertFeed';
+
+const timetable = buildTimetable(`
+  trip  Mons   Dour   operator=tec route=R1
+  T1    10:00  10:30
+  T2    24:10  24:40
+  trip  Mons   Ath    operator=tec route=R2
+  T3    11:00  11:30`);
+
+function buildCancellation(tripId: string, routeId: string) {
+  return {
+    id: `rs:tec:${tripId}`,
+    alert: {
+      informedEntity: [
+        {
+          trip: {
+            tripId: `gt:tec:${tripId}`,
+            startDate: '20260324',
+            scheduleRelationship: 'CANCELED',
+            routeId,
+          },
+        },
+      ],
+      effect: 'NO_SERVICE',
+      headerText: buildTranslatedString({ fr: 'Annulations' }),
+      descriptionText: buildTranslatedString({ fr: `Annulation voyage ${tripId}` }),
+    },
+  };
+}
+
+function decodeEntities(...entities: object[]) {
+  return decodeAlertFeed(TEC_ALERT_FEED, timetable, encodeAlertMessage(entities));
+}
+
+describe('the TEC alert feed', () => {
+  it('folds cancellations into one alert per route', () => {
+    const alerts = decodeEntities(
+      buildCancellation('T1', 'R1'),
+      buildCancellation('T3', 'R2'),
+      buildCancellation('T2', 'R1'),
+    );
+
+    expect(alerts.map(({ informedEntities }) => informedEntities)).toEqual([
+      [{ routeId: 'tec:R1' }],
+      [{ routeId: 'tec:R2' }],
+    ]);
+  });
+
+  it('lists the cancelled departures in order of time', () => {
+    const [alert] = decodeEntities(buildCancellation('T2', 'R1'), buildCancellation('T1', 'R1'));
+
+    expect(alert.description).toEqual({ fr: '24/03 10:00 Mons → Dour\n25/03 00:10 Mons → Dour' });
+  });
+
+  it('keeps the text of a cancellation whose trip the timetable lacks', () => {
+    expect(decodeEntities(buildCancellation('T9', 'R1'))[0].description).toEqual({
+      fr: 'Annulation voyage T9',
+    });
+  });
+
+  it('keeps the id of a folded alert when its trips change', () => {
+    expect(decodeEntities(buildCancellation('T2', 'R1'))[0].id).toBe(
+      decodeEntities(buildCancellation('T1', 'R1'))[0].id,
+    );
+  });
+
+  it('does not say that a route has no service when one trip is cancelled', () => {
+    expect(decodeEntities(buildCancellation('T1', 'R1'))[0].effect).toBe('REDUCED_SERVICE');
+  });
+
+  it('leaves the closure of a whole route as it is', () => {
+    const closure = {
+      id: 'rs:tec:1',
+      alert: { informedEntity: [{ routeId: 'gr:tec:R1' }], effect: 'NO_SERVICE' },
+    };
+
+    expect(decodeEntities(closure)).toMatchObject([{ id: 'tec:1', effect: 'NO_SERVICE' }]);
+  });
+});

@@ -1,0 +1,27 @@
+import bindings from 'gtfs-realtime-bindings';
+import type { FeedAlert } from '../src/realtime/alerts/feedAlert';
+import type { LiveFeed } from '../src/realtime/liveFeed';
+import type { Timetable } from '../src/timetable/timetable';
+import { parseTestTime } from './buildFeedContent';
+
+const { FeedMessage } = bindings.transit_realtime;
+
+export function buildTranslatedString(textByLanguage: Record<string, string>) {
+  return { translation: Object.entries(textByLanguage).map(([language, text]) => ({ language, text })) };
+}
+
+/** Enum values can be given by name. */
+export function encodeAlertMessage(entities: object[]): Uint8Array {
+  const message = FeedMessage.fromObject({ header: { gtfsRealtimeVersion: '2.0' }, entity: entities });
+  return FeedMessage.encode(message).finish();
+}
+
+export function decodeAlertFeed(
+  feed: LiveFeed,
+  timetable: Timetable,
+  page: Uint8Array,
+  nowSec: number = parseTestTime('09:55'),
+): FeedAlert[] {
+  const bodies = new Map([[feed.endpoints[0].id, { pages: [page], changedAtSec: nowSec }]]);
+  return feed.decode({ bodies, timetable, nowSec }).content.alerts;
+}
