@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { getIndexList, type IndexLists } from '../arrays/indexLists';
+import type { IndexLists } from '../arrays/indexLists';
 import { groupIndexesByKey } from '../arrays/groupIndexesByKey';
 import { getVectorLength, type PlanarPoint } from './planarPoint';
 
@@ -55,17 +55,20 @@ function createNeighborIndexes(nodeCount: number, segmentNodeIndexes: Int32Array
   return { starts, values: offsets.map(getOtherEnd) };
 }
 
-function createSpatialIndex(xs: Float32Array, ys: Float32Array, neighborIndexes: IndexLists): Uint8Array {
+function createSpatialIndex(xs: Float32Array, ys: Float32Array, { starts, values }: IndexLists): Uint8Array {
   const tree = new Flatbush(Math.ceil(xs.length / NODES_PER_BLOCK), undefined, Float32Array);
   for (let blockStart = 0; blockStart < xs.length; blockStart += NODES_PER_BLOCK) {
     const blockEnd = Math.min(blockStart + NODES_PER_BLOCK, xs.length);
-    const nodeIndexes: number[] = [];
+    let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
     for (let nodeIndex = blockStart; nodeIndex < blockEnd; nodeIndex++) {
-      nodeIndexes.push(nodeIndex, ...getIndexList(neighborIndexes, nodeIndex));
+      for (let offset = starts[nodeIndex]; offset < starts[nodeIndex + 1]; offset++) {
+        minX = Math.min(minX, xs[nodeIndex], xs[values[offset]]);
+        minY = Math.min(minY, ys[nodeIndex], ys[values[offset]]);
+        maxX = Math.max(maxX, xs[nodeIndex], xs[values[offset]]);
+        maxY = Math.max(maxY, ys[nodeIndex], ys[values[offset]]);
+      }
     }
-    const blockXs = nodeIndexes.map((nodeIndex) => xs[nodeIndex]);
-    const blockYs = nodeIndexes.map((nodeIndex) => ys[nodeIndex]);
-    tree.add(Math.min(...blockXs), Math.min(...blockYs), Math.max(...blockXs), Math.max(...blockYs));
+    tree.add(minX, minY, maxX, maxY);
   }
   tree.finish();
   return new Uint8Array(tree.data);

@@ -1,6 +1,7 @@
 import { splitSearchWords } from '@transit/core';
 import type { Locality, PlaceNames } from '../../places/addressData';
 import type { CsvRow } from '../files/csvRow';
+import { toNormalCase } from '../names/normalCase';
 import { createBilingualNames, createMonolingualNames } from '../names/stopLabel';
 
 const NAME_LANGUAGES = ['nl', 'fr', 'de'] as const;
@@ -16,7 +17,7 @@ function getLocalLanguage(row: CsvRow): NameLanguage {
 
 /** Reads the columns `<columnPrefix>_nl`, `_fr` and `_de`. Returns undefined when all are empty. */
 export function findNames(row: CsvRow, columnPrefix: string): PlaceNames | undefined {
-  const getName = (language: NameLanguage): string => row.get(`${columnPrefix}_${language}`);
+  const getName = (language: NameLanguage): string => toNormalCase(row.get(`${columnPrefix}_${language}`));
   if (row.get('region_code') === 'BE-BRU' && getName('fr') && getName('nl')) {
     return { ...createBilingualNames(getName('fr'), getName('nl')), translations: [] };
   }

@@ -3,6 +3,7 @@ import { NO_INDEX } from '../../arrays/indexLists';
 import { projectCoordinate } from '../../streets/planarPoint';
 import type { StreetData } from '../../streets/streetGraph';
 import { createWayGraph, type SegmentList, type WayGraph } from '../../streets/wayGraph';
+import { mergeCoincidentNodes } from './mergeCoincidentNodes';
 import { readOsmElements } from './readOsmElements';
 import { removeIslands } from './removeIslands';
 import { isRailTrack, isWalkable } from './wayRules';
@@ -75,6 +76,6 @@ export async function readOsmFile(path: string): Promise<OsmData> {
   const nodes = await readNodes(path, streetNodeIds.concat(trackNodeIds));
   return {
     streets: createWayGraph(removeIslands(createSegments(nodes, streetNodeIds))),
-    tracks: createWayGraph(createSegments(nodes, trackNodeIds)),
+    tracks: createWayGraph(mergeCoincidentNodes(createSegments(nodes, trackNodeIds))),
   };
 }

@@ -56,40 +56,40 @@ export class TrackGraph {
     const edgeStarts = tracks.neighborIndexes.starts;
     let best = { edge: NO_INDEX, cost: maxCostMeters };
 
-    function relaxEdge(edge: number, previousEdge: number, cost: number): void {
-      tree.relaxVertex(edge, previousEdge, cost, getMetersToNode(tracks, destination, edgeEndNodes[edge]));
+    /** The train runs the last `runMeters` of `edge`, which is less than its length only on the first edge. */
+    function relaxEdge(edge: number, previousEdge: number, entryCost: number, runMeters: number): void {
+      const minRemainingCost = getMetersToNode(tracks, destination, edgeEndNodes[edge]);
+      tree.relaxVertex(edge, previousEdge, entryCost + runMeters, minRemainingCost);
       const end = endsByEdge.get(edge);
       if (!end) return;
-      const endCost =
-        cost - getMetersToNode(tracks, end, edgeEndNodes[edge]) + end.offsetMeters * OFFSET_COST_FACTOR;
-      if (endCost < best.cost) best = { edge, cost: endCost };
+      const metersToEnd = Math.abs(runMeters - getMetersToNode(tracks, end, edgeEndNodes[edge]));
+      const cost = entryCost + metersToEnd + end.offsetMeters * OFFSET_COST_FACTOR;
+      if (cost < best.cost) best = { edge, cost };
     }
 
     tree.clear();
     for (const [edge, start] of startsByEdge) {
-      relaxEdge(
-        edge,
-        NO_INDEX,
-        start.offsetMeters * OFFSET_COST_FACTOR + getMetersToNode(tracks, start, edgeEndNodes[edge]),
-      );
+      const runMeters = getMetersToNode(tracks, start, edgeEndNodes[edge]);
+      relaxEdge(edge, NO_INDEX, start.offsetMeters * OFFSET_COST_FACTOR, runMeters);
     }
     let edge: number | undefined;
     while ((edge = tree.popVertex(best.cost)) !== undefined) {
       const nodeIndex = edgeEndNodes[edge];
       for (let nextEdge = edgeStarts[nodeIndex]; nextEdge < edgeStarts[nodeIndex + 1]; nextEdge++) {
-        relaxEdge(nextEdge, edge, tree.getCost(edge) + this.getStepCost(edge, nextEdge));
+        const entryCost = tree.getCost(edge) + this.getTurnCost(edge, nextEdge);
+        relaxEdge(nextEdge, edge, entryCost, getSegmentMeters(tracks, nodeIndex, edgeEndNodes[nextEdge]));
       }
     }
     return best.edge;
   }
 
-  private getStepCost(edge: number, nextEdge: number): number {
+  private getTurnCost(edge: number, nextEdge: number): number {
     const { xs, ys } = this.tracks;
     const from = this.edgeStartNodes[edge];
     const via = this.edgeEndNodes[edge];
     const to = this.edgeEndNodes[nextEdge];
     const dotProduct = (xs[via] - xs[from]) * (xs[to] - xs[via]) + (ys[via] - ys[from]) * (ys[to] - ys[via]);
-    return getSegmentMeters(this.tracks, via, to) + (dotProduct < 0 ? REVERSAL_COST_METERS : 0);
+    return dotProduct < 0 ? REVERSAL_COST_METERS : 0;
   }
 
   private indexByEdge(snapPoints: SnapPoint[]): Map<number, SnapPoint> {
