@@ -1,24 +1,28 @@
-const INITIAL_CAPACITY = 64;
+const PAGE_BITS = 15;
+const PAGE_LENGTH = 1 << PAGE_BITS;
+const OFFSET_MASK = PAGE_LENGTH - 1;
 
-/** A growable list of integers that takes 4 bytes an entry, outside the JavaScript heap. */
+/** A list of integers outside the JavaScript heap. It grows by pages, so growth never doubles its memory. */
 export class Int32List {
   length = 0;
-  private values = new Int32Array(INITIAL_CAPACITY);
+  private readonly pages: Int32Array[] = [];
 
   push(value: number): void {
-    if (this.length === this.values.length) {
-      const grownValues = new Int32Array(this.length * 2);
-      grownValues.set(this.values);
-      this.values = grownValues;
-    }
-    this.values[this.length++] = value;
+    if ((this.length & OFFSET_MASK) === 0) this.pages.push(new Int32Array(PAGE_LENGTH));
+    this.pages[this.length >>> PAGE_BITS][this.length & OFFSET_MASK] = value;
+    this.length++;
   }
 
   get(index: number): number {
-    return this.values[index];
+    return this.pages[index >>> PAGE_BITS][index & OFFSET_MASK];
   }
 
   toArray(): Int32Array {
-    return this.values.slice(0, this.length);
+    const values = new Int32Array(this.length);
+    this.pages.forEach((page, pageIndex) => {
+      const start = pageIndex * PAGE_LENGTH;
+      values.set(page.subarray(0, this.length - start), start);
+    });
+    return values;
   }
 }

@@ -1,5 +1,5 @@
 import { createIndexLists, createStarts, NO_INDEX, type IndexLists } from '../../arrays/indexLists';
-import { getShape } from '../../timetable/shape';
+import { getShape, type Shape } from '../../timetable/shape';
 import type { PatternData, ShapeData } from '../../timetable/timetableData';
 import type { FeedPattern } from '../gtfs/gtfsFeed';
 import type { HeadsignCollector } from './headsignCollector';
@@ -22,6 +22,16 @@ function indexPatternsByStop(entries: readonly PatternEntry[], stopCount: number
     });
   });
   return createIndexLists(patternIndexesByStop);
+}
+
+/** Returns each stop's metres along the pattern's shape. */
+function measureStops({ feed, pattern }: PatternEntry, shape: Shape): number[] {
+  const { stopPointIndexes } = feed.shapes[pattern.shapeIndex];
+  if (stopPointIndexes) return stopPointIndexes.map((pointIndex) => shape.distancesMeters[pointIndex]);
+  return projectStops(
+    shape,
+    pattern.stopIndexes.map((stopIndex) => feed.stops[stopIndex]),
+  );
 }
 
 export function buildPatternData(
@@ -61,11 +71,8 @@ export function buildPatternData(
     data.stopHeadsignIndexes.set(stopHeadsignIndexes, start);
     if (pattern.shapeIndex === NO_INDEX) return;
 
-    const stops = pattern.stopIndexes.map((stopIndex) => feed.stops[stopIndex]);
-    data.shapeDistancesMeters.set(
-      projectStops(getShape(shapes, data.shapeIndexes[patternIndex]), stops),
-      start,
-    );
+    const shape = getShape(shapes, data.shapeIndexes[patternIndex]);
+    data.shapeDistancesMeters.set(measureStops({ feed, pattern }, shape), start);
   });
   return data;
 }

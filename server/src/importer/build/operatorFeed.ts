@@ -1,15 +1,8 @@
 import type { GtfsFeed } from '../gtfs/gtfsFeed';
-import type { OfficialNames, StopLabel } from '../names/stopLabel';
+import type { LabelledFeed } from '../names/labelFeed';
 
-/** A feed with the names that its operator's adapter gave it. */
-export interface OperatorFeed extends GtfsFeed {
+export interface OperatorFeed extends LabelledFeed {
   operatorId: string;
-  /** Parallel to `stops`. */
-  stopLabels: StopLabel[];
-  /** Parallel to `stations`. */
-  stationLabels: StopLabel[];
-  /** Parallel to `headsigns`. Where an entry is null, the trip's last stop is shown. */
-  headsignNames: (OfficialNames | null)[];
 }
 
 /** A feed, and what to add to each kind of its indexes to get the index in the merged timetable. */

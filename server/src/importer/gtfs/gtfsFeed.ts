@@ -48,6 +48,8 @@ export interface FeedTrip {
 export interface FeedShape {
   lats: Float32Array;
   lons: Float32Array;
+  /** Stop position → point, for a shape that was routed through its stops. */
+  stopPointIndexes?: number[];
 }
 
 /** A row of `transfers.txt` between stops; a station stands for all of its platforms. */

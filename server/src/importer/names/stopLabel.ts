@@ -1,4 +1,5 @@
-import { splitSearchWords, type Stop } from '@transit/core';
+import { splitSearchWords, type Stop, type StopAlias } from '@transit/core';
+import type { Translations } from '../gtfs/gtfsFeed';
 
 /** `nameNl` and `nameFr` are set only where both languages are official. */
 export type OfficialNames = Pick<Stop, 'localName' | 'nameNl' | 'nameFr'>;
@@ -11,11 +12,33 @@ export interface StopLabel extends OfficialNames, Pick<Stop, 'aliases'> {
   platformCode: string;
 }
 
+/** Names that differ only in case, accents or punctuation have one key. */
+export function getSpellingKey(name: string): string {
+  return splitSearchWords(name).join('');
+}
+
 export function createMonolingualNames(localName: string): OfficialNames {
   return { localName, nameNl: null, nameFr: null };
 }
 
 export function createBilingualNames(nameFr: string, nameNl: string): OfficialNames {
-  const isOneName = splitSearchWords(nameFr).join('') === splitSearchWords(nameNl).join('');
+  const isOneName = getSpellingKey(nameFr) === getSpellingKey(nameNl);
   return { localName: isOneName ? nameFr : `${nameFr} / ${nameNl}`, nameNl, nameFr };
+}
+
+/** Returns the translations that differ from the official names and from each other. */
+export function createAliases(
+  names: OfficialNames,
+  ...translationSets: (Translations | undefined)[]
+): StopAlias[] {
+  const knownNames = [names.localName, names.nameNl, names.nameFr].filter((name) => name !== null);
+  const aliases: StopAlias[] = [];
+  for (const [language, name] of translationSets.flatMap((translations = {}) =>
+    Object.entries(translations),
+  )) {
+    if (!name || knownNames.some((knownName) => getSpellingKey(knownName) === getSpellingKey(name))) continue;
+    knownNames.push(name);
+    aliases.push({ language, name });
+  }
+  return aliases;
 }

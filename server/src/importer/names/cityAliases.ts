@@ -1,0 +1,52 @@
+import { groupBy } from '../../arrays/groupBy';
+import type { Translations } from '../gtfs/gtfsFeed';
+import type { RailStation, RailStations } from './railStations';
+import { createAliases, getSpellingKey, type StopLabel } from './stopLabel';
+
+function getFirstWord(name: string): string {
+  return name.split(/[ -]/)[0];
+}
+
+/** Antwerpen-Centraal is Anvers-Central, so Antwerpen is Anvers. */
+function translateFirstWord(stations: readonly RailStation[]): Translations {
+  const entries = stations.flatMap(({ translations }) => Object.entries(translations));
+  return Object.fromEntries(
+    entries.flatMap(([language, name]) => (name ? [[language, getFirstWord(name)]] : [])),
+  );
+}
+
+/** Returns the translations of each city's name, by the spelling key of its official names. */
+export function indexCityTranslations(railStations: RailStations): Map<string, Translations> {
+  const stations = [...railStations.values()];
+  const translationsByKey = new Map<string, Translations>();
+  for (const [city, cityStations] of groupBy(stations, ({ names }) =>
+    getFirstWord(names.nameNl ?? names.localName),
+  )) {
+    const translations = translateFirstWord(cityStations);
+    translationsByKey.set(getSpellingKey(city), translations);
+    const { nameFr } = cityStations[0].names;
+    if (nameFr) translationsByKey.set(getSpellingKey(getFirstWord(nameFr)), translations);
+  }
+  // A station with exactly the city's name needs no splitting: Sint-Truiden is Saint-Trond.
+  for (const { names, translations } of stations)
+    translationsByKey.set(getSpellingKey(names.localName), translations);
+  return translationsByKey;
+}
+
+/** "Antwerpen Meir" gets the alias "Anvers Meir". */
+export function addCityAliases(
+  label: StopLabel,
+  cityTranslations: ReadonlyMap<string, Translations>,
+): StopLabel {
+  const translations = label.locality && cityTranslations.get(getSpellingKey(label.locality));
+  if (!translations) return label;
+
+  const nameInCity = label.localName.slice(label.locality.length);
+  const stopTranslations = Object.entries(translations).map(
+    ([language, city]) => [language, city && city + nameInCity] as const,
+  );
+  return {
+    ...label,
+    aliases: [...label.aliases, ...createAliases(label, Object.fromEntries(stopTranslations))],
+  };
+}

@@ -1,0 +1,45 @@
+import path from 'node:path';
+import type { CsvRow } from '../files/csvRow';
+import { InputError } from '../files/inputError';
+import type { InputFile } from '../files/inputFile';
+import { readCsv } from '../files/readCsv';
+import { BadRowError } from './fieldValues';
+import { ProblemLog } from './problemLog';
+
+/** The tables of one archive, in whichever directory of it they are. */
+export class GtfsTables {
+  readonly problemLog = new ProblemLog();
+
+  constructor(
+    private readonly files: readonly InputFile[],
+    readonly getLocalId: (feedId: string) => string,
+  ) {}
+
+  hasTable(fileName: string): boolean {
+    return this.findFile(fileName) !== undefined;
+  }
+
+  /** An absent table has no rows. A `BadRowError` from `onRow` is logged, and reading continues. */
+  async readTable(fileName: string, requiredColumns: string[], onRow: (row: CsvRow) => void): Promise<void> {
+    const file = this.findFile(fileName);
+    if (!file) return;
+    await readCsv({ ...file, name: fileName }, requiredColumns, (row) => {
+      try {
+        onRow(row);
+      } catch (error) {
+        if (!(error instanceof BadRowError)) throw error;
+        this.problemLog.addBadRow(fileName, row.lineNumber, error.message);
+      }
+    });
+  }
+
+  private findFile(fileName: string): InputFile | undefined {
+    const files = this.files.filter(({ name }) => path.posix.basename(name).toLowerCase() === fileName);
+    if (files.length > 1) {
+      throw new InputError(
+        `${fileName} occurs more than once: ${files.map(({ name }) => JSON.stringify(name)).join(', ')}`,
+      );
+    }
+    return files.at(0);
+  }
+}

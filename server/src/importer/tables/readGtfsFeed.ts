@@ -1,0 +1,90 @@
+import { BELGIAN_TIME_ZONE } from '@transit/core';
+import { DistinctStrings } from '../../arrays/distinctStrings';
+import { InputError } from '../files/inputError';
+import type { GtfsFeed } from '../gtfs/gtfsFeed';
+import { countTripsByDate } from '../gtfs/feedStatistics';
+import { collectPatterns } from './collectPatterns';
+import { getDate, normalizeName, rejectField } from './fieldValues';
+import type { GtfsTables } from './gtfsTables';
+import type { FeedProblems } from './problemLog';
+import { readFrequencies } from './readFrequencies';
+import { readRoutes } from './readRoutes';
+import { readServices } from './readServices';
+import { readShapes } from './readShapes';
+import { readStops } from './readStops';
+import { readStopTimes } from './readStopTimes';
+import { readTransfers } from './readTransfers';
+import { readTranslations } from './readTranslations';
+import { readTrips } from './readTrips';
+
+/** An archive needs one table of each entry. */
+const REQUIRED_TABLES = [
+  ['stops.txt'],
+  ['routes.txt'],
+  ['trips.txt'],
+  ['stop_times.txt'],
+  ['calendar.txt', 'calendar_dates.txt'],
+];
+
+export interface ParsedFeed {
+  feed: GtfsFeed;
+  problems: FeedProblems;
+}
+
+async function checkTimeZone(tables: GtfsTables): Promise<void> {
+  await tables.readTable('agency.txt', [], (row) => {
+    if (row.get('agency_timezone') === BELGIAN_TIME_ZONE) return;
+    rejectField(row, 'agency_timezone', `is not ${BELGIAN_TIME_ZONE}; times are read as Belgian time`);
+  });
+}
+
+async function readStartDate(tables: GtfsTables): Promise<string | null> {
+  let startDate: string | null = null;
+  await tables.readTable('feed_info.txt', [], (row) => {
+    if (row.get('feed_start_date') !== '') startDate = getDate(row, 'feed_start_date');
+  });
+  return startDate;
+}
+
+/** Throws an `InputError` when no trip in the tables is usable. */
+export async function readGtfsFeed(tables: GtfsTables, maxServiceDate: string): Promise<ParsedFeed> {
+  const missingNames = REQUIRED_TABLES.find((fileNames) => !fileNames.some((name) => tables.hasTable(name)));
+  if (missingNames) throw new InputError(`${missingNames.join(' or ')} is missing`);
+
+  const headsigns = new DistinctStrings();
+  const stopsTable = await readStops(tables);
+  const referenced = {
+    ...stopsTable,
+    ...(await readRoutes(tables)),
+    ...(await readServices(tables, maxServiceDate)),
+    ...(await readShapes(tables)),
+    headsigns,
+  };
+  const { stops, stations, routes, serviceDates, shapes } = referenced;
+  const tripRowsById = await readTrips(tables, referenced);
+  const stopTimeStore = await readStopTimes(tables, { ...referenced, tripRowsById });
+  const startTimesByTrip = await readFrequencies(tables, tripRowsById);
+  const feed: GtfsFeed = {
+    startDate: await readStartDate(tables),
+    stops,
+    stations,
+    routes,
+    serviceDates,
+    shapes,
+    headsigns: headsigns.values.map(normalizeName),
+    ...collectPatterns({ stops, tripRowsById, stopTimeStore, startTimesByTrip }, tables.problemLog),
+    ...(await readTransfers(tables, stopsTable)),
+    translations: await readTranslations(tables, (fieldName, recordId) => {
+      if (fieldName === 'stop_name') return stopsTable.namesById.get(recordId);
+      const trip = fieldName === 'trip_headsign' ? tripRowsById.get(recordId)?.trip : undefined;
+      return trip ? headsigns.values[trip.headsignIndex] : undefined;
+    }),
+  };
+  await checkTimeZone(tables);
+
+  const { problems } = tables.problemLog;
+  if (countTripsByDate(feed).size === 0) {
+    throw new InputError(['no valid trip runs on any date', ...problems.examples].join('; '));
+  }
+  return { feed, problems };
+}

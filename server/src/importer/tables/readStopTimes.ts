@@ -1,0 +1,77 @@
+import type { DistinctStrings } from '../../arrays/distinctStrings';
+import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG } from '../../timetable/timetableData';
+import type { CsvRow } from '../files/csvRow';
+import { describeField, getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
+import type { GtfsTables } from './gtfsTables';
+import { getHeadsignIndex, type TripRow } from './readTrips';
+import { BLANK_TIME_SEC, StopTimeStore, type StopTimeRow } from './stopTimeStore';
+
+const FILE_NAME = 'stop_times.txt';
+const REQUIRED_COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
+
+/** `pickup_type` or `drop_off_type` → whether a rider without a booking can use the stop. */
+const IS_AVAILABLE_BY_TYPE = [true, false, false, true];
+
+interface ReferencedTables {
+  tripRowsById: ReadonlyMap<string, TripRow>;
+  stopIndexesById: ReadonlyMap<string, number>;
+  headsigns: DistinctStrings;
+}
+
+function isAvailable(row: CsvRow, column: string): boolean {
+  return IS_AVAILABLE_BY_TYPE[Number(row.get(column))] ?? rejectField(row, column, 'is not 0, 1, 2 or 3');
+}
+
+function findTimeSec(row: CsvRow, column: string): number | undefined {
+  return row.get(column) === '' ? undefined : getTimeSec(row, column);
+}
+
+function parseStopTime(row: CsvRow, { stopIndexesById, headsigns }: ReferencedTables): StopTimeRow {
+  const arrivalSec = findTimeSec(row, 'arrival_time');
+  const departureSec = findTimeSec(row, 'departure_time');
+  return {
+    stopIndex: getReference(row, 'stop_id', stopIndexesById),
+    stopSequence: getInteger(row, 'stop_sequence'),
+    flags:
+      (isAvailable(row, 'pickup_type') ? CAN_BOARD_FLAG : 0) |
+      (isAvailable(row, 'drop_off_type') ? CAN_ALIGHT_FLAG : 0),
+    headsignIndex: getHeadsignIndex(row, 'stop_headsign', headsigns),
+    arrivalSec: arrivalSec ?? departureSec ?? BLANK_TIME_SEC,
+    departureSec: departureSec ?? arrivalSec ?? BLANK_TIME_SEC,
+    lineNumber: row.lineNumber,
+  };
+}
+
+/** A bad row sets the `trip` of its `TripRow` to null. */
+export async function readStopTimes(
+  tables: GtfsTables,
+  referenced: ReferencedTables,
+): Promise<StopTimeStore> {
+  const store = new StopTimeStore();
+  let tripId = '';
+  let tripRow: TripRow | undefined;
+  await tables.readTable(FILE_NAME, REQUIRED_COLUMNS, (row) => {
+    // Most rows continue the previous row's trip, and comparing a long id is cheaper than hashing it.
+    if (row.get('trip_id') !== tripId) {
+      tripId = row.get('trip_id');
+      tripRow = referenced.tripRowsById.get(tripId);
+    }
+    if (!tripRow) {
+      // Logged without an exception, because millions of rows can have this fault.
+      tables.problemLog.addBadRow(
+        FILE_NAME,
+        row.lineNumber,
+        `${describeField(row, 'trip_id')} is not in trips.txt`,
+      );
+      return;
+    }
+    if (!tripRow.trip) return;
+    try {
+      store.add(tripRow, parseStopTime(row, referenced));
+    } catch (error) {
+      tripRow.trip = null;
+      throw error;
+    }
+  });
+  return store;
+}

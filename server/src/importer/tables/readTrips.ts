@@ -1,0 +1,59 @@
+import type { DistinctStrings } from '../../arrays/distinctStrings';
+import { NO_INDEX } from '../../arrays/indexLists';
+import type { CsvRow } from '../files/csvRow';
+import type { TripRecord } from '../gtfs/patternCollector';
+import { describeField, getNewId, getReference, getWheelchairCode } from './fieldValues';
+import type { GtfsTables } from './gtfsTables';
+import type { RoutesTable } from './readRoutes';
+import type { ServicesTable } from './readServices';
+import type { ShapesTable } from './readShapes';
+
+export interface TripRow {
+  lineNumber: number;
+  /** null once a bad row has dropped the trip. */
+  trip: TripRecord | null;
+  /** The trip's latest entry in `StopTimeStore`, or `NO_INDEX`. */
+  lastStopTimeIndex: number;
+}
+
+type ReferencedTables = RoutesTable & ServicesTable & ShapesTable & { headsigns: DistinctStrings };
+
+export function getHeadsignIndex(row: CsvRow, column: string, headsigns: DistinctStrings): number {
+  const headsign = row.get(column);
+  return headsign === '' ? NO_INDEX : headsigns.add(headsign);
+}
+
+function parseTrip(row: CsvRow, id: string, referenced: ReferencedTables): TripRecord {
+  const routeIndex = getReference(row, 'route_id', referenced.routeIndexesById);
+  const isTrain = referenced.routes[routeIndex].mode === 'rail';
+  return {
+    id,
+    routeIndex,
+    serviceIndex: getReference(row, 'service_id', referenced.serviceIndexesById),
+    shapeIndex: referenced.shapeIndexesById.get(row.get('shape_id')) ?? NO_INDEX,
+    headsignIndex: getHeadsignIndex(row, 'trip_headsign', referenced.headsigns),
+    trainNumber: isTrain ? row.get('trip_short_name') : '',
+    blockId: isTrain ? row.get('block_id') : '',
+    wheelchairCode: getWheelchairCode(row, 'wheelchair_accessible'),
+  };
+}
+
+/** Returns the rows by `trip_id`. */
+export async function readTrips(
+  tables: GtfsTables,
+  referenced: ReferencedTables,
+): Promise<Map<string, TripRow>> {
+  const tripRowsById = new Map<string, TripRow>();
+  await tables.readTable('trips.txt', ['trip_id', 'route_id', 'service_id'], (row) => {
+    const feedId = getNewId(row, 'trip_id', tripRowsById);
+    // The entry also exists for a bad row, so that its stop times are not reported again.
+    const tripRow: TripRow = { lineNumber: row.lineNumber, trip: null, lastStopTimeIndex: NO_INDEX };
+    tripRowsById.set(feedId, tripRow);
+    tripRow.trip = parseTrip(row, tables.getLocalId(feedId), referenced);
+    if (tripRow.trip.shapeIndex === NO_INDEX && row.get('shape_id') !== '') {
+      const cause = `${describeField(row, 'shape_id')} refers to no valid shape; the trip is kept without one`;
+      tables.problemLog.addBadRow('trips.txt', row.lineNumber, cause);
+    }
+  });
+  return tripRowsById;
+}

@@ -1,0 +1,54 @@
+import { groupBy } from '../../arrays/groupBy';
+import type { FeedStop, GtfsFeed, StopTransfer } from '../../importer/gtfs/gtfsFeed';
+import { labelFeed, localizeRouteNames, type LabelledFeed } from '../../importer/names/labelFeed';
+import { toNormalCase } from '../../importer/names/normalCase';
+import { splitPlatformCode } from '../../importer/names/platformCode';
+import type { RailStation } from '../../importer/names/railStations';
+import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
+import type { NamingContext } from '../../importer/timetableAdapter';
+
+/** `S8892007` is a station, `8892007_8` its platform 8, and `8892007` a call at an unknown platform. */
+function findStationCode(stop: FeedStop): string | undefined {
+  return /^S?(\d{7})(_|$)/.exec(stop.id)?.[1];
+}
+
+function getStopLabel(feed: GtfsFeed, stop: FeedStop, railStation: RailStation | undefined): StopLabel {
+  const frenchName = toNormalCase(stop.name.replace(/ \([A-Z]{2}\)$/, ''));
+  const names = railStation?.names ?? createMonolingualNames(frenchName);
+  // The feed's English and German entries join the French and Dutch names, so they add nothing.
+  const feedTranslations = railStation ? undefined : { nl: feed.translations.get(stop.name)?.nl };
+  return {
+    ...names,
+    aliases: createAliases(names, railStation?.translations, { fr: frenchName }, feedTranslations),
+    locality: '',
+    platformCode: splitPlatformCode(stop.name, stop.platformCode).platformCode,
+  };
+}
+
+/** NMBS states a station's transfer time only on its stop without a platform. */
+function extendTransfersToPlatforms({ stops, stopTransfers }: GtfsFeed): StopTransfer[] {
+  const stopIndexesByCode = groupBy(stops.keys(), (stopIndex) => findStationCode(stops[stopIndex]));
+  const getPlatforms = (stopIndex: number): number[] =>
+    stopIndexesByCode.get(stops[stopIndex].id) ?? [stopIndex];
+  const stationTransfers = stopTransfers.map((transfer) => ({
+    ...transfer,
+    fromStopIndexes: transfer.fromStopIndexes.flatMap(getPlatforms),
+    toStopIndexes: transfer.toStopIndexes.flatMap(getPlatforms),
+  }));
+  return [...stationTransfers, ...stopTransfers];
+}
+
+/** Every name in NMBS's feed is French, so the local names come from iRail's station list. */
+export function adaptNmbsFeed(feed: GtfsFeed, { railStations }: NamingContext): LabelledFeed {
+  // Some stations have an id such as `s-bredanl`, and the code only on their platforms.
+  const platformsByStation = new Map(feed.stops.map((stop) => [feed.stations[stop.stationIndex], stop]));
+  const labelledFeed = labelFeed(feed, (stop) => {
+    const stationCode = findStationCode(platformsByStation.get(stop) ?? stop);
+    return getStopLabel(feed, stop, railStations.get(stationCode ?? ''));
+  });
+  return {
+    ...labelledFeed,
+    routes: localizeRouteNames(labelledFeed),
+    stopTransfers: extendTransfersToPlatforms(feed),
+  };
+}

@@ -1,0 +1,44 @@
+import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
+import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
+import { toNormalCase } from '../../importer/names/normalCase';
+import { splitPlatformCode } from '../../importer/names/platformCode';
+import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
+import type { NamingContext } from '../../importer/timetableAdapter';
+import { formatLocality, getLocalityPrefix, indexSpellings } from './tecLocality';
+
+/** TEC's own archives have no colour columns. */
+const TEC_YELLOW = '#FFCD00';
+
+/** Shorter words in capitals are abbreviations. */
+const LONG_CAPITALS_PATTERN = /\p{Lu}{7,}/gu;
+
+function listPlaceNames({ routes }: GtfsFeed, { railStations, localities }: NamingContext): string[] {
+  return [
+    ...[...railStations.values()].map(({ names }) => names.localName),
+    ...localities.flatMap(({ municipality, village }) => [municipality.localName, village?.localName ?? '']),
+    ...routes.map(({ longName }) => longName),
+  ];
+}
+
+function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<string, string>): StopLabel {
+  const { name, platformCode } = splitPlatformCode(stop.name, stop.platformCode);
+  const prefix = getLocalityPrefix(name);
+  const locality = formatLocality(prefix, spellings);
+  const names = createMonolingualNames(
+    locality + name.slice(prefix.length).replace(LONG_CAPITALS_PATTERN, toNormalCase),
+  );
+  return {
+    ...names,
+    aliases: createAliases(names, feed.translations.get(stop.name)),
+    locality,
+    platformCode,
+  };
+}
+
+export function adaptTecFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
+  const spellings = indexSpellings(listPlaceNames(feed, context));
+  return {
+    ...labelFeed(feed, (stop) => getStopLabel(feed, stop, spellings)),
+    routes: feed.routes.map((route) => ({ ...route, color: route.color ?? TEC_YELLOW })),
+  };
+}
