@@ -19,7 +19,9 @@ export interface Formatters {
   formatDuration: (durationSec: number) => string;
   /** "430 m", "1.2 km" */
   formatDistance: (distanceMeters: number) => string;
-  /** "yesterday", "today", "tomorrow", else "Fri 3 April", with the year when it is not the current one */
+  /** "Fri 3 April", with the year when it is not the current one */
+  formatDate: (epochSec: number, nowSec: number) => string;
+  /** "yesterday", "today", "tomorrow", else the date */
   formatDay: (epochSec: number, nowSec: number) => string;
   /** "17:21" today, else "yesterday 17:21" or "Fri 3 April 17:21" */
   formatDayAndTime: (epochSec: number, nowSec: number) => string;
@@ -44,13 +46,14 @@ export function createFormatters(t: TFunction, language: string): Formatters {
     return `${kilometers.replace('.', t('general.units.decimalSeparator'))} km`;
   }
 
+  function formatDate(epochSec: number, nowSec: number): string {
+    const day = dayjs(getBelgianDate(epochSec)).locale(language);
+    return day.format(day.isSame(getBelgianDate(nowSec), 'year') ? 'ddd D MMMM' : 'D MMMM YYYY');
+  }
+
   function formatDay(epochSec: number, nowSec: number): string {
-    const date = getBelgianDate(epochSec);
-    const today = getBelgianDate(nowSec);
-    const relativeDayKey = RELATIVE_DAY_KEYS.get(countDaysBetween(today, date));
-    if (relativeDayKey) return t(`general.days.${relativeDayKey}`);
-    const day = dayjs(date).locale(language);
-    return day.format(day.isSame(today, 'year') ? 'ddd D MMMM' : 'D MMMM YYYY');
+    const dayKey = RELATIVE_DAY_KEYS.get(countDaysBetween(getBelgianDate(nowSec), getBelgianDate(epochSec)));
+    return dayKey ? t(`general.days.${dayKey}`) : formatDate(epochSec, nowSec);
   }
 
   function formatDayAndTime(epochSec: number, nowSec: number): string {
@@ -63,5 +66,9 @@ export function createFormatters(t: TFunction, language: string): Formatters {
     return `${t(`general.modes.${mode}`)} ${shortName}`.trim();
   }
 
-  return { formatDuration, formatDistance, formatDay, formatDayAndTime, formatLineName };
+  return { formatDuration, formatDistance, formatDate, formatDay, formatDayAndTime, formatLineName };
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -6,6 +6,7 @@ export * from './controls/SegmentedControl';
 export * from './controls/SwitchRow';
 export * from './controls/TextButton';
 export * from './controls/TextField';
+export * from './controls/WheelPicker';
 export * from './layout/Card';
 export * from './layout/Divider';
 export * from './layout/Screen';

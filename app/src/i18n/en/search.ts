@@ -1,1 +1,31 @@
-export const search = {} as const;
+export const search = {
+  placeholders: {
+    map: 'Stop, station or address',
+    origin: 'Where from?',
+    destination: 'Where to?',
+    favourite: 'Stop or station',
+  },
+  clearText: 'Clear the search text',
+  clearRecent: 'Clear recent searches',
+  sections: {
+    favourites: 'Favourites',
+    recent: 'Recent',
+    stops: 'Stops and stations',
+    addresses: 'Addresses',
+  },
+  municipality: 'Municipality',
+  stopsOnly: {
+    offline: 'Offline · stops and stations only',
+    reconnecting: 'Reconnecting… Stops and stations only',
+    unavailable: 'Address search unavailable',
+  },
+  start: {
+    title: 'Search all of Belgium',
+    message: 'Type a name in Dutch, French, German or English. Two letters are enough to start.',
+  },
+  noMatch: {
+    title: 'Nothing found',
+    message: 'Check the spelling, or add the name of the town.',
+    action: 'Search again',
+  },
+} as const;

@@ -1,3 +1,28 @@
 import type { Messages } from '../en';
 
-export const search: Messages['search'] = {};
+export const search: Messages['search'] = {
+  placeholders: {
+    map: 'Arrêt, gare, adresse',
+    origin: 'D’où partez-vous\u00A0?',
+    destination: 'Où allez-vous\u00A0?',
+    favourite: 'Arrêt ou gare',
+  },
+  clearText: 'Effacer le texte',
+  clearRecent: 'Effacer les recherches récentes',
+  sections: { favourites: 'Favoris', recent: 'Récents', stops: 'Arrêts et gares', addresses: 'Adresses' },
+  municipality: 'Commune',
+  stopsOnly: {
+    offline: 'Hors ligne · arrêts et gares uniquement',
+    reconnecting: 'Reconnexion… Arrêts et gares uniquement',
+    unavailable: 'Recherche d’adresses indisponible',
+  },
+  start: {
+    title: 'Cherchez dans toute la Belgique',
+    message: 'Tapez un nom en français, néerlandais, allemand ou anglais. Deux lettres suffisent.',
+  },
+  noMatch: {
+    title: 'Aucun résultat',
+    message: 'Vérifiez l’orthographe ou ajoutez la commune.',
+    action: 'Nouvelle recherche',
+  },
+};

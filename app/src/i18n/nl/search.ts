@@ -1,3 +1,33 @@
 import type { Messages } from '../en';
 
-export const search: Messages['search'] = {};
+export const search: Messages['search'] = {
+  placeholders: {
+    map: 'Halte, station of adres',
+    origin: 'Waar vertrek je?',
+    destination: 'Waar naartoe?',
+    favourite: 'Halte of station',
+  },
+  clearText: 'Zoektekst wissen',
+  clearRecent: 'Recente zoekopdrachten wissen',
+  sections: {
+    favourites: 'Favorieten',
+    recent: 'Recent',
+    stops: 'Haltes en stations',
+    addresses: 'Adressen',
+  },
+  municipality: 'Gemeente',
+  stopsOnly: {
+    offline: 'Offline · enkel haltes en stations',
+    reconnecting: 'Opnieuw verbinden… Enkel haltes en stations',
+    unavailable: 'Adressen zoeken lukt momenteel niet',
+  },
+  start: {
+    title: 'Zoek in heel België',
+    message: 'Typ een naam in het Nederlands, Frans, Duits of Engels. Twee letters volstaan om te beginnen.',
+  },
+  noMatch: {
+    title: 'Niets gevonden',
+    message: 'Kijk de spelling na of voeg de gemeente toe.',
+    action: 'Opnieuw zoeken',
+  },
+};

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Alert, Coordinate, Route, Stop } from '@transit/core';
-import type { DepartureFilter, JourneyEndpoint, StopSummary } from '../../storage/records';
+import type { Journey, JourneyForm } from '../../features/planner';
+import type { SearchPurpose } from '../../features/search';
+import type { DepartureFilter, StopSummary } from '../../storage/records';
 
 export type MapSelection =
   | { type: 'stop'; stopId: string; filter?: DepartureFilter | null }
@@ -9,16 +11,9 @@ export type MapSelection =
   | { type: 'alert'; alert: Alert; stops: Stop[]; routes: Route[] }
   | { type: 'ride' };
 
-export interface PlannerParams {
-  origin?: JourneyEndpoint;
-  destination?: JourneyEndpoint;
-  /** Undefined means "leave now". */
-  time?: { type: 'departAt' | 'arriveBy'; timeSec: number } | { type: 'lastConnections' };
-}
-
 export type PlanStackParamList = {
-  Planner: PlannerParams | undefined;
-  Itinerary: { itineraryId: string; origin: JourneyEndpoint; destination: JourneyEndpoint };
+  Planner: JourneyForm | undefined;
+  Itinerary: { itineraryId: string; journey: Journey };
 };
 
 export type TabParamList = {
@@ -31,7 +26,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Search: { purpose: 'map' | 'origin' | 'destination' | 'favourite' };
+  Search: { purpose: SearchPurpose };
   Settings: undefined;
   DataSources: undefined;
   Privacy: undefined;

@@ -5,15 +5,17 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import type { MapSelection, PlannerParams, RootStackParamList, TabParamList } from './paramLists';
+import type { JourneyForm } from '../../features/planner';
+import { useServices } from '../../services/servicesContext';
+import type { MapSelection, RootStackParamList, TabParamList } from './paramLists';
 
 interface AppNavigation {
   openTab: (params: NavigatorScreenParams<TabParamList>) => void;
   showOnMap: (selection: MapSelection) => void;
-  /** Changes the given fields of the planner's form and keeps the others. */
-  updatePlanner: (params: PlannerParams) => void;
+  /** Changes the given fields of the planner's form, keeps the others, and plans again. */
+  updatePlanner: (params: JourneyForm) => void;
   /** Like `updatePlanner`, but leaves now unless `params` has a time. */
-  planJourney: (params: PlannerParams) => void;
+  planJourney: (params: JourneyForm) => void;
   openSearch: (purpose: RootStackParamList['Search']['purpose']) => void;
   openSettings: () => void;
 }
@@ -21,13 +23,15 @@ interface AppNavigation {
 /** The transitions between tabs, which work from every screen and from the tab bar. */
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation<NavigationProp<RootStackParamList>>();
+  const { createId } = useServices();
 
   return useMemo(() => {
     function openTab(params: NavigatorScreenParams<TabParamList>): void {
       navigation.dispatch(StackActions.popTo('Tabs', params));
     }
 
-    function updatePlanner(params: PlannerParams): void {
+    function updatePlanner(changes: JourneyForm): void {
+      const params = { ...changes, requestId: createId() };
       openTab({ screen: 'Plan', params: { screen: 'Planner', params, merge: true, pop: true } });
     }
 
@@ -39,5 +43,5 @@ export function useAppNavigation(): AppNavigation {
       openSearch: (purpose) => navigation.navigate('Search', { purpose }),
       openSettings: () => navigation.navigate('Settings'),
     };
-  }, [navigation]);
+  }, [createId, navigation]);
 }

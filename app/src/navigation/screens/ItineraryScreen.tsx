@@ -1,14 +1,22 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '../../ui';
-import { useNavigation } from '@react-navigation/native';
+import { ItineraryView } from '../../features/planner';
+import type { PlanStackParamList } from '../routes/paramLists';
+import { useAppNavigation } from '../routes/useAppNavigation';
 
-export function ItineraryScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export function ItineraryScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<PlanStackParamList, 'Itinerary'>): ReactElement {
+  const { itineraryId, journey } = route.params;
+  const { showOnMap, updatePlanner } = useAppNavigation();
   return (
-    <Screen>
-      <ScreenHeader title={t('general.tabs.plan')} onBack={() => navigation.goBack()} />
-    </Screen>
+    <ItineraryView
+      itineraryId={itineraryId}
+      journey={journey}
+      onClose={() => navigation.goBack()}
+      onPlanAgain={() => updatePlanner(journey)}
+      onShowVehicle={({ tripId, serviceDate }) => showOnMap({ type: 'vehicle', tripId, serviceDate })}
+    />
   );
 }

@@ -1,14 +1,28 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '../../ui';
-import { useNavigation } from '@react-navigation/native';
+import { SearchView } from '../../features/search';
+import type { JourneyEndpoint } from '../../storage/records';
+import type { RootStackParamList } from '../routes/paramLists';
+import { useAppNavigation } from '../routes/useAppNavigation';
 
-export function SearchScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Screen>
-      <ScreenHeader title={t('general.tabs.plan')} onBack={() => navigation.goBack()} />
-    </Screen>
-  );
+export function SearchScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParamList, 'Search'>): ReactElement {
+  const { purpose } = route.params;
+  const { openTab, showOnMap, updatePlanner } = useAppNavigation();
+
+  function deliverChoice(endpoint: JourneyEndpoint): void {
+    if (purpose === 'origin' || purpose === 'destination') {
+      updatePlanner({ [purpose]: endpoint });
+    } else if (endpoint.type === 'address') {
+      showOnMap({ type: 'place', place: endpoint });
+    } else if (endpoint.type === 'stop' && purpose === 'favourite') {
+      openTab({ screen: 'Favourites', params: { chosenStop: endpoint.stop } });
+    } else if (endpoint.type === 'stop') {
+      showOnMap({ type: 'stop', stopId: endpoint.stop.id });
+    }
+  }
+
+  return <SearchView purpose={purpose} onChoose={deliverChoice} onCancel={() => navigation.goBack()} />;
 }

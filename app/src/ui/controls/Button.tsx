@@ -10,11 +10,11 @@ import { TONE_COLORS } from '../theme/themes';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 
 const VARIANT_COLORS = {
-  primary: { foreground: 'onAction', background: 'action' },
+  primary: TONE_COLORS.primary,
   secondary: TONE_COLORS.action,
   neutral: TONE_COLORS.neutral,
   destructive: TONE_COLORS.danger,
-} as const;
+};
 
 interface ButtonProps extends TouchableProps {
   label: string;

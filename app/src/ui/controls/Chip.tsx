@@ -18,7 +18,7 @@ interface ChipProps extends TouchableProps {
   role?: 'radio' | 'checkbox' | 'button';
 }
 
-export function Chip({ label, icon, isSelected, role = 'radio', ...props }: ChipProps): ReactElement {
+export function Chip({ label, icon, isSelected, role = 'radio', style, ...props }: ChipProps): ReactElement {
   const { foreground, backgroundColor } = useToneColors(isSelected ? 'inverse' : 'neutral');
   const opensPicker = role === 'button';
   return (
@@ -49,6 +49,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  target: { flexShrink: 1 },
   capsule: {
     minHeight: SIZE.compactControl,
     justifyContent: 'center',

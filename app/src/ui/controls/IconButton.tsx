@@ -4,7 +4,7 @@ import { Icon } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
 import { createThemedStyles } from '../theme/themeContext';
-import type { ColorName } from '../theme/themes';
+import type { ColorName, Tone } from '../theme/themes';
 import { RADIUS } from '../theme/tokens';
 
 interface IconButtonProps extends TouchableProps {
@@ -13,6 +13,8 @@ interface IconButtonProps extends TouchableProps {
   label: string;
   /** `floating` is for use over the map, and `plain` has no background. */
   variant?: 'disc' | 'floating' | 'plain';
+  /** The colours of the `disc` variant. */
+  tone?: Tone;
   color?: ColorName;
   fill?: ColorName;
 }
@@ -21,20 +23,21 @@ export function IconButton({
   icon,
   label,
   variant = 'disc',
+  tone,
   color,
   fill,
   style,
   ...props
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const Content = variant === 'disc' ? IconDisc : Icon;
+  const iconProps = { icon, color, fill };
   return (
     <Touchable
       aria-label={label}
       {...props}
       style={[styles.button, variant === 'floating' && styles.floating, style]}
     >
-      <Content icon={icon} color={color} fill={fill} />
+      {variant === 'disc' ? <IconDisc {...iconProps} tone={tone} /> : <Icon {...iconProps} />}
     </Touchable>
   );
 }

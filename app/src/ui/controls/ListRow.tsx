@@ -8,6 +8,7 @@ import { IconDisc } from '../primitives/IconDisc';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import type { Tone } from '../theme/themes';
 import { SIZE, SPACING } from '../theme/tokens';
 
 /** Where the text of a row with an icon starts; dividers between such rows start there too. */
@@ -22,6 +23,7 @@ export interface RowContent {
 interface ListRowProps extends RowContent, TouchableProps {
   value?: string;
   isDestructive?: boolean;
+  iconTone?: Tone;
   /** Replaces the chevron; null removes it. */
   trailing?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function ListRow({
   icon,
   value,
   isDestructive,
+  iconTone = isDestructive ? 'danger' : 'neutral',
   trailing = <Icon icon={ChevronRight} size={18} color="secondary" />,
   ...props
 }: ListRowProps): ReactElement {
@@ -39,7 +42,7 @@ export function ListRow({
   return (
     <Touchable feedback="highlight" aria-label={label} {...props}>
       <Row gap={SPACING.md} style={styles.row}>
-        {icon && <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
+        {icon && <IconDisc icon={icon} tone={iconTone} />}
         <View style={styles.text}>
           <Row isWrapping isSpread>
             <Text

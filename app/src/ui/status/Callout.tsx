@@ -12,7 +12,7 @@ interface CalloutProps {
   icon: LucideIcon;
   title: string;
   message?: string;
-  tone?: Exclude<Tone, 'inverse'>;
+  tone?: Exclude<Tone, 'primary' | 'inverse'>;
   /** Controls under the message. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;

@@ -70,10 +70,12 @@ export const THEMES: Record<ThemeName, Theme> = {
   dark: { name: 'dark', colors: DARK_COLORS, floatingShadow: '0 2px 12px rgba(0, 0, 0, 0.5)' },
 };
 
-export type Tone = 'neutral' | 'action' | 'positive' | 'warning' | 'danger' | 'highlight' | 'inverse';
+export type Tone =
+  'neutral' | 'primary' | 'action' | 'positive' | 'warning' | 'danger' | 'highlight' | 'inverse';
 
 export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'text', background: 'fill' },
+  primary: { foreground: 'onAction', background: 'action' },
   action: { foreground: 'action', background: 'actionTint' },
   positive: { foreground: 'positive', background: 'positiveTint' },
   warning: { foreground: 'warning', background: 'warningTint' },

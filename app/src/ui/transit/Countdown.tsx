@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { InlineText, Text } from '../primitives/Text';
 import { useTheme } from '../theme/themeContext';
-import { TONE_COLORS } from '../theme/themes';
 import { TYPOGRAPHY } from '../theme/tokens';
-import { TIME_STATE_TONES, type TimeDisplay } from './timeDisplay';
+import { getTimeColor, type TimeDisplay } from './timeDisplay';
 
 const MAX_COUNTDOWN_MIN = 59;
 
@@ -18,7 +17,7 @@ export function findCountdownMin(timeSec: number, nowSec: number): number | unde
 }
 
 function LiveMarker({ time }: { time: TimeDisplay }): ReactElement {
-  const color = useTheme().colors[TONE_COLORS[TIME_STATE_TONES[time.state]].foreground];
+  const color = useTheme().colors[getTimeColor(time)];
   return (
     <Svg width={13} height={13}>
       <Path
@@ -32,13 +31,18 @@ function LiveMarker({ time }: { time: TimeDisplay }): ReactElement {
   );
 }
 
+interface CountdownProps {
+  time: TimeDisplay;
+  /** From `findCountdownMin`. */
+  remainingMin: number | undefined;
+}
+
 /** The dominant number of a row: minutes below an hour, else the clock time, with a marker when it is live. */
-export function Countdown({ time, nowSec }: { time: TimeDisplay; nowSec: number }): ReactElement | null {
+export function Countdown({ time, remainingMin }: CountdownProps): ReactElement | null {
   const { t } = useTranslation();
   if (time.state === 'cancelled') return null;
 
   const isLive = time.state !== 'scheduled';
-  const remainingMin = findCountdownMin(time.liveSec, nowSec);
   return (
     <View style={styles.countdown}>
       {isLive && <LiveMarker time={time} />}

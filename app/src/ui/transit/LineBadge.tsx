@@ -15,17 +15,25 @@ interface LineBadgeProps {
   route: Pick<Route, 'shortName' | 'mode' | 'color'>;
   /** Default: only trains show their mode icon. */
   hasIcon?: boolean;
+  isCancelled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const ICON_SIZE = 14;
 
-export function LineBadge({ route, hasIcon = route.mode === 'rail', style }: LineBadgeProps): ReactElement {
+export function LineBadge({
+  route,
+  hasIcon = route.mode === 'rail',
+  isCancelled,
+  style,
+}: LineBadgeProps): ReactElement {
   const { colors } = useTheme();
   const { formatLineName } = useFormatters();
   const fontScale = useFontScale();
-  const borderColor = needsOutline(route.color, useSurfaceColor()) ? colors.muted : route.color;
-  const textColor = getReadableTextColor(route.color);
+  const backgroundColor = isCancelled ? colors.dangerTint : route.color;
+  const textColor = isCancelled ? colors.danger : getReadableTextColor(route.color);
+  const outlineColor = isCancelled ? colors.danger : colors.muted;
+  const borderColor = needsOutline(backgroundColor, useSurfaceColor()) ? outlineColor : backgroundColor;
   const ModeIcon = MODE_ICONS[route.mode];
   return (
     <Row
@@ -33,14 +41,19 @@ export function LineBadge({ route, hasIcon = route.mode === 'rail', style }: Lin
       role="img"
       aria-label={formatLineName(route)}
       gap={3}
-      style={[styles.badge, styles[route.mode], { backgroundColor: route.color, borderColor }, style]}
+      style={[styles.badge, styles[route.mode], { backgroundColor, borderColor }, style]}
     >
       {(hasIcon || route.shortName === '') && (
         <View>
           <ModeIcon size={ICON_SIZE * fontScale} color={textColor} />
         </View>
       )}
-      <Text weight="bold" numberOfLines={1} style={[styles.label, { color: textColor }]}>
+      <Text
+        weight="bold"
+        isStruck={isCancelled}
+        numberOfLines={1}
+        style={[styles.label, { color: textColor }]}
+      >
         {route.shortName}
       </Text>
     </Row>

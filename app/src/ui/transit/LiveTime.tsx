@@ -2,9 +2,8 @@ import { formatClockTime } from '@transit/core';
 import type { ReactElement } from 'react';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
-import { TONE_COLORS } from '../theme/themes';
 import { DelayBadge } from './DelayBadge';
-import { TIME_STATE_TONES, type TimeDisplay } from './timeDisplay';
+import { getTimeColor, type TimeDisplay } from './timeDisplay';
 
 /** The scheduled time, the live time when it differs, and the delay badge. */
 export function LiveTime({ time }: { time: TimeDisplay }): ReactElement {
@@ -15,12 +14,7 @@ export function LiveTime({ time }: { time: TimeDisplay }): ReactElement {
         {formatClockTime(time.scheduledSec)}
       </Text>
       {hasMoved && (
-        <Text
-          variant="detail"
-          weight="semibold"
-          color={TONE_COLORS[TIME_STATE_TONES[time.state]].foreground}
-          isTabular
-        >
+        <Text variant="detail" weight="semibold" color={getTimeColor(time)} isTabular>
           {formatClockTime(time.liveSec)}
         </Text>
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineText, Text } from '../primitives/Text';
 import { Badge } from '../status/Badge';
 
-interface PlatformAssignment {
+export interface PlatformAssignment {
   mode: TransitMode;
   platformCode: string | null;
   scheduledPlatformCode: string | null;

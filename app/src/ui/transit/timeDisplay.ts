@@ -1,6 +1,6 @@
 import { getDelayMin, getDisplayedLiveTimeSec, parseIsoTime, type StopTimeStatus } from '@transit/core';
 import type { TFunction } from 'i18next';
-import type { Tone } from '../theme/themes';
+import { TONE_COLORS, type ColorName, type Tone } from '../theme/themes';
 
 const MIN_SEVERE_DELAY_MIN = 5;
 
@@ -43,6 +43,10 @@ export function getTimeDisplay(
     liveSec: getDisplayedLiveTimeSec(scheduledSec, appliedDelaySec),
     delayMin: getDelayMin(appliedDelaySec ?? 0),
   };
+}
+
+export function getTimeColor({ state }: TimeDisplay): ColorName {
+  return TONE_COLORS[TIME_STATE_TONES[state]].foreground;
 }
 
 /** Returns "+3 min", "−1 min", "On time", "Cancelled" or "scheduled". */

@@ -1,0 +1,114 @@
+import { parseBelgianTime, type EmptyReason } from '@transit/core';
+import type { JourneyForm } from '../../src/features/planner';
+import { buildAlert } from '../fixtures/alerts';
+import { getFixtureTime } from '../fixtures/fixtureTime';
+import { ITINERARIES } from '../fixtures/itineraries';
+import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../fixtures/journeys';
+import { buildItineraryToLeuven, cancelLeg, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
+import { STOPS } from '../fixtures/stops';
+import type { RootRoute, Scenario } from './scenario';
+import { seedPlaces } from './search';
+
+function openPlanner(form?: JourneyForm): RootRoute {
+  return { name: 'Tabs', params: { screen: 'Plan', params: { screen: 'Planner', params: form } } };
+}
+
+function buildEmptyPlan(emptyReason: EmptyReason): Scenario['data'] {
+  return { itineraries: [], emptyReason };
+}
+
+const route = openPlanner(GENT_TO_LOUISE);
+const lastConnectionsRoute = openPlanner({ ...LOCATION_TO_LEUVEN, time: { type: 'lastConnections' } });
+const firstMorningItinerary = buildItineraryToLeuven(29);
+const strike = buildAlert({
+  isOperatorWide: true,
+  header: {
+    en: 'Strike: half of the trains run',
+    nl: 'Staking: de helft van de treinen rijdt',
+    fr: 'Grève\u00A0: un train sur deux circule',
+  },
+});
+
+export const scenarios: Scenario[] = [
+  { name: 'results', route },
+  {
+    name: 'last-connections',
+    route: lastConnectionsRoute,
+    startTime: getFixtureTime('21:48'),
+    data: {
+      itineraries: [buildItineraryToLeuven(22), buildItineraryToLeuven(23), buildItineraryToLeuven(24, true)],
+      firstMorningItinerary,
+    },
+  },
+  {
+    name: 'cancelled-and-alerts',
+    route,
+    data: {
+      itineraries: [PLANNER_ITINERARIES.threeVehicles, cancelLeg(ITINERARIES.feasible, 0), ITINERARIES.tight],
+      alerts: [strike],
+    },
+  },
+  { name: 'empty-form', route: openPlanner() },
+  {
+    name: 'suggestions',
+    route: openPlanner(),
+    seedStorage(storage) {
+      seedPlaces(storage);
+      storage.savedRoutes.add({ label: 'To the office', ...GENT_TO_LOUISE });
+    },
+  },
+  { name: 'time-picker', route, play: ({ user, t }) => user.press(t('planner.form.leaveNow')) },
+  {
+    name: 'options',
+    route,
+    async play({ user, t }) {
+      await user.press(t('planner.options.title'));
+      await user.press(t('general.modes.bus'));
+    },
+  },
+  { name: 'save-route', route, play: ({ user, t }) => user.press(t('planner.savedRoute.save')) },
+  {
+    name: 'walking-is-quicker',
+    route: openPlanner(buildJourney(null, STOPS.deBrouckere)),
+    data: { itineraries: [PLANNER_ITINERARIES.walkOnly] },
+  },
+  {
+    name: 'nothing-more-tonight',
+    route: lastConnectionsRoute,
+    startTime: getFixtureTime('24:40'),
+    data: { ...buildEmptyPlan('no_connection_tonight'), firstMorningItinerary },
+  },
+  { name: 'same-origin-and-destination', route: openPlanner(buildJourney(STOPS.namur, STOPS.namur)) },
+  { name: 'no-route', route, data: buildEmptyPlan('no_route') },
+  {
+    name: 'beyond-the-timetable',
+    route: openPlanner({
+      ...GENT_TO_LOUISE,
+      time: { type: 'arriveBy', timeSec: parseBelgianTime('2026-05-20', '09:00') },
+    }),
+    data: buildEmptyPlan('outside_timetable'),
+  },
+  { name: 'location-refused', route: openPlanner(LOCATION_TO_LEUVEN), locationPermission: 'blocked' },
+  { name: 'needs-connection', route: openPlanner(buildJourney(null, STOPS.namur)), isOnline: false },
+  { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'plan') },
+  {
+    name: 'reconnecting',
+    route,
+    setUpServices: ({ backend }) => backend.setFailure('serverError', 'itinerary'),
+  },
+  {
+    name: 'live-data-unavailable',
+    route,
+    setUpServices: ({ backend }) => backend.setFailure('serverError', 'plan'),
+    play: ({ user, t }) => user.waitFor(t('planner.states.unavailable.title')),
+  },
+  {
+    name: 'offline-with-results',
+    route,
+    async play({ user, t, services }) {
+      await user.waitFor(t('planner.results.earlier'));
+      services.connectivity.isOnline.set(false);
+    },
+  },
+  { name: 'operator-down-abroad', route, data: { unavailableOperatorIds: ['stib'] }, deviceUtcOffsetSec: 0 },
+];

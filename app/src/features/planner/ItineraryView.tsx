@@ -1,0 +1,76 @@
+import type { ItineraryResponse } from '@transit/core';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useItinerary } from '../../api/hooks/useItinerary';
+import { Sheet, SheetHeader, SheetScrollView } from '../../ui';
+import { getItineraryFocus, ItineraryOverlay, TransitMap } from '../map';
+import { ItineraryDetail, type ItineraryActions } from './detail/ItineraryDetail';
+import { TimelineSkeleton } from './detail/TimelineSkeleton';
+import type { Journey } from './form/journeyForm';
+import { findCancelledLeg, isWalkOnly } from './itinerary/itineraryData';
+import { PlanProblemView } from './results/PlanProblemView';
+import { PlanStatusBanner } from './results/PlanStatusBanner';
+
+interface ItineraryViewProps extends ItineraryActions {
+  itineraryId: string;
+  journey: Journey;
+  /** Called only for an itinerary that has a vehicle and no cancelled leg. */
+  renderFooter?: (response: ItineraryResponse) => ReactNode;
+}
+
+const SNAP_POINTS = ['24%', '66%', '100%'];
+const INITIAL_SNAP_INDEX = 1;
+
+export function ItineraryView({
+  itineraryId,
+  renderFooter,
+  ...detailProps
+}: ItineraryViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, status, refresh } = useItinerary(itineraryId);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const sheetPosition = useSharedValue(0);
+  const itinerary = data?.itinerary;
+  const focus = useMemo(() => (itinerary ? getItineraryFocus(itinerary) : null), [itinerary]);
+  const canBeFollowed =
+    data !== undefined && !isWalkOnly(data.itinerary) && !findCancelledLeg(data.itinerary);
+  const hasFailed = status === 'offline' || status === 'unavailable' || status === 'notFound';
+
+  return (
+    <View style={styles.screen}>
+      <TransitMap focus={focus} bottomInset={sheetHeight} sheetPosition={sheetPosition}>
+        {data && <ItineraryOverlay itinerary={data.itinerary} routes={data.routes} stops={data.stops} />}
+      </TransitMap>
+      <Sheet
+        snapPoints={SNAP_POINTS}
+        index={INITIAL_SNAP_INDEX}
+        animatedPosition={sheetPosition}
+        onHeightChange={setSheetHeight}
+        footer={canBeFollowed && renderFooter?.(data)}
+      >
+        {data ? (
+          <ItineraryDetail
+            {...detailProps}
+            data={data}
+            statusBanner={<PlanStatusBanner status={status} response={data} onRetry={refresh} />}
+          />
+        ) : (
+          <>
+            <SheetHeader title={t('planner.detail.title')} onClose={detailProps.onClose} />
+            <SheetScrollView>
+              {hasFailed ? (
+                <PlanProblemView problem={status} actions={{ tryAgain: refresh }} />
+              ) : (
+                <TimelineSkeleton />
+              )}
+            </SheetScrollView>
+          </>
+        )}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

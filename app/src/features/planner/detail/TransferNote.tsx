@@ -1,0 +1,70 @@
+import { formatClockTime, MINUTE_SEC, parseIsoTime, type TransferLeg } from '@transit/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { Icon, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
+import { getRoute, type ItineraryData } from '../itinerary/itineraryData';
+import { getTransferArithmetic } from '../itinerary/transferArithmetic';
+import { TRANSFER_STYLES } from '../itinerary/transferStyles';
+import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
+
+/** The status of a transfer, the arithmetic behind it, and what happens if it is missed. */
+export function TransferNote({
+  data,
+  transfer,
+}: {
+  data: ItineraryData;
+  transfer: TransferLeg;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration, formatLineName } = useFormatters();
+  const { formatSlack } = useItineraryFormatters();
+  const { tone, icon } = TRANSFER_STYLES[transfer.transferStatus];
+  const { foreground, backgroundColor } = useToneColors(tone);
+  const arithmetic = getTransferArithmetic(data.itinerary, transfer);
+  const { fallbackDeparture, walkMeters } = transfer;
+
+  function formatArithmetic(): string {
+    const available = formatDuration(Math.abs(arithmetic.availableSec));
+    const walkMin = arithmetic.walkSec / MINUTE_SEC;
+    if (arithmetic.availableSec < 0)
+      return t('planner.transfer.leavesBeforeArrival', { duration: available });
+    if (walkMin === 0) return t('planner.transfer.arithmeticAtStop', { available });
+    if (walkMeters === 0) return t('planner.transfer.arithmeticInStation', { available, walkMin });
+    return t('planner.transfer.arithmetic', { available, walkMin, distance: formatDistance(walkMeters) });
+  }
+
+  function formatFallback(): string {
+    if (fallbackDeparture === null) return t('planner.transfer.noFallback');
+    return t('planner.transfer.fallback', {
+      line: formatLineName(getRoute(data, fallbackDeparture.routeId)),
+      departure: formatClockTime(parseIsoTime(fallbackDeparture.depart)),
+      arrival: formatClockTime(parseIsoTime(fallbackDeparture.arriveAt)),
+    });
+  }
+
+  return (
+    <View accessible style={[styles.note, { backgroundColor }]}>
+      <Row gap={6}>
+        <Icon icon={icon} size={16} color={foreground} />
+        <Text weight="semibold" color={foreground} style={styles.title}>
+          {formatSlack(arithmetic)}
+        </Text>
+      </Row>
+      <Text variant="detail">{formatArithmetic()}</Text>
+      <Text
+        variant="detail"
+        color={fallbackDeparture ? 'secondary' : 'text'}
+        weight={fallbackDeparture ? 'regular' : 'semibold'}
+      >
+        {formatFallback()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: 2, paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: RADIUS.control },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,117 @@
+import { getHeadsign, getOperatorName, getStopName, type TransitLeg } from '@transit/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useLanguage } from '../../../storage/storageHooks';
+import {
+  DelayBadge,
+  formatSpokenDelay,
+  getTimeDisplay,
+  Icon,
+  LineBadge,
+  Row,
+  SPACING,
+  Text,
+  TextButton,
+  Touchable,
+} from '../../../ui';
+import { AlertsBanner } from '../itinerary/AlertsBanner';
+import { getArrivalDisplay, getDepartureDisplay } from '../itinerary/displayedTimes';
+import { getLegAlerts, getRoute, getStop, type ItineraryData } from '../itinerary/itineraryData';
+import { StopRow } from './StopRow';
+import { TimelineRow, type Track } from './TimelineRow';
+
+interface TransitLegRowsProps {
+  data: ItineraryData;
+  leg: TransitLeg;
+  track: Track;
+  onShowVehicle: (leg: TransitLeg) => void;
+}
+
+/** The vehicle of a leg, which expands to its intermediate stops, and the leg's alerts. */
+export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDuration, formatLineName } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const route = getRoute(data, leg.routeId);
+  const departure = getDepartureDisplay(leg);
+  const headsign = getHeadsign(leg, language);
+  const stopTimes = leg.intermediateStopTimes ?? [];
+  const alerts = getLegAlerts(data, leg);
+  const tracks = { trackAbove: track, trackBelow: track };
+  const details = [
+    [getOperatorName(route.operatorId), leg.mode === 'rail' && leg.tripShortName].filter(Boolean).join(' '),
+    t('planner.detail.stops', { count: stopTimes.filter(({ status }) => status !== 'skipped').length + 1 }),
+    formatDuration(getArrivalDisplay(leg).liveSec - departure.liveSec),
+  ];
+  const spokenParts = [
+    `${formatLineName(route)} ${t('general.towards', { name: headsign })}`,
+    formatSpokenDelay(departure, t),
+    ...details,
+  ];
+
+  return (
+    <>
+      <TimelineRow {...tracks}>
+        <Touchable
+          aria-label={spokenParts.join(', ')}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.vehicle}
+        >
+          <Row isWrapping>
+            <Row style={styles.shrinking}>
+              <LineBadge route={route} />
+              <Text weight="semibold" style={styles.shrinking}>
+                {headsign}
+              </Text>
+            </Row>
+            <DelayBadge time={departure} />
+          </Row>
+          <Row gap={SPACING.xs}>
+            <Text variant="detail" color="secondary" style={styles.shrinking}>
+              {details.join(' · ')}
+            </Text>
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="secondary" />
+          </Row>
+        </Touchable>
+        {alerts.length > 0 && (
+          <View style={styles.alerts}>
+            <AlertsBanner alerts={alerts} />
+          </View>
+        )}
+      </TimelineRow>
+      {isExpanded && (
+        <>
+          {stopTimes.map(({ stopId, stopSequence, scheduledDeparture, departureDelaySec, status }) => (
+            <StopRow
+              key={stopSequence}
+              isIntermediate
+              name={getStopName(getStop(data, stopId), language)}
+              time={getTimeDisplay(scheduledDeparture, departureDelaySec, status)}
+              {...tracks}
+            />
+          ))}
+          <TimelineRow {...tracks}>
+            <TextButton
+              icon={MapIcon}
+              label={t('planner.detail.showVehicle')}
+              onPress={() => onShowVehicle(leg)}
+            />
+          </TimelineRow>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  vehicle: { gap: 6, paddingTop: SPACING.md, paddingBottom: SPACING.gutter },
+  shrinking: { flexShrink: 1 },
+  alerts: { paddingBottom: SPACING.gutter },
+});

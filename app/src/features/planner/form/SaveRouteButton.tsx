@@ -1,0 +1,77 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getEndpointKey } from '../../../storage/endpoints';
+import { getLabelLength, isValidLabel, MAX_LABEL_LENGTH, truncateLabel } from '../../../storage/label';
+import { MAX_SAVED_ROUTE_COUNT } from '../../../storage/savedRouteRepository';
+import { useStorage } from '../../../storage/storageContext';
+import { useSavedRoutes } from '../../../storage/storageHooks';
+import { IconButton, TextPromptDialog, useShowToast } from '../../../ui';
+import { useGetEndpointName } from '../../search';
+import type { Journey } from './journeyForm';
+
+/** Saves the journey under a label, or removes it with Undo when it is already saved. */
+export function SaveRouteButton({ origin, destination }: Journey): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const getEndpointName = useGetEndpointName();
+  const repository = useStorage().savedRoutes;
+  const savedRoutes = useSavedRoutes();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const savedRoute = savedRoutes.find(
+    (route) =>
+      getEndpointKey(route.origin) === getEndpointKey(origin) &&
+      getEndpointKey(route.destination) === getEndpointKey(destination),
+  );
+
+  function toggleSavedRoute(): void {
+    if (savedRoute) {
+      if (repository.remove(savedRoute.id) !== 'ok') return;
+      const action = { label: t('general.undo'), onPress: () => repository.restore(savedRoute) };
+      showToast({ message: t('planner.savedRoute.removed'), action });
+    } else if (savedRoutes.length >= MAX_SAVED_ROUTE_COUNT) {
+      showToast({
+        message: t('planner.savedRoute.limitReached', { maxCount: MAX_SAVED_ROUTE_COUNT }),
+        isError: true,
+      });
+    } else {
+      setIsDialogOpen(true);
+    }
+  }
+
+  function findLabelError(label: string): string | undefined {
+    if (isValidLabel(label)) return undefined;
+    return getLabelLength(label) === 0
+      ? t('general.label.empty')
+      : t('general.label.tooLong', { maxLength: MAX_LABEL_LENGTH });
+  }
+
+  function saveRoute(label: string): void {
+    if (repository.add({ label, origin, destination }) !== 'ok') return;
+    setIsDialogOpen(false);
+    showToast({ message: t('planner.savedRoute.saved') });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Bookmark}
+        label={t(savedRoute ? 'planner.savedRoute.remove' : 'planner.savedRoute.save')}
+        color={savedRoute && 'action'}
+        fill={savedRoute && 'action'}
+        onPress={toggleSavedRoute}
+      />
+      {isDialogOpen && (
+        <TextPromptDialog
+          title={t('planner.savedRoute.save')}
+          message={`${getEndpointName(origin)} → ${getEndpointName(destination)}`}
+          fieldLabel={t('general.label.name')}
+          initialText={truncateLabel(getEndpointName(destination))}
+          findErrorMessage={findLabelError}
+          onSubmit={saveRoute}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

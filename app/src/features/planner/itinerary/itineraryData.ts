@@ -1,0 +1,49 @@
+import type {
+  Alert,
+  Itinerary,
+  ItineraryResponse,
+  Leg,
+  Route,
+  Stop,
+  TransferLeg,
+  TransitLeg,
+} from '@transit/core';
+
+/** An itinerary with the routes, stops and alerts to which it refers. */
+export type ItineraryData = Pick<ItineraryResponse, 'itinerary' | 'routes' | 'stops' | 'alerts'>;
+
+export function getRoute({ routes }: ItineraryData, routeId: string): Route {
+  const route = routes.find(({ id }) => id === routeId);
+  if (!route) throw new Error(`routeId ${routeId} is not in the routes of the response`);
+  return route;
+}
+
+export function getStop({ stops }: ItineraryData, stopId: string): Stop {
+  const stop = stops.find(({ id }) => id === stopId);
+  if (!stop) throw new Error(`stopId ${stopId} is not in the stops of the response`);
+  return stop;
+}
+
+export function getLegAlerts({ alerts }: ItineraryData, leg: TransitLeg): Alert[] {
+  return alerts.filter(({ id }) => leg.alertIds.includes(id));
+}
+
+export function getTransitLegs({ legs }: Itinerary): TransitLeg[] {
+  return legs.filter((leg) => leg.mode !== 'walk');
+}
+
+export function isTransferLeg(leg: Leg): leg is TransferLeg {
+  return leg.transferStatus !== null;
+}
+
+export function findCancelledLeg(itinerary: Itinerary): TransitLeg | undefined {
+  return getTransitLegs(itinerary).find(({ status }) => status === 'cancelled' || status === 'skipped');
+}
+
+export function isWalkOnly(itinerary: Itinerary): boolean {
+  return getTransitLegs(itinerary).length === 0;
+}
+
+export function getWalkMeters({ legs }: Itinerary): number {
+  return legs.reduce((totalMeters, { walkMeters }) => totalMeters + (walkMeters ?? 0), 0);
+}

@@ -1,0 +1,41 @@
+import { roundCoordinate, type Coordinate } from '@transit/core';
+import { useEffect, useState } from 'react';
+import { useLocation } from '../../../services/useLocation';
+
+export type PositionProblem = 'locating' | 'locationRefused' | 'locationFailed';
+
+interface RoundedPosition {
+  position: Coordinate | PositionProblem;
+  locateAgain: () => void;
+}
+
+/**
+ * Reads the position once for each `requestKey`, so that results stay still while the rider walks.
+ * A null key asks for nothing, not even the permission.
+ */
+export function useRoundedPosition(requestKey: string | null): RoundedPosition {
+  const { locate, permission } = useLocation();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [result, setResult] = useState<{ requestKey: string; coordinate: Coordinate | null }>();
+  const isRefused = permission === 'denied' || permission === 'blocked';
+
+  useEffect(() => {
+    if (requestKey === null || isRefused) return undefined;
+    let isCurrent = true;
+    void locate().then((position) => {
+      if (isCurrent) setResult({ requestKey, coordinate: position && roundCoordinate(position) });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [attemptCount, isRefused, locate, requestKey]);
+
+  function locateAgain(): void {
+    if (!result?.coordinate) setResult(undefined);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  if (isRefused) return { position: 'locationRefused', locateAgain };
+  if (result?.requestKey !== requestKey) return { position: 'locating', locateAgain };
+  return { position: result.coordinate ?? 'locationFailed', locateAgain };
+}

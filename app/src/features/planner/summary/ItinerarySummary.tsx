@@ -1,0 +1,86 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useNowSec } from '../../../api/useNowSec';
+import {
+  Badge,
+  DelayBadge,
+  getTimeColor,
+  Icon,
+  InlineText,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../ui';
+import { findLargestDelay, getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
+import { findCancelledLeg, getTransitLegs, type ItineraryData } from '../itinerary/itineraryData';
+import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
+import { getArrivalDayOffset } from './departureNote';
+import { LegBar } from './LegBar';
+import { useSummaryText } from './useSummaryText';
+
+interface ItinerarySummaryProps {
+  data: ItineraryData;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The times, legs and worst transfer of an itinerary. Put it in a `Card`. */
+export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps): ReactElement {
+  const { itinerary } = data;
+  const nowSec = useNowSec();
+  const isStacked = useIsLargeText();
+  const { formatTimeRange, formatTotalDuration, formatTransferCount } = useItineraryFormatters();
+  const { departure, badge, hasAlerts, spokenText } = useSummaryText(data, nowSec);
+  const { departSec, arriveSec } = getDisplayedTimes(itinerary);
+  const dayOffset = getArrivalDayOffset(departSec, arriveSec, nowSec);
+  const isCancelled = findCancelledLeg(itinerary) !== undefined;
+  const timeColor = isCancelled || departSec < nowSec ? 'secondary' : 'text';
+  const delay = findLargestDelay(itinerary);
+  const [firstTransitLeg] = getTransitLegs(itinerary);
+
+  return (
+    <Touchable feedback="highlight" aria-label={spokenText} onPress={onPress} style={[styles.summary, style]}>
+      <Row isWrapping isSpread>
+        <Row gap={6} isWrapping>
+          <Text variant="rowTime" color={timeColor} isStruck={isCancelled}>
+            {formatTimeRange(itinerary)}
+          </Text>
+          {dayOffset > 0 && (
+            <Text variant="tab" color="secondary" style={styles.dayOffset}>{`+${dayOffset}`}</Text>
+          )}
+          {delay && !isCancelled && <DelayBadge time={delay} />}
+        </Row>
+        <Text variant="destination">{formatTotalDuration(itinerary)}</Text>
+      </Row>
+      <LegBar data={data} />
+      <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.footer}>
+        {hasAlerts && <Icon icon={TriangleAlert} size={16} color="warning" />}
+        <Text variant="detail" color="secondary" style={styles.note}>
+          {departure?.text}
+          {departure?.countdown !== undefined && (
+            <InlineText
+              weight="semibold"
+              color={firstTransitLeg ? getTimeColor(getDepartureDisplay(firstTransitLeg)) : 'text'}
+            >
+              {` ${departure.countdown}`}
+            </InlineText>
+          )}
+          {departure && ' · '}
+          {formatTransferCount(itinerary)}
+        </Text>
+        {badge && <Badge {...badge} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  dayOffset: { alignSelf: 'flex-start', marginLeft: -SPACING.xs },
+  // Reserves two lines of text, so that a longer badge after a refresh does not change the card's height.
+  footer: { minHeight: 36, marginVertical: -6 },
+  note: { flexGrow: 1, flexShrink: 1 },
+});

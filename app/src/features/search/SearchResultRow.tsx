@@ -1,0 +1,85 @@
+import { getOperatorName, TRANSIT_MODES } from '@transit/core';
+import type { TFunction } from 'i18next';
+import Building from 'lucide-react-native/icons/building';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconDisc, InlineText, MODE_ICONS, Row, SPACING, Text, Touchable } from '../../ui';
+import type { SearchResult } from './searchSections';
+import { splitMatchedSpans } from './textMatching';
+import { useGetEndpointName } from './useGetEndpointName';
+
+interface SearchResultRowProps {
+  result: SearchResult;
+  searchText: string;
+  onPress: () => void;
+}
+
+function ResultIcon({ result: { endpoint, favouriteLabel, place } }: { result: SearchResult }): ReactElement {
+  if (favouriteLabel !== undefined) return <IconDisc icon={Star} tone="warning" />;
+  if (endpoint.type === 'address') return <IconDisc icon={place?.isMunicipality ? Building : MapPin} />;
+  const mainMode = TRANSIT_MODES.find((mode) => endpoint.stop.modes.includes(mode)) ?? 'bus';
+  return <IconDisc icon={MODE_ICONS[mainMode]} tone={mainMode === 'rail' ? 'primary' : 'neutral'} />;
+}
+
+function MatchedText({ text, searchText }: { text: string; searchText: string }): ReactElement {
+  return (
+    <InlineText>
+      {splitMatchedSpans(text, searchText).map((span, index) =>
+        span.isMatch ? (
+          <InlineText key={index} weight="bold">
+            {span.text}
+          </InlineText>
+        ) : (
+          span.text
+        ),
+      )}
+    </InlineText>
+  );
+}
+
+function getDetails(
+  { endpoint, place }: SearchResult,
+  hasOtherName: boolean,
+  t: TFunction,
+): (string | null)[] {
+  if (endpoint.type === 'stop') {
+    const operatorNames = endpoint.stop.operatorIds.map(getOperatorName).join(', ');
+    return [hasOtherName ? null : endpoint.stop.municipality, operatorNames];
+  }
+  const postcode = place?.postcode ?? null;
+  if (place?.isMunicipality) return [t('search.municipality'), postcode];
+  return [[postcode, endpoint.municipality].filter(Boolean).join(' ')];
+}
+
+export function SearchResultRow({ result, searchText, onPress }: SearchResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useGetEndpointName()(result.endpoint);
+  const title = result.favouriteLabel ?? name;
+  const otherName = title.includes(name) ? (result.place?.matchedAlias ?? '') : name;
+  const subtitle = [otherName, ...getDetails(result, otherName !== '', t)].filter(Boolean).join(' · ');
+
+  return (
+    <Touchable feedback="highlight" aria-label={`${title}, ${subtitle}`} onPress={onPress}>
+      <Row gap={SPACING.md} style={styles.row}>
+        <ResultIcon result={result} />
+        <View style={styles.text}>
+          <Text variant="destination" weight="regular">
+            <MatchedText text={title} searchText={searchText} />
+          </Text>
+          <Text variant="detail" color="secondary">
+            <MatchedText text={otherName} searchText={searchText} />
+            {subtitle.slice(otherName.length)}
+          </Text>
+        </View>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, paddingHorizontal: SPACING.gutter, paddingVertical: 10 },
+  text: { flex: 1 },
+});
