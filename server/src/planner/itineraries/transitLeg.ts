@@ -1,0 +1,83 @@
+import { encodePolyline, type LonLat, type StopTimeStatus, type TransitLeg } from '@transit/core';
+import { formatStopTime } from '../../realtime/liveTrips/formatStopTime';
+import { describeTrip, getPlatformCodes, isServed } from '../../realtime/liveTrips/liveTrip';
+import { isPassengerStop } from '../../realtime/liveTrips/scheduledTrip';
+import { sliceShape } from '../../timetable/shape';
+import type { Timetable } from '../../timetable/timetable';
+import { getAlighting, getBoarding, getRideStopTimes, type Ride } from '../journeys/journey';
+import { formatLegTimes, getArrivalTime, getDepartureTime } from './legTimes';
+
+function getStatus(ride: Ride): StopTimeStatus {
+  if (ride.trip.status === 'cancelled') return 'cancelled';
+  const stopTimes = [getBoarding(ride), getAlighting(ride)];
+  if (!stopTimes.every(isServed)) return 'skipped';
+  return stopTimes.some(({ status }) => status === 'live') ? 'live' : 'scheduled';
+}
+
+function findShapeGeometry({ trips, patterns }: Timetable, ride: Ride): LonLat[] | undefined {
+  const { tripIndex } = ride.trip;
+  const fromPosition = getBoarding(ride).position;
+  const toPosition = getAlighting(ride).position;
+  if (tripIndex === null || fromPosition === null || toPosition === null) return undefined;
+
+  const patternIndex = trips.getPatternIndex(tripIndex);
+  const shape = patterns.findShape(patternIndex);
+  const fromMeters = patterns.getShapeDistanceMeters(patternIndex, fromPosition);
+  return shape && sliceShape(shape, fromMeters, patterns.getShapeDistanceMeters(patternIndex, toPosition));
+}
+
+function getStopGeometry({ stops }: Timetable, ride: Ride): LonLat[] {
+  return getRideStopTimes(ride)
+    .map(({ stopIndex }) => stops.getCoordinate(stopIndex))
+    .map(({ lon, lat }) => [lon, lat]);
+}
+
+function getDetails(
+  timetable: Timetable,
+  ride: Ride,
+): Pick<TransitLeg, 'geometry' | 'intermediateStopTimes'> {
+  return {
+    geometry: encodePolyline(findShapeGeometry(timetable, ride) ?? getStopGeometry(timetable, ride)),
+    intermediateStopTimes: getRideStopTimes(ride)
+      .slice(1, -1)
+      .filter(isPassengerStop)
+      .map((stopTime) => formatStopTime(timetable, stopTime)),
+  };
+}
+
+/** Leaves `alertIds` empty: planner workers do not receive alerts. */
+export function createTransitLeg(timetable: Timetable, ride: Ride, hasDetails: boolean): TransitLeg {
+  const { stops, routes } = timetable;
+  const boarding = getBoarding(ride);
+  const alighting = getAlighting(ride);
+  const fromPlatforms = getPlatformCodes(timetable, boarding);
+  const toPlatforms = getPlatformCodes(timetable, alighting);
+  return {
+    mode: routes.getRoute(ride.trip.routeIndex).mode,
+    fromStopId: stops.getId(boarding.stopIndex),
+    toStopId: stops.getId(alighting.stopIndex),
+    from: stops.getCoordinate(boarding.stopIndex),
+    to: stops.getCoordinate(alighting.stopIndex),
+    fromStopSequence: boarding.stopSequence,
+    toStopSequence: alighting.stopSequence,
+    status: getStatus(ride),
+    isInSeatTransfer: ride.isInSeatTransfer,
+    departureDelaySec: boarding.departureDelaySec,
+    arrivalDelaySec: alighting.arrivalDelaySec,
+    fromPlatformCode: fromPlatforms.platformCode,
+    toPlatformCode: toPlatforms.platformCode,
+    scheduledFromPlatformCode: fromPlatforms.scheduledPlatformCode,
+    scheduledToPlatformCode: toPlatforms.scheduledPlatformCode,
+    geometry: null,
+    intermediateStopTimes: null,
+    alertIds: [],
+    walkMeters: null,
+    walkSec: null,
+    transferStatus: null,
+    slackSec: null,
+    fallbackDeparture: null,
+    ...describeTrip(timetable, ride.trip, boarding),
+    ...formatLegTimes(getDepartureTime(ride), getArrivalTime(ride)),
+    ...(hasDetails && getDetails(timetable, ride)),
+  };
+}

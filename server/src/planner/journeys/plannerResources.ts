@@ -1,0 +1,44 @@
+import { Router } from '../../raptor/router';
+import type { FootpathData } from '../../streets/footpaths';
+import type { StreetData } from '../../streets/streetGraph';
+import { WalkRouter } from '../../streets/walkRouter';
+import { Timetable } from '../../timetable/timetable';
+import type { TimetableData } from '../../timetable/timetableData';
+import { LayerCache } from '../network/layerCache';
+import type { RoutingData } from '../network/routingData';
+import { TransferTable } from '../network/transferTable';
+
+/** The limit of an ordinary search. Each further ride nearly doubles the cost of a national search. */
+export const DEFAULT_MAX_RIDE_COUNT = 7;
+/** The limit when an ordinary search finds nothing. */
+export const MAX_RIDE_COUNT = 10;
+
+/** The sections of a snapshot that the planner reads. */
+export interface PlannerData {
+  timetable: TimetableData;
+  streets: StreetData | null;
+  footpaths: FootpathData;
+  routing: RoutingData;
+}
+
+/** What a thread keeps from request to request. */
+export interface PlannerResources {
+  timetable: Timetable;
+  footpaths: FootpathData;
+  walkRouter: WalkRouter;
+  transferTable: TransferTable;
+  layerCache: LayerCache;
+  router: Router;
+}
+
+export function createPlannerResources(data: PlannerData): PlannerResources {
+  const timetable = new Timetable(data.timetable);
+  return {
+    timetable,
+    footpaths: data.footpaths,
+    walkRouter: new WalkRouter(timetable, data.streets, data.footpaths),
+    transferTable: new TransferTable(timetable, data.routing),
+    layerCache: new LayerCache(timetable),
+    router: new Router(timetable.stops.count, MAX_RIDE_COUNT),
+  };
+}

@@ -1,0 +1,41 @@
+import { countTripRows, readLiveTrip, readTripSummary } from '../../realtime/liveTrips/liveTripTable';
+import type { TripContext } from '../../realtime/liveTrips/tripLookup';
+import type { ServiceDay } from '../../timetable/serviceCalendar';
+import { buildLiveLayer } from './liveLayer';
+import { findThroughTrips, isContinuous, readThroughTrip } from './throughTrips';
+import type { TripLayer } from './tripLayer';
+
+/** Builds the layer of updated, added and duplicated trips. */
+export function buildUpdatedLayer({ timetable, realtime }: TripContext): TripLayer {
+  const tripReaders = realtime.tripTables.flatMap((table) =>
+    Array.from({ length: countTripRows(table) }, (_, tripRow) => () => [
+      readLiveTrip(timetable, table, tripRow),
+    ]),
+  );
+  return buildLiveLayer(timetable, tripReaders);
+}
+
+/** To the router a through trip is one more trip, so staying aboard counts as no transfer. */
+export function buildThroughLayer(context: TripContext, serviceDay: ServiceDay): TripLayer {
+  const tripReaders = findThroughTrips(context.timetable, serviceDay)
+    .map((instances) => () => readThroughTrip(context, instances))
+    .filter((readTrips) => isContinuous(readTrips()));
+  return buildLiveLayer(context.timetable, tripReaders);
+}
+
+/** Returns `scheduledLayer` without the trips that the updated layer replaces. */
+export function excludeUpdatedTrips(
+  { timetable, realtime }: TripContext,
+  scheduledLayer: TripLayer,
+  { dayIndex }: ServiceDay,
+): TripLayer {
+  const excludedTripFlags = new Uint8Array(timetable.trips.count);
+  for (const table of realtime.tripTables) {
+    for (let tripRow = 0; tripRow < countTripRows(table); tripRow++) {
+      const { tripIndex, serviceDay, overrides } = readTripSummary(timetable, table, tripRow);
+      const isReplacement = tripIndex !== null && overrides?.addedTripId === undefined;
+      if (isReplacement && serviceDay.dayIndex === dayIndex) excludedTripFlags[tripIndex] = 1;
+    }
+  }
+  return { ...scheduledLayer, layer: { ...scheduledLayer.layer, excludedTripFlags } };
+}

@@ -1,0 +1,20 @@
+import type { Layer } from '../../raptor/network';
+import type { LiveTrip } from '../../realtime/liveTrips/liveTrip';
+import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+
+/** A router layer, with the way back from its trips to the ones that riders see. */
+export interface TripLayer extends TimeRange {
+  layer: Layer;
+  /** The router's positions index the concatenated stop times of the result. */
+  readTrips: (routerTripIndex: number) => LiveTrip[];
+}
+
+export function createTripLayer(layer: Layer, readTrips: TripLayer['readTrips']): TripLayer {
+  const { trips, firstDeparturesSec, lastArrivalsSec } = layer;
+  return {
+    layer,
+    readTrips,
+    startSec: trips.baseSec + firstDeparturesSec.reduce((minSec, sec) => Math.min(minSec, sec), Infinity),
+    endSec: trips.baseSec + lastArrivalsSec.reduce((maxSec, sec) => Math.max(maxSec, sec), -Infinity),
+  };
+}

@@ -1,0 +1,16 @@
+import { findItinerary } from './itineraries/findItinerary';
+import { planItineraries } from './itineraries/planItineraries';
+import { createPlannerResources, type PlannerData } from './journeys/plannerResources';
+import { Planner } from './planner';
+
+/** Starts at once, but blocks the event loop during a search. */
+export function createSameThreadPlanner(data: PlannerData): Planner {
+  const resources = createPlannerResources(data);
+  return new Planner({
+    planItineraries: ({ realtime, nowSec }, request) =>
+      Promise.resolve(planItineraries({ ...resources, realtime, nowSec }, request)),
+    findItinerary: ({ realtime, nowSec }, reference) =>
+      Promise.resolve(findItinerary({ ...resources, realtime, nowSec }, reference)),
+    close: () => Promise.resolve(),
+  });
+}

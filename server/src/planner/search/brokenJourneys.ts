@@ -1,0 +1,66 @@
+import { HOUR_SEC } from '@transit/core';
+import { FORWARD } from '../../raptor/query';
+import { isServed } from '../../realtime/liveTrips/liveTrip';
+import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+import { createJourney } from '../journeys/createJourney';
+import { getAlighting, getBoarding, isAtRisk, type Journey, type Ride } from '../journeys/journey';
+import type { JourneyContext } from '../journeys/journeyContext';
+import { findRides, getRideReference } from '../journeys/rideReference';
+import { SCHEDULED_STATE } from '../network/layerCache';
+import { findJourneys, type JourneySearch } from './findJourneys';
+
+/** The delay of a first vehicle that is allowed for when no working journey shows the actual one. */
+const ASSUMED_FIRST_DELAY_SEC = HOUR_SEC;
+
+function isRunning(ride: Ride): boolean {
+  return isServed(getBoarding(ride)) && isServed(getAlighting(ride));
+}
+
+/** Returns the journey on live times, unless a ride does not run or the journey has left `range`. */
+function findLiveJourney(context: JourneyContext, { rides }: Journey, range: TimeRange): Journey | undefined {
+  const references = rides.map((ride) => getRideReference(context.timetable, ride));
+  const liveRides = findRides(context, references);
+  if (!liveRides?.every(isRunning)) return undefined;
+  const journey = createJourney(context, liveRides);
+  return journey.departureSec >= range.startSec && journey.arrivalSec <= range.endSec ? journey : undefined;
+}
+
+/** Returns the part of the search's range that its results cover. */
+function getCoveredRange({ range, direction, journeyCount }: JourneySearch, journeys: Journey[]): TimeRange {
+  if (journeys.length < journeyCount) return range;
+  return direction === FORWARD
+    ? { ...range, endSec: Math.max(...journeys.map(({ arrivalSec }) => arrivalSec)) }
+    : { ...range, startSec: Math.min(...journeys.map(({ departureSec }) => departureSec)) };
+}
+
+/** Starts earlier than the live search, because a late vehicle can be boarded after its scheduled time. */
+function getScheduledRange(search: JourneySearch, workingJourneys: Journey[]): TimeRange {
+  const { startSec, endSec } = getCoveredRange(search, workingJourneys);
+  if (workingJourneys.length === 0) return { startSec: startSec - ASSUMED_FIRST_DELAY_SEC, endSec };
+  const scheduledDeparturesSec = workingJourneys.map(
+    ({ rides, access }) => getBoarding(rides[0]).scheduledDepartureSec - access.durationSec,
+  );
+  return { startSec: Math.min(startSec, ...scheduledDeparturesSec), endSec };
+}
+
+/** Returns, on live times, the journeys that the timetable allows and a delay has put at risk. */
+export function findBrokenJourneys(
+  context: JourneyContext,
+  search: JourneySearch,
+  workingJourneys: Journey[],
+): Journey[] {
+  const range = getScheduledRange(search, workingJourneys);
+  if (!context.layerCache.hasUpdatedTrips(context.realtime, range)) return [];
+
+  const liveJourneys = new Map<Journey, Journey>();
+  function isAcceptable(scheduledJourney: Journey): boolean {
+    const journey = findLiveJourney(context, scheduledJourney, search.range);
+    if (journey) liveJourneys.set(scheduledJourney, journey);
+    return journey !== undefined && search.isAcceptable(journey);
+  }
+  const { journeys } = findJourneys(
+    { ...context, realtime: SCHEDULED_STATE },
+    { ...search, range, isAcceptable },
+  );
+  return journeys.flatMap((scheduledJourney) => liveJourneys.get(scheduledJourney) ?? []).filter(isAtRisk);
+}

@@ -1,0 +1,80 @@
+import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
+import { FORWARD, type Direction } from '../../raptor/query';
+import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+import { createJourney } from '../journeys/createJourney';
+import { isDoublingBack } from '../journeys/doublingBack';
+import { getDurationSec, isAtRisk, type Journey } from '../journeys/journey';
+import type { JourneyContext } from '../journeys/journeyContext';
+import { DEFAULT_MAX_RIDE_COUNT, MAX_RIDE_COUNT } from '../journeys/plannerResources';
+import { chooseTransferStops } from '../journeys/transferStops';
+import { removeOutperformed } from './journeyComparison';
+import { createRouterInput } from './routerInput';
+
+/** Ends a search whose results are all rejected, as between two stops that are quicker to walk. */
+const MAX_STEP_COUNT = 40;
+
+export interface JourneySearch {
+  /** The earliest departure and the latest arrival. */
+  range: TimeRange;
+  /** `FORWARD` finds the first journeys in `range`, and `BACKWARD` the last. */
+  direction: Direction;
+  journeyCount: number;
+  minSlackSec: number;
+  isAcceptable: (journey: Journey) => boolean;
+}
+
+export interface SearchResult {
+  /** In the order of the search. */
+  journeys: Journey[];
+  /** The journeys that `isAcceptable` refused. */
+  rejectedJourneys: Journey[];
+}
+
+/** Returns a time that increases in the order of a search. */
+export function getSearchOrderSec({ departureSec, arrivalSec }: Journey, direction: Direction): number {
+  return direction === FORWARD ? departureSec : -arrivalSec;
+}
+
+export function sortInSearchOrder(journeys: readonly Journey[], direction: Direction): Journey[] {
+  return journeys.toSorted(
+    (first, second) =>
+      getSearchOrderSec(first, direction) - getSearchOrderSec(second, direction) ||
+      Number(isAtRisk(first)) - Number(isAtRisk(second)) ||
+      getDurationSec(first) - getDurationSec(second),
+  );
+}
+
+function searchRange(context: JourneyContext, search: JourneySearch, maxRideCount: number): SearchResult {
+  const { direction, journeyCount, minSlackSec } = search;
+  const { query, readRides } = createRouterInput(context, search.range, { maxRideCount, minSlackSec });
+  const steps = context.router.searchRange({
+    ...query,
+    direction,
+    preferredSlackSec: MIN_FEASIBLE_SLACK_SEC,
+  });
+  const acceptedJourneys: Journey[] = [];
+  const rejectedJourneys: Journey[] = [];
+  let journeys: Journey[] = [];
+  let stepCount = 0;
+
+  for (const { paths, searchedUntilSec } of steps) {
+    for (const path of paths) {
+      const rides = chooseTransferStops(context, readRides(path.rides), minSlackSec);
+      if (isDoublingBack(context.timetable, rides)) continue;
+      const journey = createJourney(context, rides);
+      (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
+    }
+    journeys = sortInSearchOrder(removeOutperformed(acceptedJourneys), direction).slice(0, journeyCount);
+    // The search passes the last journey by one step, which can still find one that outperforms it.
+    const isComplete =
+      journeys.length === journeyCount &&
+      getSearchOrderSec(journeys[journeyCount - 1], direction) < direction * searchedUntilSec;
+    if (isComplete || ++stepCount === MAX_STEP_COUNT) break;
+  }
+  return { journeys, rejectedJourneys };
+}
+
+export function findJourneys(context: JourneyContext, search: JourneySearch): SearchResult {
+  const result = searchRange(context, search, DEFAULT_MAX_RIDE_COUNT);
+  return result.journeys.length > 0 ? result : searchRange(context, search, MAX_RIDE_COUNT);
+}

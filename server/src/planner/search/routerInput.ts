@@ -1,0 +1,60 @@
+import { TRANSIT_MODES } from '@transit/core';
+import type { PathRide, RouterQuery, StopWalk } from '../../raptor/query';
+import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+import { getModeMask } from '../../timetable/stopTable';
+import type { Ride } from '../journeys/journey';
+import type { Endpoint, JourneyContext } from '../journeys/journeyContext';
+import type { TripLayer } from '../network/tripLayer';
+
+/** A longer walk at either end must gain this fraction of its extra duration to be preferred. */
+const WALK_PENALTY_FACTOR = 0.5;
+
+interface RouterInput {
+  query: RouterQuery;
+  readRides: (pathRides: readonly PathRide[]) => Ride[];
+}
+
+export function getStopWalks({ walksByStop }: Endpoint): StopWalk[] {
+  return Array.from(walksByStop, ([stopIndex, { durationSec }]) => ({
+    stopIndex,
+    durationSec,
+    penaltySec: Math.round(durationSec * WALK_PENALTY_FACTOR),
+  }));
+}
+
+/** A ride on a through trip becomes one ride for each of its trips. */
+function readPathRide(tripLayers: readonly TripLayer[], pathRide: PathRide): Ride[] {
+  const rides: Ride[] = [];
+  let startPosition = 0;
+  for (const trip of tripLayers[pathRide.layerIndex].readTrips(pathRide.tripIndex)) {
+    const boardIndex = Math.max(pathRide.boardPosition - startPosition, 0);
+    const alightIndex = Math.min(pathRide.alightPosition - startPosition, trip.stopTimes.length - 1);
+    if (boardIndex < alightIndex)
+      rides.push({ trip, boardIndex, alightIndex, isInSeatTransfer: rides.length > 0 });
+    startPosition += trip.stopTimes.length;
+  }
+  return rides;
+}
+
+export function createRouterInput(
+  context: JourneyContext,
+  range: TimeRange,
+  { maxRideCount, minSlackSec }: Pick<RouterQuery, 'maxRideCount' | 'minSlackSec'>,
+): RouterInput {
+  const { layerCache, transferTable, request } = context;
+  const tripLayers = layerCache.getLayers(context.realtime, range);
+  const query = {
+    network: {
+      layers: tripLayers.map(({ layer }) => layer),
+      ...transferTable.getRouterTransfers(request.walkSpeedMps),
+    },
+    accessWalks: getStopWalks(context.origin),
+    egressWalks: getStopWalks(context.destination),
+    earliestDepartureSec: range.startSec,
+    latestArrivalSec: range.endSec,
+    maxRideCount,
+    modeMask: getModeMask(request.modes ?? TRANSIT_MODES),
+    minSlackSec,
+  };
+  return { query, readRides: (pathRides) => pathRides.flatMap((ride) => readPathRide(tripLayers, ride)) };
+}

@@ -1,0 +1,28 @@
+import type { PlannerData } from './journeys/plannerResources';
+import { Planner } from './planner';
+import type { PlannerInput } from './plannerWorker';
+import { WorkerPool, type WorkerPoolOptions } from './workerPool';
+
+const MAX_PENDING_TASK_COUNT_PER_WORKER = 24;
+/** Below the app's timeout of 8 s, so that a rider gets the refusal. */
+const TIMEOUT_MS = 7000;
+
+export function createWorkerPlanner(
+  { timetable, streets, footpaths, routing }: PlannerData,
+  options: Pick<WorkerPoolOptions, 'workerCount' | 'onWorkerError'>,
+): Planner {
+  const pool = new WorkerPool<PlannerInput>(
+    new URL('./plannerWorker.ts', import.meta.url),
+    { timetable, streets, footpaths, routing } satisfies PlannerData,
+    {
+      ...options,
+      maxPendingTaskCount: options.workerCount * MAX_PENDING_TASK_COUNT_PER_WORKER,
+      timeoutMs: TIMEOUT_MS,
+    },
+  );
+  return new Planner({
+    planItineraries: (context, request) => pool.run(context, { request }),
+    findItinerary: (context, reference) => pool.run(context, { reference }),
+    close: () => pool.close(),
+  });
+}

@@ -1,0 +1,58 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { buildQueryContext } from '../../test/buildQueryContext';
+import type { FaultyInput } from '../../test/planner/faultyWorker';
+import { OverloadError } from '../timetable/queryErrors';
+import { WorkerPool } from './workerPool';
+
+const context = buildQueryContext({ timetable: 'trip A B \n T1 10:00 10:10' });
+
+function createPool() {
+  const workerUrl = new URL('../../test/planner/faultyWorker.ts', import.meta.url);
+  const options = { workerCount: 1, maxPendingTaskCount: 2, timeoutMs: 50_000, onWorkerError: vi.fn() };
+  const pool = new WorkerPool<FaultyInput>(workerUrl, undefined, options);
+  onTestFinished(() => pool.close());
+  return pool;
+}
+
+describe('WorkerPool', () => {
+  it('refuses a task beyond the queue limit', async () => {
+    const pool = createPool();
+    void pool.run(context, 'reply');
+    void pool.run(context, 'reply');
+
+    await expect(pool.run(context, 'reply')).rejects.toEqual(
+      new OverloadError('The planner queue is at its limit of 2 requests'),
+    );
+  });
+
+  it('ends a task at the time limit and serves the next', async () => {
+    const pool = createPool();
+    const timeout = new AbortController();
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
+    const blockedTask = pool.run(context, 'block');
+
+    timeout.abort();
+
+    await expect(blockedTask).rejects.toEqual(
+      new OverloadError('The planner exceeded its time limit of 50000 ms'),
+    );
+    expect(await pool.run(context, 'reply')).toBe('done');
+  });
+
+  it('replaces a worker that crashes', async () => {
+    const pool = createPool();
+
+    await expect(pool.run(context, 'exit')).rejects.toThrow('worker exited with code: 1');
+
+    expect(await pool.run(context, 'reply')).toBe('done');
+  });
+
+  it('completes waiting tasks before it closes', async () => {
+    const pool = createPool();
+    const tasks = [pool.run(context, 'reply'), pool.run(context, 'reply')];
+
+    await pool.close();
+
+    expect(await Promise.all(tasks)).toEqual(['done', 'done']);
+  });
+});

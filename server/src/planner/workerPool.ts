@@ -1,0 +1,74 @@
+import { Piscina } from 'piscina';
+import type { QueryContext } from '../realtime/queryContext';
+import { OverloadError } from '../timetable/queryErrors';
+import type { WorkerReply, WorkerTask } from './workerTask';
+
+export interface WorkerPoolOptions {
+  workerCount: number;
+  /** Running and waiting tasks together. */
+  maxPendingTaskCount: number;
+  /** Includes the time in the queue. A worker that exceeds it is replaced. */
+  timeoutMs: number;
+  /** Receives the error of a worker that failed between tasks. Piscina replaces every failed worker. */
+  onWorkerError: (error: Error) => void;
+}
+
+/** Worker threads with a bounded queue and a time limit, which receive each realtime state on demand. */
+export class WorkerPool<Input> {
+  private readonly piscina: Piscina;
+  private readonly pendingTasks = new Set<Promise<unknown>>();
+
+  constructor(
+    workerUrl: URL,
+    workerData: unknown,
+    private readonly options: WorkerPoolOptions,
+  ) {
+    this.piscina = new Piscina({
+      filename: workerUrl.href,
+      execArgv: ['--import', 'tsx'],
+      workerData,
+      minThreads: options.workerCount,
+      maxThreads: options.workerCount,
+      stricterFIFO: true,
+    });
+    this.piscina.on('error', options.onWorkerError);
+  }
+
+  async run<Output>(context: QueryContext, input: Input): Promise<Output> {
+    const { maxPendingTaskCount, timeoutMs } = this.options;
+    // Piscina's own maxQueue does not count tasks that have an abort signal.
+    if (this.pendingTasks.size >= maxPendingTaskCount) {
+      throw new OverloadError(`The planner queue is at its limit of ${maxPendingTaskCount} requests`);
+    }
+    const signal = AbortSignal.timeout(timeoutMs);
+    const pendingTask = this.runWithRealtime<Output>(context, input, signal);
+    this.pendingTasks.add(pendingTask);
+    try {
+      return await pendingTask;
+    } catch (error) {
+      throw signal.aborted
+        ? new OverloadError(`The planner exceeded its time limit of ${timeoutMs} ms`)
+        : error;
+    } finally {
+      this.pendingTasks.delete(pendingTask);
+    }
+  }
+
+  async close(): Promise<void> {
+    while (this.pendingTasks.size > 0) await Promise.allSettled(this.pendingTasks);
+    await this.piscina.destroy();
+  }
+
+  private async runWithRealtime<Output>(
+    { realtime, nowSec }: QueryContext,
+    input: Input,
+    signal: AbortSignal,
+  ): Promise<Output> {
+    const task: WorkerTask<Input> = { input, nowSec, realtimeVersion: realtime.version };
+    for (;;) {
+      const reply = (await this.piscina.run(task, { signal })) as WorkerReply<Output>;
+      if (reply !== 'needsTripTables') return reply.output;
+      task.tripTables = realtime.tripTables;
+    }
+  }
+}

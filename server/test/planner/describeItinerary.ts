@@ -1,0 +1,21 @@
+import { formatClockTime, parseIsoTime, type Itinerary, type Leg } from '@transit/core';
+
+function formatStopTime(stopId: string, isoTime: string): string {
+  return `${removeOperator(stopId)} ${formatClockTime(parseIsoTime(isoTime))}`;
+}
+
+function removeOperator(id: string): string {
+  return id.slice(id.indexOf(':') + 1);
+}
+
+function describeLeg(leg: Leg): string {
+  if (leg.mode === 'walk') return leg.transferStatus ?? `walk ${leg.walkMeters} m`;
+  const from = formatStopTime(leg.fromStopId, leg.depart);
+  const to = formatStopTime(leg.toStopId, leg.arrive);
+  return `${leg.isInSeatTransfer ? 'in-seat ' : ''}${removeOperator(leg.tripId)} ${from} ${to}`;
+}
+
+/** Returns text such as `walk 135 m, T1 A 10:00 B 10:10, tight, T2 B 10:12 C 10:30`, in live times. */
+export function describeItinerary({ legs }: Itinerary): string {
+  return legs.map(describeLeg).join(', ');
+}
