@@ -19,6 +19,7 @@ export default defineConfig({
         test: {
           name: 'reference',
           include: ['server/test/reference/**/*.test.ts'],
+          globalSetup: 'server/test/reference/globalSetup.ts',
           setupFiles,
           testTimeout: 600_000,
           hookTimeout: 600_000,

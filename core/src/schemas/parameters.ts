@@ -4,7 +4,8 @@ import { parseBelgianTime, parseIsoTime } from '../belgianTime';
 import type { BoundingBox } from '../geography';
 import { transitModeSchema, type Coordinate } from './primitives';
 
-export const MAX_ID_LENGTH = 400;
+const MAX_ID_LENGTH = 400;
+const MAX_BOUNDS_DEGREES = 60;
 
 const ID_PATTERN = /^[^:,]+:./;
 
@@ -39,6 +40,10 @@ export const boundsParameterSchema = listSchema
   .refine(
     ({ west, south, east, north }) => west <= east && south <= north,
     'expected west <= east and south <= north',
+  )
+  .refine(
+    ({ west, south, east, north }) => Math.max(east - west, north - south) <= MAX_BOUNDS_DEGREES,
+    `exceeds the limit of ${MAX_BOUNDS_DEGREES} degrees per side`,
   )
   .describe('west,south,east,north');
 

@@ -1,6 +1,7 @@
 /** Writes sample routes as GTFS in their operator's conventions: id prefixes, capitals, French names. */
-import { getReadableTextColor, HOUR_SEC, MINUTE_SEC, type TransitMode } from '@transit/core';
+import { getReadableTextColor, type TransitMode } from '@transit/core';
 import { PORTAL_SLUGS, type OperatorId } from '../../src/operators/portal';
+import { formatGtfsTime } from '../../src/timetable/gtfsTime';
 import type { Row, Tables } from '../csvArchive';
 import type { SampleRoute, SampleStop } from './sampleNetwork';
 import { getCallOffsets, getStartTimesSec } from './schedule';
@@ -24,11 +25,6 @@ const MEMBER_STOP_OFFSET_DEGREES = 0.00008;
 
 function formatFeedId(operatorId: OperatorId, prefix: string, localId: string | number): string {
   return operatorId === 'stib' ? String(localId) : `${prefix}:${PORTAL_SLUGS[operatorId]}:${localId}`;
-}
-
-function formatGtfsTime(timeSec: number): string {
-  const parts = [Math.floor(timeSec / HOUR_SEC), Math.floor(timeSec / MINUTE_SEC) % 60, timeSec % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 function getFeedName(operatorId: OperatorId, stop: SampleStop): string {

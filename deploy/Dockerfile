@@ -1,0 +1,20 @@
+# Build from the repository root: docker build --file deploy/Dockerfile .
+FROM node:24-slim
+WORKDIR /srv/transit
+
+COPY package.json package-lock.json .npmrc ./
+COPY app/package.json app/
+COPY core/package.json core/
+COPY server/package.json server/
+RUN npm ci --omit=dev --workspace core --workspace server
+
+COPY core/src core/src
+COPY server/src server/src
+COPY server/assets server/assets
+RUN install --directory --owner node data
+
+USER node
+ENV HOST=0.0.0.0 NODE_ENV=production
+VOLUME /srv/transit/data
+EXPOSE 3000
+CMD ["node", "--import", "tsx", "server/src/commands/start.ts"]

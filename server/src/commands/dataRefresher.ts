@@ -1,0 +1,33 @@
+import { getEpochSec, HOUR_SEC } from '@transit/core';
+import { SourceUpdater, type UnmatchedShares } from '../download/sourceUpdater';
+import { runImportProcess } from './importProcess';
+import { createRemoteSources } from './remoteSources';
+import type { ServerOptions } from './startServer';
+
+const IMPORT_RETRY_INTERVAL_SEC = 2 * HOUR_SEC;
+
+/** Keeps the snapshot directory up to date with the operators' publications. */
+export class DataRefresher {
+  private readonly sourceUpdater: SourceUpdater;
+  /** The first refresh always imports: the sources or the snapshot format can have changed since the last run. */
+  private importDueAtSec = 0;
+
+  constructor(private readonly options: ServerOptions) {
+    const { configuration, clock, logger } = options;
+    const { sourceDirectory } = configuration;
+    this.sourceUpdater = new SourceUpdater(
+      createRemoteSources(configuration),
+      { sourceDirectory, clock },
+      logger,
+    );
+  }
+
+  async refreshData(signal: AbortSignal, unmatchedShares?: UnmatchedShares): Promise<void> {
+    const { configuration, clock, logger } = this.options;
+    const hasChanges = await this.sourceUpdater.downloadDueSources({ signal, unmatchedShares });
+    if (!hasChanges && getEpochSec(clock) < this.importDueAtSec) return;
+
+    this.importDueAtSec = getEpochSec(clock) + IMPORT_RETRY_INTERVAL_SEC;
+    if (await runImportProcess(configuration, logger, signal)) this.importDueAtSec = Infinity;
+  }
+}

@@ -1,0 +1,52 @@
+import type { Clock } from '@transit/core';
+import type { Logger } from 'pino';
+import { openTileArchive } from '../basemap/tileArchive';
+import type { SnapshotServices } from '../http/endpoints/snapshotServices';
+import { createWorkerPlanner } from '../planner/workerPlanner';
+import type { FeedApi } from '../realtime/liveFeed';
+import { createWorkerFeedProcessor } from '../realtime/service/feedProcessor';
+import { RealtimeService } from '../realtime/service/realtimeService';
+import { loadSnapshot } from '../snapshot/loadSnapshot';
+import { Timetable } from '../timetable/timetable';
+
+export interface OpenSnapshot extends SnapshotServices {
+  realtimeService: RealtimeService;
+  close: () => Promise<void>;
+}
+
+interface OpenSnapshotOptions {
+  feedApis: readonly FeedApi[];
+  plannerWorkerCount: number;
+  clock: Clock;
+  logger: Logger;
+}
+
+const REALTIME_WORKER_URL = new URL('./realtimeWorker.ts', import.meta.url);
+
+/** Loads a snapshot and starts the worker threads that share it. */
+export async function openSnapshot(
+  snapshotPath: string,
+  { feedApis, plannerWorkerCount, clock, logger }: OpenSnapshotOptions,
+): Promise<OpenSnapshot> {
+  const snapshot = await loadSnapshot(snapshotPath);
+  const timetable = new Timetable(snapshot.timetable);
+  const tileArchive = snapshot.basemapPath ? await openTileArchive(snapshot.basemapPath) : null;
+  const processor = createWorkerFeedProcessor(REALTIME_WORKER_URL, timetable);
+  const realtimeService = new RealtimeService({ timetable, apis: feedApis, clock, processor });
+  const planner = createWorkerPlanner(snapshot, {
+    workerCount: plannerWorkerCount,
+    onWorkerError: (error) =>
+      logger.error({ errorName: error.name }, 'A planner worker failed and is replaced'),
+  });
+  return {
+    snapshot,
+    timetable,
+    tileArchive,
+    planner,
+    realtimeService,
+    getContext: () => realtimeService.getContext(),
+    async close() {
+      await Promise.all([planner.close(), realtimeService.close(), tileArchive?.close()]);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+import { findCurrentSnapshotPath } from '../snapshot/snapshotStore';
+import type { OpenSnapshot } from './openSnapshot';
+import { startRepeatingTask } from './repeatingTask';
+
+export interface SnapshotSwitcher {
+  getCurrent: () => OpenSnapshot;
+  close: () => Promise<void>;
+}
+
+const CHECK_INTERVAL_MS = 1000;
+/** Lets the requests that began on the previous snapshot read their tile or enter its planner queue. */
+const DRAIN_DELAY_MS = 1000;
+
+/** Opens the current snapshot, and replaces it whenever the importer publishes another. */
+export async function startSnapshotSwitcher(
+  snapshotDirectory: string,
+  openSnapshot: (snapshotPath: string) => Promise<OpenSnapshot>,
+  logger: Logger,
+): Promise<SnapshotSwitcher> {
+  let lastSeenPath = await findCurrentSnapshotPath(snapshotDirectory);
+  if (!lastSeenPath) {
+    throw new Error(`SNAPSHOT_DIRECTORY ${snapshotDirectory} holds no snapshot. Run "npm run import" first.`);
+  }
+  let current = await openSnapshot(lastSeenPath);
+
+  async function switchToLatestSnapshot(): Promise<void> {
+    const latestPath = await findCurrentSnapshotPath(snapshotDirectory);
+    if (!latestPath || latestPath === lastSeenPath) return;
+    lastSeenPath = latestPath;
+    const previous = current;
+    current = await openSnapshot(latestPath);
+    logger.info(`Switched to snapshot ${current.snapshot.version}`);
+    await sleep(DRAIN_DELAY_MS);
+    await previous.close();
+  }
+
+  const task = startRepeatingTask(switchToLatestSnapshot, CHECK_INTERVAL_MS, (error) =>
+    logger.error(error, `Snapshot switch failed; still serving ${current.snapshot.version}`),
+  );
+  return {
+    getCurrent: () => current,
+    async close() {
+      await task.stop();
+      await current.close();
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type { Clock } from '@transit/core';
+import type { Logger } from 'pino';
+import { createHttpServer } from '../http/createHttpServer';
+import type { ApiServer } from '../http/endpoints/endpoint';
+import { createFeedApis } from '../operators/feedApis';
+import { FeedPoller } from '../realtime/polling/feedPoller';
+import type { Configuration } from './configuration';
+import { openSnapshot, type OpenSnapshot } from './openSnapshot';
+import { createMetricsRegistry } from './serverMetrics';
+import { startSnapshotSwitcher } from './snapshotSwitcher';
+
+export interface ServerOptions {
+  configuration: Configuration;
+  clock: Clock;
+  logger: Logger;
+  /** Runs before the server listens, so that an entry point can add routes and hooks. */
+  beforeListen?: (httpServer: ApiServer, poller: FeedPoller) => Promise<void>;
+}
+
+export interface RunningServer {
+  url: string;
+  getSnapshot: () => OpenSnapshot;
+  /** Stops accepting connections and answers the requests in progress. */
+  close: () => Promise<void>;
+}
+
+const MISSING_KEY_WARNING =
+  'PORTAL_API_KEY is not set, so the portal is not polled for live data. A key is free at https://data.belgianmobility.io';
+
+export async function startServer({
+  configuration,
+  clock,
+  logger,
+  beforeListen,
+}: ServerOptions): Promise<RunningServer> {
+  const { snapshotDirectory, plannerWorkerCount, rateLimitPerMinute, trustedProxies, host, port } =
+    configuration;
+  const feedApis = createFeedApis(configuration);
+  const poller = new FeedPoller({ apis: feedApis, clock, logger });
+
+  async function openSnapshotWithLiveData(snapshotPath: string): Promise<OpenSnapshot> {
+    const snapshot = await openSnapshot(snapshotPath, { feedApis, plannerWorkerCount, clock, logger });
+    await poller.attach(snapshot.realtimeService);
+    return snapshot;
+  }
+
+  const switcher = await startSnapshotSwitcher(snapshotDirectory, openSnapshotWithLiveData, logger);
+  poller.start();
+  const httpServer = await createHttpServer({
+    getServices: switcher.getCurrent,
+    metricsRegistry: createMetricsRegistry(switcher.getCurrent, poller),
+    logger,
+    rateLimitPerMinute,
+    trustedProxies,
+  });
+  await beforeListen?.(httpServer, poller);
+  const url = await httpServer.listen({ host, port });
+
+  logger.info(`Serving snapshot ${switcher.getCurrent().snapshot.version} at ${url}`);
+  if (!configuration.portal.apiKey) logger.warn(MISSING_KEY_WARNING);
+  return {
+    url,
+    getSnapshot: switcher.getCurrent,
+    async close() {
+      await Promise.all([httpServer.close(), poller.stop()]);
+      await switcher.close();
+    },
+  };
+}
