@@ -23,3 +23,10 @@ export async function loadCurrentSnapshot(snapshotDirectory: string): Promise<Sn
   if (!snapshotPath) throw new Error(`${snapshotDirectory} holds no snapshot. Run \`npm run import\`.`);
   return loadSnapshot(snapshotPath);
 }
+
+export async function hasLoadableSnapshot(snapshotDirectory: string): Promise<boolean> {
+  const snapshotPath = await findCurrentSnapshotPath(snapshotDirectory);
+  return (
+    snapshotPath !== undefined && (await readManifest(snapshotPath)).formatVersion === SNAPSHOT_FORMAT_VERSION
+  );
+}

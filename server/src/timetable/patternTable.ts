@@ -18,6 +18,16 @@ export class PatternTable {
     return getIndexList(this.data.patternIndexesByStop, stopIndex);
   }
 
+  /** Returns the routes that allow boarding or alighting at any of the member stops. */
+  getRouteIndexesAtStops(stopIndexes: Iterable<StopIndex>): Set<RouteIndex> {
+    const routeIndexes = new Set<RouteIndex>();
+    for (const stopIndex of stopIndexes) {
+      for (const patternIndex of this.getIndexesAtStop(stopIndex))
+        routeIndexes.add(this.getRouteIndex(patternIndex));
+    }
+    return routeIndexes;
+  }
+
   getRouteIndex(patternIndex: PatternIndex): RouteIndex {
     return this.data.routeIndexes[patternIndex];
   }

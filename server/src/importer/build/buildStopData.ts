@@ -1,5 +1,4 @@
 import type { Coordinate } from '@transit/core';
-import Flatbush from 'flatbush';
 import { DistinctStrings } from '../../arrays/distinctStrings';
 import { createIdTable } from '../../arrays/idTable';
 import { createIndexLists, NO_INDEX } from '../../arrays/indexLists';
@@ -9,6 +8,7 @@ import type { StopData } from '../../timetable/timetableData';
 import { getRepresentativeMembers } from '../stopGroups/describeGroup';
 import { groupStops } from '../stopGroups/groupStops';
 import type { LabelledLocation, MemberStop, StopGroup } from '../stopGroups/memberStop';
+import { createPointIndex } from '../stopGroups/pointIndex';
 import { createMemberStops } from './memberStops';
 import { findNextStopIndexes } from './nextStops';
 import type { MergedFeed } from './operatorFeed';
@@ -44,13 +44,6 @@ function createNameRecord(location: LabelledLocation, findMunicipality: Municipa
   return { localName, nameNl, nameFr, nameEn: null, aliases, municipality: findMunicipality(location) };
 }
 
-function createSpatialIndex(coordinates: readonly Coordinate[]): Uint8Array {
-  const spatialIndex = new Flatbush(coordinates.length);
-  for (const { lat, lon } of coordinates) spatialIndex.add(lon, lat);
-  spatialIndex.finish();
-  return new Uint8Array(spatialIndex.data);
-}
-
 /** The member stops of all feeds come first, in feed order, and the stop groups follow them. */
 export function buildStopData(feeds: readonly MergedFeed[], findMunicipality: MunicipalityFinder): StopData {
   const memberStops = feeds.flatMap(createMemberStops);
@@ -77,6 +70,6 @@ export function buildStopData(feeds: readonly MergedFeed[], findMunicipality: Mu
     names: createStringTable(names.values),
     platformCodes: createStringTable(entries.map(({ label }) => label.platformCode)),
     nextStopIndexes,
-    spatialIndex: createSpatialIndex(entries),
+    spatialIndex: new Uint8Array(createPointIndex(entries).data),
   };
 }

@@ -37,6 +37,7 @@ export function createMemberStops(feed: MergedFeed): MemberStop[] {
     lat,
     lon,
     stopIndex: feed.firstStopIndex + stopIndex,
+    operatorId: feed.operatorId,
     station: stations[stationIndex],
     wheelchairCode,
     modeMask: 0,

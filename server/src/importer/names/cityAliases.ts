@@ -17,15 +17,16 @@ function translateFirstWord(stations: readonly RailStation[]): Translations {
 
 /** Returns the translations of each city's name, by the spelling key of its official names. */
 export function indexCityTranslations(railStations: RailStations): Map<string, Translations> {
-  const stations = [...railStations.values()];
+  const stations = [...railStations.values()].filter(({ isInBelgium }) => isInBelgium);
   const translationsByKey = new Map<string, Translations>();
-  for (const [city, cityStations] of groupBy(stations, ({ names }) =>
-    getFirstWord(names.nameNl ?? names.localName),
-  )) {
-    const translations = translateFirstWord(cityStations);
-    translationsByKey.set(getSpellingKey(city), translations);
-    const { nameFr } = cityStations[0].names;
-    if (nameFr) translationsByKey.set(getSpellingKey(getFirstWord(nameFr)), translations);
+  for (const field of ['nameNl', 'nameFr'] as const) {
+    for (const [word, wordStations] of groupBy(stations, ({ names }) =>
+      getFirstWord(names[field] ?? names.localName),
+    )) {
+      // The first word of a single station need not be a city: Berchem-Sainte-Agathe is not in Berchem.
+      if (wordStations.length > 1)
+        translationsByKey.set(getSpellingKey(word), translateFirstWord(wordStations));
+    }
   }
   // A station with exactly the city's name needs no splitting: Sint-Truiden is Saint-Trond.
   for (const { names, translations } of stations)

@@ -10,6 +10,7 @@ const STATION_CODE_LENGTH = 7;
 export interface RailStation {
   names: OfficialNames;
   translations: Translations;
+  isInBelgium: boolean;
 }
 
 /** By the station's seven-digit UIC code. */
@@ -29,8 +30,13 @@ export async function readRailStations(file: InputFile): Promise<RailStations> {
     const translations: Translations = Object.fromEntries(
       TRANSLATION_LANGUAGES.map((language) => [language, row.get(`alternative-${language}`).split('/')[0]]),
     );
-    const names = getOfficialNames(row.get('name'), translations, row.get('country-code'));
-    stations.set(row.get('uri').slice(-STATION_CODE_LENGTH), { names, translations });
+    const countryCode = row.get('country-code') || 'be';
+    const names = getOfficialNames(row.get('name'), translations, countryCode);
+    stations.set(row.get('uri').slice(-STATION_CODE_LENGTH), {
+      names,
+      translations,
+      isInBelgium: countryCode === 'be',
+    });
   });
   if (stations.size === 0) throw new InputError('the file lists no station');
   return stations;

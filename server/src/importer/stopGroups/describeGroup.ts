@@ -1,6 +1,6 @@
 import type { Coordinate } from '@transit/core';
 import type { StopLabel } from '../names/stopLabel';
-import type { MemberStop, StopGroup } from './memberStop';
+import type { MemberStop, Station, StopGroup } from './memberStop';
 
 const GROUP_ID_SUFFIX = '~group';
 const COORDINATE_DECIMALS = 6;
@@ -9,6 +9,10 @@ const COORDINATE_DECIMALS = 6;
 export function getRepresentativeMembers(members: readonly MemberStop[]): readonly MemberStop[] {
   const servedMembers = members.filter(({ modeMask }) => modeMask !== 0);
   return servedMembers.length > 0 ? servedMembers : members;
+}
+
+export function findRailStation(members: readonly MemberStop[]): Station | undefined {
+  return members.find(({ station }) => station?.isRail)?.station;
 }
 
 function getCentroid(members: readonly MemberStop[]): Coordinate {
@@ -30,7 +34,7 @@ function chooseLabel(members: readonly MemberStop[]): StopLabel {
 
 /** A rail station gives its group its id, name and position. Any other id derives from the lowest member id. */
 export function describeGroup(members: MemberStop[]): StopGroup {
-  const railStation = members.find(({ station }) => station?.isRail)?.station;
+  const railStation = findRailStation(members);
   if (railStation) return { ...railStation, members };
 
   const [lowestMemberId] = members.map(({ id }) => id).sort();

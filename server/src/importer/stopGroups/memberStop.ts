@@ -13,6 +13,7 @@ export interface Station extends LabelledLocation {
 
 export interface MemberStop extends LabelledLocation {
   stopIndex: number;
+  operatorId: string;
   /** The platforms of one `parent_station` share one object. */
   station: Station | undefined;
   wheelchairCode: number;

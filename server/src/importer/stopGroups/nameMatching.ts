@@ -1,21 +1,52 @@
 import { getCanonicalWord, splitSearchWords } from '@transit/core';
 import type { StopLabel } from '../names/stopLabel';
 
-const IGNORED_WORDS = new Set(['d', 'de', 'des', 'du', 'het', 'l', 'la', 'le', 'les', 'van']);
+const ARTICLES = 'd de des du het l la le les van';
+/** These tell the member stops of one group apart. */
+const QUALIFIERS =
+  'afstap afstaphalte debarquement dummy metro mivb opstaphalte stib tram vervanghalte wachthalte';
+const IGNORED_WORDS = new Set(`${ARTICLES} ${QUALIFIERS}`.split(' '));
+
+const SYNONYMS = new Map([
+  ['nmbs', 'station'],
+  ['sncb', 'station'],
+  ['aeroport', 'airport'],
+  ['luchthaven', 'airport'],
+]);
+
+const STREET_TYPE_PATTERN =
+  /^(avenue|boulevard|chaussee|place|rue|square)$|(laan|plaats|plein|square|straat)$/;
+
+export interface NameKeys {
+  /** Two stops have one name when they share one of these. */
+  exact: string[];
+  /** Without street types, which one operator writes and another omits: "Victor Hortaplein", "Victor Horta". */
+  loose: string[];
+}
 
 export function getNameWords(name: string): string[] {
-  return splitSearchWords(name)
+  return splitSearchWords(name.replace(/\(.*?\)/g, ' '))
     .filter((word) => !IGNORED_WORDS.has(word))
-    .map(getCanonicalWord);
+    .map((word) => SYNONYMS.get(word) ?? getCanonicalWord(word));
 }
 
-/** Returns the stop's name in each official language, without its locality prefix. */
+/** Returns the name in each of its languages, without the locality prefix. */
 export function getComparedNames({ localName, nameNl, nameFr, locality }: StopLabel): string[] {
   if (nameNl !== null && nameFr !== null) return [nameNl, nameFr];
-  return [localName.slice(locality.length) || localName];
+  return (localName.slice(locality.length) || localName).split('/');
 }
 
-/** Two stops have one name when they share a key. */
-export function getNameKeys(label: StopLabel): string[] {
-  return getComparedNames(label).map((name) => getNameWords(name).sort().join(''));
+/** Keys ignore word order, and also spaces where the order is the same. */
+function createKeys(wordLists: readonly string[][]): string[] {
+  const keys = wordLists.flatMap((words) => [words.join(''), words.toSorted().join('')]);
+  return [...new Set(keys)].filter((key) => key !== '');
+}
+
+export function getNameKeys(label: StopLabel): NameKeys {
+  // The full name matches that of an operator whose names have no prefix: "Vilvoorde Station".
+  const wordLists = [...getComparedNames(label), label.localName].map(getNameWords);
+  return {
+    exact: createKeys(wordLists),
+    loose: createKeys(wordLists.map((words) => words.map((word) => word.replace(STREET_TYPE_PATTERN, '')))),
+  };
 }

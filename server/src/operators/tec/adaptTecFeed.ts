@@ -10,7 +10,7 @@ import { formatLocality, getLocalityPrefix, indexSpellings } from './tecLocality
 const TEC_YELLOW = '#FFCD00';
 
 /** Shorter words in capitals are abbreviations. */
-const LONG_CAPITALS_PATTERN = /\p{Lu}{7,}/gu;
+const LONG_CAPITALS_PATTERN = /\p{Lu}[\p{Lu}-]{6,}(?!\p{Ll})/gu;
 
 function listPlaceNames({ routes }: GtfsFeed, { railStations, localities }: NamingContext): string[] {
   return [
