@@ -1,4 +1,5 @@
 import { applyFeedContent } from '../src/realtime/apply/applyFeedContent';
+import type { LiveFeed } from '../src/realtime/liveFeed';
 import type { QueryContext } from '../src/realtime/queryContext';
 import { createRealtimeState, type FeedRecord, type RealtimeState } from '../src/realtime/realtimeState';
 import type { FeedContent } from '../src/realtime/feedContent';
@@ -47,4 +48,25 @@ export function buildQueryContext({
   const timetable = buildTimetable(text);
   const nowSec = parseTestTime(now);
   return { timetable, realtime: buildRealtimeState(timetable, liveData, nowSec), nowSec };
+}
+
+/** Runs one page through a real adapter. */
+export function decodeFeedPage(
+  feed: LiveFeed,
+  timetable: Timetable,
+  page: Uint8Array,
+  nowSec: number,
+): FeedContent {
+  const bodies = new Map([[feed.endpoints[0].id, { pages: [page], changedAtSec: nowSec }]]);
+  return feed.decode({ bodies, timetable, nowSec }).content;
+}
+
+export function buildFeedContext(
+  timetable: Timetable,
+  operatorId: string,
+  content: FeedContent,
+  nowSec: number,
+): QueryContext {
+  const realtime = createRealtimeState([buildFeedRecord(timetable, operatorId, content, nowSec)], nowSec);
+  return { timetable, realtime, nowSec };
 }

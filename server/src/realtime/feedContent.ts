@@ -24,6 +24,8 @@ export interface StopTimeUpdate {
   assignedStopId?: string;
   /** The live platform, when the timetable has no member stop for it. */
   platformCode?: string;
+  /** False when riders may only alight. */
+  canBoard?: boolean;
   arrival?: StopTimeEvent;
   departure?: StopTimeEvent;
 }

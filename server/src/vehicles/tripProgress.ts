@@ -41,15 +41,23 @@ function findCurrentStopSequence(
     .at(0)?.stopSequence;
 }
 
+/** Returns nothing when the report names no stop of the trip. */
 function countDepartedByReport(
   timetable: Timetable,
-  stopTimes: readonly LiveStopTime[],
+  { stopTimes }: LiveTrip,
   report: MatchedReport,
 ): number | undefined {
   const currentSequence = findCurrentStopSequence(timetable, stopTimes, report);
   if (currentSequence === undefined) return undefined;
-  if (report.isAtStop && currentSequence === stopTimes.at(-1)?.stopSequence) return stopTimes.length;
-  return stopTimes.findLastIndex(({ stopSequence }) => stopSequence < currentSequence) + 1;
+  const isWithinTrip =
+    stopTimes.some(({ stopSequence }) => stopSequence <= currentSequence) &&
+    stopTimes.some(({ stopSequence }) => stopSequence >= currentSequence);
+  if (!isWithinTrip) return undefined;
+
+  const servedStopTimes = stopTimes.filter(isServed);
+  if (report.isAtStop && currentSequence === servedStopTimes.at(-1)?.stopSequence)
+    return servedStopTimes.length;
+  return servedStopTimes.findLastIndex(({ stopSequence }) => stopSequence < currentSequence) + 1;
 }
 
 /** Progress comes from the vehicle's report, else from live times, else from the timetable. */
@@ -60,7 +68,7 @@ export function getTripProgress(context: QueryContext, trip: LiveTrip): TripProg
   const reportAgeSec = nowSec - (report?.timestampSec ?? -Infinity);
   const reportedCount =
     report && reportAgeSec <= MAX_POSITION_AGE_SEC
-      ? countDepartedByReport(timetable, servedStopTimes, report)
+      ? countDepartedByReport(timetable, trip, report)
       : undefined;
 
   const timedCount = countDepartedByTime(servedStopTimes, nowSec);

@@ -30,17 +30,15 @@ export function applyFeedContent(
   const timestampSec = Math.min(content.timestampSec ?? receivedAtSec, receivedAtSec);
   const trips = tripUpdates.flatMap((update) => applyTripUpdate(timetable, update, timestampSec) ?? []);
   const cancellations = extractCancellations(timetable, trips);
+  const vehicleTable = matchVehicleReports(timetable, vehicleReports, timestampSec, receivedAtSec);
   return {
     timestampSec,
     tripTable: trips.length > 0 ? buildLiveTripTable(timetable, trips, timestampSec) : undefined,
     cancellationTable:
       cancellations.length > 0 ? buildLiveTripTable(timetable, cancellations, null) : undefined,
-    vehicleTable:
-      vehicleReports.length > 0
-        ? matchVehicleReports(timetable, vehicleReports, timestampSec, receivedAtSec)
-        : undefined,
+    vehicleTable: vehicleTable.size > 0 ? vehicleTable : undefined,
     alertTable: alerts.length > 0 ? buildAlertData(timetable, alerts) : undefined,
-    hasCoordinates: vehicleReports.some(({ coordinate }) => coordinate !== undefined),
+    hasCoordinates: [...vehicleTable.values()].some(({ coordinate }) => coordinate !== undefined),
     matchedTripUpdateCount: trips.length,
     unmatchedTripUpdateCount: tripUpdates.length - trips.length,
   };

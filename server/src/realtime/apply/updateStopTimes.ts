@@ -45,7 +45,9 @@ export function updateStopTimes(
   for (const match of matches) {
     if (match.position === undefined) continue;
     updatesByPosition[match.position] = match.update;
-    applyPlatformChange(stops, scheduledStopTimes[match.position], match);
+    const stopTime = scheduledStopTimes[match.position];
+    stopTime.canBoard &&= match.update.canBoard ?? true;
+    applyPlatformChange(stops, stopTime, match);
   }
   propagateDelays(scheduledStopTimes, updatesByPosition, tripUpdate.delaySec);
 

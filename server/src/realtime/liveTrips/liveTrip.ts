@@ -88,9 +88,13 @@ export function getPlatformCodes(
   { stops }: Timetable,
   stopTime: LiveStopTime,
 ): Pick<Departure, 'platformCode' | 'scheduledPlatformCode'> {
+  const platformCode = (stopTime.unlistedPlatformCode ?? stops.getPlatformCode(stopTime.stopIndex)) || null;
+  const isScheduledStop = stopTime.position !== null;
   return {
-    platformCode: (stopTime.unlistedPlatformCode ?? stops.getPlatformCode(stopTime.stopIndex)) || null,
-    scheduledPlatformCode: stops.getPlatformCode(stopTime.scheduledStopIndex),
+    platformCode,
+    scheduledPlatformCode: isScheduledStop
+      ? stops.getPlatformCode(stopTime.scheduledStopIndex)
+      : platformCode,
   };
 }
 

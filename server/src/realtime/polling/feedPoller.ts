@@ -83,8 +83,9 @@ export class FeedPoller {
     for (const schedule of this.schedules) {
       for (const target of schedule.targets) {
         if (target.nextPollAtSec > dueSec || this.runningPolls.has(target)) continue;
-        if (!service?.hasOperator(target.feed.operatorId) || schedule.isPaused(target, nowSec)) continue;
-        schedule.recordStart(target, service, nowSec);
+        if (!service?.hasOperator(target.feed.operatorId)) continue;
+        schedule.scheduleNextPoll(target, service, nowSec);
+        if (schedule.isPaused(target, nowSec)) continue;
         const poll = this.pollTarget(schedule, target).finally(() => this.runningPolls.delete(target));
         this.runningPolls.set(target, poll);
         polls.push(poll);

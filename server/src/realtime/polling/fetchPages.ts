@@ -68,13 +68,17 @@ async function fetchPage(
   timeoutMs: number,
   maxBytes: number,
 ): Promise<Buffer | undefined> {
-  const signal = AbortSignal.timeout(timeoutMs);
+  const controller = new AbortController();
+  const { signal } = controller;
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     return await readBytes(await requestBody(api, path, signal), maxBytes);
   } catch (error) {
     if (error instanceof PollError) throw error;
     if (signal.aborted) throw new PollError('timeout', `No complete response within ${timeoutMs} ms`);
     throw new PollError('networkError', `Request failed with ${getErrorCode(error)}`);
+  } finally {
+    clearTimeout(timer);
   }
 }
 

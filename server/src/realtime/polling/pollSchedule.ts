@@ -9,7 +9,7 @@ import { parseRetryAfter } from './retryAfter';
 /** Covers the predictions before an operator's first trip and the delay of its last one. */
 const SERVICE_MARGIN_SEC = 30 * MINUTE_SEC;
 
-const RETRY_DELAY_SEC = 30;
+const MIN_RETRY_DELAY_SEC = 20;
 const RETRY_QUOTA_SHARE = 0.02;
 const TRANSIENT_FAULTS: readonly PollFault[] = ['timeout', 'networkError', 'httpError', 'invalidBody'];
 
@@ -21,6 +21,11 @@ export interface PollTarget {
   /** The last second of a pause that `Retry-After` asked for. */
   pausedUntilSec: number;
   hasFailed: boolean;
+}
+
+/** Replicas that poll at the same instants share one upstream request through a caching proxy. */
+function getNextMultipleSec(afterSec: number, intervalSec: number): number {
+  return (Math.floor(afterSec / intervalSec) + 1) * intervalSec;
 }
 
 /** Decides when each endpoint of one API is polled. It sends no requests. */
@@ -61,14 +66,17 @@ export class PollSchedule {
     }
   }
 
-  recordStart(target: PollTarget, service: RealtimeService, nowSec: number): void {
+  scheduleNextPoll(target: PollTarget, service: RealtimeService, nowSec: number): void {
     const interval = getPollInterval(
       target.endpoint,
       this.getDemands(service, nowSec),
       this.plannedRequestCount,
     );
     const isRunning = service.serviceHours.isRunning(target.feed.operatorId, nowSec, SERVICE_MARGIN_SEC);
-    target.nextPollAtSec = nowSec + (isRunning ? interval.runningIntervalSec : interval.idleIntervalSec);
+    target.nextPollAtSec = getNextMultipleSec(
+      nowSec,
+      isRunning ? interval.runningIntervalSec : interval.idleIntervalSec,
+    );
   }
 
   recordSuccess(target: PollTarget, pageCount: number): void {
@@ -79,7 +87,7 @@ export class PollSchedule {
   /** The first of a run of transient faults is retried early: two long intervals would leave the feed stale. */
   recordFailure(target: PollTarget, { fault, retryAfter }: PollError, nowSec: number): void {
     const retryAfterSec = retryAfter === undefined ? undefined : parseRetryAfter(retryAfter, nowSec);
-    const retryAtSec = nowSec + RETRY_DELAY_SEC;
+    const retryAtSec = getNextMultipleSec(nowSec + MIN_RETRY_DELAY_SEC, MIN_RETRY_DELAY_SEC);
     const isRetryUseful =
       !target.hasFailed && TRANSIENT_FAULTS.includes(fault) && retryAtSec < target.nextPollAtSec;
     target.hasFailed = true;
@@ -88,9 +96,13 @@ export class PollSchedule {
       target.nextPollAtSec = retryAtSec;
   }
 
-  /** Takes the busier of the last and the next 24 hours, because the quota holds for every such window. */
+  /** Takes the busiest of three days, because the quota also holds for 24 hours that span two of them. */
   private getDemands(service: RealtimeService, nowSec: number): PollDemand[] {
-    const windows = [nowSec - DAY_SEC, nowSec].map((startSec) => ({ startSec, endSec: startSec + DAY_SEC }));
+    const dayStartSec = Math.floor(nowSec / DAY_SEC) * DAY_SEC;
+    const windows = [dayStartSec - DAY_SEC, dayStartSec, dayStartSec + DAY_SEC].map((startSec) => ({
+      startSec,
+      endSec: startSec + DAY_SEC,
+    }));
     return this.targets
       .filter(({ feed }) => service.hasOperator(feed.operatorId))
       .map(({ feed, endpoint, requestsPerPoll }) => ({

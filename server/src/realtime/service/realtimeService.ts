@@ -81,9 +81,9 @@ export class RealtimeService {
     return this.enqueue(async () => {
       await previous.lastTask;
       await Promise.allSettled(
-        [...previous.acceptedFeeds].map(async ([feed, { bodies }]) =>
-          this.acceptFeed(feed, await this.processBodies(feed, bodies)),
-        ),
+        [...previous.acceptedFeeds]
+          .filter(([feed]) => this.hasOperator(feed.operatorId))
+          .map(async ([feed, { bodies }]) => this.acceptFeed(feed, await this.processBodies(feed, bodies))),
       );
     });
   }

@@ -1,0 +1,71 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '@transit/core';
+import { describe, expect, it } from 'vitest';
+import { simulatePolling } from '../../../test/polling/simulatePolling';
+
+function measureRetainedBytes(): number {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc(); gc()');
+  const { heapUsed, arrayBuffers } = process.memoryUsage();
+  return heapUsed + arrayBuffers;
+}
+
+describe('a day of polling in which every seventh request fails', () => {
+  it.each([
+    ['with', { portal: 'portal-key', delijn: 'delijn-key' }],
+    ['without', { portal: 'portal-key' }],
+  ])('spends nearly all of the portal quota, and never runs out, %s the De Lijn key', async (_, keys) => {
+    const polling = await simulatePolling({ start: '00:00', dailyQuota: 12_000, failurePeriod: 7, keys });
+
+    await polling.pollFor(DAY_SEC);
+
+    const portalRequestCount = polling.getRequestTimesSec('/api/').length;
+    expect(portalRequestCount).toBeGreaterThan(11_000);
+    expect(portalRequestCount).toBeLessThan(12_000 - 48);
+    expect(polling.logLines.join()).not.toContain('quotaExhausted');
+  });
+
+  it('retains no more memory at its end than after 4 hours', async () => {
+    const polling = await simulatePolling({ start: '06:00', failurePeriod: 7 });
+    await polling.pollFor(4 * HOUR_SEC);
+    const earlyBytes = measureRetainedBytes();
+
+    await polling.pollFor(20 * HOUR_SEC);
+
+    expect(measureRetainedBytes() - earlyBytes).toBeLessThan(3_000_000);
+  });
+});
+
+describe('intervals', () => {
+  it.each(['tec/rt/vehicle-position', 'delijn/rt/trip-update', 'WaitingTimes?limit=1000&offset=0'])(
+    'polls %s at least every 3 minutes while trips run, even on half the usual quota',
+    async (path) => {
+      const polling = await simulatePolling({ start: '08:00', dailyQuota: 6000 });
+
+      await polling.pollFor(10 * MINUTE_SEC);
+
+      expect(polling.getLongestIntervalSec(path)).toBeGreaterThan(0);
+      expect(polling.getLongestIntervalSec(path)).toBeLessThanOrEqual(180);
+    },
+  );
+
+  it('polls every 4 minutes while no trip runs', async () => {
+    const polling = await simulatePolling({ start: '02:00' });
+
+    await polling.pollFor(10 * MINUTE_SEC);
+
+    expect(polling.getLongestIntervalSec('tec/rt/vehicle-position')).toBe(240);
+  });
+
+  it('polls at the same instants on replicas that started at different times', async () => {
+    const first = await simulatePolling({ start: '08:00:00' });
+    await first.pollFor(600);
+    const second = await simulatePolling({ start: '08:00:17' });
+    await second.pollFor(600 - 17);
+
+    expect(second.getRequestTimesSec('tec/rt/trip-update').slice(-5)).toEqual(
+      first.getRequestTimesSec('tec/rt/trip-update').slice(-5),
+    );
+  });
+});

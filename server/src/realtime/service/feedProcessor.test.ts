@@ -1,0 +1,35 @@
+import { afterAll, expect, it } from 'vitest';
+import { parseTestTime } from '../../../test/buildFeedContent';
+import { buildTimetable } from '../../../test/buildTimetable';
+import { encodeDelay } from '../../../test/polling/encodeFeedMessage';
+import { TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
+import { createWorkerFeedProcessor, processFeed } from './feedProcessor';
+
+const nowSec = parseTestTime('10:00');
+const timetable = buildTimetable(`
+  trip  A      B      operator=tec
+  T1    10:00  10:10`);
+const workerUrl = new URL('../../../test/polling/crashingRealtimeWorker.ts', import.meta.url);
+const processor = createWorkerFeedProcessor(workerUrl, timetable);
+
+function createTask(pages: Uint8Array[]) {
+  return { bodies: new Map([[TEC_TRIP_FEED.id, { pages, changedAtSec: nowSec }]]), previousState: undefined };
+}
+
+const delayTask = createTask([encodeDelay(nowSec, 'T1', 60)]);
+
+afterAll(() => processor.close());
+
+it('gives the same result in the worker as on the calling thread', async () => {
+  expect(await processor.processFeed(TEC_TRIP_FEED, delayTask)).toEqual(
+    processFeed(timetable, TEC_TRIP_FEED, delayTask),
+  );
+});
+
+it('processes the next body after the worker has crashed', async () => {
+  await expect(processor.processFeed(TEC_TRIP_FEED, createTask([]))).rejects.toThrow('worker exited');
+
+  const { applied } = await processor.processFeed(TEC_TRIP_FEED, delayTask);
+
+  expect(applied.matchedTripUpdateCount).toBe(1);
+});

@@ -1,0 +1,42 @@
+import { expect, it } from 'vitest';
+import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
+import { parseTestTime } from '../buildFeedContent';
+import { encodeDelay } from '../polling/encodeFeedMessage';
+import { startTestPolling } from '../polling/startTestPolling';
+
+async function startFrozenFeed(timestampSec: number) {
+  const polling = await startTestPolling();
+  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeDelay(timestampSec, 'Bus', 60)));
+  await polling.pollAllAt('10:00');
+  return polling;
+}
+
+it.each([
+  ['its timestamp', parseTestTime('10:00')],
+  ['its body, with a zero timestamp,', 0],
+])('takes only its own operator down when %s stays the same for over 5 minutes', async (_, timestampSec) => {
+  const polling = await startFrozenFeed(timestampSec);
+
+  await polling.pollAllAt('10:05:01');
+
+  expect(polling.getDownOperatorIds()).toEqual(['tec']);
+  expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 scheduled');
+});
+
+it('recovers when a body with a zero timestamp changes', async () => {
+  const polling = await startFrozenFeed(0);
+  await polling.pollAllAt('10:06');
+
+  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeDelay(0, 'Bus', 90)));
+  await polling.pollAllAt('10:07');
+
+  expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +90');
+});
+
+it('does not count an unchanged body without a timestamp as frozen while no trip runs', async () => {
+  const polling = await startFrozenFeed(0);
+
+  await polling.pollAllAt('23:00');
+
+  expect(polling.getDownOperatorIds()).toEqual([]);
+});
