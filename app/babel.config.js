@@ -1,5 +1,16 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod needs the first plugin. The worklets plugin must be the last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+const { resolveApiBaseUrl } = require('./apiBaseUrl.config');
+
+module.exports = (api) => {
+  const apiBaseUrl = resolveApiBaseUrl(process.env.API_BASE_URL, api.env('production'));
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ['transform-define', { 'process.env.API_BASE_URL': apiBaseUrl }],
+      // zod uses this syntax.
+      '@babel/plugin-transform-export-namespace-from',
+      // This plugin must be the last.
+      'react-native-worklets/plugin',
+    ],
+  };
 };

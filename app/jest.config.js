@@ -14,7 +14,14 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'nanostores',
   'react-native',
   'standard-navigation',
+  'uuid',
 ];
+
+const IGNORED_TEST_PATHS_BY_PLATFORM = {
+  ios: ['/android\\w+\\.test'],
+  // These directories have no platform-specific code.
+  android: ['/ios\\w+\\.test', '<rootDir>/src/(api|services|storage)/'],
+};
 
 function createProject(platform) {
   return {
@@ -23,6 +30,7 @@ function createProject(platform) {
     haste: { ...reactNativePreset.haste, defaultPlatform: platform },
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/native/', ...IGNORED_TEST_PATHS_BY_PLATFORM[platform]],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],

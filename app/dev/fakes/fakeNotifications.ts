@@ -14,6 +14,7 @@ interface ScheduledNotification extends LocalNotification {
 
 export class FakeNotifications extends FakePermission implements NotificationService {
   canRunInBackground = false;
+  hasExactAlarmPermission = true;
   /** Every notification that made a sound, oldest first. */
   readonly delivered = atom<LocalNotification[]>([]);
   readonly scheduled = atom<ScheduledNotification[]>([]);
@@ -36,6 +37,15 @@ export class FakeNotifications extends FakePermission implements NotificationSer
     const dueEpochMs = this.clock.getEpochMs() + delayMs;
     this.scheduled.set([...this.getScheduledExcept(notification.id), { ...notification, dueEpochMs }]);
     setTimeout(() => this.deliverDue(), delayMs);
+    return Promise.resolve();
+  }
+
+  canScheduleExactly(): Promise<boolean> {
+    return Promise.resolve(this.hasExactAlarmPermission);
+  }
+
+  openExactAlarmSettings(): Promise<void> {
+    this.hasExactAlarmPermission = true;
     return Promise.resolve();
   }
 

@@ -22,6 +22,9 @@ export interface NotificationService extends PermissionService {
    * Replaces a scheduled notification of the same id.
    */
   schedule(notification: LocalNotification, delayMs: number): Promise<void>;
+  /** False while Android lacks the "Alarms and reminders" permission, so that `schedule` can be minutes late. */
+  canScheduleExactly(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   /** Leaves a notification that was already delivered. */
   cancelScheduled(id: string): Promise<void>;
   /**

@@ -1,0 +1,3 @@
+<resources>
+    <string name="launcher_name">Transports BE</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="app_background">#11151A</color>
+</resources>

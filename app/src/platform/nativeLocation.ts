@@ -1,0 +1,44 @@
+import { LocationManager, type GeolocationPosition } from '@maplibre/maplibre-react-native';
+import type { Clock } from '@transit/core';
+import { Platform } from 'react-native';
+import { check, PERMISSIONS, request, requestMultiple } from 'react-native-permissions';
+import type { LocationService } from '../services/location';
+import type { PermissionService } from '../services/permission';
+import { createPermissionService } from './nativePermission';
+
+const MIN_DISPLACEMENT_METERS = 10;
+const MAX_POSITION_AGE_MS = 120_000;
+/** MapLibre gives a position's timestamp in seconds on iOS and in milliseconds on Android. */
+const TIMESTAMP_UNIT_MS = Platform.OS === 'ios' ? 1000 : 1;
+
+function createLocationPermission(): PermissionService {
+  if (Platform.OS === 'ios') {
+    const permission = PERMISSIONS.IOS.LOCATION_WHEN_IN_USE;
+    return createPermissionService({ check: () => check(permission), request: () => request(permission) });
+  }
+
+  // Android grants the coarse permission for both "Precise" and "Approximate".
+  const { ACCESS_COARSE_LOCATION: coarse, ACCESS_FINE_LOCATION: fine } = PERMISSIONS.ANDROID;
+  return createPermissionService({
+    check: () => check(coarse),
+    request: async () => (await requestMultiple([fine, coarse]))[coarse],
+  });
+}
+
+/** MapLibre's location engine needs no Google Play services. */
+export function createNativeLocation(clock: Clock): LocationService {
+  return {
+    ...createLocationPermission(),
+    watchPosition(listener) {
+      function handleUpdate({ coords, timestamp }: GeolocationPosition): void {
+        // The library and iOS both begin with their last known position, however old.
+        if (clock.getEpochMs() - timestamp * TIMESTAMP_UNIT_MS > MAX_POSITION_AGE_MS) return;
+        listener({ lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy });
+      }
+
+      LocationManager.setMinDisplacement(MIN_DISPLACEMENT_METERS);
+      LocationManager.addListener(handleUpdate);
+      return () => LocationManager.removeListener(handleUpdate);
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { createAppStorage } from '../../src/storage/appStorage';
+import { createTestServices } from './createTestServices';
+
+export async function createTestStorage() {
+  const services = await createTestServices();
+  return { ...createAppStorage(services), services, reopen: () => createAppStorage(services) };
+}
