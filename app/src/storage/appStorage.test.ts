@@ -1,0 +1,149 @@
+import { STOPS } from '../../dev/fixtures/stops';
+import { createTestStorage } from '../../test/support/createTestStorage';
+import type { PlaceEndpoint, RideFollow } from './records';
+
+const CURRENT_LOCATION = { type: 'currentLocation' } as const;
+const LEUVEN: PlaceEndpoint = { type: 'stop', stop: STOPS.leuven };
+const ROUTE = { label: 'Home', origin: CURRENT_LOCATION, destination: LEUVEN };
+const RIDE: RideFollow = {
+  id: 'ride',
+  tripId: 'stib:92',
+  alightStopId: STOPS.janson.id,
+  state: 'alerted',
+  notifiedAt: 1_774_370_760_000,
+  startedAt: 1_774_370_160_000,
+  context: { legIndex: 1 },
+};
+
+function buildAddresses(count: number): PlaceEndpoint[] {
+  return Array.from({ length: count }, (_, index) => {
+    return {
+      type: 'address',
+      name: `Veldstraat ${index}`,
+      municipality: 'Gent',
+      lat: 51 + index / 1000,
+      lon: 3.72,
+    };
+  });
+}
+
+describe('saved routes', () => {
+  it('stores a reversed route', async () => {
+    const { savedRoutes, reopen } = await createTestStorage();
+    savedRoutes.add(ROUTE);
+
+    savedRoutes.reverse(savedRoutes.items.get()[0].id);
+
+    expect(reopen().savedRoutes.items.get()).toMatchObject([
+      { origin: LEUVEN, destination: CURRENT_LOCATION },
+    ]);
+  });
+
+  it('rejects the same origin and destination twice', async () => {
+    const { savedRoutes } = await createTestStorage();
+    savedRoutes.add(ROUTE);
+
+    expect(savedRoutes.add({ ...ROUTE, label: 'Other' })).toBe('duplicate');
+  });
+
+  it('accepts 30 routes and no more', async () => {
+    const { savedRoutes } = await createTestStorage();
+
+    const results = buildAddresses(31).map((origin) => savedRoutes.add({ ...ROUTE, origin }));
+
+    expect(results.slice(-2)).toEqual(['ok', 'limitReached']);
+  });
+});
+
+describe('recent searches', () => {
+  it('moves a repeated search to the top', async () => {
+    const { recentSearches, reopen } = await createTestStorage();
+    const [address] = buildAddresses(1);
+
+    [LEUVEN, address, LEUVEN].forEach(recentSearches.add);
+
+    expect(reopen().recentSearches.items.get()).toEqual([LEUVEN, address]);
+  });
+
+  it('keeps the latest ten', async () => {
+    const { recentSearches } = await createTestStorage();
+    const addresses = buildAddresses(11);
+
+    addresses.forEach(recentSearches.add);
+
+    expect(recentSearches.items.get()).toEqual(addresses.slice(1).reverse());
+  });
+});
+
+describe('settings', () => {
+  it('keeps a change after a restart', async () => {
+    const { settings, reopen } = await createTestStorage();
+
+    settings.update({ dimEstimated: false });
+
+    expect(reopen().settings.values.get()).toMatchObject({ dimEstimated: false, language: 'system' });
+  });
+
+  it('follows the system language until the rider chooses one', async () => {
+    const { settings, language, services } = await createTestStorage();
+
+    services.systemLanguageTag.set('nl-BE');
+    expect(language.get()).toBe('nl');
+
+    settings.update({ language: 'fr' });
+    expect(language.get()).toBe('fr');
+  });
+});
+
+it('keeps the followed ride after a restart', async () => {
+  const { ride, reopen } = await createTestStorage();
+
+  ride.save(RIDE);
+
+  expect(reopen().ride.value.get()).toEqual(RIDE);
+});
+
+describe('deleting all local data', () => {
+  it("empties the rider's data", async () => {
+    const storage = await createTestStorage();
+    storage.favourites.add(STOPS.central);
+    storage.savedRoutes.add(ROUTE);
+    storage.recentSearches.add(LEUVEN);
+    storage.settings.update({ language: 'fr' });
+    storage.ride.save(RIDE);
+
+    await storage.deleteAll();
+
+    expect(storage.favourites.items.get()).toEqual([]);
+    expect(storage.savedRoutes.items.get()).toEqual([]);
+    expect(storage.recentSearches.items.get()).toEqual([]);
+    expect(storage.settings.values.get().language).toBe('system');
+    expect(storage.ride.value.get()).toBeNull();
+  });
+
+  it("empties the stop cache and the map's cache", async () => {
+    const { deleteAll, stopPortions, stops, services } = await createTestStorage();
+    await stopPortions.saveStops([STOPS.central], 'snapshot-1');
+
+    await deleteAll();
+
+    expect(await stops.findStations()).toEqual([]);
+    expect(services.map.getClearCacheCount()).toBe(1);
+  });
+
+  it('cancels the scheduled notification', async () => {
+    const { deleteAll, services } = await createTestStorage();
+    await services.notifications.schedule({ id: 'alighting', title: '', body: '', channelName: '' }, 60_000);
+
+    await deleteAll();
+
+    expect(services.notifications.scheduled.get()).toEqual([]);
+  });
+
+  it("reports that the map's cache could not be deleted", async () => {
+    const { deleteAll, services } = await createTestStorage();
+    jest.spyOn(services.map, 'clearCache').mockRejectedValue(new Error('database is locked'));
+
+    expect(await deleteAll()).toBe('writeFailed');
+  });
+});

@@ -1,0 +1,127 @@
+import { STOPS } from '../../../dev/fixtures/stops';
+import { createTestStorage } from '../../../test/support/createTestStorage';
+import { CACHE_DATABASE_FILE_NAME } from './cacheDatabase';
+import { migrateDatabase } from './migrate';
+import { USER_DATABASE_FILE_NAME } from './userDatabase';
+
+const PAGE_SIZE_BYTES = 4096;
+
+async function createFilledStorage() {
+  const storage = await createTestStorage();
+  storage.favourites.add(STOPS.central, 'Work');
+  await storage.stopPortions.saveStops([STOPS.central], 'snapshot-1');
+  return { ...storage, databases: storage.services.databases };
+}
+
+describe('migrations', () => {
+  const FIRST = {
+    version: 1,
+    statements: ['CREATE TABLE notes (text)', "INSERT INTO notes VALUES ('kept')"],
+  };
+  const SELECT_NOTES = { sql: 'SELECT * FROM notes' };
+
+  it('applies only the migrations after the stored version', async () => {
+    const database = (await createTestStorage()).services.openDatabase('notes.sqlite');
+    migrateDatabase(database, [FIRST]);
+
+    migrateDatabase(database, [FIRST, { version: 2, statements: ['ALTER TABLE notes ADD color'] }]);
+
+    expect(database.query(SELECT_NOTES)).toEqual([{ text: 'kept', color: null }]);
+  });
+
+  it('undoes a migration that fails halfway', async () => {
+    const database = (await createTestStorage()).services.openDatabase('notes.sqlite');
+    const failing = { version: 2, statements: ['DELETE FROM notes', 'NOT SQL'] };
+
+    expect(() => migrateDatabase(database, [FIRST, failing])).toThrow('syntax error');
+    expect(database.query(SELECT_NOTES)).toEqual([{ text: 'kept' }]);
+    expect(database.query({ sql: 'PRAGMA user_version' })).toEqual([{ user_version: 1 }]);
+  });
+});
+
+describe('a full disk', () => {
+  it('reports the failed write', async () => {
+    const { favourites, error, databases } = await createFilledStorage();
+    databases.isDiskFull = true;
+
+    expect(favourites.add(STOPS.louise)).toBe('writeFailed');
+    expect(error.get()).toBe('writeFailed');
+  });
+
+  it('changes neither the visible nor the stored favourites', async () => {
+    const { favourites, reopen, databases } = await createFilledStorage();
+    databases.isDiskFull = true;
+
+    favourites.add(STOPS.louise);
+
+    expect(favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+    expect(reopen().favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+  });
+
+  it('keeps the cached stops', async () => {
+    const { stops, stopPortions, databases } = await createFilledStorage();
+    databases.isDiskFull = true;
+
+    await expect(stopPortions.saveStops([STOPS.leuven], 'snapshot-1')).rejects.toThrow('full');
+
+    expect(await stops.findStations()).toEqual([STOPS.central]);
+  });
+});
+
+describe.each([
+  ['header', 0],
+  ['tables', PAGE_SIZE_BYTES],
+])('a cache file with damaged %s', (_description, startOffset) => {
+  it('reads as empty and accepts stops again', async () => {
+    const { reopen, databases } = await createFilledStorage();
+    databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
+    const { stops, stopPortions } = reopen();
+
+    expect(await stops.findStations()).toEqual([]);
+    await stopPortions.saveStops([STOPS.leuven], 'snapshot-1');
+    expect(await stops.findStations()).toEqual([STOPS.leuven]);
+  });
+
+  it('is rebuilt without losing a favourite', async () => {
+    const { reopen, databases } = await createFilledStorage();
+    databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
+
+    await reopen().stops.findStations();
+
+    expect(reopen().favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+  });
+});
+
+describe("the rider's database", () => {
+  it('stays byte for byte the same when a newer app wrote it', async () => {
+    const { reopen, databases } = await createFilledStorage();
+    const file = databases.getFile(USER_DATABASE_FILE_NAME).run('PRAGMA user_version = 99');
+    const expectedBytes = Buffer.from(file.export());
+
+    const { favourites, error } = reopen();
+    favourites.add(STOPS.louise);
+
+    expect(error.get()).toBe('newerVersion');
+    expect(expectedBytes.equals(file.export())).toBe(true);
+  });
+
+  it('is not overwritten after one row could not be read', async () => {
+    const { reopen, databases } = await createFilledStorage();
+    databases.getFile(USER_DATABASE_FILE_NAME).run("UPDATE favourite_stops SET stop_json = '{'");
+
+    const { favourites, error } = reopen();
+
+    expect(favourites.add(STOPS.louise)).toBe('writeFailed');
+    expect(error.get()).toBe('unreadable');
+  });
+
+  it('works again after damage once the rider deletes all local data', async () => {
+    const { reopen, databases } = await createFilledStorage();
+    databases.corruptFile(USER_DATABASE_FILE_NAME);
+    const { favourites, deleteAll } = reopen();
+
+    await deleteAll();
+
+    expect(favourites.add(STOPS.louise)).toBe('ok');
+  });
+});
