@@ -4,7 +4,6 @@ import type { QueryContext } from '../realtime/queryContext';
 import type { RouteIndex, StopIndex } from '../timetable/indexes';
 import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
-import { getServingRouteIndexes } from './servingRoutes';
 
 export interface AlertScope {
   /** Member stops. */
@@ -22,7 +21,7 @@ export function findAlerts(
   lang?: Language,
 ): Alert[] {
   const stopIndexes = new Set(scope.stopIndexes);
-  const routeIndexes = new Set(scope.routeIndexes ?? getServingRouteIndexes(timetable, stopIndexes));
+  const routeIndexes = new Set(scope.routeIndexes ?? timetable.patterns.getRouteIndexesAtStops(stopIndexes));
   const operatorIds = new Set(timetable.routes.getRoutes(routeIndexes).map((route) => route.operatorId));
 
   const isInScope: SelectorPredicate = (routeIndex, stopIndex) => {

@@ -5,7 +5,6 @@ import type { Timetable } from '../timetable/timetable';
 import { readAlertPage } from './alertPage';
 import { getAlertReferences } from './alertReferences';
 import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
-import { getServingRouteIndexes } from './servingRoutes';
 
 /** `bbox` and `stopIds` add up. An unknown id is ignored, so that one outdated favourite does not fail the list. */
 function createStopFilter(
@@ -18,7 +17,7 @@ function createStopFilter(
     .flatMap((stopId) => stops.findIndex(stopId) ?? [])
     .flatMap((stopIndex) => stops.getMemberIndexes(stopIndex));
   const stopIndexes = new Set([...listedStopIndexes, ...(bbox ? stops.findIndexesInBounds(bbox) : [])]);
-  const routeIndexes = getServingRouteIndexes(timetable, stopIndexes);
+  const routeIndexes = timetable.patterns.getRouteIndexesAtStops(stopIndexes);
   return (routeIndex, stopIndex) => routeIndexes.has(routeIndex) || stopIndexes.has(stopIndex);
 }
 

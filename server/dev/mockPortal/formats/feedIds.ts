@@ -1,6 +1,6 @@
-import { HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { PORTAL_SLUGS, type OperatorId } from '../../../src/operators/portal';
+import { formatGtfsTime } from '../../../src/timetable/gtfsTime';
 import { getOperatorId } from '../../../src/timetable/publicId';
 import type { Timetable } from '../../../src/timetable/timetable';
 import type { TripInstance } from '../../../src/timetable/tripTable';
@@ -16,12 +16,6 @@ export function formatLocalId(publicId: string): string {
 
 export const formatPortalId: FeedIdFormatter = (publicId, kind) =>
   `${PORTAL_PREFIXES[kind]}:${PORTAL_SLUGS[getOperatorId(publicId) as OperatorId]}:${formatLocalId(publicId)}`;
-
-function formatGtfsTime(timeSec: number): string {
-  return [timeSec / HOUR_SEC, (timeSec % HOUR_SEC) / MINUTE_SEC, timeSec % MINUTE_SEC]
-    .map((part) => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
-}
 
 /** `startTimeErrorSec` falsifies `start_time`, except where it identifies a run from `frequencies.txt`. */
 export function buildTripDescriptor(

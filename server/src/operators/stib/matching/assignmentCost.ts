@@ -32,8 +32,13 @@ const REWARD_FADE_SEC = 10 * MINUTE_SEC;
 const DELAY_CHANGE_SCALE_SEC = 40;
 const DELAY_CHANGE_SHARE = 0.3;
 
-/** Once a trip has a vehicle, its delay counts only enough to order vehicles that are at one location. */
-const TRACKED_DELAY_WEIGHT = 0.05;
+/** A vehicle that continues from a trip's last location keeps that trip, even when another now fits its delay better. */
+const TRACKED_TRIP_REWARD = 6;
+
+/** The delay of such a vehicle counts only enough to order vehicles that are at one location. */
+const TRACKED_DELAY_WEIGHT = 0.1;
+
+/** Added when a trip passes to a vehicle that does not continue from its last location. */
 const REASSIGNMENT_COST = 6;
 
 /** Quadratic near 0 and linear further out, so that one very late vehicle does not shift all the others. */
@@ -75,16 +80,16 @@ export function getAssignmentCost(
   previous: Assignment | undefined,
   nowSec: number,
 ): number {
-  const { lastPosition } = trip.pattern;
-  // A finished trip accounts for a vehicle that remains at its last stop.
-  if (previous?.position === lastPosition && location.position === lastPosition) return 0;
-
   const delaySec = getDelaySec(location, nowSec);
   const delayCost = getDelayCost(trip, location, delaySec);
   const firstAssignmentCost = delayCost - getRunningTripReward(timetable, trip, nowSec);
   if (!previous) return firstAssignmentCost;
 
-  const sameVehicleCost =
-    getContinuityCost(previous, delaySec, nowSec) + TRACKED_DELAY_WEIGHT * delayCost - RUNNING_TRIP_REWARD;
-  return Math.min(sameVehicleCost, firstAssignmentCost + REASSIGNMENT_COST);
+  const otherVehicleCost = firstAssignmentCost + REASSIGNMENT_COST;
+  if (location.position < previous.position) return otherVehicleCost;
+  // A finished trip accounts for a vehicle that remains at its last stop.
+  if (previous.position === trip.pattern.lastPosition) return 0;
+
+  const continuityCost = getContinuityCost(previous, delaySec, nowSec);
+  return Math.min(continuityCost + TRACKED_DELAY_WEIGHT * delayCost - TRACKED_TRIP_REWARD, otherVehicleCost);
 }

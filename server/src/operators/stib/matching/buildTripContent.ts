@@ -11,13 +11,8 @@ import type { Timetable } from '../../../timetable/timetable';
 import type { TripInstance } from '../../../timetable/tripTable';
 import { getDelaySec, type Assignment } from './assignmentCost';
 import type { Assignments } from './matchVehicles';
-import {
-  hasDeparted,
-  type StopPrediction,
-  type TripPrediction,
-  type TripPredictions,
-} from './matchWaitingTimes';
-import { getScheduledSec } from './tripLocation';
+import type { StopPrediction, TripPrediction, TripPredictions } from './matchWaitingTimes';
+import { hasDeparted } from './tripLocation';
 
 /** A vehicle can be absent from a poll or two. Its report and its delay outlast that. */
 const REPORT_RETENTION_SEC = MINUTE_SEC;
@@ -47,33 +42,45 @@ function buildVehicleReport(timetable: Timetable, assignment: Assignment): Vehic
 }
 
 /** Waiting times are polled less often than positions. A vehicle that is overdue at one stop postpones the rest. */
-function getRemainingStops(assignment: Assignment, prediction: TripPrediction | undefined): StopPrediction[] {
-  const stops = prediction?.stops.filter(({ position }) => !hasDeparted(assignment, position)) ?? [];
+function getRemainingStops(
+  predictedStops: StopPrediction[],
+  assignment: Assignment | undefined,
+): StopPrediction[] {
+  if (!assignment) return predictedStops;
+  const stops = predictedStops.filter(({ position }) => !hasDeparted(assignment, position));
   const overdueSec = Math.max(0, assignment.observedAtSec - (stops.at(0)?.expectedSec ?? Infinity));
-  return stops.map((stop) => ({ ...stop, expectedSec: stop.expectedSec + overdueSec }));
+  return stops.map((stop) => ({ ...stop, delaySec: stop.delaySec + overdueSec }));
 }
 
-/** Waiting times set the times of their stops. `vehicleDelaySec` fills in the stops before them. */
+/** Waiting times set the times of their stops. The vehicle's position fills in the stops before them. */
 function buildTripUpdate(
   timetable: Timetable,
   trip: TripInstance,
-  stops: StopPrediction[],
-  vehicleDelaySec?: number,
+  prediction: TripPrediction | undefined,
+  assignment?: Assignment,
 ): TripUpdate {
-  const firstStop = stops.at(0);
-  const firstDelaySec =
-    firstStop && firstStop.expectedSec - getScheduledSec(timetable, trip, firstStop.position);
+  const stops = getRemainingStops(prediction?.stops ?? [], assignment);
+  const timeUpdates = stops.map(({ position, delaySec, canBoard }): StopTimeUpdate => ({
+    relationship: 'scheduled',
+    stopSequence: getStopSequence(timetable, trip, position),
+    arrival: { delaySec },
+    departure: { delaySec },
+    canBoard,
+  }));
+  const skipUpdates = (prediction?.skippedPositions ?? []).map((position): StopTimeUpdate => ({
+    relationship: 'skipped',
+    stopSequence: getStopSequence(timetable, trip, position),
+  }));
+  const vehicleDelaySec = assignment
+    ? Math.round(getDelaySec(assignment, assignment.observedAtSec))
+    : Infinity;
   return {
     trip: getTripDescriptor(timetable, trip),
     relationship: 'scheduled',
-    // A greater delay at the earlier stops would push back the first waiting time, since times cannot decrease.
-    delaySec: Math.round(Math.min(vehicleDelaySec ?? Infinity, firstDelaySec ?? Infinity)),
-    stopTimeUpdates: stops.map(({ position, expectedSec }): StopTimeUpdate => ({
-      relationship: 'scheduled',
-      stopSequence: getStopSequence(timetable, trip, position),
-      arrival: { timeSec: expectedSec },
-      departure: { timeSec: expectedSec },
-    })),
+    headsigns: prediction?.headsigns,
+    // A greater delay at the earlier stops would postpone the first waiting time, since times cannot decrease.
+    delaySec: Math.min(vehicleDelaySec, stops.at(0)?.delaySec ?? Infinity),
+    stopTimeUpdates: [...timeUpdates, ...skipUpdates],
   };
 }
 
@@ -87,13 +94,12 @@ export function buildTripContent(
   const recentAssignments = new Map(
     [...assignments].filter(([, { observedAtSec }]) => nowSec - observedAtSec <= DELAY_RETENTION_SEC),
   );
-  const updatesWithVehicle = [...recentAssignments].map(([tripKey, assignment]) => {
-    const stops = getRemainingStops(assignment, predictions.get(tripKey));
-    return buildTripUpdate(timetable, assignment, stops, getDelaySec(assignment, assignment.observedAtSec));
-  });
+  const updatesWithVehicle = [...recentAssignments].map(([tripKey, assignment]) =>
+    buildTripUpdate(timetable, assignment, predictions.get(tripKey), assignment),
+  );
   const updatesWithoutVehicle = [...predictions]
-    .filter(([tripKey]) => !recentAssignments.has(tripKey))
-    .map(([, prediction]) => buildTripUpdate(timetable, prediction, prediction.stops));
+    .filter(([tripKey, { stops }]) => !recentAssignments.has(tripKey) && stops.length > 0)
+    .map(([, prediction]) => buildTripUpdate(timetable, prediction, prediction));
   return {
     tripUpdates: [...updatesWithVehicle, ...updatesWithoutVehicle],
     vehicleReports: [...recentAssignments.values()]

@@ -1,23 +1,33 @@
-import { MINUTE_SEC } from '@transit/core';
+import { MINUTE_SEC, type Headsigns } from '@transit/core';
 import { groupBy } from '../../../arrays/groupBy';
 import type { TripKey } from '../../../realtime/liveTrips/tripKey';
 import type { StopPosition } from '../../../timetable/indexes';
 import type { Timetable } from '../../../timetable/timetable';
 import type { TripInstance } from '../../../timetable/tripTable';
 import { getStibNetwork, type Line } from '../live/network';
-import type { WaitingTime } from '../live/waitingTimes';
+import type { WaitingTime, WaitingTimeRow } from '../live/waitingTimes';
 import { getDelaySec, type Assignment } from './assignmentCost';
+import { findLiveHeadsigns } from './liveHeadsigns';
 import type { Assignments } from './matchVehicles';
-import { findCandidateTrips, getScheduledSec, isMatchableDelay, type CandidateTrip } from './tripLocation';
+import {
+  findCandidateTrips,
+  getScheduledSec,
+  hasDeparted,
+  isMatchableDelay,
+  type CandidateTrip,
+} from './tripLocation';
 
-export interface StopPrediction extends Pick<WaitingTime, 'expectedSec' | 'destination' | 'canBoard'> {
+export interface StopPrediction extends WaitingTime {
   position: StopPosition;
+  delaySec: number;
 }
 
-/** The waiting times that belong to one trip. */
+/** What the waiting times say about one trip. */
 export interface TripPrediction extends TripInstance {
   /** Ordered by position, and never decreasing in time. */
   stops: StopPrediction[];
+  skippedPositions: StopPosition[];
+  headsigns: Headsigns | undefined;
 }
 
 export type TripPredictions = ReadonlyMap<TripKey, TripPrediction>;
@@ -30,43 +40,51 @@ interface Candidate {
 
 /** A live waiting time more likely belongs to a trip that is known to be running. */
 const UNOBSERVED_TRIP_PENALTY_SEC = MINUTE_SEC;
+const DESTINATION_CHANGE_PENALTY_SEC = 2 * MINUTE_SEC;
+
+/** Where a line arrives and departs at one stop, a time that allows boarding is a departure. */
+const BOARDING_AT_LAST_STOP_PENALTY_SEC = 30 * MINUTE_SEC;
 
 /** A trip that nothing is known about is more likely late than early. */
 const EARLINESS_WEIGHT = 3;
 
-export function hasDeparted({ position, isAtStop }: Assignment, stopPosition: StopPosition): boolean {
-  return stopPosition < position || (stopPosition === position && !isAtStop);
+function isPossible(
+  { assignment, stops }: Candidate,
+  { position, delaySec, expectedSec, canBoard }: StopPrediction,
+): boolean {
+  if (!isMatchableDelay(delaySec) || (position === 0 && !canBoard)) return false;
+  if (assignment && hasDeparted(assignment, position) && expectedSec > assignment.observedAtSec) return false;
+  return position > (stops.at(-1)?.position ?? -1);
 }
 
-/** Returns how far `expectedSec` is from what is known about the trip, or Infinity when the two conflict. */
-function getErrorSec(
-  timetable: Timetable,
-  { trip, assignment, stops }: Candidate,
-  position: StopPosition,
-  expectedSec: number,
+/** Returns how far `stop` is from what is known about the trip so far. */
+function getDeviationSec(
+  { assignment, stops }: Candidate,
+  { delaySec, destination }: StopPrediction,
 ): number {
-  const delaySec = expectedSec - getScheduledSec(timetable, trip, position);
   const previousStop = stops.at(-1);
-  if (!isMatchableDelay(delaySec) || (previousStop && position <= previousStop.position)) return Infinity;
   if (previousStop) {
-    return Math.abs(
-      delaySec - (previousStop.expectedSec - getScheduledSec(timetable, trip, previousStop.position)),
-    );
+    const penaltySec = destination === previousStop.destination ? 0 : DESTINATION_CHANGE_PENALTY_SEC;
+    return Math.abs(delaySec - previousStop.delaySec) + penaltySec;
   }
   if (assignment) return Math.abs(delaySec - getDelaySec(assignment, assignment.observedAtSec));
   return UNOBSERVED_TRIP_PENALTY_SEC + Math.max(delaySec, -delaySec * EARLINESS_WEIGHT);
 }
 
-function addToNearestTrip(timetable: Timetable, candidates: Candidate[], waitingTime: WaitingTime): void {
-  const { pointId, expectedSec, destination, canBoard } = waitingTime;
-  let nearest: { candidate: Candidate; position: StopPosition; errorSec: number } | undefined;
+function addToBestTrip(timetable: Timetable, candidates: Candidate[], waitingTime: WaitingTime): void {
+  let best: { candidate: Candidate; stop: StopPrediction; costSec: number } | undefined;
   for (const candidate of candidates) {
-    for (const position of candidate.trip.pattern.positionsByPointId.get(pointId) ?? []) {
-      const errorSec = getErrorSec(timetable, candidate, position, expectedSec);
-      if (errorSec < (nearest?.errorSec ?? Infinity)) nearest = { candidate, position, errorSec };
+    const { positionsByPointId, lastPosition } = candidate.trip.pattern;
+    for (const position of positionsByPointId.get(waitingTime.pointId) ?? []) {
+      const delaySec = waitingTime.expectedSec - getScheduledSec(timetable, candidate.trip, position);
+      const stop = { position, delaySec, ...waitingTime };
+      if (!isPossible(candidate, stop)) continue;
+      const penaltySec = position === lastPosition && stop.canBoard ? BOARDING_AT_LAST_STOP_PENALTY_SEC : 0;
+      const costSec = getDeviationSec(candidate, stop) + penaltySec;
+      if (costSec < (best?.costSec ?? Infinity)) best = { candidate, stop, costSec };
     }
   }
-  nearest?.candidate.stops.push({ position: nearest.position, expectedSec, destination, canBoard });
+  best?.candidate.stops.push(best.stop);
 }
 
 /** Times are whole minutes apart, so consecutive stops often share one. The line's longest pattern orders those. */
@@ -81,35 +99,51 @@ function sortInOrderOfTravel(line: Line, waitingTimes: WaitingTime[]): WaitingTi
 function matchLine(
   timetable: Timetable,
   line: Line,
-  waitingTimes: WaitingTime[],
+  rows: WaitingTimeRow[],
   assignments: Assignments,
-): Candidate[] {
-  const sortedTimes = sortInOrderOfTravel(line, waitingTimes);
-  const [fromSec, toSec] = [sortedTimes[0].expectedSec, sortedTimes[sortedTimes.length - 1].expectedSec];
+): [TripKey, TripPrediction][] {
+  const waitingTimes = sortInOrderOfTravel(
+    line,
+    rows.flatMap((row) => row.waitingTimes),
+  );
+  if (waitingTimes.length === 0) return [];
+
+  const [fromSec, toSec] = [waitingTimes[0].expectedSec, waitingTimes[waitingTimes.length - 1].expectedSec];
   const candidates = findCandidateTrips(timetable, line, fromSec, toSec).map((trip): Candidate => ({
     trip,
     assignment: assignments.get(trip.key),
     stops: [],
   }));
-  for (const waitingTime of sortedTimes) addToNearestTrip(timetable, candidates, waitingTime);
-  return candidates.filter(({ stops }) => stops.length > 0);
+  for (const waitingTime of waitingTimes) addToBestTrip(timetable, candidates, waitingTime);
+
+  const skippedRows = rows.filter(({ isSkipped }) => isSkipped);
+  return candidates.map(({ trip, stops }) => {
+    const { key, tripIndex, serviceDay, pattern } = trip;
+    const skippedPositions = skippedRows.flatMap(
+      ({ pointId }) => pattern.positionsByPointId.get(pointId) ?? [],
+    );
+    return [
+      key,
+      {
+        tripIndex,
+        serviceDay,
+        stops,
+        skippedPositions,
+        headsigns: findLiveHeadsigns(timetable, trip, stops),
+      },
+    ];
+  });
 }
 
+/** Returns a prediction for each trip that has a waiting time or a vehicle. */
 export function matchWaitingTimes(
-  waitingTimes: WaitingTime[],
+  rows: WaitingTimeRow[],
   timetable: Timetable,
   assignments: Assignments,
 ): TripPredictions {
-  const candidates = [...groupBy(waitingTimes, ({ lineId }) => lineId)].flatMap(
-    ([lineId, lineWaitingTimes]) => {
-      const line = getStibNetwork(timetable).lines.get(lineId);
-      return line ? matchLine(timetable, line, lineWaitingTimes, assignments) : [];
-    },
-  );
-  return new Map(
-    candidates.map(({ trip: { key, tripIndex, serviceDay }, stops }) => [
-      key,
-      { tripIndex, serviceDay, stops },
-    ]),
-  );
+  const predictions = [...groupBy(rows, ({ lineId }) => lineId)].flatMap(([lineId, lineRows]) => {
+    const line = getStibNetwork(timetable).lines.get(lineId);
+    return line ? matchLine(timetable, line, lineRows, assignments) : [];
+  });
+  return new Map(predictions.filter(([tripKey, { stops }]) => stops.length > 0 || assignments.has(tripKey)));
 }

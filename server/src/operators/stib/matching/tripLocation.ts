@@ -27,6 +27,10 @@ export interface TripLocation {
   scheduledSec: number;
 }
 
+export function hasDeparted({ position, isAtStop }: TripLocation, stopPosition: StopPosition): boolean {
+  return stopPosition < position || (stopPosition === position && !isAtStop);
+}
+
 export function isMatchableDelay(delaySec: number): boolean {
   return delaySec >= MIN_DELAY_SEC && delaySec <= MAX_DELAY_SEC;
 }
