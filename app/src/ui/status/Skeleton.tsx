@@ -28,7 +28,13 @@ export function Skeleton({ children, style }: { children: ReactNode; style?: Vie
   );
 }
 
-export function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactElement {
+interface SkeletonBlockProps {
+  width: DimensionValue;
+  height: number;
+  radius?: number;
+}
+
+export function SkeletonBlock({ width, height, radius = RADIUS.badge }: SkeletonBlockProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: RADIUS.badge, backgroundColor: colors.fill }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.fill }} />;
 }
