@@ -1,3 +1,4 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { act } from '@testing-library/react-native';
 import type { Feature, Point } from 'geojson';
 import { useEffect, useEffectEvent } from 'react';
@@ -8,6 +9,8 @@ export interface FakeMapService extends MapService {
   getViewProps(): MapViewProps;
   getCamera(): MapCamera;
   getSource(sourceId: string): MapSourceProps;
+  /** Returns every source and its layers as one style. */
+  getOverlayStyle(): StyleSpecification;
   /** Counts renders, because the phone's binding serializes a source's data on each one. */
   getSourceRenderCount(sourceId: string): number;
   getClearCacheCount(): number;
@@ -62,6 +65,12 @@ export function createFakeMapService(): FakeMapService {
     getViewProps: () => viewProps,
     getCamera: () => camera,
     getSource,
+    getOverlayStyle: () => ({
+      version: 8,
+      glyphs: 'https://backend.invalid/{fontstack}/{range}.pbf',
+      sources: Object.fromEntries([...sources].map(([id, { data }]) => [id, { type: 'geojson', data }])),
+      layers: [...sources].flatMap(([id, { layers }]) => layers.map((layer) => ({ ...layer, source: id }))),
+    }),
     getSourceRenderCount: (sourceId) => sourceRenderCounts.get(sourceId) ?? 0,
     getClearCacheCount: () => clearCacheCount,
     moveCamera: async (nextCamera) => {

@@ -1,6 +1,97 @@
+import { ALERTS } from '../fixtures/alerts';
+import { STOPS } from '../fixtures/stops';
+import { failNextRefresh, getMapRoute } from './mapSetup';
 import type { Scenario } from './scenario';
+
+const NEARBY_HEADSIGN = 'Herrmann-Debroux';
 
 export const scenarios: Scenario[] = [
   { name: 'location-not-asked' },
-  { name: 'search', route: { name: 'Search', params: { purpose: 'map' } } },
+  { name: 'nearby', locationPermission: 'granted' },
+  { name: 'location-refused', locationPermission: 'denied' },
+  { name: 'location-blocked', locationPermission: 'blocked' },
+  {
+    name: 'location-approximate',
+    locationPermission: 'granted',
+    setUpServices: ({ location }) => location.position.set({ lat: 50.84, lon: 4.36, accuracyMeters: 1000 }),
+  },
+  {
+    name: 'outside-belgium',
+    locationPermission: 'granted',
+    setUpServices: ({ location }) => location.position.set({ lat: 48.881, lon: 2.355, accuracyMeters: 12 }),
+  },
+  {
+    name: 'style-failed',
+    locationPermission: 'granted',
+    setUpServices: (services) => {
+      // The preview's own server has no map style.
+      services.apiBaseUrl = window.location.origin;
+    },
+  },
+  { name: 'nothing-running', startTime: '2026-03-25T03:10:00+01:00', data: { vehicles: [] } },
+  {
+    name: 'no-stops-nearby',
+    locationPermission: 'granted',
+    setUpServices: ({ location }) => location.position.set({ lat: 50.09, lon: 5.41, accuracyMeters: 12 }),
+  },
+  {
+    name: 'dimming-off',
+    locationPermission: 'granted',
+    seedStorage: ({ settings }) => settings.update({ dimEstimated: false }),
+  },
+  {
+    name: 'address',
+    route: getMapRoute({
+      type: 'place',
+      place: {
+        type: 'address',
+        name: 'Rue de la Régence 30',
+        municipality: 'Bruxelles',
+        lat: 50.8393,
+        lon: 4.3556,
+      },
+    }),
+  },
+  {
+    name: 'highlighted-stops',
+    route: getMapRoute({
+      type: 'alert',
+      alert: ALERTS.detour,
+      stops: [STOPS.central, STOPS.flagey],
+      routes: [],
+    }),
+  },
+  {
+    name: 'loading',
+    locationPermission: 'granted',
+    setUpServices: ({ backend }) => backend.setFailure('noResponse', 'departures', 'vehicles'),
+  },
+  {
+    name: 'reconnecting',
+    locationPermission: 'granted',
+    async play({ user, services, t }) {
+      await user.waitFor(NEARBY_HEADSIGN);
+      failNextRefresh(services);
+      await user.waitFor(t('general.liveData.reconnecting'));
+    },
+  },
+  {
+    name: 'unavailable',
+    locationPermission: 'granted',
+    async play({ user, services, t }) {
+      await user.waitFor(NEARBY_HEADSIGN);
+      failNextRefresh(services);
+      await user.waitFor(t('general.liveData.unavailable'));
+    },
+  },
+  {
+    name: 'offline',
+    locationPermission: 'granted',
+    async play({ user, services }) {
+      await user.waitFor(NEARBY_HEADSIGN);
+      services.connectivity.isOnline.set(false);
+    },
+  },
+  { name: 'offline-without-cache', locationPermission: 'granted', isOnline: false },
+  { name: 'operator-down', data: { unavailableOperatorIds: ['nmbs'], vehicles: [] } },
 ];

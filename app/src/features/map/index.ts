@@ -1,3 +1,12 @@
+export { useSheetLayout, type SheetLayout } from './camera/useSheetLayout';
+export type { MapFocus, MapViewport } from './camera/viewport';
+export { isOverview } from './camera/zoomLevels';
+export { LiveMap, type MapOverlays } from './LiveMap';
+export { ApproximateLocationBanner } from './location/ApproximateLocationBanner';
+export { OverviewSheet } from './location/OverviewSheet';
+export { useRiderFocus } from './location/useRiderFocus';
+export type { MapTarget } from './overlays/features';
 export { getItineraryFocus } from './paths/itineraryFeatures';
 export { ItineraryOverlay } from './paths/ItineraryOverlay';
+export { getTripFocus } from './paths/tripFeatures';
 export { TransitMap } from './TransitMap';

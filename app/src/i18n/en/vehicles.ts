@@ -1,1 +1,19 @@
-export const vehicles = {} as const;
+export const vehicles = {
+  title: 'Vehicle',
+  offlineMessage: 'The stops and position of this vehicle load as soon as you are back online.',
+  position: { reported: 'reported position', estimated: 'calculated position', none: 'no position' },
+  phases: {
+    notStarted: 'This trip has not started yet',
+    finished: 'This trip has ended',
+    cancelled: 'This trip is cancelled',
+  },
+  skipped: 'Not served',
+  earlierStops_one: '{{count}} earlier stop',
+  earlierStops_other: '{{count}} earlier stops',
+  hideEarlierStops: 'Hide earlier stops',
+  notFound: {
+    title: 'This trip is no longer listed',
+    message: 'The operator has removed it from the timetable.',
+    action: 'Back to the map',
+  },
+} as const;

@@ -1,3 +1,50 @@
 import type { Messages } from '../en';
 
-export const departures: Messages['departures'] = {};
+export const departures: Messages['departures'] = {
+  title: 'Départs',
+  offlineMessage:
+    'Aucun départ n’est enregistré pour cet arrêt. Ils s’afficheront dès le retour de la connexion.',
+  row: {
+    lineTo: '{{line}} vers {{headsign}}',
+    inMinutes_one: 'dans {{count}} minute',
+    inMinutes_other: 'dans {{count}} minutes',
+    previousDelay: 'était à {{delay}}',
+  },
+  filters: { all: 'Tout', line: 'Ligne', memberStop: 'Direction', towards: 'Vers {{name}}' },
+  favourite: {
+    add: 'Ajouter aux favoris',
+    remove: 'Retirer des favoris',
+    removed: 'Retiré des favoris',
+    limitReached: 'Vous pouvez garder {{limit}} favoris. Supprimez-en un d’abord.',
+  },
+  plan: { open: 'Trajet', from: 'Partir d’ici', to: 'S’y rendre' },
+  wheelchair: { yes: 'Accessible en chaise roulante', no: 'Pas d’accès PMR' },
+  later: { open: 'Départs suivants', from: 'Dès {{time}}', backToNow: 'Maintenant' },
+  allCancelled: { message: 'Tous ces départs sont supprimés', action: 'Alternatives' },
+  none: {
+    title: 'Aucun départ d’ici 90\u00A0minutes',
+    next: 'Prochain départ\u00A0: {{time}}, {{line}} vers {{headsign}}.',
+    noNext: 'L’horaire ne prévoit aucun départ de cet arrêt ces prochains jours.',
+  },
+  noMatch: {
+    title: 'Rien pour ce filtre',
+    message: 'Il y a d’autres départs de cet arrêt d’ici 90\u00A0minutes.',
+    action: 'Tout afficher',
+  },
+  notFound: {
+    title: 'Cet arrêt n’existe plus',
+    message: 'Il ne figure pas dans l’horaire actuel.',
+    action: 'Chercher un arrêt',
+  },
+  nearby: {
+    title: 'À proximité',
+    walk_one: '{{count}} minute à pied',
+    walk_other: '{{count}} minutes à pied',
+    nothingSaved: 'Aucun départ enregistré',
+    noStops: { title: 'Aucun arrêt à proximité', message: 'Déplacez la carte ou cherchez un arrêt.' },
+    notDownloaded: {
+      title: 'Aucun arrêt enregistré',
+      message: 'Ils seront téléchargés dès le retour de la connexion.',
+    },
+  },
+};

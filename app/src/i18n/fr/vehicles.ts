@@ -1,3 +1,21 @@
 import type { Messages } from '../en';
 
-export const vehicles: Messages['vehicles'] = {};
+export const vehicles: Messages['vehicles'] = {
+  title: 'Véhicule',
+  offlineMessage: 'Les arrêts et la position de ce véhicule s’afficheront dès le retour de la connexion.',
+  position: { reported: 'position transmise', estimated: 'position calculée', none: 'pas de position' },
+  phases: {
+    notStarted: 'Ce trajet n’a pas encore commencé',
+    finished: 'Ce trajet est terminé',
+    cancelled: 'Ce trajet est supprimé',
+  },
+  skipped: 'Non desservi',
+  earlierStops_one: '{{count}} arrêt précédent',
+  earlierStops_other: '{{count}} arrêts précédents',
+  hideEarlierStops: 'Masquer les précédents',
+  notFound: {
+    title: 'Ce trajet n’existe plus',
+    message: 'L’opérateur l’a retiré de l’horaire.',
+    action: 'Retour à la carte',
+  },
+};

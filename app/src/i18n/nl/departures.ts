@@ -1,3 +1,50 @@
 import type { Messages } from '../en';
 
-export const departures: Messages['departures'] = {};
+export const departures: Messages['departures'] = {
+  title: 'Vertrektijden',
+  offlineMessage:
+    'Voor deze halte zijn geen vertrektijden bewaard. Ze verschijnen zodra je weer online bent.',
+  row: {
+    lineTo: '{{line}} naar {{headsign}}',
+    inMinutes_one: 'over {{count}} minuut',
+    inMinutes_other: 'over {{count}} minuten',
+    previousDelay: 'was {{delay}}',
+  },
+  filters: { all: 'Alles', line: 'Lijn', memberStop: 'Richting', towards: 'Richting {{name}}' },
+  favourite: {
+    add: 'Toevoegen aan favorieten',
+    remove: 'Verwijderen uit favorieten',
+    removed: 'Verwijderd uit favorieten',
+    limitReached: 'Je kunt {{limit}} favorieten bewaren. Verwijder er eerst een.',
+  },
+  plan: { open: 'Route', from: 'Plan vanaf hier', to: 'Plan naar hier' },
+  wheelchair: { yes: 'Toegankelijk met een rolstoel', no: 'Niet rolstoeltoegankelijk' },
+  later: { open: 'Latere vertrektijden', from: 'Vanaf {{time}}', backToNow: 'Terug naar nu' },
+  allCancelled: { message: 'Al deze ritten zijn afgeschaft', action: 'Alternatief' },
+  none: {
+    title: 'Geen vertrek binnen 90 minuten',
+    next: 'Volgende vertrek: {{time}}, {{line}} naar {{headsign}}.',
+    noNext: 'Volgens de dienstregeling vertrekt hier de komende dagen niets.',
+  },
+  noMatch: {
+    title: 'Niets voor deze filter',
+    message: 'Binnen 90 minuten vertrekken hier wel andere ritten.',
+    action: 'Alles tonen',
+  },
+  notFound: {
+    title: 'Deze halte bestaat niet meer',
+    message: 'Ze staat niet in de huidige dienstregeling.',
+    action: 'Zoek een halte',
+  },
+  nearby: {
+    title: 'In de buurt',
+    walk_one: '{{count}} minuut te voet',
+    walk_other: '{{count}} minuten te voet',
+    nothingSaved: 'Geen bewaarde vertrektijden',
+    noStops: { title: 'Geen haltes in de buurt', message: 'Verschuif de kaart of zoek een halte.' },
+    notDownloaded: {
+      title: 'Nog geen haltes bewaard',
+      message: 'Ze worden gedownload zodra je online bent.',
+    },
+  },
+};

@@ -1,3 +1,21 @@
 import type { Messages } from '../en';
 
-export const vehicles: Messages['vehicles'] = {};
+export const vehicles: Messages['vehicles'] = {
+  title: 'Voertuig',
+  offlineMessage: 'De haltes en de positie van dit voertuig verschijnen zodra je weer online bent.',
+  position: { reported: 'gemeten positie', estimated: 'berekende positie', none: 'geen positie' },
+  phases: {
+    notStarted: 'Deze rit is nog niet vertrokken',
+    finished: 'Deze rit is afgelopen',
+    cancelled: 'Deze rit is afgeschaft',
+  },
+  skipped: 'Niet bediend',
+  earlierStops_one: '{{count}} vorige halte',
+  earlierStops_other: '{{count}} vorige haltes',
+  hideEarlierStops: 'Vorige haltes verbergen',
+  notFound: {
+    title: 'Deze rit bestaat niet meer',
+    message: 'De vervoerder heeft de rit uit de dienstregeling gehaald.',
+    action: 'Terug naar de kaart',
+  },
+};

@@ -1,13 +1,23 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Alert, Coordinate, Route, Stop } from '@transit/core';
+import type { Alert, Route, Stop } from '@transit/core';
 import type { Journey, JourneyForm } from '../../features/planner';
 import type { SearchPurpose } from '../../features/search';
-import type { DepartureFilter, StopSummary } from '../../storage/records';
+import type { DepartureFilter, PlaceEndpoint, StopSummary } from '../../storage/records';
+
+/** Without `filter`, a favourite stop opens with the filter that it remembers. */
+export type StopSelection = { type: 'stop'; stopId: string; filter?: DepartureFilter | null };
 
 export type MapSelection =
-  | { type: 'stop'; stopId: string; filter?: DepartureFilter | null }
-  | { type: 'vehicle'; tripId: string; serviceDate: string }
-  | { type: 'place'; place: { name: string } & Coordinate }
+  | StopSelection
+  /** `previous` and `riderStopSequence` give the stop from whose departures the vehicle was opened. */
+  | {
+      type: 'vehicle';
+      tripId: string;
+      serviceDate: string;
+      previous?: StopSelection;
+      riderStopSequence?: number;
+    }
+  | { type: 'place'; place: Extract<PlaceEndpoint, { type: 'address' }> }
   | { type: 'alert'; alert: Alert; stops: Stop[]; routes: Route[] }
   | { type: 'ride' };
 

@@ -1,13 +1,52 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '../../ui';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { LiveMap, useRiderFocus, useSheetLayout, type MapTarget, type MapViewport } from '../../features/map';
+import type { TabParamList } from '../routes/paramLists';
+import { useAppNavigation } from '../routes/useAppNavigation';
+import { RestingSheet } from './map/RestingSheet';
+import { SelectionSheet } from './map/SelectionSheet';
+import { useSelectionActions } from './map/useSelectionActions';
+import { getMapContent, useSelectionData } from './map/useSelectionData';
 
-export function MapScreen(): ReactElement {
-  const { t } = useTranslation();
+export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>): ReactElement {
+  const selection = route.params?.selection;
+  const { openSearch, openSettings } = useAppNavigation();
+  const { filterStop, select, selectStop } = useSelectionActions();
+  const layout = useSheetLayout();
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const { focus: riderFocus, locateRider } = useRiderFocus(selection !== undefined);
+  const selectionData = useSelectionData(selection);
+  const { focus: selectionFocus, overlays } = getMapContent(selection, selectionData);
+
+  function pressTarget(target: MapTarget): void {
+    if (target.type === 'stop') {
+      selectStop(target.id);
+    } else if (target.type === 'vehicle') {
+      select({ type: 'vehicle', tripId: target.tripId, serviceDate: target.serviceDate });
+    } else if (overlays.selectedStopId !== undefined) {
+      filterStop(overlays.selectedStopId, { type: 'memberStop', stopId: target.id });
+    }
+  }
 
   return (
-    <Screen>
-      <ScreenHeader title={t('general.tabs.map')} />
-    </Screen>
+    <>
+      <LiveMap
+        focus={selection ? selectionFocus : riderFocus}
+        viewport={viewport}
+        layout={layout}
+        overlays={overlays}
+        hasControls={selection === undefined}
+        onViewportChange={setViewport}
+        onTargetPress={pressTarget}
+        onLocate={locateRider}
+        onSearch={() => openSearch('map')}
+        onOpenSettings={openSettings}
+      />
+      {selection ? (
+        <SelectionSheet selection={selection} data={selectionData} layout={layout} />
+      ) : (
+        <RestingSheet viewport={viewport} layout={layout} onLocate={locateRider} />
+      )}
+    </>
   );
 }

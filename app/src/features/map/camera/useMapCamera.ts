@@ -18,10 +18,10 @@ export interface MapCameraState {
 /** Keeps `focus` in the uncovered part of `frame`. With a null `focus` the camera stays where it is. */
 export function useMapCamera(focus: MapFocus | null, frame: MapFrame, styleKey: string): MapCameraState {
   const isReducedMotion = useReducedMotion();
-  const [camera, setRestingCamera] = useState(() => getFocusCamera(focus ?? COUNTRY_FOCUS, frame));
+  const focusCamera = focus?.coordinates.length ? getFocusCamera(focus, frame) : null;
+  const [camera, setRestingCamera] = useState(() => focusCamera ?? getFocusCamera(COUNTRY_FOCUS, frame));
   const [transition, setTransition] = useState<CameraTransition>({ ...camera, durationMs: 0 });
   const isFollowingFocusRef = useRef(true);
-  const focusCamera = focus && getFocusCamera(focus, frame);
 
   function moveTo(targetCamera: MapCamera, durationMs: number = TRANSITION_DURATION_MS): void {
     setTransition({ ...targetCamera, durationMs: isReducedMotion ? 0 : durationMs });

@@ -1,19 +1,48 @@
 import type { ReactElement } from 'react';
-import { Banner, createThemedStyles, RADIUS, SPACING, type BannerProps } from '../../../ui';
+import {
+  createThemedStyles,
+  Icon,
+  RADIUS,
+  Row,
+  SIZE,
+  SPACING,
+  Text,
+  TextButton,
+  useIsLargeText,
+  type BannerProps,
+} from '../../../ui';
 
-/** A dark capsule that floats over the top of the map. */
-export function MapBanner(props: Pick<BannerProps, 'icon' | 'message' | 'action'>): ReactElement {
-  return <Banner {...props} tone="inverse" style={useStyles().banner} />;
+/** A capsule that floats over the top of the map. */
+export function MapBanner({
+  icon,
+  message,
+  action,
+}: Pick<BannerProps, 'icon' | 'message' | 'action'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row aria-live="polite" gap={SPACING.md} isWrapping={useIsLargeText()} style={styles.banner}>
+      <Row style={styles.content}>
+        <Icon icon={icon} size={16} color="onInverse" />
+        <Text weight="semibold" color="onInverse" style={styles.message}>
+          {message}
+        </Text>
+      </Row>
+      {action && <TextButton {...action} color="actionOnInverse" />}
+    </Row>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   banner: {
     alignSelf: 'center',
+    justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACING.xs,
+    minHeight: SIZE.compactControl,
+    paddingHorizontal: SPACING.gutter,
     borderRadius: RADIUS.sheet,
-    overflow: 'hidden',
     backgroundColor: colors.inverse,
     boxShadow: floatingShadow,
   },
+  content: { flexShrink: 1 },
+  message: { flexShrink: 1, paddingVertical: 6, fontSize: 14, lineHeight: 18 },
 }));

@@ -1,0 +1,123 @@
+import type { Departure } from '@transit/core';
+import { ALERTS } from '../fixtures/alerts';
+import { getFixtureTime } from '../fixtures/fixtureTime';
+import { getMemberStop, STOPS } from '../fixtures/stops';
+import { buildDeparture } from '../fixtures/tripBuilders';
+import { failNextRefresh, getMapRoute } from './mapSetup';
+import type { Scenario } from './scenario';
+
+const route = getMapRoute({ type: 'stop', stopId: STOPS.central.id });
+
+function buildTrain(headsign: string, clockTime: string, fields: Partial<Departure> = {}): Departure {
+  return buildDeparture({
+    tripId: `nmbs:${clockTime}`,
+    headsign,
+    scheduledTime: getFixtureTime(clockTime),
+    ...fields,
+  });
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'departures', route, seedStorage: ({ favourites }) => favourites.add(STOPS.central) },
+  {
+    name: 'delays',
+    route,
+    data: {
+      alerts: [],
+      departures: [
+        buildTrain('Leuven', '17:36', { delaySec: 20 }),
+        buildTrain('Kortrijk', '17:40', { delaySec: -60 }),
+        buildTrain('Oostende', '17:41', { delaySec: 185 }),
+        buildTrain('Brussels Airport-Zaventem', '17:27', { delaySec: 1140 }),
+        buildTrain('Nivelles', '17:47', { status: 'skipped' }),
+        buildTrain('Namur', '18:45'),
+      ],
+    },
+  },
+  {
+    name: 'platform-change',
+    route,
+    deviceUtcOffsetSec: 0,
+    data: {
+      alerts: [],
+      departures: [
+        buildTrain('Oostende', '17:40', { delaySec: 0, platformCode: '6' }),
+        buildTrain('Liège-Guillemins', '17:39', { delaySec: 480, platformCode: '5' }),
+      ],
+    },
+  },
+  {
+    name: 'alerts',
+    route,
+    data: { alerts: [ALERTS.detour, ALERTS.interruption] },
+    play: ({ user }) => user.press('+1'),
+  },
+  { name: 'line-picker', route, play: ({ user, t }) => user.press(t('departures.filters.line')) },
+  {
+    name: 'side-of-the-road',
+    route: getMapRoute({
+      type: 'stop',
+      stopId: STOPS.poelaert.id,
+      filter: { type: 'memberStop', stopId: getMemberStop(STOPS.poelaert).id },
+    }),
+  },
+  {
+    name: 'nothing-for-90-minutes',
+    route,
+    startTime: getFixtureTime('23:58'),
+    data: { alerts: [], vehicles: [], departures: [buildTrain('Oostende', '29:12')] },
+  },
+  {
+    name: 'later-departures',
+    route,
+    data: { alerts: [], departures: [buildTrain('Oostende', '19:40'), buildTrain('Namur', '19:52')] },
+    play: ({ user, t }) => user.press(t('departures.later.open')),
+  },
+  {
+    name: 'all-cancelled',
+    route,
+    data: {
+      alerts: [],
+      departures: ['17:40', '18:10', '18:40'].map((time) =>
+        buildTrain('Oostende', time, { status: 'cancelled' }),
+      ),
+    },
+  },
+  { name: 'no-longer-exists', route: getMapRoute({ type: 'stop', stopId: 'stib:removed' }) },
+  { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'departures') },
+  {
+    name: 'reconnecting',
+    route,
+    async play({ user, services, t }) {
+      await user.waitFor('Herrmann-Debroux');
+      failNextRefresh(services);
+      await user.waitFor(t('general.liveData.reconnecting'));
+    },
+  },
+  {
+    name: 'unavailable',
+    route,
+    setUpServices: ({ backend }) => backend.setFailure('serverError', 'departures', 'vehicles'),
+    play: ({ user, t }) => user.waitFor(t('general.tryAgain')),
+  },
+  {
+    name: 'offline',
+    route,
+    data: { alerts: [] },
+    seedStorage: ({ favourites }) => favourites.add(STOPS.central),
+    async play({ user, services }) {
+      await user.waitFor('Herrmann-Debroux');
+      services.connectivity.isOnline.set(false);
+    },
+  },
+  { name: 'offline-without-cache', route, isOnline: false },
+  {
+    name: 'operator-down',
+    route,
+    data: {
+      alerts: [],
+      unavailableOperatorIds: ['nmbs'],
+      departures: [buildTrain('Oostende', '17:40'), buildTrain('Namur', '17:52')],
+    },
+  },
+];

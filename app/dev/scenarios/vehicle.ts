@@ -1,0 +1,74 @@
+import { STOPS } from '../fixtures/stops';
+import type { TripFixture } from '../fixtures/tripBuilders';
+import { TRIPS } from '../fixtures/trips';
+import { failNextRefresh, getMapRoute } from './mapSetup';
+import type { RootRoute, Scenario } from './scenario';
+
+function getVehicleRoute({ trip }: TripFixture): RootRoute {
+  return getMapRoute({ type: 'vehicle', tripId: trip.id, serviceDate: trip.serviceDate });
+}
+
+function skipStops(fixture: TripFixture, stopSequences: number[]): TripFixture {
+  const stopTimes = fixture.stopTimes.map((stopTime) =>
+    stopSequences.includes(stopTime.stopSequence) ? { ...stopTime, status: 'skipped' as const } : stopTime,
+  );
+  return { ...fixture, stopTimes };
+}
+
+const route = getVehicleRoute(TRIPS.tram92);
+
+export const scenarios: Scenario[] = [
+  { name: 'calculated', route },
+  { name: 'reported', route: getVehicleRoute(TRIPS.gentTramT1) },
+  {
+    name: 'from-a-stop',
+    route: getMapRoute({ type: 'stop', stopId: STOPS.central.id, filter: { type: 'mode', mode: 'rail' } }),
+    play: ({ user }) => user.press('Oostende'),
+  },
+  { name: 'no-position', route, data: { vehicles: [] } },
+  { name: 'not-started', route: getVehicleRoute(TRIPS.trainToLiege) },
+  { name: 'stops-skipped', route, data: { trips: [skipStops(TRIPS.tram92, [4, 5])] } },
+  { name: 'cancelled', route: getVehicleRoute(TRIPS.trainToNivelles) },
+  {
+    name: 'finished',
+    route,
+    startTime: '2026-03-24T17:55:00+01:00',
+    data: { vehicles: [], trips: [{ ...TRIPS.tram92, lastDepartedStopSequence: 8 }] },
+  },
+  {
+    name: 'earlier-stops',
+    route,
+    play: ({ user, t }) => user.press(t('vehicles.earlierStops', { count: 2 })),
+  },
+  { name: 'no-longer-listed', route, data: { trips: [] } },
+  { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'trip') },
+  {
+    name: 'reconnecting',
+    route,
+    async play({ user, services, t }) {
+      await user.waitFor('Poelaert');
+      failNextRefresh(services);
+      await user.waitFor(t('general.liveData.reconnecting'));
+    },
+  },
+  {
+    name: 'unavailable',
+    route,
+    setUpServices: ({ backend }) => backend.setFailure('serverError', 'trip', 'vehicles'),
+    play: ({ user, t }) => user.waitFor(t('general.tryAgain')),
+  },
+  {
+    name: 'offline',
+    route,
+    async play({ user, services }) {
+      await user.waitFor('Poelaert');
+      services.connectivity.isOnline.set(false);
+    },
+  },
+  { name: 'offline-without-cache', route, isOnline: false },
+  {
+    name: 'operator-down',
+    route: getVehicleRoute(TRIPS.bus38),
+    data: { unavailableOperatorIds: ['stib'], vehicles: [] },
+  },
+];

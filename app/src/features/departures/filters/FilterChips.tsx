@@ -1,0 +1,71 @@
+import { getOperatorName, getStopName, type DeparturesResponse, type Stop } from '@transit/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/useFormatters';
+import type { DepartureFilter } from '../../../storage/records';
+import { useLanguage } from '../../../storage/storageHooks';
+import { Chip, ChipRow, MODE_ICONS } from '../../../ui';
+import { listFilterOptions } from './filterOptions';
+import { FilterPicker, type FilterChoice } from './FilterPicker';
+
+interface FilterChipsProps {
+  response: DeparturesResponse;
+  filter: DepartureFilter | null;
+  onChange: (filter: DepartureFilter | null) => void;
+}
+
+export function FilterChips({ response, filter, onChange }: FilterChipsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatLineName } = useFormatters();
+  const language = useLanguage();
+  const { modes, lines, memberStops } = useMemo(() => listFilterOptions(response), [response]);
+  if (lines.length < 2 && memberStops.length < 2 && filter === null) return null;
+
+  function formatMemberStop(stop: Stop): string {
+    if (stop.platformCode !== null) return `${t('general.platform.road')} ${stop.platformCode}`;
+    if (stop.nextStopName !== null) return t('departures.filters.towards', { name: stop.nextStopName });
+    return getStopName(stop, language);
+  }
+
+  const lineChoices = lines.map((route): FilterChoice => ({
+    filter: { type: 'route', operatorId: route.operatorId, shortName: route.shortName },
+    title: formatLineName(route),
+    subtitle: getOperatorName(route.operatorId),
+    route,
+  }));
+  const memberStopChoices = memberStops.map((memberStop): FilterChoice => ({
+    filter: { type: 'memberStop', stopId: memberStop.stop.id },
+    title: formatMemberStop(memberStop.stop),
+    subtitle: memberStop.lines.map(formatLineName).join(' · '),
+  }));
+  // The mode chips would push a chosen line or member stop off the screen.
+  const hasModeChips = filter === null ? modes.length > 1 : filter.type === 'mode';
+
+  return (
+    <ChipRow>
+      <Chip label={t('departures.filters.all')} isSelected={filter === null} onPress={() => onChange(null)} />
+      {hasModeChips &&
+        modes.map((mode) => (
+          <Chip
+            key={mode}
+            label={t(`general.modes.${mode}`)}
+            icon={MODE_ICONS[mode]}
+            isSelected={filter?.type === 'mode' && filter.mode === mode}
+            onPress={() => onChange({ type: 'mode', mode })}
+          />
+        ))}
+      <FilterPicker
+        label={t('departures.filters.line')}
+        choices={lineChoices}
+        filter={filter?.type === 'route' ? filter : null}
+        onChange={onChange}
+      />
+      <FilterPicker
+        label={t('departures.filters.memberStop')}
+        choices={memberStopChoices}
+        filter={filter?.type === 'memberStop' ? filter : null}
+        onChange={onChange}
+      />
+    </ChipRow>
+  );
+}

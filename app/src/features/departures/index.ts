@@ -1,0 +1,7 @@
+export { AddressSheet } from './nearby/AddressSheet';
+export { NearbySheet } from './nearby/NearbySheet';
+export type { DepartureItem } from './row/departureItems';
+export { DepartureDivider, DepartureRow } from './row/DepartureRow';
+export { DepartureSkeleton } from './row/DepartureSkeleton';
+export { useDepartureItems } from './row/useDepartureItems';
+export { StopSheet } from './stop/StopSheet';

@@ -1,0 +1,82 @@
+import { getDistanceMeters, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNearbyStops } from '../../../api/hooks/useNearbyStops';
+import { useIsOnline } from '../../../services/useIsOnline';
+import { useSettings } from '../../../storage/storageHooks';
+import { Callout, Sheet, SheetHeader, SheetScrollView, SPACING } from '../../../ui';
+import type { SheetLayout } from '../../map';
+import { DepartureSkeleton } from '../row/DepartureSkeleton';
+import { MIN_NEARBY_STOP_HEIGHT, NearbyStop, type NearbyStopHandlers } from './NearbyStop';
+
+const SNAP_POINTS = [76, '46%', '100%'];
+const STOP_COUNT = 5;
+const MAX_WALK_METERS = 2500;
+
+interface NearbySheetProps extends NearbyStopHandlers {
+  title: string;
+  center: Coordinate;
+  /** Where walking times are counted from. */
+  walkOrigin: Coordinate | null;
+  layout: SheetLayout;
+  onClose?: () => void;
+  /** Shown above the stops. */
+  children?: ReactNode;
+}
+
+export function NearbySheet({
+  title,
+  center,
+  walkOrigin,
+  layout,
+  onClose,
+  children,
+  ...handlers
+}: NearbySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { walkSpeedMps, lastStaticRefresh } = useSettings();
+  const isOnline = useIsOnline();
+  const stops = useNearbyStops(center, STOP_COUNT);
+  const isLoading = stops === undefined || (stops.length === 0 && lastStaticRefresh === null && isOnline);
+  const emptyReason = lastStaticRefresh === null ? 'notDownloaded' : 'noStops';
+
+  function estimateWalkSec(stop: Stop): number | undefined {
+    if (walkOrigin === null) return undefined;
+    const walkMeters = getDistanceMeters(walkOrigin, stop) * STREET_DETOUR_FACTOR;
+    return walkMeters > MAX_WALK_METERS ? undefined : walkMeters / walkSpeedMps;
+  }
+
+  return (
+    <Sheet {...layout.sheetProps} snapPoints={SNAP_POINTS} index={1} onBack={onClose}>
+      <SheetHeader title={title} onClose={onClose} />
+      <SheetScrollView contentContainerStyle={styles.content}>
+        {children}
+        {isLoading && <DepartureSkeleton rowCount={STOP_COUNT} />}
+        {!isLoading && stops.length === 0 && (
+          <Callout
+            icon={MapPinOff}
+            title={t(`departures.nearby.${emptyReason}.title`)}
+            message={t(`departures.nearby.${emptyReason}.message`)}
+            style={styles.callout}
+          />
+        )}
+        {stops?.map((stop, index) => (
+          <NearbyStop
+            key={stop.id}
+            stop={stop}
+            walkSec={estimateWalkSec(stop)}
+            isVisible={(index + 1) * MIN_NEARBY_STOP_HEIGHT < layout.height}
+            {...handlers}
+          />
+        ))}
+      </SheetScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.gutter },
+  callout: { marginHorizontal: SPACING.gutter, marginTop: SPACING.xs },
+});

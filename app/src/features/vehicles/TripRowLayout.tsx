@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { needsOutline, SIZE, SPACING, useFontScale, useTheme } from '../../ui';
+
+const TIME_COLUMN_WIDTH = 46;
+const LINE_COLUMN_WIDTH = 36;
+const LINE_WIDTH = 6;
+
+interface TripRowLayoutProps {
+  time?: ReactNode;
+  marker: ReactNode;
+  /** The colours of the line above and below the marker. Undefined ends the line there. */
+  upperColor?: string;
+  lowerColor?: string;
+  children: ReactNode;
+}
+
+function LineHalf({ color }: { color: string | undefined }): ReactElement {
+  const { card, muted } = useTheme().colors;
+  const isCased = color !== undefined && needsOutline(color, card);
+  return (
+    <View
+      style={[styles.lineHalf, { backgroundColor: color, borderColor: muted }, isCased && styles.cased]}
+    />
+  );
+}
+
+/** One row of a trip: a time, the line with a marker on it, and text. */
+export function TripRowLayout({
+  time,
+  marker,
+  upperColor,
+  lowerColor,
+  children,
+}: TripRowLayoutProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={{ width: TIME_COLUMN_WIDTH * useFontScale() }}>{time}</View>
+      <View style={styles.lineColumn}>
+        <LineHalf color={upperColor} />
+        <LineHalf color={lowerColor} />
+        <View style={styles.marker}>{marker}</View>
+      </View>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACING.gutter,
+  },
+  lineColumn: { alignSelf: 'stretch', alignItems: 'center', width: LINE_COLUMN_WIDTH },
+  lineHalf: { flex: 1, width: LINE_WIDTH },
+  cased: { borderLeftWidth: 1, borderRightWidth: 1 },
+  marker: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  content: { flex: 1, paddingVertical: 6, paddingLeft: 2 },
+});

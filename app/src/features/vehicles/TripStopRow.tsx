@@ -1,0 +1,121 @@
+import { formatClockTime, type Route } from '@transit/core';
+import isDeepEqual from 'fast-deep-equal';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  DelayBadge,
+  formatPlatform,
+  formatSpokenDelay,
+  getTimeColor,
+  needsOutline,
+  PlatformLabel,
+  RADIUS,
+  Row,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
+import { TripRowLayout } from './TripRowLayout';
+import type { TripStopItem } from './tripProgress';
+
+interface TripStopRowProps {
+  item: TripStopItem;
+  route: Route;
+  /** The next stop is the only one with a delay badge. */
+  isNext: boolean;
+  /** The stop from which the rider opened this trip. */
+  isRiderStop: boolean;
+  /** Must keep its identity, or every row renders again with its list. */
+  onPress: (stopId: string) => void;
+}
+
+function formatSpokenStop(item: TripStopItem, route: Route, t: TFunction): string {
+  const status = item.isSkipped ? t('vehicles.skipped') : formatSpokenDelay(item.time, t);
+  const platform = formatPlatform({ ...item, mode: route.mode }, t);
+  return [item.name, formatClockTime(item.time.liveSec), status, platform].filter(Boolean).join(', ');
+}
+
+function StopStatus({ item, isNext }: Pick<TripStopRowProps, 'item' | 'isNext'>): ReactElement | null {
+  const { t } = useTranslation();
+  if (item.isSkipped) return <Badge tone="danger" label={t('vehicles.skipped')} />;
+  const hasMoved = item.time.delayMin !== 0 && !item.isDeparted;
+  if (!isNext && !hasMoved) return null;
+  return (
+    <Row>
+      {isNext && <DelayBadge time={item.time} />}
+      {hasMoved && (
+        <Text variant="detail" color="secondary" isTabular isStruck>
+          {formatClockTime(item.time.scheduledSec)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export const TripStopRow = memo(function TripStopRow({
+  item,
+  route,
+  isNext,
+  isRiderStop,
+  onPress,
+}: TripStopRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { actionTint, card, muted } = useTheme().colors;
+  const isCancelled = item.time.state === 'cancelled';
+  const isInactive = item.isDeparted || isCancelled;
+  const lineColor = item.isDeparted || (isCancelled && !item.isSkipped) ? muted : route.color;
+  const ringColor = isInactive || needsOutline(lineColor, card) ? muted : lineColor;
+  const timeColor = isInactive ? 'secondary' : getTimeColor(item.time);
+
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={formatSpokenStop(item, route, t)}
+      onPress={() => onPress(item.stopGroupId)}
+      style={isRiderStop && { backgroundColor: actionTint }}
+    >
+      <TripRowLayout
+        time={
+          <Text weight="semibold" color={timeColor} isTabular isStruck={isCancelled}>
+            {formatClockTime(item.time.liveSec)}
+          </Text>
+        }
+        marker={<View style={[styles.ring, { borderColor: ringColor, backgroundColor: card }]} />}
+        upperColor={item.isFirst ? undefined : lineColor}
+        lowerColor={item.isLast ? undefined : lineColor}
+      >
+        <Row isWrapping isSpread>
+          <View style={styles.names}>
+            <Text
+              variant="destination"
+              weight={isNext || isRiderStop ? 'semibold' : 'regular'}
+              color={isInactive ? 'secondary' : 'text'}
+              isStruck={item.isSkipped}
+              style={styles.name}
+            >
+              {item.name}
+            </Text>
+            {!isInactive && (
+              <PlatformLabel
+                mode={route.mode}
+                platformCode={item.platformCode}
+                scheduledPlatformCode={item.scheduledPlatformCode}
+              />
+            )}
+          </View>
+          <StopStatus item={item} isNext={isNext} />
+        </Row>
+      </TripRowLayout>
+    </Touchable>
+  );
+}, isDeepEqual);
+
+const styles = StyleSheet.create({
+  ring: { width: 13, height: 13, borderWidth: 2.5, borderRadius: RADIUS.capsule },
+  // The status moves under the name when it would leave the name less than its flexBasis.
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 150, alignItems: 'flex-start' },
+  name: { fontSize: 16 },
+});

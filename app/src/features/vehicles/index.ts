@@ -1,0 +1,1 @@
+export { VehicleSheet } from './VehicleSheet';

@@ -1,0 +1,67 @@
+import type { StopResponse, TripResponse } from '@transit/core';
+import { useStop } from '../../../api/hooks/useStop';
+import { useTrip } from '../../../api/hooks/useTrip';
+import type { QueryState } from '../../../api/queryState';
+import { getTripFocus, type MapFocus, type MapOverlays } from '../../../features/map';
+import type { DepartureFilter } from '../../../storage/records';
+import { useFavourites } from '../../../storage/storageHooks';
+import type { MapSelection } from '../../routes/paramLists';
+
+/** What both the map and the sheet show of a selection. */
+export interface SelectionData {
+  stopQuery: QueryState<StopResponse>;
+  filter: DepartureFilter | null;
+  tripQuery: QueryState<TripResponse>;
+}
+
+interface MapContent {
+  focus: MapFocus | null;
+  overlays: MapOverlays;
+}
+
+const NO_CONTENT: MapContent = { focus: null, overlays: {} };
+
+export function useSelectionData(selection: MapSelection | undefined): SelectionData {
+  const stopSelection = selection?.type === 'stop' ? selection : undefined;
+  const stopQuery = useStop(stopSelection?.stopId ?? null);
+  const favourite = useFavourites().find(({ stop }) => stop.id === stopQuery.data?.stop.id);
+  const filter = stopSelection?.filter === undefined ? (favourite?.filter ?? null) : stopSelection.filter;
+  const tripQuery = useTrip(selection?.type === 'vehicle' ? selection : null);
+  return { stopQuery, filter, tripQuery };
+}
+
+function getStopContent({ stop, members }: StopResponse, filter: DepartureFilter | null): MapContent {
+  const markedStop = members.find(({ id }) => filter?.type === 'memberStop' && id === filter.stopId) ?? stop;
+  return {
+    focus: { key: markedStop.id, coordinates: [markedStop] },
+    overlays: { selectedStopId: stop.id, selectedCoordinate: markedStop, memberStops: members },
+  };
+}
+
+function getTripContent(trip: TripResponse, riderStopSequence: number | undefined): MapContent {
+  return { focus: getTripFocus(trip, riderStopSequence), overlays: { trip, riderStopSequence } };
+}
+
+export function getMapContent(
+  selection: MapSelection | undefined,
+  { stopQuery, filter, tripQuery }: SelectionData,
+): MapContent {
+  switch (selection?.type) {
+    case 'stop':
+      return stopQuery.data ? getStopContent(stopQuery.data, filter) : NO_CONTENT;
+    case 'vehicle':
+      return tripQuery.data ? getTripContent(tripQuery.data, selection.riderStopSequence) : NO_CONTENT;
+    case 'place':
+      return {
+        focus: { key: selection.place.name, coordinates: [selection.place] },
+        overlays: { selectedCoordinate: selection.place },
+      };
+    case 'alert':
+      return {
+        focus: { key: selection.alert.id, coordinates: selection.stops },
+        overlays: { highlightedStops: selection.stops },
+      };
+    default:
+      return NO_CONTENT;
+  }
+}

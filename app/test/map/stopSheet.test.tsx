@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
+import { getMemberStop, STOPS } from '../../dev/fixtures/stops';
+import { buildDeparture } from '../../dev/fixtures/tripBuilders';
+import * as departureText from '../../src/features/departures/row/departureText';
+import { pressByLabel, renderSelection, renderStopSheet, renderStreetMap } from './renderMap';
+
+function getListedLines() {
+  return screen
+    .queryAllByLabelText(/^\w+ \w+ to /)
+    .map(({ props }) => props.accessibilityLabel.split(' to ')[0]);
+}
+
+it('opens from a stop on the map', async () => {
+  const app = await renderStreetMap();
+
+  await app.services.map.pressFeature('stops', STOPS.poelaert.id);
+
+  expect(await screen.findByRole('heading', { name: 'Poelaert' })).toBeOnTheScreen();
+});
+
+describe('a row', () => {
+  it('shows the scheduled time, the live time and the delay together', async () => {
+    const departures = [buildDeparture({ scheduledTime: getFixtureTime('16:54'), delaySec: 19 * 60 })];
+
+    await renderStopSheet({ startTime: getFixtureTime('16:50'), data: { departures } });
+
+    expect(screen.getByText('16:54')).toBeVisible();
+    expect(screen.getByText('17:13')).toBeVisible();
+    expect(screen.getByText('+19 min')).toBeVisible();
+  });
+
+  it('shows Belgian time, noted as such, on a phone in London', async () => {
+    const departures = [buildDeparture({ scheduledTime: '2026-03-24T14:25:00+01:00' })];
+
+    await renderStopSheet({ startTime: '2026-03-24T13:20:00Z', deviceUtcOffsetSec: 0, data: { departures } });
+
+    expect(screen.getByText('14:25')).toBeOnTheScreen();
+    expect(screen.getByText('All times are Belgian time')).toBeOnTheScreen();
+  });
+
+  it('is one sentence for a screen reader', async () => {
+    const departures = [buildDeparture({ delaySec: 185, platformCode: '5', scheduledPlatformCode: '3' })];
+
+    await renderStopSheet({ data: { departures } });
+
+    expect(
+      screen.getByLabelText(
+        'Train IC to Oostende, in 7 minutes, 17:43, 3 minutes late, Platform 5 instead of 3',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('gives the side of the road for a tram', async () => {
+    await renderSelection({ type: 'stop', stopId: STOPS.faider.id });
+
+    expect(screen.getByText('towards Janson')).toBeOnTheScreen();
+  });
+
+  it('renders again only when its text changes', async () => {
+    const departures = [
+      buildDeparture({ tripId: 'leaves', scheduledTime: getFixtureTime('17:36:30') }),
+      buildDeparture({ tripId: 'countsDown', scheduledTime: getFixtureTime('17:50') }),
+      buildDeparture({ tripId: 'showsClockTime', scheduledTime: getFixtureTime('18:50'), delaySec: 60 }),
+    ];
+    const app = await renderStopSheet({ data: { departures } });
+    const formatRowLabel = jest.spyOn(departureText, 'formatSpokenDeparture');
+
+    departures[2].delaySec = 70;
+    await app.advanceTime(61_000);
+
+    expect(formatRowLabel.mock.calls.map(([item]) => item.tripId)).toEqual(['countsDown']);
+  });
+});
+
+describe('filters', () => {
+  it('by mode', async () => {
+    const app = await renderStopSheet();
+
+    await pressByLabel(app, 'Metro');
+
+    expect(getListedLines().sort()).toEqual(['Metro 1', 'Metro 5']);
+  });
+
+  it('by line', async () => {
+    const app = await renderStopSheet();
+
+    await pressByLabel(app, 'Line');
+    await pressByLabel(app, 'Bus 71, STIB/MIVB');
+
+    expect(getListedLines()).toEqual(['Bus 71']);
+  });
+
+  it('by a member stop pressed on the map, which then carries the marker', async () => {
+    const platform = getMemberStop(STOPS.central, '6');
+    const app = await renderStopSheet();
+
+    await app.services.map.pressFeature('member-stops', platform.id);
+
+    expect(getListedLines()).toEqual(['Train S1']);
+    expect(app.services.map.getSource('selection').data.features).toMatchObject([
+      { geometry: { coordinates: [platform.lon, platform.lat] } },
+    ]);
+  });
+
+  it('are remembered by a favourite', async () => {
+    const app = await renderStopSheet();
+    await pressByLabel(app, 'Bus');
+    await pressByLabel(app, 'Add to favourites');
+
+    await app.restart();
+
+    expect(getListedLines()).toEqual(['Bus 38', 'Bus 71']);
+  });
+});
+
+it('restores a removed favourite with Undo', async () => {
+  const app = await renderStopSheet({
+    seedStorage: ({ favourites }) => favourites.add(STOPS.central, 'Work'),
+  });
+
+  await pressByLabel(app, 'Remove from favourites');
+  await pressByLabel(app, 'Undo');
+
+  expect(app.runtime.storage.favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+});
+
+it('gives the next departure when nothing leaves for 90 minutes', async () => {
+  await renderStopSheet({
+    data: { departures: [buildDeparture({ scheduledTime: getFixtureTime('29:12') })] },
+  });
+
+  expect(screen.getByText('Next departure: tomorrow 05:12, Train IC to Oostende.')).toBeOnTheScreen();
+});
+
+it('loads the next 90 minutes on request', async () => {
+  const departures = [
+    buildDeparture(),
+    buildDeparture({ headsign: 'Namur', scheduledTime: getFixtureTime('19:30') }),
+  ];
+  const app = await renderStopSheet({ data: { departures } });
+
+  await pressByLabel(app, 'Later departures');
+
+  expect(screen.getByText('Namur')).toBeOnTheScreen();
+});
+
+it('keeps the departures under "Live data unavailable" after the retries', async () => {
+  const app = await renderStopSheet({ data: { departures: [buildDeparture({ delaySec: 185 })] } });
+
+  app.backend.setFailure('serverError', 'departures');
+  await app.advanceTime(35_000);
+
+  expect(screen.getByText('Live data unavailable · as of 17:36')).toBeOnTheScreen();
+  expect(screen.getByText('was +3 min · Platform 4')).toBeOnTheScreen();
+});
+
+it('says that an unknown stop no longer exists', async () => {
+  await renderSelection({ type: 'stop', stopId: 'stib:removed' });
+
+  expect(screen.getByText('This stop no longer exists')).toBeOnTheScreen();
+});
+
+it.each([
+  { action: 'Plan from here', expectedField: /^From: Bruxelles-Central/ },
+  { action: 'Plan to here', expectedField: /^To: Bruxelles-Central/ },
+])('fills the planner with "$action"', async ({ action, expectedField }) => {
+  const app = await renderStopSheet();
+
+  await pressByLabel(app, 'Directions');
+  await pressByLabel(app, action);
+
+  expect(screen.getByLabelText(expectedField)).toBeOnTheScreen();
+});

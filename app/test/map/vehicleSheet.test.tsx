@@ -1,0 +1,96 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FIXTURE_NOW_SEC } from '../../dev/fixtures/fixtureTime';
+import { ROUTES } from '../../dev/fixtures/routes';
+import { STOPS } from '../../dev/fixtures/stops';
+import { buildVehicle } from '../../dev/fixtures/tripBuilders';
+import { TRIPS } from '../../dev/fixtures/trips';
+import { THEMES } from '../../src/ui';
+import { getFeatureProperties, pressByLabel, renderStopSheet, renderVehicleSheet } from './renderMap';
+
+it('opens from a departure, and Back returns to its stop', async () => {
+  const app = await renderStopSheet();
+
+  await pressByLabel(app, /^Train IC to Oostende/);
+  expect(screen.getByText('Train 539 · NMBS/SNCB')).toBeOnTheScreen();
+
+  await pressByLabel(app, 'Back');
+  expect(screen.getByRole('heading', { name: STOPS.central.localName })).toBeOnTheScreen();
+});
+
+it.each([
+  { ageSec: 60, expectedLabel: 'reported position' },
+  { ageSec: 150, expectedLabel: 'calculated position' },
+  { ageSec: 601, expectedLabel: 'no position' },
+])('labels a report of $ageSec s ago "$expectedLabel"', async ({ ageSec, expectedLabel }) => {
+  const vehicles = [buildVehicle({ positionSource: 'reported', timestamp: FIXTURE_NOW_SEC - ageSec })];
+
+  await renderVehicleSheet(TRIPS.tram92, { data: { vehicles } });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('lists upcoming stops at their live time', async () => {
+  await renderVehicleSheet(TRIPS.tram92);
+
+  expect(screen.getByLabelText('Poelaert, 17:41, 2 minutes late')).toBeOnTheScreen();
+});
+
+it('shows the departed stops only on request', async () => {
+  await renderVehicleSheet(TRIPS.tram92);
+  expect(screen.queryByText('Royale / Koning')).toBeNull();
+
+  await fireEvent.press(screen.getByText('2 earlier stops'));
+
+  expect(screen.getByText('Royale / Koning')).toBeOnTheScreen();
+});
+
+it.each([
+  { trip: TRIPS.trainToLiege, expectedText: 'This trip has not started yet' },
+  { trip: TRIPS.trainToNivelles, expectedText: 'This trip is cancelled' },
+  { trip: { ...TRIPS.tram92, lastDepartedStopSequence: 8 }, expectedText: 'This trip has ended' },
+])('says "$expectedText"', async ({ trip, expectedText }) => {
+  await renderVehicleSheet(trip, { data: { trips: [trip] } });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('draws the route in grey behind the vehicle and in its colour ahead', async () => {
+  const app = await renderVehicleSheet(TRIPS.tram92);
+
+  const lines = getFeatureProperties(app, 'trip').filter(({ part }) => part === 'transit');
+
+  expect(lines).toMatchObject([{ color: THEMES.light.colors.muted }, { color: ROUTES.tram92.color }]);
+});
+
+it('gives a white route a dark casing', async () => {
+  const routes = [{ ...ROUTES.tram92, color: '#FFFFFF' }];
+
+  const app = await renderVehicleSheet(TRIPS.tram92, { data: { routes } });
+
+  expect(getFeatureProperties(app, 'trip')).toContainEqual({
+    part: 'transit',
+    color: '#FFFFFF',
+    casingColor: THEMES.light.colors.secondary,
+  });
+});
+
+it('moves the camera with the vehicle', async () => {
+  const app = await renderVehicleSheet(TRIPS.tram92, { data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
+  const latBefore = app.services.map.getCamera().center.lat;
+
+  app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
+  await app.advanceTime(20_000);
+
+  expect(app.services.map.getCamera().center.lat).toBeLessThan(latBefore);
+});
+
+it('leaves the camera where the rider has moved it', async () => {
+  const app = await renderVehicleSheet(TRIPS.tram92, { data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
+  const riderCamera = { center: { lat: 50.82, lon: 4.37 }, zoom: 14 };
+  await app.services.map.moveCamera(riderCamera);
+
+  app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
+  await app.advanceTime(20_000);
+
+  expect(app.services.map.getCamera()).toEqual(riderCamera);
+});
