@@ -3,6 +3,7 @@ import type { FeedAlert } from '../src/realtime/alerts/feedAlert';
 import type { LiveFeed } from '../src/realtime/liveFeed';
 import type { Timetable } from '../src/timetable/timetable';
 import { parseTestTime } from './buildFeedContent';
+import { decodeFeedPage } from './buildQueryContext';
 
 const { FeedMessage } = bindings.transit_realtime;
 
@@ -16,12 +17,6 @@ export function encodeAlertMessage(entities: object[]): Uint8Array {
   return FeedMessage.encode(message).finish();
 }
 
-export function decodeAlertFeed(
-  feed: LiveFeed,
-  timetable: Timetable,
-  page: Uint8Array,
-  nowSec: number = parseTestTime('09:55'),
-): FeedAlert[] {
-  const bodies = new Map([[feed.endpoints[0].id, { pages: [page], changedAtSec: nowSec }]]);
-  return feed.decode({ bodies, timetable, nowSec }).content.alerts;
+export function decodeAlertFeed(feed: LiveFeed, timetable: Timetable, page: Uint8Array): FeedAlert[] {
+  return decodeFeedPage(feed, timetable, page, parseTestTime('09:55')).alerts;
 }

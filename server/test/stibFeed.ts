@@ -2,10 +2,9 @@ import { formatIsoTime } from '@transit/core';
 import { STIB_TRIP_FEED } from '../src/operators/stib/tripFeed';
 import type { FeedBody } from '../src/realtime/liveFeed';
 import type { QueryContext } from '../src/realtime/queryContext';
-import { createRealtimeState } from '../src/realtime/realtimeState';
 import type { Timetable } from '../src/timetable/timetable';
 import { parseTestTime } from './buildFeedContent';
-import { buildFeedRecord } from './buildQueryContext';
+import { buildFeedContext } from './buildQueryContext';
 
 export interface StibPoll {
   /** As for `parseTestTime`. */
@@ -61,11 +60,7 @@ export function applyStibPolls(timetable: Timetable, ...polls: StibPoll[]): Quer
     if (waitingTimes) bodies.set('stib.waitingTimes', { pages: [waitingTimes], changedAtSec: nowSec });
     const output = STIB_TRIP_FEED.decode({ bodies, timetable, nowSec, previousState: state });
     state = structuredClone(output.state);
-    const realtime = createRealtimeState(
-      [buildFeedRecord(timetable, 'stib', output.content, nowSec)],
-      nowSec,
-    );
-    return { timetable, realtime, nowSec };
+    return buildFeedContext(timetable, 'stib', output.content, nowSec);
   });
   return contexts[contexts.length - 1];
 }

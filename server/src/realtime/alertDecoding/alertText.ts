@@ -3,8 +3,8 @@ import { compile } from 'html-to-text';
 
 const MAX_DERIVED_HEADER_LENGTH = 80;
 
-/** A first sentence shorter than 20 characters ("Works.") says too little, so the next one is included. */
-const FIRST_SENTENCE_PATTERN = /^.{20,}?(?=[.!?](?:\s|$))|^.*/;
+/** A first sentence under 25 characters ("Until May, works.") says too little, so the next one is included. */
+const FIRST_SENTENCE_PATTERN = /^.{25,}?(?=[.!?](?:\s+\p{Lu}|$))|^.*/u;
 
 const convertHtml = compile({
   wordwrap: false,

@@ -16,9 +16,16 @@ const EFFECT_PATTERNS: [AlertEffect, RegExp][] = [
   ],
   ['NO_SERVICE', /interrompue?s?|suspendue?s?|onderbroken|opgeschort|interrupted|suspended/i],
   ['DETOUR', /déviée?s?|omgeleid|diverted/i],
-  ['STOP_MOVED', /déplacée?s?|verplaatst|\bmoved|relocated/i],
-  ['MODIFIED_SERVICE', /(remplacée?s? par|vervangen door|replaced by) [\p{L} -]{0,12}bus(sen|es)?( \d+)?/iu],
-  ['MODIFIED_SERVICE', /prolongée?s?|limitée?s?|verlengd|beperkt|extended|limited/i],
+  ['STOP_MOVED', /d[ée]plac[ée]e?s?|verplaatst|\bmoved|relocated/i],
+  [
+    'MODIFIED_SERVICE',
+    /(remplacée?s? par|vervangen door|replaced by) [\p{L}. -]{0,12}bus(sen|es| temporaire)?( \d+)?/iu,
+  ],
+  [
+    'MODIFIED_SERVICE',
+    /(prolongé|limité|remplacé)e?s?|verlengd|beperkt|vervangen|extended|limited|replaced/i,
+  ],
+  ['SIGNIFICANT_DELAYS', /\b(retards?|vertraging(en)?|delays?)\b/i],
 ];
 
 const MAX_STATEMENT_LENGTH = 60;

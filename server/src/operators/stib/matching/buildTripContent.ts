@@ -59,28 +59,37 @@ function buildTripUpdate(
   prediction: TripPrediction | undefined,
   assignment?: Assignment,
 ): TripUpdate {
-  const stops = getRemainingStops(prediction?.stops ?? [], assignment);
-  const timeUpdates = stops.map(({ position, delaySec, canBoard }): StopTimeUpdate => ({
-    relationship: 'scheduled',
+  const { stops: predictedStops = [], skippedPositions = [], shortTurn } = prediction ?? {};
+  const stops = getRemainingStops(predictedStops, assignment);
+  const buildUpdate = (position: StopPosition, update: StopTimeUpdate): StopTimeUpdate => ({
     stopSequence: getStopSequence(timetable, trip, position),
-    arrival: { delaySec },
-    departure: { delaySec },
-    canBoard,
-  }));
-  const skipUpdates = (prediction?.skippedPositions ?? []).map((position): StopTimeUpdate => ({
-    relationship: 'skipped',
-    stopSequence: getStopSequence(timetable, trip, position),
-  }));
+    ...update,
+  });
+  const timeUpdates = stops.map(({ position, delaySec, canBoard }) =>
+    buildUpdate(position, {
+      relationship: 'scheduled',
+      arrival: { delaySec },
+      departure: { delaySec },
+      canBoard,
+    }),
+  );
+  const diversionUpdates = skippedPositions.map((position) =>
+    buildUpdate(position, { relationship: 'skipped' }),
+  );
+  // A diversion holds for every trip, but which trip turns short is inferred, so its stops are not marked as skipped.
+  const shortTurnUpdates = (shortTurn?.unreachedPositions ?? []).map((position) =>
+    buildUpdate(position, { relationship: 'noData', canBoard: false }),
+  );
   const vehicleDelaySec = assignment
     ? Math.round(getDelaySec(assignment, assignment.observedAtSec))
     : Infinity;
   return {
     trip: getTripDescriptor(timetable, trip),
     relationship: 'scheduled',
-    headsigns: prediction?.headsigns,
+    headsigns: shortTurn?.headsigns,
     // A greater delay at the earlier stops would postpone the first waiting time, since times cannot decrease.
     delaySec: Math.min(vehicleDelaySec, stops.at(0)?.delaySec ?? Infinity),
-    stopTimeUpdates: [...timeUpdates, ...skipUpdates],
+    stopTimeUpdates: [...timeUpdates, ...diversionUpdates, ...shortTurnUpdates],
   };
 }
 

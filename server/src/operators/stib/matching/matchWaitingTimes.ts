@@ -1,4 +1,4 @@
-import { MINUTE_SEC, type Headsigns } from '@transit/core';
+import { MINUTE_SEC } from '@transit/core';
 import { groupBy } from '../../../arrays/groupBy';
 import type { TripKey } from '../../../realtime/liveTrips/tripKey';
 import type { StopPosition } from '../../../timetable/indexes';
@@ -7,8 +7,8 @@ import type { TripInstance } from '../../../timetable/tripTable';
 import { getStibNetwork, type Line } from '../live/network';
 import type { WaitingTime, WaitingTimeRow } from '../live/waitingTimes';
 import { getDelaySec, type Assignment } from './assignmentCost';
-import { findLiveHeadsigns } from './liveHeadsigns';
 import type { Assignments } from './matchVehicles';
+import { findShortTurn, type ShortTurn } from './shortTurn';
 import {
   findCandidateTrips,
   getScheduledSec,
@@ -27,7 +27,7 @@ export interface TripPrediction extends TripInstance {
   /** Ordered by position, and never decreasing in time. */
   stops: StopPrediction[];
   skippedPositions: StopPosition[];
-  headsigns: Headsigns | undefined;
+  shortTurn: ShortTurn | undefined;
 }
 
 export type TripPredictions = ReadonlyMap<TripKey, TripPrediction>;
@@ -129,7 +129,7 @@ function matchLine(
         serviceDay,
         stops,
         skippedPositions,
-        headsigns: findLiveHeadsigns(timetable, trip, stops),
+        shortTurn: findShortTurn(timetable, trip, stops),
       },
     ];
   });
