@@ -9,6 +9,9 @@ const SYNONYM_LISTS = [
   ['chaussee', 'chee'],
   ['steenweg', 'stwg'],
   ['route', 'rte'],
+  ['avenue', 'av'],
+  ['place', 'pl'],
+  ['bruxelles', 'bxl'],
 ];
 const SYNONYMS_BY_WORD = new Map(
   SYNONYM_LISTS.flatMap((synonyms) => synonyms.map((word) => [word, synonyms])),

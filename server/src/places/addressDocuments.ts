@@ -10,11 +10,11 @@ import type { SearchTarget } from './placeData';
 import { getDistinctWords, getLocalityTexts, getOfficialNames, type SearchDocument } from './searchDocument';
 
 /** With these weights a town ranks between its station and its bus stops, and a street below a stop of its name. */
-const TOWN_IMPORTANCE_PER_TENFOLD_STREETS = 13;
+const TOWN_IMPORTANCE_PER_TENFOLD_STREETS = 10;
 const STREET_IMPORTANCE_PER_TENFOLD_TOWN_STREETS = 4;
 const STREET_IMPORTANCE_PER_TENFOLD_HOUSES = 3;
 /** Ranks a postcode above the stations in it. */
-const POSTCODE_IMPORTANCE = 30;
+const POSTCODE_IMPORTANCE = 20;
 
 interface LocalitySummary extends Locality {
   index: number;

@@ -43,6 +43,7 @@ describe('address search', () => {
     'wetstraat 16/2',
     'wetstr. 16',
     'wet straat 16',
+    'wetstraat16',
   ])('finds the house for %j', async (q) => {
     const rows = [
       { ...WETSTRAAT, house_number: '2', 'EPSG:4326_lat': 50.847 },

@@ -7,13 +7,15 @@ import { rankPlaces } from './rankPlaces';
 const MIN_QUERY_LENGTH = 2;
 /** Bounds the work of one request. The longest addresses have about ten words. */
 const MAX_QUERY_WORD_COUNT = 14;
+/** As in "wetstraat16". */
+const ATTACHED_NUMBER_PATTERN = /(?<=\p{L}{4})\d/gu;
 
 export function searchPlaces(
   { stops }: Timetable,
   places: PlaceData,
   { q, lang }: PlacesQuery,
 ): PlacesResponse {
-  const words = splitSearchWords(q).slice(0, MAX_QUERY_WORD_COUNT);
+  const words = splitSearchWords(q.replace(ATTACHED_NUMBER_PATTERN, ' $&')).slice(0, MAX_QUERY_WORD_COUNT);
   const matches = words.join('').length < MIN_QUERY_LENGTH ? [] : rankPlaces(places, words);
   const targets = matches.map(({ entryIndex }) => getTarget(places, entryIndex));
   return {

@@ -19,7 +19,7 @@ const timetable = buildTimetable(`
   stop  N   station=SN  name=Sint-Niklaas
   stop  B1  name="Sint-Agatha-Berchem Atheneum"
   stop  B2  name="Kortrijk Weide"
-  stop  B3  name="Zele Kerk"
+  stop  B3  name="Leke Kerk"
   stop  B4  name="Lede Kerk"
   stop  B5  name=Flagey  municipality=Ixelles
   stop  U   name=Ongebruikt`);
@@ -41,7 +41,7 @@ describe('stop search', () => {
   });
 
   it('ranks the busier of two equal matches first', () => {
-    expect(searchNames('kerk')).toEqual(['Lede Kerk', 'Zele Kerk']);
+    expect(searchNames('kerk')).toEqual(['Lede Kerk', 'Leke Kerk']);
   });
 
   it.each([
@@ -69,6 +69,10 @@ describe('stop search', () => {
 
   it.each(['', 'k', '?!', 'xyzzy', 'a'.repeat(200)])('finds nothing for %j', (q) => {
     expect(searchNames(q)).toEqual([]);
+  });
+
+  it('omits a name at one typo from a query that spells out another', () => {
+    expect(searchNames('Lede Kerk')).toEqual(['Lede Kerk']);
   });
 
   it('omits a stop that no trip serves', () => {

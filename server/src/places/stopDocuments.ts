@@ -6,11 +6,25 @@ import { getDistinctWords, getLocalityTexts, getOfficialNames, type SearchDocume
 
 const IMPORTANCE_PER_TENFOLD_STOP_TIMES = 15;
 /** A train carries far more riders than a bus, and riders name a station by its town. */
-const RAIL_IMPORTANCE = 25;
+const RAIL_IMPORTANCE = 22;
+/** A city's main station has the most platforms, even where a junction has as many trains. */
+const IMPORTANCE_PER_RAIL_PLATFORM = 0.7;
 
 function getServedGroupIndexes(stops: StopTable): StopIndex[] {
   return [...Array(stops.count).keys()].filter(
     (stopIndex) => stops.isGroup(stopIndex) && stops.isServed(stopIndex),
+  );
+}
+
+function getImportance(stops: StopTable, groupIndex: StopIndex): number {
+  const platformCount = stops
+    .getMemberIndexes(groupIndex)
+    .filter((index) => stops.isServed(index, ['rail'])).length;
+  const railImportance =
+    platformCount > 0 ? RAIL_IMPORTANCE + platformCount * IMPORTANCE_PER_RAIL_PLATFORM : 0;
+  return (
+    IMPORTANCE_PER_TENFOLD_STOP_TIMES * Math.log10(1 + stops.getDailyStopTimeCount(groupIndex)) +
+    railImportance
   );
 }
 
@@ -28,7 +42,6 @@ function createStopDocument(
   const locality = findLocality(stops.getCoordinate(groupIndex));
   const isRail = stops.isServed(groupIndex, ['rail']);
   const modeTexts = [isRail ? 'station' : '', stops.isServed(groupIndex, ['metro']) ? 'metro station' : ''];
-  const stopTimeCount = stops.getDailyStopTimeCount(groupIndex);
   return {
     target: { kind: 'stop', index: groupIndex },
     officialNames,
@@ -36,8 +49,7 @@ function createStopDocument(
     townWords: getDistinctWords([names.municipality ?? '', ...(locality ? getLocalityTexts(locality) : [])]),
     // The words of its other names let a query mix languages, as in "brussel midi".
     extraWords: getDistinctWords([...officialNames, ...aliases, ...modeTexts]),
-    importance:
-      IMPORTANCE_PER_TENFOLD_STOP_TIMES * Math.log10(1 + stopTimeCount) + (isRail ? RAIL_IMPORTANCE : 0),
+    importance: getImportance(stops, groupIndex),
   };
 }
 

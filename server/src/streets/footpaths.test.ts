@@ -100,6 +100,16 @@ describe('buildFootpaths along streets', () => {
     expect(footpaths['delijn:A delijn:B']).toBe(27);
   });
 
+  it('connects the two sides of one stop although no street does', () => {
+    const streets = buildWayGraph('0,0 2000,0 2000,100 0,100');
+    const timetable = createBusStops(
+      `${formatMapPoint(0, 0)} name=Kerk`,
+      `${formatMapPoint(0, 100)} name=Kerk`,
+    );
+
+    expect(getFootpaths(timetable, streets)['delijn:A delijn:B']).toBe(135);
+  });
+
   it('connects an underground platform to the street although a road tunnel is nearer', () => {
     const streets = buildWayGraph('-2000,0 2000,0', '2000,0 2000,40 -2000,40');
     const timetable = `

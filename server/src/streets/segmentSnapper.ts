@@ -14,6 +14,13 @@ export interface SnapPoint extends PlanarPoint {
   offsetMeters: number;
 }
 
+export interface SnapLimits {
+  /** A point that is farther from every segment has no snap points. */
+  maxOffsetMeters: number;
+  /** How much farther than the nearest segment another one may be. */
+  toleranceMeters: number;
+}
+
 export function getNodeIndexes({ fromNodeIndex, toNodeIndex }: SnapPoint): number[] {
   return [fromNodeIndex, toNodeIndex];
 }
@@ -40,26 +47,16 @@ export function snapToSegment(
 export class SegmentSnapper {
   private readonly spatialIndex: Flatbush;
 
-  constructor(
-    private readonly graph: WayGraph,
-    private readonly maxOffsetMeters: number,
-  ) {
+  constructor(private readonly graph: WayGraph) {
     this.spatialIndex = Flatbush.from(graph.spatialIndex.buffer, graph.spatialIndex.byteOffset);
   }
 
-  /**
-   * Snaps to the nearest segment and to each one at most `toleranceMeters` farther, because the nearest can be
-   * a tunnel, a siding or a dead end. Returns none when no segment is within `maxOffsetMeters`.
-   */
-  findSnapPoints(point: PlanarPoint, toleranceMeters: number): SnapPoint[] {
-    for (
-      let radiusMeters = INITIAL_RADIUS_METERS;
-      radiusMeters < 2 * this.maxOffsetMeters;
-      radiusMeters *= 2
-    ) {
+  /** Snaps to several segments, because the nearest can be a tunnel, a siding or a dead end. */
+  findSnapPoints(point: PlanarPoint, { maxOffsetMeters, toleranceMeters }: SnapLimits): SnapPoint[] {
+    for (let radiusMeters = INITIAL_RADIUS_METERS; radiusMeters < 2 * maxOffsetMeters; radiusMeters *= 2) {
       const candidates = this.findCandidates(point, radiusMeters + toleranceMeters);
       const nearestMeters = Math.min(...candidates.map(({ offsetMeters }) => offsetMeters));
-      if (nearestMeters <= Math.min(radiusMeters, this.maxOffsetMeters)) {
+      if (nearestMeters <= Math.min(radiusMeters, maxOffsetMeters)) {
         return candidates.filter(({ offsetMeters }) => offsetMeters <= nearestMeters + toleranceMeters);
       }
     }

@@ -7,6 +7,8 @@ import { StraightLineNetwork, type Walk, type WalkEndpoint, type WalkNetwork } f
 
 /** A walk this short crosses a road or a square, whether or not the street data has a crossing there. */
 const MAX_ROAD_CROSSING_METERS = 50;
+/** The same for the members of a stop group. A station has no such limit: its own passages connect it. */
+const MAX_ROADSIDE_GROUP_METERS = 180;
 
 function areBothSnapped(origin: StreetLocation, destination: StreetLocation): boolean {
   return origin.snapPoints.length > 0 && destination.snapPoints.length > 0;
@@ -55,18 +57,17 @@ class StreetNetwork implements WalkNetwork {
     return { distanceMeters, geometry: [start, ...path.map(unprojectPoint), end] };
   }
 
-  /** Returns Infinity unless the walk only crosses a road or stays inside one station. */
+  /** Returns Infinity unless the walk only crosses a road or stays within one stop group. */
   private getOffStreetMeters(from: WalkEndpoint, to: WalkEndpoint): number {
     const distanceMeters = this.straightLines.getDistanceMeters(from, to);
-    return distanceMeters <= MAX_ROAD_CROSSING_METERS || this.isInOneStation(from, to)
-      ? distanceMeters
-      : Infinity;
+    return distanceMeters <= this.getMaxOffStreetMeters(from, to) ? distanceMeters : Infinity;
   }
 
-  private isInOneStation(from: WalkEndpoint, to: WalkEndpoint): boolean {
-    if (typeof from !== 'number' || typeof to !== 'number') return false;
+  private getMaxOffStreetMeters(from: WalkEndpoint, to: WalkEndpoint): number {
+    if (typeof from !== 'number' || typeof to !== 'number') return MAX_ROAD_CROSSING_METERS;
     const groupIndex = this.stops.getGroupIndex(from);
-    return groupIndex === this.stops.getGroupIndex(to) && this.stops.isServed(groupIndex, STATION_MODES);
+    if (groupIndex !== this.stops.getGroupIndex(to)) return MAX_ROAD_CROSSING_METERS;
+    return this.stops.isServed(groupIndex, STATION_MODES) ? Infinity : MAX_ROADSIDE_GROUP_METERS;
   }
 }
 

@@ -1,12 +1,11 @@
 import { getDistanceMeters, type Coordinate, type LonLat } from '@transit/core';
 import { projectCoordinate, unprojectPoint } from '../../streets/planarPoint';
-import { SegmentSnapper } from '../../streets/segmentSnapper';
+import { SegmentSnapper, type SnapLimits } from '../../streets/segmentSnapper';
 import type { WayGraph } from '../../streets/wayGraph';
 import { TrackGraph } from './trackGraph';
 
-const MAX_TRACK_OFFSET_METERS = 900;
-/** Covers every platform track of the widest stations. */
-const TRACK_TOLERANCE_METERS = 200;
+/** The tolerance covers every platform track of the widest stations. */
+const SNAP_LIMITS: SnapLimits = { maxOffsetMeters: 900, toleranceMeters: 200 };
 /** A longer path means that the data lacks the track that the train uses. */
 const MAX_DETOUR_FACTOR = 2;
 const MAX_EXTRA_DETOUR_METERS = 10_000;
@@ -25,7 +24,7 @@ export class RailRouter {
 
   constructor(tracks: WayGraph) {
     this.graph = new TrackGraph(tracks);
-    this.snapper = new SegmentSnapper(tracks, MAX_TRACK_OFFSET_METERS);
+    this.snapper = new SegmentSnapper(tracks);
   }
 
   /** Returns undefined when tracks do not connect two consecutive stops; a gap is never drawn as a straight line. */
@@ -49,8 +48,8 @@ export class RailRouter {
 
   private findPath(from: Coordinate, to: Coordinate): LonLat[] | undefined {
     const destination = projectCoordinate(to);
-    const starts = this.snapper.findSnapPoints(projectCoordinate(from), TRACK_TOLERANCE_METERS);
-    const ends = this.snapper.findSnapPoints(destination, TRACK_TOLERANCE_METERS);
+    const starts = this.snapper.findSnapPoints(projectCoordinate(from), SNAP_LIMITS);
+    const ends = this.snapper.findSnapPoints(destination, SNAP_LIMITS);
     const maxCostMeters = getDistanceMeters(from, to) * MAX_DETOUR_FACTOR + MAX_EXTRA_DETOUR_METERS;
     return this.graph.findPath(starts, ends, destination, maxCostMeters)?.map(unprojectPoint);
   }

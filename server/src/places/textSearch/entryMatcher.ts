@@ -1,36 +1,37 @@
-import FlatQueue from 'flatqueue';
+import { BestMatches, type EntryMatch } from './bestMatches';
 import { createQueryTerm, type QueryTerm } from './queryTerm';
-import { scoreEntry, WHOLE_NAME_BONUS } from './scoreEntry';
-import type { SearchIndex } from './searchIndex';
+import { getMaxScore, scoreEntry } from './scoreEntry';
+import { FUNCTION_WORDS, type SearchIndex } from './searchIndex';
 import { findBoundaryVariants } from './wordBoundaries';
 
 const BOUNDARY_VARIANT_PENALTY = 15;
+/** Ends a request that has no selective word. Entries of whole words and of stops are scored first. */
+const MAX_TERM_COMPARISON_COUNT = 100_000;
 
-export interface EntryMatch {
-  entryIndex: number;
-  score: number;
+interface MatchOptions {
+  limit: number;
+  isCandidate?: (entryIndex: number) => boolean;
 }
 
-/** Returns the term with the fewest postings among those that every result must match. */
 function getRarestTerm(terms: QueryTerm[]): QueryTerm {
-  const requiredTerms = terms.filter(({ isFunctionWord }) => !isFunctionWord);
-  return (requiredTerms.length > 0 ? requiredTerms : terms).reduce((rarest, term) =>
-    term.postingCount < rarest.postingCount ? term : rarest,
-  );
+  return terms.reduce((rarest, term) => (term.postingCount < rarest.postingCount ? term : rarest));
 }
 
 /** Serves one request, whose interpretations share most of their words. */
 export class EntryMatcher {
   private readonly termsByWord = new Map<string, QueryTerm>();
+  private termComparisonCount = 0;
 
   constructor(private readonly index: SearchIndex) {}
 
   /** Returns the `limit` best matches of `words` and of each boundary variant, unordered. */
-  findMatches(words: readonly string[], limit: number): EntryMatch[] {
+  findMatches(words: readonly string[], options: MatchOptions): EntryMatch[] {
+    const literalMatches = this.findBestEntries(this.getLiteralTerms(words), options);
     const variantMatches = findBoundaryVariants(this.index.vocabulary, words)
-      .flatMap((variantWords) => this.findBestEntries(variantWords, limit))
+      .map((variantWords) => variantWords.map((word) => this.getTerm(word)))
+      .flatMap((terms) => this.findBestEntries(terms, options))
       .map(({ entryIndex, score }) => ({ entryIndex, score: score - BOUNDARY_VARIANT_PENALTY }));
-    return [...this.findBestEntries(words, limit), ...variantMatches];
+    return [...literalMatches, ...variantMatches];
   }
 
   private getTerm(word: string): QueryTerm {
@@ -39,31 +40,34 @@ export class EntryMatcher {
     return term;
   }
 
-  private findBestEntries(words: readonly string[], limit: number): EntryMatch[] {
-    const { entriesByWord, importances } = this.index;
-    const terms = words.map((word) => this.getTerm(word));
-    const rarestTerm = getRarestTerm(terms);
-    const scoresByEntry = new Map<number, number>();
-    const bestScores = new FlatQueue();
-    let minScore = -Infinity;
+  /** Function words are optional, unless the query has no other word. */
+  private getLiteralTerms(words: readonly string[]): QueryTerm[] {
+    const hasOtherWord = words.some((word) => !FUNCTION_WORDS.has(word));
+    return words.map((word) => ({
+      ...this.getTerm(word),
+      isOptional: hasOtherWord && FUNCTION_WORDS.has(word),
+    }));
+  }
+
+  /** Scores the entries that match the rarest required term, since every result is among them. */
+  private findBestEntries(terms: QueryTerm[], { limit, isCandidate }: MatchOptions): EntryMatch[] {
+    const { index } = this;
+    const { starts, values: entryIndexes } = index.entriesByWord;
+    const requiredTerms = terms.filter(({ isOptional }) => !isOptional);
+    const rarestTerm = getRarestTerm(requiredTerms);
+    const matches = new BestMatches(limit);
     for (const wordIndex of rarestTerm.wordIndexes) {
-      const maxTextScore = WHOLE_NAME_BONUS - rarestTerm.penalties[wordIndex];
-      for (
-        let offset = entriesByWord.starts[wordIndex];
-        offset < entriesByWord.starts[wordIndex + 1];
-        offset++
-      ) {
-        const entryIndex = entriesByWord.values[offset];
-        if (importances[entryIndex] + maxTextScore <= minScore) continue;
-        const score = scoreEntry(this.index, entryIndex, terms);
-        if (score <= minScore || scoresByEntry.has(entryIndex)) continue;
-        scoresByEntry.set(entryIndex, score);
-        bestScores.push(score, score);
-        if (bestScores.length > limit) minScore = bestScores.pop() ?? minScore;
+      const wordPenalty = rarestTerm.penalties[wordIndex];
+      const wholeWordCount = requiredTerms.length - (rarestTerm.isWholeWord[wordIndex] ? 0 : 1);
+      for (let offset = starts[wordIndex]; offset < starts[wordIndex + 1]; offset++) {
+        if (this.termComparisonCount >= MAX_TERM_COMPARISON_COUNT) return matches.toArray();
+        const entryIndex = entryIndexes[offset];
+        const maxScore = getMaxScore(index, entryIndex, terms.length, wholeWordCount) - wordPenalty;
+        if (maxScore <= matches.minScore || isCandidate?.(entryIndex) === false) continue;
+        matches.addMatch(entryIndex, scoreEntry(index, entryIndex, terms));
+        this.termComparisonCount += terms.length;
       }
     }
-    return Array.from(scoresByEntry, ([entryIndex, score]) => ({ entryIndex, score })).filter(
-      ({ score }) => score >= minScore,
-    );
+    return matches.toArray();
   }
 }

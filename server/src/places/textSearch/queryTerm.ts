@@ -1,6 +1,6 @@
 import { getSynonyms } from '@transit/core';
 import { countStrings } from '../../arrays/stringTable';
-import { FUNCTION_WORDS, type SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 import { getPrefixRange, getWordLength } from './vocabulary';
 
 export const NO_MATCH = 255;
@@ -10,7 +10,7 @@ const SYNONYM_PENALTY = 2;
 const PREFIX_PENALTY = 10;
 const TYPO_PENALTY = 50;
 
-const MIN_TYPO_WORD_LENGTH = 3;
+const MIN_TYPO_WORD_LENGTH = 2;
 const MIN_TYPO_PREFIX_LENGTH = 5;
 /** Longer than any word in a Belgian name; the work grows with the square of the length. */
 const MAX_TYPO_WORD_LENGTH = 40;
@@ -22,11 +22,12 @@ export interface QueryTerm {
   wordIndexes: number[];
   /** Word index → penalty or `NO_MATCH`. */
   penalties: Uint8Array;
-  /** Word index → 1 when the query word covers the whole word. */
+  /** Word index → 1 when the query word is the whole word or its synonym. */
   isWholeWord: Uint8Array;
   /** The summed length of the words' lists in `entriesByWord`. */
   postingCount: number;
-  isFunctionWord: boolean;
+  /** An entry can match the query without matching this term. */
+  isOptional: boolean;
 }
 
 /** Returns the strings at Damerau-Levenshtein distance 1. */
@@ -52,7 +53,7 @@ export function createQueryTerm({ vocabulary, entriesByWord }: SearchIndex, word
     penalties: new Uint8Array(countStrings(vocabulary)).fill(NO_MATCH),
     isWholeWord: new Uint8Array(countStrings(vocabulary)),
     postingCount: 0,
-    isFunctionWord: FUNCTION_WORDS.has(word),
+    isOptional: false,
   };
 
   function addMatches(spelling: string, penalty: number, allowsPrefix: boolean): void {
@@ -64,7 +65,7 @@ export function createQueryTerm({ vocabulary, entriesByWord }: SearchIndex, word
       if (wordPenalty >= term.penalties[wordIndex]) continue;
       term.wordIndexes.push(wordIndex);
       term.penalties[wordIndex] = wordPenalty;
-      term.isWholeWord[wordIndex] = Number(isWholeWord);
+      term.isWholeWord[wordIndex] = Number(isWholeWord && penalty < TYPO_PENALTY);
       term.postingCount += entriesByWord.starts[wordIndex + 1] - entriesByWord.starts[wordIndex];
     }
   }

@@ -3,11 +3,12 @@ import { NO_MATCH, type QueryTerm } from './queryTerm';
 import type { SearchIndex } from './searchIndex';
 
 /** For a query that spells out every significant word of the name. */
-export const WHOLE_NAME_BONUS = 20;
+const WHOLE_NAME_BONUS = 20;
 const CONTEXT_WORD_PENALTY = 25;
-const OMITTED_SIGNIFICANT_WORD_PENALTY = 5;
+const OMITTED_SIGNIFICANT_WORD_PENALTY = 4;
 const OMITTED_OTHER_WORD_PENALTY = 1;
-const ADDED_FUNCTION_WORD_PENALTY = 30;
+/** Exceeds the penalty for a prefix, so that "le" can begin "Leuven". */
+const ADDED_FUNCTION_WORD_PENALTY = 12;
 
 /** `matchedMask` and `wholeWordMask` have one bit per position in the entry's word list. */
 function scoreNameCoverage(
@@ -26,9 +27,22 @@ function scoreNameCoverage(
   return score;
 }
 
+/** An upper bound for `scoreEntry` when at most `wholeWordCount` of the terms equal a significant word. */
+export function getMaxScore(
+  index: SearchIndex,
+  entryIndex: number,
+  termCount: number,
+  wholeWordCount: number,
+): number {
+  const significantWordCount = index.significantWordCounts[entryIndex];
+  const bonus = significantWordCount <= wholeWordCount ? WHOLE_NAME_BONUS : 0;
+  const omittedWordCount = Math.max(0, significantWordCount - termCount);
+  return index.importances[entryIndex] + bonus - omittedWordCount * OMITTED_SIGNIFICANT_WORD_PENALTY;
+}
+
 /**
  * Gives each term its closest word of the entry, and each word of the name to at most one term.
- * Returns -Infinity when a term other than a function word has no match.
+ * Returns -Infinity when a required term has no match.
  */
 export function scoreEntry(index: SearchIndex, entryIndex: number, terms: readonly QueryTerm[]): number {
   const { starts, values: wordIndexes } = index.entryWords;
@@ -39,7 +53,7 @@ export function scoreEntry(index: SearchIndex, entryIndex: number, terms: readon
   let matchedMask = 0;
   let wholeWordMask = 0;
   for (const term of terms) {
-    let bestPenalty = term.isFunctionWord ? ADDED_FUNCTION_WORD_PENALTY : Infinity;
+    let bestPenalty = term.isOptional ? ADDED_FUNCTION_WORD_PENALTY : Infinity;
     let bestNamePosition = NO_INDEX;
     for (let position = 0; position < wordCount; position++) {
       const wordPenalty = term.penalties[wordIndexes[start + position]];

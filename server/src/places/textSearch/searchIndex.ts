@@ -61,7 +61,7 @@ export class SearchIndexBuilder {
       this.entryIndexes.push(this.importances.length);
     }
     this.wordStarts.push(this.wordIndexes.length);
-    this.significantWordCounts.push(significantWords.length || nameWords.length);
+    this.significantWordCounts.push(significantWords.length);
     this.nameWordCounts.push(nameWords.length);
     this.importances.push(entry.importance);
   }

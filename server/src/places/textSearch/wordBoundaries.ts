@@ -6,8 +6,8 @@ const MAX_PART_COUNT = 3;
 /** Splits `word` into vocabulary words, preferring long ones. The last part can be a prefix. */
 function splitCompound(vocabulary: Vocabulary, word: string, maxPartCount: number): string[] | undefined {
   if (hasPrefix(vocabulary, word)) return [word];
-  if (maxPartCount === 1) return undefined;
-  for (let headLength = word.length - 1; headLength >= MIN_PART_LENGTH; headLength--) {
+  if (maxPartCount === 1 || /^\d/.test(word)) return undefined;
+  for (let headLength = word.length - MIN_PART_LENGTH; headLength >= MIN_PART_LENGTH; headLength--) {
     const head = word.slice(0, headLength);
     const otherParts =
       hasWord(vocabulary, head) && splitCompound(vocabulary, word.slice(headLength), maxPartCount - 1);

@@ -1,0 +1,37 @@
+import { getDistanceMeters } from '@transit/core';
+import { describe, expect, it } from 'vitest';
+import type { PatternIndex } from '../../src/timetable/indexes';
+import { Timetable } from '../../src/timetable/timetable';
+import { loadReferenceSnapshot } from './referenceData';
+
+const { patterns, routes, stops } = new Timetable((await loadReferenceSnapshot()).timetable);
+const railPatternIndexes = [...Array(patterns.count).keys()].filter(
+  (patternIndex) => routes.getRoute(patterns.getRouteIndex(patternIndex)).mode === 'rail',
+);
+const shapedPatternIndexes = railPatternIndexes.filter((patternIndex) => patterns.findShape(patternIndex));
+
+function countTrips(patternIndexes: PatternIndex[]): number {
+  const tripRanges = patternIndexes.map((patternIndex) => patterns.getTripRange(patternIndex));
+  return tripRanges.reduce((count, { start, end }) => count + end - start, 0);
+}
+
+/** Returns track distance ÷ straight-line distance for each pair of consecutive stops. */
+function getDetourRatios(patternIndex: PatternIndex): number[] {
+  const getCoordinate = (position: number) =>
+    stops.getCoordinate(patterns.getStopIndex(patternIndex, position));
+  const getTrackMeters = (position: number) => patterns.getShapeDistanceMeters(patternIndex, position);
+  return Array.from({ length: patterns.getStopCount(patternIndex) - 1 }, (_, position) => {
+    const straightMeters = getDistanceMeters(getCoordinate(position), getCoordinate(position + 1));
+    return (getTrackMeters(position + 1) - getTrackMeters(position)) / straightMeters;
+  });
+}
+
+describe('rail shapes on the reference data', () => {
+  it('covers at least 98% of train trips', () => {
+    expect(countTrips(shapedPatternIndexes) / countTrips(railPatternIndexes)).toBeGreaterThanOrEqual(0.98);
+  });
+
+  it('has no detour beyond the real loop from Brussel-Noord to Schuman', () => {
+    expect(Math.max(...shapedPatternIndexes.flatMap(getDetourRatios))).toBeLessThan(2.5);
+  });
+});
