@@ -8,6 +8,8 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
+          // No test mocks a module, so test files can share loaded modules.
+          isolate: false,
           include: ['{core,server}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'server/test/{reference,deployment}/**'],
           setupFiles,
@@ -23,6 +25,17 @@ export default defineConfig({
           setupFiles,
           testTimeout: 600_000,
           hookTimeout: 600_000,
+        },
+      },
+      {
+        test: {
+          name: 'deployment',
+          include: ['server/test/deployment/**/*.test.ts'],
+          setupFiles,
+          fileParallelism: false,
+          testTimeout: 300_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 60_000 } },
         },
       },
     ],

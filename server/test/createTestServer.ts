@@ -52,7 +52,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
       getContext: () => context,
       ...options.services,
     }),
-    logger: pino({ level: 'trace' }, { write: (line) => logLines.push(line) }),
+    logger: pino({ level: 'trace', base: null, timestamp: false }, { write: (line) => logLines.push(line) }),
     metricsRegistry: new Registry(),
     rateLimitPerMinute,
     trustedProxies: 'loopback',

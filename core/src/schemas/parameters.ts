@@ -66,9 +66,13 @@ function parseTimeParameter(text: string): number {
   return hasOffset ? parseIsoTime(text) : parseBelgianTime(text.slice(0, 10), text.slice(11));
 }
 
-/** An unencoded "+" in a query string decodes to a space, and ISO 8601 allows a time without seconds. */
+/** Rewrites other spellings of one instant to RFC 3339. An unencoded "+" in a URL decodes to a space. */
 function normalizeTimeParameter(text: string): string {
-  return text.replace(/(T[\d:.]+) /, '$1+').replace(/(T\d\d:\d\d)(?!:)/, '$1:00');
+  return text
+    .replace(/^([\d-]{10}) /, '$1T')
+    .replace(/(T[\d:.]+) /, '$1+')
+    .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 }
 
 /** Gives epoch seconds. */

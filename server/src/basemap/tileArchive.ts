@@ -38,7 +38,15 @@ export async function openTileArchive(archivePath: string): Promise<TileArchive>
     Promise.resolve(bytes),
   );
   try {
-    const { minZoom, maxZoom, tileType, tileCompression } = await archive.getHeader();
+    const {
+      minZoom,
+      maxZoom,
+      tileType,
+      tileCompression,
+      tileDataOffset,
+      tileDataLength = 0,
+    } = await archive.getHeader();
+    if ((await file.stat()).size < tileDataOffset + tileDataLength) throw new Error('the file is truncated');
     if (tileType !== TileType.Mvt || tileCompression !== Compression.Gzip) {
       throw new Error(`tile type is ${tileType} and compression is ${tileCompression}`);
     }
@@ -53,6 +61,8 @@ export async function openTileArchive(archivePath: string): Promise<TileArchive>
     };
   } catch (cause) {
     await file.close();
-    throw new Error(`${archivePath} is not a PMTiles archive of gzip-compressed vector tiles`, { cause });
+    throw new Error(`${archivePath} is not a complete PMTiles archive of gzip-compressed vector tiles`, {
+      cause,
+    });
   }
 }

@@ -62,6 +62,7 @@ export async function startServer({
     url,
     getSnapshot: switcher.getCurrent,
     async close() {
+      logger.info('Draining requests');
       await Promise.all([httpServer.close(), poller.stop()]);
       await switcher.close();
     },

@@ -1,5 +1,4 @@
-import type { Route, StopResponse } from '@transit/core';
-import { TRANSIT_MODES } from '@transit/core';
+import { TRANSIT_MODES, type Route, type StopResponse } from '@transit/core';
 import { UnknownIdError } from '../timetable/queryErrors';
 import type { Timetable } from '../timetable/timetable';
 
@@ -15,10 +14,7 @@ export function getStop({ stops, patterns, routes }: Timetable, stopId: string):
   const stopIndex = stops.findIndex(stopId);
   if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
 
-  const routeIndexes = stops
-    .getMemberIndexes(stopIndex)
-    .flatMap((memberIndex) => [...patterns.getIndexesAtStop(memberIndex)])
-    .map((patternIndex) => patterns.getRouteIndex(patternIndex));
+  const routeIndexes = patterns.getRouteIndexesAtStops(stops.getMemberIndexes(stopIndex));
   const memberIndexes = stops.getMemberIndexes(stops.getGroupIndex(stopIndex));
   return {
     stop: stops.getStop(stopIndex),

@@ -1,0 +1,17 @@
+import { describe, expect, it } from 'vitest';
+import { getContrastRatio, getReadableTextColor } from './colorContrast';
+
+describe('getContrastRatio', () => {
+  it('is 21 for black and white', () => {
+    expect(getContrastRatio('#000000', '#FFFFFF')).toBeCloseTo(21);
+  });
+});
+
+describe('getReadableTextColor', () => {
+  it.each([
+    ['#FFCD00', '#000000'],
+    ['#016AB3', '#FFFFFF'],
+  ])('on %s gives %s', (backgroundColor, expected) => {
+    expect(getReadableTextColor(backgroundColor)).toBe(expected);
+  });
+});

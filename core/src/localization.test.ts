@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { findTranslation, getHeadsign, getStopName } from './localization';
+
+describe('getStopName', () => {
+  it.each([
+    ['nl', 'Louiza'],
+    ['fr', 'Louise'],
+    ['en', 'Louise / Louiza'],
+  ])('names a Brussels stop in %s %s', (language, expected) => {
+    const stop = { localName: 'Louise / Louiza', nameNl: 'Louiza', nameFr: 'Louise', nameEn: null };
+
+    expect(getStopName(stop, language)).toBe(expected);
+  });
+});
+
+describe('getHeadsign', () => {
+  it('keeps the local headsign when the language has no official one', () => {
+    expect(getHeadsign({ headsign: 'Oostende', headsignNl: null, headsignFr: null }, 'fr')).toBe('Oostende');
+  });
+});
+
+describe('findTranslation', () => {
+  it('prefers the requested language', () => {
+    expect(findTranslation({ nl: 'Werken', fr: 'Travaux' }, 'fr')).toEqual({
+      language: 'fr',
+      text: 'Travaux',
+    });
+  });
+
+  it('prefers another interface language to German', () => {
+    expect(findTranslation({ de: 'Arbeiten', nl: 'Werken' }, 'fr')).toEqual({
+      language: 'nl',
+      text: 'Werken',
+    });
+  });
+
+  it('falls back to any language', () => {
+    expect(findTranslation({ de: 'Arbeiten' }, 'fr')).toEqual({ language: 'de', text: 'Arbeiten' });
+  });
+});

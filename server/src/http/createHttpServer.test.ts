@@ -1,0 +1,141 @@
+import { gunzipSync } from 'node:zlib';
+import { describe, expect, it } from 'vitest';
+import { createTestServer } from '../../test/createTestServer';
+import { OverloadError } from '../timetable/queryErrors';
+
+describe('errors', () => {
+  it.each([
+    ['/stops', 'bbox'],
+    ['/stops?bbox=4,50,5', 'bbox'],
+    ['/stops?bbox=5,50,4,51', 'bbox'],
+    ['/vehicles?bbox=4,50,5,51&modes=ferry', 'modes'],
+    ['/stops/delijn:A/departures?time=tomorrow', 'time'],
+    ['/stops/delijn:A/departures?limit=0', 'limit'],
+    ['/trips/delijn:T1?serviceDate=20260324', 'serviceDate'],
+    ['/plan?from=Gent&to=delijn:B', 'from'],
+    ['/plan?from=delijn:A&to=95,4', 'to'],
+    ['/plan?from=delijn:A&to=delijn:B&arriveBy=perhaps', 'arriveBy'],
+    ['/plan?from=delijn:A&to=delijn:B&cursor=abc', 'cursor'],
+    ['/itinerary?id=abc', 'id'],
+    ['/places?q=a&q=b', 'q'],
+    ['/map/tiles/2/4/0.pbf', 'x'],
+  ])('answers %s with a 400 that names %s', async (url, parameterName) => {
+    const server = await createTestServer();
+
+    const response = await server.inject(url);
+
+    expect(response.statusCode).toBe(400);
+    expect(response.json().error.message).toMatch(new RegExp(`^${parameterName}: `));
+  });
+
+  it.each(['/stops/tec:X', '/stops/tec:X/departures', '/trips/tec:X', '/plan?from=delijn:A&to=tec:X'])(
+    'answers %s with a 404 that names the id',
+    async (url) => {
+      const server = await createTestServer();
+
+      const response = await server.inject(url);
+
+      expect(response.statusCode).toBe(404);
+      expect(response.json().error.message).toContain('tec:X');
+    },
+  );
+
+  it.each([
+    ['/timetables', 'unknown_endpoint'],
+    ['/stops/%E0%A4', 'bad_request'],
+  ])('answers %s in the error format', async (url, expectedCode) => {
+    const server = await createTestServer();
+
+    const response = await server.inject(url);
+
+    expect(response.json()).toEqual({ error: { code: expectedCode, message: expect.any(String) } });
+  });
+});
+
+describe('limits', () => {
+  it('names the limit on the search text', async () => {
+    const server = await createTestServer();
+
+    const response = await server.inject(`/places?q=${'a'.repeat(201)}`);
+
+    expect(response.json().error.message).toMatch(/^q: .*200/);
+  });
+
+  it('names the limit on the bounding box', async () => {
+    const server = await createTestServer();
+
+    const response = await server.inject('/stops?bbox=-100,0,100,60');
+
+    expect(response.json().error.message).toBe('bbox: exceeds the limit of 60 degrees per side');
+  });
+
+  it('answers 429 with Retry-After beyond the rate limit', async () => {
+    const server = await createTestServer({ rateLimitPerMinute: 1 });
+    await server.inject('/operators');
+
+    const response = await server.inject('/stops/delijn:A');
+
+    expect(response).toMatchObject({ statusCode: 429, headers: { 'retry-after': expect.anything() } });
+    expect(response.json().error).toEqual({
+      code: 'rate_limited',
+      message: 'The limit of 1 requests per minute is exceeded',
+    });
+  });
+
+  it('counts the clients behind a trusted proxy separately', async () => {
+    const server = await createTestServer({ rateLimitPerMinute: 1 });
+    await server.inject({ url: '/operators', headers: { 'x-forwarded-for': '192.0.2.1' } });
+
+    const response = await server.inject({ url: '/operators', headers: { 'x-forwarded-for': '192.0.2.2' } });
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  it('ignores X-Forwarded-For from a client that is not a trusted proxy', async () => {
+    const server = await createTestServer({ rateLimitPerMinute: 1 });
+    const request = { url: '/operators', remoteAddress: '192.0.2.9' };
+    await server.inject({ ...request, headers: { 'x-forwarded-for': '192.0.2.1' } });
+
+    const response = await server.inject({ ...request, headers: { 'x-forwarded-for': '192.0.2.2' } });
+
+    expect(response.statusCode).toBe(429);
+  });
+
+  it('answers 503 with Retry-After when the planner is overloaded', async () => {
+    const planner = { plan: () => Promise.reject(new OverloadError('The planner queue is full')) };
+    const server = await createTestServer({ services: { planner } });
+
+    const response = await server.inject('/plan?from=delijn:A&to=delijn:B');
+
+    expect(response).toMatchObject({ statusCode: 503, headers: { 'retry-after': '2' } });
+  });
+});
+
+describe('transport', () => {
+  it('compresses a response', async () => {
+    const server = await createTestServer();
+
+    const response = await server.inject({ url: '/operators', headers: { 'accept-encoding': 'br, gzip' } });
+
+    expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toHaveProperty('operators');
+  });
+
+  it('answers 304 to the ETag of a static response', async () => {
+    const server = await createTestServer();
+    const url = '/stops?bbox=3,50,5,51';
+    const { headers } = await server.inject(url);
+
+    const response = await server.inject({ url, headers: { 'if-none-match': headers.etag } });
+
+    expect(response.statusCode).toBe(304);
+  });
+
+  it('accepts a long, percent-encoded id', async () => {
+    const tripId = `${'7'.repeat(150)}*+/:a`;
+    const server = await createTestServer({ timetable: `trip A B\n${tripId} 10:00 10:10` });
+
+    const { trip } = await server.getTrip(`delijn:${tripId}`);
+
+    expect(trip.id).toBe(`delijn:${tripId}`);
+  });
+});
