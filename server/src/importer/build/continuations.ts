@@ -19,9 +19,8 @@ function isBlockContinuation(feed: GtfsFeed, from: PatternTrip, to: PatternTrip)
   const layoverSec = to.trip.startTimeSec - from.trip.endTimeSec;
   if (from === to || layoverSec < 0 || layoverSec > MAX_LAYOVER_SEC) return false;
 
-  const fromStations = from.pattern.stopIndexes.map((stopIndex) => getStationOrStop(feed, stopIndex));
-  const toStations = to.pattern.stopIndexes.map((stopIndex) => getStationOrStop(feed, stopIndex));
-  return fromStations.at(-1) === toStations[0];
+  const lastStopIndex = from.pattern.stopIndexes[from.pattern.stopIndexes.length - 1];
+  return getStationOrStop(feed, lastStopIndex) === getStationOrStop(feed, to.pattern.stopIndexes[0]);
 }
 
 function findTrips(feed: GtfsFeed, isMatch: (trip: FeedTrip) => boolean): PatternTrip[] {

@@ -3,6 +3,8 @@ export class CsvRow {
     private readonly columnIndexes: ReadonlyMap<string, number>,
     private readonly fields: readonly string[],
     readonly lineNumber: number,
+    /** The row has more values than the header has columns, as when a comma is not quoted. */
+    readonly hasSurplusValues: boolean,
   ) {}
 
   /** `columnName` is in lower case. Returns the trimmed value, which is empty when the column is absent. */

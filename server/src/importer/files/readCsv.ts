@@ -4,7 +4,7 @@ import { InputError } from './inputError';
 import type { InputFile } from './inputFile';
 import { MAX_LINE_LENGTH, readTextBlocks, type TextBlock } from './textBlocks';
 
-const BLANK_LINE_PATTERN = /^[\s,"]*$/;
+const BLANK_PATTERN = /^[\s,"]*$/;
 
 function createSchema(columnCount: number): Schema {
   const header = `${Array(columnCount).fill('column').join(',')}\n`;
@@ -36,7 +36,7 @@ class CsvReader {
 
   readBlock({ text, firstLineNumber, lineCount }: TextBlock): void {
     const rows = this.columnCount > 0 && !this.openRow ? parseCompleteRows(text, this.blockSchema) : [];
-    if (rows.length === lineCount) {
+    if (rows.length === lineCount && rows.every((fields) => this.endsAtLastColumn(fields))) {
       rows.forEach((fields, lineIndex) => this.emitRow(fields, firstLineNumber + lineIndex));
     } else {
       // uDSV reports no line numbers, skips blank lines and continues a short row on the next line.
@@ -53,9 +53,13 @@ class CsvReader {
     }
   }
 
+  private endsAtLastColumn(fields: readonly string[]): boolean {
+    return fields.length === this.columnCount && !fields[this.columnCount - 1].includes(',');
+  }
+
   private readLine(line: string, lineNumber: number): void {
     if (this.columnCount === 0) {
-      if (!BLANK_LINE_PATTERN.test(line)) this.readHeader(line, lineNumber);
+      if (!BLANK_PATTERN.test(line)) this.readHeader(line, lineNumber);
       return;
     }
     const row = this.openRow
@@ -63,7 +67,7 @@ class CsvReader {
       : { text: line, lineNumber };
     const fields = parseCompleteRows(`${row.text}${','.repeat(this.columnCount)}\n`, this.lineSchema).at(0);
     this.openRow = fields ? null : row;
-    if (fields) this.emitRow(fields.slice(0, this.columnCount), row.lineNumber);
+    if (fields) this.emitRow(fields, row.lineNumber);
     else if (row.text.length > MAX_LINE_LENGTH) this.checkRowClosed();
   }
 
@@ -71,7 +75,8 @@ class CsvReader {
     const location = `${this.fileName} line ${lineNumber}`;
     const names = line.split(',').map((name) => name.replaceAll('"', '').trim().toLowerCase());
     names.forEach((name, columnIndex) => {
-      if (this.columnIndexes.has(name)) throw new InputError(`${location}: column ${name} occurs twice`);
+      if (this.columnIndexes.has(name))
+        throw new InputError(`${location}: column ${JSON.stringify(name)} occurs twice`);
       if (name !== '') this.columnIndexes.set(name, columnIndex);
     });
     const missingName = this.requiredColumns.find((name) => !this.columnIndexes.has(name));
@@ -84,7 +89,10 @@ class CsvReader {
   }
 
   private emitRow(fields: string[], lineNumber: number): void {
-    if (fields.some((field) => field !== '')) this.onRow(new CsvRow(this.columnIndexes, fields, lineNumber));
+    const hasSurplusValues =
+      fields.length > this.columnCount && !BLANK_PATTERN.test(fields.splice(this.columnCount).join());
+    if (fields.every((field) => field === '')) return;
+    this.onRow(new CsvRow(this.columnIndexes, fields, lineNumber, hasSurplusValues));
   }
 }
 

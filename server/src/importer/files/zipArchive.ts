@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import path from 'node:path';
 import { pipeline, type Readable } from 'node:stream';
 import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry } from 'yauzl';
@@ -48,7 +49,8 @@ async function readDirectory(archivePath: string): Promise<{ entry: Entry; dataS
     }
     return entries;
   } catch (error) {
-    throw new InputError(`not a complete ZIP archive (${getErrorMessage(error)})`, { cause: error });
+    const detail = `${path.basename(archivePath)}: ${getErrorMessage(error)}`;
+    throw new InputError(`not a complete ZIP archive (${detail})`, { cause: error });
   }
 }
 

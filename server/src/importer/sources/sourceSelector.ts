@@ -5,6 +5,11 @@ import type { Source } from './source';
 import type { SourceCache } from './sourceCache';
 import { findSourceFiles, hashSourceFiles } from './sourceFiles';
 
+interface SourceVersion<Data> {
+  hash: string;
+  data: Data;
+}
+
 /** Chooses, for each source, between its present files and its last good ones. */
 export class SourceSelector {
   /** Source name → hash of the chosen files. */
@@ -21,21 +26,20 @@ export class SourceSelector {
 
   /** Returns undefined when the source has no usable data. */
   async selectData<Data>(source: Source<Data>): Promise<Data | undefined> {
-    const recordedHash = this.lastGoodHashes[source.name];
-    const lastGoodHash = recordedHash && this.cache.hasFiles(recordedHash) ? recordedHash : undefined;
     const filePaths = await findSourceFiles(path.join(this.sourceDirectory, source.name));
     try {
-      if (filePaths.length > 0) return await this.acceptFiles(source, filePaths, lastGoodHash);
+      if (filePaths.length > 0) return this.select(source, await this.loadUpdate(source, filePaths));
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
       this.rejections.push(`${source.name} is rejected: ${error.message}`);
     }
 
-    const state = `${source.name} is ${filePaths.length > 0 ? 'unusable' : 'missing'}`;
-    this.degradations.push(`${state}: ${lastGoodHash ? 'its last good data is used' : source.degradation}`);
-    if (!lastGoodHash) return undefined;
-    this.sourceHashes[source.name] = lastGoodHash;
-    return this.loadData(source, lastGoodHash);
+    const lastGood = await this.findLastGood(source);
+    const state = filePaths.length > 0 ? 'unusable' : 'missing';
+    this.degradations.push(
+      `${source.name} is ${state}: ${lastGood ? 'its last good data is used' : source.degradation}`,
+    );
+    return lastGood && this.select(source, lastGood);
   }
 
   /** Returns the path of a copy of the chosen file, or undefined when the source has no usable one. */
@@ -45,20 +49,34 @@ export class SourceSelector {
     return hash && (await this.cache.getFilePaths(hash))[0];
   }
 
-  private async acceptFiles<Data>(
-    source: Source<Data>,
-    filePaths: string[],
-    lastGoodHash?: string,
-  ): Promise<Data> {
+  private select<Data>(source: Source<Data>, { hash, data }: SourceVersion<Data>): Data {
+    this.sourceHashes[source.name] = hash;
+    return data;
+  }
+
+  /** Throws an `InputError` when the files are unusable or worse than the last good ones. */
+  private async loadUpdate<Data>(source: Source<Data>, filePaths: string[]): Promise<SourceVersion<Data>> {
     const hash = await hashSourceFiles(source.name, filePaths);
     await this.cache.addFiles(hash, filePaths);
     const data = await this.loadData(source, hash);
-    if (source.findRegression && lastGoodHash && lastGoodHash !== hash) {
-      const regression = source.findRegression(data, await this.loadData(source, lastGoodHash));
+    if (source.findRegression && hash !== this.lastGoodHashes[source.name]) {
+      const lastGood = await this.findLastGood(source);
+      const regression = lastGood && source.findRegression(data, lastGood.data);
       if (regression) throw new InputError(regression);
     }
-    this.sourceHashes[source.name] = hash;
-    return data;
+    return { hash, data };
+  }
+
+  private async findLastGood<Data>(source: Source<Data>): Promise<SourceVersion<Data> | undefined> {
+    const hash = this.lastGoodHashes[source.name];
+    if (!hash || !this.cache.hasFiles(hash)) return undefined;
+    try {
+      return { hash, data: await this.loadData(source, hash) };
+    } catch (error) {
+      // A new format version can refuse files that an earlier one accepted.
+      if (error instanceof InputError) return undefined;
+      throw error;
+    }
   }
 
   private async loadData<Data>(source: Source<Data>, hash: string): Promise<Data> {

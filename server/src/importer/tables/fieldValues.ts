@@ -67,7 +67,7 @@ export function getReference<Value>(
   column: string,
   valuesById: ReadonlyMap<string, Value>,
 ): Value {
-  return valuesById.get(row.get(column)) ?? rejectField(row, column, 'refers to no valid row');
+  return valuesById.get(getText(row, column)) ?? rejectField(row, column, 'refers to no valid row');
 }
 
 /** Gives names that look alike the same characters: single spaces and composed accents. */

@@ -20,15 +20,23 @@ export class GtfsTables {
   }
 
   /** An absent table has no rows. A `BadRowError` from `onRow` is logged, and reading continues. */
-  async readTable(fileName: string, requiredColumns: string[], onRow: (row: CsvRow) => void): Promise<void> {
+  async readTable(
+    fileName: string,
+    requiredColumns: string[],
+    onRow: (row: CsvRow) => void,
+    onBadRow?: (row: CsvRow) => void,
+  ): Promise<void> {
     const file = this.findFile(fileName);
     if (!file) return;
     await readCsv({ ...file, name: fileName }, requiredColumns, (row) => {
       try {
+        if (row.hasSurplusValues)
+          throw new BadRowError('the row has more values than the header has columns');
         onRow(row);
       } catch (error) {
         if (!(error instanceof BadRowError)) throw error;
         this.problemLog.addBadRow(fileName, row.lineNumber, error.message);
+        onBadRow?.(row);
       }
     });
   }

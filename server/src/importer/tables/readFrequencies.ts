@@ -1,36 +1,38 @@
+import type { CsvRow } from '../files/csvRow';
 import { InputError } from '../files/inputError';
 import { getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
-import type { TripRow } from './readTrips';
+import { dropTrip, type TripRow } from './readTrips';
 
 const REQUIRED_COLUMNS = ['trip_id', 'start_time', 'end_time', 'headway_secs'];
 const MAX_RUN_COUNT = 1_000_000;
 
-/** Returns the start times of the runs of each trip in `frequencies.txt`. A bad row drops its trip. */
+/** Returns the start times of the runs of each trip in `frequencies.txt`.  */
 export async function readFrequencies(
   tables: GtfsTables,
   tripRowsById: ReadonlyMap<string, TripRow>,
 ): Promise<Map<TripRow, Set<number>>> {
   const startTimesByTrip = new Map<TripRow, Set<number>>();
   let runCount = 0;
-  await tables.readTable('frequencies.txt', REQUIRED_COLUMNS, (row) => {
+
+  function addRow(row: CsvRow): void {
     const tripRow = getReference(row, 'trip_id', tripRowsById);
-    const startTimesSec = startTimesByTrip.get(tripRow) ?? new Set();
-    startTimesByTrip.set(tripRow, startTimesSec);
-    try {
-      const startSec = getTimeSec(row, 'start_time');
-      const endSec = getTimeSec(row, 'end_time');
-      const headwaySec =
-        getInteger(row, 'headway_secs') || rejectField(row, 'headway_secs', 'is not positive');
-      if (endSec <= startSec) rejectField(row, 'end_time', 'is not after start_time');
-      for (let timeSec = startSec; timeSec < endSec; timeSec += headwaySec, runCount++)
-        startTimesSec.add(timeSec);
-    } catch (error) {
-      tripRow.trip = null;
-      throw error;
-    }
+    const startSec = getTimeSec(row, 'start_time');
+    const endSec = getTimeSec(row, 'end_time');
+    const headwaySec = getInteger(row, 'headway_secs') || rejectField(row, 'headway_secs', 'is not positive');
+    if (endSec <= startSec) rejectField(row, 'end_time', 'is not after start_time');
+
+    runCount += Math.ceil((endSec - startSec) / headwaySec);
     if (runCount > MAX_RUN_COUNT)
       throw new InputError(`frequencies.txt exceeds the limit of ${MAX_RUN_COUNT} runs`);
-  });
+
+    const startTimesSec = startTimesByTrip.get(tripRow) ?? new Set();
+    for (let timeSec = startSec; timeSec < endSec; timeSec += headwaySec) startTimesSec.add(timeSec);
+    startTimesByTrip.set(tripRow, startTimesSec);
+  }
+
+  await tables.readTable('frequencies.txt', REQUIRED_COLUMNS, addRow, (badRow) =>
+    dropTrip(tripRowsById, badRow),
+  );
   return startTimesByTrip;
 }

@@ -3,7 +3,7 @@ import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import { describeField, getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
-import { getHeadsignIndex, type TripRow } from './readTrips';
+import { dropTrip, getHeadsignIndex, type TripRow } from './readTrips';
 import { BLANK_TIME_SEC, StopTimeStore, type StopTimeRow } from './stopTimeStore';
 
 const FILE_NAME = 'stop_times.txt';
@@ -42,20 +42,20 @@ function parseStopTime(row: CsvRow, { stopIndexesById, headsigns }: ReferencedTa
   };
 }
 
-/** A bad row sets the `trip` of its `TripRow` to null. */
 export async function readStopTimes(
   tables: GtfsTables,
   referenced: ReferencedTables,
 ): Promise<StopTimeStore> {
+  const { tripRowsById } = referenced;
   const store = new StopTimeStore();
-  let tripId = '';
+  let previousTripId = '';
   let tripRow: TripRow | undefined;
-  await tables.readTable(FILE_NAME, REQUIRED_COLUMNS, (row) => {
+
+  function addRow(row: CsvRow): void {
+    const tripId = row.get('trip_id');
     // Most rows continue the previous row's trip, and comparing a long id is cheaper than hashing it.
-    if (row.get('trip_id') !== tripId) {
-      tripId = row.get('trip_id');
-      tripRow = referenced.tripRowsById.get(tripId);
-    }
+    if (tripId !== previousTripId) tripRow = tripRowsById.get(tripId);
+    previousTripId = tripId;
     if (!tripRow) {
       // Logged without an exception, because millions of rows can have this fault.
       tables.problemLog.addBadRow(
@@ -63,15 +63,11 @@ export async function readStopTimes(
         row.lineNumber,
         `${describeField(row, 'trip_id')} is not in trips.txt`,
       );
-      return;
-    }
-    if (!tripRow.trip) return;
-    try {
+    } else if (tripRow.trip) {
       store.add(tripRow, parseStopTime(row, referenced));
-    } catch (error) {
-      tripRow.trip = null;
-      throw error;
     }
-  });
+  }
+
+  await tables.readTable(FILE_NAME, REQUIRED_COLUMNS, addRow, (badRow) => dropTrip(tripRowsById, badRow));
   return store;
 }

@@ -57,3 +57,9 @@ export async function readTrips(
   });
   return tripRowsById;
 }
+
+/** Drops the trip that `badRow` names in its `trip_id`. */
+export function dropTrip(tripRowsById: ReadonlyMap<string, TripRow>, badRow: CsvRow): void {
+  const tripRow = tripRowsById.get(badRow.get('trip_id'));
+  if (tripRow) tripRow.trip = null;
+}

@@ -1,0 +1,39 @@
+import { describe, expect, it } from 'vitest';
+import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
+import { getGroupOf } from '../../../test/import/inspectTimetable';
+
+async function findAliases(stopName: string, ...stationRows: string[]) {
+  const timetable = await importGtfs(
+    { delijn: { 'stops.txt': `stop_id,stop_name,stop_lat,stop_lon\nA,${stopName},51,4\nB,B,51,4.1` } },
+    { railStations: await parseRailStations(...stationRows) },
+  );
+  return getGroupOf(timetable, 'delijn:A').aliases;
+}
+
+describe('a bus stop', () => {
+  it("has the translations of the station with its city's name", async () => {
+    expect(await findAliases('De Panne Kerk', '8892338,De Panne,La Panne')).toEqual([
+      { language: 'fr', name: 'La Panne Kerk' },
+    ]);
+  });
+
+  it('has the translations of a city with several stations', async () => {
+    const aliases = await findAliases(
+      'Gent Korenmarkt',
+      '8892007,Gent-Sint-Pieters,Gand-Saint-Pierre,,Ghent-Sint-Pieters',
+      '8893120,Gent-Dampoort,Gand-Dampoort',
+    );
+
+    expect(aliases).toEqual([
+      { language: 'fr', name: 'Gand Korenmarkt' },
+      { language: 'en', name: 'Ghent Korenmarkt' },
+    ]);
+  });
+
+  it('has no translation from a station that only begins with the same word', async () => {
+    const station =
+      '8812062,Sint-Agatha-Berchem/Berchem-Sainte-Agathe,Berchem-Sainte-Agathe,Sint-Agatha-Berchem';
+
+    expect(await findAliases('Berchem Kerk', station)).toEqual([]);
+  });
+});

@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { createGtfsFiles } from '../../../test/import/gtfsFiles';
+import { parseGtfs, parseGtfsFiles } from '../../../test/import/importInMemory';
+
+function editLines(editFields: (fields: string[]) => string[]) {
+  return (text: string) => text.replace(/.+/g, (line) => editFields(line.split(',')).join(','));
+}
+
+function parseEditedFiles(edit: (name: string, text: string) => [string, string]) {
+  return parseGtfsFiles(
+    Object.fromEntries(Object.entries(createGtfsFiles()).map(([name, text]) => edit(name, text))),
+  );
+}
+
+describe('readGtfsFeed', () => {
+  it.each<[string, (text: string) => string]>([
+    ['a byte order mark', (text) => `\uFEFF${text}`],
+    ['CRLF line ends', (text) => text.replaceAll('\n', '\r\n')],
+    ['CR line ends', (text) => text.replaceAll('\n', '\r')],
+    ['no final line end', (text) => text.trimEnd()],
+    ['blank lines', (text) => `\n${text.replaceAll('\n', '\n\n')}`],
+    ['a row of empty fields', (text) => `${text},,\n`],
+    ['a header in capitals', (text) => text.replace(/.+/, (header) => header.toUpperCase())],
+    ['quoted fields', editLines((fields) => fields.map((field) => `"${field}"`))],
+    ['padded fields', editLines((fields) => fields.map((field) => ` ${field} `))],
+    ['padding around and inside quotes', editLines((fields) => fields.map((field) => ` " ${field} " `))],
+    ['another column order', editLines((fields) => fields.toReversed())],
+    ['an unknown column', editLines((fields) => [...fields, 'extra'])],
+    ['trailing commas', editLines((fields) => [...fields, '', ''])],
+  ])('reads the same feed from tables with %s', async (_, editText) => {
+    expect(await parseEditedFiles((name, text) => [name, editText(text)])).toEqual(await parseGtfs());
+  });
+
+  it('reads the same feed from a directory inside the archive', async () => {
+    expect(await parseEditedFiles((name, text) => [`export/${name}`, text])).toEqual(await parseGtfs());
+  });
+
+  it('refuses an archive with two versions of a table', async () => {
+    await expect(parseGtfs({ 'old/stops.txt': 'stop_id' })).rejects.toThrow(
+      'stops.txt occurs more than once',
+    );
+  });
+
+  it.each([
+    ['stop_times.txt', 'stop_times.txt is missing'],
+    ['calendar_dates.txt', 'calendar.txt or calendar_dates.txt is missing'],
+  ])('refuses an archive without %s', async (fileName, expectedMessage) => {
+    await expect(parseGtfs({ [fileName]: null })).rejects.toThrow(expectedMessage);
+  });
+
+  it('refuses an archive without a valid trip and names the first bad row', async () => {
+    const routes = `
+      route_id,route_type
+      R1,4`;
+
+    await expect(parseGtfs({ 'routes.txt': routes })).rejects.toThrow(
+      'no valid trip runs on any date; routes.txt line 2: route_type "4" is not a train, metro, tram or bus',
+    );
+  });
+});

@@ -1,0 +1,113 @@
+import { describe, expect, it } from 'vitest';
+import { importGtfs } from '../../../test/import/importInMemory';
+import { describeTrip } from '../../../test/import/inspectTimetable';
+
+async function importTrip(stopTimes: string) {
+  return describeTrip(await importGtfs({ tec: { 'stop_times.txt': stopTimes } }), 'tec:T1');
+}
+
+describe('stop_times.txt', () => {
+  it('is ordered by stop_sequence', async () => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,departure_time
+      T1,C,10,10:20:00,10:20:00
+      T1,A,0,9:58:00,9:58:00
+      T1,B,9,10:05:00,10:05:00`);
+
+    expect(trip.departureTimes).toEqual(['09:58:00', '10:05:00', '10:20:00']);
+  });
+
+  it('can mix the rows of several trips', async () => {
+    const timetable = await importGtfs({
+      tec: {
+        'trips.txt': `
+          trip_id,route_id,service_id
+          T1,R1,S1
+          T2,R1,S1`,
+        'stop_times.txt': `
+          trip_id,stop_id,stop_sequence,arrival_time,departure_time
+          T1,A,1,10:00:00,10:00:00
+          T2,A,1,11:00:00,11:00:00
+          T1,B,2,10:05:00,10:05:00
+          T2,B,2,11:09:00,11:09:00`,
+      },
+    });
+
+    expect(describeTrip(timetable, 'tec:T2').departureTimes).toEqual(['11:00:00', '11:09:00']);
+  });
+
+  it('keeps times past 24:00', async () => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,departure_time
+      T1,A,1,23:50:00,23:50:00
+      T1,B,2,33:56:00,33:56:00`);
+
+    expect(trip.departureTimes).toEqual(['23:50:00', '33:56:00']);
+  });
+
+  it('has blank times interpolated by distance', async () => {
+    // B lies at a quarter of the distance from A to C.
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,departure_time
+      T1,A,1,10:00:00,10:00:00
+      T1,B,2,,
+      T1,C,3,10:20:00,10:20:00`);
+
+    expect(trip.departureTimes[1]).toBe('10:05:00');
+  });
+
+  it('uses the arrival time where only the departure time is blank', async () => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,departure_time
+      T1,A,1,10:00:00,10:00:00
+      T1,B,2,10:05:00,`);
+
+    expect(trip.departureTimes[1]).toBe('10:05:00');
+  });
+
+  it.each([
+    ['', true],
+    ['0', true],
+    ['1', false],
+    ['2', false],
+    ['3', true],
+  ])('reads pickup and drop-off type "%s" as available: %s', async (type, isAvailable) => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,departure_time,pickup_type,drop_off_type
+      T1,A,1,10:00:00,10:00:00,${type},0
+      T1,B,2,10:05:00,10:05:00,0,${type}`);
+
+    expect(trip).toMatchObject({ canBoard: [isAvailable, true], canAlight: [true, isAvailable] });
+  });
+
+  it('overrides the headsign only at the stop with a stop_headsign', async () => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,departure_time,stop_headsign
+      T1,A,1,10:00:00,10:00:00,Centre
+      T1,B,2,10:05:00,10:05:00,
+      T1,C,3,10:20:00,10:20:00,`);
+
+    expect(trip.stopHeadsigns).toEqual(['Centre', 'C', 'C']);
+  });
+});
+
+describe('frequencies.txt', () => {
+  const frequencies = `
+    trip_id,start_time,end_time,headway_secs
+    T1,6:00:00,7:00:00,1800`;
+
+  it('replaces a trip by its runs before end_time', async () => {
+    const { trips } = await importGtfs({ tec: { 'frequencies.txt': frequencies } });
+
+    expect(Array.from({ length: trips.count }, (_, index) => trips.getId(index))).toEqual([
+      'tec:T1@06:00:00',
+      'tec:T1@06:30:00',
+    ]);
+  });
+
+  it("gives each run the trip's running times", async () => {
+    const timetable = await importGtfs({ tec: { 'frequencies.txt': frequencies } });
+
+    expect(describeTrip(timetable, 'tec:T1@06:30:00').departureTimes).toEqual(['06:30:00', '06:35:00']);
+  });
+});

@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { importGtfs } from '../../../test/import/importInMemory';
+import { describeTrip, getStopIndex } from '../../../test/import/inspectTimetable';
+import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
+
+describe('transfers.txt', () => {
+  it.each([
+    ['a minimum time', 'A,B,2,240', 240],
+    ['a prohibition', 'A,B,3,', FORBIDDEN_TRANSFER_SEC],
+    ['no rule for the opposite direction', 'B,A,2,240', undefined],
+    ["a station's rule to its platforms", 'P,P,2,300', 300],
+    ["a platform's rule in preference to its station's", 'A,B,2,60\nP,P,2,300', 60],
+    ['no rule that is limited to one trip', 'A,B,3,,T1', undefined],
+  ])('applies %s', async (_, rows, expectedSec) => {
+    const timetable = await importGtfs({
+      tec: {
+        'stops.txt': `
+          stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station
+          P,P,51,4,1,
+          A,A,51,4,0,P
+          B,B,51,4,0,P`,
+        'transfers.txt': `from_stop_id,to_stop_id,transfer_type,min_transfer_time,from_trip_id\n${rows}`,
+      },
+    });
+
+    const minTransferSec = timetable.findMinTransferSec(
+      getStopIndex(timetable, 'tec:A'),
+      getStopIndex(timetable, 'tec:B'),
+    );
+
+    expect(minTransferSec).toBe(expectedSec);
+  });
+
+  it.each([
+    { transferType: 4, blockId: '', expectedIds: ['nmbs:T2'] },
+    { transferType: 5, blockId: '7', expectedIds: [] },
+  ])(
+    'overrides block_id with transfer_type $transferType',
+    async ({ transferType, blockId, expectedIds }) => {
+      const timetable = await importGtfs({
+        nmbs: {
+          'routes.txt': 'route_id,route_type\nR1,2',
+          'trips.txt': `
+          trip_id,route_id,service_id,block_id
+          T1,R1,S1,${blockId}
+          T2,R1,S1,${blockId}`,
+          'stop_times.txt': `
+          trip_id,stop_id,stop_sequence,arrival_time,departure_time
+          T1,A,1,10:00:00,10:00:00
+          T1,B,2,10:05:00,10:05:00
+          T2,B,1,10:10:00,10:10:00
+          T2,C,2,10:30:00,10:30:00`,
+          'transfers.txt': `from_trip_id,to_trip_id,transfer_type\nT1,T2,${transferType}`,
+        },
+      });
+
+      expect(describeTrip(timetable, 'nmbs:T1').continuationIds).toEqual(expectedIds);
+    },
+  );
+});

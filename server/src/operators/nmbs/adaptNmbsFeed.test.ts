@@ -1,0 +1,73 @@
+import { getStopName, LANGUAGES } from '@transit/core';
+import { describe, expect, it } from 'vitest';
+import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
+import { describeTrip, getGroupOf, getStopById, getStopIndex } from '../../../test/import/inspectTimetable';
+
+const nmbs = {
+  'stops.txt': `
+    stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station,platform_code
+    gs:nmbssncb:S8892007,Gand-Saint-Pierre,51.036,3.711,1,,
+    gs:nmbssncb:8892007,Gand-Saint-Pierre,51.036,3.711,0,gs:nmbssncb:S8892007,
+    gs:nmbssncb:8892007_8,Gand-Saint-Pierre,51.036,3.711,0,gs:nmbssncb:S8892007,8
+    gs:nmbssncb:8892007_9,Gand-Saint-Pierre,51.036,3.711,0,gs:nmbssncb:S8892007,9
+    nmbssncb:s-bruxellesmidi,Bruxelles-Midi,50.836,4.337,1,,
+    gs:nmbssncb:8814001,Bruxelles-Midi,50.836,4.337,0,nmbssncb:s-bruxellesmidi,`,
+  'routes.txt': `
+    route_id,route_short_name,route_long_name,route_type
+    R1,IC,Gand-Saint-Pierre -- Bruxelles-Midi,2`,
+  'trips.txt': `
+    trip_id,route_id,service_id,trip_headsign
+    T1,R1,S1,Bruxelles-Midi`,
+  'stop_times.txt': `
+    trip_id,stop_id,stop_sequence,arrival_time,departure_time
+    T1,gs:nmbssncb:8892007_8,1,08:04:00,08:04:00
+    T1,gs:nmbssncb:8814001,2,08:33:00,08:33:00`,
+  'transfers.txt': `
+    from_stop_id,to_stop_id,transfer_type,min_transfer_time
+    gs:nmbssncb:8892007,gs:nmbssncb:8892007,2,300`,
+};
+const railStations = await parseRailStations(
+  '008892007,Gent-Sint-Pieters,Gand-Saint-Pierre,,Ghent-Sint-Pieters',
+  '008814001,Brussel-Zuid/Bruxelles-Midi,Bruxelles-Midi,Brussel-Zuid',
+);
+const timetable = await importGtfs({ nmbs }, { railStations });
+
+describe('the NMBS timetable', () => {
+  it.each(LANGUAGES)('names a Flemish station in Dutch for a rider who reads %s', (language) => {
+    expect(getStopName(getStopById(timetable, 'nmbs:S8892007'), language)).toBe('Gent-Sint-Pieters');
+  });
+
+  it("has a station's translations as aliases", () => {
+    expect(getStopById(timetable, 'nmbs:S8892007').aliases).toEqual([
+      { language: 'fr', name: 'Gand-Saint-Pierre' },
+      { language: 'en', name: 'Ghent-Sint-Pieters' },
+    ]);
+  });
+
+  it("names a station without a code after its platform's code", () => {
+    expect(getGroupOf(timetable, 'nmbs:8814001').nameNl).toBe('Brussel-Zuid');
+  });
+
+  it('has a bilingual headsign for a train to Brussels', () => {
+    expect(describeTrip(timetable, 'nmbs:T1')).toMatchObject({
+      headsign: 'Bruxelles-Midi / Brussel-Zuid',
+      headsignNl: 'Brussel-Zuid',
+      headsignFr: 'Bruxelles-Midi',
+    });
+  });
+
+  it("has local names in a route's long name", () => {
+    expect(timetable.routes.getRoute(0).longName).toBe('Gent-Sint-Pieters - Bruxelles-Midi / Brussel-Zuid');
+  });
+
+  it("applies a station's transfer time between its platforms", () => {
+    const fromStopIndex = getStopIndex(timetable, 'nmbs:8892007_8');
+    const toStopIndex = getStopIndex(timetable, 'nmbs:8892007_9');
+
+    expect(timetable.findMinTransferSec(fromStopIndex, toStopIndex)).toBe(300);
+  });
+
+  it("keeps the feed's names without the station list", async () => {
+    expect(getStopById(await importGtfs({ nmbs }), 'nmbs:S8892007').localName).toBe('Gand-Saint-Pierre');
+  });
+});

@@ -1,0 +1,45 @@
+import type { Stop } from '@transit/core';
+import { formatGtfsTime } from '../../src/timetable/gtfsTime';
+import { UnknownIdError } from '../../src/timetable/queryErrors';
+import type { Timetable } from '../../src/timetable/timetable';
+
+export function getStopIndex({ stops }: Timetable, stopId: string): number {
+  const stopIndex = stops.findIndex(stopId);
+  if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
+  return stopIndex;
+}
+
+export function getStopById(timetable: Timetable, stopId: string): Stop {
+  return timetable.stops.getStop(getStopIndex(timetable, stopId));
+}
+
+export function getGroupOf(timetable: Timetable, memberId: string): Stop {
+  return timetable.stops.getStop(timetable.stops.getGroupIndex(getStopIndex(timetable, memberId)));
+}
+
+export function describeTrip({ trips, patterns, calendar }: Timetable, tripId: string) {
+  const tripIndex = trips.findIndex(tripId);
+  if (tripIndex === undefined) throw new UnknownIdError('trip', tripId);
+  const patternIndex = trips.getPatternIndex(tripIndex);
+  const positions = [...Array(patterns.getStopCount(patternIndex)).keys()];
+  const serviceDays = calendar.days.filter((serviceDay) => trips.isActive(tripIndex, serviceDay));
+  return {
+    ...trips.getHeadsigns(tripIndex),
+    shortName: trips.getShortName(tripIndex),
+    wheelchairAccess: trips.getWheelchairAccess(tripIndex),
+    serviceDates: serviceDays.map(({ serviceDate }) => serviceDate),
+    departureTimes: positions.map((position) =>
+      formatGtfsTime(trips.getDepartureTimeSec(tripIndex, position)),
+    ),
+    stopHeadsigns: positions.map((position) => trips.getHeadsigns(tripIndex, position).headsign),
+    canBoard: positions.map((position) => patterns.canBoard(patternIndex, position)),
+    canAlight: positions.map((position) => patterns.canAlight(patternIndex, position)),
+    shape: patterns.findShape(patternIndex),
+    shapeDistancesMeters: positions.map((position) =>
+      Math.round(patterns.getShapeDistanceMeters(patternIndex, position)),
+    ),
+    continuationIds: trips
+      .getContinuationIndexes({ tripIndex, serviceDay: serviceDays[0] })
+      .map((index) => trips.getId(index)),
+  };
+}

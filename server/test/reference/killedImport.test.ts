@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { cp, readdir } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createTestImporter } from '../import/createTestImporter';
+import { startImportCommand } from '../runImportCommand';
+import { getReferencePath } from './referenceData';
+
+const killMoments = fc.sample(
+  fc.record({ step: fc.constantFrom('Reading', 'Building', 'Writing'), delayMs: fc.noBias(fc.nat(60)) }),
+  10,
+);
+
+async function killImport(sourceDirectory: string, snapshotDirectory: string, step: string, delayMs: number) {
+  const child = startImportCommand(sourceDirectory, snapshotDirectory);
+  child.stdout.on('data', async (output) => {
+    if (!String(output).includes(step)) return;
+    await setTimeout(delayMs);
+    child.kill('SIGKILL');
+  });
+  await once(child, 'exit');
+}
+
+it.each(killMoments)('recovers from an import killed $delayMs ms after $step', async ({ step, delayMs }) => {
+  const importer = await createTestImporter({ tec: 'old' });
+  // Copying the base map makes the snapshot slow enough to write for the signal to interrupt it.
+  await cp(getReferencePath('belgium/basemap.pmtiles'), importer.getSourcePath('basemap.pmtiles'));
+  await importer.runImport();
+  await importer.writeArchives({ tec: 'new' });
+
+  await killImport(importer.sourceDirectory, importer.snapshotDirectory, step, delayMs);
+  const linesAfterKill = await importer.loadLineNames();
+  await importer.runImport();
+
+  expect(linesAfterKill).toEqual({ tec: expect.stringMatching(/old|new/) });
+  expect(await importer.loadLineNames()).toEqual({ tec: 'new' });
+  expect(await readdir(importer.snapshotDirectory)).not.toContainEqual(expect.stringContaining('incomplete'));
+});
