@@ -35,15 +35,16 @@ function findNextDeparture(
   return undefined;
 }
 
+/** The fields that differ from row to row come first, so that the others compress as one run. */
 function formatDeparture(timetable: Timetable, { trip, stopTime }: LiveDeparture): Departure {
   return {
+    scheduledTime: formatIsoTime(stopTime.scheduledDepartureSec),
+    delaySec: stopTime.departureDelaySec,
+    status: stopTime.status,
     ...describeTrip(timetable, trip, stopTime),
     stopId: timetable.stops.getId(stopTime.stopIndex),
     stopSequence: stopTime.stopSequence,
     ...getPlatformCodes(timetable, stopTime),
-    status: stopTime.status,
-    scheduledTime: formatIsoTime(stopTime.scheduledDepartureSec),
-    delaySec: stopTime.departureDelaySec,
   };
 }
 

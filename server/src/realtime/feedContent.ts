@@ -42,6 +42,8 @@ export interface TripUpdate {
   shortName?: string;
   /** Applies until the first stop time update. */
   delaySec?: number;
+  /** True when stop sequences can differ from the timetable's. One then counts only where the stop id agrees. */
+  hasOwnSequences?: boolean;
   stopTimeUpdates: StopTimeUpdate[];
 }
 

@@ -4,17 +4,28 @@ import {
   type AreaQuery,
   type BoundingBox,
   type TransitMode,
+  type VehiclePosition,
   type VehiclesResponse,
 } from '@transit/core';
+import { getOrInsert } from '../arrays/getOrInsert';
 import { createLiveResponse, getDownOperatorIds } from '../realtime/liveResponse';
+import type { TripKey } from '../realtime/liveTrips/tripKey';
 import { findTripByIdentity } from '../realtime/liveTrips/tripLookup';
 import type { QueryContext } from '../realtime/queryContext';
-import type { StopIndex } from '../timetable/indexes';
+import type { RouteIndex, StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
-import { findCandidateTrips } from './findCandidateTrips';
+import { findCandidateTrips, type CandidateTrip } from './findCandidateTrips';
 import { formatVehicle } from './formatVehicle';
 import { locateVehicle } from './locateVehicle';
 import { getTripProgress } from './tripProgress';
+
+interface RouteVehicle {
+  routeIndex: RouteIndex;
+  position: VehiclePosition;
+}
+
+/** The requests of one second share a context, and most of them ask for the same few cities. */
+const vehiclesByContext = new WeakMap<QueryContext, Map<TripKey, RouteVehicle | null>>();
 
 function isServedBy(
   { patterns, routes }: Timetable,
@@ -43,20 +54,33 @@ function getDownOperatorIdsInBounds(
   );
 }
 
+function findVehicle(context: QueryContext, { identity }: CandidateTrip): RouteVehicle | null {
+  const trip = findTripByIdentity(context, identity);
+  const location = trip && locateVehicle(context, trip, getTripProgress(context, trip));
+  if (!trip || !location) return null;
+  return { routeIndex: trip.routeIndex, position: formatVehicle(context.timetable, trip, location) };
+}
+
 export function getVehicles(context: QueryContext, query: AreaQuery): VehiclesResponse {
-  const { timetable } = context;
+  const { routes } = context.timetable;
   const { bbox, modes = TRANSIT_MODES } = query;
-  const vehicles = findCandidateTrips(context, bbox, modes).flatMap((identity) => {
-    const trip = findTripByIdentity(context, identity);
-    if (!trip || !modes.includes(timetable.routes.getRoute(trip.routeIndex).mode)) return [];
-    const location = locateVehicle(context, trip, getTripProgress(context, trip));
-    return location && isInBounds(location, bbox) ? { trip, location } : [];
-  });
-  // Vehicles of one route have similar ids, which compress better next to each other.
-  vehicles.sort((first, second) => first.trip.routeIndex - second.trip.routeIndex);
+  const vehiclesByTrip = getOrInsert(
+    vehiclesByContext,
+    context,
+    () => new Map<TripKey, RouteVehicle | null>(),
+  );
+  const vehicles = findCandidateTrips(context, bbox, modes)
+    .map((trip) => getOrInsert(vehiclesByTrip, trip.key, () => findVehicle(context, trip)))
+    .filter((vehicle) => vehicle !== null)
+    .filter(
+      ({ position, routeIndex }) =>
+        isInBounds(position, bbox) && modes.includes(routes.getRoute(routeIndex).mode),
+    )
+    // Vehicles of one route have similar ids, which compress better next to each other.
+    .sort((first, second) => first.routeIndex - second.routeIndex);
   return {
     ...createLiveResponse(context, getDownOperatorIdsInBounds(context, bbox, modes)),
-    vehicles: vehicles.map(({ trip, location }) => formatVehicle(timetable, trip, location)),
-    routes: timetable.routes.getRoutes(vehicles.map(({ trip }) => trip.routeIndex)),
+    vehicles: vehicles.map(({ position }) => position),
+    routes: routes.getRoutes(vehicles.map(({ routeIndex }) => routeIndex)),
   };
 }

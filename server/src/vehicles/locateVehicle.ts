@@ -113,12 +113,13 @@ function locateByTime(path: TripPath | undefined, nowSec: number): VehicleLocati
   return { lat, lon, bearing, timestamp: nowSec, positionSource: 'estimated' };
 }
 
+/** A cancelled trip serves no stops, so it has no vehicle. */
 export function locateVehicle(
   context: QueryContext,
   trip: LiveTrip,
   progress: TripProgress,
 ): VehicleLocation | undefined {
-  if (trip.status === 'cancelled' || isFinished(context, progress)) return undefined;
+  if (progress.servedStopTimes.length < 2 || isFinished(context, progress)) return undefined;
   const path = findTripPath(context.timetable, trip, progress.servedStopTimes);
   if (progress.report) return locateByReport(path, progress, progress.report, context.nowSec);
   return isKnownToRun(context, trip) ? locateByTime(path, context.nowSec) : undefined;

@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { getDepartures } from '../../src/departures/getDepartures';
+import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { parseTestTime } from '../buildFeedContent';
 import { encodeDelay, encodeFeedMessage, TripRelationship } from '../polling/encodeFeedMessage';
@@ -34,5 +36,26 @@ describe('a cancellation from 10:00 that a later feed omits', () => {
     await polling.pollAllAt('10:10');
 
     expect(polling.listDepartures('tec:B')).toBe(expected);
+  });
+});
+
+describe('an alert from 08:00 that a later feed omits', () => {
+  it.each([
+    ['stays when that feed is stale', '08:30', 1],
+    ['ends when that feed is current', '09:59', 0],
+  ])('%s', async (_, feedTime, expectedAlertCount) => {
+    const polling = await startTestPolling();
+    const alert = { headerText: { translation: [{ text: 'Grève', language: 'fr' }] } };
+    polling.respond(TEC_ALERT_FEED, (response) =>
+      response.end(encodeFeedMessage(parseTestTime('08:00'), [{ alert }])),
+    );
+    await polling.pollAllAt('08:00');
+
+    polling.respond(TEC_ALERT_FEED, (response) =>
+      response.end(encodeFeedMessage(parseTestTime(feedTime), [])),
+    );
+    await polling.pollAllAt('10:00');
+
+    expect(getDepartures(polling.service.getContext(), 'tec:B').alerts).toHaveLength(expectedAlertCount);
   });
 });

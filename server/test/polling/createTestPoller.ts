@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { createFeedApis } from '../../src/operators/feedApis';
 import { FeedPoller } from '../../src/realtime/polling/feedPoller';
-import type { FetchLimits } from '../../src/realtime/polling/fetchPages';
+import type { FetchLimits } from '../../src/realtime/polling/pageFetcher';
 import { createSameThreadFeedProcessor } from '../../src/realtime/service/feedProcessor';
 import { RealtimeService } from '../../src/realtime/service/realtimeService';
 import type { Timetable } from '../../src/timetable/timetable';

@@ -26,9 +26,8 @@ function getUpdatedTrain(tripId: string, tripUpdate: transit_realtime.ITripUpdat
   return getTrip(buildFeedContext(timetable, 'nmbs', content, nowSec), tripId);
 }
 
-function getStopTimesAfter(stopTimeUpdate: transit_realtime.TripUpdate.IStopTimeUpdate) {
-  return getUpdatedTrain('nmbs:T1', { trip: { tripId: 'gt:nmbssncb:T1' }, stopTimeUpdate: [stopTimeUpdate] })
-    .stopTimes;
+function getStopTimesAfter(...stopTimeUpdate: transit_realtime.TripUpdate.IStopTimeUpdate[]) {
+  return getUpdatedTrain('nmbs:T1', { trip: { tripId: 'gt:nmbssncb:T1' }, stopTimeUpdate }).stopTimes;
 }
 
 it.each([
@@ -42,6 +41,24 @@ it.each([
   const stopTimes = getStopTimesAfter({ stopId: `gs:nmbssncb:${stopId}`, departure: { delay: 60 } });
 
   expect(stopTimes[0]).toMatchObject({ departureDelaySec: 60, platformCode, scheduledPlatformCode: '10' });
+});
+
+it('changes the platform of an update that also has a sequence', () => {
+  const stopTimes = getStopTimesAfter({ stopSequence: 1, stopId: 'gs:nmbssncb:8892007_11' });
+
+  expect(stopTimes[0].platformCode).toBe('11');
+});
+
+it('matches on the station when an added stop has shifted the sequences', () => {
+  const stopTimes = getStopTimesAfter(
+    { stopSequence: 2, stopId: 'gs:nmbssncb:8895000_1', departure: { time: parseTestTime('10:15') } },
+    { stopSequence: 3, stopId: 'gs:nmbssncb:8813003_3', arrival: { delay: 120 } },
+  );
+
+  expect(stopTimes.slice(1)).toMatchObject([
+    { stopId: 'nmbs:8895000_1', arrivalDelaySec: 0 },
+    { stopId: 'nmbs:8813003_3', arrivalDelaySec: 120 },
+  ]);
 });
 
 it('adds a stop whose platform is unknown without naming one', () => {

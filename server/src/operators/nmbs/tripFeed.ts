@@ -26,6 +26,8 @@ export const NMBS_TRIP_FEED: LiveFeed = {
       ...update,
       // The feed's names are all French. The timetable's headsign, or the last stop, has the local name.
       headsigns: undefined,
+      // An added stop can shift the sequences, and only the stop id shows a platform change.
+      hasOwnSequences: true,
       stopTimeUpdates: update.stopTimeUpdates.map((stop) =>
         resolveUnlistedPlatform(input.timetable.stops, stop),
       ),

@@ -5,20 +5,15 @@ import type { RouteIndex, StopIndex } from '../../timetable/indexes';
 import { getOperatorId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripDescriptor, TripUpdate } from '../feedContent';
-import { getRunningStatus, type LiveStopTime, type LiveTrip } from '../liveTrips/liveTrip';
-import { getScheduledStopTimes, getScheduledTripSummary } from '../liveTrips/scheduledTrip';
+import { getTripStatus, type LiveStopTime, type LiveTrip } from '../liveTrips/liveTrip';
+import { createLiveTrip, getScheduledStopTimes } from '../liveTrips/scheduledTrip';
 import { clampTimes } from './delays';
 import { matchTripIndex } from './matchTrip';
 import { createUnscheduledStopTime } from './unscheduledStops';
 import { updateStopTimes } from './updateStopTimes';
 
 function getRouteIndexesAtGroup({ stops, patterns }: Timetable, stopIndex: StopIndex): Set<RouteIndex> {
-  return new Set(
-    stops
-      .getMemberIndexes(stops.getGroupIndex(stopIndex))
-      .flatMap((memberIndex) => [...patterns.getIndexesAtStop(memberIndex)])
-      .map((patternIndex) => patterns.getRouteIndex(patternIndex)),
-  );
+  return patterns.getRouteIndexesAtStops(stops.getMemberIndexes(stops.getGroupIndex(stopIndex)));
 }
 
 /** Without a known `routeId`, takes the operator's route that serves most of the trip's stops. */
@@ -79,7 +74,7 @@ export function createAddedTrip(
     tripIndex: null,
     serviceDay,
     routeIndex,
-    status: getRunningStatus(stopTimes),
+    status: getTripStatus(stopTimes),
     isDeleted: false,
     overrides: { addedTripId: update.trip.tripId, headsigns, shortName: update.shortName },
     feedTimestampSec,
@@ -103,10 +98,7 @@ export function createDuplicatedTrip(
   const shiftedStopTimes = getScheduledStopTimes(timetable, { tripIndex, serviceDay: shiftedDay });
   const stopTimes = updateStopTimes(timetable.stops, shiftedStopTimes, update, feedTimestampSec);
   return {
-    ...getScheduledTripSummary(timetable, { tripIndex, serviceDay }),
-    status: getRunningStatus(stopTimes),
+    ...createLiveTrip(timetable, { tripIndex, serviceDay }, stopTimes),
     overrides: { addedTripId: duplicate.tripId, headsigns, shortName },
-    feedTimestampSec,
-    stopTimes,
   };
 }

@@ -1,10 +1,10 @@
 import type { Timetable } from '../../timetable/timetable';
 import { buildAlertData, type AlertData } from '../alerts/alertData';
-import type { FeedContent } from '../feedContent';
-import { buildLiveTripTable } from '../liveTrips/buildLiveTripTable';
+import type { FeedContent, TripUpdate } from '../feedContent';
+import { LiveTripTableBuilder } from '../liveTrips/liveTripTableBuilder';
 import type { LiveTripTable } from '../liveTrips/liveTripTable';
 import { applyTripUpdate } from './applyTripUpdate';
-import { extractCancellations } from './extractCancellations';
+import { findCancellation } from './findCancellation';
 import { matchVehicleReports, type VehicleTable } from './matchVehicleReports';
 
 /** One feed's content, resolved against one timetable. A table is absent when it would be empty. */
@@ -21,6 +21,36 @@ export interface AppliedFeed {
   unmatchedTripUpdateCount: number;
 }
 
+type AppliedTripUpdates = Pick<
+  AppliedFeed,
+  'tripTable' | 'cancellationTable' | 'matchedTripUpdateCount' | 'unmatchedTripUpdateCount'
+>;
+
+function applyTripUpdates(
+  timetable: Timetable,
+  tripUpdates: readonly TripUpdate[],
+  timestampSec: number,
+): AppliedTripUpdates {
+  const trips = new LiveTripTableBuilder(timetable);
+  const cancellations = new LiveTripTableBuilder(timetable);
+  let matchedCount = 0;
+  // In reverse, so that the last of several updates for one trip instance counts.
+  for (const update of tripUpdates.toReversed()) {
+    const trip = applyTripUpdate(timetable, update, timestampSec);
+    if (!trip) continue;
+    matchedCount++;
+    trips.addTrip(trip);
+    const cancellation = findCancellation(timetable, trip);
+    if (cancellation) cancellations.addTrip(cancellation);
+  }
+  return {
+    tripTable: trips.build(timestampSec),
+    cancellationTable: cancellations.build(null),
+    matchedTripUpdateCount: matchedCount,
+    unmatchedTripUpdateCount: tripUpdates.length - matchedCount,
+  };
+}
+
 export function applyFeedContent(
   timetable: Timetable,
   content: FeedContent,
@@ -28,18 +58,12 @@ export function applyFeedContent(
 ): AppliedFeed {
   const { tripUpdates, vehicleReports, alerts } = content;
   const timestampSec = Math.min(content.timestampSec ?? receivedAtSec, receivedAtSec);
-  const trips = tripUpdates.flatMap((update) => applyTripUpdate(timetable, update, timestampSec) ?? []);
-  const cancellations = extractCancellations(timetable, trips);
   const vehicleTable = matchVehicleReports(timetable, vehicleReports, timestampSec, receivedAtSec);
   return {
     timestampSec,
-    tripTable: trips.length > 0 ? buildLiveTripTable(timetable, trips, timestampSec) : undefined,
-    cancellationTable:
-      cancellations.length > 0 ? buildLiveTripTable(timetable, cancellations, null) : undefined,
+    ...applyTripUpdates(timetable, tripUpdates, timestampSec),
     vehicleTable: vehicleTable.size > 0 ? vehicleTable : undefined,
     alertTable: alerts.length > 0 ? buildAlertData(timetable, alerts) : undefined,
     hasCoordinates: [...vehicleTable.values()].some(({ coordinate }) => coordinate !== undefined),
-    matchedTripUpdateCount: trips.length,
-    unmatchedTripUpdateCount: tripUpdates.length - trips.length,
   };
 }

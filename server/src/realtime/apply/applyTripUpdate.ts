@@ -1,21 +1,16 @@
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { TripUpdate } from '../feedContent';
-import { getRunningStatus, type LiveTrip } from '../liveTrips/liveTrip';
-import { getScheduledStopTimes, getScheduledTripSummary, isPassengerStop } from '../liveTrips/scheduledTrip';
+import type { LiveTrip } from '../liveTrips/liveTrip';
+import { createLiveTrip, getScheduledStopTimes, isPassengerStop } from '../liveTrips/scheduledTrip';
 import { createAddedTrip, createDuplicatedTrip } from './addedTrips';
 import { matchTripInstance } from './matchTrip';
 import { updateStopTimes } from './updateStopTimes';
 
 function cancelTrip(timetable: Timetable, instance: TripInstance, isDeleted: boolean): LiveTrip {
-  return {
-    ...getScheduledTripSummary(timetable, instance),
-    status: 'cancelled',
-    isDeleted,
-    stopTimes: getScheduledStopTimes(timetable, instance)
-      .filter(isPassengerStop)
-      .map((stopTime) => ({ ...stopTime, status: 'cancelled' })),
-  };
+  const stopTimes = getScheduledStopTimes(timetable, instance).filter(isPassengerStop);
+  for (const stopTime of stopTimes) stopTime.status = 'cancelled';
+  return { ...createLiveTrip(timetable, instance, stopTimes), isDeleted };
 }
 
 function updateTrip(
@@ -31,12 +26,8 @@ function updateTrip(
     update,
     feedTimestampSec,
   );
-  return {
-    ...getScheduledTripSummary(timetable, instance),
-    status: getRunningStatus(stopTimes),
-    overrides: (headsigns ?? shortName) ? { headsigns, shortName } : undefined,
-    stopTimes,
-  };
+  const trip = createLiveTrip(timetable, instance, stopTimes);
+  return (headsigns ?? shortName) ? { ...trip, overrides: { headsigns, shortName } } : trip;
 }
 
 /** Returns nothing when the update matches no trip of the timetable and describes no usable new one. */

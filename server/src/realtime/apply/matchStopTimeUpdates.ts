@@ -1,12 +1,12 @@
 import { findLowerBound } from '../../arrays/binarySearch';
 import type { StopIndex, StopPosition } from '../../timetable/indexes';
 import type { StopTable } from '../../timetable/stopTable';
-import type { StopTimeUpdate } from '../feedContent';
+import type { StopTimeUpdate, TripUpdate } from '../feedContent';
 import type { LiveStopTime } from '../liveTrips/liveTrip';
 
 export interface StopTimeMatch {
   update: StopTimeUpdate;
-  /** The stop that `update.stopId` names, when the timetable has it. */
+  /** The stop that `update.stopId` names; absent when it is unknown or the sequence alone decided. */
   stopIndex: StopIndex | undefined;
   /** Absent when the update names no stop of the trip. */
   position: StopPosition | undefined;
@@ -21,57 +21,52 @@ function findPositionBySequence(
   return stopSequences[position] === stopSequence ? position : undefined;
 }
 
-/**
- * Prefers a stop at or after `startPosition`, because a loop route visits one stop twice, and the exact member
- * stop over another one of its stop group.
- */
-function findPositionByStop(
+/** Returns the positions at which the trip visits the stop's group. A loop route has several. */
+function getVisitPositions(
   stops: StopTable,
   stopTimes: readonly LiveStopTime[],
   stopIndex: StopIndex,
-  startPosition: StopPosition,
-): StopPosition | undefined {
+): StopPosition[] {
+  const groupIndex = stops.getGroupIndex(stopIndex);
   const positions: StopPosition[] = [];
   stopTimes.forEach((stopTime, position) => {
-    if (stops.getGroupIndex(stopTime.stopIndex) === stops.getGroupIndex(stopIndex)) positions.push(position);
+    if (stops.getGroupIndex(stopTime.stopIndex) === groupIndex) positions.push(position);
   });
-  const laterPositions = positions.filter((position) => position >= startPosition);
-  const candidates = laterPositions.length > 0 ? laterPositions : positions;
-  return candidates.find((position) => stopTimes[position].stopIndex === stopIndex) ?? candidates.at(0);
+  return positions;
 }
 
-function namesUnscheduledStop(
-  stops: StopTable,
+/** Prefers a visit at or after `startPosition`, and then the exact member stop over another one of its group. */
+function selectVisit(
   stopTimes: readonly LiveStopTime[],
-  { update, stopIndex, position }: StopTimeMatch,
-): boolean {
-  if (stopIndex === undefined || update.assignedStopId !== undefined) return false;
-  if (position !== undefined && stopTimes[position].stopIndex === stopIndex) return false;
-  const hasTime = (update.arrival?.timeSec ?? update.departure?.timeSec) !== undefined;
-  return hasTime && findPositionByStop(stops, stopTimes, stopIndex, 0) === undefined;
+  visitPositions: readonly StopPosition[],
+  stopIndex: StopIndex,
+  startPosition: StopPosition,
+): StopPosition | undefined {
+  const laterPositions = visitPositions.filter((position) => position >= startPosition);
+  const candidates = laterPositions.length > 0 ? laterPositions : visitPositions;
+  return candidates.find((position) => stopTimes[position].stopIndex === stopIndex) ?? candidates.at(0);
 }
 
 /** Matches by stop sequence, else by stop. `stopTimes` is indexed by StopPosition. */
 export function matchStopTimeUpdates(
   stops: StopTable,
   stopTimes: readonly LiveStopTime[],
-  updates: readonly StopTimeUpdate[],
+  tripUpdate: TripUpdate,
 ): StopTimeMatch[] {
+  const hasOwnSequences = tripUpdate.hasOwnSequences === true || tripUpdate.relationship === 'replacement';
   const stopSequences = stopTimes.map(({ stopSequence }) => stopSequence);
-  const matches = updates.map((update): StopTimeMatch => ({
-    update,
-    stopIndex: update.stopId === undefined ? undefined : stops.findIndex(update.stopId),
-    position: findPositionBySequence(stopSequences, update.stopSequence),
-  }));
-
-  // A producer that inserts a stop renumbers the following ones, so their sequences name other stops.
-  const isRenumbered = matches.some((match) => namesUnscheduledStop(stops, stopTimes, match));
   let startPosition = 0;
-  for (const match of matches) {
-    if (match.stopIndex !== undefined && (match.position === undefined || isRenumbered)) {
-      match.position = findPositionByStop(stops, stopTimes, match.stopIndex, startPosition);
+  return tripUpdate.stopTimeUpdates.map((update) => {
+    let position = findPositionBySequence(stopSequences, update.stopSequence);
+    const stopId = position === undefined || hasOwnSequences ? update.stopId : undefined;
+    const stopIndex = stopId === undefined ? undefined : stops.findIndex(stopId);
+    if (stopIndex !== undefined) {
+      const visitPositions = getVisitPositions(stops, stopTimes, stopIndex);
+      if (position === undefined || !visitPositions.includes(position)) {
+        position = selectVisit(stopTimes, visitPositions, stopIndex, startPosition);
+      }
     }
-    if (match.position !== undefined) startPosition = match.position + 1;
-  }
-  return matches;
+    if (position !== undefined) startPosition = position + 1;
+    return { update, stopIndex, position };
+  });
 }

@@ -24,13 +24,6 @@ function applyPlatformChange(
   stopTime.unlistedPlatformCode = update.platformCode ?? null;
 }
 
-/** The sequences of a replacement trip are its own, not the timetable's. */
-function getStopTimeUpdates({ relationship, stopTimeUpdates }: TripUpdate): StopTimeUpdate[] {
-  return relationship === 'replacement'
-    ? stopTimeUpdates.map((update) => ({ ...update, stopSequence: undefined }))
-    : stopTimeUpdates;
-}
-
 /** Returns the live stop times of a running trip. It modifies `scheduledStopTimes`, indexed by StopPosition. */
 export function updateStopTimes(
   stops: StopTable,
@@ -38,7 +31,7 @@ export function updateStopTimes(
   tripUpdate: TripUpdate,
   feedTimestampSec: number,
 ): LiveStopTime[] {
-  const matches = matchStopTimeUpdates(stops, scheduledStopTimes, getStopTimeUpdates(tripUpdate));
+  const matches = matchStopTimeUpdates(stops, scheduledStopTimes, tripUpdate);
   const unlistedStopUpdate: StopTimeUpdate | undefined =
     tripUpdate.relationship === 'replacement' ? { relationship: 'skipped' } : undefined;
   const updatesByPosition = scheduledStopTimes.map(() => unlistedStopUpdate);

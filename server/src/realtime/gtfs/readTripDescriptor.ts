@@ -1,4 +1,5 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
+import { parseGtfsDate } from '../../timetable/gtfsTime';
 import type { TripDescriptor } from '../feedContent';
 
 /** Converts an id of the operator's feed to a public id. */
@@ -15,9 +16,7 @@ export function readTripDescriptor(
 ): TripDescriptor {
   return {
     tripId: toPublicId(trip.tripId ?? ''),
-    serviceDate: trip.startDate
-      ? trip.startDate.trim().replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
-      : undefined,
+    serviceDate: parseGtfsDate(trip.startDate?.trim() ?? ''),
     startTime: trip.startTime ? trip.startTime.trim().padStart('HH:MM:SS'.length, '0') : undefined,
     routeId: findPublicId(trip.routeId, toPublicId),
   };

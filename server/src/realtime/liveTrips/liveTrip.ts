@@ -74,13 +74,16 @@ export function describeTrip(
   const { trips, routes } = timetable;
   const { tripIndex, overrides } = trip;
   const position = stopTime?.position ?? undefined;
+  const { headsign, headsignNl, headsignFr } =
+    overrides?.headsigns ?? (tripIndex === null ? NO_HEADSIGNS : trips.getHeadsigns(tripIndex, position));
   return {
     tripId: getTripId(timetable, trip),
     serviceDate: trip.serviceDay.serviceDate,
     routeId: routes.getRoute(trip.routeIndex).id,
     tripShortName: overrides?.shortName ?? (tripIndex === null ? null : trips.getShortName(tripIndex)),
-    ...(overrides?.headsigns ??
-      (tripIndex === null ? NO_HEADSIGNS : trips.getHeadsigns(tripIndex, position))),
+    headsign,
+    headsignNl,
+    headsignFr,
   };
 }
 
@@ -98,8 +101,8 @@ export function getPlatformCodes(
   };
 }
 
-/** A trip that serves fewer than two stops takes no rider anywhere. */
-export function getRunningStatus(stopTimes: readonly LiveStopTime[]): Trip['status'] {
-  if (stopTimes.filter(isServed).length < 2) return 'cancelled';
+/** A trip whose skipped stops leave fewer than two takes no rider anywhere. */
+export function getTripStatus(stopTimes: readonly LiveStopTime[]): Trip['status'] {
+  if (stopTimes.filter(isServed).length < Math.min(2, stopTimes.length)) return 'cancelled';
   return stopTimes.some(({ status }) => status === 'live') ? 'live' : 'scheduled';
 }

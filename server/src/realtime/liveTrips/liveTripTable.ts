@@ -102,5 +102,5 @@ export function readLiveTrip(timetable: Timetable, table: LiveTripTable, tripRow
   for (let row = stopTimeStarts[tripRow]; row < stopTimeStarts[tripRow + 1]; row++) {
     stopTimes.push(readStopTime(table, row));
   }
-  return { ...readTripSummary(timetable, table, tripRow), stopTimes };
+  return Object.assign(readTripSummary(timetable, table, tripRow), { stopTimes });
 }

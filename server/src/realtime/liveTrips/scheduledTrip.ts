@@ -3,7 +3,7 @@ import type { StopPosition, TripIndex } from '../../timetable/indexes';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
-import type { LiveStopTime, TripSummary } from './liveTrip';
+import { getTripStatus, type LiveStopTime, type LiveTrip, type TripSummary } from './liveTrip';
 
 /** Epoch seconds; both ends are inclusive. */
 export interface TimeRange {
@@ -28,6 +28,18 @@ export function getScheduledTripSummary(
     overrides: undefined,
     feedTimestampSec: null,
   };
+}
+
+/** Returns the trip instance with the given stop times, and the status that follows from them. */
+export function createLiveTrip(
+  timetable: Timetable,
+  instance: TripInstance,
+  stopTimes: LiveStopTime[],
+): LiveTrip {
+  return Object.assign(getScheduledTripSummary(timetable, instance), {
+    status: getTripStatus(stopTimes),
+    stopTimes,
+  });
 }
 
 export function getScheduledStopTime(

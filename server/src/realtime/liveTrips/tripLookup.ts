@@ -3,12 +3,7 @@ import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { LiveTrip } from './liveTrip';
 import { countTripRows, readLiveTrip, type LiveTripTable } from './liveTripTable';
-import {
-  findTripInstance,
-  getScheduledStopTimes,
-  getScheduledTripSummary,
-  isPassengerStop,
-} from './scheduledTrip';
+import { findTripInstance, getScheduledStopTimes, createLiveTrip, isPassengerStop } from './scheduledTrip';
 import { getTripKey, type TripIdentity } from './tripKey';
 
 /** The part of a realtime state that planner workers receive. */
@@ -40,11 +35,10 @@ function findUpdatedTrip({ timetable, realtime }: TripContext, identity: TripIde
 
 /** The result can be a deleted trip. */
 export function getLiveTrip(context: TripContext, instance: TripInstance): LiveTrip {
+  const { timetable } = context;
   return (
-    findUpdatedTrip(context, instance) ?? {
-      ...getScheduledTripSummary(context.timetable, instance),
-      stopTimes: getScheduledStopTimes(context.timetable, instance).filter(isPassengerStop),
-    }
+    findUpdatedTrip(context, instance) ??
+    createLiveTrip(timetable, instance, getScheduledStopTimes(timetable, instance).filter(isPassengerStop))
   );
 }
 

@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { parseTestTime } from '../../../test/buildFeedContent';
 import { buildTimetable } from '../../../test/buildTimetable';
 import { encodeFeedMessage } from '../../../test/polling/encodeFeedMessage';
@@ -82,17 +82,36 @@ describe("with De Lijn's key", () => {
   });
 });
 
-describe('status and counters', () => {
+describe('starting and stopping', () => {
   it('polls every feed on starting', async () => {
-    const polling = await startTestPolling();
+    const { poller, service } = await startTestPolling();
+    onTestFinished(() => poller.stop());
 
-    polling.poller.start();
-    await polling.poller.stop();
+    poller.start();
 
-    const { feedStatuses } = polling.service.getContext().realtime;
-    expect(new Set(feedStatuses.map(({ status }) => status))).toEqual(new Set(['up']));
+    await expect
+      .poll(() => new Set(service.getContext().realtime.feedStatuses.map(({ status }) => status)), {
+        timeout: 30_000,
+      })
+      .toEqual(new Set(['up']));
   });
 
+  it('abandons a request that is unanswered on stopping', async () => {
+    const polling = await startTestPolling();
+    polling.respond(TEC_TRIP_FEED, () => {});
+    polling.poller.start();
+
+    await polling.poller.stop();
+
+    expect(polling.poller.getCounters().requests).toContainEqual({
+      endpointId: 'tec.tripUpdates',
+      outcome: 'aborted',
+      count: 1,
+    });
+  });
+});
+
+describe('status and counters', () => {
   it('ages a feed between polls', async () => {
     const polling = await startTestPolling();
     await polling.pollAllAt('10:00');

@@ -2,7 +2,7 @@ import { getEpochSec, type Clock } from '@transit/core';
 import type { BaseLogger } from 'pino';
 import type { FeedApi } from '../liveFeed';
 import type { RealtimeService } from '../service/realtimeService';
-import { DEFAULT_FETCH_LIMITS, fetchPages, type FetchLimits } from './fetchPages';
+import { DEFAULT_FETCH_LIMITS, PageFetcher, type FetchLimits } from './pageFetcher';
 import { getErrorCode, PollError } from './pollError';
 import { PollSchedule, type PollTarget } from './pollSchedule';
 import { PollStatistics, type RequestCount } from './pollStatistics';
@@ -28,6 +28,7 @@ export class FeedPoller {
   private readonly schedules: PollSchedule[];
   private readonly statistics: PollStatistics;
   private readonly runningPolls = new Map<PollTarget, Promise<void>>();
+  private readonly activeFetchers = new Set<PageFetcher>();
   private service: RealtimeService | undefined;
   private timer: NodeJS.Timeout | undefined;
 
@@ -49,8 +50,10 @@ export class FeedPoller {
     void this.pollDue();
   }
 
+  /** Does not wait for a feed that is slow to answer. */
   async stop(): Promise<void> {
     clearInterval(this.timer);
+    for (const fetcher of this.activeFetchers) fetcher.abort(new PollError('aborted', 'Polling was stopped'));
     await Promise.all(this.runningPolls.values());
   }
 
@@ -97,23 +100,23 @@ export class FeedPoller {
   private async pollTarget(schedule: PollSchedule, target: PollTarget): Promise<void> {
     const { feed, endpoint } = target;
     const limits = { ...DEFAULT_FETCH_LIMITS, ...this.options.limits };
-    let requestCount = 0;
+    const fetcher = new PageFetcher(schedule.api, limits, () => schedule.consumeQuota(this.getNowSec()));
+    this.activeFetchers.add(fetcher);
     try {
-      const pages = await fetchPages(schedule.api, endpoint, limits, () => {
-        schedule.consumeQuota(this.getNowSec());
-        requestCount++;
-      });
+      const pages = await fetcher.fetchPages(endpoint);
       // The service is read after the fetch, during which a snapshot switch can have replaced it.
       const outcome = await this.service?.applyBody(feed, endpoint, pages);
       schedule.recordSuccess(target, pages.length);
-      if (outcome) this.statistics.recordSuccess(endpoint.id, outcome, requestCount);
+      if (outcome) this.statistics.recordSuccess(endpoint.id, outcome, fetcher.requestCount);
     } catch (error) {
       const pollError =
         error instanceof PollError
           ? error
           : new PollError('invalidBody', `Decoding failed with ${getErrorCode(error)}`);
       schedule.recordFailure(target, pollError, this.getNowSec());
-      this.statistics.recordFailure(endpoint.id, pollError, requestCount);
+      this.statistics.recordFailure(endpoint.id, pollError, fetcher.requestCount);
+    } finally {
+      this.activeFetchers.delete(fetcher);
     }
   }
 

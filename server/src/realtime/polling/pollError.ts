@@ -6,7 +6,8 @@ export type PollFault =
   | 'httpError'
   | 'oversizedBody'
   | 'invalidBody'
-  | 'quotaExhausted';
+  | 'quotaExhausted'
+  | 'aborted';
 
 /** The message is logged, so it never holds a URL, a key or any part of a body. */
 export class PollError extends Error {

@@ -16,9 +16,10 @@ export function hasSamePages(body: FeedBody | undefined, pages: readonly Uint8Ar
   );
 }
 
-/** A cache can serve an older body than the last one. A stale body must not withdraw a known cancellation. */
+/** A cache can serve an older body than the last one. A stale body must not end an alert or cancellation. */
 export function isOutdated(candidate: AppliedFeed, accepted: AppliedFeed, nowSec: number): boolean {
   if (candidate.timestampSec < accepted.timestampSec) return true;
+  if (accepted.alertTable) return isStale(candidate.timestampSec, nowSec, 'alerts');
   return accepted.cancellationTable !== undefined && isStale(candidate.timestampSec, nowSec);
 }
 

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../arrays/getOrInsert';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
 import type { Timetable } from '../../timetable/timetable';
 import { getScheduledTimeRange, type TimeRange } from '../liveTrips/scheduledTrip';
@@ -50,8 +51,6 @@ export class ServiceHours {
   }
 
   private getTimeRanges(serviceDay: ServiceDay): Map<string, TimeRange> {
-    const ranges = this.rangesByDay.get(serviceDay) ?? getOperatorTimeRanges(this.timetable, serviceDay);
-    this.rangesByDay.set(serviceDay, ranges);
-    return ranges;
+    return getOrInsert(this.rangesByDay, serviceDay, () => getOperatorTimeRanges(this.timetable, serviceDay));
   }
 }

@@ -2,7 +2,7 @@ import { groupIndexesByKey } from '../../arrays/groupIndexesByKey';
 import { createStarts, NO_INDEX } from '../../arrays/indexLists';
 import type { Timetable } from '../../timetable/timetable';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG } from '../../timetable/timetableData';
-import type { LiveStopTime, LiveTrip } from './liveTrip';
+import type { LiveStopTime, LiveTrip, TripSummary } from './liveTrip';
 import {
   HAS_ARRIVAL_DELAY_FLAG,
   HAS_DEPARTURE_DELAY_FLAG,
@@ -12,9 +12,9 @@ import {
   type StopTimeColumns,
   type TripColumns,
 } from './liveTripTable';
-import { getTripKey } from './tripKey';
+import { getTripKey, type TripKey } from './tripKey';
 
-function buildTripColumns(trips: readonly LiveTrip[]): TripColumns {
+function buildTripColumns(trips: readonly TripSummary[], stopTimeCounts: readonly number[]): TripColumns {
   return {
     tripIndexes: Int32Array.from(trips, ({ tripIndex }) => tripIndex ?? NO_INDEX),
     dayIndexes: Int32Array.from(trips, ({ serviceDay }) => serviceDay.dayIndex),
@@ -22,7 +22,7 @@ function buildTripColumns(trips: readonly LiveTrip[]): TripColumns {
     statusCodes: Uint8Array.from(trips, ({ status }) => TRIP_STATUSES.indexOf(status)),
     deletedFlags: Uint8Array.from(trips, ({ isDeleted }) => Number(isDeleted)),
     overrides: new Map(trips.flatMap(({ overrides }, row) => (overrides ? [[row, overrides]] : []))),
-    stopTimeStarts: createStarts(trips.map(({ stopTimes }) => stopTimes.length)),
+    stopTimeStarts: createStarts(stopTimeCounts),
   };
 }
 
@@ -40,6 +40,18 @@ function allocateStopTimeColumns(rowCount: number): StopTimeColumns {
     departuresSec: new Uint32Array(rowCount),
     unlistedPlatformCodes: new Map(),
   };
+}
+
+function resizeStopTimeColumns(
+  { unlistedPlatformCodes, ...arrays }: StopTimeColumns,
+  rowCount: number,
+): StopTimeColumns {
+  const resized = allocateStopTimeColumns(rowCount);
+  resized.unlistedPlatformCodes = unlistedPlatformCodes;
+  for (const name of Object.keys(arrays) as (keyof typeof arrays)[]) {
+    resized[name].set(arrays[name].subarray(0, rowCount));
+  }
+  return resized;
 }
 
 function writeStopTime(columns: StopTimeColumns, row: number, stopTime: LiveStopTime): void {
@@ -61,28 +73,43 @@ function writeStopTime(columns: StopTimeColumns, row: number, stopTime: LiveStop
     columns.unlistedPlatformCodes.set(row, stopTime.unlistedPlatformCode);
 }
 
-/** When `updatedTrips` holds a trip instance twice, the last one counts. */
-export function buildLiveTripTable(
-  timetable: Timetable,
-  updatedTrips: readonly LiveTrip[],
-  feedTimestampSec: number | null,
-): LiveTripTable {
-  const tripsByKey = new Map(updatedTrips.map((trip) => [getTripKey(timetable, trip), trip]));
-  const distinctTrips = [...tripsByKey.values()];
-  const trips = buildTripColumns(distinctTrips);
-  const stopTimes = allocateStopTimeColumns(trips.stopTimeStarts[distinctTrips.length]);
-  let row = 0;
-  for (const trip of distinctTrips) {
-    for (const stopTime of trip.stopTimes) writeStopTime(stopTimes, row++, stopTime);
+/** Stores each trip's stop times as it is added, so that their objects are short-lived. */
+export class LiveTripTableBuilder {
+  private readonly tripRowsByKey = new Map<TripKey, number>();
+  private readonly trips: TripSummary[] = [];
+  private readonly stopTimeCounts: number[] = [];
+  private stopTimes = allocateStopTimeColumns(0);
+  private stopTimeRowCount = 0;
+
+  constructor(private readonly timetable: Timetable) {}
+
+  /** Ignores a trip instance that was added before. */
+  addTrip({ stopTimes, ...trip }: LiveTrip): void {
+    const key = getTripKey(this.timetable, trip);
+    if (this.tripRowsByKey.has(key)) return;
+    this.tripRowsByKey.set(key, this.trips.length);
+    this.trips.push(trip);
+    this.stopTimeCounts.push(stopTimes.length);
+
+    const requiredRowCount = this.stopTimeRowCount + stopTimes.length;
+    if (requiredRowCount > this.stopTimes.flags.length) {
+      this.stopTimes = resizeStopTimeColumns(this.stopTimes, 2 * requiredRowCount);
+    }
+    for (const stopTime of stopTimes) writeStopTime(this.stopTimes, this.stopTimeRowCount++, stopTime);
   }
-  const groupIndexes = stopTimes.scheduledStopIndexes.map((stopIndex) =>
-    timetable.stops.getGroupIndex(stopIndex),
-  );
-  return {
-    feedTimestampSec,
-    tripRowsByKey: new Map([...tripsByKey.keys()].map((key, tripRow) => [key, tripRow])),
-    trips,
-    stopTimes,
-    stopTimeRowsByGroup: groupIndexesByKey(groupIndexes, timetable.stops.count),
-  };
+
+  /** Returns nothing when no trip was added. */
+  build(feedTimestampSec: number | null): LiveTripTable | undefined {
+    if (this.trips.length === 0) return undefined;
+    const { stops } = this.timetable;
+    const stopTimes = resizeStopTimeColumns(this.stopTimes, this.stopTimeRowCount);
+    const groupIndexes = stopTimes.scheduledStopIndexes.map((stopIndex) => stops.getGroupIndex(stopIndex));
+    return {
+      feedTimestampSec,
+      tripRowsByKey: this.tripRowsByKey,
+      trips: buildTripColumns(this.trips, this.stopTimeCounts),
+      stopTimes,
+      stopTimeRowsByGroup: groupIndexesByKey(groupIndexes, stops.count),
+    };
+  }
 }
