@@ -28,6 +28,15 @@ describe('messages', () => {
     expect(decodeEntity({ isDeleted: true, tripUpdate: { trip } }).tripUpdates).toEqual([]);
   });
 
+  it('reads the other entities when one trip update lacks its trip', () => {
+    // Field 2 (entity), holding an empty field 3 (trip_update).
+    const incompleteEntity = Uint8Array.of(0x12, 0x02, 0x1a, 0x00);
+
+    const page = Buffer.concat([incompleteEntity, encodeFeedMessage(1000, [{ tripUpdate: { trip } }])]);
+
+    expect(decodePage(page).tripUpdates).toMatchObject([{ trip: { tripId: 'tec:T1' } }]);
+  });
+
   it('rejects a differential feed', () => {
     const header = { gtfsRealtimeVersion: '2.0', incrementality: FeedHeader.Incrementality.DIFFERENTIAL };
 

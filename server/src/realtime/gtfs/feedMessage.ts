@@ -1,13 +1,21 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
-import protobuf from 'protobufjs/minimal.js';
+import protobuf from 'protobufjs';
 import type { FeedBodies } from '../liveFeed';
 
 const { FeedEntity, FeedHeader } = bindings.transit_realtime;
 
-/** The protobuf tags of `FeedMessage.header` and `FeedMessage.entity`. */
-const HEADER_TAG = 0x0a;
-const ENTITY_TAG = 0x12;
-const WIRE_TYPE_MASK = 0b111;
+/** A FeedMessage whose parts remain encoded. */
+const ENVELOPE_TYPE = protobuf
+  .parse('syntax = "proto2"; message FeedMessage { required bytes header = 1; repeated bytes entity = 2; }')
+  .root.lookupType('FeedMessage');
+
+/** The bindings reject an entity that lacks its id. An entity's own id overrides this prefix. */
+const EMPTY_ID_PREFIX = FeedEntity.encode({ id: '' }).finish();
+
+interface Envelope {
+  header: Uint8Array;
+  entity: Uint8Array[];
+}
 
 interface FeedMessage {
   timestampSec: number | undefined;
@@ -28,10 +36,20 @@ export function findEpochSec(time: transit_realtime.IFeedHeader['timestamp']): n
   return (typeof time === 'number' ? time : time?.toNumber()) || undefined;
 }
 
+/** Returns nothing for an entity that lacks a required field, so that the others still apply. */
+function decodeEntity(encodedEntity: Uint8Array): transit_realtime.FeedEntity | undefined {
+  try {
+    return FeedEntity.decode(Buffer.concat([EMPTY_ID_PREFIX, encodedEntity]));
+  } catch (error) {
+    if (error instanceof protobuf.util.ProtocolError) return undefined;
+    throw error;
+  }
+}
+
 function* decodeEntities(encodedEntities: readonly Uint8Array[]): Generator<transit_realtime.FeedEntity> {
   for (const encodedEntity of encodedEntities) {
-    const entity = FeedEntity.decode(encodedEntity);
-    if (!entity.isDeleted) yield entity;
+    const entity = decodeEntity(encodedEntity);
+    if (entity && !entity.isDeleted) yield entity;
   }
 }
 
@@ -41,18 +59,10 @@ function* decodeEntities(encodedEntities: readonly Uint8Array[]): Generator<tran
  */
 export function decodeFeedMessage(bodies: FeedBodies): FeedMessage {
   const [body] = bodies.values();
-  const reader = protobuf.Reader.create(body.pages[0]);
-  const encodedEntities: Uint8Array[] = [];
-  let header: transit_realtime.FeedHeader | undefined;
-  while (reader.pos < reader.len) {
-    const tag = reader.uint32();
-    if (tag === HEADER_TAG) header = FeedHeader.decode(reader.bytes());
-    else if (tag === ENTITY_TAG) encodedEntities.push(reader.bytes());
-    else reader.skipType(tag & WIRE_TYPE_MASK);
-  }
-  if (!header) throw new Error('The body has no FeedMessage.header');
+  const envelope = ENVELOPE_TYPE.toObject(ENVELOPE_TYPE.decode(body.pages[0]), { arrays: true }) as Envelope;
+  const header = FeedHeader.decode(envelope.header);
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new Error('header.incrementality is DIFFERENTIAL, expected FULL_DATASET');
   }
-  return { timestampSec: findEpochSec(header.timestamp), entities: decodeEntities(encodedEntities) };
+  return { timestampSec: findEpochSec(header.timestamp), entities: decodeEntities(envelope.entity) };
 }
