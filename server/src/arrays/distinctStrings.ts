@@ -7,7 +7,9 @@ export class DistinctStrings {
   add(value: string): number {
     const storedIndex = this.indexByValue.get(value);
     if (storedIndex !== undefined) return storedIndex;
-    this.indexByValue.set(value, this.values.length);
-    return this.values.push(value) - 1;
+    // V8 keeps a whole text alive for as long as a substring of it; a copy does not.
+    const copy = structuredClone(value);
+    this.indexByValue.set(copy, this.values.length);
+    return this.values.push(copy) - 1;
   }
 }

@@ -2,6 +2,7 @@ import { mkdir, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createTestImporter } from '../../test/import/createTestImporter';
+import { createGtfsFiles, writeZipArchive } from '../../test/import/gtfsFiles';
 
 /** Returns an importer whose current snapshot has the lines `delijn: 'old'` and `tec: 'old'`. */
 async function createImporterWithSnapshot() {
@@ -86,6 +87,29 @@ describe('importSources', () => {
     await importer.runImport();
 
     expect(await importer.loadLineNames()).toEqual({ delijn: 'new', tec: 'old' });
+  });
+
+  it.each(['rail-stations.csv', 'streets.osm.pbf', 'basemap.pmtiles'])(
+    'rejects an empty %s',
+    async (fileName) => {
+      const importer = await createTestImporter({ tec: '1' });
+      await writeFile(importer.getSourcePath(fileName), '');
+
+      const { rejections } = await importer.runImport();
+
+      expect(rejections).toEqual([expect.stringContaining(`${fileName} is rejected`)]);
+    },
+  );
+
+  it('rejects an archive that has expired before the last good one', async () => {
+    const importer = await createImporterWithSnapshot();
+    const files = createGtfsFiles({ 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260101,1' });
+    await writeZipArchive(importer.getSourcePath('gtfs/tec.zip'), files);
+
+    expect(await importer.runImport()).toMatchObject({
+      isNewSnapshot: false,
+      rejections: [expect.stringContaining('gtfs/tec.zip is rejected: it expired on 2026-01-01')],
+    });
   });
 
   it('keeps an operator whose archive has disappeared', async () => {

@@ -1,4 +1,3 @@
-import type { Coordinate } from '@transit/core';
 import { DistinctStrings } from '../../arrays/distinctStrings';
 import { createIdTable } from '../../arrays/idTable';
 import { createIndexLists, NO_INDEX } from '../../arrays/indexLists';
@@ -7,24 +6,24 @@ import type { StopNameRecord } from '../../timetable/stopTable';
 import type { StopData } from '../../timetable/timetableData';
 import { getRepresentativeMembers } from '../stopGroups/describeGroup';
 import { groupStops } from '../stopGroups/groupStops';
-import type { LabelledLocation, MemberStop, StopGroup } from '../stopGroups/memberStop';
+import type { MemberStop, StopGroup } from '../stopGroups/memberStop';
 import { createPointIndex } from '../stopGroups/pointIndex';
-import { createMemberStops } from './memberStops';
+import { createMemberStops, type MunicipalityFinder } from './memberStops';
 import { findNextStopIndexes } from './nextStops';
 import type { MergedFeed } from './operatorFeed';
 
-export type MunicipalityFinder = (coordinate: Coordinate) => string | null;
-
-type StopEntry = Omit<MemberStop, 'stopIndex' | 'station'> & Partial<Pick<StopGroup, 'members'>>;
+type StopEntry = Omit<MemberStop, 'stopIndex' | 'operatorId' | 'station'> &
+  Partial<Pick<StopGroup, 'members'>>;
 
 const UNKNOWN_WHEELCHAIR_CODE = 0;
 
-function createGroupEntry(group: StopGroup): StopEntry {
+function createGroupEntry(group: StopGroup, findMunicipality: MunicipalityFinder): StopEntry {
   const members = getRepresentativeMembers(group.members);
   const { wheelchairCode } = members[0];
   const isWheelchairCodeShared = members.every((member) => member.wheelchairCode === wheelchairCode);
   return {
     ...group,
+    municipality: findMunicipality(group),
     wheelchairCode: isWheelchairCodeShared ? wheelchairCode : UNKNOWN_WHEELCHAIR_CODE,
     modeMask: members.reduce((mask, member) => mask | member.modeMask, 0),
     dailyStopTimeCount: members.reduce((count, member) => count + member.dailyStopTimeCount, 0),
@@ -39,22 +38,21 @@ function createGroupIndexes(entries: readonly StopEntry[]): Int32Array {
   return groupIndexes;
 }
 
-function createNameRecord(location: LabelledLocation, findMunicipality: MunicipalityFinder): StopNameRecord {
-  const { localName, nameNl, nameFr, aliases } = location.label;
-  return { localName, nameNl, nameFr, nameEn: null, aliases, municipality: findMunicipality(location) };
+function createNameRecord({ label, municipality }: StopEntry): StopNameRecord {
+  const { localName, nameNl, nameFr, aliases } = label;
+  return { localName, nameNl, nameFr, nameEn: null, aliases, municipality };
 }
 
 /** The member stops of all feeds come first, in feed order, and the stop groups follow them. */
 export function buildStopData(feeds: readonly MergedFeed[], findMunicipality: MunicipalityFinder): StopData {
-  const memberStops = feeds.flatMap(createMemberStops);
-  const entries: StopEntry[] = [...memberStops, ...groupStops(memberStops).map(createGroupEntry)];
+  const memberStops = feeds.flatMap((feed) => createMemberStops(feed, findMunicipality));
+  const groups = groupStops(memberStops).map((group) => createGroupEntry(group, findMunicipality));
+  const entries: StopEntry[] = [...memberStops, ...groups];
   const groupIndexes = createGroupIndexes(entries);
   const nextStopIndexes = new Int32Array(entries.length).fill(NO_INDEX);
   nextStopIndexes.set(feeds.flatMap((feed) => findNextStopIndexes(feed, groupIndexes)));
   const names = new DistinctStrings();
-  const nameIndexes = Int32Array.from(entries, (entry) =>
-    names.add(JSON.stringify(createNameRecord(entry, findMunicipality))),
-  );
+  const nameIndexes = Int32Array.from(entries, (entry) => names.add(JSON.stringify(createNameRecord(entry))));
   return {
     ids: createIdTable(entries.map(({ id }) => id)),
     lats: Float64Array.from(entries, ({ lat }) => lat),

@@ -4,10 +4,11 @@ import type { CalendarData, OperatorDataset, TimetableData } from '../../timetab
 import { getServicePeriod } from '../gtfs/feedStatistics';
 import { buildPatternData } from './buildPatternData';
 import { buildShapeData } from './buildShapeData';
-import { buildStopData, type MunicipalityFinder } from './buildStopData';
+import { buildStopData } from './buildStopData';
 import { buildTransferRuleData } from './buildTransferRuleData';
 import { buildTripData } from './buildTripData';
 import { HeadsignCollector } from './headsignCollector';
+import type { MunicipalityFinder } from './memberStops';
 import { assignIndexRanges, type OperatorFeed } from './operatorFeed';
 
 /** The GTFS default for `route_color`. */

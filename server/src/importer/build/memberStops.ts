@@ -1,8 +1,11 @@
-import { getModeMask } from '../../timetable/stopTable';
+import type { Coordinate } from '@transit/core';
 import { formatPublicId } from '../../timetable/publicId';
+import { getModeMask } from '../../timetable/stopTable';
 import { countTripInstances, countTripsByDate } from '../gtfs/feedStatistics';
 import type { MemberStop, Station } from '../stopGroups/memberStop';
 import type { MergedFeed } from './operatorFeed';
+
+export type MunicipalityFinder = (coordinate: Coordinate) => string | null;
 
 function createStations(feed: MergedFeed): Station[] {
   // A railway's station remains one while only replacement buses serve it.
@@ -29,7 +32,7 @@ function addServiceLevels(feed: MergedFeed, members: readonly MemberStop[]): voi
   }
 }
 
-export function createMemberStops(feed: MergedFeed): MemberStop[] {
+export function createMemberStops(feed: MergedFeed, findMunicipality: MunicipalityFinder): MemberStop[] {
   const stations = createStations(feed);
   const members = feed.stops.map(({ id, lat, lon, stationIndex, wheelchairCode }, stopIndex) => ({
     id: formatPublicId(feed.operatorId, id),
@@ -38,6 +41,7 @@ export function createMemberStops(feed: MergedFeed): MemberStop[] {
     lon,
     stopIndex: feed.firstStopIndex + stopIndex,
     operatorId: feed.operatorId,
+    municipality: findMunicipality({ lat, lon }),
     station: stations[stationIndex],
     wheelchairCode,
     modeMask: 0,

@@ -23,7 +23,7 @@ function createLineLengthError(file: InputFile, lineNumber: number): InputError 
 
 function createBlock(file: InputFile, bytes: Buffer, firstLineNumber: number): TextBlock {
   if (!isUtf8(bytes)) throw new InputError(`${file.name} is not encoded in UTF-8`);
-  const text = textDecoder.decode(bytes).replace(/\r\n?/g, '\n');
+  const text = textDecoder.decode(bytes).replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   let lineCount = 0;
   for (let lineStart = 0; lineStart < text.length; lineCount++) {
     const lineEnd = text.indexOf('\n', lineStart);

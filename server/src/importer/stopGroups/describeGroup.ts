@@ -23,12 +23,20 @@ function getCentroid(members: readonly MemberStop[]): Coordinate {
   return { lat: getMean('lat'), lon: getMean('lon') };
 }
 
-/** Prefers a name in both official languages, then the name of the busiest member. */
+/** An operator can translate the names of another region: De Lijn writes Luik where TEC writes Liège. */
+function hasLocalPrefix({ label, municipality }: MemberStop): boolean {
+  return label.locality === municipality;
+}
+
+/** Prefers a name in both official languages, then one in the local language, then that of the busiest member. */
 function chooseLabel(members: readonly MemberStop[]): StopLabel {
   const busiestFirst = members.toSorted(
     (first, second) => second.dailyStopTimeCount - first.dailyStopTimeCount,
   );
-  const member = busiestFirst.find(({ label }) => label.nameNl !== null) ?? busiestFirst[0];
+  const member =
+    busiestFirst.find(({ label }) => label.nameNl !== null) ??
+    busiestFirst.find(hasLocalPrefix) ??
+    busiestFirst[0];
   return { ...(member.station ?? member).label, platformCode: '' };
 }
 

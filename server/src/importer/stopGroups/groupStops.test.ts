@@ -62,6 +62,18 @@ describe('a group of nearby stops', () => {
     expect(isOneGroup('delijn', 'name="Erpe Kerk" locality=Erpe', secondStop)).toBe(false);
   });
 
+  it('has the name in the local language, although another operator is busier', () => {
+    const timetable = buildTimetable(`
+      stop  A         name="Luik Opéra"   locality=Luik   municipality=Liège
+      stop  B  A+20m  name="Liège Opéra"  locality=Liège  municipality=Liège
+      trip  A      B      Z
+      T1    10:00  -      10:30  operator=delijn
+      T2    11:00  -      11:30  operator=delijn
+      T3    -      10:00  10:30  operator=tec`);
+
+    expect(getGroupOf(timetable, 'delijn:A').localName).toBe('Liège Opéra');
+  });
+
   it('does not chain along a street', () => {
     const timetable = buildTimetable(`
       stop  A          name=Steenweg

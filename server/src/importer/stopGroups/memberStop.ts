@@ -1,7 +1,7 @@
 import type { Coordinate } from '@transit/core';
 import type { StopLabel } from '../names/stopLabel';
 
-export interface LabelledLocation extends Coordinate {
+interface LabelledLocation extends Coordinate {
   /** The public id. */
   id: string;
   label: StopLabel;
@@ -14,6 +14,7 @@ export interface Station extends LabelledLocation {
 export interface MemberStop extends LabelledLocation {
   stopIndex: number;
   operatorId: string;
+  municipality: string | null;
   /** The platforms of one `parent_station` share one object. */
   station: Station | undefined;
   wheelchairCode: number;

@@ -70,7 +70,10 @@ export function getReference<Value>(
   return valuesById.get(getText(row, column)) ?? rejectField(row, column, 'refers to no valid row');
 }
 
-/** Gives names that look alike the same characters: single spaces and composed accents. */
+/** Gives names that look alike the same characters: single spaces, no control characters, composed accents. */
 export function normalizeName(name: string): string {
-  return name.replace(/\s+/g, ' ').normalize();
+  return name
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
 }

@@ -1,4 +1,5 @@
 import type { LonLat } from '@transit/core';
+import { DistinctStrings } from '../../arrays/distinctStrings';
 import { NO_INDEX } from '../../arrays/indexLists';
 import { Int32List } from '../../arrays/int32List';
 import { createFeedShape } from '../gtfs/feedShape';
@@ -16,21 +17,23 @@ export interface ShapesTable {
 
 /** A shape with fewer than two valid points is omitted. */
 export async function readShapes(tables: GtfsTables): Promise<ShapesTable> {
+  const shapeIds = new DistinctStrings();
   // Rows come in any order, so the points of each shape form a linked list.
-  const lastPointsById = new Map<string, number>();
+  const lastPoints: number[] = [];
   const [previousPoints, sequences, lats, lons] = Array.from({ length: 4 }, () => new Int32List());
   await tables.readTable('shapes.txt', REQUIRED_COLUMNS, (row) => {
-    const shapeId = getText(row, 'shape_id');
+    const idIndex = shapeIds.add(getText(row, 'shape_id'));
     const { lat, lon } = getCoordinate(row, 'shape_pt_lat', 'shape_pt_lon');
     sequences.push(getInteger(row, 'shape_pt_sequence'));
     lats.push(Math.round(lat * MICRODEGREES_PER_DEGREE));
     lons.push(Math.round(lon * MICRODEGREES_PER_DEGREE));
-    previousPoints.push(lastPointsById.get(shapeId) ?? NO_INDEX);
-    lastPointsById.set(shapeId, sequences.length - 1);
+    previousPoints.push(lastPoints[idIndex] ?? NO_INDEX);
+    lastPoints[idIndex] = sequences.length - 1;
   });
 
   const table: ShapesTable = { shapes: [], shapeIndexesById: new Map() };
-  for (const [shapeId, lastPoint] of lastPointsById) {
+  for (const [idIndex, shapeId] of shapeIds.values.entries()) {
+    const lastPoint = lastPoints[idIndex] ?? NO_INDEX;
     const points: number[] = [];
     for (let point = lastPoint; point !== NO_INDEX; point = previousPoints.get(point)) points.push(point);
     if (points.length < 2) continue;
