@@ -40,6 +40,7 @@ export * from './theme/surfaceContext';
 export * from './theme/themeContext';
 export * from './theme/themes';
 export * from './theme/tokens';
+export * from './theme/useIsNarrowScreen';
 export * from './transit/BelgianTimeNote';
 export * from './transit/Countdown';
 export * from './transit/DelayBadge';

@@ -122,13 +122,13 @@ export class FixtureResponses {
     return { ...this.sharedFields, alerts, nextCursor: null };
   }
 
-  getPlan({ from, to, cursor, lang }: Api.PlanQuery): Api.PlanResponse | undefined {
+  getPlan({ from, to, cursor, lastConnections, lang }: Api.PlanQuery): Api.PlanResponse | undefined {
     if ([from, to].some((endpoint) => 'stopId' in endpoint && !this.getStop(endpoint.stopId)))
       return undefined;
     const { itineraries, earlierItineraries, laterItineraries, emptyReason, firstMorningItinerary } =
       this.data;
     const pageItineraries = cursor === 'earlier' ? earlierItineraries : laterItineraries;
-    const hasOtherPages = cursor === undefined && itineraries.length > 0;
+    const hasOtherPages = cursor === undefined && !lastConnections && itineraries.length > 0;
     return {
       ...this.sharedFields,
       itineraries: cursor === undefined ? itineraries : pageItineraries,

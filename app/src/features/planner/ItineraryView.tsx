@@ -1,11 +1,10 @@
 import type { ItineraryResponse } from '@transit/core';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { useItinerary } from '../../api/hooks/useItinerary';
 import { Sheet, SheetHeader, SheetScrollView } from '../../ui';
-import { getItineraryFocus, ItineraryOverlay, TransitMap } from '../map';
+import { getItineraryFocus, ItineraryOverlay, TransitMap, useSheetLayout } from '../map';
 import { ItineraryDetail, type ItineraryActions } from './detail/ItineraryDetail';
 import { TimelineSkeleton } from './detail/TimelineSkeleton';
 import type { Journey } from './form/journeyForm';
@@ -20,7 +19,7 @@ interface ItineraryViewProps extends ItineraryActions {
   renderFooter?: (response: ItineraryResponse) => ReactNode;
 }
 
-const SNAP_POINTS = ['24%', '66%', '100%'];
+const SNAP_POINTS = ['24%', '72%', '100%'];
 const INITIAL_SNAP_INDEX = 1;
 
 export function ItineraryView({
@@ -30,8 +29,7 @@ export function ItineraryView({
 }: ItineraryViewProps): ReactElement {
   const { t } = useTranslation();
   const { data, status, refresh } = useItinerary(itineraryId);
-  const [sheetHeight, setSheetHeight] = useState(0);
-  const sheetPosition = useSharedValue(0);
+  const { height: sheetHeight, sheetProps } = useSheetLayout();
   const itinerary = data?.itinerary;
   const focus = useMemo(() => (itinerary ? getItineraryFocus(itinerary) : null), [itinerary]);
   const canBeFollowed =
@@ -40,14 +38,13 @@ export function ItineraryView({
 
   return (
     <View style={styles.screen}>
-      <TransitMap focus={focus} bottomInset={sheetHeight} sheetPosition={sheetPosition}>
+      <TransitMap focus={focus} bottomInset={sheetHeight} sheetPosition={sheetProps.animatedPosition}>
         {data && <ItineraryOverlay itinerary={data.itinerary} routes={data.routes} stops={data.stops} />}
       </TransitMap>
       <Sheet
         snapPoints={SNAP_POINTS}
         index={INITIAL_SNAP_INDEX}
-        animatedPosition={sheetPosition}
-        onHeightChange={setSheetHeight}
+        {...sheetProps}
         footer={canBeFollowed && renderFooter?.(data)}
       >
         {data ? (

@@ -49,6 +49,12 @@ export function PlannerView({
     changeOptions: () => setOpenSheet('options'),
   };
 
+  function confirmTime(newTime: JourneyForm['time']): void {
+    setOpenSheet(null);
+    if (newTime === undefined && time === undefined) plan.refresh();
+    else onChange({ time: newTime });
+  }
+
   const fields = (
     <View style={styles.fields}>
       <EndpointFields
@@ -104,14 +110,7 @@ export function PlannerView({
         </ScrollView>
       )}
       {openSheet === 'time' && (
-        <TimePickerSheet
-          time={time}
-          onClose={() => setOpenSheet(null)}
-          onConfirm={(newTime) => {
-            setOpenSheet(null);
-            onChange({ time: newTime });
-          }}
-        />
+        <TimePickerSheet time={time} onClose={() => setOpenSheet(null)} onConfirm={confirmTime} />
       )}
       {openSheet === 'options' && (
         <OptionsSheet modes={modes} onChangeModes={setModes} onClose={() => setOpenSheet(null)} />

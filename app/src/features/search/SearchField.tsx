@@ -1,7 +1,8 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import {
   createThemedStyles,
   Icon,
@@ -25,11 +26,19 @@ export function SearchField({ placeholder, text, onChangeText, onCancel }: Searc
   const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsLargeText();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  // Clearing the text brings back a keyboard that scrolling has dismissed.
+  useEffect(() => {
+    if (text === '') inputRef.current?.focus();
+  }, [text]);
+
   return (
     <Row gap={SPACING.md} style={[styles.header, isStacked && styles.stackedHeader]}>
       <Row style={styles.field}>
         <Icon icon={Search} color="secondary" />
         <ThemedTextInput
+          ref={inputRef}
           role="searchbox"
           aria-label={placeholder}
           placeholder={placeholder}

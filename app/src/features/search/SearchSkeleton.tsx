@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, SIZE, Skeleton, SkeletonBlock, SPACING } from '../../ui';
+import { RADIUS, Row, SIZE, Skeleton, SkeletonBlock, SPACING } from '../../ui';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%', '54%'] as const;
 
@@ -10,7 +10,7 @@ export function SearchSkeleton(): ReactElement {
       <SkeletonBlock width={120} height={12} />
       {TITLE_WIDTHS.map((width) => (
         <Row key={width} gap={SPACING.md}>
-          <SkeletonBlock width={SIZE.compactControl} height={SIZE.compactControl} />
+          <SkeletonBlock width={SIZE.compactControl} height={SIZE.compactControl} radius={RADIUS.capsule} />
           <View style={styles.text}>
             <SkeletonBlock width={width} height={16} />
             <SkeletonBlock width="36%" height={12} />

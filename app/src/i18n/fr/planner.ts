@@ -70,7 +70,7 @@ export const planner: Messages['planner'] = {
     arithmeticInStation: '{{available}} pour changer, il en faut {{walkMin}}',
     arithmeticAtStop: '{{available}} pour changer, sans marcher',
     leavesBeforeArrival: 'Votre correspondance part {{duration}} avant votre arrivée',
-    fallback: 'Si vous la ratez\u00A0: {{line}} à {{departure}}, arrivée à {{arrival}}',
+    fallback: 'Si vous la ratez\u00A0: {{line}} à\u00A0{{departure}}, arrivée à\u00A0{{arrival}}',
     noFallback: 'Si vous la ratez\u00A0: plus de trajet cette nuit',
     noFallbackShort: 'Plus de trajet si vous ratez la correspondance',
   },
@@ -86,16 +86,6 @@ export const planner: Messages['planner'] = {
     cancelledTitle: 'Ce trajet n’est plus possible',
     cancelled: '{{line}} de {{time}} supprimé.',
     skipped: '{{line}} de {{time}}\u00A0: un de vos arrêts n’est pas desservi.',
-  },
-  alerts: {
-    title: 'Perturbations',
-    languages: {
-      nl: 'En néerlandais',
-      fr: 'En français',
-      de: 'En allemand',
-      en: 'En anglais',
-      other: 'Dans une autre langue',
-    },
   },
   savedRoute: {
     save: 'Enregistrer ce trajet',

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
@@ -36,7 +36,7 @@ export function Button({ label, icon, variant = 'primary', isCompact, ...props }
           { backgroundColor: colors[background] },
         ]}
       >
-        {icon && <Icon icon={icon} size={isCompact ? 16 : 20} color={foreground} />}
+        {icon && <InlineIcon icon={icon} size={isCompact ? 16 : 20} color={foreground} />}
         <Text
           variant={isCompact ? 'body' : 'destination'}
           weight="semibold"

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { Icon } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
@@ -24,11 +24,11 @@ export function Chip({ label, icon, isSelected, role = 'radio', style, ...props 
   return (
     <Touchable role={role} aria-label={label} aria-checked={opensPicker ? undefined : isSelected} {...props}>
       <Row gap={6} style={[styles.capsule, { backgroundColor }]}>
-        {icon && <Icon icon={icon} size={16} color={foreground} />}
+        {icon && <InlineIcon icon={icon} size={16} color={foreground} />}
         <Text weight="semibold" color={foreground} style={styles.label}>
           {label}
         </Text>
-        {opensPicker && <Icon icon={ChevronDown} size={16} color={foreground} />}
+        {opensPicker && <InlineIcon icon={ChevronDown} size={16} color={foreground} />}
       </Row>
     </Touchable>
   );
@@ -49,7 +49,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1 },
+  target: { flexShrink: 1, paddingVertical: SPACING.xs },
   capsule: {
     minHeight: SIZE.compactControl,
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
@@ -28,7 +28,7 @@ export function TextButton({
     <Touchable aria-label={label} aria-busy={isBusy} {...props}>
       <Row gap={SPACING.xs}>
         {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-        {!isBusy && icon && <Icon icon={icon} size={18} color={color} />}
+        {!isBusy && icon && <InlineIcon icon={icon} size={18} color={color} />}
         <Text weight="semibold" color={color} style={styles.label}>
           {label}
         </Text>

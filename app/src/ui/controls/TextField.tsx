@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from '../primitives/Text';
 import { createThemedStyles, useTheme } from '../theme/themeContext';
 import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
 
 /** A text input in the theme's font and colours, without a frame. */
-export function ThemedTextInput({ style, ...props }: TextInputProps): ReactElement {
+export function ThemedTextInput({ style, ...props }: ComponentProps<typeof TextInput>): ReactElement {
   const { name, colors } = useTheme();
   const styles = useStyles();
   return (

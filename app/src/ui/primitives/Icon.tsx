@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../theme/fontScale';
 import { useTheme } from '../theme/themeContext';
 import type { ColorName } from '../theme/themes';
 
@@ -19,4 +20,9 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', fill }: IconProps
       <Glyph size={size} color={colors[color]} fill={fill ? colors[fill] : 'none'} />
     </View>
   );
+}
+
+/** An icon beside a label, which grows with the rider's text size. */
+export function InlineIcon({ size, ...props }: IconProps & { size: number }): ReactElement {
+  return <Icon {...props} size={size * useFontScale()} />;
 }

@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../primitives/Icon';
+import { InlineIcon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
-import { useFontScale } from '../theme/fontScale';
 import { useToneColors } from '../theme/surfaceContext';
 import type { ColorName, Tone } from '../theme/themes';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -21,10 +20,9 @@ const ICON_SIZE = 14;
 
 export function Badge({ label, tone = 'neutral', icon, color }: BadgeProps): ReactElement {
   const { foreground, backgroundColor } = useToneColors(tone);
-  const fontScale = useFontScale();
   return (
     <Row gap={SPACING.xs} style={[styles.badge, { backgroundColor }]}>
-      {icon && <Icon icon={icon} size={ICON_SIZE * fontScale} color={color ?? foreground} />}
+      {icon && <InlineIcon icon={icon} size={ICON_SIZE} color={color ?? foreground} />}
       <Text variant="detail" weight="semibold" color={color ?? foreground} style={styles.label}>
         {label}
       </Text>

@@ -1,4 +1,5 @@
 import { getReadableTextColor, type Route } from '@transit/core';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -16,6 +17,7 @@ interface LineBadgeProps {
   /** Default: only trains show their mode icon. */
   hasIcon?: boolean;
   isCancelled?: boolean;
+  hasAlert?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function LineBadge({
   route,
   hasIcon = route.mode === 'rail',
   isCancelled,
+  hasAlert,
   style,
 }: LineBadgeProps): ReactElement {
   const { colors } = useTheme();
@@ -34,6 +37,7 @@ export function LineBadge({
   const textColor = isCancelled ? colors.danger : getReadableTextColor(route.color);
   const outlineColor = isCancelled ? colors.danger : colors.muted;
   const borderColor = needsOutline(backgroundColor, useSurfaceColor()) ? outlineColor : backgroundColor;
+  const minWidth = (route.mode === 'metro' ? SIZE.lineBadgeHeight : SIZE.lineBadgeColumn) * fontScale;
   const ModeIcon = MODE_ICONS[route.mode];
   return (
     <Row
@@ -41,7 +45,7 @@ export function LineBadge({
       role="img"
       aria-label={formatLineName(route)}
       gap={3}
-      style={[styles.badge, styles[route.mode], { backgroundColor, borderColor }, style]}
+      style={[styles.badge, styles[route.mode], { minWidth, backgroundColor, borderColor }, style]}
     >
       {(hasIcon || route.shortName === '') && (
         <View>
@@ -56,6 +60,7 @@ export function LineBadge({
       >
         {route.shortName}
       </Text>
+      {hasAlert && <TriangleAlert size={ICON_SIZE * fontScale} color={textColor} />}
     </Row>
   );
 }
@@ -72,16 +77,14 @@ export function LineBadgeColumn({ route }: Pick<LineBadgeProps, 'route'>): React
 const styles = StyleSheet.create({
   badge: {
     minHeight: SIZE.lineBadgeHeight,
-    minWidth: SIZE.lineBadgeColumn,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADIUS.badge,
   },
   rail: { paddingHorizontal: 2 },
-  metro: { minWidth: SIZE.lineBadgeHeight },
-  tram: { borderRadius: RADIUS.capsule },
-  bus: {},
+  metro: { paddingHorizontal: SPACING.xs },
+  tram: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.capsule },
+  bus: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1, letterSpacing: -0.3 },
   column: { minWidth: SIZE.lineBadgeColumn, alignItems: 'center' },
 });

@@ -10,6 +10,7 @@ import {
   Row,
   SPACING,
   Text,
+  TYPOGRAPHY,
   type PlatformAssignment,
   type TimeDisplay,
 } from '../../../ui';
@@ -57,7 +58,7 @@ export function StopRow({
         {formatClockTime(time.liveSec)}
       </Text>
       {hasMoved && !isIntermediate && (
-        <Text variant="detail" color="secondary" isTabular isStruck>
+        <Text variant="detail" color="secondary" isTabular isStruck style={styles.scheduledTime}>
           {formatClockTime(time.scheduledSec)}
         </Text>
       )}
@@ -73,7 +74,7 @@ export function StopRow({
       marker={isIntermediate ? 'intermediate' : 'main'}
       {...tracks}
     >
-      <Row isWrapping isSpread style={isIntermediate && styles.intermediate}>
+      <Row isWrapping isSpread style={[styles.heading, isIntermediate && styles.intermediate]}>
         <Text
           variant={isIntermediate ? 'body' : 'destination'}
           isStruck={isIntermediate && isCancelled}
@@ -95,5 +96,8 @@ export function StopRow({
 const styles = StyleSheet.create({
   firstLine: { lineHeight: 22 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  heading: { alignItems: 'flex-start' },
+  // Extends beside the next row, whose time column is empty, so that a delay does not add height.
+  scheduledTime: { marginBottom: -TYPOGRAPHY.detail.lineHeight },
   intermediate: { paddingBottom: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import type { Leg, TransitLeg } from '@transit/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, MODE_ICONS, Row, SPACING, Text } from '../../../ui';
+import { InlineIcon, MODE_ICONS, Row, SPACING, Text } from '../../../ui';
 import { findCancelledLeg, getRoute, isTransferLeg, type ItineraryData } from '../itinerary/itineraryData';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
 import { StopRow } from './StopRow';
@@ -36,7 +36,7 @@ function LegRows({ data, leg, onShowVehicle }: Omit<TimelineProps, 'points'> & {
           <TransferNote data={data} transfer={leg} />
         ) : (
           <Row gap={6} style={styles.plainWalk}>
-            <Icon icon={MODE_ICONS.walk} size={16} color="secondary" />
+            <InlineIcon icon={MODE_ICONS.walk} size={16} color="secondary" />
             <Text color="secondary" style={styles.walkText}>
               {formatWalk(leg)}
             </Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { Icon, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
+import { InlineIcon, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
 import { getRoute, type ItineraryData } from '../itinerary/itineraryData';
 import { getTransferArithmetic } from '../itinerary/transferArithmetic';
 import { TRANSFER_STYLES } from '../itinerary/transferStyles';
@@ -47,7 +47,7 @@ export function TransferNote({
   return (
     <View accessible style={[styles.note, { backgroundColor }]}>
       <Row gap={6}>
-        <Icon icon={icon} size={16} color={foreground} />
+        <InlineIcon icon={icon} size={16} color={foreground} />
         <Text weight="semibold" color={foreground} style={styles.title}>
           {formatSlack(arithmetic)}
         </Text>

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
@@ -19,7 +19,7 @@ import {
   TextButton,
   Touchable,
 } from '../../../ui';
-import { AlertsBanner } from '../itinerary/AlertsBanner';
+import { AlertsBanner } from '../../alerts';
 import { getArrivalDisplay, getDepartureDisplay } from '../itinerary/displayedTimes';
 import { getLegAlerts, getRoute, getStop, type ItineraryData } from '../itinerary/itineraryData';
 import { StopRow } from './StopRow';
@@ -42,7 +42,6 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
   const departure = getDepartureDisplay(leg);
   const headsign = getHeadsign(leg, language);
   const stopTimes = leg.intermediateStopTimes ?? [];
-  const alerts = getLegAlerts(data, leg);
   const tracks = { trackAbove: track, trackBelow: track };
   const details = [
     [getOperatorName(route.operatorId), leg.mode === 'rail' && leg.tripShortName].filter(Boolean).join(' '),
@@ -80,11 +79,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="secondary" />
           </Row>
         </Touchable>
-        {alerts.length > 0 && (
-          <View style={styles.alerts}>
-            <AlertsBanner alerts={alerts} />
-          </View>
-        )}
+        <AlertsBanner alerts={getLegAlerts(data, leg)} style={styles.alerts} />
       </TimelineRow>
       {isExpanded && (
         <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNowSec } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { Chip, Row } from '../../../ui';
+import { Chip, Row, useIsNarrowScreen } from '../../../ui';
 import type { JourneyTime } from './journeyForm';
 
 interface TimeChipsProps {
@@ -18,6 +18,7 @@ export function TimeChips({ time, onChange, onOpenPicker }: TimeChipsProps): Rea
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const nowSec = useNowSec();
+  const hasIcons = !useIsNarrowScreen();
   const isLastConnections = time?.type === 'lastConnections';
   const timeLabel =
     time === undefined || isLastConnections
@@ -28,14 +29,14 @@ export function TimeChips({ time, onChange, onOpenPicker }: TimeChipsProps): Rea
     <Row isWrapping style={styles.chips}>
       <Chip
         role="button"
-        icon={Clock}
+        icon={hasIcons ? Clock : undefined}
         label={timeLabel}
         isSelected={!isLastConnections}
         onPress={onOpenPicker}
       />
       <Chip
         role="checkbox"
-        icon={Moon}
+        icon={hasIcons ? Moon : undefined}
         label={t('planner.form.lastConnections')}
         isSelected={isLastConnections}
         onPress={() => onChange(isLastConnections ? undefined : { type: 'lastConnections' })}

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { Callout, MODE_ICONS } from '../../../ui';
 import { getDisplayedTimes } from '../itinerary/displayedTimes';
-import { getWalkMeters, isWalkOnly } from '../itinerary/itineraryData';
+import { findCancelledLeg, getWalkMeters, isWalkOnly } from '../itinerary/itineraryData';
+import { useLiveItinerary } from '../itinerary/useLiveItinerary';
 
 function formatDepartureTime(itinerary: Itinerary): string {
   return formatClockTime(getDisplayedTimes(itinerary).departSec);
@@ -17,8 +18,10 @@ function LastConnectionCallout({
 }: {
   plan: PlanResponse;
   lastConnection: Itinerary;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
+  const { itinerary } = useLiveItinerary(plan, lastConnection, true);
+  if (findCancelledLeg(itinerary)) return null;
 
   function getMessage(): string {
     const { departSec } = getDisplayedTimes(lastConnection);
@@ -28,7 +31,7 @@ function LastConnectionCallout({
     return t('planner.results.nothingUntil', { time: formatDepartureTime(plan.firstMorningItinerary) });
   }
 
-  const title = t('planner.results.leaveBy', { time: formatDepartureTime(lastConnection) });
+  const title = t('planner.results.leaveBy', { time: formatDepartureTime(itinerary) });
   return <Callout tone="action" icon={MoonStar} title={title} message={getMessage()} />;
 }
 

@@ -9,7 +9,7 @@ import { useItinerary } from '../../../api/hooks/useItinerary';
 import type { PlanState } from '../../../api/hooks/usePlan';
 import { useNowSec } from '../../../api/useNowSec';
 import { BelgianTimeNote, SectionHeader, SPACING, TextButton } from '../../../ui';
-import { AlertsBanner } from '../itinerary/AlertsBanner';
+import { AlertsBanner } from '../../alerts';
 import { PlanCallout } from './PlanCallout';
 import { PlanProblemView } from './PlanProblemView';
 import { PlanStatusBanner } from './PlanStatusBanner';
@@ -22,6 +22,8 @@ interface ResultListProps {
   planState: PlanState;
   onOpen: (itineraryId: string) => void;
 }
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 
 export function ResultList({ form, plan, planState, onOpen }: ResultListProps): ReactElement {
   const { t } = useTranslation();
@@ -96,12 +98,14 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
 
   return (
     <LegendList
+      testID="itinerary-list"
       data={items}
       extraData={renderItem}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       estimatedItemSize={RESULT_CARD_HEIGHT + RESULT_CARD_GAP}
       recycleItems={false}
+      viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleIds}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

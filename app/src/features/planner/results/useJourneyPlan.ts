@@ -2,6 +2,7 @@ import { TRANSIT_MODES, type EmptyReason, type PlanEndpoint, type TransitMode } 
 import { useEffect, useEffectEvent } from 'react';
 import type { PlanRequest } from '../../../api/client/apiClient';
 import { usePlan, type PlanState } from '../../../api/hooks/usePlan';
+import { useServices } from '../../../services/servicesContext';
 import { getEndpointKey } from '../../../storage/endpoints';
 import type { JourneyEndpoint, PlaceEndpoint } from '../../../storage/records';
 import { useSettings } from '../../../storage/storageHooks';
@@ -49,6 +50,7 @@ function getOutcome(
 
 export function useJourneyPlan(form: JourneyForm, modes: readonly TransitMode[]): JourneyPlan {
   const { origin, destination, time, requestId } = form;
+  const { connectivity } = useServices();
   const { walkSpeedMps } = useSettings();
   const needsPosition =
     origin && destination && (origin.type === 'currentLocation') !== (destination.type === 'currentLocation');
@@ -73,7 +75,8 @@ export function useJourneyPlan(form: JourneyForm, modes: readonly TransitMode[])
 
   function refresh(): void {
     locateAgain();
-    plan.refresh();
+    if (typeof request === 'string') void connectivity.refresh();
+    else plan.refresh();
   }
 
   const refreshShownPlan = useEffectEvent(() => plan.data && plan.refresh());

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useNowSec } from '../../../api/useNowSec';
@@ -6,13 +5,13 @@ import {
   Badge,
   DelayBadge,
   getTimeColor,
-  Icon,
   InlineText,
   Row,
   SPACING,
   Text,
   Touchable,
   useIsLargeText,
+  useIsNarrowScreen,
 } from '../../../ui';
 import { findLargestDelay, getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
 import { findCancelledLeg, getTransitLegs, type ItineraryData } from '../itinerary/itineraryData';
@@ -32,8 +31,9 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
   const { itinerary } = data;
   const nowSec = useNowSec();
   const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const { formatTimeRange, formatTotalDuration, formatTransferCount } = useItineraryFormatters();
-  const { departure, badge, hasAlerts, spokenText } = useSummaryText(data, nowSec);
+  const { departure, badge, spokenText } = useSummaryText(data, nowSec);
   const { departSec, arriveSec } = getDisplayedTimes(itinerary);
   const dayOffset = getArrivalDayOffset(departSec, arriveSec, nowSec);
   const isCancelled = findCancelledLeg(itinerary) !== undefined;
@@ -42,22 +42,30 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
   const [firstTransitLeg] = getTransitLegs(itinerary);
 
   return (
-    <Touchable feedback="highlight" aria-label={spokenText} onPress={onPress} style={[styles.summary, style]}>
-      <Row isWrapping isSpread>
-        <Row gap={6} isWrapping>
-          <Text variant="rowTime" color={timeColor} isStruck={isCancelled}>
-            {formatTimeRange(itinerary)}
-          </Text>
-          {dayOffset > 0 && (
-            <Text variant="tab" color="secondary" style={styles.dayOffset}>{`+${dayOffset}`}</Text>
-          )}
-          {delay && !isCancelled && <DelayBadge time={delay} />}
-        </Row>
-        <Text variant="destination">{formatTotalDuration(itinerary)}</Text>
+    <Touchable
+      feedback="highlight"
+      aria-label={spokenText}
+      onPress={onPress}
+      style={[styles.summary, isNarrow && styles.narrowSummary, style]}
+    >
+      <Row gap={6} isWrapping>
+        <Text variant="rowTime" color={timeColor} isStruck={isCancelled} style={styles.timeRange}>
+          {formatTimeRange(itinerary)}
+        </Text>
+        {dayOffset > 0 && (
+          <Text variant="tab" color="secondary" style={styles.dayOffset}>{`+${dayOffset}`}</Text>
+        )}
+        {delay && !isCancelled && <DelayBadge time={delay} />}
+        <Text
+          variant={isNarrow ? 'body' : 'destination'}
+          weight="semibold"
+          style={!isStacked && styles.duration}
+        >
+          {formatTotalDuration(itinerary)}
+        </Text>
       </Row>
       <LegBar data={data} />
       <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.footer}>
-        {hasAlerts && <Icon icon={TriangleAlert} size={16} color="warning" />}
         <Text variant="detail" color="secondary" style={styles.note}>
           {departure?.text}
           {departure?.countdown !== undefined && (
@@ -68,10 +76,10 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
               {` ${departure.countdown}`}
             </InlineText>
           )}
-          {departure && ' · '}
+          {departure && '\u00A0· '}
           {formatTransferCount(itinerary)}
         </Text>
-        {badge && <Badge {...badge} />}
+        {badge && <Badge {...badge} label={(isNarrow && badge.shortLabel) || badge.label} />}
       </Row>
     </Touchable>
   );
@@ -79,6 +87,9 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
 
 const styles = StyleSheet.create({
   summary: { gap: 10, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  narrowSummary: { paddingHorizontal: SPACING.md },
+  timeRange: { flexShrink: 1 },
+  duration: { marginLeft: 'auto' },
   dayOffset: { alignSelf: 'flex-start', marginLeft: -SPACING.xs },
   // Reserves two lines of text, so that a longer badge after a refresh does not change the card's height.
   footer: { minHeight: 36, marginVertical: -6 },

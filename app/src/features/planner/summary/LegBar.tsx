@@ -2,7 +2,7 @@ import { MINUTE_SEC, type Leg } from '@transit/core';
 import type { ReactElement } from 'react';
 import {
   createThemedStyles,
-  Icon,
+  InlineIcon,
   LineBadge,
   MODE_ICONS,
   RADIUS,
@@ -24,7 +24,7 @@ function WalkSegment({ durationSec }: { durationSec: number }): ReactElement | n
   if (durationSec === 0) return null;
   return (
     <Row gap={2} style={[styles.walk, { flexGrow: durationSec }]}>
-      <Icon icon={MODE_ICONS.walk} size={13} color="secondary" />
+      <InlineIcon icon={MODE_ICONS.walk} size={13} color="secondary" />
       <Text variant="detail" weight="semibold" color="secondary">
         {durationSec / MINUTE_SEC}
       </Text>
@@ -47,6 +47,7 @@ function LegSegment({ data, leg }: { data: ItineraryData; leg: Leg }): ReactElem
       <LineBadge
         route={route}
         hasIcon
+        hasAlert={leg.alertIds.length > 0}
         isCancelled={departure.state === 'cancelled'}
         style={[styles.transit, { flexGrow }]}
       />

@@ -16,8 +16,7 @@ interface SummaryText {
   /** "Leaves in" and "8 min", or "Tomorrow" alone. Undefined when the clock time says enough. */
   departure: { text: string; countdown?: string } | undefined;
   /** Undefined for a direct itinerary that runs. */
-  badge: { label: string; tone: Tone; icon: LucideIcon } | undefined;
-  hasAlerts: boolean;
+  badge: { label: string; shortLabel?: string; tone: Tone; icon: LucideIcon } | undefined;
   /** The whole summary as one sentence for screen readers. */
   spokenText: string;
 }
@@ -45,11 +44,11 @@ export function useSummaryText(data: ItineraryData, nowSec: number): SummaryText
     if (isCancelled) return { label: t('general.time.cancelled'), tone: 'danger', icon: X };
     const transfer = findWorstTransfer(itinerary);
     if (!transfer) return undefined;
-    const isFeasible = transfer.transferStatus === 'feasible';
-    const label = isFeasible
-      ? t('planner.transfer.feasible')
-      : formatSlack(getTransferArithmetic(itinerary, transfer));
-    return { label, ...TRANSFER_STYLES[transfer.transferStatus] };
+    const status = transfer.transferStatus;
+    const shortLabel = t(`planner.transfer.${status}`);
+    const label =
+      status === 'feasible' ? shortLabel : formatSlack(getTransferArithmetic(itinerary, transfer));
+    return { label, shortLabel, ...TRANSFER_STYLES[status] };
   }
 
   const departure = findDepartureText();
@@ -69,5 +68,5 @@ export function useSummaryText(data: ItineraryData, nowSec: number): SummaryText
     badge?.label,
     hasAlerts && t('planner.summary.hasAlerts'),
   ];
-  return { departure, badge, hasAlerts, spokenText: spokenParts.filter(Boolean).join(', ') };
+  return { departure, badge, spokenText: spokenParts.filter(Boolean).join(', ') };
 }

@@ -1,0 +1,38 @@
+import { buildBackendData } from '../../../dev/fixtures/backendData';
+import { STOPS } from '../../../dev/fixtures/stops';
+import { buildResultSections, buildSuggestionSections } from './searchSections';
+
+const [STREET] = buildBackendData().addresses;
+const FLAGEY = { ...STREET, type: 'stop', name: 'Flagey', stopId: STOPS.flagey.id };
+const HOME = { stop: STOPS.flagey, label: 'Home' };
+
+function getSectionNames(sections) {
+  return sections.map(({ name }) => name);
+}
+
+it('moves a result that is a favourite to the top', () => {
+  const sections = buildResultSections('ixelles', [HOME], {
+    places: [STREET, FLAGEY],
+    stops: [STOPS.flagey],
+  });
+
+  expect(getSectionNames(sections)).toEqual(['favourites', 'addresses']);
+});
+
+it('finds a favourite by its label', () => {
+  expect(getSectionNames(buildResultSections('hom', [HOME], { places: [], stops: [] }))).toEqual([
+    'favourites',
+  ]);
+});
+
+it('starts with the section of the best result', () => {
+  const sections = buildResultSections('gand', [], { places: [STREET, FLAGEY], stops: [STOPS.flagey] });
+
+  expect(getSectionNames(sections)).toEqual(['addresses', 'stops']);
+});
+
+it('does not repeat a favourite among the recent searches', () => {
+  const sections = buildSuggestionSections([HOME], [{ type: 'stop', stop: STOPS.flagey }]);
+
+  expect(getSectionNames(sections)).toEqual(['favourites']);
+});

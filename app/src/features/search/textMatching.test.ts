@@ -1,0 +1,15 @@
+import { matchesSearchText, splitMatchedSpans } from './textMatching';
+
+it.each([
+  { text: 'Liège-Guillemins', searchText: 'GUIL liege', expected: '[Liège]-[Guil]lemins' },
+  { text: 'Chaussée de Gand', searchText: 'and', expected: 'Chaussée de Gand' },
+  { text: 'Gare (quai 2)', searchText: '( .*', expected: 'Gare (quai 2)' },
+])('marks "$searchText" in "$text" as $expected', ({ text, searchText, expected }) => {
+  const spans = splitMatchedSpans(text, searchText);
+
+  expect(spans.map((span) => (span.isMatch ? `[${span.text}]` : span.text)).join('')).toBe(expected);
+});
+
+it('matches "st" with "Sint"', () => {
+  expect(matchesSearchText('Gent-Sint-Pieters', 'st pieters')).toBe(true);
+});

@@ -1,0 +1,26 @@
+import { en } from './en';
+import { fr } from './fr';
+import { nl } from './nl';
+import { resolveLanguage } from './resolveLanguage';
+
+function getPlaceholders(messages: object) {
+  return JSON.parse(JSON.stringify(messages), (_key, value) =>
+    typeof value === 'string' ? new Set(value.match(/{{\w+}}/g)) : value,
+  );
+}
+
+it.each(Object.entries({ nl, fr }))(
+  'gives every %s message the placeholders of the English one',
+  (_language, messages) => {
+    expect(getPlaceholders(messages)).toEqual(getPlaceholders(en));
+  },
+);
+
+it.each([
+  ['system', 'nl-BE', 'nl'],
+  ['system', 'fr_FR', 'fr'],
+  ['system', 'de-BE', 'en'],
+  ['fr', 'nl-BE', 'fr'],
+])('resolves the setting %s on a %s phone to %s', (setting, systemLanguageTag, expected) => {
+  expect(resolveLanguage(setting, systemLanguageTag)).toBe(expected);
+});

@@ -1,0 +1,41 @@
+import { fireEvent, getDefaultNormalizer, screen } from '@testing-library/react-native';
+import type { Itinerary } from '@transit/core';
+import { GENT_TO_LOUISE } from '../../dev/fixtures/journeys';
+import type { JourneyForm } from '../../src/features/planner';
+import { renderApp } from '../renderApp';
+import type { RenderOptions, TestApp } from '../renderWithRuntime';
+
+const SEARCH_DEBOUNCE_MS = 200;
+const RESULT_CARD_LABEL = /^From \d\d:\d\d to /;
+
+export function renderPlanner(form: JourneyForm = GENT_TO_LOUISE, options: RenderOptions = {}) {
+  const params = { screen: 'Plan', params: { screen: 'Planner', params: form } };
+  return renderApp({ ...options, initialState: { routes: [{ name: 'Tabs', params }] } });
+}
+
+/** Plans, with `itinerary` as the only result, and opens it. */
+export async function renderItinerary(itinerary: Itinerary, form: JourneyForm = GENT_TO_LOUISE) {
+  const app = await renderPlanner(form, { data: { itineraries: [itinerary] } });
+  await pressControl(app, RESULT_CARD_LABEL);
+  return app;
+}
+
+export async function pressControl(app: TestApp, name: string | RegExp, role = 'button') {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await app.advanceTime();
+}
+
+export async function typeSearchText(app: TestApp, text: string) {
+  await fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await app.advanceTime(SEARCH_DEBOUNCE_MS);
+}
+
+export function getResultLabels(): string[] {
+  return screen
+    .queryAllByLabelText(RESULT_CARD_LABEL)
+    .map(({ props }) => getDefaultNormalizer()(props.accessibilityLabel));
+}
+
+export function getLastPlanQuery(app: TestApp) {
+  return Object.fromEntries(app.backend.getRequests('plan').at(-1).searchParams);
+}

@@ -1,0 +1,165 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
+import { ITINERARIES } from '../../dev/fixtures/itineraries';
+import { GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixtures/journeys';
+import {
+  buildItineraryToLeuven,
+  cancelLeg,
+  PLANNER_ITINERARIES,
+} from '../../dev/fixtures/plannerItineraries';
+import { getLastPlanQuery, getResultLabels, pressControl, renderPlanner } from './renderPlanner';
+
+const REFRESH_INTERVAL_MS = 20_000;
+const RETRY_DURATION_MS = 14_000;
+const { atRisk, feasible, tight } = ITINERARIES;
+
+it('reads each card as one sentence with its delay and worst transfer', async () => {
+  await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [atRisk, feasible, tight] } });
+
+  expect(getResultLabels()).toEqual([
+    'From 17:44 to 18:23, 39 min, Train IC, Metro 6, 4 minutes late, Leaves in 8 min, 1 transfer, At risk · 1 min short',
+    'From 17:44 to 18:28, 44 min, Train IC, Metro 2, 4 minutes late, Leaves in 8 min, 1 transfer, Feasible',
+    'From 17:54 to 18:42, 48 min, Train IC, Tram 92, Leaves in 18 min, 1 transfer, Tight · 2 min spare',
+  ]);
+});
+
+it('adds earlier and later itineraries around the first ones', async () => {
+  const data = { earlierItineraries: [atRisk], itineraries: [feasible], laterItineraries: [tight] };
+  const app = await renderPlanner(GENT_TO_LOUISE, { data });
+
+  await pressControl(app, 'Later');
+  await pressControl(app, 'Earlier');
+
+  expect(getResultLabels()).toHaveLength(3);
+});
+
+it('says when walking is quicker', async () => {
+  await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [PLANNER_ITINERARIES.walkOnly] } });
+
+  expect(screen.getByText('480 m on foot, about 7 min')).toBeOnTheScreen();
+});
+
+it('notes that times are Belgian on a phone in London', async () => {
+  await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [tight] }, deviceUtcOffsetSec: 0 });
+
+  expect(screen.getByText('17:54 – 18:42')).toBeOnTheScreen();
+  expect(screen.getByText('All times are Belgian time')).toBeOnTheScreen();
+});
+
+describe('refresh', () => {
+  it('changes the badge without planning again', async () => {
+    const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [feasible] } });
+    app.backend.data.itineraries = [{ ...atRisk, id: feasible.id }];
+
+    await app.advanceTime(REFRESH_INTERVAL_MS);
+
+    expect(screen.getByText('At risk · 1 min short')).toBeOnTheScreen();
+    expect(app.backend.getRequests('plan')).toHaveLength(1);
+  });
+
+  it('skips the cards below the visible part of the list', async () => {
+    const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [atRisk, feasible, tight] } });
+    // Under Jest the form and each card are 60 points high.
+    const layout = { x: 0, y: 0, width: 390, height: 100 };
+    await fireEvent(screen.getByTestId('itinerary-list'), 'layout', { nativeEvent: { layout } });
+    await app.advanceTime(100);
+    app.backend.requests.length = 0;
+
+    await app.advanceTime(REFRESH_INTERVAL_MS);
+
+    const requestedIds = app.backend
+      .getRequests('itinerary')
+      .map(({ searchParams }) => searchParams.get('id'));
+    expect(requestedIds).toEqual([atRisk.id]);
+  });
+
+  it('offers a new plan for a cancelled leg', async () => {
+    const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [feasible] } });
+    app.backend.data.itineraries = [cancelLeg(feasible, 0)];
+    await app.advanceTime(REFRESH_INTERVAL_MS);
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+
+    app.backend.data.itineraries = [tight];
+    await pressControl(app, 'Plan again');
+
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);
+  });
+});
+
+describe('last connections', () => {
+  const firstMorningItinerary = buildItineraryToLeuven(29);
+
+  it('gives the time to leave by and the first departure of the morning', async () => {
+    const app = await renderPlanner(LOCATION_TO_LEUVEN, { startTime: getFixtureTime('22:48') });
+    Object.assign(app.backend.data, {
+      itineraries: [buildItineraryToLeuven(24, true)],
+      firstMorningItinerary,
+    });
+
+    await pressControl(app, 'Last connections', 'checkbox');
+
+    expect(getLastPlanQuery(app).lastConnections).toBe('true');
+    expect(screen.getByText('Leave by 00:15')).toBeOnTheScreen();
+    expect(screen.getByText('After that, nothing until 05:12')).toBeOnTheScreen();
+  });
+
+  it('lists the morning journey apart when nothing more runs tonight', async () => {
+    const data = { itineraries: [], emptyReason: 'no_connection_tonight', firstMorningItinerary };
+
+    await renderPlanner(LOCATION_TO_LEUVEN, { startTime: getFixtureTime('23:00'), data });
+
+    expect(screen.getByText('Nothing more tonight')).toBeOnTheScreen();
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 05:12 .*Tomorrow/)]);
+  });
+});
+
+describe('failures', () => {
+  it('plans by itself when the connection returns', async () => {
+    const app = await renderPlanner(GENT_TO_LOUISE, { isOnline: false });
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+
+    await app.setIsOnline(true);
+
+    expect(getResultLabels()).toHaveLength(3);
+  });
+
+  it('keeps results under a banner when the connection is lost', async () => {
+    const app = await renderPlanner();
+
+    await app.setIsOnline(false);
+
+    expect(screen.getByText('Needs connection · as of 17:36')).toBeOnTheScreen();
+    expect(getResultLabels()).toHaveLength(3);
+  });
+
+  it('shows an error state after the retries of a plan', async () => {
+    const app = await renderPlanner(GENT_TO_LOUISE, {
+      setUpServices: ({ backend }) => backend.setFailure('captivePortal', 'plan'),
+    });
+
+    await app.advanceTime(RETRY_DURATION_MS);
+
+    expect(screen.getByRole('heading', { name: 'Live data unavailable' })).toBeOnTheScreen();
+  });
+
+  it('shows a banner after the retries of a refresh', async () => {
+    const app = await renderPlanner();
+    app.backend.setFailure('serverError', 'itinerary');
+
+    await app.advanceTime(REFRESH_INTERVAL_MS + RETRY_DURATION_MS);
+
+    expect(screen.getByText('Live data unavailable · as of 17:36')).toBeOnTheScreen();
+  });
+
+  it('names an operator whose live data is down', async () => {
+    await renderPlanner(GENT_TO_LOUISE, { data: { unavailableOperatorIds: ['stib'] } });
+
+    expect(screen.getByText(/^No live data from STIB\/MIVB/)).toBeOnTheScreen();
+  });
+
+  it('explains a date beyond the timetable', async () => {
+    await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [], emptyReason: 'outside_timetable' } });
+
+    expect(screen.getByText('No timetable for that date')).toBeOnTheScreen();
+  });
+});

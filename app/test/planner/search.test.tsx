@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { STOPS } from '../../dev/fixtures/stops';
+import type { SearchPurpose } from '../../src/features/search';
+import { renderApp } from '../renderApp';
+import type { RenderOptions } from '../renderWithRuntime';
+import { pressControl, typeSearchText } from './renderPlanner';
+
+function renderSearch(purpose: SearchPurpose, options: RenderOptions = {}) {
+  return renderApp({ ...options, initialState: { routes: [{ name: 'Search', params: { purpose } }] } });
+}
+
+it('shows the local name as the title and the matched alias under it', async () => {
+  const app = await renderSearch('map');
+
+  await typeSearchText(app, 'gand saint');
+
+  expect(
+    screen.getByLabelText('Gent-Sint-Pieters, Gand-Saint-Pierre · NMBS/SNCB, De Lijn'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the previous results while the next ones load', async () => {
+  const app = await renderSearch('map');
+  await typeSearchText(app, 'gent');
+  app.backend.setFailure('noResponse', 'places');
+
+  await typeSearchText(app, 'gent z');
+
+  expect(screen.getByLabelText(/^Gent-Dampoort/)).toBeOnTheScreen();
+});
+
+it('says when nothing matches', async () => {
+  const app = await renderSearch('map');
+
+  await typeSearchText(app, 'qqq');
+
+  expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+});
+
+it('finds cached stops, and no addresses, while offline', async () => {
+  const app = await renderSearch('map');
+  await app.advanceTime(1000);
+  await app.setIsOnline(false);
+
+  await typeSearchText(app, 'gand');
+
+  expect(screen.getByText('Offline · stops and stations only')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Gent-Dampoort/)).toBeOnTheScreen();
+  expect(screen.queryByText('Addresses')).not.toBeOnTheScreen();
+});
+
+it('offers no address as a favourite', async () => {
+  const app = await renderSearch('favourite');
+
+  await typeSearchText(app, 'gand');
+
+  expect(screen.getByText('Stops and stations')).toBeOnTheScreen();
+  expect(screen.queryByText('Addresses')).not.toBeOnTheScreen();
+});
+
+it('opens the chosen stop on the map', async () => {
+  const app = await renderSearch('map');
+  await typeSearchText(app, 'flagey');
+
+  await pressControl(app, /^Flagey/);
+
+  expect(screen.getByRole('heading', { name: 'Flagey' })).toBeOnTheScreen();
+});
+
+it('remembers the chosen stop as a recent search', async () => {
+  const app = await renderSearch('origin');
+  await typeSearchText(app, 'flagey');
+
+  await pressControl(app, /^Flagey/);
+
+  expect(app.runtime.storage.recentSearches.items.get()).toMatchObject([{ stop: { id: STOPS.flagey.id } }]);
+});
