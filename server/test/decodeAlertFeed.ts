@@ -17,6 +17,7 @@ export function encodeAlertMessage(entities: object[]): Uint8Array {
   return FeedMessage.encode(message).finish();
 }
 
+/** Decodes at 09:55 on the test service date. */
 export function decodeAlertFeed(feed: LiveFeed, timetable: Timetable, page: Uint8Array): FeedAlert[] {
   return decodeFeedPage(feed, timetable, page, parseTestTime('09:55')).alerts;
 }

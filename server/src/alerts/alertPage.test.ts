@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { buildFeedAlert } from '../../test/buildFeedAlert';
+import { parseTestTime } from '../../test/buildFeedContent';
 import { buildQueryContext } from '../../test/buildQueryContext';
 import { getAlerts } from './getAlerts';
 
@@ -39,6 +40,19 @@ describe('pages of alerts', () => {
 
     const listedIds = [...firstPage.alerts, ...secondPage.alerts].map(({ id }) => id);
     expect(listedIds.sort()).toEqual(alerts.map(({ id }) => id).sort());
+  });
+
+  it('reach a planned alert after all current ones', () => {
+    const [firstAlert, ...currentAlerts] = buildAlerts({ alertCount: 51 });
+    const plannedAlert = {
+      ...firstAlert,
+      activePeriods: [{ activeFrom: parseTestTime('16:00'), activeTo: null }],
+    };
+    const context = buildQueryContext({ timetable, now: '09:55', alerts: [plannedAlert, ...currentAlerts] });
+
+    const secondPage = getAlerts(context, { cursor: getAlerts(context, {}).nextCursor ?? undefined });
+
+    expect(secondPage.alerts).toMatchObject([{ id: plannedAlert.id }]);
   });
 
   it('end without a cursor', () => {

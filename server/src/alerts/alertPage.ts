@@ -1,7 +1,8 @@
 import type { Alert, AlertsQuery } from '@transit/core';
+import type { AlertData } from '../realtime/alerts/alertData';
 import { SORT_KEY_RANGE } from '../realtime/alerts/alertOrder';
 import { InvalidParameterError } from '../timetable/queryErrors';
-import { isOperatorWide, type AlertLocator } from './filterAlerts';
+import { filterAlerts, isOperatorWide, type AlertLocator, type AlertPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
 
 const MAX_PAGE_ALERT_COUNT = 50;
@@ -10,15 +11,40 @@ const MAX_PAGE_ALERT_COUNT = 50;
 const MAX_PAGE_CHARACTER_COUNT = 60_000;
 const MAX_PAGE_REFERENCE_COUNT = 250;
 
+interface ListedAlert {
+  locator: AlertLocator;
+  listKey: number;
+}
+
 interface AlertPage {
   alerts: Alert[];
   nextCursor: string | null;
 }
 
 /** Planned alerts follow all current ones, except that an announced strike stays first. */
-function getListKey({ table, alertIndex }: AlertLocator, nowSec: number): number {
+function getKeyOffset(table: AlertData, alertIndex: number, nowSec: number): number {
   const isPlanned = table.startTimesSec[alertIndex] > nowSec && !isOperatorWide(table, alertIndex);
-  return table.sortKeys[alertIndex] + (isPlanned ? SORT_KEY_RANGE : 0);
+  return isPlanned ? SORT_KEY_RANGE : 0;
+}
+
+/** A table is ordered by sort key, so its first current and first planned alerts are the only candidates. */
+function findPageCandidates(
+  tables: readonly AlertData[],
+  nowSec: number,
+  firstKey: number,
+  isMatch: AlertPredicate,
+): ListedAlert[] {
+  const candidates = [0, SORT_KEY_RANGE].flatMap((keyOffset) => {
+    const isCandidate: AlertPredicate = (table, alertIndex) =>
+      getKeyOffset(table, alertIndex, nowSec) === keyOffset &&
+      keyOffset + table.sortKeys[alertIndex] >= firstKey &&
+      isMatch(table, alertIndex);
+    return filterAlerts(tables, nowSec, isCandidate, MAX_PAGE_ALERT_COUNT + 1).map((locator) => ({
+      locator,
+      listKey: keyOffset + locator.table.sortKeys[locator.alertIndex],
+    }));
+  });
+  return candidates.sort((a, b) => a.listKey - b.listKey);
 }
 
 /** A cursor is the list key of the page's first alert, so that a poll between two pages shifts nothing. */
@@ -33,25 +59,21 @@ function countCharacters({ header, description }: Alert): number {
 }
 
 export function readAlertPage(
-  locators: AlertLocator[],
+  tables: readonly AlertData[],
   nowSec: number,
   { cursor, lang }: AlertsQuery,
+  isMatch: AlertPredicate,
 ): AlertPage {
-  const firstKey = parseCursor(cursor);
-  const remainingLocators = locators
-    .filter((locator) => getListKey(locator, nowSec) >= firstKey)
-    .sort((a, b) => getListKey(a, nowSec) - getListKey(b, nowSec));
-
+  const candidates = findPageCandidates(tables, nowSec, parseCursor(cursor), isMatch);
   const alerts: Alert[] = [];
   let characterCount = 0;
   let referenceCount = 0;
-  for (const locator of remainingLocators.slice(0, MAX_PAGE_ALERT_COUNT)) {
+  for (const { locator } of candidates.slice(0, MAX_PAGE_ALERT_COUNT)) {
     const alert = readAlert(locator, nowSec, lang);
     alerts.push(alert);
     characterCount += countCharacters(alert);
     referenceCount += alert.stopIds.length + alert.routeIds.length;
     if (characterCount >= MAX_PAGE_CHARACTER_COUNT || referenceCount >= MAX_PAGE_REFERENCE_COUNT) break;
   }
-  const nextLocator = remainingLocators.at(alerts.length);
-  return { alerts, nextCursor: nextLocator ? String(getListKey(nextLocator, nowSec)) : null };
+  return { alerts, nextCursor: candidates.at(alerts.length)?.listKey.toString() ?? null };
 }

@@ -7,6 +7,8 @@ export interface AlertLocator {
   alertIndex: number;
 }
 
+export type AlertPredicate = (table: AlertData, alertIndex: number) => boolean;
+
 /** Either index is `NO_INDEX` when the selector does not restrict it. */
 export type SelectorPredicate = (routeIndex: RouteIndex, stopIndex: StopIndex) => boolean;
 
@@ -22,18 +24,20 @@ export function hasSelector(table: AlertData, alertIndex: number, isMatch: Selec
   return false;
 }
 
-/** Returns the alerts that have not ended at `timeSec` and satisfy `isMatch`. */
+/** Returns the first alerts of each table that have not ended at `timeSec` and satisfy `isMatch`. */
 export function filterAlerts(
   tables: readonly AlertData[],
   timeSec: number,
-  isMatch: (table: AlertData, alertIndex: number) => boolean,
+  isMatch: AlertPredicate,
+  maxCountPerTable: number = Infinity,
 ): AlertLocator[] {
-  const locators: AlertLocator[] = [];
-  for (const table of tables) {
+  return tables.flatMap((table) => {
+    const locators: AlertLocator[] = [];
     for (let alertIndex = 0; alertIndex < table.endTimesSec.length; alertIndex++) {
-      if (table.endTimesSec[alertIndex] > timeSec && isMatch(table, alertIndex))
-        locators.push({ table, alertIndex });
+      if (table.endTimesSec[alertIndex] <= timeSec || !isMatch(table, alertIndex)) continue;
+      locators.push({ table, alertIndex });
+      if (locators.length === maxCountPerTable) break;
     }
-  }
-  return locators;
+    return locators;
+  });
 }

@@ -4,21 +4,19 @@ import type { RealtimeState } from '../realtime/realtimeState';
 import type { Timetable } from '../timetable/timetable';
 import { readAlertPage } from './alertPage';
 import { getAlertReferences } from './alertReferences';
-import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
+import { hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
+import { createBoundsFilter, createStopIdFilter } from './locationFilters';
 
-/** `bbox` and `stopIds` add up. An unknown id is ignored, so that one outdated favourite does not fail the list. */
-function createStopFilter(
+/** With both `bbox` and `stopIds`, either can match. */
+function createLocationFilter(
   timetable: Timetable,
   { bbox, stopIds }: AlertsQuery,
 ): SelectorPredicate | undefined {
-  if (!bbox && !stopIds) return undefined;
-  const { stops } = timetable;
-  const listedStopIndexes = (stopIds ?? [])
-    .flatMap((stopId) => stops.findIndex(stopId) ?? [])
-    .flatMap((stopIndex) => stops.getMemberIndexes(stopIndex));
-  const stopIndexes = new Set([...listedStopIndexes, ...(bbox ? stops.findIndexesInBounds(bbox) : [])]);
-  const routeIndexes = timetable.patterns.getRouteIndexesAtStops(stopIndexes);
-  return (routeIndex, stopIndex) => routeIndexes.has(routeIndex) || stopIndexes.has(stopIndex);
+  const boundsFilter = bbox && createBoundsFilter(timetable, bbox);
+  const stopIdFilter = stopIds && createStopIdFilter(timetable, stopIds);
+  if (!boundsFilter || !stopIdFilter) return boundsFilter ?? stopIdFilter;
+  return (routeIndex, stopIndex) =>
+    boundsFilter(routeIndex, stopIndex) || stopIdFilter(routeIndex, stopIndex);
 }
 
 /** Includes feeds without a key: a list that lacks an operator's alerts must not read as "no disruptions". */
@@ -30,15 +28,16 @@ function getOperatorIdsWithoutAlertFeed({ feedStatuses }: RealtimeState): string
 
 /** Lists current and planned alerts. Operator-wide ones pass the `bbox` and `stopIds` filters. */
 export function getAlerts({ timetable, realtime, nowSec }: QueryContext, query: AlertsQuery): AlertsResponse {
-  const stopFilter = createStopFilter(timetable, query);
+  const locationFilter = createLocationFilter(timetable, query);
   const isRequestedOperator = (operatorId: string): boolean =>
-    operatorId === (query.operatorId ?? operatorId);
-  const locators = filterAlerts(realtime.alertTables, nowSec, (table, alertIndex) => {
+    query.operatorId === undefined || operatorId === query.operatorId;
+  const page = readAlertPage(realtime.alertTables, nowSec, query, (table, alertIndex) => {
     if (!isRequestedOperator(table.operatorIds[alertIndex])) return false;
-    return !stopFilter || isOperatorWide(table, alertIndex) || hasSelector(table, alertIndex, stopFilter);
+    return (
+      !locationFilter || isOperatorWide(table, alertIndex) || hasSelector(table, alertIndex, locationFilter)
+    );
   });
 
-  const page = readAlertPage(locators, nowSec, query);
   const { routeIndexes, stopIndexes } = getAlertReferences(timetable, page.alerts);
   return {
     serverTime: formatIsoTime(nowSec),

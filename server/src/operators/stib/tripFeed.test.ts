@@ -63,6 +63,16 @@ describe('STIB positions', () => {
     expect(listDepartures(context, 'stib:C')).toEqual(['stib:T1 10:20 scheduled', 'stib:T2 10:35 live']);
   });
 
+  it('remain in effect when only waiting times have been polled since', () => {
+    const context = applyStibPolls(
+      timetable,
+      { time: '10:12', positions: encodePositions({ pointId: 'B', distanceFromPoint: 0 }) },
+      { time: '10:13:30', waitingTimes: encodeWaitingTimes({ C: [{ time: '10:23' }] }) },
+    );
+
+    expect(getTrip(context, 'stib:T1', {}).progressSource).toBe('reported');
+  });
+
   it('postpone earlier waiting times when the vehicle is overdue', () => {
     const context = applyStibPolls(
       timetable,

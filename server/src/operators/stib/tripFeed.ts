@@ -3,7 +3,7 @@ import type { FeedEndpoint, FeedInput, LiveFeed } from '../../realtime/liveFeed'
 import { describeDataset } from './live/dataset';
 import { parseVehiclePositions } from './live/vehiclePositions';
 import { parseWaitingTimes } from './live/waitingTimes';
-import { buildTripContent } from './matching/buildTripContent';
+import { buildTripUpdates, buildVehicleReports } from './matching/buildTripContent';
 import { matchVehicles, type Assignments } from './matching/matchVehicles';
 import { matchWaitingTimes, type TripPredictions } from './matching/matchWaitingTimes';
 
@@ -53,16 +53,16 @@ export const STIB_TRIP_FEED: LiveFeed<StibState> = {
   operatorId: 'stib',
   endpoints: [POSITIONS_ENDPOINT, WAITING_TIMES_ENDPOINT],
   decode: (input) => {
+    const { timetable, nowSec } = input;
     const positions = updatePositions(input);
-    const assignments = positions?.assignments ?? new Map();
+    const assignments: Assignments = positions?.assignments ?? new Map();
     const waitingTimes = updateWaitingTimes(input, assignments);
     return {
-      content: buildTripContent(
-        input.timetable,
-        assignments,
-        waitingTimes?.predictions ?? new Map(),
-        input.nowSec,
-      ),
+      content: {
+        tripUpdates: buildTripUpdates(timetable, assignments, waitingTimes?.predictions ?? new Map(), nowSec),
+        vehicleReports: positions ? buildVehicleReports(timetable, assignments, positions.changedAtSec) : [],
+        alerts: [],
+      },
       state: { positions, waitingTimes },
     };
   },

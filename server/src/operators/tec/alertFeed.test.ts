@@ -8,7 +8,8 @@ const timetable = buildTimetable(`
   T1    10:00  10:30
   T2    24:10  24:40
   trip  Mons   Ath    operator=tec route=R2
-  T3    11:00  11:30`);
+  T3    11:00  11:30
+  Early 06:00  06:30`);
 
 function buildCancellation(tripId: string, routeId: string) {
   return {
@@ -53,6 +54,10 @@ describe('the TEC alert feed', () => {
     const [alert] = decodeEntities(buildCancellation('T2', 'R1'), buildCancellation('T1', 'R1'));
 
     expect(alert.description).toEqual({ fr: '24/03 10:00 Mons → Dour\n25/03 00:10 Mons → Dour' });
+  });
+
+  it('omits the cancellation of a trip that would have ended', () => {
+    expect(decodeEntities(buildCancellation('Early', 'R2'))).toEqual([]);
   });
 
   it('keeps the text of a cancellation whose trip the timetable lacks', () => {

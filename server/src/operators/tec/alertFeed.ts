@@ -10,6 +10,6 @@ export const TEC_ALERT_FEED = createPortalAlertFeed({
     [...groupBy(entities, (entity) => findCancellationRouteId(entity, source))].flatMap(([routeId, group]) =>
       routeId === undefined
         ? group.map((entity) => readGtfsAlert(entity, source))
-        : foldCancellations(routeId, group, source),
+        : (foldCancellations(routeId, group, source) ?? []),
     ),
 });

@@ -2,9 +2,9 @@
 import { formatClockTime, getBelgianDate, type ActivePeriod, type TranslatedText } from '@transit/core';
 import bindings from 'gtfs-realtime-bindings';
 import type { AlertEntity } from '../../realtime/alertDecoding/alertEntities';
-import { mapTranslations } from '../../realtime/alertDecoding/alertText';
 import {
   findSelectorRouteId,
+  readActivePeriods,
   readGtfsAlert,
   type AlertSource,
 } from '../../realtime/alertDecoding/readGtfsAlert';
@@ -26,7 +26,14 @@ export function findCancellationRouteId({ alert }: AlertEntity, source: AlertSou
 
 interface CancelledTrip {
   departureSec: number;
+  arrivalSec: number;
   label: string;
+}
+
+interface Cancellation {
+  entity: AlertEntity;
+  /** Absent when the timetable lacks it. */
+  trip: CancelledTrip | undefined;
 }
 
 /** TEC's own text names an internal trip number, whereas a rider knows "23/11 05:13 Mons Gare → Dour Place". */
@@ -41,41 +48,65 @@ function findCancelledTrip(
 
   const { tripIndex, serviceDay } = instance;
   const departureSec = serviceDay.startSec + trips.getDepartureTimeSec(tripIndex, 0);
+  const patternIndex = trips.getPatternIndex(tripIndex);
+  const arrivalSec =
+    serviceDay.startSec + trips.getArrivalTimeSec(tripIndex, patterns.getStopCount(patternIndex) - 1);
   const [, month, day] = getBelgianDate(departureSec).split('-');
-  const origin = stops.getNames(patterns.getStopIndex(trips.getPatternIndex(tripIndex), 0)).localName;
+  const origin = stops.getNames(patterns.getStopIndex(patternIndex, 0)).localName;
   const { headsign } = trips.getHeadsigns(tripIndex);
-  return { departureSec, label: `${day}/${month} ${formatClockTime(departureSec)} ${origin} → ${headsign}` };
+  return {
+    departureSec,
+    arrivalSec,
+    label: `${day}/${month} ${formatClockTime(departureSec)} ${origin} → ${headsign}`,
+  };
 }
 
 /** Lists the trips in order of time, and uses TEC's text for a trip that the timetable lacks. */
-function listCancelledTrips(alerts: FeedAlert[], trips: (CancelledTrip | undefined)[]): TranslatedText {
-  const labels = trips
-    .filter((trip) => trip !== undefined)
+function listCancelledTrips(
+  cancellations: Cancellation[],
+  languages: string[],
+  source: AlertSource,
+): TranslatedText {
+  const labels = cancellations
+    .flatMap(({ trip }) => trip ?? [])
     .sort((a, b) => a.departureSec - b.departureSec)
     .map(({ label }) => label);
-  const unmatchedAlerts = alerts.filter((_alert, index) => trips[index] === undefined);
-  return mapTranslations(alerts[0].header, (_header, language) => {
-    const feedTexts = unmatchedAlerts.flatMap(({ description }) => description[language] ?? []);
-    return [...new Set([...labels, ...feedTexts])].join('\n');
-  });
+  const feedDescriptions = cancellations
+    .filter(({ trip }) => trip === undefined)
+    .map(({ entity }) => readGtfsAlert(entity, source).description);
+  return Object.fromEntries(
+    languages.map((language) => {
+      const feedTexts = feedDescriptions.flatMap((description) => description[language] ?? []);
+      return [language, [...new Set([...labels, ...feedTexts])].join('\n')];
+    }),
+  );
 }
 
-function mergeActivePeriods(alerts: FeedAlert[]): ActivePeriod[] {
-  if (alerts.some(({ activePeriods }) => activePeriods.length === 0)) return [];
-  const periods = alerts.flatMap(({ activePeriods }) => activePeriods);
-  return [...new Map(periods.map((period) => [JSON.stringify(period), period])).values()];
+function mergeActivePeriods(cancellations: Cancellation[]): ActivePeriod[] {
+  const periodLists = cancellations.map(({ entity }) => readActivePeriods(entity.alert));
+  if (periodLists.some((periods) => periods.length === 0)) return [];
+  return [...new Map(periodLists.flat().map((period) => [JSON.stringify(period), period])).values()];
 }
 
-export function foldCancellations(routeId: string, entities: AlertEntity[], source: AlertSource): FeedAlert {
-  const alerts = entities.map((entity) => readGtfsAlert(entity, source));
-  const trips = entities.map((entity) => findCancelledTrip(entity, source));
+/** TEC keeps a cancellation all day. This omits the trips that would have ended, and returns nothing when none is left. */
+export function foldCancellations(
+  routeId: string,
+  entities: AlertEntity[],
+  source: AlertSource,
+): FeedAlert | undefined {
+  const cancellations = entities
+    .map((entity) => ({ entity, trip: findCancelledTrip(entity, source) }))
+    .filter(({ trip }) => trip === undefined || trip.arrivalSec >= source.nowSec);
+  if (cancellations.length === 0) return undefined;
+
+  const { header } = readGtfsAlert(entities[0], source);
   return {
     id: `${routeId}:cancellations`,
     informedEntities: [{ routeId }],
-    header: alerts[0].header,
-    description: listCancelledTrips(alerts, trips),
+    header,
+    description: listCancelledTrips(cancellations, Object.keys(header), source),
     // The route's other trips still run, so TEC's NO_SERVICE would overstate it.
     effect: 'REDUCED_SERVICE',
-    activePeriods: mergeActivePeriods(alerts),
+    activePeriods: mergeActivePeriods(cancellations),
   };
 }

@@ -1,4 +1,4 @@
-import { alertEffectSchema, type Language, type TranslatedText } from '@transit/core';
+import { alertEffectSchema, type ActivePeriod, type Language, type TranslatedText } from '@transit/core';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { Timetable } from '../../timetable/timetable';
 import type { FeedAlert, InformedEntity } from '../alerts/feedAlert';
@@ -57,6 +57,13 @@ function readInformedEntities(
     }));
 }
 
+export function readActivePeriods({ activePeriod }: transit_realtime.IAlert): ActivePeriod[] {
+  return (activePeriod ?? []).map(({ start, end }) => ({
+    activeFrom: findEpochSec(start) ?? null,
+    activeTo: findEpochSec(end) ?? null,
+  }));
+}
+
 export function readGtfsAlert({ id, alert }: AlertEntity, source: AlertSource): FeedAlert {
   const description = readTranslatedString(alert.descriptionText, source.defaultLanguage);
   const content = {
@@ -66,10 +73,7 @@ export function readGtfsAlert({ id, alert }: AlertEntity, source: AlertSource): 
     },
     description,
     effect: effectSchema.parse(alert.effect && bindings.transit_realtime.Alert.Effect[alert.effect]),
-    activePeriods: (alert.activePeriod ?? []).map(({ start, end }) => ({
-      activeFrom: findEpochSec(start) ?? null,
-      activeTo: findEpochSec(end) ?? null,
-    })),
+    activePeriods: readActivePeriods(alert),
   };
   return {
     id: source.getPublicId(id || hashAlertContent(content)),

@@ -1,6 +1,5 @@
 import { MINUTE_SEC } from '@transit/core';
 import type {
-  FeedContent,
   StopTimeUpdate,
   TripDescriptor,
   TripUpdate,
@@ -94,12 +93,12 @@ function buildTripUpdate(
 }
 
 /** No trip is ever cancelled: one that STIB does not mention keeps its scheduled times. */
-export function buildTripContent(
+export function buildTripUpdates(
   timetable: Timetable,
   assignments: Assignments,
   predictions: TripPredictions,
   nowSec: number,
-): FeedContent {
+): TripUpdate[] {
   const recentAssignments = new Map(
     [...assignments].filter(([, { observedAtSec }]) => nowSec - observedAtSec <= DELAY_RETENTION_SEC),
   );
@@ -109,11 +108,16 @@ export function buildTripContent(
   const updatesWithoutVehicle = [...predictions]
     .filter(([tripKey, { stops }]) => !recentAssignments.has(tripKey) && stops.length > 0)
     .map(([, prediction]) => buildTripUpdate(timetable, prediction, prediction));
-  return {
-    tripUpdates: [...updatesWithVehicle, ...updatesWithoutVehicle],
-    vehicleReports: [...recentAssignments.values()]
-      .filter(({ observedAtSec }) => nowSec - observedAtSec <= REPORT_RETENTION_SEC)
-      .map((assignment) => buildVehicleReport(timetable, assignment)),
-    alerts: [],
-  };
+  return [...updatesWithVehicle, ...updatesWithoutVehicle];
+}
+
+/** `polledAtSec` is the time of the latest positions. */
+export function buildVehicleReports(
+  timetable: Timetable,
+  assignments: Assignments,
+  polledAtSec: number,
+): VehicleReport[] {
+  return [...assignments.values()]
+    .filter(({ observedAtSec }) => polledAtSec - observedAtSec <= REPORT_RETENTION_SEC)
+    .map((assignment) => buildVehicleReport(timetable, assignment));
 }

@@ -1,0 +1,47 @@
+/** The filters of `/alerts`. Each matches stops, and the routes that serve those stops. */
+import { isInBounds, type BoundingBox } from '@transit/core';
+import { NO_INDEX } from '../arrays/indexLists';
+import type { RouteIndex, StopIndex } from '../timetable/indexes';
+import type { Timetable } from '../timetable/timetable';
+import type { SelectorPredicate } from './filterAlerts';
+
+const routeStopsByTimetable = new WeakMap<Timetable, StopIndex[][]>();
+
+/** Returns RouteIndex → the member stops that the route serves. */
+function listRouteStops({ patterns, routes, stops }: Timetable): StopIndex[][] {
+  const routeStops = Array.from({ length: routes.count }, (): StopIndex[] => []);
+  for (let stopIndex = 0; stopIndex < stops.count; stopIndex++) {
+    for (const routeIndex of patterns.getRouteIndexesAtStops([stopIndex]))
+      routeStops[routeIndex].push(stopIndex);
+  }
+  return routeStops;
+}
+
+/** Starts from each alert's routes, not from the stops in `bounds`, so that a large area is as fast as a small one. */
+export function createBoundsFilter(timetable: Timetable, bounds: BoundingBox): SelectorPredicate {
+  const routeStops = routeStopsByTimetable.get(timetable) ?? listRouteStops(timetable);
+  routeStopsByTimetable.set(timetable, routeStops);
+
+  const resultByRoute = new Map<RouteIndex, boolean>([[NO_INDEX, false]]);
+  const isStopInBounds = (stopIndex: StopIndex): boolean =>
+    stopIndex >= 0 && isInBounds(timetable.stops.getCoordinate(stopIndex), bounds);
+  return (routeIndex, stopIndex) => {
+    const isRouteInBounds = resultByRoute.get(routeIndex) ?? routeStops[routeIndex].some(isStopInBounds);
+    resultByRoute.set(routeIndex, isRouteInBounds);
+    return isRouteInBounds || isStopInBounds(stopIndex);
+  };
+}
+
+/** An unknown id is ignored, so that one outdated favourite does not fail the list. */
+export function createStopIdFilter(
+  { patterns, stops }: Timetable,
+  stopIds: readonly string[],
+): SelectorPredicate {
+  const stopIndexes = new Set(
+    stopIds
+      .flatMap((stopId) => stops.findIndex(stopId) ?? [])
+      .flatMap((stopIndex) => stops.getMemberIndexes(stopIndex)),
+  );
+  const routeIndexes = patterns.getRouteIndexesAtStops(stopIndexes);
+  return (routeIndex, stopIndex) => routeIndexes.has(routeIndex) || stopIndexes.has(stopIndex);
+}
