@@ -6,5 +6,6 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
   const executablePath = EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error(`PATH has none of: ${EXECUTABLE_NAMES.join(', ')}`);
-  return { executablePath, args: ['--enable-unsafe-swiftshader'] };
+  // Without a GPU, compositing in software costs far less than through SwiftShader.
+  return { executablePath, args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'] };
 }

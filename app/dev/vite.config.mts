@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { defaultClientConditions, defineConfig, type Plugin } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { workletsPlugin } from './workletsPlugin.mjs';
 
 const PREVIEW_DIRECTORY = path.join(import.meta.dirname, 'preview');
@@ -25,7 +25,7 @@ export default defineConfig({
     'import.meta.env.API_BASE_URL': JSON.stringify(API_BASE_URL ?? `http://localhost:${PORT}`),
     'import.meta.env.IS_SAMPLE_DATA': JSON.stringify(!SOURCE_DIRECTORY),
   },
-  resolve: { extensions: EXTENSIONS, conditions: ['react-native', ...defaultClientConditions] },
+  resolve: { extensions: EXTENSIONS, conditions: ['react-native', 'module'] },
   optimizeDeps: {
     exclude: ['react-native', 'maplibre-gl'],
     include: ['react-native-web'],

@@ -47,6 +47,8 @@ export async function playScenario(scenario: Scenario, phone: SimulatedPhone): P
   const runtime = phone.runtime.get();
   try {
     await scenario.play?.({ services: phone.services, runtime, user, t: runtime.i18n.t });
+    // A phone draws no focus ring around a pressed control.
+    document.querySelector<HTMLElement>(':focus:not(input)')?.blur();
     await waitUntilIdle();
   } finally {
     document.body.toggleAttribute('data-scenario-finished', true);

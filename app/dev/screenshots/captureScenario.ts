@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import type { Variant } from './variants';
 
 const SCENARIO_TIMEOUT_MS = 90_000;
@@ -22,32 +22,36 @@ export async function listScenarioIds(browser: Browser, previewUrl: string): Pro
   return ids;
 }
 
-export async function captureScenario(
+export function openPhonePage(
   browser: Browser,
-  previewUrl: string,
-  scenarioId: string,
-  { colorScheme, language, fontScale, viewport }: Variant,
-): Promise<Capture> {
-  const page = await browser.newPage({
-    baseURL: previewUrl,
+  { viewport, colorScheme }: Variant,
+  deviceScaleFactor: number,
+): Promise<Page> {
+  return browser.newPage({
     viewport,
     colorScheme,
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     isMobile: true,
     reducedMotion: 'reduce',
   });
-  const errors: string[] = [];
-  page.on('pageerror', (error) => errors.push(error.message));
-  page.on('console', (message) => {
-    if (message.type() === 'error') console.warn(`${scenarioId}: ${message.text()}`);
-  });
+}
 
-  await page.goto(`/phone.html?scenario=${scenarioId}&language=${language}&fontScale=${fontScale}`);
+export async function captureScenario(
+  page: Page,
+  previewUrl: string,
+  scenarioId: string,
+  { language, fontScale }: Variant,
+): Promise<Capture> {
+  const errors: string[] = [];
+  const recordError = (error: Error): void => void errors.push(error.message);
+  page.on('pageerror', recordError);
+  await page.goto(
+    `${previewUrl}phone.html?scenario=${scenarioId}&language=${language}&fontScale=${fontScale}`,
+  );
   await page
     .locator('body[data-scenario-finished]')
     .waitFor({ timeout: SCENARIO_TIMEOUT_MS })
-    .catch(() => errors.push(`Not finished after ${SCENARIO_TIMEOUT_MS} ms`));
-  const png = await page.screenshot();
-  await page.close();
-  return { png, errors };
+    .catch(recordError);
+  page.off('pageerror', recordError);
+  return { png: await page.screenshot(), errors };
 }

@@ -7,12 +7,13 @@ const SCREENSHOTS_PER_SHEET = 10;
 export interface Screenshot {
   caption: string;
   png: Buffer;
+  widthPoints: number;
 }
 
-function renderFigure({ caption, png }: Screenshot): string {
+function renderFigure({ caption, png, widthPoints }: Screenshot): string {
   return `<figure style="width: ${COLUMN_WIDTH_PIXELS}px; margin: 6px 0; text-align: center">
     <figcaption style="margin-bottom: 4px">${caption}</figcaption>
-    <img srcset="data:image/png;base64,${png.toString('base64')} 2x" style="border-radius: 28px">
+    <img width="${widthPoints}" src="data:image/png;base64,${png.toString('base64')}" style="border-radius: 28px">
   </figure>`;
 }
 

@@ -1,6 +1,6 @@
 import { getDistanceMeters, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNearbyStops } from '../../../api/hooks/useNearbyStops';
@@ -11,7 +11,8 @@ import type { SheetLayout } from '../../map';
 import { DepartureSkeleton } from '../row/DepartureSkeleton';
 import { MIN_NEARBY_STOP_HEIGHT, NearbyStop, type NearbyStopHandlers } from './NearbyStop';
 
-const SNAP_POINTS = [76, '46%', '100%'];
+const INITIAL_HEIGHT = 348;
+const SNAP_POINTS = [64, INITIAL_HEIGHT, '100%'];
 const STOP_COUNT = 5;
 const MAX_WALK_METERS = 2500;
 
@@ -38,9 +39,16 @@ export function NearbySheet({
   const { t } = useTranslation();
   const { walkSpeedMps, lastStaticRefresh } = useSettings();
   const isOnline = useIsOnline();
+  // Until this sheet comes to rest, layout.height is that of the previous one.
+  const [height, setHeight] = useState(INITIAL_HEIGHT);
   const stops = useNearbyStops(center, STOP_COUNT);
   const isLoading = stops === undefined || (stops.length === 0 && lastStaticRefresh === null && isOnline);
   const emptyReason = lastStaticRefresh === null ? 'notDownloaded' : 'noStops';
+
+  function changeHeight(restingHeight: number): void {
+    setHeight(restingHeight);
+    layout.sheetProps.onHeightChange(restingHeight);
+  }
 
   function estimateWalkSec(stop: Stop): number | undefined {
     if (walkOrigin === null) return undefined;
@@ -49,7 +57,13 @@ export function NearbySheet({
   }
 
   return (
-    <Sheet {...layout.sheetProps} snapPoints={SNAP_POINTS} index={1} onBack={onClose}>
+    <Sheet
+      {...layout.sheetProps}
+      snapPoints={SNAP_POINTS}
+      index={1}
+      onHeightChange={changeHeight}
+      onBack={onClose}
+    >
       <SheetHeader title={title} onClose={onClose} />
       <SheetScrollView contentContainerStyle={styles.content}>
         {children}
@@ -67,7 +81,7 @@ export function NearbySheet({
             key={stop.id}
             stop={stop}
             walkSec={estimateWalkSec(stop)}
-            isVisible={(index + 1) * MIN_NEARBY_STOP_HEIGHT < layout.height}
+            isVisible={(index + 1) * MIN_NEARBY_STOP_HEIGHT < height}
             {...handlers}
           />
         ))}

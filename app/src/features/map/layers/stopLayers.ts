@@ -1,4 +1,4 @@
-import type { MapLayer } from '../../../services/map';
+import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
 import { buildNameLabel, FADED_OPACITY, MAP_FONTS } from './labels';
@@ -78,7 +78,7 @@ export function buildMemberStopLayers({ colors }: Theme): MapLayer[] {
       type: 'circle',
       minzoom: MEMBER_STOP_ZOOM,
       paint: {
-        'circle-radius': ['case', ['==', ['get', 'platformCode'], ''], 4.5, 9],
+        'circle-radius': 4.5,
         'circle-color': colors.secondary,
         'circle-stroke-width': 1.5,
         'circle-stroke-color': colors.card,
@@ -88,8 +88,24 @@ export function buildMemberStopLayers({ colors }: Theme): MapLayer[] {
       id: 'member-stop-platforms',
       type: 'symbol',
       minzoom: MEMBER_STOP_ZOOM,
-      layout: { 'text-field': ['get', 'platformCode'], 'text-font': MAP_FONTS.bold, 'text-size': 10 },
-      paint: { 'text-color': colors.card },
+      filter: ['!=', ['get', 'platformCode'], ''],
+      // Disc and code are one symbol, so a platform that has no room stays a dot.
+      layout: {
+        'icon-image': 'roundMarker' satisfies MapImageName,
+        'icon-size': 0.38,
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+        'text-field': ['get', 'platformCode'],
+        'text-font': MAP_FONTS.bold,
+        'text-size': 10,
+        'text-padding': 5,
+      },
+      paint: {
+        'icon-color': colors.secondary,
+        'icon-halo-color': colors.card,
+        'icon-halo-width': 1.2,
+        'text-color': colors.card,
+      },
     },
   ];
 }
