@@ -31,7 +31,7 @@ const FAVOURITE_LIST: LabelledListDefinition<FavouriteContent, FavouriteRow> = {
 
 export interface FavouriteRepository extends Omit<LabelledList<FavouriteContent>, 'insert' | 'update'> {
   /** `label` defaults to the stop's local name. */
-  add: (stop: StopSummary, label?: string) => AddResult;
+  add: (stop: StopSummary, label?: string, filter?: DepartureFilter | null) => AddResult;
   setFilter: (id: string, filter: DepartureFilter | null) => WriteResult | 'duplicate';
   /** Leaves the favourite unchanged if `stop` is already another favourite. */
   replaceStop: (previousStopId: string, stop: StopSummary) => void;
@@ -45,7 +45,7 @@ export function createFavouriteRepository(
 
   return {
     ...list,
-    add: (stop, label = truncateLabel(stop.localName)) => insert({ stop, filter: null }, label),
+    add: (stop, label = truncateLabel(stop.localName), filter = null) => insert({ stop, filter }, label),
     setFilter: (id, filter) => update(id, () => ({ filter })),
     replaceStop(previousStopId, stop) {
       const favourite = list.items.get().find((item) => item.stop.id === previousStopId);

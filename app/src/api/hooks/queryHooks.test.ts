@@ -44,6 +44,17 @@ describe('place search', () => {
     expect(app.getResult()).toMatchObject({ status: 'offline', data: { places: [{ name: 'Leuven' }] } });
   });
 
+  it('names the alias that an offline search matched', async () => {
+    const app = await renderWithArgument(usePlaceSearch, '');
+    await app.setIsOnline(false);
+
+    await app.setArgument('gand dam');
+
+    expect(app.getResult().data?.places).toMatchObject([
+      { name: 'Gent-Dampoort', matchedAlias: 'Gand-Dampoort' },
+    ]);
+  });
+
   it('accepts text whose 200th code unit is half of an emoji', async () => {
     const app = await renderWithArgument(usePlaceSearch, `${'a'.repeat(199)}🚋`);
 

@@ -49,8 +49,8 @@ export function usePlaceSearch(typedText: string): QueryState<PlacesResponse> {
     isLocalSearch ? { scope: 'all', key: ['search', text], read: (cache) => cache.search(text) } : null,
   );
   const localResults = useMemo(
-    () => stops && { stops, places: stops.map((stop) => convertStopToPlace(stop, language)) },
-    [stops, language],
+    () => stops && { stops, places: stops.map((stop) => convertStopToPlace(stop, text, language)) },
+    [stops, text, language],
   );
 
   if (!isSearchable) return { ...state, data: undefined };
