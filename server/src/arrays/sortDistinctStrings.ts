@@ -1,6 +1,6 @@
 import type { DistinctStrings } from './distinctStrings';
 
-export interface SortedStrings {
+interface SortedStrings {
   sortedValues: string[];
   /** Index in the `DistinctStrings` → index into `sortedValues`. */
   sortedIndexes: Int32Array;

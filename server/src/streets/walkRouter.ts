@@ -7,7 +7,7 @@ import type { StreetData } from './streetGraph';
 import { createWalkNetwork } from './streetNetwork';
 import type { Walk, WalkEndpoint, WalkNetwork } from './walkNetwork';
 
-export interface ReachableStop {
+interface ReachableStop {
   stopIndex: StopIndex;
   /** Whole metres. */
   distanceMeters: number;

@@ -36,7 +36,7 @@ describe('place search on the reference data', () => {
     expect(findPlaces('9000')[0]).toMatchObject({ name: 'Gent', isMunicipality: true });
   });
 
-  it.each(QUERY_KINDS)('has the expected result among the first five for 95%% of queries: %s', (kind) => {
+  it.each(QUERY_KINDS)('has the expected result among the first five for 19 in 20 queries: %s', (kind) => {
     const queries = generateSearchQueries(timetable.stops, snapshot.places.addresses, {
       kind,
       count: 500,

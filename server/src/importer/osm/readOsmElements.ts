@@ -4,7 +4,7 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import { getErrorMessage, InputError } from '../files/inputError';
 import { WAY_TAG_KEYS, type WayTags } from './wayRules';
 
-export type OsmElement =
+type OsmElement =
   | { type: 'node'; id: number; lat: number; lon: number }
   | { type: 'way'; refs: number[]; tags?: WayTags }
   | { type: 'relation' };

@@ -10,7 +10,7 @@ const SNAP_LIMITS: SnapLimits = { maxOffsetMeters: 900, toleranceMeters: 200 };
 const MAX_DETOUR_FACTOR = 2;
 const MAX_EXTRA_DETOUR_METERS = 10_000;
 
-export interface RailShape {
+interface RailShape {
   positions: LonLat[];
   /** Stop position → index into `positions`. */
   stopPointIndexes: number[];

@@ -4,7 +4,7 @@ import { countStrings, type StringTable } from '../../arrays/stringTable';
 export type Vocabulary = StringTable;
 
 /** Word indexes; `end` is exclusive. */
-export interface WordRange {
+interface WordRange {
   start: number;
   end: number;
 }
