@@ -1,5 +1,6 @@
 /** The filters of `/alerts`. Each matches stops, and the routes that serve those stops. */
 import { isInBounds, type BoundingBox } from '@transit/core';
+import { getOrInsert } from '../arrays/getOrInsert';
 import { NO_INDEX } from '../arrays/indexLists';
 import type { RouteIndex, StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
@@ -19,17 +20,13 @@ function listRouteStops({ patterns, routes, stops }: Timetable): StopIndex[][] {
 
 /** Starts from each alert's routes, not from the stops in `bounds`, so that a large area is as fast as a small one. */
 export function createBoundsFilter(timetable: Timetable, bounds: BoundingBox): SelectorPredicate {
-  const routeStops = routeStopsByTimetable.get(timetable) ?? listRouteStops(timetable);
-  routeStopsByTimetable.set(timetable, routeStops);
-
+  const routeStops = getOrInsert(routeStopsByTimetable, timetable, () => listRouteStops(timetable));
   const resultByRoute = new Map<RouteIndex, boolean>([[NO_INDEX, false]]);
   const isStopInBounds = (stopIndex: StopIndex): boolean =>
     stopIndex >= 0 && isInBounds(timetable.stops.getCoordinate(stopIndex), bounds);
-  return (routeIndex, stopIndex) => {
-    const isRouteInBounds = resultByRoute.get(routeIndex) ?? routeStops[routeIndex].some(isStopInBounds);
-    resultByRoute.set(routeIndex, isRouteInBounds);
-    return isRouteInBounds || isStopInBounds(stopIndex);
-  };
+  return (routeIndex, stopIndex) =>
+    getOrInsert(resultByRoute, routeIndex, () => routeStops[routeIndex].some(isStopInBounds)) ||
+    isStopInBounds(stopIndex);
 }
 
 /** An unknown id is ignored, so that one outdated favourite does not fail the list. */

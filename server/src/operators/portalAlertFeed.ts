@@ -1,8 +1,8 @@
 import { MINUTE_SEC, type Language } from '@transit/core';
-import { decodeAlertEntities, type AlertEntity } from '../realtime/alertDecoding/alertEntities';
 import { resolveDuplicateIds } from '../realtime/alertDecoding/alertIds';
-import type { AlertSource } from '../realtime/alertDecoding/readGtfsAlert';
+import type { AlertEntity, AlertSource } from '../realtime/alertDecoding/readGtfsAlert';
 import type { FeedAlert } from '../realtime/alerts/feedAlert';
+import { decodeFeedMessage } from '../realtime/gtfs/feedMessage';
 import type { LiveFeed } from '../realtime/liveFeed';
 import { formatPublicId } from '../timetable/publicId';
 import { getPortalFeedPath, PORTAL_SLUGS, stripPortalPrefix, type OperatorId } from './portal';
@@ -30,14 +30,14 @@ export function createPortalAlertFeed({
     operatorId,
     endpoints: [{ id, path, kinds: ['alerts'], preferredIntervalSec: ALERT_INTERVAL_SEC }],
     decode: ({ bodies, timetable, nowSec }) => {
-      const [body] = bodies.values();
-      const alerts = readAlerts(decodeAlertEntities(body.pages[0]), {
-        timetable,
-        nowSec,
-        defaultLanguage,
-        getPublicId,
-      });
-      return { content: { tripUpdates: [], vehicleReports: [], alerts: resolveDuplicateIds(alerts) } };
+      const { timestampSec, entities } = decodeFeedMessage(bodies);
+      const alertEntities = [...entities].flatMap((entity) =>
+        entity.alert ? { id: entity.id, alert: entity.alert } : [],
+      );
+      const alerts = readAlerts(alertEntities, { timetable, nowSec, defaultLanguage, getPublicId });
+      return {
+        content: { timestampSec, tripUpdates: [], vehicleReports: [], alerts: resolveDuplicateIds(alerts) },
+      };
     },
   };
 }

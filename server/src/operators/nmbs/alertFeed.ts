@@ -1,5 +1,4 @@
-import type { AlertEntity } from '../../realtime/alertDecoding/alertEntities';
-import { readGtfsAlert } from '../../realtime/alertDecoding/readGtfsAlert';
+import { readGtfsAlert, type AlertEntity } from '../../realtime/alertDecoding/readGtfsAlert';
 import { createPortalAlertFeed } from '../portalAlertFeed';
 import { buildStationNameIndex, findNamedStationIds } from './alertStations';
 

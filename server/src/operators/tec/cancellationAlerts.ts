@@ -1,11 +1,11 @@
 /** TEC publishes an alert for each cancelled trip, thousands on a strike day. Riders get one per route. */
 import { formatClockTime, getBelgianDate, type ActivePeriod, type TranslatedText } from '@transit/core';
 import bindings from 'gtfs-realtime-bindings';
-import type { AlertEntity } from '../../realtime/alertDecoding/alertEntities';
 import {
   findSelectorRouteId,
   readActivePeriods,
   readGtfsAlert,
+  type AlertEntity,
   type AlertSource,
 } from '../../realtime/alertDecoding/readGtfsAlert';
 import type { FeedAlert } from '../../realtime/alerts/feedAlert';

@@ -3,9 +3,14 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { Timetable } from '../../timetable/timetable';
 import type { FeedAlert, InformedEntity } from '../alerts/feedAlert';
 import { findEpochSec } from '../gtfs/feedMessage';
-import type { AlertEntity } from './alertEntities';
 import { hashAlertContent } from './alertIds';
 import { convertToPlainText, deriveHeader, mapTranslations } from './alertText';
+
+export interface AlertEntity {
+  /** Empty when the feed gives none. */
+  id: string;
+  alert: transit_realtime.IAlert;
+}
 
 export interface AlertSource {
   timetable: Timetable;

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../../arrays/getOrInsert';
 import { groupBy } from '../../../arrays/groupBy';
 import type { PatternIndex, StopIndex, StopPosition } from '../../../timetable/indexes';
 import type { Timetable } from '../../../timetable/timetable';
@@ -70,10 +71,8 @@ function indexStops({ stops }: Timetable): Map<string, StopIndex[]> {
 
 /** Builds the index once per timetable. */
 export function getStibNetwork(timetable: Timetable): StibNetwork {
-  const network = networkByTimetable.get(timetable) ?? {
+  return getOrInsert(networkByTimetable, timetable, () => ({
     lines: indexLines(timetable),
     stopIndexesByPointId: indexStops(timetable),
-  };
-  networkByTimetable.set(timetable, network);
-  return network;
+  }));
 }
