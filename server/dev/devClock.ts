@@ -1,11 +1,10 @@
-import { getBelgianDate, getEpochSec, parseBelgianTime, systemClock, type Clock } from '@transit/core';
+import { getBelgianDate, getEpochSec, systemClock, type Clock } from '@transit/core';
 import type { Timetable } from '../src/timetable/timetable';
 
 export interface DevClock extends Clock {
   advanceTime(durationSec: number): void;
 }
 
-const DEFAULT_CLOCK_TIME = '17:30';
 const TUESDAY = 2;
 
 /** A clock that starts at `startSec` and runs at normal speed. */
@@ -19,8 +18,8 @@ export function createDevClock(startSec: number): DevClock {
   };
 }
 
-/** Returns the evening peak today, or on a weekday of the timetable when it does not cover today. */
-export function getDefaultStartSec({ datasets, calendar }: Timetable): number {
+/** Returns today, or a Tuesday in the middle of the timetable when an operator's does not cover today. */
+export function getDefaultServiceDate({ datasets, calendar }: Timetable): string {
   const today = getBelgianDate(getEpochSec(systemClock));
   const dates = calendar.days.map(({ serviceDate }) => serviceDate);
   const sharedDates = dates.filter((date) =>
@@ -28,7 +27,7 @@ export function getDefaultStartSec({ datasets, calendar }: Timetable): number {
       ({ firstServiceDate, lastServiceDate }) => firstServiceDate <= date && date <= lastServiceDate,
     ),
   );
-  const tuesday = sharedDates.find((date) => new Date(date).getUTCDay() === TUESDAY);
-  const date = sharedDates.includes(today) ? today : (tuesday ?? sharedDates[0] ?? dates[0]);
-  return parseBelgianTime(date, DEFAULT_CLOCK_TIME);
+  if (sharedDates.includes(today)) return today;
+  const tuesdays = sharedDates.filter((date) => new Date(date).getUTCDay() === TUESDAY);
+  return tuesdays[Math.floor((tuesdays.length - 1) / 2)] ?? sharedDates[0] ?? dates[0];
 }

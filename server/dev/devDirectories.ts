@@ -12,10 +12,16 @@ export interface DataDirectories {
   snapshotDirectory: string;
 }
 
-/** Generates the sample network for the weeks around `date`, in a directory that is removed at exit. */
-export async function createSampleDirectories(date: string): Promise<DataDirectories> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'transit-sample-'));
+/** The directory is removed when the process exits. */
+export async function createScratchDirectory(): Promise<string> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'transit-'));
   process.once('exit', () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** Generates the sample network for the weeks around `date`. */
+export async function createSampleDirectories(date: string): Promise<DataDirectories> {
+  const directory = await createScratchDirectory();
   const sourceDirectory = path.join(directory, 'sources');
   await writeSampleSources(sourceDirectory, {
     firstServiceDate: addDays(date, -7),

@@ -1,12 +1,19 @@
 /** The dev entry point: the real importer and API, against a mock portal on a clock that can be moved. */
-import { formatIsoTime, getBelgianDate, getEpochSec, systemClock, timeParameterSchema } from '@transit/core';
+import {
+  formatIsoTime,
+  getBelgianDate,
+  getEpochSec,
+  parseBelgianTime,
+  systemClock,
+  timeParameterSchema,
+} from '@transit/core';
 import { pino } from 'pino';
 import type { Configuration } from '../src/commands/configuration';
 import { runCommand } from '../src/commands/runCommand';
 import { closeOnSignal } from '../src/commands/shutdown';
 import { startServer } from '../src/commands/startServer';
 import { formatImportReport } from '../src/importer/importReport';
-import { createDevClock, getDefaultStartSec } from './devClock';
+import { createDevClock, getDefaultServiceDate } from './devClock';
 import { createSampleDirectories, getDevSnapshotDirectory, type DataDirectories } from './devDirectories';
 import { registerDevRoutes } from './devRoutes';
 import { importTimetable } from './importTimetable';
@@ -16,6 +23,7 @@ import {
   startMockPortalServer,
 } from './mockPortal/mockPortalServer';
 
+const DEFAULT_CLOCK_TIME = '17:30';
 const SIMULATION_SEED = 1;
 const isSampleNetwork = !process.env.SOURCE_DIRECTORY;
 
@@ -41,7 +49,8 @@ await runCommand(async (configuration) => {
   const { report, timetable } = await importTimetable(directories, isSampleNetwork ? undefined : console.log);
   console.log([formatImportReport(report), ...report.rejections].join('\n'));
 
-  const startSec = configuredStartSec ?? getDefaultStartSec(timetable);
+  const startSec =
+    configuredStartSec ?? parseBelgianTime(getDefaultServiceDate(timetable), DEFAULT_CLOCK_TIME);
   const clock = createDevClock(startSec);
   const { sourceDirectory } = directories;
   const portal = await startMockPortalServer({ timetable, clock, seed: SIMULATION_SEED, sourceDirectory });

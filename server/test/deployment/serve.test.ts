@@ -1,0 +1,127 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { connect } from 'node:net';
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { describe, expect, it } from 'vitest';
+import { importTimetable } from '../../dev/importTimetable';
+import { createTemporaryDirectory } from '../createTemporaryDirectory';
+import { sendRequestsDuring } from './requestLoad';
+import { createSampleDeployment } from './sampleDeployment';
+import { spawnEntryPoint, startServerProcess } from './serverProcess';
+
+const SERVE = 'server/src/commands/serve.ts';
+
+async function startPollingServer() {
+  const deployment = await createSampleDeployment();
+  const server = await startServerProcess(SERVE, deployment.variables);
+  await server.waitForLiveData();
+  return { ...deployment, server };
+}
+
+describe('npm run serve', () => {
+  it('stops with the name of an invalid variable', async () => {
+    const { variables } = await createSampleDeployment();
+
+    const command = spawnEntryPoint(SERVE, { ...variables, PORT: 'eighty' });
+
+    expect(await command.exitCode).toBe(1);
+    expect(command.getOutput()).toContain('PORT: expected an integer');
+  });
+
+  it('says how to create a missing snapshot', async () => {
+    const { variables } = await createSampleDeployment();
+
+    const command = spawnEntryPoint(SERVE, {
+      ...variables,
+      SNAPSHOT_DIRECTORY: await createTemporaryDirectory(),
+    });
+
+    expect(await command.exitCode).toBe(1);
+    expect(command.getOutput()).toContain('Run "npm run import" first');
+  });
+
+  it('serves timetables without a key and says how to get one', async () => {
+    const { variables } = await createSampleDeployment();
+
+    const server = await startServerProcess(SERVE, { ...variables, PORTAL_API_KEY: '', DELIJN_API_KEY: '' });
+
+    await server.waitForOutput(/PORTAL_API_KEY is not set.*data\.belgianmobility\.io/);
+    expect(await server.getFeedStatuses()).toEqual(['disabled']);
+  });
+
+  it('fails no request during a snapshot switch', async () => {
+    const { server, writeSources, directories } = await startPollingServer();
+    await writeSources(8);
+
+    const { failures, requestCount } = await sendRequestsDuring(server.url, async () => {
+      await importTimetable(directories);
+      await server.waitForOutput(/Switched to snapshot/);
+      await sleep(3000);
+    });
+
+    expect(failures).toEqual([]);
+    expect(requestCount).toBeGreaterThan(50);
+  });
+
+  it('keeps its live data across a snapshot switch while the portal is down', async () => {
+    const { server, portal, writeSources, directories } = await startPollingServer();
+    portal.setErrorStatus(500);
+
+    await writeSources(8);
+    await importTimetable(directories);
+    await server.waitForOutput(/Switched to snapshot/);
+
+    expect(await server.getFeedStatuses()).toEqual(['up']);
+  });
+
+  it('keeps serving when the latest snapshot is damaged', async () => {
+    const { server, directories } = await startPollingServer();
+
+    await mkdir(path.join(directories.snapshotDirectory, '000002-0123456789abcdef'));
+    await server.waitForOutput(/Snapshot switch failed/);
+
+    expect(await server.getJson('/stops/nmbs:S8892007')).toHaveProperty(
+      'stop.localName',
+      'Gent-Sint-Pieters',
+    );
+  });
+
+  it('answers a request in progress after SIGTERM, then exits', async () => {
+    const { server } = await startPollingServer();
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    await once(socket, 'connect');
+    socket.write('GET /plan?from=nmbs:S8892007&to=nmbs:S8813003 HTTP/1.1\r\nHost: localhost\r\n');
+    await server.getJson('/health');
+
+    server.child.kill('SIGTERM');
+    await server.waitForOutput(/Draining/);
+    socket.write('\r\n');
+
+    expect(await text(socket)).toMatch(/^HTTP\/1.1 200/);
+    expect(await server.exitCode).toBe(0);
+  });
+
+  it('exposes latency, feed age, match rate, quota use and days of timetable left', async () => {
+    const { server } = await startPollingServer();
+
+    const metrics = await (await fetch(`${server.url}/metrics`)).text();
+
+    expect(metrics).toMatch(/^http_request_duration_seconds_count{route="\/health",status="200"} \d/m);
+    expect(metrics).toMatch(/^feed_age_seconds{operator="nmbs",kind="tripUpdates"} \d/m);
+    expect(metrics).toMatch(/^trip_update_match_ratio{operator="nmbs"} 1$/m);
+    expect(metrics).toMatch(/^feed_quota_used_ratio{api="portal"} 0\.0/m);
+    expect(metrics).toMatch(/^timetable_days_left{operator="tec"} [67]$/m);
+  });
+
+  it('puts no key in its log or metrics when the portal refuses it', async () => {
+    const { variables } = await createSampleDeployment();
+    const server = await startServerProcess(SERVE, { ...variables, PORTAL_API_KEY: 'revoked-key' });
+    await server.waitForOutput(/HTTP status 401/);
+
+    const metrics = await (await fetch(`${server.url}/metrics`)).text();
+
+    expect(server.getOutput() + metrics).not.toContain('revoked-key');
+  });
+});

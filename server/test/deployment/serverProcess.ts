@@ -1,0 +1,60 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { expect, onTestFinished, vi } from 'vitest';
+import { REPOSITORY_DIRECTORY } from '../../src/commands/configuration';
+
+const WAIT_OPTIONS = { timeout: 60_000, interval: 100 };
+
+/** Runs a TypeScript entry point, given relative to the repository, until the test finishes. */
+export function spawnEntryPoint(entryPath: string, variables: Record<string, string>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: { PATH: process.env.PATH, ...variables },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  const exitCode = once(child, 'close').then(([code]) => code);
+  onTestFinished(async () => {
+    child.kill();
+    await exitCode;
+  });
+
+  return {
+    child,
+    exitCode,
+    getOutput: () => output,
+    waitForOutput: (pattern: RegExp) =>
+      vi.waitFor(() => {
+        const match = pattern.exec(output);
+        if (!match) throw new Error(`The output does not match ${pattern}:\n${output}`);
+        return match;
+      }, WAIT_OPTIONS),
+  };
+}
+
+export async function startServerProcess(entryPath: string, variables: Record<string, string>) {
+  const serverProcess = spawnEntryPoint(entryPath, { PORT: '0', ...variables });
+  const [, url] = await serverProcess.waitForOutput(/Serving snapshot \w+ at (http:[^"]+)/);
+  const getJson = async (path: string) => (await fetch(url + path)).json();
+
+  async function getFeedStatuses() {
+    const { feeds } = await getJson('/health');
+    return [...new Set(feeds.map(({ status }) => status))];
+  }
+
+  async function assertFeedsAreUp() {
+    const { feeds } = await getJson('/health');
+    expect(
+      feeds.filter(({ status }) => status !== 'up'),
+      serverProcess.getOutput(),
+    ).toEqual([]);
+  }
+
+  return {
+    ...serverProcess,
+    url,
+    getJson,
+    getFeedStatuses,
+    waitForLiveData: () => vi.waitFor(assertFeedsAreUp, WAIT_OPTIONS),
+  };
+}
