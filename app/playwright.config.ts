@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import path from 'node:path';
 import { getChromiumLaunchOptions } from './dev/chromium';
+import { API_BASE_URL, PORT, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
 
-// These defaults differ from those of `npm run dev`, so that both can run at once.
-const { PORT = '3010', PREVIEW_PORT = '5183' } = process.env;
 const SERVER_START_TIMEOUT_MS = 600_000;
 const runDirectory = path.join(__dirname, 'test-results', PORT);
 const viteOptions = `--config dev/vite.config.mts --outDir "${path.join(runDirectory, 'preview')}"`;
@@ -17,9 +16,11 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    baseURL: PREVIEW_URL,
     viewport: { width: 900, height: 920 },
     locale: 'en-GB',
+    // Software WebGL draws only a few frames a second.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
@@ -29,13 +30,14 @@ export default defineConfig({
       command: 'npm run dev:server',
       cwd: '..',
       env: { PORT },
-      url: `http://localhost:${PORT}/health`,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      url: `${API_BASE_URL}/health`,
       timeout: SERVER_START_TIMEOUT_MS,
     },
     {
       command: `vite build --logLevel error ${viteOptions} && vite preview ${viteOptions}`,
-      env: { PREVIEW_PORT, API_BASE_URL: `http://localhost:${PORT}` },
-      url: `http://localhost:${PREVIEW_PORT}`,
+      env: { PREVIEW_PORT, API_BASE_URL },
+      url: PREVIEW_URL,
       timeout: SERVER_START_TIMEOUT_MS,
     },
   ],

@@ -96,7 +96,6 @@ export function LiveMap({
     >
       <StopsOverlay bounds={bounds} selectedStopId={overlays.selectedStopId} isFaded={isFaded} />
       <PositionOverlay />
-      <SelectionOverlay coordinate={overlays.selectedCoordinate} memberStops={overlays.memberStops} />
       <VehicleSource
         id="vehicles"
         vehicles={otherVehicles}
@@ -104,6 +103,7 @@ export function LiveMap({
         layers={vehicleLayers}
         isLive={isLive}
       />
+      <SelectionOverlay coordinate={overlays.selectedCoordinate} memberStops={overlays.memberStops} />
       <HighlightedStopsOverlay stops={overlays.highlightedStops} />
       <TripOverlay trip={overlays.trip} riderStopSequence={overlays.riderStopSequence} isLive={isLive} />
     </TransitMap>

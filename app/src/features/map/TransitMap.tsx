@@ -12,6 +12,7 @@ import { getViewport, type MapFocus, type MapFrame, type MapViewport } from './c
 import { MAX_ZOOM, MIN_ZOOM } from './camera/zoomLevels';
 import { MapBanner } from './controls/MapBanner';
 import { MapFooter } from './controls/MapFooter';
+import { StatusBarScrim } from './controls/StatusBarScrim';
 import { findPressedTarget } from './findPressedTarget';
 import { PRESSABLE_STOP_LAYER_IDS } from './layers/stopLayers';
 import { PRESSABLE_VEHICLE_LAYER_IDS } from './layers/vehicleLayers';
@@ -62,9 +63,8 @@ export function TransitMap(props: TransitMapProps): ReactElement {
     styleKey,
   );
 
-  // Only a camera change is reported, so that dragging the sheet does not change what is nearby.
   const reportViewport = useEffectEvent(() => props.onViewportChange?.(getViewport(camera, frame)));
-  useEffect(() => reportViewport(), [camera]);
+  useEffect(() => reportViewport(), [camera, frame.bottomInset]);
 
   function handlePress(press: MapPress): void {
     const target = findPressedTarget(press);
@@ -95,6 +95,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
       >
         <HasGlyphsContext value={!hasFailed}>{props.children}</HasGlyphsContext>
       </MapView>
+      <StatusBarScrim height={safeAreaTop + SPACING.gutter} />
       <MapFooter
         sheetPosition={props.sheetPosition}
         restingPosition={height - props.bottomInset}

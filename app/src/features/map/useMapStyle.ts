@@ -4,7 +4,7 @@ import { useServices } from '../../services/servicesContext';
 import { useIsOnline } from '../../services/useIsOnline';
 import { useLanguage } from '../../storage/storageHooks';
 import { useTheme, type ThemeName } from '../../ui';
-import { LAND_COLORS } from './layers/labels';
+import { LAND_COLORS } from './layers/layerTokens';
 
 interface MapStyleState {
   mapStyle: string | StyleSpecification;

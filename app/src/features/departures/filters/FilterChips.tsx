@@ -5,6 +5,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import type { DepartureFilter } from '../../../storage/records';
 import { useLanguage } from '../../../storage/storageHooks';
 import { Chip, ChipRow, MODE_ICONS } from '../../../ui';
+import { findNextStopName } from '../row/nextStopName';
 import { listFilterOptions } from './filterOptions';
 import { FilterPicker, type FilterChoice } from './FilterPicker';
 
@@ -23,8 +24,8 @@ export function FilterChips({ response, filter, onChange }: FilterChipsProps): R
 
   function formatMemberStop(stop: Stop): string {
     if (stop.platformCode !== null) return `${t('general.platform.road')} ${stop.platformCode}`;
-    if (stop.nextStopName !== null) return t('departures.filters.towards', { name: stop.nextStopName });
-    return getStopName(stop, language);
+    const name = findNextStopName(stop, language);
+    return name === null ? getStopName(stop, language) : t('departures.filters.towards', { name });
   }
 
   const lineChoices = lines.map((route): FilterChoice => ({

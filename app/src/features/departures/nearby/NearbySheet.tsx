@@ -47,7 +47,8 @@ export function NearbySheet({
 
   function changeHeight(restingHeight: number): void {
     setHeight(restingHeight);
-    layout.sheetProps.onHeightChange(restingHeight);
+    // Expanding the list must not move the centre of the map, which would change the list.
+    layout.sheetProps.onHeightChange(Math.min(restingHeight, INITIAL_HEIGHT));
   }
 
   function estimateWalkSec(stop: Stop): number | undefined {

@@ -7,6 +7,7 @@ import {
 } from '@transit/core';
 import type { DepartureFilter } from '../../../storage/records';
 import { getDepartureDisplay, type DepartureDisplay } from './departureDisplay';
+import { findNextStopName } from './nextStopName';
 
 /** Holds only what a row shows, so that two equal items need no second render. */
 export interface DepartureItem extends Pick<
@@ -54,6 +55,7 @@ export function buildDepartureItems(
     if (!route || display.state === 'departed' || !matchesFilter(departure, route, filter)) return [];
 
     const { tripId, serviceDate, stopSequence, platformCode, scheduledPlatformCode } = departure;
+    const stop = stopsById.get(departure.stopId);
     const needsRoadSide = platformCode === null && (route.mode === 'bus' || route.mode === 'tram');
     return {
       key: `${tripId} ${serviceDate} ${stopSequence}`,
@@ -64,7 +66,7 @@ export function buildDepartureItems(
       scheduledPlatformCode,
       route,
       headsign: getHeadsign(departure, language),
-      nextStopName: needsRoadSide ? (stopsById.get(departure.stopId)?.nextStopName ?? null) : null,
+      nextStopName: needsRoadSide && stop ? findNextStopName(stop, language) : null,
       display,
     };
   });

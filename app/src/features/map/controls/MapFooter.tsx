@@ -2,7 +2,7 @@ import { MAP_ATTRIBUTION } from '@transit/core';
 import type { ReactElement, ReactNode } from 'react';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { createThemedStyles, RADIUS, SPACING, Text } from '../../../ui';
-import { LAND_COLORS } from '../layers/labels';
+import { LAND_COLORS } from '../layers/layerTokens';
 
 interface MapFooterProps {
   /** The distance from the top of the map to the top of the sheet, on every frame. */

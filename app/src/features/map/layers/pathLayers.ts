@@ -1,7 +1,7 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
-import { buildNameLabel, MAP_FONTS } from './labels';
+import { buildNameLabel, MAP_FONTS } from './layerTokens';
 
 export type PathPart = 'transit' | 'walk' | 'stop';
 

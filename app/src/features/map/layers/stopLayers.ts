@@ -1,9 +1,7 @@
 import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { buildNameLabel, FADED_OPACITY, MAP_FONTS } from './labels';
-
-const STATION_NAME_ZOOM = 12;
+import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS } from './layerTokens';
 
 export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
 export const PRESSABLE_STOP_LAYER_IDS = ['station-discs', 'stop-clusters', 'stop-discs', 'member-stop-discs'];
@@ -26,7 +24,7 @@ export function buildStationLayers(theme: Theme, isFaded: boolean): MapLayer[] {
     },
     {
       id: 'station-names',
-      minzoom: STATION_NAME_ZOOM,
+      minzoom: STREET_ZOOM,
       filter: !isFaded,
       ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1),
     },
@@ -43,9 +41,9 @@ export function buildStopLayers(theme: Theme, isFaded: boolean): MapLayer[] {
       minzoom: ALL_STOPS_ZOOM,
       maxzoom: STREET_ZOOM,
       paint: {
-        'circle-radius': ['case', ['has', 'point_count'], 2.6, 1.8],
+        'circle-radius': ['case', ['has', 'point_count'], 2, 1.5],
         'circle-color': secondary,
-        'circle-opacity': 0.4 * opacity,
+        'circle-opacity': 0.35 * opacity,
       },
     },
     {
@@ -92,7 +90,7 @@ export function buildMemberStopLayers({ colors }: Theme): MapLayer[] {
       // Disc and code are one symbol, so a platform that has no room stays a dot.
       layout: {
         'icon-image': 'roundMarker' satisfies MapImageName,
-        'icon-size': 0.38,
+        'icon-size': getIconSize(18),
         'icon-allow-overlap': true,
         'icon-ignore-placement': true,
         'text-field': ['get', 'platformCode'],

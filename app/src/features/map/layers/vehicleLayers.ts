@@ -1,94 +1,79 @@
+import type { DataDrivenPropertyValueSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapLayer } from '../../../services/map';
-import { ALL_STOPS_ZOOM, MIN_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { FADED_OPACITY, MAP_FONTS } from './labels';
+import { ALL_STOPS_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
+import { FADED_OPACITY, getIconSize, MAP_FONTS } from './layerTokens';
 
-/** The diameter of the disc in the marker images. */
-const IMAGE_DIAMETER_PIXELS = 48;
+type Size = DataDrivenPropertyValueSpecification<number>;
+
 const MARKER_DIAMETER_POINTS = 24;
 const SELECTED_MARKER_DIAMETER_POINTS = 30;
 
+// Buses, trams and metros start much smaller than trains, because a city has a thousand of them.
+// prettier-ignore
+const DOT_RADIUS: Size = [
+  'interpolate', ['linear'], ['zoom'],
+  6, 2.3,
+  ALL_STOPS_ZOOM, ['match', ['get', 'mode'], 'rail', 3.6, 1.2],
+  STREET_ZOOM, 4,
+  16, 6,
+];
+// prettier-ignore
+const DOT_OUTLINE_WIDTH: Size = [
+  'interpolate', ['linear'], ['zoom'],
+  ALL_STOPS_ZOOM, ['match', ['get', 'mode'], 'rail', 1, 0.5],
+  STREET_ZOOM, 1,
+];
+
 export const PRESSABLE_VEHICLE_LAYER_IDS = ['vehicle-dots', 'vehicle-markers'];
 
-interface MarkerOptions {
-  idPrefix: string;
-  minzoom: number;
-  diameterPoints: number;
-  opacity: number;
+function buildDotLayer(id: string, radius: Size, opacity: number): MapLayer {
+  return {
+    id,
+    type: 'circle',
+    paint: {
+      'circle-radius': radius,
+      'circle-color': ['get', 'dotColor'],
+      'circle-stroke-width': DOT_OUTLINE_WIDTH,
+      'circle-stroke-color': ['get', 'outlineColor'],
+      'circle-opacity': opacity,
+      'circle-stroke-opacity': opacity,
+    },
+  };
 }
 
-/** The line number has its own layer, so that the marker also shows without glyphs. */
-function buildMarkerLayers({ idPrefix, minzoom, diameterPoints, opacity }: MarkerOptions): MapLayer[] {
-  return [
-    {
-      id: `${idPrefix}-markers`,
-      type: 'symbol',
-      minzoom,
-      layout: {
-        'icon-image': ['get', 'image'],
-        'icon-size': diameterPoints / IMAGE_DIAMETER_PIXELS,
-        'icon-rotate': ['get', 'bearing'],
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-        'symbol-sort-key': ['get', 'stackIndex'],
-      },
-      paint: {
-        'icon-color': ['get', 'fillColor'],
-        'icon-halo-color': ['get', 'outlineColor'],
-        'icon-halo-width': ['get', 'outlineWidth'],
-        'icon-opacity': opacity,
-      },
+/** A marker covers its dot. Where its line number has no room, or without glyphs, only the dot shows. */
+function buildMarkerLayer(id: string, diameterPoints: number): MapLayer {
+  return {
+    id,
+    type: 'symbol',
+    layout: {
+      'icon-image': ['get', 'image'],
+      'icon-size': getIconSize(diameterPoints),
+      'icon-rotate': ['get', 'bearing'],
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+      'text-field': ['get', 'label'],
+      'text-font': MAP_FONTS.bold,
+      'text-size': ['*', ['get', 'labelScale'], diameterPoints],
+      'text-padding': 6,
     },
-    {
-      id: `${idPrefix}-labels`,
-      type: 'symbol',
-      minzoom,
-      layout: {
-        'text-field': ['get', 'label'],
-        'text-font': MAP_FONTS.bold,
-        'text-size': ['*', ['get', 'labelScale'], diameterPoints],
-        'text-padding': 3,
-        // The lowest key wins a collision, so of two overlapping markers the upper one keeps its label.
-        'symbol-sort-key': ['*', ['get', 'stackIndex'], -1],
-      },
-      paint: { 'text-color': ['get', 'textColor'], 'text-opacity': opacity },
+    paint: {
+      'icon-color': ['get', 'fillColor'],
+      'icon-halo-color': ['get', 'outlineColor'],
+      'icon-halo-width': ['get', 'outlineWidth'],
+      'text-color': ['get', 'textColor'],
     },
-  ];
+  };
 }
 
 export function buildVehicleLayers(isFaded: boolean): MapLayer[] {
-  const opacity = isFaded ? FADED_OPACITY : 1;
   return [
+    buildDotLayer('vehicle-dots', DOT_RADIUS, isFaded ? FADED_OPACITY : 1),
     {
-      id: 'vehicle-dots',
-      type: 'circle',
-      maxzoom: STREET_ZOOM,
-      paint: {
-        'circle-radius': [
-          'interpolate',
-          ['linear'],
-          ['zoom'],
-          6,
-          2.3,
-          9,
-          3.4,
-          ALL_STOPS_ZOOM,
-          2.6,
-          STREET_ZOOM,
-          5,
-        ],
-        'circle-color': ['get', 'dotColor'],
-        'circle-stroke-width': 1,
-        'circle-stroke-color': ['get', 'outlineColor'],
-        'circle-opacity': opacity,
-        'circle-stroke-opacity': opacity,
-      },
-    },
-    ...buildMarkerLayers({
-      idPrefix: 'vehicle',
+      ...buildMarkerLayer('vehicle-markers', MARKER_DIAMETER_POINTS),
       minzoom: STREET_ZOOM,
-      diameterPoints: MARKER_DIAMETER_POINTS,
-      opacity,
-    }),
+      filter: !isFaded,
+    },
   ];
 }
 
@@ -98,10 +83,6 @@ export const SELECTED_VEHICLE_LAYERS: MapLayer[] = [
     type: 'circle',
     paint: { 'circle-radius': 28, 'circle-color': ['get', 'lineColor'], 'circle-opacity': 0.2 },
   },
-  ...buildMarkerLayers({
-    idPrefix: 'selected-vehicle',
-    minzoom: MIN_ZOOM,
-    diameterPoints: SELECTED_MARKER_DIAMETER_POINTS,
-    opacity: 1,
-  }),
+  buildDotLayer('selected-vehicle-dot', 9, 1),
+  buildMarkerLayer('selected-vehicle-marker', SELECTED_MARKER_DIAMETER_POINTS),
 ];

@@ -1,7 +1,7 @@
 import type { Coordinate, LonLat } from '@transit/core';
 import type { Feature } from 'geojson';
 import { needsOutline, type Theme } from '../../../ui';
-import { LAND_COLORS } from '../layers/labels';
+import { LAND_COLORS } from '../layers/layerTokens';
 import type { PathPart } from '../layers/pathLayers';
 import { buildPointFeature } from '../overlays/features';
 

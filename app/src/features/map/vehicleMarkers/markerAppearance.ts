@@ -1,6 +1,6 @@
 import { getReadableTextColor, type PositionSource } from '@transit/core';
 import { needsOutline, type Theme } from '../../../ui';
-import { LAND_COLORS } from '../layers/labels';
+import { LAND_COLORS } from '../layers/layerTokens';
 
 /** `outlined` is an estimated position with dimming switched off; `greyed` is any position that is not live. */
 export type MarkerAppearance = 'bright' | 'dimmed' | 'outlined' | 'greyed';

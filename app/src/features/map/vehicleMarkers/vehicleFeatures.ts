@@ -1,4 +1,4 @@
-import { findAgedPositionSource, type Route, type VehiclePosition } from '@transit/core';
+import { findAgedPositionSource, type Route, type TransitMode, type VehiclePosition } from '@transit/core';
 import type { Feature, Point } from 'geojson';
 import type { MapImageName } from '../../../services/map';
 import type { Theme } from '../../../ui';
@@ -20,7 +20,7 @@ type VehicleProperties = MapTarget &
     bearing: number;
     label: string;
     labelScale: number;
-    stackIndex: number;
+    mode: TransitMode;
   };
 
 export type VehicleFeature = Feature<Point, VehicleProperties>;
@@ -39,7 +39,7 @@ export function buildVehicleFeatures(
   options: VehicleDisplayOptions,
 ): VehicleFeature[] {
   const routesById = new Map(routes.map((route) => [route.id, route]));
-  return vehicles.flatMap((vehicle, stackIndex) => {
+  return vehicles.flatMap((vehicle) => {
     const route = routesById.get(vehicle.routeId);
     const source = findAgedPositionSource(vehicle.positionSource, options.nowSec - vehicle.timestamp);
     if (route === undefined || source === null) return [];
@@ -57,7 +57,7 @@ export function buildVehicleFeatures(
       bearing: vehicle.bearing ?? 0,
       label,
       labelScale: LABEL_SCALES[label.length] ?? 0,
-      stackIndex,
+      mode: route.mode,
     });
   });
 }

@@ -3,6 +3,8 @@ import type { Theme, ThemeName } from '../../../ui';
 
 type SymbolLayerStyle = Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'>;
 
+const IMAGE_DISC_DIAMETER_PIXELS = 48;
+
 /** The base map's land colour. */
 export const LAND_COLORS: Record<ThemeName, string> = { light: '#F4F3EE', dark: '#191C21' };
 
@@ -11,6 +13,11 @@ export const MAP_FONTS = { regular: ['Inter Regular'], semibold: ['Inter SemiBol
 
 /** The opacity of stops and vehicles behind a selected route. */
 export const FADED_OPACITY = 0.25;
+
+/** Returns the `icon-size` at which the disc of a marker image measures `diameterPoints`. */
+export function getIconSize(diameterPoints: number): number {
+  return diameterPoints / IMAGE_DISC_DIAMETER_PIXELS;
+}
 
 /** Writes a point's `name` property on whichever side of it has room. */
 export function buildNameLabel(
