@@ -1,13 +1,11 @@
-import { getCanonicalWord, getStopName, splitSearchWords } from '@transit/core';
+import { getStopName, getSynonyms, splitSearchWords } from '@transit/core';
 import type { Language, Place, Stop } from '@transit/core';
 
 /** True if each word of `searchText` starts a word of `name`. */
 export function isNameMatch(name: string, searchText: string): boolean {
-  const nameWords = splitSearchWords(name);
+  const nameWords = splitSearchWords(name).flatMap(getSynonyms);
   return splitSearchWords(searchText).every((word) =>
-    nameWords.some(
-      (nameWord) => nameWord.startsWith(word) || getCanonicalWord(nameWord) === getCanonicalWord(word),
-    ),
+    nameWords.some((nameWord) => nameWord.startsWith(word)),
   );
 }
 

@@ -8,7 +8,7 @@ export const STATIONS_PORTION: StopPortion = {
   isStationsOnly: true,
 };
 
-// A cell of 28 × 22 km has a response small enough to parse within a frame. The outer cells reach abroad.
+// A cell of about 28 × 22 km has a response small enough to parse within a frame. The outer cells reach abroad.
 const CELL_LONGITUDES = [2, 2.8, 3.2, 3.6, 4, 4.36, 4.8, 5.2, 5.6, 6, 7.2];
 const CELL_LATITUDES = [48.8, 50, 50.2, 50.4, 50.6, 50.84, 51, 51.2, 52.6];
 

@@ -4,17 +4,14 @@ import type { StopSummary } from '../../storage/records';
 export const MAX_SAME_NAME_DISTANCE_METERS = 500;
 const MAX_RENAMED_DISTANCE_METERS = 50;
 
-function getNameWordLists({ localName, nameNl, nameFr }: StopSummary): string[][] {
-  return [localName, nameNl, nameFr].flatMap((name) =>
-    name ? [splitSearchWords(name).map(getCanonicalWord)] : [],
-  );
+/** A key ignores case, accents and word order. */
+function getNameKeys({ localName, nameNl, nameFr }: StopSummary): string[] {
+  return [localName, nameNl, nameFr]
+    .filter((name) => name !== null)
+    .map((name) => splitSearchWords(name).map(getCanonicalWord).sort().join(' '));
 }
 
-function getNameKeys(stop: StopSummary): string[] {
-  return getNameWordLists(stop).map((words) => words.sort().join(' '));
-}
-
-/** Finds the stop that `previousStop` has become: the same id, else the same name, else the same spot. */
+/** Finds the stop that `previousStop` has become: the same id, else the same name, else the same position. */
 export function findSuccessorStop(previousStop: StopSummary, candidates: readonly Stop[]): Stop | undefined {
   const previousNameKeys = getNameKeys(previousStop);
   const getDistance = (stop: Stop): number => getDistanceMeters(previousStop, stop);

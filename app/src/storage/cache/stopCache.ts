@@ -1,6 +1,5 @@
 import {
   getBoundsAround,
-  getCanonicalWord,
   getDistanceMeters,
   splitSearchWords,
   type BoundingBox,
@@ -9,7 +8,7 @@ import {
 } from '@transit/core';
 import type { SqlValue } from '../../services/sqlDatabase';
 import type { CacheDatabase } from '../database/cacheDatabase';
-import { getBoundsParameters, IN_BOUNDS_CONDITION } from './stopRow';
+import { getBoundsParameters, IN_BOUNDS_CONDITION, markWordStart } from './stopRow';
 
 export const NEARBY_RADIUS_METERS = 1500;
 const MAX_SEARCH_RESULT_COUNT = 20;
@@ -47,14 +46,11 @@ export class StopCache {
     const words = splitSearchWords(text);
     if (words.length === 0) return [];
 
-    const spellingsByWord = words.map((word) => [...new Set([word, getCanonicalWord(word)])]);
-    const conditions = spellingsByWord.map(
-      (spellings) => `(${spellings.map(() => 'search_text GLOB ?').join(' OR ')})`,
-    );
+    const conditions = words.map(() => 'search_text GLOB ?');
     return this.selectStops(
       `${conditions.join(' AND ')} ORDER BY is_station DESC, name_length LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
       // A search word has only letters and digits, so it holds no GLOB wildcard.
-      spellingsByWord.flat().map((spelling) => `* ${spelling}*`),
+      words.map((word) => `*${markWordStart(word)}*`),
     );
   }
 

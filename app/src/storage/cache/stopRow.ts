@@ -1,4 +1,4 @@
-import { getCanonicalWord, splitSearchWords, type BoundingBox, type Stop } from '@transit/core';
+import { getSynonyms, splitSearchWords, type BoundingBox, type Stop } from '@transit/core';
 import type { SqlRow } from '../../services/sqlDatabase';
 
 export const IN_BOUNDS_CONDITION = 'lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?';
@@ -7,11 +7,15 @@ export function getBoundsParameters({ south, north, west, east }: BoundingBox): 
   return [south, north, west, east];
 }
 
-/** Returns the distinct words of all names, each after a space, so that " gen" matches a word's start. */
+/** In `search_text` a capital marks a word's start. SQLite skips to one faster than it tries each space. */
+export function markWordStart(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
 function getSearchText({ localName, nameNl, nameFr, nameEn, municipality, aliases }: Stop): string {
   const names = [localName, nameNl, nameFr, nameEn, municipality, ...aliases.map(({ name }) => name)];
   const words = splitSearchWords(names.join(' '));
-  return ` ${[...new Set([...words, ...words.map(getCanonicalWord)])].join(' ')}`;
+  return [...new Set(words.flatMap(getSynonyms))].map(markWordStart).join(' ');
 }
 
 export function formatStopRow(stop: Stop, snapshotVersion: string): SqlRow {
