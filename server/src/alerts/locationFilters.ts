@@ -21,12 +21,12 @@ function listRouteStops({ patterns, routes, stops }: Timetable): StopIndex[][] {
 /** Starts from each alert's routes, not from the stops in `bounds`, so that a large area is as fast as a small one. */
 export function createBoundsFilter(timetable: Timetable, bounds: BoundingBox): SelectorPredicate {
   const routeStops = getOrInsert(routeStopsByTimetable, timetable, () => listRouteStops(timetable));
-  const resultByRoute = new Map<RouteIndex, boolean>([[NO_INDEX, false]]);
+  const resultByRoute = new Array<boolean | undefined>(timetable.routes.count);
   const isStopInBounds = (stopIndex: StopIndex): boolean =>
     stopIndex >= 0 && isInBounds(timetable.stops.getCoordinate(stopIndex), bounds);
-  return (routeIndex, stopIndex) =>
-    getOrInsert(resultByRoute, routeIndex, () => routeStops[routeIndex].some(isStopInBounds)) ||
-    isStopInBounds(stopIndex);
+  const isRouteInBounds = (routeIndex: RouteIndex): boolean =>
+    routeIndex !== NO_INDEX && (resultByRoute[routeIndex] ??= routeStops[routeIndex].some(isStopInBounds));
+  return (routeIndex, stopIndex) => isRouteInBounds(routeIndex) || isStopInBounds(stopIndex);
 }
 
 /** An unknown id is ignored, so that one outdated favourite does not fail the list. */

@@ -60,6 +60,12 @@ describe('the TEC alert feed', () => {
     expect(decodeEntities(buildCancellation('Early', 'R2'))).toEqual([]);
   });
 
+  it('lists ten trips and counts the others', () => {
+    const cancellations = Array.from({ length: 12 }, (_, index) => buildCancellation(`X${index + 1}`, 'R1'));
+
+    expect(decodeEntities(...cancellations)[0].description.fr).toMatch(/X10\n… \(\+2\)$/);
+  });
+
   it('keeps the text of a cancellation whose trip the timetable lacks', () => {
     expect(decodeEntities(buildCancellation('T9', 'R1'))[0].description).toEqual({
       fr: 'Annulation voyage T9',

@@ -15,6 +15,9 @@ import { readTripDescriptor } from '../../realtime/gtfs/readTripDescriptor';
 const { CANCELED } = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const { NO_SERVICE } = bindings.transit_realtime.Alert.Effect;
 
+/** A strike cancels hundreds of trips on a busy route. Departure lists show each of them. */
+const MAX_LISTED_TRIP_COUNT = 10;
+
 /** Returns nothing unless the alert cancels a single trip. */
 export function findCancellationRouteId({ alert }: AlertEntity, source: AlertSource): string | undefined {
   if (alert.informedEntity?.length !== 1) return undefined;
@@ -61,6 +64,12 @@ function findCancelledTrip(
   };
 }
 
+function formatTripList(lines: string[]): string {
+  const omittedCount = lines.length - MAX_LISTED_TRIP_COUNT;
+  const text = lines.slice(0, MAX_LISTED_TRIP_COUNT).join('\n');
+  return omittedCount > 0 ? `${text}\n… (+${omittedCount})` : text;
+}
+
 /** Lists the trips in order of time, and uses TEC's text for a trip that the timetable lacks. */
 function listCancelledTrips(
   cancellations: Cancellation[],
@@ -77,7 +86,7 @@ function listCancelledTrips(
   return Object.fromEntries(
     languages.map((language) => {
       const feedTexts = feedDescriptions.flatMap((description) => description[language] ?? []);
-      return [language, [...new Set([...labels, ...feedTexts])].join('\n')];
+      return [language, formatTripList([...new Set([...labels, ...feedTexts])])];
     }),
   );
 }
