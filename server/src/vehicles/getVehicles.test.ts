@@ -209,6 +209,16 @@ describe('the query', () => {
     });
   });
 
+  it('returns a vehicle whose old position has advanced into the box', () => {
+    const agedContext = buildQueryContext({
+      timetable: BUS,
+      now: '10:12',
+      vehicles: [{ ...report, lon: 4.01, ageSec: 240 }],
+    });
+
+    expect(getVehicles(agedContext, { bbox: { ...westernBounds, west: 4.02 } }).vehicles).toHaveLength(1);
+  });
+
   it('returns the vehicles of the requested modes', () => {
     expect(getVehicles(context, { bbox: BELGIUM_BOUNDS, modes: ['bus'] }).vehicles).toMatchObject([
       { tripId: 'tec:T2' },

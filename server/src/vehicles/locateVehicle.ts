@@ -4,6 +4,7 @@ import type { MatchedReport } from '../realtime/apply/matchVehicleReports';
 import type { LiveTrip } from '../realtime/liveTrips/liveTrip';
 import type { QueryContext } from '../realtime/queryContext';
 import { getShapeLocation } from '../timetable/shape';
+import { findReportedLocation, type Location } from './reportedLocation';
 import {
   advanceDistance,
   findDistanceAtTime,
@@ -16,7 +17,6 @@ import type { TripProgress } from './tripProgress';
 const TERMINUS_RADIUS_METERS = 150;
 const MAX_OVERDUE_SEC = HOUR_SEC;
 
-type Location = Pick<VehiclePosition, 'lat' | 'lon' | 'bearing'>;
 export type VehicleLocation = Location & Pick<VehiclePosition, 'timestamp' | 'positionSource'>;
 
 /** The timetable alone does not finish a trip whose vehicle is reported away from the terminus: it is late. */
@@ -42,14 +42,6 @@ function isKnownToRun({ timetable, realtime }: QueryContext, trip: LiveTrip): bo
       (feed) => feed.operatorId === operatorId && feed.kind === 'tripUpdates' && feed.status === 'up',
     )
   );
-}
-
-function findReportedLocation(path: TripPath | undefined, report: MatchedReport): Location | undefined {
-  const { coordinate, bearing = null, shapeDistanceMeters } = report;
-  if (coordinate) return { lat: coordinate.lat, lon: coordinate.lon, bearing };
-  return path && shapeDistanceMeters !== undefined
-    ? getShapeLocation(path.shape, shapeDistanceMeters)
-    : undefined;
 }
 
 /** Searches the current segment first, because a shape can use one street in both directions. */
@@ -83,14 +75,14 @@ function findAdvancedLocation(
 }
 
 function locateByReport(
+  { timetable, nowSec }: QueryContext,
   path: TripPath | undefined,
   progress: TripProgress,
   report: MatchedReport,
-  nowSec: number,
 ): VehicleLocation | undefined {
   const agedSource = findAgedPositionSource('reported', nowSec - report.timestampSec);
   if (agedSource === null) return undefined;
-  const reportedLocation = findReportedLocation(path, report);
+  const reportedLocation = findReportedLocation(timetable, report);
   if (!reportedLocation) return locateByTime(path, nowSec);
 
   const advancedLocation =
@@ -121,6 +113,6 @@ export function locateVehicle(
 ): VehicleLocation | undefined {
   if (progress.servedStopTimes.length < 2 || isFinished(context, progress)) return undefined;
   const path = findTripPath(context.timetable, trip, progress.servedStopTimes);
-  if (progress.report) return locateByReport(path, progress, progress.report, context.nowSec);
+  if (progress.report) return locateByReport(context, path, progress, progress.report);
   return isKnownToRun(context, trip) ? locateByTime(path, context.nowSec) : undefined;
 }

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import { formatIsoTime } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { groupBy } from '../../src/arrays/groupBy';
@@ -13,13 +11,10 @@ import { getTrip } from '../../src/trips/getTrip';
 import { buildFeedContext, decodeFeedPage } from '../buildQueryContext';
 import { buildTimetable } from '../buildTimetable';
 import { summarizeStopTimes } from '../summarizeLiveData';
-import { getReferencePath, loadReferenceSnapshot } from './referenceData';
+import { readCapture } from './readCapture';
+import { loadReferenceSnapshot } from './referenceData';
 
 const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
-
-function readCapture(name: string): Buffer {
-  return readFileSync(getReferencePath(`captures/${name}`));
-}
 
 function countStopTimeUpdates({ tripUpdates }: FeedContent): Record<string, number> {
   const updates = tripUpdates.flatMap(({ stopTimeUpdates }) => stopTimeUpdates);
@@ -82,7 +77,7 @@ describe("TEC's trip updates", () => {
   const content = decodeFeedPage(
     TEC_TRIP_FEED,
     timetable,
-    gunzipSync(readCapture('tec/trip-updates-2026-12-16.pb.gz')),
+    readCapture('tec/trip-updates-2026-12-16.pb.gz'),
     0,
   );
 

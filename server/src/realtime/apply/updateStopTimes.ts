@@ -7,21 +7,14 @@ import { matchStopTimeUpdates, type StopTimeMatch } from './matchStopTimeUpdates
 import { insertUnscheduledStops } from './unscheduledStops';
 
 /** An update that names the station, or its member without a platform, keeps the scheduled platform. */
-function applyPlatformChange(
+function findLivePlatformIndex(
   stops: StopTable,
-  stopTime: LiveStopTime,
   { update, stopIndex }: StopTimeMatch,
-): void {
-  const isOtherPlatform =
-    stopIndex !== undefined &&
-    stopIndex !== stopTime.stopIndex &&
-    !stops.isGroup(stopIndex) &&
-    stops.getGroupIndex(stopIndex) === stops.getGroupIndex(stopTime.stopIndex) &&
-    (update.platformCode ?? stops.getPlatformCode(stopIndex)) !== null;
-  const assignedStopIndex =
-    update.assignedStopId === undefined ? undefined : stops.findIndex(update.assignedStopId);
-  stopTime.stopIndex = assignedStopIndex ?? (isOtherPlatform ? stopIndex : stopTime.stopIndex);
-  stopTime.unlistedPlatformCode = update.platformCode ?? null;
+): StopIndex | undefined {
+  const { assignedStopId } = update;
+  const namedIndex = assignedStopId === undefined ? stopIndex : stops.findIndex(assignedStopId);
+  if (namedIndex === undefined || stops.isGroup(namedIndex)) return undefined;
+  return assignedStopId !== undefined || stops.getPlatformCode(namedIndex) !== null ? namedIndex : undefined;
 }
 
 /** Returns the live stop times of a running trip. It modifies `scheduledStopTimes`, indexed by StopPosition. */
@@ -40,7 +33,8 @@ export function updateStopTimes(
     updatesByPosition[match.position] = match.update;
     const stopTime = scheduledStopTimes[match.position];
     stopTime.canBoard &&= match.update.canBoard ?? true;
-    applyPlatformChange(stops, stopTime, match);
+    stopTime.stopIndex = findLivePlatformIndex(stops, match) ?? stopTime.stopIndex;
+    stopTime.unlistedPlatformCode = match.update.platformCode ?? null;
   }
   propagateDelays(scheduledStopTimes, updatesByPosition, tripUpdate.delaySec);
 

@@ -6,7 +6,7 @@ import { isStale } from '../feedAge';
 import type { FeedBodies, LiveFeed } from '../liveFeed';
 
 const WORKER_TIMEOUT_MS = 30_000;
-const WORKER_MAX_HEAP_MB = 768;
+const WORKER_MAX_HEAP_MB = 512;
 
 interface FeedTask {
   bodies: FeedBodies;

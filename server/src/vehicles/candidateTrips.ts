@@ -1,0 +1,92 @@
+/** What is known about a trip's whereabouts without reading its stop times. */
+import type { BoundingBox, Coordinate, TransitMode } from '@transit/core';
+import { getOrInsert } from '../arrays/getOrInsert';
+import type { VehicleTable } from '../realtime/apply/matchVehicleReports';
+import { countTripRows, readTripSummary, type LiveTripTable } from '../realtime/liveTrips/liveTripTable';
+import { getScheduledTimeRange, type TimeRange } from '../realtime/liveTrips/scheduledTrip';
+import { getTripKey, type TripIdentity, type TripKey } from '../realtime/liveTrips/tripKey';
+import type { QueryContext } from '../realtime/queryContext';
+import type { PatternIndex } from '../timetable/indexes';
+import type { ServiceDay } from '../timetable/serviceCalendar';
+import type { Timetable } from '../timetable/timetable';
+import { findPatternBounds } from './patternBounds';
+import { findReportedLocation } from './reportedLocation';
+
+/** The trip is a candidate only within its time range, which for a report starts at the report's timestamp. */
+export interface CandidateTrip extends TimeRange {
+  key: TripKey;
+  identity: TripIdentity;
+  /** Null for an added trip, which has no pattern. */
+  mode: TransitMode | null;
+  shapeBounds: BoundingBox | null;
+  reportedCoordinate: Coordinate | undefined;
+}
+
+const candidatesBySource = new WeakMap<VehicleTable | LiveTripTable | ServiceDay, CandidateTrip[]>();
+
+function getPatternMode({ patterns, routes }: Timetable, patternIndex: PatternIndex): TransitMode {
+  return routes.getRoute(patterns.getRouteIndex(patternIndex)).mode;
+}
+
+function createCandidate(
+  timetable: Timetable,
+  identity: TripIdentity,
+  { startSec, endSec }: TimeRange,
+  reportedCoordinate?: Coordinate,
+): CandidateTrip {
+  const patternIndex =
+    identity.tripIndex === null ? null : timetable.trips.getPatternIndex(identity.tripIndex);
+  return {
+    key: getTripKey(timetable, identity),
+    identity,
+    startSec,
+    endSec,
+    mode: patternIndex === null ? null : getPatternMode(timetable, patternIndex),
+    shapeBounds: patternIndex === null ? null : findPatternBounds(timetable, patternIndex),
+    reportedCoordinate,
+  };
+}
+
+function listReportedTrips(timetable: Timetable, table: VehicleTable): CandidateTrip[] {
+  return [...table.values()].map((report) => {
+    const range = { startSec: report.timestampSec, endSec: Infinity };
+    return createCandidate(timetable, report.trip, range, findReportedLocation(timetable, report));
+  });
+}
+
+function listMentionedTrips(timetable: Timetable, table: LiveTripTable): CandidateTrip[] {
+  return Array.from({ length: countTripRows(table) }, (_, tripRow) => {
+    const startSec = table.stopTimes.departuresSec[table.trips.stopTimeStarts[tripRow]];
+    return createCandidate(timetable, readTripSummary(timetable, table, tripRow), {
+      startSec,
+      endSec: Infinity,
+    });
+  });
+}
+
+function listScheduledTrains(timetable: Timetable, serviceDay: ServiceDay): CandidateTrip[] {
+  const { trips } = timetable;
+  const candidates: CandidateTrip[] = [];
+  for (let tripIndex = 0; tripIndex < trips.count; tripIndex++) {
+    if (getPatternMode(timetable, trips.getPatternIndex(tripIndex)) !== 'rail') continue;
+    if (!trips.isActive(tripIndex, serviceDay)) continue;
+    const instance = { tripIndex, serviceDay };
+    candidates.push(createCandidate(timetable, instance, getScheduledTimeRange(timetable, instance)));
+  }
+  return candidates;
+}
+
+/** Returns one list for each feed table and service day. A trip can be in several of them. */
+export function getCandidateLists({ timetable, realtime, nowSec }: QueryContext): CandidateTrip[][] {
+  return [
+    ...realtime.vehicleTables.map((table) =>
+      getOrInsert(candidatesBySource, table, () => listReportedTrips(timetable, table)),
+    ),
+    ...realtime.tripTables.map((table) =>
+      getOrInsert(candidatesBySource, table, () => listMentionedTrips(timetable, table)),
+    ),
+    ...timetable.calendar
+      .getDaysInRange(nowSec, nowSec)
+      .map((day) => getOrInsert(candidatesBySource, day, () => listScheduledTrains(timetable, day))),
+  ];
+}
