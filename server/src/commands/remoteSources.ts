@@ -1,4 +1,3 @@
-import { DAY_SEC } from '@transit/core';
 import type { RemoteSource } from '../download/remoteSource';
 import { getPortalFeedPath, OPERATOR_IDS, PORTAL_KEY_HEADER } from '../operators/portal';
 import type { Configuration } from './configuration';
@@ -7,7 +6,7 @@ const GIGABYTE = 1e9;
 const ADDRESS_REGIONS = ['bevlg', 'bebru', 'bewal'];
 
 function createMonthlySource(fileName: string, url: string, maxBytes: number): RemoteSource {
-  return { fileName, url, secretHeaders: {}, maxBytes, checkIntervalSec: 30 * DAY_SEC };
+  return { fileName, url, secretHeaders: {}, maxBytes, checkIntervalDays: 30 };
 }
 
 export function createRemoteSources({
@@ -22,7 +21,7 @@ export function createRemoteSources({
     url: portal.baseUrl + getPortalFeedPath(operatorId, 'static'),
     secretHeaders: portal.apiKey ? { [PORTAL_KEY_HEADER]: portal.apiKey } : {},
     maxBytes: GIGABYTE,
-    checkIntervalSec: DAY_SEC,
+    checkIntervalDays: 1,
   }));
   const addresses = ADDRESS_REGIONS.map((region) => `openaddress-${region}.zip`).map((archiveName) =>
     createMonthlySource(`addresses/${archiveName}`, `${addressesBaseUrl}/${archiveName}`, GIGABYTE),

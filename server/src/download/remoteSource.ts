@@ -6,8 +6,7 @@ export interface RemoteSource {
   /** Sent only to the origin of `url`, never to the target of a redirect elsewhere. */
   secretHeaders: Record<string, string>;
   maxBytes: number;
-  /** How long after a successful check the next one is due. */
-  checkIntervalSec: number;
+  checkIntervalDays: number;
   /** Set for a timetable. */
   operatorId?: string;
 }

@@ -1,4 +1,4 @@
-import { DAY_SEC, HOUR_SEC } from '@transit/core';
+import { HOUR_SEC, parseBelgianTime } from '@transit/core';
 import { pino } from 'pino';
 import { describe, expect, it } from 'vitest';
 import { createDevClock } from '../../dev/devClock';
@@ -6,17 +6,20 @@ import { createTemporaryDirectory } from '../../test/createTemporaryDirectory';
 import { startLoopbackServer } from '../../test/startLoopbackServer';
 import { SourceUpdater } from './sourceUpdater';
 
-/** Runs a first check of a daily timetable and a monthly street file. */
+/** At 12:00, runs a first check of a daily timetable and a monthly street file. */
 async function setUpUpdater({ failingPath = '' } = {}) {
   const server = await startLoopbackServer(({ url }, response) =>
     response.writeHead(url === failingPath ? 500 : 200).end('data'),
   );
   const defaults = { secretHeaders: {}, maxBytes: 100 };
   const sources = [
-    { ...defaults, fileName: 'tec', url: `${server.url}/tec`, checkIntervalSec: DAY_SEC, operatorId: 'tec' },
-    { ...defaults, fileName: 'streets', url: `${server.url}/streets`, checkIntervalSec: 30 * DAY_SEC },
+    { ...defaults, fileName: 'tec', url: `${server.url}/tec`, checkIntervalDays: 1, operatorId: 'tec' },
+    { ...defaults, fileName: 'streets', url: `${server.url}/streets`, checkIntervalDays: 30 },
   ];
-  const options = { sourceDirectory: await createTemporaryDirectory(), clock: createDevClock(0) };
+  const options = {
+    sourceDirectory: await createTemporaryDirectory(),
+    clock: createDevClock(parseBelgianTime('2026-01-05', '12:00')),
+  };
   const createUpdater = () => new SourceUpdater(sources, options, pino({ level: 'silent' }));
   const updater = createUpdater();
   await updater.downloadDueSources();
@@ -32,10 +35,10 @@ async function setUpUpdater({ failingPath = '' } = {}) {
 
 describe('SourceUpdater', () => {
   it.each([
-    [23, []],
-    [24, ['/tec']],
-    [30 * 24, ['/tec', '/streets']],
-  ])('after %i hours checks %j', async (hourCount, expectedPaths) => {
+    ['the next day at 03:00', 15, []],
+    ['the next day at 04:00', 16, ['/tec']],
+    ['30 days later', 30 * 24, ['/tec', '/streets']],
+  ])('%s (%i hours later) checks %j', async (_, hourCount, expectedPaths) => {
     const { updater, clock, getLaterPaths } = await setUpUpdater();
     clock.advanceTime(hourCount * HOUR_SEC);
 

@@ -1,4 +1,4 @@
-import { getEpochSec, HOUR_SEC } from '@transit/core';
+import { DAY_SEC, getEpochSec, getNightEndSec, HOUR_SEC } from '@transit/core';
 import path from 'node:path';
 import type { Logger } from 'pino';
 import { findDownloadRecord } from './downloadRecord';
@@ -59,7 +59,10 @@ export class SourceUpdater {
     if (source.operatorId && (unmatchedShares.get(source.operatorId) ?? 0) > MAX_UNMATCHED_SHARE) return true;
 
     const record = await findDownloadRecord(path.join(this.options.sourceDirectory, source.fileName));
-    return !record || nowSec - record.checkedAtSec >= source.checkIntervalSec;
+    // Checks are due at 04:00, because a snapshot switch resets the assignment of vehicles to trips.
+    return (
+      !record || nowSec >= getNightEndSec(record.checkedAtSec + (source.checkIntervalDays - 1) * DAY_SEC)
+    );
   }
 
   private createProgressLogger({ fileName }: RemoteSource): DownloadOptions['onProgress'] {
