@@ -47,3 +47,10 @@ export interface Path {
   arrivalSec: number;
   rides: PathRide[];
 }
+
+export interface RangeStep {
+  /** The paths that no earlier step returned. */
+  paths: Path[];
+  /** Every optimal path that departs by this epoch second is now known; backwards, every one arriving from it. */
+  searchedUntilSec: number;
+}

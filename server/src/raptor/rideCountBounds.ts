@@ -1,84 +1,118 @@
 import type { DirectedLayer } from './directedLayer';
 import type { DirectedQuery } from './directedQuery';
 
+const UNKNOWN_RIDE_COUNT = 255;
+const NO_USEFUL_PROGRESS = -(2 ** 15);
+
 /**
  * Lower bounds on the rides to the target, from a breadth-first search that ignores connection times.
- * They confine a search's later rounds, which would otherwise cover the whole network.
+ * They confine a search's last rounds, which would otherwise cover the whole network.
+ * Level `n` holds the stops from which `n` rides can reach the target.
  */
 export class RideCountBounds {
-  /** Stop index → the least rides that remain after alighting there. */
-  readonly byStop: Uint8Array;
-  /** Layer index → partition → the least rides that remain, including one on that partition. */
-  readonly byPartition: Uint8Array[];
+  /** Stop index → the least rides that remain after alighting there, or `UNKNOWN_RIDE_COUNT`. */
+  readonly rideCounts: Uint8Array;
+  /** Level → layer index → partition → its progress at the last stop of that level or a lower one. */
+  private readonly lastProgressByLevel: Int16Array[][] = [];
   /** Stop index → 1 once the transfers that lead to it have been followed. */
   private readonly visitedStopFlags: Uint8Array;
 
   constructor(private readonly query: DirectedQuery) {
     const stopCount = query.transfers.starts.length - 1;
-    // The earlier rounds are small without bounds, while each further level costs more here.
-    const maxLevel = Math.floor((query.maxRideCount - 1) / 2);
-    this.byStop = new Uint8Array(stopCount).fill(maxLevel + 1);
-    this.byPartition = query.layers.map((layer) => new Uint8Array(layer.partitionCount).fill(maxLevel + 2));
+    this.rideCounts = new Uint8Array(stopCount).fill(UNKNOWN_RIDE_COUNT);
     this.visitedStopFlags = new Uint8Array(stopCount);
 
-    let stopIndexes = query.targetWalks.map(({ stopIndex }) => stopIndex);
-    for (const stopIndex of stopIndexes) this.byStop[stopIndex] = 0;
-    for (let rideCount = 1; rideCount <= maxLevel; rideCount++) {
-      stopIndexes = this.markStops(this.markPartitions(stopIndexes, rideCount), rideCount);
+    const stopIndexes = query.targetWalks.map(({ stopIndex }) => stopIndex);
+    for (const stopIndex of stopIndexes) this.rideCounts[stopIndex] = 0;
+    this.addLevel(stopIndexes);
+  }
+
+  /** Each level costs several times more than the one before. */
+  extendToLevel(maxLevel: number): void {
+    for (let level = this.lastProgressByLevel.length; level <= maxLevel; level++) {
+      const stopIndexes: number[] = [];
+      this.query.layers.forEach((layer, layerIndex) => {
+        const lastProgress = this.lastProgressByLevel[level - 1][layerIndex];
+        this.markFeederStops(this.visitBoardingStops(layer, lastProgress), level, stopIndexes);
+      });
+      this.addLevel(stopIndexes);
     }
-    this.markPartitions(stopIndexes, maxLevel + 1);
   }
 
-  /** Returns, by layer index, the unmarked partitions that call at `stopIndexes`. */
-  private markPartitions(stopIndexes: readonly number[], rideCount: number): number[][] {
-    const { layers, startSec, endSec } = this.query;
-    return layers.map((layer, layerIndex) => {
-      const { starts, partitions } = layer.visits;
-      const rideCounts = this.byPartition[layerIndex];
-      const markedPartitions: number[] = [];
-      for (const stopIndex of stopIndexes) {
-        for (let visit = starts[stopIndex]; visit < starts[stopIndex + 1]; visit++) {
-          const partition = partitions[visit];
-          if (rideCounts[partition] <= rideCount || !layer.isUsable(partition, startSec, endSec)) continue;
-          rideCounts[partition] = rideCount;
-          markedPartitions.push(partition);
-        }
-      }
-      return markedPartitions;
+  /** Returns the highest value in `rideCounts` that `remainingRideCount` does not rule out. */
+  getMaxRideCount(remainingRideCount: number): number {
+    return remainingRideCount < this.lastProgressByLevel.length ? remainingRideCount : UNKNOWN_RIDE_COUNT;
+  }
+
+  /** Returns, for each partition, the progress after which alighting is useless; undefined beyond the last level. */
+  findLastProgress(remainingRideCount: number, layerIndex: number): Int16Array | undefined {
+    return this.lastProgressByLevel.at(remainingRideCount)?.[layerIndex];
+  }
+
+  private addLevel(stopIndexes: readonly number[]): void {
+    const previousLevel = this.lastProgressByLevel.at(-1);
+    const level = this.query.layers.map((layer, layerIndex) => {
+      const lastProgress =
+        previousLevel?.[layerIndex].slice() ?? new Int16Array(layer.partitionCount).fill(NO_USEFUL_PROGRESS);
+      raiseLastProgress(layer, stopIndexes, lastProgress);
+      return lastProgress;
     });
+    this.lastProgressByLevel.push(level);
   }
 
-  /** Returns the unmarked stops that have a transfer to one of the partitions. */
-  private markStops(partitionsByLayer: readonly number[][], rideCount: number): number[] {
-    const markedStopIndexes: number[] = [];
-    this.query.layers.forEach((layer, layerIndex) => {
-      for (const partition of partitionsByLayer[layerIndex]) {
-        this.markFeederStops(layer, partition, rideCount, markedStopIndexes);
+  /** Returns the unvisited stops that a partition serves before its `lastProgress`. */
+  private visitBoardingStops(layer: DirectedLayer, lastProgress: Int16Array): number[] {
+    const { visitedStopFlags, query } = this;
+    const stopIndexes: number[] = [];
+    for (let partition = 0; partition < lastProgress.length; partition++) {
+      if (
+        lastProgress[partition] === NO_USEFUL_PROGRESS ||
+        !layer.isUsable(partition, query.startSec, query.endSec)
+      )
+        continue;
+      const stopStart = layer.getStopStart(partition);
+      for (let progress = layer.getFirstProgress(partition); progress < lastProgress[partition]; progress++) {
+        const patternStop = stopStart + layer.applyDirection(progress);
+        const stopIndex = layer.stopIndexes[patternStop];
+        if (visitedStopFlags[stopIndex] === 1 || layer.boardingFlags[patternStop] === 0) continue;
+        visitedStopFlags[stopIndex] = 1;
+        stopIndexes.push(stopIndex);
       }
-    });
-    return markedStopIndexes;
+    }
+    return stopIndexes;
   }
 
+  /** Gives `level` to the stops without one that have a transfer to a boarding stop, and appends them. */
   private markFeederStops(
-    layer: DirectedLayer,
-    partition: number,
-    rideCount: number,
+    boardingStopIndexes: readonly number[],
+    level: number,
     markedStopIndexes: number[],
   ): void {
-    const { byStop, visitedStopFlags } = this;
+    const { rideCounts } = this;
     const { starts, stopIndexes } = this.query.reverseTransfers;
-    const stopStart = layer.getStopStart(partition);
-    const stopEnd = stopStart + layer.getStopCount(partition);
-    for (let patternStop = stopStart; patternStop < stopEnd; patternStop++) {
-      const boardStopIndex = layer.stopIndexes[patternStop];
-      if (visitedStopFlags[boardStopIndex] === 1 || layer.boardingFlags[patternStop] === 0) continue;
-      visitedStopFlags[boardStopIndex] = 1;
-      const transferEnd = starts[boardStopIndex + 1];
-      for (let transfer = starts[boardStopIndex]; transfer < transferEnd; transfer++) {
-        if (byStop[stopIndexes[transfer]] <= rideCount) continue;
-        byStop[stopIndexes[transfer]] = rideCount;
-        markedStopIndexes.push(stopIndexes[transfer]);
+    for (const boardingStopIndex of boardingStopIndexes) {
+      const transferEnd = starts[boardingStopIndex + 1];
+      for (let transfer = starts[boardingStopIndex]; transfer < transferEnd; transfer++) {
+        const stopIndex = stopIndexes[transfer];
+        if (rideCounts[stopIndex] !== UNKNOWN_RIDE_COUNT) continue;
+        rideCounts[stopIndex] = level;
+        markedStopIndexes.push(stopIndex);
       }
+    }
+  }
+}
+
+function raiseLastProgress(
+  layer: DirectedLayer,
+  stopIndexes: readonly number[],
+  lastProgress: Int16Array,
+): void {
+  const { starts, partitions, positions } = layer.visits;
+  for (const stopIndex of stopIndexes) {
+    const visitEnd = starts[stopIndex + 1];
+    for (let visit = starts[stopIndex]; visit < visitEnd; visit++) {
+      const progress = layer.applyDirection(positions[visit]);
+      if (progress > lastProgress[partitions[visit]]) lastProgress[partitions[visit]] = progress;
     }
   }
 }

@@ -1,23 +1,14 @@
 import type { DirectedQuery } from './directedQuery';
 import { NO_LABEL, type Labels } from './labels';
 import { PartitionQueue } from './partitionQueue';
-import { FORWARD, type PathRide } from './query';
+import type { PathRide } from './query';
 import { RideCountBounds } from './rideCountBounds';
+import type { SearchLimits } from './searchLimits';
 
 const NO_TRIP = -1;
 
-/** Times are those of `DirectedLayer`. */
-export interface SearchLimits {
-  startSec: number;
-  endSec: number;
-  maxRideCount: number;
-  minSlackSec: number;
-  /** A search in the opposite direction, from the target. Only times that connect with its results are kept. */
-  oppositeLabels: Labels | undefined;
-}
-
 /** A time at the target that no path with as few rides reaches sooner. */
-export interface TargetArrival {
+interface TargetArrival {
   rideCount: number;
   endSec: number;
   label: number;
@@ -36,7 +27,12 @@ export class RoundSearch {
 
   constructor(readonly query: DirectedQuery) {
     this.bounds = new RideCountBounds(query);
-    this.queues = query.layers.map((layer) => new PartitionQueue(layer.partitionCount, layer.direction));
+    this.queues = query.layers.map((layer) => new PartitionQueue(layer.partitionCount));
+  }
+
+  /** Makes later searches faster without changing their results. The first rounds are small without bounds. */
+  boundLastRounds(roundCount: number): void {
+    this.bounds.extendToLevel(roundCount - 1);
   }
 
   /** Overwrites `labels`. The results have ascending ride counts and descending times. */
@@ -69,55 +65,73 @@ export class RoundSearch {
 
   private rideFromReadyStops(labels: Labels, readyStart: number): void {
     labels.startRound();
-    this.queues.forEach((queue, layerIndex) => {
-      this.queuePartitions(labels, readyStart, layerIndex);
-      queue.drain((partition, position) => this.scanPartition(labels, layerIndex, partition, position));
+    this.query.layers.forEach((layer, layerIndex) => {
+      const lastProgress = this.bounds.findLastProgress(this.remainingRideCount, layerIndex);
+      this.queuePartitions(labels, readyStart, layerIndex, lastProgress);
+      this.queues[layerIndex].drain((partition, startProgress) => {
+        const endProgress = lastProgress?.[partition] ?? layer.getLastProgress(partition);
+        this.scanPartition(labels, layerIndex, partition, startProgress, endProgress);
+      });
     });
   }
 
-  private queuePartitions(labels: Labels, readyStart: number, layerIndex: number): void {
-    const { remainingRideCount, endSec } = this;
+  private queuePartitions(
+    labels: Labels,
+    readyStart: number,
+    layerIndex: number,
+    lastProgress: Int16Array | undefined,
+  ): void {
+    const { readyStopIndexes, readyStopCount, readyTimesSec } = labels;
     const layer = this.query.layers[layerIndex];
     const queue = this.queues[layerIndex];
-    const rideCounts = this.bounds.byPartition[layerIndex];
     const { starts, partitions, positions } = layer.visits;
-    for (let index = readyStart; index < labels.readyStopCount; index++) {
-      const stopIndex = labels.readyStopIndexes[index];
+    for (let index = readyStart; index < readyStopCount; index++) {
+      const stopIndex = readyStopIndexes[index];
       const visitEnd = starts[stopIndex + 1];
       for (let visit = starts[stopIndex]; visit < visitEnd; visit++) {
         const partition = partitions[visit];
-        if (rideCounts[partition] > remainingRideCount + 1) continue;
-        if (layer.isUsable(partition, labels.readyTimesSec[stopIndex], endSec)) {
-          queue.add(partition, positions[visit]);
-        }
+        const progress = layer.applyDirection(positions[visit]);
+        if (lastProgress !== undefined && progress >= lastProgress[partition]) continue;
+        if (layer.isUsable(partition, readyTimesSec[stopIndex], this.endSec)) queue.add(partition, progress);
       }
     }
   }
 
-  private scanPartition(labels: Labels, layerIndex: number, partition: number, startPosition: number): void {
+  private scanPartition(
+    labels: Labels,
+    layerIndex: number,
+    partition: number,
+    startProgress: number,
+    endProgress: number,
+  ): void {
     const layer = this.query.layers[layerIndex];
-    const { direction, stopIndexes, boardingFlags, alightingFlags } = layer;
+    const { stopIndexes, boardingFlags, alightingFlags } = layer;
+    const { readyRounds, readyTimesSec } = labels;
+    const { rideCounts } = this.bounds;
+    const maxRideCount = this.bounds.getMaxRideCount(this.remainingRideCount);
     const stopStart = layer.getStopStart(partition);
-    const endPosition = direction === FORWARD ? layer.getStopCount(partition) : -1;
+    const firstSlot = layer.getFirstSlot(partition);
     const ride: PathRide = { layerIndex, tripIndex: NO_TRIP, boardPosition: 0, alightPosition: 0 };
     let rank = layer.getTripCount(partition);
     let previousLabel = NO_LABEL;
 
-    for (let position = startPosition; position !== endPosition; position += direction) {
+    for (let progress = startProgress; progress <= endProgress; progress++) {
+      const position = layer.applyDirection(progress);
       const stopIndex = stopIndexes[stopStart + position];
-      if (ride.tripIndex !== NO_TRIP && alightingFlags[stopStart + position] !== 0) {
+      const canAlight = ride.tripIndex !== NO_TRIP && alightingFlags[stopStart + position] !== 0;
+      if (canAlight && rideCounts[stopIndex] <= maxRideCount) {
         const alightSec = layer.getAlightSec(ride.tripIndex, position);
+        ride.alightPosition = position;
         if (this.isUsefulAlighting(labels, stopIndex, alightSec)) {
-          ride.alightPosition = position;
           labels.setAlighting(stopIndex, alightSec, ride, previousLabel);
         }
       }
-      if (labels.readyRounds[stopIndex] !== this.round || boardingFlags[stopStart + position] === 0) continue;
+      if (readyRounds[stopIndex] !== this.round || boardingFlags[stopStart + position] === 0) continue;
 
-      const earlierRank = layer.findEarlierRank(partition, position, labels.readyTimesSec[stopIndex], rank);
+      const earlierRank = layer.findEarlierRank(firstSlot, position, readyTimesSec[stopIndex], rank);
       if (earlierRank === rank) continue;
       rank = earlierRank;
-      ride.tripIndex = layer.getTrip(partition, rank);
+      ride.tripIndex = layer.getTrip(firstSlot, rank);
       ride.boardPosition = position;
       previousLabel = labels.readyLabels[stopIndex];
     }
@@ -126,7 +140,6 @@ export class RoundSearch {
   private isUsefulAlighting(labels: Labels, stopIndex: number, alightSec: number): boolean {
     return (
       alightSec <= this.endSec &&
-      this.bounds.byStop[stopIndex] <= this.remainingRideCount &&
       alightSec < labels.alightTimesSec[stopIndex] &&
       (this.oppositeLabels === undefined || alightSec + this.oppositeLabels.readyTimesSec[stopIndex] <= 0)
     );

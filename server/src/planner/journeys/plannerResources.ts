@@ -9,7 +9,7 @@ import type { RoutingData } from '../network/routingData';
 import { TransferTable } from '../network/transferTable';
 
 /** The limit of an ordinary search. Each further ride nearly doubles the cost of a national search. */
-export const DEFAULT_MAX_RIDE_COUNT = 7;
+export const DEFAULT_MAX_RIDE_COUNT = 6;
 /** The limit when an ordinary search finds nothing. */
 export const MAX_RIDE_COUNT = 10;
 

@@ -12,10 +12,10 @@ import { createTripLayer, type TripLayer } from './tripLayer';
 function joinStopTimes(trips: readonly LiveTrip[]): LiveStopTime[] {
   if (trips.length === 1) return trips[0].stopTimes;
   return trips.flatMap(({ stopTimes }, index) =>
-    stopTimes.map((stopTime) => ({
+    stopTimes.map((stopTime, position) => ({
       ...stopTime,
-      canBoard: stopTime.canBoard && index === 0,
-      canAlight: stopTime.canAlight && index === trips.length - 1,
+      canBoard: stopTime.canBoard && index === 0 && position < stopTimes.length - 1,
+      canAlight: stopTime.canAlight && index === trips.length - 1 && position > 0,
     })),
   );
 }

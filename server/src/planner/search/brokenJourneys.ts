@@ -5,12 +5,15 @@ import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import { createJourney } from '../journeys/createJourney';
 import { getAlighting, getBoarding, isAtRisk, type Journey, type Ride } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
+import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { findRides, getRideReference } from '../journeys/rideReference';
 import { SCHEDULED_STATE } from '../network/layerCache';
-import { findJourneys, type JourneySearch } from './findJourneys';
+import { searchRange, type JourneySearch } from './findJourneys';
 
 /** The delay of a first vehicle that is allowed for when no working journey shows the actual one. */
 const ASSUMED_FIRST_DELAY_SEC = HOUR_SEC;
+/** A journey at risk is not worth more rides than the working ones have, or than this. */
+const MIN_RIDE_LIMIT = 3;
 
 function isRunning(ride: Ride): boolean {
   return isServed(getBoarding(ride)) && isServed(getAlighting(ride));
@@ -58,9 +61,14 @@ export function findBrokenJourneys(
     if (journey) liveJourneys.set(scheduledJourney, journey);
     return journey !== undefined && search.isAcceptable(journey);
   }
-  const { journeys } = findJourneys(
+  const maxRideCount = Math.max(
+    MIN_RIDE_LIMIT,
+    ...workingJourneys.map(({ transfers }) => transfers.length + 1),
+  );
+  const { journeys } = searchRange(
     { ...context, realtime: SCHEDULED_STATE },
     { ...search, range, isAcceptable },
+    workingJourneys.length > 0 ? maxRideCount : DEFAULT_MAX_RIDE_COUNT,
   );
   return journeys.flatMap((scheduledJourney) => liveJourneys.get(scheduledJourney) ?? []).filter(isAtRisk);
 }

@@ -11,7 +11,7 @@ import { removeOutperformed } from './journeyComparison';
 import { createRouterInput } from './routerInput';
 
 /** Ends a search whose results are all rejected, as between two stops that are quicker to walk. */
-const MAX_STEP_COUNT = 40;
+const MAX_STEP_COUNT = 30;
 
 export interface JourneySearch {
   /** The earliest departure and the latest arrival. */
@@ -28,6 +28,8 @@ export interface SearchResult {
   journeys: Journey[];
   /** The journeys that `isAcceptable` refused. */
   rejectedJourneys: Journey[];
+  /** False when the search stopped before the end of its range. */
+  isExhaustive: boolean;
 }
 
 /** Returns a time that increases in the order of a search. */
@@ -44,7 +46,11 @@ export function sortInSearchOrder(journeys: readonly Journey[], direction: Direc
   );
 }
 
-function searchRange(context: JourneyContext, search: JourneySearch, maxRideCount: number): SearchResult {
+export function searchRange(
+  context: JourneyContext,
+  search: JourneySearch,
+  maxRideCount: number,
+): SearchResult {
   const { direction, journeyCount, minSlackSec } = search;
   const { query, readRides } = createRouterInput(context, search.range, { maxRideCount, minSlackSec });
   const steps = context.router.searchRange({
@@ -69,12 +75,14 @@ function searchRange(context: JourneyContext, search: JourneySearch, maxRideCoun
     const isComplete =
       journeys.length === journeyCount &&
       getSearchOrderSec(journeys[journeyCount - 1], direction) < direction * searchedUntilSec;
-    if (isComplete || ++stepCount === MAX_STEP_COUNT) break;
+    if (isComplete || ++stepCount === MAX_STEP_COUNT)
+      return { journeys, rejectedJourneys, isExhaustive: false };
   }
-  return { journeys, rejectedJourneys };
+  return { journeys, rejectedJourneys, isExhaustive: true };
 }
 
 export function findJourneys(context: JourneyContext, search: JourneySearch): SearchResult {
   const result = searchRange(context, search, DEFAULT_MAX_RIDE_COUNT);
-  return result.journeys.length > 0 ? result : searchRange(context, search, MAX_RIDE_COUNT);
+  const needsMoreRides = result.journeys.length === 0 && result.isExhaustive;
+  return needsMoreRides ? searchRange(context, search, MAX_RIDE_COUNT) : result;
 }

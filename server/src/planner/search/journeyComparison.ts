@@ -18,8 +18,16 @@ function getSafety(journey: Journey): number {
   return SAFETY_BY_STATUS[getWorstTransferStatus(journey)];
 }
 
+function getMinute(epochSec: number): number {
+  return Math.floor(epochSec / MINUTE_SEC);
+}
+
+/** Compares whole minutes, as a rider does. */
 function isWithinTimesOf(inner: Journey, outer: Journey): boolean {
-  return inner.departureSec >= outer.departureSec && inner.arrivalSec <= outer.arrivalSec;
+  return (
+    getMinute(inner.departureSec) >= getMinute(outer.departureSec) &&
+    getMinute(inner.arrivalSec) <= getMinute(outer.arrivalSec)
+  );
 }
 
 function isDominated(journey: Journey, other: Journey): boolean {

@@ -7,8 +7,8 @@ import { removeOutperformed } from './journeyComparison';
 
 export const MAX_ITINERARY_COUNT = 5;
 
-/** Keeps most of a page for journeys that work. */
-const MAX_BROKEN_JOURNEY_COUNT = 2;
+/** On a frequent line every small delay breaks a connection, which would fill the page. */
+const MAX_BROKEN_JOURNEY_COUNT = 1;
 const MIN_LAST_RESORT_SLACK_SEC = -300;
 
 export type PageSearch = Omit<JourneySearch, 'minSlackSec'>;
@@ -36,25 +36,25 @@ function addBrokenJourneys(
 /** Returns working journeys beside those that a delay has broken or, when there are none, near misses. */
 export function findCandidates(context: JourneyContext, pageSearch: PageSearch): SearchResult {
   const search = { ...pageSearch, minSlackSec: 0 };
-  const { journeys: workingJourneys, rejectedJourneys } = findJourneys(context, search);
-  const journeys = addBrokenJourneys(context, search, workingJourneys);
-  if (journeys.length > 0) return { journeys, rejectedJourneys };
+  const result = findJourneys(context, search);
+  if (result.journeys.length === 0 && !result.isExhaustive) return result;
+
+  const journeys = addBrokenJourneys(context, search, result.journeys);
+  if (journeys.length > 0) return { ...result, journeys };
 
   const lastResort = findJourneys(context, { ...search, minSlackSec: MIN_LAST_RESORT_SLACK_SEC });
-  return { journeys: lastResort.journeys, rejectedJourneys };
+  return { ...result, journeys: lastResort.journeys };
 }
 
-function findFeasibleAlternative(
+/** Returns the first feasible journey of the search, unless `journeys` holds one already. */
+export function findFeasibleAlternative(
   context: JourneyContext,
   search: PageSearch,
   journeys: Journey[],
 ): Journey | undefined {
   if (journeys.every(isAtRisk) || journeys.map(getWorstTransferStatus).includes('feasible')) return undefined;
-  return findJourneys(context, {
-    ...search,
-    journeyCount: 1,
-    minSlackSec: MIN_FEASIBLE_SLACK_SEC,
-  }).journeys.at(0);
+  const feasibleSearch = { ...search, journeyCount: 1, minSlackSec: MIN_FEASIBLE_SLACK_SEC };
+  return findJourneys(context, feasibleSearch).journeys.at(0);
 }
 
 /** Returns the first `journeyCount` candidates. When none is feasible, a feasible journey is among the count. */

@@ -1,15 +1,16 @@
 import { getNightEndSec } from '@transit/core';
 import { BACKWARD, FORWARD } from '../../raptor/query';
-import type { Journey } from '../journeys/journey';
+import { getMaxPenaltySec } from '../../raptor/searchLimits';
+import { getDurationSec, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DirectWalk } from './directWalk';
 import { getSearchOrderSec, type SearchResult } from './findJourneys';
 import { findFirstMorningJourney, hasOvernightWait, isStartingTonight, SEARCH_DURATION_SEC } from './night';
 import { createPage, findCandidates, MAX_ITINERARY_COUNT, type Page, type PageSearch } from './page';
 import type { Cursor, Plan, TimedWalk } from './plan';
-import { getStopWalks } from './routerInput';
+import { getStopWalks, WALK_PENALTY_FACTOR } from './routerInput';
 
-/** A longer walk is offered only in place of a slower ride. */
+/** A longer walk is offered only in place of a slower ride, and with the walk penalty. */
 const MAX_SHORT_WALK_METERS = 3000;
 
 /**
@@ -17,10 +18,7 @@ const MAX_SHORT_WALK_METERS = 3000;
  * journey of the previous page would return, boarded a little later after a longer walk.
  */
 function getOverlapSec({ origin, destination }: JourneyContext, { direction }: Cursor): number {
-  return Math.max(
-    0,
-    ...getStopWalks(direction === FORWARD ? origin : destination).map((walk) => walk.penaltySec),
-  );
+  return getMaxPenaltySec(getStopWalks(direction === FORWARD ? origin : destination));
 }
 
 function createSearch(
@@ -54,10 +52,13 @@ function findBestWalk(
       direction === FORWARD ? arrivalSec - timeSec : timeSec - departureSec,
     ),
   );
-  const walkLength =
-    directWalk.findWithin(Math.min(bestJourneySec, MAX_SHORT_WALK_METERS / request.walkSpeedMps)) ??
-    directWalk.findQuickerThan(rejectedJourneys.filter((journey) => !hasOvernightWait(journey)));
-  if (!walkLength || walkLength.durationSec > bestJourneySec) return undefined;
+  const slowestRideSec = Math.max(
+    ...rejectedJourneys.filter((journey) => !hasOvernightWait(journey)).map(getDurationSec),
+  );
+  const maxShortWalkSec = Math.min(bestJourneySec, MAX_SHORT_WALK_METERS / request.walkSpeedMps);
+  const maxLongWalkSec = Math.min(bestJourneySec / (1 + WALK_PENALTY_FACTOR), slowestRideSec);
+  const walkLength = directWalk.findWithin(Math.max(maxShortWalkSec, maxLongWalkSec));
+  if (!walkLength) return undefined;
   return { ...walkLength, departureSec: direction === FORWARD ? timeSec : timeSec - walkLength.durationSec };
 }
 

@@ -7,7 +7,7 @@ import type { Endpoint, JourneyContext } from '../journeys/journeyContext';
 import type { TripLayer } from '../network/tripLayer';
 
 /** A longer walk at either end must gain this fraction of its extra duration to be preferred. */
-const WALK_PENALTY_FACTOR = 0.5;
+export const WALK_PENALTY_FACTOR = 0.5;
 
 interface RouterInput {
   query: RouterQuery;
@@ -29,8 +29,7 @@ function readPathRide(tripLayers: readonly TripLayer[], pathRide: PathRide): Rid
   for (const trip of tripLayers[pathRide.layerIndex].readTrips(pathRide.tripIndex)) {
     const boardIndex = Math.max(pathRide.boardPosition - startPosition, 0);
     const alightIndex = Math.min(pathRide.alightPosition - startPosition, trip.stopTimes.length - 1);
-    if (boardIndex < alightIndex)
-      rides.push({ trip, boardIndex, alightIndex, isInSeatTransfer: rides.length > 0 });
+    rides.push({ trip, boardIndex, alightIndex, isInSeatTransfer: rides.length > 0 });
     startPosition += trip.stopTimes.length;
   }
   return rides;
