@@ -29,7 +29,7 @@ iframe[inert] {
 .controls {
   display: grid;
   gap: 12px;
-  width: 360px;
+  width: 380px;
 }
 
 h1,

@@ -68,3 +68,14 @@ input:focus {
   border-radius: 3px;
   background: currentcolor;
 }
+
+body:not(:has(.app))::before {
+  content: 'Waiting for the dev server…';
+  display: grid;
+  place-items: center;
+  height: 100%;
+  color: #59626c;
+  font:
+    15px system-ui,
+    sans-serif;
+}

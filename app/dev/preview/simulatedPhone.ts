@@ -1,4 +1,4 @@
-import { MINUTE_SEC } from '@transit/core';
+import { healthResponseSchema, MINUTE_SEC } from '@transit/core';
 import { atom, type WritableAtom } from 'nanostores';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
@@ -10,6 +10,7 @@ import type { FakePermission } from '../fakes/fakePermission';
 import type { Scenario } from '../scenarios/scenario';
 import { browserMapService } from './map/browserMapService';
 
+const SERVER_POLL_INTERVAL_MS = 500;
 const apiBaseUrl = import.meta.env.API_BASE_URL;
 
 /** The phone on which the preview runs the app: its services outlive a restart of the app. */
@@ -51,6 +52,14 @@ export class SimulatedPhone {
   }
 }
 
+/** The preview is ready before the dev server, which first imports the timetables. */
+async function waitForServerTime(): Promise<string> {
+  const response = await fetch(`${apiBaseUrl}/health`).catch(() => null);
+  if (response?.ok) return healthResponseSchema.parse(await response.json()).serverTime;
+  await new Promise((resolve) => setTimeout(resolve, SERVER_POLL_INTERVAL_MS));
+  return waitForServerTime();
+}
+
 function connectToDevServer(services: FakeServices): void {
   services.fetch = (url, options) =>
     services.connectivity.isOnline.get()
@@ -61,9 +70,10 @@ function connectToDevServer(services: FakeServices): void {
 
 /** A scenario takes only the base map from the dev server, and all other data from the fake backend. */
 export async function startPhone(scenario: Scenario | null, systemLanguage: string): Promise<SimulatedPhone> {
+  const options = scenario ?? { startTime: await waitForServerTime() };
   const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
   const services = {
-    ...createFakeServices({ sqlJs, map: browserMapService, systemLanguage, ...scenario }),
+    ...createFakeServices({ sqlJs, map: browserMapService, systemLanguage, ...options }),
     apiBaseUrl,
   };
   if (scenario === null) connectToDevServer(services);

@@ -6,6 +6,7 @@ declare const mountedMaps: Set<Map>;
 
 /** A point of the phone's screen that neither the search bar nor the resting sheet covers. */
 const UNCOVERED_POINT = { x: 195, y: 250 };
+const WHEEL_STEP_PIXELS = 2000;
 
 /** Drives the Map tab's map with real gestures, and reads what it draws. */
 export class PhoneMap {
@@ -34,12 +35,13 @@ export class PhoneMap {
     );
   }
 
-  /** Double-clicks on `coordinate` until the map reaches `zoom`. */
+  /** Turns the mouse wheel over `coordinate` until the map reaches `zoom`. */
   async zoomIn(coordinate: Coordinate, zoom: number): Promise<void> {
     await this.dragIntoView(coordinate);
     for (let currentZoom = await this.getZoom(); currentZoom < zoom; currentZoom = await this.getZoom()) {
-      await this.canvas.dblclick({ position: await this.project(coordinate) });
-      await expect.poll(() => this.getZoom()).toBeCloseTo(currentZoom + 1);
+      await this.canvas.hover({ position: await this.project(coordinate) });
+      await this.page.mouse.wheel(0, -WHEEL_STEP_PIXELS);
+      await expect.poll(() => this.getZoom()).toBeGreaterThan(currentZoom);
     }
   }
 

@@ -6,6 +6,7 @@ import type { MapImageName, MapViewProps } from '../../../src/services/map';
 import { LoadedMapContext } from './loadedMapContext';
 import { mountedMaps } from './mountedMaps';
 
+const DOUBLE_CLICK_INTERVAL_MS = 250;
 const IMAGE_URLS: Record<MapImageName, string> = { roundMarker, pointedMarker };
 const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0, isolation: 'isolate' };
 
@@ -14,6 +15,16 @@ async function addImages(map: Map): Promise<void> {
     const { data } = await map.loadImage(url);
     if (mountedMaps.has(map)) map.addImage(name, data, { sdf: true });
   }
+}
+
+/** As on a phone, a double click zooms and presses nothing. */
+function addSingleClickListener(map: Map, listener: (event: MapMouseEvent) => void): void {
+  let timeoutId: number | undefined;
+  map.on('click', (event) => {
+    window.clearTimeout(timeoutId);
+    if (event.originalEvent.detail > 1) return;
+    timeoutId = window.setTimeout(() => listener(event), DOUBLE_CLICK_INTERVAL_MS);
+  });
 }
 
 export function BrowserMapView(props: MapViewProps): ReactElement {
@@ -68,7 +79,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
     if (containerRef.current === null) return undefined;
     const map = createMap(containerRef.current);
     map.touchZoomRotate.disableRotation();
-    map.on('click', (event) => handlePress(event));
+    addSingleClickListener(map, (event) => handlePress(event));
     map.on('movestart', (event) => handleMoveStart(event.originalEvent !== undefined));
     map.on('moveend', () => handleMoveEnd(map));
     map.on('error', (event) => handleError(map, event.error));
