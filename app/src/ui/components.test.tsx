@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { getFixtureSec, getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { createI18n } from '../i18n/createI18n';
 import {
@@ -98,6 +99,17 @@ describe('Dialog', () => {
 
     expect(screen.getByText('Delete?')).toBeOnTheScreen();
     expect(screen.queryByText('Screen')).not.toBeOnTheScreen();
+  });
+
+  it('is cancelled by the back button, which only Android has', async () => {
+    const onCancel = jest.fn();
+    await renderThemed(
+      <Dialog title="Delete?" confirmAction={{ label: 'Delete', onPress: jest.fn() }} onCancel={onCancel} />,
+    );
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+
+    expect(onCancel).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
   });
 });
 

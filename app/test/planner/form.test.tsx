@@ -68,6 +68,16 @@ describe('my location', () => {
     expect(screen.getByPlaceholderText('Where from?')).toBeOnTheScreen();
   });
 
+  it('plans once location is allowed in the system settings', async () => {
+    const app = await renderPlanner(LOCATION_TO_LEUVEN, { locationPermission: 'blocked' });
+
+    await app.setIsInForeground(false);
+    app.services.location.permission = 'granted';
+    await app.setIsInForeground(true);
+
+    expect(app.backend.getRequests('plan')).toHaveLength(1);
+  });
+
   it('reports a phone that gives no position', async () => {
     const app = await renderPlanner(LOCATION_TO_LEUVEN, {
       setUpServices: ({ location }) => location.position.set(null),

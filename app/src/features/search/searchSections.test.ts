@@ -31,6 +31,18 @@ it('starts with the section of the best result', () => {
   expect(getSectionNames(sections)).toEqual(['addresses', 'stops']);
 });
 
+it('puts a high-ranked stop above low-ranked addresses', () => {
+  const places = [STREET, FLAGEY, ...Array(8).fill(STREET)];
+
+  const sections = buildResultSections('gand', [], { places, stops: [STOPS.flagey] });
+
+  expect(sections.map(({ name, results }) => `${results.length} ${name}`)).toEqual([
+    '4 addresses',
+    '1 stops',
+    '5 more',
+  ]);
+});
+
 it('does not repeat a favourite among the recent searches', () => {
   const sections = buildSuggestionSections([HOME], [{ type: 'stop', stop: STOPS.flagey }]);
 

@@ -11,9 +11,12 @@ export interface SearchResult {
 }
 
 interface SearchSection {
-  name: 'favourites' | 'recent' | 'stops' | 'addresses';
+  name: 'favourites' | 'recent' | 'stops' | 'addresses' | 'more';
   results: SearchResult[];
 }
+
+const MAX_LEADING_RANK = 5;
+const SECTION_NAMES = { stop: 'stops', address: 'addresses' } as const;
 
 type Favourite = Pick<FavouriteStop, 'stop' | 'label'>;
 
@@ -65,7 +68,19 @@ export function buildSuggestionSections(
   ]);
 }
 
-/** After the favourites comes the section that holds the best result. */
+/** The type of the best result leads. Its low-ranked results come last, so they do not bury the other type. */
+function groupRankedResults(results: readonly SearchResult[]): SearchSection[] {
+  const leadingType = results[0]?.endpoint.type ?? 'stop';
+  const otherType = leadingType === 'stop' ? 'address' : 'stop';
+  const hasLeadingType = ({ endpoint }: SearchResult): boolean => endpoint.type === leadingType;
+  if (results.every(hasLeadingType)) return [{ name: SECTION_NAMES[leadingType], results: [...results] }];
+  return [
+    { name: SECTION_NAMES[leadingType], results: results.slice(0, MAX_LEADING_RANK).filter(hasLeadingType) },
+    { name: SECTION_NAMES[otherType], results: results.filter((result) => !hasLeadingType(result)) },
+    { name: 'more', results: results.slice(MAX_LEADING_RANK).filter(hasLeadingType) },
+  ];
+}
+
 export function buildResultSections(
   searchText: string,
   favourites: readonly Favourite[],
@@ -77,12 +92,5 @@ export function buildResultSections(
       matchesSearchText(`${label} ${stop.localName}`, searchText),
   );
   const results = places.map((place) => convertPlaceToResult(place, stops));
-  const sections: SearchSection[] = [
-    { name: 'stops', results: results.filter(({ endpoint }) => endpoint.type === 'stop') },
-    { name: 'addresses', results: results.filter(({ endpoint }) => endpoint.type === 'address') },
-  ];
-  return prependFavourites(
-    matchingFavourites,
-    results[0]?.endpoint.type === 'address' ? sections.reverse() : sections,
-  );
+  return prependFavourites(matchingFavourites, groupRankedResults(results));
 }

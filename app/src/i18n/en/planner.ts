@@ -128,6 +128,7 @@ export const planner = {
     outside_timetable: {
       title: 'No timetable for that date',
       message: 'The operators have not published their timetables for that day yet.',
+      lastDate: 'The operators have published their timetables up to {{date}}.',
     },
     no_stop_near_origin: {
       title: 'No stop near your start',

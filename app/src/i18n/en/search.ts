@@ -11,7 +11,8 @@ export const search = {
     favourites: 'Favourites',
     recent: 'Recent',
     stops: 'Stops and stations',
-    addresses: 'Addresses',
+    addresses: 'Places and addresses',
+    more: 'More results',
   },
   municipality: 'Municipality',
   stopsOnly: {

@@ -38,18 +38,18 @@ export const planner: Messages['planner'] = {
     earlier: 'Plus tôt',
     later: 'Plus tard',
     walkingIsQuicker: 'C’est plus rapide à pied',
-    walkingDetail: '{{distance}} de marche, environ {{duration}}',
+    walkingDetail: '{{distance}}, environ {{duration}}',
     leaveBy: 'Partez à {{time}} au plus tard',
     nothingUntil: 'Ensuite, plus rien avant {{time}}',
     onlyAtRiskAfter: 'Ensuite, uniquement des trajets risqués',
     nothingAfter: 'Ensuite, plus rien cette nuit',
     lastTonight: 'Le dernier cette nuit',
     firstInMorning: 'Premier trajet du matin',
-    needsConnection: 'Connexion requise · mise à jour\u00A0: {{time}}',
+    needsConnection: 'Connexion requise · infos\u00A0: {{time}}',
   },
   summary: {
     times: 'De {{departure}} à {{arrival}}',
-    leavesIn: 'Départ dans',
+    leavesIn: 'Dans',
     leaveIn: 'Partez dans',
     leavesNow: 'Départ imminent',
     departed: 'Déjà parti',
@@ -117,8 +117,7 @@ export const planner: Messages['planner'] = {
     },
     locationRefused: {
       title: 'Localisation désactivée',
-      message:
-        'Choisissez un arrêt ou une adresse, ou autorisez la localisation dans les réglages du téléphone.',
+      message: 'Choisissez un arrêt ou une adresse, ou autorisez-la dans les réglages.',
     },
     locationFailed: {
       title: 'Position introuvable',
@@ -130,7 +129,8 @@ export const planner: Messages['planner'] = {
     },
     outside_timetable: {
       title: 'Pas d’horaires à cette date',
-      message: 'Les opérateurs n’ont pas encore publié leurs horaires pour ce jour-là.',
+      message: 'Les opérateurs n’ont pas encore publié leurs horaires pour cette date.',
+      lastDate: 'Les horaires sont connus jusqu’au {{date}}.',
     },
     no_stop_near_origin: {
       title: 'Aucun arrêt près du départ',
@@ -146,7 +146,7 @@ export const planner: Messages['planner'] = {
     },
     no_route: {
       title: 'Aucun trajet trouvé',
-      message: 'Rien ne relie ces lieux dans les 12 heures.',
+      message: 'Rien ne relie ces lieux dans les 12\u00A0heures.',
     },
     noRouteForModes: {
       title: 'Aucun trajet trouvé',

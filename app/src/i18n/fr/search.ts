@@ -9,7 +9,13 @@ export const search: Messages['search'] = {
   },
   clearText: 'Effacer le texte',
   clearRecent: 'Effacer les recherches récentes',
-  sections: { favourites: 'Favoris', recent: 'Récents', stops: 'Arrêts et gares', addresses: 'Adresses' },
+  sections: {
+    favourites: 'Favoris',
+    recent: 'Récents',
+    stops: 'Arrêts et gares',
+    addresses: 'Lieux et adresses',
+    more: 'Autres résultats',
+  },
   municipality: 'Commune',
   stopsOnly: {
     offline: 'Hors ligne · arrêts et gares uniquement',

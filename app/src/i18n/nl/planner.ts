@@ -31,7 +31,7 @@ export const planner: Messages['planner'] = {
     changed: 'Opties, gewijzigd',
     modes: 'Reizen met',
     walkingPace: 'Wandeltempo',
-    walkingPaceNote: 'Je tempo bepaalt of een overstap haalbaar, krap of riskant is.',
+    walkingPaceNote: 'Je tempo bepaalt of een overstap haalbaar is.',
     paces: { slow: 'Traag', normal: 'Normaal', fast: 'Snel' },
   },
   results: {
@@ -45,11 +45,11 @@ export const planner: Messages['planner'] = {
     nothingAfter: 'Daarna rijdt er vannacht niets meer',
     lastTonight: 'Laatste van vannacht',
     firstInMorning: 'Eerste verbinding in de ochtend',
-    needsConnection: 'Verbinding nodig · info van {{time}}',
+    needsConnection: 'Internet nodig · info van {{time}}',
   },
   summary: {
     times: 'Van {{departure}} tot {{arrival}}',
-    leavesIn: 'Vertrekt over',
+    leavesIn: 'Over',
     leaveIn: 'Vertrek over',
     leavesNow: 'Vertrekt nu',
     departed: 'Vertrokken',
@@ -104,7 +104,7 @@ export const planner: Messages['planner'] = {
   },
   states: {
     offline: {
-      title: 'Verbinding nodig',
+      title: 'Internet nodig',
       message: 'Reizen worden met realtime-info gepland. We zoeken opnieuw zodra je weer online bent.',
     },
     unavailable: {
@@ -128,8 +128,9 @@ export const planner: Messages['planner'] = {
       message: 'Het vertrekpunt en de bestemming zijn dezelfde.',
     },
     outside_timetable: {
-      title: 'Geen dienstregeling voor die datum',
+      title: 'Nog geen dienstregeling',
       message: 'De vervoerders hebben hun dienstregeling voor die dag nog niet gepubliceerd.',
+      lastDate: 'De dienstregelingen zijn bekend tot en met {{date}}.',
     },
     no_stop_near_origin: {
       title: 'Geen halte bij je vertrekpunt',

@@ -13,7 +13,8 @@ export const search: Messages['search'] = {
     favourites: 'Favorieten',
     recent: 'Recent',
     stops: 'Haltes en stations',
-    addresses: 'Adressen',
+    addresses: 'Plaatsen en adressen',
+    more: 'Meer resultaten',
   },
   municipality: 'Gemeente',
   stopsOnly: {

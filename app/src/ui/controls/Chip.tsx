@@ -22,7 +22,13 @@ export function Chip({ label, icon, isSelected, role = 'radio', style, ...props 
   const { foreground, backgroundColor } = useToneColors(isSelected ? 'inverse' : 'neutral');
   const opensPicker = role === 'button';
   return (
-    <Touchable role={role} aria-label={label} aria-checked={opensPicker ? undefined : isSelected} {...props}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={opensPicker ? undefined : isSelected}
+      {...props}
+      style={[styles.target, style]}
+    >
       <Row gap={6} style={[styles.capsule, { backgroundColor }]}>
         {icon && <InlineIcon icon={icon} size={16} color={foreground} />}
         <Text weight="semibold" color={foreground} style={styles.label}>

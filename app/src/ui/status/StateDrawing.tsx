@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Icon } from '../primitives/Icon';
 import { useSurfaceColor } from '../theme/surfaceContext';
@@ -13,13 +13,17 @@ export interface StateDrawingProps {
 }
 
 /** A line with three stops, whose middle stop has a sign that shows `icon`. */
-export function StateDrawing({ icon, tone = 'action' }: StateDrawingProps): ReactElement {
+export function StateDrawing({
+  icon,
+  tone = 'action',
+  scale,
+}: StateDrawingProps & { scale: number }): ReactElement {
   const { colors } = useTheme();
   const surfaceColor = useSurfaceColor();
   const color = colors[TONE_COLORS[tone].foreground];
   return (
     <View aria-hidden>
-      <Svg width={200} height={124}>
+      <Svg width={200 * scale} height={124 * scale} viewBox="0 0 200 124">
         <Circle cx={100} cy={62} r={62} fill={colors[TONE_COLORS[tone].background]} />
         <Path
           d="M6 104h44c14 0 14-14 28-14h116"
@@ -37,11 +41,9 @@ export function StateDrawing({ icon, tone = 'action' }: StateDrawingProps): Reac
           <Circle cx={172} cy={90} r={6} />
         </G>
       </Svg>
-      <View style={styles.sign}>
-        <Icon icon={icon} size={28} color="onAction" />
+      <View style={{ position: 'absolute', top: 26 * scale, left: 86 * scale }}>
+        <Icon icon={icon} size={28 * scale} color="onAction" />
       </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ sign: { position: 'absolute', top: 26, left: 86 } });

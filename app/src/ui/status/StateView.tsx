@@ -4,6 +4,7 @@ import { Button } from '../controls/Button';
 import { Text } from '../primitives/Text';
 import type { Action } from '../primitives/Touchable';
 import { SPACING } from '../theme/tokens';
+import { useIsNarrowScreen } from '../theme/useIsNarrowScreen';
 import { StateDrawing, type StateDrawingProps } from './StateDrawing';
 
 interface StateViewProps extends StateDrawingProps {
@@ -12,17 +13,24 @@ interface StateViewProps extends StateDrawingProps {
   action?: Action;
 }
 
+const COMPACT_DRAWING_SCALE = 0.75;
+
 /** Every empty and error state. It centres itself in a scroll view whose content has `flexGrow: 1`. */
 export function StateView({ icon, tone, title, message, action }: StateViewProps): ReactElement {
+  // A smaller drawing keeps the action in view on a small phone.
+  const isCompact = useIsNarrowScreen();
+  const spacing = isCompact ? SPACING.md : SPACING.lg;
   return (
-    <View style={styles.view}>
-      <StateDrawing icon={icon} tone={tone} />
-      <Text role="heading" variant="sheetTitle" style={styles.title}>
-        {title}
-      </Text>
-      <Text color="secondary" style={styles.message}>
-        {message}
-      </Text>
+    <View style={[styles.view, { gap: spacing, padding: spacing }]}>
+      <StateDrawing icon={icon} tone={tone} scale={isCompact ? COMPACT_DRAWING_SCALE : 1} />
+      <View style={styles.text}>
+        <Text role="heading" variant="sheetTitle" style={styles.title}>
+          {title}
+        </Text>
+        <Text color="secondary" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -30,7 +38,8 @@ export function StateView({ icon, tone, title, message, action }: StateViewProps
 
 const styles = StyleSheet.create({
   view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
-  title: { marginTop: SPACING.lg, textAlign: 'center' },
-  message: { marginTop: 6, maxWidth: 310, textAlign: 'center' },
-  action: { marginTop: SPACING.lg, minWidth: 220, maxWidth: '100%' },
+  text: { alignItems: 'center', gap: 6, maxWidth: '100%' },
+  title: { textAlign: 'center' },
+  message: { maxWidth: 310, textAlign: 'center' },
+  action: { minWidth: 220, maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import { getStopName, type Language, type Leg, type TransitLeg } from '@transit/core';
 import type { PlatformAssignment, TimeDisplay } from '../../../ui';
 import { getArrivalDisplay, getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
-import { getStop, type ItineraryData } from '../itinerary/itineraryData';
+import { getBoardingPlatform, getStop, type ItineraryData } from '../itinerary/itineraryData';
 
 /** Where one leg ends and the next begins. */
 export interface TimelinePoint {
@@ -27,11 +27,7 @@ function buildBoardingPoint(data: ItineraryData, leg: TransitLeg, language: Lang
   return {
     name: getStopName(stop, language),
     time: getDepartureDisplay(leg),
-    platform: {
-      mode: leg.mode,
-      platformCode: leg.fromPlatformCode,
-      scheduledPlatformCode: leg.scheduledFromPlatformCode,
-    },
+    platform: getBoardingPlatform(leg),
     nextStopName: isRoadside ? stop.nextStopName : null,
   };
 }

@@ -2,13 +2,14 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEndpointKey } from '../../../storage/endpoints';
-import { getLabelLength, isValidLabel, MAX_LABEL_LENGTH, truncateLabel } from '../../../storage/label';
+import { truncateLabel } from '../../../storage/label';
 import { MAX_SAVED_ROUTE_COUNT } from '../../../storage/savedRouteRepository';
 import { useStorage } from '../../../storage/storageContext';
 import { useSavedRoutes } from '../../../storage/storageHooks';
-import { IconButton, TextPromptDialog, useShowToast } from '../../../ui';
+import { IconButton, useShowToast } from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey } from './journeyForm';
+import { LabelDialog } from './LabelDialog';
 
 /** Saves the journey under a label, or removes it with Undo when it is already saved. */
 export function SaveRouteButton({ origin, destination }: Journey): ReactElement {
@@ -39,13 +40,6 @@ export function SaveRouteButton({ origin, destination }: Journey): ReactElement 
     }
   }
 
-  function findLabelError(label: string): string | undefined {
-    if (isValidLabel(label)) return undefined;
-    return getLabelLength(label) === 0
-      ? t('general.label.empty')
-      : t('general.label.tooLong', { maxLength: MAX_LABEL_LENGTH });
-  }
-
   function saveRoute(label: string): void {
     if (repository.add({ label, origin, destination }) !== 'ok') return;
     setIsDialogOpen(false);
@@ -62,12 +56,10 @@ export function SaveRouteButton({ origin, destination }: Journey): ReactElement 
         onPress={toggleSavedRoute}
       />
       {isDialogOpen && (
-        <TextPromptDialog
+        <LabelDialog
           title={t('planner.savedRoute.save')}
           message={`${getEndpointName(origin)} → ${getEndpointName(destination)}`}
-          fieldLabel={t('general.label.name')}
           initialText={truncateLabel(getEndpointName(destination))}
-          findErrorMessage={findLabelError}
           onSubmit={saveRoute}
           onCancel={() => setIsDialogOpen(false)}
         />

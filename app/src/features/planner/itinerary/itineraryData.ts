@@ -8,6 +8,7 @@ import type {
   TransferLeg,
   TransitLeg,
 } from '@transit/core';
+import type { PlatformAssignment } from '../../../ui';
 
 /** An itinerary with the routes, stops and alerts to which it refers. */
 export type ItineraryData = Pick<ItineraryResponse, 'itinerary' | 'routes' | 'stops' | 'alerts'>;
@@ -26,6 +27,14 @@ export function getStop({ stops }: ItineraryData, stopId: string): Stop {
 
 export function getLegAlerts({ alerts }: ItineraryData, leg: TransitLeg): Alert[] {
   return alerts.filter(({ id }) => leg.alertIds.includes(id));
+}
+
+export function getBoardingPlatform(leg: TransitLeg): PlatformAssignment {
+  return {
+    mode: leg.mode,
+    platformCode: leg.fromPlatformCode,
+    scheduledPlatformCode: leg.scheduledFromPlatformCode,
+  };
 }
 
 export function getTransitLegs({ legs }: Itinerary): TransitLeg[] {

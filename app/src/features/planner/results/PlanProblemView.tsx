@@ -1,3 +1,4 @@
+import { parseBelgianTime, parseIsoTime } from '@transit/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -9,6 +10,8 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOperators } from '../../../api/hooks/useOperators';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { StateView } from '../../../ui';
 import type { PlanProblem } from './useJourneyPlan';
 
@@ -37,6 +40,16 @@ const PROBLEM_VIEWS: Record<PlanProblem, { icon: LucideIcon; actionName: ActionN
   noRouteForModes: { icon: RouteOff, actionName: 'changeOptions' },
 };
 
+function useProblemMessage(problem: PlanProblem): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { data } = useOperators({ isEnabled: problem === 'outside_timetable' });
+  if (problem !== 'outside_timetable' || !data) return t(`planner.states.${problem}.message`);
+
+  const date = formatDate(parseBelgianTime(data.lastServiceDate, '12:00'), parseIsoTime(data.serverTime));
+  return t('planner.states.outside_timetable.lastDate', { date });
+}
+
 /** The view has no button when `actions` lacks the one that solves `problem`. */
 export function PlanProblemView({
   problem,
@@ -48,12 +61,13 @@ export function PlanProblemView({
   const { t } = useTranslation();
   const { icon, actionName } = PROBLEM_VIEWS[problem];
   const label = actionName === 'tryAgain' ? t('general.tryAgain') : t(`planner.actions.${actionName}`);
+  const message = useProblemMessage(problem);
   const onPress = actions[actionName];
   return (
     <StateView
       icon={icon}
       title={t(`planner.states.${problem}.title`)}
-      message={t(`planner.states.${problem}.message`)}
+      message={message}
       action={onPress && { label, onPress }}
     />
   );

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { QueryStatus } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { Banner, LiveDataBanner } from '../../../ui';
+import { Banner, LiveDataBanner, type BannerProps } from '../../../ui';
 
-interface PlanStatusBannerProps {
+interface PlanStatusBannerProps extends Pick<BannerProps, 'tone' | 'style'> {
   status: QueryStatus;
   /** The response that is on screen. */
   response: LiveResponse;
@@ -22,13 +22,25 @@ const BANNER_STATUSES = {
   notFound: 'unavailable',
 } as const;
 
-export function PlanStatusBanner({ status, response, onRetry }: PlanStatusBannerProps): ReactElement {
+export function PlanStatusBanner({
+  status,
+  response,
+  onRetry,
+  ...bannerProps
+}: PlanStatusBannerProps): ReactElement {
   const { t } = useTranslation();
   const asOf = useFormatters().formatDayAndTime(parseIsoTime(response.serverTime), useNowSec());
   if (status === 'offline')
-    return <Banner icon={WifiOff} message={t('planner.results.needsConnection', { time: asOf })} />;
+    return (
+      <Banner
+        {...bannerProps}
+        icon={WifiOff}
+        message={t('planner.results.needsConnection', { time: asOf })}
+      />
+    );
   return (
     <LiveDataBanner
+      {...bannerProps}
       status={BANNER_STATUSES[status]}
       unavailableOperatorIds={response.unavailableOperatorIds}
       asOf={asOf}

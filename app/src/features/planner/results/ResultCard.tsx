@@ -16,7 +16,7 @@ interface ResultCardProps {
   onPlanAgain: () => void;
 }
 
-export const RESULT_CARD_HEIGHT = 118;
+export const RESULT_CARD_HEIGHT = 120;
 export const RESULT_CARD_GAP = 10;
 
 export function ResultCard({

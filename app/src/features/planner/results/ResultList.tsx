@@ -1,33 +1,24 @@
 import { LegendList, type OnViewableItemsChangedInfo } from '@legendapp/list/react-native';
-import type { Itinerary, PlanResponse } from '@transit/core';
+import type { Itinerary } from '@transit/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../../api/hooks/useItinerary';
-import type { PlanState } from '../../../api/hooks/usePlan';
-import { useNowSec } from '../../../api/useNowSec';
-import { BelgianTimeNote, SectionHeader, SPACING, TextButton } from '../../../ui';
-import { AlertsBanner } from '../../alerts';
-import { PlanCallout } from './PlanCallout';
-import { PlanProblemView } from './PlanProblemView';
+import { SectionHeader, SPACING, TextButton } from '../../../ui';
 import { PlanStatusBanner } from './PlanStatusBanner';
 import { RESULT_CARD_GAP, RESULT_CARD_HEIGHT, ResultCard } from './ResultCard';
+import { ResultListHeader, type ResultListHeaderProps } from './ResultListHeader';
 
-interface ResultListProps {
-  /** Scrolls with the results, which leaves them the whole screen. */
-  form: ReactNode;
-  plan: PlanResponse;
-  planState: PlanState;
+interface ResultListProps extends ResultListHeaderProps {
   onOpen: (itineraryId: string) => void;
 }
 
+// With the default threshold, a card stays viewable after it has left the viewport.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 
 export function ResultList({ form, plan, planState, onOpen }: ResultListProps): ReactElement {
   const { t } = useTranslation();
-  const nowSec = useNowSec();
   const { itineraries, firstMorningItinerary } = plan;
   const isMorningSeparate =
     firstMorningItinerary !== null && !itineraries.some(({ id }) => id === firstMorningItinerary.id);
@@ -43,34 +34,8 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
 
   // Observes the query that the first visible card polls; the banner reports its state for all of them.
   const refreshState = useItinerary(visibleIds[0] ?? null, { isEnabled: false });
+  const { status, refresh } = planState.status === 'live' ? refreshState : planState;
 
-  const header = (
-    <View>
-      {form}
-      <View style={styles.notices}>
-        <PlanStatusBanner
-          status={planState.status === 'live' ? refreshState.status : planState.status}
-          response={refreshState.data ?? plan}
-          onRetry={planState.status === 'live' ? refreshState.refresh : planState.refresh}
-        />
-        <AlertsBanner alerts={plan.alerts.filter(({ isOperatorWide }) => isOperatorWide)} />
-        <PlanCallout plan={plan} />
-        <BelgianTimeNote nowSec={nowSec} />
-        {plan.emptyReason !== null && <PlanProblemView problem={plan.emptyReason} actions={{}} />}
-      </View>
-      {plan.earlierCursor === null ? (
-        <View style={styles.item} />
-      ) : (
-        <TextButton
-          icon={ChevronUp}
-          label={t('planner.results.earlier')}
-          isBusy={planState.isLoadingEarlier}
-          onPress={planState.loadEarlier}
-          style={styles.earlier}
-        />
-      )}
-    </View>
-  );
   const footer =
     plan.laterCursor === null ? null : (
       <TextButton
@@ -97,30 +62,39 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
   }
 
   return (
-    <LegendList
-      testID="itinerary-list"
-      data={items}
-      extraData={renderItem}
-      renderItem={renderItem}
-      keyExtractor={({ id }) => id}
-      estimatedItemSize={RESULT_CARD_HEIGHT + RESULT_CARD_GAP}
-      recycleItems={false}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={updateVisibleIds}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      refreshing={planState.isRefreshing}
-      onRefresh={planState.refresh}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <LegendList
+        testID="itinerary-list"
+        data={items}
+        extraData={renderItem}
+        renderItem={renderItem}
+        keyExtractor={({ id }) => id}
+        estimatedItemSize={RESULT_CARD_HEIGHT + RESULT_CARD_GAP}
+        recycleItems={false}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={updateVisibleIds}
+        ListHeaderComponent={<ResultListHeader form={form} plan={plan} planState={planState} />}
+        ListFooterComponent={footer}
+        refreshing={planState.isRefreshing}
+        onRefresh={planState.refresh}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      {/* Under the list, the banner is visible at every scroll position and moves no card when it appears. */}
+      <PlanStatusBanner
+        status={status}
+        response={refreshState.data ?? plan}
+        onRetry={refresh}
+        tone="inverse"
+        style={styles.banner}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  notices: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  earlier: { marginTop: -SPACING.xs },
+  banner: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
   item: { paddingBottom: RESULT_CARD_GAP },
 });

@@ -17,10 +17,11 @@ export function useRoundedPosition(requestKey: string | null): RoundedPosition {
   const { locate, permission } = useLocation();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<{ requestKey: string; coordinate: Coordinate | null }>();
-  const isRefused = permission === 'denied' || permission === 'blocked';
+  const isGranted = permission === 'granted';
 
+  // isGranted is a dependency so that allowing location in the system settings resumes the search.
   useEffect(() => {
-    if (requestKey === null || isRefused) return undefined;
+    if (requestKey === null) return undefined;
     let isCurrent = true;
     void locate().then((position) => {
       if (isCurrent) setResult({ requestKey, coordinate: position && roundCoordinate(position) });
@@ -28,14 +29,15 @@ export function useRoundedPosition(requestKey: string | null): RoundedPosition {
     return () => {
       isCurrent = false;
     };
-  }, [attemptCount, isRefused, locate, requestKey]);
+  }, [attemptCount, isGranted, locate, requestKey]);
 
   function locateAgain(): void {
     if (!result?.coordinate) setResult(undefined);
     setAttemptCount(attemptCount + 1);
   }
 
-  if (isRefused) return { position: 'locationRefused', locateAgain };
+  if (permission === 'denied' || permission === 'blocked')
+    return { position: 'locationRefused', locateAgain };
   if (result?.requestKey !== requestKey) return { position: 'locating', locateAgain };
   return { position: result.coordinate ?? 'locationFailed', locateAgain };
 }

@@ -26,6 +26,8 @@ interface ItinerarySummaryProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const NOTE_SEPARATOR = '\u00A0· ';
+
 /** The times, legs and worst transfer of an itinerary. Put it in a `Card`. */
 export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps): ReactElement {
   const { itinerary } = data;
@@ -33,7 +35,7 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
   const isStacked = useIsLargeText();
   const isNarrow = useIsNarrowScreen();
   const { formatTimeRange, formatTotalDuration, formatTransferCount } = useItineraryFormatters();
-  const { departure, badge, spokenText } = useSummaryText(data, nowSec);
+  const { departure, badge, platform, spokenText } = useSummaryText(data, nowSec);
   const { departSec, arriveSec } = getDisplayedTimes(itinerary);
   const dayOffset = getArrivalDayOffset(departSec, arriveSec, nowSec);
   const isCancelled = findCancelledLeg(itinerary) !== undefined;
@@ -76,8 +78,8 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
               {` ${departure.countdown}`}
             </InlineText>
           )}
-          {departure && '\u00A0· '}
-          {formatTransferCount(itinerary)}
+          {departure && NOTE_SEPARATOR}
+          {[formatTransferCount(itinerary), platform].filter(Boolean).join(NOTE_SEPARATOR)}
         </Text>
         {badge && <Badge {...badge} label={(isNarrow && badge.shortLabel) || badge.label} />}
       </Row>
@@ -92,6 +94,6 @@ const styles = StyleSheet.create({
   duration: { marginLeft: 'auto' },
   dayOffset: { alignSelf: 'flex-start', marginLeft: -SPACING.xs },
   // Reserves two lines of text, so that a longer badge after a refresh does not change the card's height.
-  footer: { minHeight: 36, marginVertical: -6 },
+  footer: { minHeight: 36, marginTop: -SPACING.xs, marginBottom: -6 },
   note: { flexGrow: 1, flexShrink: 1 },
 });

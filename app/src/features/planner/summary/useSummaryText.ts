@@ -4,9 +4,15 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { formatSpokenDelay, type Tone } from '../../../ui';
+import { formatPlatform, formatSpokenDelay, type Tone } from '../../../ui';
 import { findLargestDelay, getDisplayedTimes } from '../itinerary/displayedTimes';
-import { findCancelledLeg, getRoute, getTransitLegs, type ItineraryData } from '../itinerary/itineraryData';
+import {
+  findCancelledLeg,
+  getBoardingPlatform,
+  getRoute,
+  getTransitLegs,
+  type ItineraryData,
+} from '../itinerary/itineraryData';
 import { getTransferArithmetic } from '../itinerary/transferArithmetic';
 import { TRANSFER_STYLES } from '../itinerary/transferStyles';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
@@ -17,6 +23,8 @@ interface SummaryText {
   departure: { text: string; countdown?: string } | undefined;
   /** Undefined for a direct itinerary that runs. */
   badge: { label: string; shortLabel?: string; tone: Tone; icon: LucideIcon } | undefined;
+  /** The boarding platform, given where the absence of a badge leaves room for it. */
+  platform: string | undefined;
   /** The whole summary as one sentence for screen readers. */
   spokenText: string;
 }
@@ -53,6 +61,9 @@ export function useSummaryText(data: ItineraryData, nowSec: number): SummaryText
 
   const departure = findDepartureText();
   const badge = findBadge();
+  const [firstTransitLeg] = getTransitLegs(itinerary);
+  const platform =
+    firstTransitLeg && !badge ? formatPlatform(getBoardingPlatform(firstTransitLeg), t) : undefined;
   const delay = findLargestDelay(itinerary);
   const hasAlerts = getTransitLegs(itinerary).some(({ alertIds }) => alertIds.length > 0);
   const spokenParts = [
@@ -65,8 +76,8 @@ export function useSummaryText(data: ItineraryData, nowSec: number): SummaryText
     delay && formatSpokenDelay(delay, t),
     [departure?.text, departure?.countdown].filter(Boolean).join(' '),
     formatTransferCount(itinerary),
-    badge?.label,
+    badge?.label ?? platform,
     hasAlerts && t('planner.summary.hasAlerts'),
   ];
-  return { departure, badge, spokenText: spokenParts.filter(Boolean).join(', ') };
+  return { departure, badge, platform, spokenText: spokenParts.filter(Boolean).join(', ') };
 }
