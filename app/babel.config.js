@@ -1,7 +1,7 @@
 const { resolveApiBaseUrl } = require('./apiBaseUrl.config');
 
 module.exports = (api) => {
-  const apiBaseUrl = resolveApiBaseUrl(process.env.API_BASE_URL, api.env('production'));
+  const apiBaseUrl = resolveApiBaseUrl(process.env.API_BASE_URL, api.env() === 'production');
 
   return {
     presets: ['module:@react-native/babel-preset'],

@@ -1,4 +1,3 @@
-import type { Clock } from '@transit/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '../services/appServices';
 import type { AppStorage } from '../storage/appStorage';
@@ -13,8 +12,7 @@ import { createQueryClient } from './queryClient';
 
 export interface Api {
   client: ApiClient;
-  /** Corrected by the server's time. */
-  clock: Clock;
+  clock: ServerClock;
   ticker: ClockTicker;
   queryClient: QueryClient;
   resources: OfflineResources;

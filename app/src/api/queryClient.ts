@@ -5,19 +5,23 @@ import { isRetryableError } from './client/apiError';
 export const MINUTE_MS = 60_000;
 export const LIVE_REFRESH_INTERVAL_MS = 20_000;
 
-const MAX_RETRY_COUNT = 3;
+export const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 2000;
 
 /** For a query that reads SQLite instead of the network. */
 export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0 } as const;
 
-/** Retries after 2, 4 and 8 s. */
+/** Gives 2, 4 and 8 s. `failureCount` is 0 before the first retry. */
+export function getRetryDelayMs(failureCount: number): number {
+  return FIRST_RETRY_DELAY_MS * 2 ** failureCount;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryableError(error),
-        retryDelay: (failureCount) => FIRST_RETRY_DELAY_MS * 2 ** failureCount,
+        retryDelay: getRetryDelayMs,
       },
     },
   });

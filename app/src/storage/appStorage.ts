@@ -26,6 +26,8 @@ export interface AppStorage {
   language: ReadableAtom<Language>;
   /** Increases each time the cache is emptied, after damage or by `deleteAll`. */
   cacheGeneration: ReadableAtom<number>;
+  /** Increases each time `deleteAll` deletes the rider's data. */
+  deletionCount: ReadableAtom<number>;
   error: ReadableAtom<StorageError | null>;
   dismissError: () => void;
   /** Deletes both databases, the map's cache and every notification. */
@@ -65,6 +67,7 @@ export function createAppStorage(services: AppServices): AppStorage {
       resolveLanguage(language, systemLanguageTag),
     ),
     cacheGeneration: cacheDatabase.generation,
+    deletionCount: userDatabase.generation,
     error: userDatabase.error,
     dismissError: () => userDatabase.error.set(null),
     deleteAll,
