@@ -18,10 +18,16 @@ function emulateFontScale(fontScale: number): void {
   document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
 }
 
+/** A browser scrolls even a clipped view to reveal a focused control, which would displace a sheet. */
+function resetClippedViewScroll({ target }: Event): void {
+  if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+}
+
 const parameters = new URLSearchParams(window.parent.location.search);
 const scenarioId = parameters.get('scenario');
 const scenario = scenarioId === null ? null : getScenario(scenarioId);
 
+document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
 emulateFontScale(Number(parameters.get('fontScale') ?? 1));
 await Promise.all([...document.fonts].map((font) => font.load()));
 const phone = await startPhone(scenario, parameters.get('language') ?? navigator.language);

@@ -91,7 +91,11 @@ export function LiveMap({
       bottomInset={layout.height}
       sheetPosition={layout.sheetProps.animatedPosition}
       topBar={hasControls && <SearchBar onSearch={onSearch} onOpenSettings={onOpenSettings} />}
-      banner={(hasControls || status === 'offline') && <LiveStatusBanner query={vehiclesQuery} />}
+      banner={
+        (hasControls || status === 'offline' || status === 'reconnecting') && (
+          <LiveStatusBanner query={vehiclesQuery} />
+        )
+      }
       bottomBar={hasControls && bottomBar}
     >
       <StopsOverlay bounds={bounds} selectedStopId={overlays.selectedStopId} isFaded={isFaded} />

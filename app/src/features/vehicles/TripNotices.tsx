@@ -27,9 +27,11 @@ export function TripNotices({ response, status, refresh }: TripNoticesProps): Re
   const { formatDayAndTime } = useFormatters();
   const nowSec = useNowSec();
   const phase = getTripPhase(response);
+  // A banner for a short reconnection would move the rows; the map's own banner reports it.
+  const hasStatusBanner = status === 'live' || status === 'offline' || status === 'unavailable';
   return (
     <>
-      {status !== 'loading' && status !== 'notFound' && (
+      {hasStatusBanner && (
         <LiveDataBanner
           status={status}
           unavailableOperatorIds={response.unavailableOperatorIds}

@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
   },
   lineColumn: { alignSelf: 'stretch', alignItems: 'center', width: LINE_COLUMN_WIDTH },
-  lineHalf: { flex: 1, width: LINE_WIDTH },
+  // The overlap hides the seam between two rows at a fractional pixel.
+  lineHalf: { flex: 1, marginVertical: -0.5, width: LINE_WIDTH },
   cased: { borderLeftWidth: 1, borderRightWidth: 1 },
   marker: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, paddingVertical: 6, paddingLeft: 2 },

@@ -8,7 +8,6 @@ import { useClockSelector } from '../../api/useNowSec';
 import {
   ConnectionStateView,
   Divider,
-  LiveDataBanner,
   Sheet,
   SheetHeader,
   SheetScrollView,
@@ -60,12 +59,7 @@ function MissingTrip({
       />
     );
   }
-  return (
-    <>
-      {status === 'reconnecting' && <LiveDataBanner status={status} style={styles.banner} />}
-      <TripSkeleton />
-    </>
-  );
+  return <TripSkeleton />;
 }
 
 export function VehicleSheet({
@@ -123,5 +117,4 @@ export function VehicleSheet({
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.gutter },
-  banner: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.xs },
 });

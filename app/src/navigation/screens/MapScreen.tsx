@@ -14,9 +14,9 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>):
   const { filterStop, select, selectStop } = useSelectionActions();
   const layout = useSheetLayout();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { focus: riderFocus, locateRider } = useRiderFocus(selection !== undefined);
   const selectionData = useSelectionData(selection);
   const { focus: selectionFocus, overlays } = getMapContent(selection, selectionData);
+  const { focus: riderFocus, locateRider } = useRiderFocus(selectionFocus !== null);
 
   function pressTarget(target: MapTarget): void {
     if (target.type === 'stop') {
@@ -31,7 +31,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>):
   return (
     <>
       <LiveMap
-        focus={selection ? selectionFocus : riderFocus}
+        focus={selectionFocus ?? riderFocus}
         viewport={viewport}
         layout={layout}
         overlays={overlays}

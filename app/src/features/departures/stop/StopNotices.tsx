@@ -32,9 +32,9 @@ export function StopNotices({
   const nowSec = useNowSec();
   const { data, status, refresh } = query;
   const areAllCancelled = items.length > 0 && items.every(({ display }) => display.state === 'cancelled');
-  // Without data, a state view replaces the list and reports the failure.
+  // A banner for a short reconnection would move the rows; the map's own banner reports it.
   const hasStatusBanner =
-    status !== 'loading' && status !== 'notFound' && (data !== undefined || status === 'reconnecting');
+    status === 'live' || (asOf !== undefined && status !== 'loading' && status !== 'notFound');
 
   return (
     <>
