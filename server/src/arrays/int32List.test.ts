@@ -2,10 +2,10 @@ import { expect, it } from 'vitest';
 import { Int32List } from './int32List';
 
 it('keeps the values of an Int32List across its pages', () => {
-  const values = Int32Array.from({ length: 70_000 }, (_, index) => index - 5);
+  const values = new Int32Array(9_000_000).map((_, index) => index - 5);
   const list = new Int32List();
 
   values.forEach((value) => list.push(value));
 
-  expect(list.toArray().join()).toBe(values.join());
+  expect(Buffer.compare(Buffer.from(list.toArray().buffer), Buffer.from(values.buffer))).toBe(0);
 });

@@ -1,14 +1,17 @@
-const PAGE_BITS = 15;
+/** 32 MB, the size from which the allocator returns freed memory to the operating system. */
+const PAGE_BITS = 23;
 const PAGE_LENGTH = 1 << PAGE_BITS;
 const OFFSET_MASK = PAGE_LENGTH - 1;
+const INITIAL_LENGTH = 64;
 
-/** A list of integers outside the JavaScript heap. It grows by pages, so growth never doubles its memory. */
+/** A list of integers outside the JavaScript heap. Beyond its first page, it grows without copying. */
 export class Int32List {
   length = 0;
-  private readonly pages: Int32Array[] = [];
+  private capacity = INITIAL_LENGTH;
+  private readonly pages = [new Int32Array(INITIAL_LENGTH)];
 
   push(value: number): void {
-    if ((this.length & OFFSET_MASK) === 0) this.pages.push(new Int32Array(PAGE_LENGTH));
+    if (this.length === this.capacity) this.increaseCapacity();
     this.pages[this.length >>> PAGE_BITS][this.length & OFFSET_MASK] = value;
     this.length++;
   }
@@ -24,5 +27,17 @@ export class Int32List {
       values.set(page.subarray(0, this.length - start), start);
     });
     return values;
+  }
+
+  private increaseCapacity(): void {
+    if (this.capacity >= PAGE_LENGTH) {
+      this.pages.push(new Int32Array(PAGE_LENGTH));
+      this.capacity += PAGE_LENGTH;
+      return;
+    }
+    this.capacity *= 2;
+    const firstPage = new Int32Array(this.capacity);
+    firstPage.set(this.pages[0]);
+    this.pages[0] = firstPage;
   }
 }

@@ -12,7 +12,10 @@ const textDecoder = new TextDecoder();
 
 export function createStringTable(strings: readonly string[]): StringTable {
   const starts = createStarts(strings.map((text) => Buffer.byteLength(text)));
-  return { starts, bytes: new TextEncoder().encode(strings.join('')) };
+  const bytes = new Uint8Array(starts[strings.length]);
+  const buffer = Buffer.from(bytes.buffer);
+  strings.forEach((text, index) => buffer.write(text, starts[index]));
+  return { starts, bytes };
 }
 
 export function countStrings(table: StringTable): number {

@@ -1,4 +1,5 @@
 import type { Headsigns } from '@transit/core';
+import { getOrInsert } from '../arrays/getOrInsert';
 import { findIdIndex } from '../arrays/idTable';
 import { getIndexList, NO_INDEX } from '../arrays/indexLists';
 import { getString } from '../arrays/stringTable';
@@ -14,6 +15,7 @@ export interface TripInstance {
 export class TripTable {
   readonly count: number;
   private readonly data: TripData;
+  private readonly headsignsByIndex = new Map<number, Headsigns>();
 
   constructor(private readonly timetable: TimetableData) {
     this.data = timetable.trips;
@@ -50,13 +52,17 @@ export class TripTable {
   }
 
   /** With `position`, that stop's `stop_headsign` takes precedence over the trip's headsign. */
-  getHeadsigns(tripIndex: TripIndex, position?: StopPosition): Headsigns {
+  getHeadsigns(tripIndex: TripIndex, position?: StopPosition): Readonly<Headsigns> {
     const { stopStarts, stopHeadsignIndexes } = this.timetable.patterns;
     const stopStart = stopStarts[this.getPatternIndex(tripIndex)];
     const stopHeadsignIndex = position === undefined ? NO_INDEX : stopHeadsignIndexes[stopStart + position];
     const headsignIndex =
       stopHeadsignIndex === NO_INDEX ? this.data.headsignIndexes[tripIndex] : stopHeadsignIndex;
-    return JSON.parse(getString(this.timetable.headsigns, headsignIndex)) as Headsigns;
+    return getOrInsert(
+      this.headsignsByIndex,
+      headsignIndex,
+      () => JSON.parse(getString(this.timetable.headsigns, headsignIndex)) as Headsigns,
+    );
   }
 
   getShortName(tripIndex: TripIndex): string | null {

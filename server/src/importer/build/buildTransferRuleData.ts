@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../arrays/getOrInsert';
 import { createIndexLists } from '../../arrays/indexLists';
 import type { TransferRuleData } from '../../timetable/timetableData';
 import type { MergedFeed } from './operatorFeed';
@@ -8,9 +9,12 @@ export function buildTransferRuleData(feeds: readonly MergedFeed[], stopCount: n
   for (const { firstStopIndex, stopTransfers } of feeds) {
     for (const { fromStopIndexes, toStopIndexes, minTransferSec } of stopTransfers) {
       for (const fromStopIndex of fromStopIndexes) {
-        const rules = rulesByStop.get(firstStopIndex + fromStopIndex) ?? new Map<number, number>();
+        const rules = getOrInsert(
+          rulesByStop,
+          firstStopIndex + fromStopIndex,
+          () => new Map<number, number>(),
+        );
         for (const toStopIndex of toStopIndexes) rules.set(firstStopIndex + toStopIndex, minTransferSec);
-        rulesByStop.set(firstStopIndex + fromStopIndex, rules);
       }
     }
   }

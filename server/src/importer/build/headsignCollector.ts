@@ -1,5 +1,6 @@
 import type { Headsigns } from '@transit/core';
 import { DistinctStrings } from '../../arrays/distinctStrings';
+import { getOrInsert } from '../../arrays/getOrInsert';
 import { createStringTable, type StringTable } from '../../arrays/stringTable';
 import type { OfficialNames } from '../names/stopLabel';
 
@@ -9,17 +10,14 @@ export class HeadsignCollector {
 
   /** Returns the index of the headsign in `TimetableData.headsigns`. */
   add(names: OfficialNames): number {
-    const storedIndex = this.indexByNames.get(names);
-    if (storedIndex !== undefined) return storedIndex;
-
-    const headsigns: Headsigns = {
-      headsign: names.localName,
-      headsignNl: names.nameNl,
-      headsignFr: names.nameFr,
-    };
-    const headsignIndex = this.headsigns.add(JSON.stringify(headsigns));
-    this.indexByNames.set(names, headsignIndex);
-    return headsignIndex;
+    return getOrInsert(this.indexByNames, names, () => {
+      const headsigns: Headsigns = {
+        headsign: names.localName,
+        headsignNl: names.nameNl,
+        headsignFr: names.nameFr,
+      };
+      return this.headsigns.add(JSON.stringify(headsigns));
+    });
   }
 
   toStringTable(): StringTable {

@@ -64,6 +64,11 @@ describe('readCsv', () => {
     ['semicolons', ['a;b\n1;2\n'], 'table.txt line 1: the comma-separated header has no column a'],
     ['a repeated column', ['a,a\n1,2\n'], 'table.txt line 1: column "a" occurs twice'],
     ['an unclosed quote', ['a,b\n', '1,"2\n3,4\n'], 'table.txt line 2: a quoted value is not closed'],
+    [
+      'an unclosed quote before a quoted value',
+      ['a,b\n', '1,"2\n3,"4"\n'],
+      'table.txt line 2: a quoted value is not closed',
+    ],
     ['Latin-1', [Buffer.from('a\nLiège\n', 'latin1')], 'table.txt is not encoded in UTF-8'],
     [
       'a long line',

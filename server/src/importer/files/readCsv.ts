@@ -1,5 +1,5 @@
 import { inferSchema, initParser, type Schema } from 'udsv';
-import { CsvRow } from './csvRow';
+import { CsvRow, type ColumnIndexes } from './csvRow';
 import { InputError } from './inputError';
 import type { InputFile } from './inputFile';
 import { MAX_LINE_LENGTH, readTextBlocks, type TextBlock } from './textBlocks';
@@ -20,7 +20,7 @@ function parseCompleteRows(text: string, schema: Schema): string[][] {
 }
 
 class CsvReader {
-  private readonly columnIndexes = new Map<string, number>();
+  private columnIndexes: ColumnIndexes = {};
   private columnCount = 0;
   private blockSchema = createSchema(1);
   /** Has one more column than the header, which takes any surplus fields. */
@@ -66,6 +66,10 @@ class CsvReader {
       ? { ...this.openRow, text: `${this.openRow.text} ${line}` }
       : { text: line, lineNumber };
     const fields = parseCompleteRows(`${row.text}${','.repeat(this.columnCount)}\n`, this.lineSchema).at(0);
+    // With an odd count, the quote that ended the open value was the opening quote of another row's value.
+    const quoteCount = row.text.split('"').length - 1;
+    if (fields && quoteCount % 2 === 1) this.checkRowClosed();
+
     this.openRow = fields ? null : row;
     if (fields) this.emitRow(fields, row.lineNumber);
     else if (row.text.length > MAX_LINE_LENGTH) this.checkRowClosed();
@@ -74,15 +78,14 @@ class CsvReader {
   private readHeader(line: string, lineNumber: number): void {
     const location = `${this.fileName} line ${lineNumber}`;
     const names = line.split(',').map((name) => name.replaceAll('"', '').trim().toLowerCase());
-    names.forEach((name, columnIndex) => {
-      if (this.columnIndexes.has(name))
-        throw new InputError(`${location}: column ${JSON.stringify(name)} occurs twice`);
-      if (name !== '') this.columnIndexes.set(name, columnIndex);
-    });
-    const missingName = this.requiredColumns.find((name) => !this.columnIndexes.has(name));
+    const repeatedName = names.find((name, columnIndex) => name !== '' && names.indexOf(name) < columnIndex);
+    if (repeatedName)
+      throw new InputError(`${location}: column ${JSON.stringify(repeatedName)} occurs twice`);
+    const missingName = this.requiredColumns.find((name) => !names.includes(name));
     if (missingName)
       throw new InputError(`${location}: the comma-separated header has no column ${missingName}`);
 
+    this.columnIndexes = Object.fromEntries(names.map((name, columnIndex) => [name, columnIndex]));
     this.columnCount = names.length;
     this.blockSchema = createSchema(names.length);
     this.lineSchema = createSchema(names.length + 1);

@@ -8,11 +8,11 @@ import type { InputFile } from './inputFile';
 
 /** De Lijn's archive, the largest, holds about 2.5 GB. */
 const MAX_DECOMPRESSED_GIGABYTES = 8;
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
-/** Inflating large chunks is three times as fast as yauzl's own entry stream. */
+/** Unlike yauzl's own entry stream, this one inflates large chunks ahead of its reader, on another thread. */
 function openEntryStream(archivePath: string, entry: Entry, dataStart: number): Readable {
-  const options = { highWaterMark: 4 * CHUNK_BYTES, chunkSize: CHUNK_BYTES };
+  const options = { highWaterMark: 16 * CHUNK_BYTES, chunkSize: CHUNK_BYTES };
   const end = dataStart + entry.compressedSize - 1;
   const fileStream = createReadStream(archivePath, { start: dataStart, end, highWaterMark: CHUNK_BYTES });
   // The reader of the returned stream receives every error, so the callback has nothing to do.

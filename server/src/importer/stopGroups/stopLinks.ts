@@ -1,5 +1,6 @@
 import { getDistanceMeters } from '@transit/core';
 import type Flatbush from 'flatbush';
+import { getOrInsert } from '../../arrays/getOrInsert';
 import { groupBy } from '../../arrays/groupBy';
 import { getSpellingKey } from '../names/stopLabel';
 import type { MemberStop } from './memberStop';
@@ -77,9 +78,7 @@ function addNameKeys(stops: readonly MemberStop[]): KeyedStop[] {
   const keysByName = new Map<string, NameKeys>();
   return stops.map((stop) => {
     const name = `${stop.operatorId}:${stop.label.localName}`;
-    const keys = keysByName.get(name) ?? getNameKeys(stop.label);
-    keysByName.set(name, keys);
-    return { stop, ...keys };
+    return { stop, ...getOrInsert(keysByName, name, () => getNameKeys(stop.label)) };
   });
 }
 
