@@ -48,5 +48,15 @@ export const scenarios: Scenario[] = [
       await typeText(context, 'nd');
     },
   },
+  { name: 'offline-without-cache', route, isOnline: false, play: (context) => typeText(context, 'gand') },
+  {
+    name: 'unavailable',
+    route,
+    setUpServices: ({ backend }) => backend.setFailure('serverError', 'places'),
+    async play(context) {
+      await typeText(context, 'gand');
+      await context.user.waitFor(context.t('search.stopsOnly.unavailable'));
+    },
+  },
   { name: 'for-the-planner', route: openSearch('origin'), seedStorage: seedPlaces },
 ];

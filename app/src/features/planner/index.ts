@@ -1,8 +1,13 @@
 export { TransferNote } from './detail/TransferNote';
 export type { Journey, JourneyForm } from './form/journeyForm';
+export { LabelDialog } from './form/LabelDialog';
+export { WALKING_PACES } from './form/WalkingPaceControl';
+export { getDisplayedTimes } from './itinerary/displayedTimes';
 export { getBoardingPlatform } from './itinerary/itineraryData';
 export { useItineraryFormatters } from './itinerary/useItineraryFormatters';
 export { useLiveItinerary } from './itinerary/useLiveItinerary';
 export { ItineraryView } from './ItineraryView';
 export { PlannerView } from './PlannerView';
-export { ItinerarySummary } from './summary/ItinerarySummary';
+export { RESULT_CARD_HEIGHT, ResultCard } from './results/ResultCard';
+export { ResultsSkeleton } from './results/ResultsSkeleton';
+export { useJourneyPlan, type JourneyPlan } from './results/useJourneyPlan';

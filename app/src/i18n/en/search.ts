@@ -27,6 +27,7 @@ export const search = {
   noMatch: {
     title: 'Nothing found',
     message: 'Check the spelling, or add the name of the town.',
+    cacheMessage: 'No stop stored on this phone matches. Connect to search everything.',
     action: 'Search again',
   },
 } as const;

@@ -44,8 +44,9 @@ export function PlatformLabel({
         {getPlatformWord(assignment.mode, t)}{' '}
         <InlineText weight="regular" isStruck>
           {replacedCode}
-        </InlineText>{' '}
-        {assignment.platformCode}
+        </InlineText>
+        {/* The arrow is needed because the line through a 4 falls on its crossbar. */}
+        {` → ${assignment.platformCode}`}
       </InlineText>
     );
     return <Badge tone="warning" label={label} />;

@@ -6,7 +6,7 @@ import { useStorage } from '../../../storage/storageContext';
 import { useSettings } from '../../../storage/storageHooks';
 import { SegmentedControl, SPACING, Text } from '../../../ui';
 
-const WALKING_PACES = [
+export const WALKING_PACES = [
   { name: 'slow', walkSpeedMps: 0.8 },
   { name: 'normal', walkSpeedMps: DEFAULT_WALK_SPEED_MPS },
   { name: 'fast', walkSpeedMps: 1.6 },

@@ -3,12 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, SIZE, Skeleton, SkeletonBlock } from '../../../ui';
 import { RESULT_CARD_GAP, RESULT_CARD_HEIGHT } from './ResultCard';
 
-const CARD_COUNT = 4;
-
-export function ResultsSkeleton(): ReactElement {
+export function ResultsSkeleton({ cardCount = 4 }: { cardCount?: number }): ReactElement {
   return (
     <Skeleton style={styles.list}>
-      {Array.from({ length: CARD_COUNT }, (_, index) => (
+      {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} isPadded style={styles.card}>
           <Row isSpread>
             <SkeletonBlock width={128} height={18} />

@@ -2,12 +2,13 @@ import { TRANSIT_MODES, type EmptyReason, type PlanEndpoint, type TransitMode } 
 import { useEffect, useEffectEvent } from 'react';
 import type { PlanRequest } from '../../../api/client/apiClient';
 import { usePlan, type PlanState } from '../../../api/hooks/usePlan';
+import type { QueryOptions } from '../../../api/queryState';
 import { useServices } from '../../../services/servicesContext';
+import { useRoundedPosition, type PositionProblem } from '../../../services/useRoundedPosition';
 import { getEndpointKey } from '../../../storage/endpoints';
 import type { JourneyEndpoint, PlaceEndpoint } from '../../../storage/records';
 import { useSettings } from '../../../storage/storageHooks';
 import type { JourneyForm, JourneyTime } from '../form/journeyForm';
-import { useRoundedPosition, type PositionProblem } from './useRoundedPosition';
 
 /** Why no request can be sent. */
 type RequestProblem = 'incompleteForm' | 'same_origin_and_destination' | PositionProblem;
@@ -23,6 +24,7 @@ export type PlanProblem =
 export interface JourneyPlan extends PlanState {
   /** What the screen shows under the form. */
   outcome: 'results' | 'incompleteForm' | 'loading' | PlanProblem;
+  locateAgain: () => void;
 }
 
 function convertToPlanEndpoint(endpoint: PlaceEndpoint): PlanEndpoint {
@@ -48,7 +50,11 @@ function getOutcome(
   return reason === 'no_route' && request.modes ? 'noRouteForModes' : reason;
 }
 
-export function useJourneyPlan(form: JourneyForm, modes: readonly TransitMode[]): JourneyPlan {
+export function useJourneyPlan(
+  form: JourneyForm,
+  modes: readonly TransitMode[],
+  options?: QueryOptions,
+): JourneyPlan {
   const { origin, destination, time, requestId } = form;
   const { connectivity } = useServices();
   const { walkSpeedMps } = useSettings();
@@ -71,7 +77,7 @@ export function useJourneyPlan(form: JourneyForm, modes: readonly TransitMode[])
   }
 
   const request = buildRequest();
-  const plan = usePlan(typeof request === 'string' ? null : request);
+  const plan = usePlan(typeof request === 'string' ? null : request, options);
 
   function refresh(): void {
     locateAgain();
@@ -82,5 +88,5 @@ export function useJourneyPlan(form: JourneyForm, modes: readonly TransitMode[])
   const refreshShownPlan = useEffectEvent(() => plan.data && plan.refresh());
   useEffect(() => refreshShownPlan(), [requestId]);
 
-  return { ...plan, refresh, outcome: getOutcome(request, plan) };
+  return { ...plan, refresh, locateAgain, outcome: getOutcome(request, plan) };
 }

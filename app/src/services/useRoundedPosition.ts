@@ -1,6 +1,6 @@
 import { roundCoordinate, type Coordinate } from '@transit/core';
 import { useEffect, useState } from 'react';
-import { useLocation } from '../../../services/useLocation';
+import { useLocation } from './useLocation';
 
 export type PositionProblem = 'locating' | 'locationRefused' | 'locationFailed';
 
@@ -10,7 +10,7 @@ interface RoundedPosition {
 }
 
 /**
- * Reads the position once for each `requestKey`, so that results stay still while the rider walks.
+ * Reads the position once for each `requestKey`, so that what depends on it stays still while the rider walks.
  * A null key asks for nothing, not even the permission.
  */
 export function useRoundedPosition(requestKey: string | null): RoundedPosition {
