@@ -54,7 +54,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
   const frame: MapFrame = {
     width,
     height,
-    topInset: safeAreaTop + (props.topBar ? BAR_HEIGHT_POINTS : 0),
+    topInset: safeAreaTop + (props.topBar || props.banner ? BAR_HEIGHT_POINTS : 0),
     bottomInset: Math.min(props.bottomInset, height * MAX_COVERED_SHARE),
   };
   const { camera, transition, moveTo, stopFollowingFocus, setRestingCamera } = useMapCamera(
