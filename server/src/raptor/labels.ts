@@ -1,6 +1,6 @@
 import type { PathRide } from './query';
 
-export const UNREACHED_SEC = 2 ** 29;
+const UNREACHED_SEC = 2 ** 29;
 export const NO_LABEL = -1;
 
 /**
@@ -19,6 +19,8 @@ export class Labels {
   /** The stops that became ready, round by round. */
   readonly readyStopIndexes: Int32Array;
   readyStopCount = 0;
+  /** For a search that was cut short, the first time that it did not explore. */
+  unexploredSec = UNREACHED_SEC;
 
   /** Label → the stop at which its ride ends. The labels of a round are consecutive. */
   readonly stopIndexes: Int32Array;
@@ -60,6 +62,7 @@ export class Labels {
       this.readyTimesSec[this.readyStopIndexes[index]] = UNREACHED_SEC;
       this.readyRounds[this.readyStopIndexes[index]] = 0;
     }
+    this.unexploredSec = UNREACHED_SEC;
     this.labelCount = 0;
     this.readyStopCount = 0;
   }
@@ -85,6 +88,14 @@ export class Labels {
     this.readyRounds[stopIndex] = round;
     this.readyTimesSec[stopIndex] = readySec;
     this.readyLabels[stopIndex] = label;
+  }
+
+  getMinReadySec(stopIndex: number): number {
+    return Math.min(this.readyTimesSec[stopIndex], this.unexploredSec);
+  }
+
+  getMinAlightSec(stopIndex: number): number {
+    return Math.min(this.alightTimesSec[stopIndex], this.unexploredSec);
   }
 
   getAlightLabel(stopIndex: number): number {

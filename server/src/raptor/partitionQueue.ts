@@ -10,6 +10,10 @@ export class PartitionQueue {
     this.startProgress = new Int16Array(partitionCount).fill(NOT_QUEUED);
   }
 
+  has(partition: number): boolean {
+    return this.startProgress[partition] !== NOT_QUEUED;
+  }
+
   add(partition: number, progress: number): void {
     if (this.startProgress[partition] === NOT_QUEUED) this.partitions.push(partition);
     if (progress < this.startProgress[partition]) this.startProgress[partition] = progress;

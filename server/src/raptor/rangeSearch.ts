@@ -1,17 +1,6 @@
-import { createDirectedQuery } from './directedQuery';
-import type { Labels } from './labels';
-import { BACKWARD, FORWARD, type Path, type PathRide, type RangeQuery, type RangeStep } from './query';
-import { RoundSearch } from './roundSearch';
+import { FORWARD, type Path, type PathRide, type RangeQuery, type RangeStep } from './query';
 import { createLimits, getQuerySpan, reverseSpan, type SearchSpan } from './searchLimits';
-
-/** From this size of a step, the later steps gain more from another level of bounds than it costs. */
-const MIN_LABEL_COUNT_TO_EXTEND_BOUNDS = 8000;
-
-export interface RangeLabels {
-  main: Labels;
-  opposite: Labels;
-  path: Labels;
-}
+import { StagedSearch, type SearchLabels } from './stagedSearch';
 
 /**
  * Finds the paths that are Pareto-optimal in departure, arrival and ride count, step by step.
@@ -19,35 +8,23 @@ export interface RangeLabels {
  * just after the first of those departures, so sparse service costs no more steps than frequent service.
  */
 export class RangeSearch {
-  private readonly main: RoundSearch;
-  private readonly opposite: RoundSearch;
+  private readonly search: StagedSearch;
   private nextSpan: SearchSpan;
   /** The exact spans of the known paths that are still optimal at the start of the next step. */
   private pathSpans: SearchSpan[] = [];
-  private previousLabelCount = 0;
 
   constructor(
     private readonly query: RangeQuery,
-    private readonly labels: RangeLabels,
+    private readonly labels: SearchLabels,
   ) {
-    this.main = new RoundSearch(createDirectedQuery(query, query.direction));
-    this.opposite = new RoundSearch(
-      createDirectedQuery(query, query.direction === FORWARD ? BACKWARD : FORWARD),
-    );
-    this.main.boundLastRounds(Math.ceil(query.maxRideCount / 2));
-    this.nextSpan = getQuerySpan(this.main.query);
+    this.search = new StagedSearch(query, query.direction, labels);
+    this.nextSpan = getQuerySpan(this.search.main.query);
   }
 
   findNextStep(): RangeStep | undefined {
-    const { query, labels, main } = this;
-    if (this.previousLabelCount >= MIN_LABEL_COUNT_TO_EXTEND_BOUNDS) {
-      main.boundLastRounds(Math.ceil(query.maxRideCount / 2) + 1);
-    }
-    const arrivals = main.findTargetArrivals(labels.main, createLimits(this.nextSpan, query.minSlackSec));
-    this.previousLabelCount = labels.main.labelCount;
-
+    const { query } = this;
     const paths: Path[] = [];
-    for (const { endSec, rideCount } of arrivals) {
+    for (const { endSec, rideCount } of this.search.findTargetArrivals(this.nextSpan)) {
       if (this.pathSpans.some((span) => span.endSec === endSec)) continue;
       const pathSpan = this.postponeStart({
         startSec: this.nextSpan.startSec,
@@ -79,7 +56,7 @@ export class RangeSearch {
 
   private postponeStart(span: SearchSpan): SearchSpan {
     const limits = createLimits(reverseSpan(span), this.query.minSlackSec, this.labels.main);
-    const [{ endSec }] = this.opposite.findTargetArrivals(this.labels.opposite, limits);
+    const [{ endSec }] = this.search.opposite.findTargetArrivals(this.labels.opposite, limits);
     return reverseSpan({ ...limits, endSec });
   }
 
@@ -98,8 +75,9 @@ export class RangeSearch {
   private findRides(forwardSpan: SearchSpan, minSlackSec: number): PathRide[] {
     const { labels } = this;
     const isForward = this.query.direction === FORWARD;
+    const forwardSearch = isForward ? this.search.main : this.search.opposite;
     const limits = createLimits(forwardSpan, minSlackSec, isForward ? labels.opposite : labels.main);
-    const arrivals = (isForward ? this.main : this.opposite).findTargetArrivals(labels.path, limits);
+    const arrivals = forwardSearch.findTargetArrivals(labels.path, limits);
     return arrivals.flatMap(({ label }) => labels.path.getRides(label));
   }
 }

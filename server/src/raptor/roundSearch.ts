@@ -8,7 +8,7 @@ import type { SearchLimits } from './searchLimits';
 const NO_TRIP = -1;
 
 /** A time at the target that no path with as few rides reaches sooner. */
-interface TargetArrival {
+export interface TargetArrival {
   rideCount: number;
   endSec: number;
   label: number;
@@ -21,7 +21,7 @@ export class RoundSearch {
   private round = 0;
   private remainingRideCount = 0;
   /** The latest useful time. It decreases whenever the target is reached. */
-  private endSec = 0;
+  endSec = 0;
   private minSlackSec = 0;
   private oppositeLabels: Labels | undefined;
 
@@ -92,7 +92,9 @@ export class RoundSearch {
         const partition = partitions[visit];
         const progress = layer.applyDirection(positions[visit]);
         if (lastProgress !== undefined && progress >= lastProgress[partition]) continue;
-        if (layer.isUsable(partition, readyTimesSec[stopIndex], this.endSec)) queue.add(partition, progress);
+        if (queue.has(partition) || layer.isUsable(partition, readyTimesSec[stopIndex], this.endSec)) {
+          queue.add(partition, progress);
+        }
       }
     }
   }
@@ -141,7 +143,7 @@ export class RoundSearch {
     return (
       alightSec <= this.endSec &&
       alightSec < labels.alightTimesSec[stopIndex] &&
-      (this.oppositeLabels === undefined || alightSec + this.oppositeLabels.readyTimesSec[stopIndex] <= 0)
+      (this.oppositeLabels === undefined || alightSec + this.oppositeLabels.getMinReadySec(stopIndex) <= 0)
     );
   }
 
@@ -170,7 +172,8 @@ export class RoundSearch {
         const stopIndex = stopIndexes[transfer];
         const readySec = alightSec + getTransferSec(durationsSec[transfer], minSlackSec);
         if (readySec >= readyTimesSec[stopIndex] || readySec > endSec) continue;
-        if (oppositeLabels !== undefined && readySec + oppositeLabels.alightTimesSec[stopIndex] > 0) continue;
+        if (oppositeLabels !== undefined && readySec + oppositeLabels.getMinAlightSec(stopIndex) > 0)
+          continue;
         labels.setReady(stopIndex, readySec, this.round + 1, label);
       }
     }

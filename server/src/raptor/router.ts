@@ -1,13 +1,12 @@
-import { createDirectedQuery } from './directedQuery';
 import { Labels } from './labels';
 import { FORWARD, type Path, type RangeQuery, type RangeStep, type RouterQuery } from './query';
-import { RangeSearch, type RangeLabels } from './rangeSearch';
-import { RoundSearch } from './roundSearch';
-import { createLimits, getQuerySpan } from './searchLimits';
+import { RangeSearch } from './rangeSearch';
+import { getQuerySpan } from './searchLimits';
+import { StagedSearch, type SearchLabels } from './stagedSearch';
 
 /** Holds the search buffers, so each thread needs its own. */
 export class Router {
-  private readonly labels: RangeLabels;
+  private readonly labels: SearchLabels;
 
   constructor(stopCount: number, maxRideCount: number) {
     this.labels = {
@@ -19,15 +18,11 @@ export class Router {
 
   /** Returns the earliest arrival for each ride count that improves on fewer rides, fewest rides first. */
   findEarliestArrivals(query: RouterQuery): Omit<Path, 'departureSec'>[] {
-    const labels = this.labels.main;
-    const search = new RoundSearch(createDirectedQuery(query, FORWARD));
-    search.boundLastRounds(Math.ceil(query.maxRideCount / 2));
-    return search
-      .findTargetArrivals(labels, createLimits(getQuerySpan(search.query), query.minSlackSec))
-      .map(({ endSec, label }) => ({
-        arrivalSec: query.earliestDepartureSec + endSec,
-        rides: labels.getRides(label),
-      }));
+    const search = new StagedSearch(query, FORWARD, this.labels);
+    return Array.from(search.findTargetArrivals(getQuerySpan(search.main.query)), ({ endSec, label }) => ({
+      arrivalSec: query.earliestDepartureSec + endSec,
+      rides: this.labels.main.getRides(label),
+    }));
   }
 
   /** Yields the Pareto-optimal paths in the order of `query.direction`, for as long as the caller iterates. */

@@ -15,7 +15,8 @@ import {
   type JourneyContext,
   type PlannerContext,
 } from '../journeys/journeyContext';
-import type { Cursor, Plan } from '../search/plan';
+import type { Cursor } from '../search/paging';
+import type { Plan } from '../search/plan';
 import { planFirstPage, planFurtherPage } from '../search/planAroundTime';
 import { planLastConnections } from '../search/planLastConnections';
 import { createItinerary, createWalkItinerary } from './createItinerary';

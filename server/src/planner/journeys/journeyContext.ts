@@ -25,6 +25,8 @@ export interface JourneyContext extends PlannerContext {
   request: JourneyRequest;
   origin: Endpoint;
   destination: Endpoint;
+  /** Searches ignore the trips that start at or after this epoch second. */
+  tripStartLimitSec?: number;
 }
 
 interface NearbyStop extends Omit<EndpointWalk, 'durationSec'> {

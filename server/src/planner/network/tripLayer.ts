@@ -18,3 +18,12 @@ export function createTripLayer(layer: Layer, readTrips: TripLayer['readTrips'])
     endSec: trips.baseSec + lastArrivalsSec.reduce((maxSec, sec) => Math.max(maxSec, sec), -Infinity),
   };
 }
+
+export function excludeLaterTrips(layer: Layer, startLimitSec: number): Layer {
+  const { baseSec, startTimesSec } = layer.trips;
+  const excludedTripFlags = layer.excludedTripFlags.slice();
+  for (const tripIndex of layer.slotTrips) {
+    if (baseSec + startTimesSec[tripIndex] >= startLimitSec) excludedTripFlags[tripIndex] = 1;
+  }
+  return { ...layer, excludedTripFlags };
+}

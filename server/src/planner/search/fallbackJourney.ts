@@ -1,3 +1,5 @@
+import { getNightEndSec, HOUR_SEC } from '@transit/core';
+import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import type { StopIndex } from '../../timetable/indexes';
 import { createJourney } from '../journeys/createJourney';
 import { getBoarding, type EndpointWalk, type Journey, type Ride, type Transfer } from '../journeys/journey';
@@ -7,6 +9,9 @@ import { canBoardAt, getRoutingStopIndex } from '../network/routingStop';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
 import { hasOvernightWait, isOvernightWait, SEARCH_DURATION_SEC } from './night';
 import { createRouterInput } from './routerInput';
+
+/** A fallback that arrives after the end of the night can be this much later than the plan. */
+const MAX_MORNING_LATENESS_SEC = 3 * HOUR_SEC;
 
 /** The rider stands at the boarding stop at `startSec`, and may walk on, but not to chase the missed trip. */
 function createMissedStopOrigin(context: JourneyContext, missedRide: Ride, startSec: number): Endpoint {
@@ -46,10 +51,10 @@ function getCostSec({ arrivalSec, transfers }: Journey): number {
 
 function findNextJourney(
   context: JourneyContext,
-  startSec: number,
+  range: TimeRange,
   maxRideCount: number,
 ): Journey | undefined {
-  const range = { startSec, endSec: startSec + SEARCH_DURATION_SEC };
+  const { startSec } = range;
   const { query, readRides } = createRouterInput(context, range, { maxRideCount, minSlackSec: 0 });
   return context.router
     .findEarliestArrivals(query)
@@ -70,11 +75,13 @@ export function findFallbackJourney(
   transfer: Transfer,
 ): Journey | undefined {
   const startSec = getBoarding(transfer.toRide).departureSec + Math.max(1, -transfer.slackSec);
+  const lastArrivalSec = Math.max(getNightEndSec(startSec), journey.arrivalSec + MAX_MORNING_LATENESS_SEC);
+  const range = { startSec, endSec: Math.min(startSec + SEARCH_DURATION_SEC, lastArrivalSec) };
   const fallbackContext = { ...context, origin: createMissedStopOrigin(context, transfer.toRide, startSec) };
   // One ride more than planned nearly always suffices, and that search is much smaller.
   const plannedRideCount = journey.transfers.length - journey.transfers.indexOf(transfer);
   return (
-    findNextJourney(fallbackContext, startSec, Math.min(plannedRideCount + 1, MAX_RIDE_COUNT)) ??
-    findNextJourney(fallbackContext, startSec, MAX_RIDE_COUNT)
+    findNextJourney(fallbackContext, range, Math.min(plannedRideCount + 1, MAX_RIDE_COUNT)) ??
+    findNextJourney(fallbackContext, range, MAX_RIDE_COUNT)
   );
 }

@@ -21,6 +21,8 @@ export interface JourneySearch {
   journeyCount: number;
   minSlackSec: number;
   isAcceptable: (journey: Journey) => boolean;
+  /** Unlike an unacceptable journey, one that fails this test can still outperform others. */
+  isRequested: (journey: Journey) => boolean;
 }
 
 export interface SearchResult {
@@ -70,13 +72,15 @@ export function searchRange(
       const journey = createJourney(context, rides);
       (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
     }
-    journeys = sortInSearchOrder(removeOutperformed(acceptedJourneys), direction).slice(0, journeyCount);
+    const requestedJourneys = removeOutperformed(acceptedJourneys).filter(search.isRequested);
+    journeys = sortInSearchOrder(requestedJourneys, direction).slice(0, journeyCount);
     // The search passes the last journey by one step, which can still find one that outperforms it.
     const isComplete =
       journeys.length === journeyCount &&
       getSearchOrderSec(journeys[journeyCount - 1], direction) < direction * searchedUntilSec;
-    if (isComplete || ++stepCount === MAX_STEP_COUNT)
+    if (isComplete || ++stepCount === MAX_STEP_COUNT) {
       return { journeys, rejectedJourneys, isExhaustive: false };
+    }
   }
   return { journeys, rejectedJourneys, isExhaustive: true };
 }

@@ -52,7 +52,7 @@ function isDetourToAvoidTransfer(journey: Journey, other: Journey): boolean {
   );
 }
 
-function isOutperformed(journey: Journey, other: Journey): boolean {
+export function isOutperformed(journey: Journey, other: Journey): boolean {
   if (isAtRisk(other) && !isAtRisk(journey)) return false;
   return (
     isDominated(journey, other) ||

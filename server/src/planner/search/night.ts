@@ -9,7 +9,7 @@ export const SEARCH_DURATION_SEC = 12 * HOUR_SEC;
 
 const MAX_NIGHT_WAIT_SEC = 90 * MINUTE_SEC;
 /** From midnight to the end of the night. */
-const NIGHT_DURATION_SEC = 4 * HOUR_SEC;
+export const NIGHT_DURATION_SEC = 4 * HOUR_SEC;
 /** The walk to the first vehicle of the morning can start before the night ends. */
 const MAX_ACCESS_SEC = HOUR_SEC;
 
@@ -51,6 +51,7 @@ export function findFirstMorningJourney(
       journeyCount: 1,
       minSlackSec: 0,
       isAcceptable: (journey) => isMatch(journey) && directWalk.isSlowerThan(journey),
+      isRequested: () => true,
     }).journeys.at(0);
 
   const morningStartSec = Math.max(timeSec, nightEndSec - MAX_ACCESS_SEC);

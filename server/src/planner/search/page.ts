@@ -1,14 +1,12 @@
 import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import { getWorstTransferStatus, isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
-import { findBrokenJourneys } from './brokenJourneys';
+import { findBrokenJourney } from './brokenJourney';
 import { findJourneys, sortInSearchOrder, type JourneySearch, type SearchResult } from './findJourneys';
 import { removeOutperformed } from './journeyComparison';
 
 export const MAX_ITINERARY_COUNT = 5;
 
-/** On a frequent line every small delay breaks a connection, which would fill the page. */
-const MAX_BROKEN_JOURNEY_COUNT = 1;
 const MIN_LAST_RESORT_SLACK_SEC = -300;
 
 export type PageSearch = Omit<JourneySearch, 'minSlackSec'>;
@@ -19,27 +17,14 @@ export interface Page {
   consecutiveJourneys: Journey[];
 }
 
-function addBrokenJourneys(
-  context: JourneyContext,
-  search: JourneySearch,
-  workingJourneys: Journey[],
-): Journey[] {
-  const brokenJourneys = findBrokenJourneys(context, search, workingJourneys);
-  const journeys = sortInSearchOrder(
-    removeOutperformed([...workingJourneys, ...brokenJourneys]),
-    search.direction,
-  );
-  const surplusJourneys = journeys.filter(isAtRisk).slice(MAX_BROKEN_JOURNEY_COUNT);
-  return journeys.filter((journey) => !surplusJourneys.includes(journey));
-}
-
-/** Returns working journeys beside those that a delay has broken or, when there are none, near misses. */
+/** Returns working journeys beside one that a delay has broken or, when there are none, near misses. */
 export function findCandidates(context: JourneyContext, pageSearch: PageSearch): SearchResult {
   const search = { ...pageSearch, minSlackSec: 0 };
   const result = findJourneys(context, search);
   if (result.journeys.length === 0 && !result.isExhaustive) return result;
 
-  const journeys = addBrokenJourneys(context, search, result.journeys);
+  const brokenJourney = findBrokenJourney(context, search, result.journeys);
+  const journeys = sortInSearchOrder(result.journeys.concat(brokenJourney ?? []), search.direction);
   if (journeys.length > 0) return { ...result, journeys };
 
   const lastResort = findJourneys(context, { ...search, minSlackSec: MIN_LAST_RESORT_SLACK_SEC });

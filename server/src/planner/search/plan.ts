@@ -1,13 +1,7 @@
 import type { EmptyReason } from '@transit/core';
-import type { Direction } from '../../raptor/query';
 import type { Journey } from '../journeys/journey';
 import type { WalkLength } from '../network/transferTable';
-
-/** Selects the journeys that depart from `timeSec` on or, backwards, those that arrive by it. */
-export interface Cursor {
-  direction: Direction;
-  timeSec: number;
-}
+import type { Cursor } from './paging';
 
 export interface TimedWalk extends WalkLength {
   departureSec: number;

@@ -2,10 +2,11 @@ import { getNightEndSec, HOUR_SEC } from '@transit/core';
 import { BACKWARD, FORWARD } from '../../raptor/query';
 import { isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
+import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { DirectWalk } from './directWalk';
-import { sortInSearchOrder } from './findJourneys';
+import { searchRange, sortInSearchOrder } from './findJourneys';
 import { removeOutperformed } from './journeyComparison';
-import { findFirstMorningJourney, isConnectionTonight } from './night';
+import { findFirstMorningJourney, isConnectionTonight, NIGHT_DURATION_SEC } from './night';
 import {
   createPage,
   findCandidates,
@@ -18,16 +19,36 @@ import type { Plan } from './plan';
 /** How long after the end of the night a connection that started in it can still arrive. */
 const MAX_NIGHT_OVERRUN_SEC = 6 * HOUR_SEC;
 
+function mergeJourneys(journeys: Journey[], otherJourneys: Journey[]): Journey[] {
+  return sortInSearchOrder(removeOutperformed([...journeys, ...otherJourneys]), BACKWARD);
+}
+
+/** Returns the journeys on night trips that leave after `journeys`. The first morning journey overtakes them. */
+function findOvertakenJourneys(context: JourneyContext, search: PageSearch, journeys: Journey[]): Journey[] {
+  const nightEndSec = getNightEndSec(search.range.startSec);
+  const startSec = Math.max(
+    search.range.startSec,
+    nightEndSec - NIGHT_DURATION_SEC,
+    ...journeys.map(({ departureSec }) => departureSec + 1),
+  );
+  const nightSearch = {
+    ...search,
+    range: { startSec, endSec: nightEndSec + MAX_NIGHT_OVERRUN_SEC },
+    minSlackSec: 0,
+    isRequested: ({ arrivalSec }: Journey): boolean => arrivalSec > search.range.endSec,
+  };
+  return searchRange({ ...context, tripStartLimitSec: nightEndSec }, nightSearch, DEFAULT_MAX_RIDE_COUNT)
+    .journeys;
+}
+
 /** A rider who misses a transfer of the last connection is stranded, so the last safe departure matters too. */
 function addLastFeasibleJourney(context: JourneyContext, search: PageSearch, journeys: Journey[]): Journey[] {
   const lastWorkingJourneys = journeys.filter((journey) => !isAtRisk(journey)).slice(0, 1);
   const feasibleJourney = findFeasibleAlternative(context, search, lastWorkingJourneys);
-  return feasibleJourney
-    ? sortInSearchOrder(removeOutperformed([...journeys, feasibleJourney]), BACKWARD)
-    : journeys;
+  return feasibleJourney ? mergeJourneys(journeys, [feasibleJourney]) : journeys;
 }
 
-/** Searches backwards from the arrival of the first morning journey, which any connection tonight must beat. */
+/** Searches backwards from the arrival of the first morning journey. */
 export function planLastConnections(context: JourneyContext, timeSec: number): Plan {
   const directWalk = new DirectWalk(context);
   const firstMorningJourney = findFirstMorningJourney(context, timeSec, directWalk);
@@ -36,27 +57,25 @@ export function planLastConnections(context: JourneyContext, timeSec: number): P
     getNightEndSec(timeSec) + MAX_NIGHT_OVERRUN_SEC,
   );
   const search: PageSearch = {
-    range: { startSec: timeSec, endSec },
+    range: { startSec: timeSec, endSec: endSec - 1 },
     direction: BACKWARD,
     journeyCount: MAX_ITINERARY_COUNT,
     isAcceptable: (journey) => isConnectionTonight(journey, timeSec) && directWalk.isSlowerThan(journey),
+    isRequested: () => true,
   };
 
-  const candidates = findCandidates(context, search);
-  if (candidates.journeys.length === 0) {
+  const { journeys: foundJourneys, rejectedJourneys } = findCandidates(context, search);
+  const candidates = mergeJourneys(foundJourneys, findOvertakenJourneys(context, search, foundJourneys));
+  if (candidates.length === 0) {
     const walkLength = directWalk.findQuickerThan(
-      candidates.rejectedJourneys.filter((journey) => isConnectionTonight(journey, timeSec)),
+      rejectedJourneys.filter((journey) => isConnectionTonight(journey, timeSec)),
     );
     return walkLength
       ? { journeys: [], firstMorningJourney, walk: { ...walkLength, departureSec: timeSec } }
       : { journeys: [], firstMorningJourney, emptyReason: 'no_connection_tonight' };
   }
 
-  const { journeys } = createPage(
-    context,
-    search,
-    addLastFeasibleJourney(context, search, candidates.journeys),
-  );
+  const { journeys } = createPage(context, search, addLastFeasibleJourney(context, search, candidates));
   const lastConnection = sortInSearchOrder(journeys, FORWARD).findLast((journey) => !isAtRisk(journey));
   return { journeys, lastConnection, firstMorningJourney };
 }

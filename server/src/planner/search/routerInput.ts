@@ -4,7 +4,7 @@ import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import { getModeMask } from '../../timetable/stopTable';
 import type { Ride } from '../journeys/journey';
 import type { Endpoint, JourneyContext } from '../journeys/journeyContext';
-import type { TripLayer } from '../network/tripLayer';
+import { excludeLaterTrips, type TripLayer } from '../network/tripLayer';
 
 /** A longer walk at either end must gain this fraction of its extra duration to be preferred. */
 export const WALK_PENALTY_FACTOR = 0.5;
@@ -40,11 +40,13 @@ export function createRouterInput(
   range: TimeRange,
   { maxRideCount, minSlackSec }: Pick<RouterQuery, 'maxRideCount' | 'minSlackSec'>,
 ): RouterInput {
-  const { layerCache, transferTable, request } = context;
+  const { layerCache, transferTable, request, tripStartLimitSec } = context;
   const tripLayers = layerCache.getLayers(context.realtime, range);
   const query = {
     network: {
-      layers: tripLayers.map(({ layer }) => layer),
+      layers: tripLayers.map(({ layer }) =>
+        tripStartLimitSec === undefined ? layer : excludeLaterTrips(layer, tripStartLimitSec),
+      ),
       ...transferTable.getRouterTransfers(request.walkSpeedMps),
     },
     accessWalks: getStopWalks(context.origin),

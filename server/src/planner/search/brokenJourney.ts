@@ -9,6 +9,7 @@ import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { findRides, getRideReference } from '../journeys/rideReference';
 import { SCHEDULED_STATE } from '../network/layerCache';
 import { searchRange, type JourneySearch } from './findJourneys';
+import { isOutperformed } from './journeyComparison';
 
 /** The delay of a first vehicle that is allowed for when no working journey shows the actual one. */
 const ASSUMED_FIRST_DELAY_SEC = HOUR_SEC;
@@ -46,29 +47,35 @@ function getScheduledRange(search: JourneySearch, workingJourneys: Journey[]): T
   return { startSec: Math.min(startSec, ...scheduledDeparturesSec), endSec };
 }
 
-/** Returns, on live times, the journeys that the timetable allows and a delay has put at risk. */
-export function findBrokenJourneys(
+function getRideLimit(workingJourneys: Journey[]): number {
+  if (workingJourneys.length === 0) return DEFAULT_MAX_RIDE_COUNT;
+  return Math.max(MIN_RIDE_LIMIT, ...workingJourneys.map(({ transfers }) => transfers.length + 1));
+}
+
+/**
+ * Returns, on live times, the first journey that the timetable allows and a delay has put at risk.
+ * One is enough: on a frequent line every small delay breaks a connection, and they would fill the page.
+ */
+export function findBrokenJourney(
   context: JourneyContext,
   search: JourneySearch,
   workingJourneys: Journey[],
-): Journey[] {
+): Journey | undefined {
   const range = getScheduledRange(search, workingJourneys);
-  if (!context.layerCache.hasUpdatedTrips(context.realtime, range)) return [];
+  if (!context.layerCache.hasUpdatedTrips(context.realtime, range)) return undefined;
 
-  const liveJourneys = new Map<Journey, Journey>();
-  function isAcceptable(scheduledJourney: Journey): boolean {
+  function isRequested(scheduledJourney: Journey): boolean {
     const journey = findLiveJourney(context, scheduledJourney, search.range);
-    if (journey) liveJourneys.set(scheduledJourney, journey);
-    return journey !== undefined && search.isAcceptable(journey);
+    if (!journey || !isAtRisk(journey) || workingJourneys.some((other) => isOutperformed(journey, other)))
+      return false;
+    return search.isAcceptable(journey) && search.isRequested(journey);
   }
-  const maxRideCount = Math.max(
-    MIN_RIDE_LIMIT,
-    ...workingJourneys.map(({ transfers }) => transfers.length + 1),
-  );
-  const { journeys } = searchRange(
-    { ...context, realtime: SCHEDULED_STATE },
-    { ...search, range, isAcceptable },
-    workingJourneys.length > 0 ? maxRideCount : DEFAULT_MAX_RIDE_COUNT,
-  );
-  return journeys.flatMap((scheduledJourney) => liveJourneys.get(scheduledJourney) ?? []).filter(isAtRisk);
+  const scheduledSearch = { ...search, range, journeyCount: 1, isRequested };
+  const scheduledContext = { ...context, realtime: SCHEDULED_STATE };
+  const scheduledJourney = searchRange(
+    scheduledContext,
+    scheduledSearch,
+    getRideLimit(workingJourneys),
+  ).journeys.at(0);
+  return scheduledJourney && findLiveJourney(context, scheduledJourney, search.range);
 }
