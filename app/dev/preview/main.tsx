@@ -9,7 +9,9 @@ import { getScenario } from './scenarioCatalog';
 import { startPhone } from './simulatedPhone';
 
 function createRootIn(parent: HTMLElement, className: string): Root {
-  return createRoot(parent.appendChild(Object.assign(document.createElement('div'), { className })));
+  const container = parent.appendChild(Object.assign(document.createElement('div'), { className }));
+  // An error that a boundary catches must still fail a screenshot or a browser flow.
+  return createRoot(container, { onCaughtError: (error) => reportError(error) });
 }
 
 /** react-native-web always reports a font scale of 1, and ignores `maxFontSizeMultiplier`. */

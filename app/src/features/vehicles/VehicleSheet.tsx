@@ -21,7 +21,7 @@ import { TripSkeleton } from './TripSkeleton';
 import { TripStopList } from './TripStopList';
 import { VehicleHeader } from './VehicleHeader';
 
-const SNAP_POINTS = ['22%', '58%', '100%'];
+const SNAP_POINTS = ['22%', '55%', '100%'];
 /** A state view needs more room than the first stops of a trip. */
 const STATE_SNAP_POINTS = ['22%', '72%', '100%'];
 
