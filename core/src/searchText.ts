@@ -35,5 +35,5 @@ export function getSynonyms(word: string): readonly string[] {
 
 /** Maps all synonyms to one word. */
 export function getCanonicalWord(word: string): string {
-  return getSynonyms(word)[0];
+  return getSynonyms(word)[0] ?? word;
 }
