@@ -1,1 +1,3 @@
 export { AlertsBanner } from './AlertsBanner';
+export { AlertSheet } from './AlertSheet';
+export { AlertsView } from './AlertsView';

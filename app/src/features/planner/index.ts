@@ -8,6 +8,6 @@ export { useItineraryFormatters } from './itinerary/useItineraryFormatters';
 export { useLiveItinerary } from './itinerary/useLiveItinerary';
 export { ItineraryView } from './ItineraryView';
 export { PlannerView } from './PlannerView';
-export { RESULT_CARD_HEIGHT, ResultCard } from './results/ResultCard';
+export { ResultCard } from './results/ResultCard';
 export { ResultsSkeleton } from './results/ResultsSkeleton';
 export { useJourneyPlan, type JourneyPlan } from './results/useJourneyPlan';

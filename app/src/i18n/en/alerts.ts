@@ -1,10 +1,83 @@
 export const alerts = {
   title: 'Disruptions',
+  scopeLabel: 'Area',
+  scopes: { nearMe: 'Near me', favourites: 'Favourites', everywhere: 'Everywhere' },
+  allOperators: 'All',
+  sections: { operatorWide: 'Whole network', current: 'Now', planned: 'Planned' },
+  showOnMap: 'Show on map',
+  showDetail: 'Details',
+  showMore: 'Show more',
+  namesAndMore_one: '{{names}} and\u00A0{{count}}\u00A0more',
+  namesAndMore_other: '{{names}} and\u00A0{{count}}\u00A0more',
+  incomplete: 'No updates from {{operators}}. This list may be incomplete.',
+  effects: {
+    NO_SERVICE: 'No service',
+    REDUCED_SERVICE: 'Reduced service',
+    SIGNIFICANT_DELAYS: 'Delays',
+    DETOUR: 'Detour',
+    ADDITIONAL_SERVICE: 'Extra service',
+    MODIFIED_SERVICE: 'Changed service',
+    STOP_MOVED: 'Stop moved',
+    ACCESSIBILITY_ISSUE: 'Limited access',
+    OTHER_EFFECT: 'Notice',
+    UNKNOWN_EFFECT: 'Notice',
+    NO_EFFECT: 'Information',
+  },
+  period: {
+    since: { time: 'Since {{instant}}', date: 'Since {{instant}}' },
+    from: { time: 'From {{instant}}', date: 'From {{instant}}' },
+    until: { time: 'Until {{instant}}', date: 'Until {{instant}}' },
+    more_one: 'and {{count}} more period',
+    more_other: 'and {{count}} more periods',
+  },
+  detail: {
+    title: 'Disruption',
+    lines_one: '{{count}} line affected',
+    lines_other: '{{count}} lines affected',
+    stops_one: '{{count}} stop affected',
+    stops_other: '{{count}} stops affected',
+  },
   languages: {
     nl: 'In Dutch',
     fr: 'In French',
     de: 'In German',
     en: 'In English',
     other: 'In another language',
+  },
+  actions: { showAll: 'Show all disruptions', refresh: 'Check again', allowLocation: 'Turn on location' },
+  states: {
+    none: { title: 'No disruptions', message: 'No operator reports a disruption or planned works.' },
+    noneForFilter: {
+      title: 'Nothing for this filter',
+      message: 'No disruption is reported here. There may be some elsewhere.',
+    },
+    noFavourites: {
+      title: 'No favourite stops yet',
+      message: 'Add a stop to your favourites to see the disruptions on its lines here.',
+    },
+    locationRefused: {
+      title: 'Location is off',
+      message: 'Allow location to see the disruptions around you. Your exact position stays on this phone.',
+    },
+    locationFailed: {
+      title: 'Can’t find your location',
+      message: 'Check that location is switched on, or choose Everywhere.',
+    },
+    outsideBelgium: {
+      title: 'You are outside Belgium',
+      message: 'Only disruptions of the Belgian operators are listed.',
+    },
+    offline: {
+      title: 'You are offline',
+      message: 'There may be disruptions. They load as soon as you are back online.',
+    },
+    unavailable: {
+      title: 'Live data unavailable',
+      message: 'There may be disruptions, but the server is not answering right now.',
+    },
+    operatorDown: {
+      title: 'Information is missing',
+      message: 'No updates from {{operators}} right now, so there may be disruptions.',
+    },
   },
 } as const;

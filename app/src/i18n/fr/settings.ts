@@ -2,6 +2,83 @@ import type { Messages } from '../en';
 
 export const settings: Messages['settings'] = {
   title: 'Réglages',
-  dataSources: { title: 'Sources des données' },
-  privacy: { title: 'Vie privée' },
+  sections: { display: 'Affichage', journeys: 'Trajets', data: 'Données' },
+  system: 'Système',
+  systemNote: 'Comme votre téléphone',
+  language: 'Langue',
+  languageNote: 'Les noms d’arrêts restent ceux des panneaux.',
+  appearance: { title: 'Apparence', light: 'Clair', dark: 'Sombre' },
+  dimEstimated: { title: 'Atténuer les positions calculées', subtitle: 'Véhicules sans position transmise' },
+  walkSpeed: '{{distance}}/h',
+  dataSources: {
+    title: 'Sources des données',
+    lastRefresh: 'Mise à jour\u00A0: {{day}} à {{time}}',
+    neverRefreshed: 'Pas encore de mise à jour',
+    summary: 'Données ouvertes officielles',
+    validUntil: 'Horaires valables jusqu’au {{date}}',
+    operators: 'Opérateurs',
+    otherSources: 'Portail, carte et adresses',
+    licence: 'Licence\u00A0: {{licence}}',
+    feeds: { up: 'Temps réel', partial: 'Temps réel partiel', down: 'Horaires théoriques' },
+    purposes: {
+      portal: 'Portail de données',
+      basemap: 'Carte',
+      streets: 'Rues et voies ferrées',
+      addresses: 'Adresses',
+      stations: 'Noms des gares',
+      other: 'Autres données',
+    },
+    disclaimer: 'Cette app n’est ni éditée ni approuvée par les opérateurs.',
+    linkFailed: 'Impossible d’ouvrir {{url}}',
+  },
+  privacy: {
+    title: 'Vie privée',
+    summary: 'Sans compte, sans suivi, sans pub',
+    introduction: 'L’app ne communique qu’avec son propre serveur.',
+    sections: {
+      local: 'Reste sur ce téléphone',
+      sent: 'Envoyé à notre serveur',
+      kept: 'Conservé par notre serveur',
+    },
+    topics: {
+      position: { title: 'Votre position exacte', message: 'Elle n’est jamais envoyée ni enregistrée.' },
+      savedData: {
+        title: 'Ce que vous enregistrez',
+        message: 'Favoris, trajets, noms choisis, recherches récentes et réglages ne sont stockés qu’ici.',
+      },
+      mapArea: {
+        title: 'La zone de la carte',
+        message: 'Élargie à des cases de plus d’un kilomètre, aussi pour les perturbations à proximité.',
+      },
+      searchText: {
+        title: 'Le texte recherché',
+        message: 'Ce que vous tapez pour trouver un arrêt ou une adresse.',
+      },
+      stops: {
+        title: 'Les arrêts',
+        message:
+          'Ceux que vous ouvrez, ceux à proximité et vos favoris, pour leurs départs et perturbations.',
+      },
+      trip: {
+        title: 'Le voyage suivi',
+        message: 'Ainsi qu’un véhicule que vous ouvrez, pour ses horaires en temps réel.',
+      },
+      journey: {
+        title: 'Le départ et la destination',
+        message: 'D’un trajet planifié ou enregistré, arrondis à environ 100\u00A0m.',
+      },
+      logs: {
+        title: 'Rien sur vous',
+        message: 'Ses journaux ne contiennent ni adresse IP, ni recherche, ni arrêt, ni zone de carte.',
+      },
+    },
+  },
+  deleteAll: {
+    action: 'Supprimer toutes les données locales',
+    title: 'Supprimer toutes les données locales\u00A0?',
+    message:
+      'Vos favoris, trajets, recherches récentes, réglages et données hors ligne seront effacés, et le suivi en cours s’arrêtera. Cette action est irréversible.',
+    confirm: 'Tout supprimer',
+    done: 'Données locales supprimées',
+  },
 };

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '../../ui';
+import { AlertsView } from '../../features/alerts';
+import { useAppNavigation } from '../routes/useAppNavigation';
 
 export function DisruptionsScreen(): ReactElement {
-  const { t } = useTranslation();
-
+  const { openSearch, showOnMap } = useAppNavigation();
   return (
-    <Screen>
-      <ScreenHeader title={t('general.tabs.disruptions')} />
-    </Screen>
+    <AlertsView
+      onShowOnMap={(data) => showOnMap({ type: 'alert', ...data })}
+      onAddFavourite={() => openSearch('favourite')}
+    />
   );
 }

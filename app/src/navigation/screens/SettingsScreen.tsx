@@ -1,14 +1,23 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '../../ui';
-import { useNavigation } from '@react-navigation/native';
+import { SettingsView } from '../../features/settings';
+import type { RootStackParamList } from '../routes/paramLists';
 
-export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export function SettingsScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParamList, 'Settings'>): ReactElement {
+  // The navigation state holds the planner's form and the map's selection.
+  function resetTabs(): void {
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, route] });
+  }
+
   return (
-    <Screen>
-      <ScreenHeader title={t('settings.title')} onBack={() => navigation.goBack()} />
-    </Screen>
+    <SettingsView
+      onBack={() => navigation.goBack()}
+      onOpenDataSources={() => navigation.navigate('DataSources')}
+      onOpenPrivacy={() => navigation.navigate('Privacy')}
+      onDataDeleted={resetTabs}
+    />
   );
 }

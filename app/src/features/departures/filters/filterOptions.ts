@@ -1,10 +1,5 @@
-import {
-  TRANSIT_MODES,
-  type DeparturesResponse,
-  type Route,
-  type Stop,
-  type TransitMode,
-} from '@transit/core';
+import type { DeparturesResponse, Route, Stop, TransitMode } from '@transit/core';
+import { listDistinctLines } from '../../../ui';
 
 export interface FilterOptions {
   modes: TransitMode[];
@@ -14,23 +9,9 @@ export interface FilterOptions {
   memberStops: { stop: Stop; lines: Route[] }[];
 }
 
-/** Comparing lengths first sorts line 7 before line 71. */
-function compareLines(first: Route, second: Route): number {
-  return (
-    TRANSIT_MODES.indexOf(first.mode) - TRANSIT_MODES.indexOf(second.mode) ||
-    first.shortName.length - second.shortName.length ||
-    first.shortName.localeCompare(second.shortName)
-  );
-}
-
 function listLines({ departures, routes }: Pick<DeparturesResponse, 'departures' | 'routes'>): Route[] {
   const routeIds = new Set(departures.map(({ routeId }) => routeId));
-  const routesByLine = new Map(
-    routes
-      .filter(({ id }) => routeIds.has(id))
-      .map((route) => [`${route.operatorId} ${route.shortName}`, route]),
-  );
-  return [...routesByLine.values()].sort(compareLines);
+  return listDistinctLines(routes.filter(({ id }) => routeIds.has(id)));
 }
 
 export function listFilterOptions({

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/dom';
+import { ALERTS } from '../fixtures/alerts';
+import { LONG_ALERTS } from '../fixtures/longAlerts';
+import { failNextRefresh } from './mapSetup';
+import type { RootRoute, Scenario } from './scenario';
+
+const route: RootRoute = { name: 'Tabs', params: { screen: 'Disruptions' } };
+const { strike, manyLines, withoutPeriod, germanWithoutHeader, dutchOnly } = LONG_ALERTS;
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'list',
+    route,
+    locationPermission: 'granted',
+    data: { alerts: [ALERTS.interruption, ALERTS.detour, ALERTS.plannedStopMove] },
+  },
+  { name: 'long-text', route, data: { alerts: [strike, manyLines, withoutPeriod] } },
+  { name: 'another-language', route, data: { alerts: [dutchOnly, germanWithoutHeader, withoutPeriod] } },
+  {
+    name: 'on-the-map',
+    route,
+    data: { alerts: [ALERTS.detour] },
+    play: ({ user, t }) => user.press(t('alerts.showOnMap')),
+  },
+  {
+    name: 'detail-with-lines-and-stops',
+    route,
+    data: { alerts: [manyLines] },
+    async play({ user, t }) {
+      await user.press(t('alerts.showOnMap'));
+      await user.scrollTo(t('alerts.detail.lines', { count: manyLines.routeIds.length }));
+    },
+  },
+  {
+    name: 'detail-without-stops',
+    route,
+    data: { alerts: [{ ...manyLines, stopIds: [] }] },
+    play: ({ user, t }) => user.press(t('alerts.showDetail')),
+  },
+  { name: 'none', route, data: { alerts: [] } },
+  { name: 'none-for-filter', route, play: ({ user }) => user.press('De Lijn') },
+  {
+    name: 'no-favourites',
+    route,
+    // The tab of the same name would take a press by name.
+    play: async ({ t }) =>
+      (await screen.findByRole('radio', { name: t('alerts.scopes.favourites') })).click(),
+  },
+  {
+    name: 'location-blocked',
+    route,
+    locationPermission: 'blocked',
+    play: ({ user, t }) => user.press(t('alerts.scopes.nearMe')),
+  },
+  { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'alerts') },
+  {
+    name: 'reconnecting',
+    route,
+    async play({ user, services, t }) {
+      await user.waitFor(t('alerts.showOnMap'));
+      failNextRefresh(services);
+      await user.waitFor(t('general.liveData.reconnecting'));
+    },
+  },
+  {
+    name: 'failed',
+    route,
+    setUpServices: ({ backend }) => backend.setFailure('serverError', 'alerts'),
+    play: ({ user, t }) => user.waitFor(t('general.tryAgain')),
+  },
+  {
+    name: 'offline',
+    route,
+    async play({ user, services, t }) {
+      await user.waitFor(t('alerts.showOnMap'));
+      services.connectivity.isOnline.set(false);
+    },
+  },
+  { name: 'offline-without-cache', route, isOnline: false },
+  { name: 'operator-down', route, data: { unavailableOperatorIds: ['delijn'] } },
+  { name: 'operator-down-and-none', route, data: { alerts: [], unavailableOperatorIds: ['nmbs', 'tec'] } },
+];

@@ -1,0 +1,43 @@
+import type { Alert } from '@transit/core';
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../../storage/storageHooks';
+import { IconNote, SPACING, Text } from '../../../ui';
+import { formatPeriod, type PeriodFormat } from '../display/alertPeriod';
+import { getAlertText } from '../display/alertText';
+import { usePeriodFormat } from '../display/usePeriodFormat';
+import { AlertBadges } from './AlertBadges';
+
+const MAX_PERIOD_COUNT = 4;
+
+function listPeriodLines({ activePeriods }: Alert, format: PeriodFormat): string[] {
+  const lines = activePeriods
+    .filter(({ activeTo }) => activeTo === null || activeTo > format.nowSec)
+    .flatMap((period) => formatPeriod(period, format) ?? []);
+  const count = lines.length - MAX_PERIOD_COUNT;
+  return count > 0 ? [...lines.slice(0, MAX_PERIOD_COUNT), format.t('alerts.period.more', { count })] : lines;
+}
+
+/** The full text of an alert, with its current and future periods. */
+export function AlertMessage({ alert }: { alert: Alert }): ReactElement {
+  const { t } = useTranslation();
+  const { title, description } = getAlertText(alert, useLanguage(), t);
+  const periodLines = listPeriodLines(alert, usePeriodFormat('minute'));
+  return (
+    <View style={styles.message}>
+      <Text role="heading" variant="destination">
+        {title}
+      </Text>
+      <AlertBadges alert={alert} />
+      {periodLines.length > 0 && <IconNote icon={Calendar} text={periodLines.join('\n')} />}
+      {description !== '' && <Text style={styles.description}>{description}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  description: { lineHeight: 22 },
+});

@@ -1,0 +1,114 @@
+import type { Route } from '@transit/core';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useLanguage } from '../../../storage/storageHooks';
+import {
+  Card,
+  IconNote,
+  LineBadge,
+  listDistinctLines,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../ui';
+import { AlertBadges } from '../content/AlertBadges';
+import { listStopGroups, type AlertData } from '../display/alertData';
+import { formatPeriod } from '../display/alertPeriod';
+import { getAlertText } from '../display/alertText';
+import { usePeriodFormat } from '../display/usePeriodFormat';
+
+export const ALERT_CARD_HEIGHT = 176;
+export const ALERT_CARD_GAP = 10;
+
+const MAX_LINE_COUNT = 3;
+const MAX_STOP_COUNT = 2;
+
+function LinePreview({ lines }: { lines: Route[] }): ReactElement {
+  const hiddenCount = lines.length - MAX_LINE_COUNT;
+  return (
+    <Row gap={SPACING.xs} isWrapping>
+      {lines.slice(0, MAX_LINE_COUNT).map((route) => (
+        <LineBadge key={route.id} route={route} />
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="detail" weight="semibold" color="secondary">{`+${hiddenCount}`}</Text>
+      )}
+    </Row>
+  );
+}
+
+export function AlertCard({
+  data,
+  onPress,
+}: {
+  data: AlertData;
+  onPress: (data: AlertData) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatLineName } = useFormatters();
+  const language = useLanguage();
+  const maxTextLineCount = useIsLargeText() ? 6 : 3;
+  const { title, description, effect, operatorNames, languageLabel } = getAlertText(data.alert, language, t);
+  const period = formatPeriod(data.alert, usePeriodFormat('date'));
+  const lines = listDistinctLines(data.routes);
+  const stopNames = listStopGroups(data.stops, language).map(({ name }) => name);
+  const hasStops = stopNames.length > 0;
+  const action = hasStops
+    ? { icon: MapPin, text: t('alerts.showOnMap') }
+    : { icon: Info, text: t('alerts.showDetail') };
+
+  function formatNames(names: string[], maxCount: number): string {
+    const listedNames = names.slice(0, maxCount).join(', ');
+    const count = names.length - maxCount;
+    return count > 0 ? t('alerts.namesAndMore', { names: listedNames, count }) : listedNames;
+  }
+
+  const stopSummary = formatNames(stopNames, MAX_STOP_COUNT);
+  const lineSummary = formatNames(lines.map(formatLineName), MAX_LINE_COUNT);
+  const spokenParts = [title, effect, operatorNames, lineSummary, stopSummary, period, languageLabel];
+
+  return (
+    <Card>
+      <Touchable
+        feedback="highlight"
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        accessibilityHint={action.text}
+        onPress={() => onPress(data)}
+        style={styles.card}
+      >
+        <Text variant="destination" numberOfLines={maxTextLineCount}>
+          {title}
+        </Text>
+        <Row isWrapping isSpread style={styles.badges}>
+          <AlertBadges alert={data.alert} />
+          {lines.length > 0 && <LinePreview lines={lines} />}
+        </Row>
+        {description !== '' && (
+          <Text color="secondary" numberOfLines={maxTextLineCount}>
+            {description.replace(/\s*\n\s*/g, ' ')}
+          </Text>
+        )}
+        {hasStops && period !== undefined && <IconNote icon={CircleDot} text={stopSummary} />}
+        <Row gap={SPACING.md} isWrapping>
+          {hasStops && period === undefined && <IconNote icon={CircleDot} text={stopSummary} />}
+          {period !== undefined && <IconNote icon={Calendar} text={period} />}
+          <IconNote {...action} color="action" weight="semibold" style={styles.action} />
+        </Row>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: 14 },
+  badges: { rowGap: SPACING.sm },
+  action: { marginLeft: 'auto' },
+});

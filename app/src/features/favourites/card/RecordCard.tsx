@@ -1,0 +1,96 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import { capitalizeText } from '../../../i18n/formatters';
+import { truncateLabel } from '../../../storage/label';
+import type { LabelledRecord } from '../../../storage/records';
+import { ActionMenu, IconButton, InlineText, Row, SPACING, Text, Touchable } from '../../../ui';
+import { LabelDialog } from '../../planner';
+import { SwipeableCard } from './SwipeableCard';
+import { useRecordActions, type StoredRecord } from './useRecordActions';
+
+interface RecordCardProps<Item extends LabelledRecord> extends StoredRecord<Item> {
+  subtitle: string | undefined;
+  badge?: ReactNode;
+  /** An icon button before the menu button. */
+  headerButton?: ReactNode;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a favourite stop or a saved route, with its rename, move and delete commands. */
+export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<Item>): ReactElement {
+  const { record, repository, title, subtitle, badge, headerButton, onPress, children } = props;
+  const { t } = useTranslation();
+  const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
+  const { moveActions, deleteAction } = useRecordActions(props);
+  const renameAction = {
+    icon: Pencil,
+    label: t('favourites.actions.rename'),
+    onPress: () => setOverlay('rename'),
+  };
+  const actions = [renameAction, ...moveActions, deleteAction];
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress();
+  }
+
+  function renameRecord(label: string): void {
+    if (repository.rename(record.id, label) === 'ok') setOverlay(null);
+  }
+
+  return (
+    <>
+      <SwipeableCard action={deleteAction}>
+        <Row gap={0} style={styles.header}>
+          <Touchable
+            aria-label={[title, subtitle].filter(Boolean).join(', ')}
+            accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={runAccessibilityAction}
+            onPress={onPress}
+            onLongPress={() => setOverlay('menu')}
+            style={styles.heading}
+          >
+            <Row isWrapping>
+              <Text weight="semibold" style={styles.title}>
+                {title}
+                {subtitle !== undefined && (
+                  <InlineText weight="regular" color="secondary">{`\u00A0· ${subtitle}`}</InlineText>
+                )}
+              </Text>
+              {badge}
+            </Row>
+          </Touchable>
+          {headerButton}
+          <IconButton
+            variant="plain"
+            icon={Ellipsis}
+            color="secondary"
+            label={t('favourites.actions.menu', { label: title })}
+            onPress={() => setOverlay('menu')}
+          />
+        </Row>
+        {children}
+      </SwipeableCard>
+      {overlay === 'menu' && <ActionMenu title={title} actions={actions} onClose={() => setOverlay(null)} />}
+      {overlay === 'rename' && (
+        <LabelDialog
+          title={renameAction.label}
+          message={subtitle && capitalizeText(subtitle)}
+          initialText={truncateLabel(title)}
+          onSubmit={renameRecord}
+          onCancel={() => setOverlay(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The header keeps its full touch target above the top padding of the content.
+  header: { zIndex: 1, marginBottom: -SPACING.sm },
+  heading: { flex: 1, paddingLeft: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  title: { flexShrink: 1 },
+});

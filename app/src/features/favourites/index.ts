@@ -1,0 +1,2 @@
+export { FavouritesView } from './FavouritesView';
+export { useAddFavourite } from './stops/useAddFavourite';

@@ -1,0 +1,79 @@
+import { getOperatorName, parseIsoTime, type DeparturesResponse } from '@transit/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Funnel from 'lucide-react-native/icons/funnel';
+import History from 'lucide-react-native/icons/history';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Moon from 'lucide-react-native/icons/moon';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDepartures } from '../../../api/hooks/useDepartures';
+import type { QueryState } from '../../../api/queryState';
+import { useNowSec } from '../../../api/useNowSec';
+import { useFormatters } from '../../../i18n/useFormatters';
+import type { FavouriteStop } from '../../../storage/records';
+import { DepartureDivider, DepartureRow, DepartureSkeleton, useDepartureItems } from '../../departures';
+import { CardFooter, EmptyCardRow, type Note } from '../card/CardNote';
+
+const ROW_COUNT = 2;
+
+interface NextDeparturesProps {
+  favourite: FavouriteStop;
+  isVisible: boolean;
+  onPress: () => void;
+}
+
+/** Says why a card has no rows, or returns undefined while they are loading. */
+function useEmptyNote(
+  { data, status }: QueryState<DeparturesResponse>,
+  isFiltered: boolean,
+): Note | undefined {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const nowSec = useNowSec();
+
+  if (status === 'notFound') return { icon: MapPinOff, text: t('departures.notFound.title') };
+  if (status === 'offline') return { icon: WifiOff, text: t('departures.nearby.nothingSaved') };
+  if (status === 'unavailable') return { icon: CloudOff, text: t('departures.nearby.nothingSaved') };
+  if (data?.nextDeparture) {
+    const time = formatDayAndTime(parseIsoTime(data.nextDeparture.scheduledTime), nowSec);
+    // nextDeparture can belong to a line that the filter excludes.
+    if (!isFiltered) return { icon: Moon, text: t('favourites.stop.next', { time }) };
+  }
+  if (data?.departures.length === 0) return { icon: Moon, text: t('departures.none.title') };
+  return data && isFiltered ? { icon: Funnel, text: t('departures.none.title') } : undefined;
+}
+
+export function NextDepartures({
+  favourite: { stop, filter },
+  isVisible,
+  onPress,
+}: NextDeparturesProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useDepartures(stop.id, { isEnabled: isVisible });
+  const { items, asOf } = useDepartureItems(query, filter);
+  const emptyNote = useEmptyNote(query, filter !== null);
+  const operators = query.data?.unavailableOperatorIds.map(getOperatorName).join(', ') ?? '';
+
+  if (items.length === 0 || query.status === 'notFound')
+    return emptyNote ? (
+      <EmptyCardRow {...emptyNote} onPress={onPress} />
+    ) : (
+      <DepartureSkeleton rowCount={ROW_COUNT} />
+    );
+
+  return (
+    <>
+      {items.slice(0, ROW_COUNT).map((item, index) => (
+        <Fragment key={item.key}>
+          {index > 0 && <DepartureDivider />}
+          <DepartureRow item={item} onPress={onPress} />
+        </Fragment>
+      ))}
+      {asOf !== undefined && <CardFooter icon={History} text={t('favourites.stop.asOf', { time: asOf })} />}
+      {asOf === undefined && operators !== '' && (
+        <CardFooter icon={CloudOff} text={t('map.operatorDown', { operators })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { DataSourcesView } from './DataSourcesView';
+export { PrivacyView } from './PrivacyView';
+export { SettingsView } from './SettingsView';
