@@ -111,6 +111,30 @@ describe('starting and stopping', () => {
   });
 });
 
+describe('the poll slot header', () => {
+  async function listPollSlots(start: string, durationSec: number) {
+    const polling = await startTestPolling({ keys: { delijn: 'delijn-key' } });
+    polling.clock.nowSec = parseTestTime(start);
+    await polling.pollFor(durationSec);
+    return polling.getRequests(DELIJN_OWN_TRIP_FEED).map(({ headers }) => Number(headers['x-poll-slot']));
+  }
+
+  it.each(['10:00:03', '10:00:17'])('names the same slots on a replica that starts at %s', async (start) => {
+    expect(await listPollSlots(start, 20)).toEqual([parseTestTime('10:00:00'), parseTestTime('10:00:20')]);
+  });
+
+  it('differs for a retry, which must not be answered with the cached failure', async () => {
+    const polling = await startTestPolling({ dailyQuota: 1000 });
+    polling.respond(TEC_TRIP_FEED, (response) => response.writeHead(500).end());
+
+    await polling.pollFor(41);
+
+    expect(polling.getRequests(TEC_TRIP_FEED)[1].headers['x-poll-slot']).toBe(
+      String(parseTestTime('10:00:40')),
+    );
+  });
+});
+
 describe('status and counters', () => {
   it('ages a feed between polls', async () => {
     const polling = await startTestPolling();

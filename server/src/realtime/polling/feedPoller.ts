@@ -103,7 +103,7 @@ export class FeedPoller {
     const fetcher = new PageFetcher(schedule.api, limits, () => schedule.consumeQuota(this.getNowSec()));
     this.activeFetchers.add(fetcher);
     try {
-      const pages = await fetcher.fetchPages(endpoint);
+      const pages = await fetcher.fetchPages(endpoint, target.slotSec);
       // The service is read after the fetch, during which a snapshot switch can have replaced it.
       const outcome = await this.service?.applyBody(feed, endpoint, pages);
       schedule.recordSuccess(target, pages.length);

@@ -22,6 +22,14 @@ const FAULTS_BY_STATUS: Partial<Record<number, PollFault>> = {
   429: 'rateLimited',
 };
 
+/** A caching proxy keys on this header, so that all replicas share one upstream request per poll. */
+const POLL_SLOT_HEADER = 'x-poll-slot';
+
+interface FeedRequest {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+}
+
 function isGzip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x1f && bytes[1] === 0x8b;
 }
@@ -41,17 +49,9 @@ async function readBytes(
   return Buffer.concat(chunks);
 }
 
-async function requestBody(
-  api: FeedApi,
-  path: string,
-  signal: AbortSignal,
-): Promise<AsyncIterable<Uint8Array>> {
+async function requestBody(url: string, request: FeedRequest): Promise<AsyncIterable<Uint8Array>> {
   // A redirect is not followed, because fetch would send the key to its target.
-  const response = await fetch(api.baseUrl + path, {
-    headers: { [api.keyHeader]: api.key ?? '' },
-    redirect: 'manual',
-    signal,
-  });
+  const response = await fetch(url, { ...request, redirect: 'manual' });
   if (response.status === 200 && response.body) return response.body;
   await response.body?.cancel();
   const fault = FAULTS_BY_STATUS[response.status] ?? 'httpError';
@@ -62,16 +62,11 @@ async function requestBody(
   );
 }
 
-async function fetchPage(
-  api: FeedApi,
-  path: string,
-  signal: AbortSignal,
-  maxBytes: number,
-): Promise<Buffer | undefined> {
+async function fetchPage(url: string, request: FeedRequest, maxBytes: number): Promise<Buffer | undefined> {
   try {
-    return await readBytes(await requestBody(api, path, signal), maxBytes);
+    return await readBytes(await requestBody(url, request), maxBytes);
   } catch (error) {
-    signal.throwIfAborted();
+    request.signal.throwIfAborted();
     throw error instanceof PollError
       ? error
       : new PollError('networkError', `Request failed with ${getErrorCode(error)}`);
@@ -91,21 +86,24 @@ export class PageFetcher {
   ) {}
 
   /** Returns the decompressed pages. */
-  fetchPages(endpoint: FeedEndpoint): Promise<Uint8Array[]> {
+  fetchPages(endpoint: FeedEndpoint, slotSec: number): Promise<Uint8Array[]> {
     const { timeoutMs } = this.limits;
     const timer = setTimeout(
       () => this.abort(new PollError('timeout', `No complete body within ${timeoutMs} ms`)),
       timeoutMs,
     );
-    return this.readPages(endpoint).finally(() => clearTimeout(timer));
+    return this.readPages(endpoint, slotSec).finally(() => clearTimeout(timer));
   }
 
   abort(reason: PollError): void {
     this.controller.abort(reason);
   }
 
-  private async readPages(endpoint: FeedEndpoint): Promise<Uint8Array[]> {
+  private async readPages(endpoint: FeedEndpoint, slotSec: number): Promise<Uint8Array[]> {
     const { maxBodyBytes, maxPageCount } = this.limits;
+    const { baseUrl, keyHeader, key = '' } = this.api;
+    const headers = { [keyHeader]: key, [POLL_SLOT_HEADER]: String(slotSec) };
+    const request = { headers, signal: this.controller.signal };
     const pages: Uint8Array[] = [];
     let remainingBytes = maxBodyBytes;
     let path: string | undefined = endpoint.path;
@@ -115,7 +113,7 @@ export class PageFetcher {
       }
       this.consumeQuota();
       this.requestCount++;
-      const bytes = await fetchPage(this.api, path, this.controller.signal, remainingBytes);
+      const bytes = await fetchPage(baseUrl + path, request, remainingBytes);
       // A body can be gzip without a Content-Encoding header.
       const page =
         bytes && isGzip(bytes) ? await readBytes(createGunzip().end(bytes), remainingBytes) : bytes;

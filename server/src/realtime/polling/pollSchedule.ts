@@ -17,6 +17,8 @@ export interface PollTarget {
   feed: LiveFeed;
   endpoint: FeedEndpoint;
   requestsPerPoll: number;
+  /** The instant for which the latest poll was scheduled, which is the same on every replica. */
+  slotSec: number;
   nextPollAtSec: number;
   /** The last second of a pause that `Retry-After` asked for. */
   pausedUntilSec: number;
@@ -45,6 +47,7 @@ export class PollSchedule {
         feed,
         endpoint,
         requestsPerPoll: endpoint.paging?.expectedPageCount ?? 1,
+        slotSec: 0,
         nextPollAtSec: 0,
         pausedUntilSec: 0,
         hasFailed: false,
@@ -73,10 +76,11 @@ export class PollSchedule {
       this.plannedRequestCount,
     );
     const isRunning = service.serviceHours.isRunning(target.feed.operatorId, nowSec, SERVICE_MARGIN_SEC);
-    target.nextPollAtSec = getNextMultipleSec(
-      nowSec,
-      isRunning ? interval.runningIntervalSec : interval.idleIntervalSec,
-    );
+    const intervalSec = isRunning ? interval.runningIntervalSec : interval.idleIntervalSec;
+    const nextPollAtSec = getNextMultipleSec(nowSec, intervalSec);
+    // The first poll joins the slot in progress, whereas a retry has a slot of its own.
+    target.slotSec = Math.max(nextPollAtSec - intervalSec, Math.min(target.nextPollAtSec, nowSec));
+    target.nextPollAtSec = nextPollAtSec;
   }
 
   recordSuccess(target: PollTarget, pageCount: number): void {
