@@ -2,7 +2,7 @@ import { applyFeedContent } from '../src/realtime/apply/applyFeedContent';
 import type { LiveFeed } from '../src/realtime/liveFeed';
 import type { QueryContext } from '../src/realtime/queryContext';
 import { createRealtimeState, type FeedRecord, type RealtimeState } from '../src/realtime/realtimeState';
-import type { FeedContent } from '../src/realtime/feedContent';
+import type { FeedContent, TripUpdate } from '../src/realtime/feedContent';
 import type { Timetable } from '../src/timetable/timetable';
 import { buildFeedContent, parseTestTime, type TestLiveData } from './buildFeedContent';
 import { buildTimetable } from './buildTimetable';
@@ -56,9 +56,10 @@ export function decodeFeedPage(
   timetable: Timetable,
   page: Uint8Array,
   nowSec: number,
-): FeedContent {
+): FeedContent & { tripUpdates: TripUpdate[] } {
   const bodies = new Map([[feed.endpoints[0].id, { pages: [page], changedAtSec: nowSec }]]);
-  return feed.decode({ bodies, timetable, nowSec }).content;
+  const { content } = feed.decode({ bodies, timetable, nowSec });
+  return { ...content, tripUpdates: [...content.tripUpdates] };
 }
 
 export function buildFeedContext(

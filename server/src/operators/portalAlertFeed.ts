@@ -1,8 +1,9 @@
 import { MINUTE_SEC, type Language } from '@transit/core';
+import bindings from 'gtfs-realtime-bindings';
 import { resolveDuplicateIds } from '../realtime/alertDecoding/alertIds';
 import type { AlertEntity, AlertSource } from '../realtime/alertDecoding/readGtfsAlert';
 import type { FeedAlert } from '../realtime/alerts/feedAlert';
-import { decodeFeedMessage } from '../realtime/gtfs/feedMessage';
+import { decodeEntityPart, decodeFeedMessage } from '../realtime/gtfs/feedMessage';
 import type { LiveFeed } from '../realtime/liveFeed';
 import { formatPublicId } from '../timetable/publicId';
 import { getPortalFeedPath, PORTAL_SLUGS, stripPortalPrefix, type OperatorId } from './portal';
@@ -31,9 +32,10 @@ export function createPortalAlertFeed({
     endpoints: [{ id, path, kinds: ['alerts'], preferredIntervalSec: ALERT_INTERVAL_SEC }],
     decode: ({ bodies, timetable, nowSec }) => {
       const { timestampSec, entities } = decodeFeedMessage(bodies);
-      const alertEntities = [...entities].flatMap((entity) =>
-        entity.alert ? { id: entity.id, alert: entity.alert } : [],
-      );
+      const alertEntities = entities.flatMap((entity) => {
+        const alert = decodeEntityPart(bindings.transit_realtime.Alert, entity.alert);
+        return alert ? { id: entity.id ?? '', alert } : [];
+      });
       const alerts = readAlerts(alertEntities, { timetable, nowSec, defaultLanguage, getPublicId });
       return {
         content: { timestampSec, tripUpdates: [], vehicleReports: [], alerts: resolveDuplicateIds(alerts) },

@@ -67,7 +67,8 @@ export interface VehicleReport {
 export interface FeedContent {
   /** The feed's own timestamp. Absent: the time at which the body last changed. */
   timestampSec?: number;
-  tripUpdates: TripUpdate[];
+  /** Iterated once, so that an adapter can decode each update just before it is applied. */
+  tripUpdates: Iterable<TripUpdate>;
   vehicleReports: VehicleReport[];
   alerts: FeedAlert[];
 }

@@ -17,7 +17,7 @@ import { loadReferenceSnapshot } from './referenceData';
 const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
 
 function countStopTimeUpdates({ tripUpdates }: FeedContent): Record<string, number> {
-  const updates = tripUpdates.flatMap(({ stopTimeUpdates }) => stopTimeUpdates);
+  const updates = [...tripUpdates].flatMap(({ stopTimeUpdates }) => stopTimeUpdates);
   const updatesByRelationship = groupBy(updates, ({ relationship }) => relationship);
   return Object.fromEntries(
     [...updatesByRelationship].map(([relationship, group]) => [relationship, group.length]),
@@ -25,7 +25,7 @@ function countStopTimeUpdates({ tripUpdates }: FeedContent): Record<string, numb
 }
 
 function getKnownStopShare({ tripUpdates }: FeedContent): number {
-  const stopIds = tripUpdates.flatMap(({ stopTimeUpdates }) =>
+  const stopIds = [...tripUpdates].flatMap(({ stopTimeUpdates }) =>
     stopTimeUpdates.map(({ stopId = '' }) => stopId),
   );
   return stopIds.filter((stopId) => timetable.stops.findIndex(stopId) !== undefined).length / stopIds.length;

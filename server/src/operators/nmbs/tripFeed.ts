@@ -22,7 +22,7 @@ export const NMBS_TRIP_FEED: LiveFeed = {
   ...GTFS_TRIP_FEED,
   decode: (input) => {
     const { content } = GTFS_TRIP_FEED.decode(input);
-    const tripUpdates = content.tripUpdates.map((update) => ({
+    const tripUpdates = [...content.tripUpdates].map((update) => ({
       ...update,
       // The feed's names are all French. The timetable's headsign, or the last stop, has the local name.
       headsigns: undefined,

@@ -28,14 +28,15 @@ type AppliedTripUpdates = Pick<
 
 function applyTripUpdates(
   timetable: Timetable,
-  tripUpdates: readonly TripUpdate[],
+  tripUpdates: Iterable<TripUpdate>,
   timestampSec: number,
 ): AppliedTripUpdates {
   const trips = new LiveTripTableBuilder(timetable);
   const cancellations = new LiveTripTableBuilder(timetable);
+  let updateCount = 0;
   let matchedCount = 0;
-  // In reverse, so that the last of several updates for one trip instance counts.
-  for (const update of tripUpdates.toReversed()) {
+  for (const update of tripUpdates) {
+    updateCount++;
     const trip = applyTripUpdate(timetable, update, timestampSec);
     if (!trip) continue;
     matchedCount++;
@@ -47,7 +48,7 @@ function applyTripUpdates(
     tripTable: trips.build(timestampSec),
     cancellationTable: cancellations.build(null),
     matchedTripUpdateCount: matchedCount,
-    unmatchedTripUpdateCount: tripUpdates.length - matchedCount,
+    unmatchedTripUpdateCount: updateCount - matchedCount,
   };
 }
 

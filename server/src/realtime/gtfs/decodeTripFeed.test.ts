@@ -12,7 +12,9 @@ const StopRelationship = TripUpdate.StopTimeUpdate.ScheduleRelationship;
 const trip = { tripId: 'T1' };
 
 function decodePage(page: Uint8Array) {
-  return decodeTripFeed(new Map([['feed', { pages: [page], changedAtSec: 0 }]]), (feedId) => `tec:${feedId}`);
+  const bodies = new Map([['feed', { pages: [page], changedAtSec: 0 }]]);
+  const content = decodeTripFeed(bodies, (feedId) => `tec:${feedId}`);
+  return { ...content, tripUpdates: [...content.tripUpdates] };
 }
 
 function decodeEntity(entity: TestEntity) {

@@ -1,18 +1,23 @@
-import type { FeedContent } from '../feedContent';
+import bindings from 'gtfs-realtime-bindings';
+import type { FeedContent, TripUpdate } from '../feedContent';
 import type { FeedBodies } from '../liveFeed';
-import { decodeFeedMessage } from './feedMessage';
+import { decodeEntityPart, decodeFeedMessage, type EncodedEntity } from './feedMessage';
 import type { IdMapper } from './readTripDescriptor';
 import { readTripUpdate } from './readTripUpdate';
 import { readVehicleReport } from './readVehicleReport';
 
+function* decodeTripUpdates(entities: readonly EncodedEntity[], toPublicId: IdMapper): Generator<TripUpdate> {
+  for (const entity of entities) {
+    const update = decodeEntityPart(bindings.transit_realtime.TripUpdate, entity.tripUpdate);
+    if (update) yield readTripUpdate(update, toPublicId);
+  }
+}
+
 /** Decodes the trip updates and vehicle positions of a GTFS Realtime feed. */
 export function decodeTripFeed(bodies: FeedBodies, toPublicId: IdMapper): FeedContent {
   const { timestampSec, entities } = decodeFeedMessage(bodies);
-  const content: FeedContent = { timestampSec, tripUpdates: [], vehicleReports: [], alerts: [] };
-  for (const { tripUpdate, vehicle } of entities) {
-    if (tripUpdate) content.tripUpdates.push(readTripUpdate(tripUpdate, toPublicId));
-    const report = vehicle && readVehicleReport(vehicle, toPublicId);
-    if (report) content.vehicleReports.push(report);
-  }
-  return content;
+  const vehicleReports = entities
+    .flatMap(({ vehicle }) => decodeEntityPart(bindings.transit_realtime.VehiclePosition, vehicle) ?? [])
+    .flatMap((vehicle) => readVehicleReport(vehicle, toPublicId) ?? []);
+  return { timestampSec, tripUpdates: decodeTripUpdates(entities, toPublicId), vehicleReports, alerts: [] };
 }

@@ -2,25 +2,40 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs';
 import type { FeedBodies } from '../liveFeed';
 
-const { FeedEntity, FeedHeader } = bindings.transit_realtime;
+const { FeedHeader } = bindings.transit_realtime;
 
-/** A FeedMessage whose parts remain encoded. */
+/** A FeedMessage whose parts remain encoded. Unlike the bindings, it accepts an entity without an id. */
 const ENVELOPE_TYPE = protobuf
-  .parse('syntax = "proto2"; message FeedMessage { required bytes header = 1; repeated bytes entity = 2; }')
+  .parse(
+    `syntax = "proto2";
+    message FeedMessage { required bytes header = 1; repeated FeedEntity entity = 2; }
+    message FeedEntity {
+      optional string id = 1;
+      optional bool is_deleted = 2;
+      optional bytes trip_update = 3;
+      optional bytes vehicle = 4;
+      optional bytes alert = 5;
+    }`,
+  )
   .root.lookupType('FeedMessage');
 
-/** The bindings reject an entity that lacks its id. An entity's own id overrides this prefix. */
-const EMPTY_ID_PREFIX = FeedEntity.encode({ id: '' }).finish();
+export interface EncodedEntity {
+  id?: string;
+  isDeleted?: boolean;
+  tripUpdate?: Uint8Array;
+  vehicle?: Uint8Array;
+  alert?: Uint8Array;
+}
 
 interface Envelope {
   header: Uint8Array;
-  entity: Uint8Array[];
+  entity: EncodedEntity[];
 }
 
 interface FeedMessage {
   timestampSec: number | undefined;
-  /** Without deleted entities. Each is decoded when it is reached, and can be iterated once. */
-  entities: Iterable<transit_realtime.FeedEntity>;
+  /** Without deleted entities. */
+  entities: EncodedEntity[];
 }
 
 /** The bindings put defaults on the prototype, so an absent number would otherwise read as 0. */
@@ -36,26 +51,22 @@ export function findEpochSec(time: transit_realtime.IFeedHeader['timestamp']): n
   return (typeof time === 'number' ? time : time?.toNumber()) || undefined;
 }
 
-/** Returns nothing for an entity that lacks a required field, so that the others still apply. */
-function decodeEntity(encodedEntity: Uint8Array): transit_realtime.FeedEntity | undefined {
+/** Returns nothing for a part that is absent or lacks a required field, so that the other entities still apply. */
+export function decodeEntityPart<Part>(
+  partType: { decode(bytes: Uint8Array): Part },
+  bytes: Uint8Array | undefined,
+): Part | undefined {
   try {
-    return FeedEntity.decode(Buffer.concat([EMPTY_ID_PREFIX, encodedEntity]));
+    return bytes && partType.decode(bytes);
   } catch (error) {
     if (error instanceof protobuf.util.ProtocolError) return undefined;
     throw error;
   }
 }
 
-function* decodeEntities(encodedEntities: readonly Uint8Array[]): Generator<transit_realtime.FeedEntity> {
-  for (const encodedEntity of encodedEntities) {
-    const entity = decodeEntity(encodedEntity);
-    if (entity && !entity.isDeleted) yield entity;
-  }
-}
-
 /**
- * Decodes the body of a feed that has one endpoint and no paging. `FeedMessage.decode` would keep a million
- * objects alive at peak hours, and collecting those takes longer than the decoding.
+ * Splits the body of a feed with one endpoint and no paging into entities. `FeedMessage.decode` would keep
+ * a million objects alive at peak hours, and collecting those takes longer than the decoding.
  */
 export function decodeFeedMessage(bodies: FeedBodies): FeedMessage {
   const [body] = bodies.values();
@@ -64,5 +75,8 @@ export function decodeFeedMessage(bodies: FeedBodies): FeedMessage {
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new Error('header.incrementality is DIFFERENTIAL, expected FULL_DATASET');
   }
-  return { timestampSec: findEpochSec(header.timestamp), entities: decodeEntities(envelope.entity) };
+  return {
+    timestampSec: findEpochSec(header.timestamp),
+    entities: envelope.entity.filter(({ isDeleted }) => !isDeleted),
+  };
 }
