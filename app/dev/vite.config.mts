@@ -35,7 +35,8 @@ export default defineConfig({
       transform: { define: GLOBALS },
     },
   },
-  server: address,
+  // Pre-transforming would try to load the external module, and log an error for each import of it.
+  server: { ...address, preTransformRequests: false },
   preview: address,
   build: {
     outDir: '../dist',

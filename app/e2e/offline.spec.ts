@@ -2,9 +2,8 @@ import { expect } from '@playwright/test';
 import { chooseSearchResult, test } from './support/previewTest';
 
 test('Offline mode', async ({ page, phone }) => {
-  const searchBar = phone.getByRole('button', { name: /^Search for a stop/ });
   const firstTrain = phone.getByRole('button', { name: /^Train .* to / }).first();
-  await searchBar.click();
+  await phone.getByRole('button', { name: /^Search for a stop/ }).click();
   await chooseSearchResult(phone, 'Gent-Sint-Pieters');
   await phone.getByRole('button', { name: 'Add to favourites' }).click();
   await phone.getByRole('radio', { name: 'Train' }).click();
@@ -12,13 +11,13 @@ test('Offline mode', async ({ page, phone }) => {
 
   await page.getByLabel('Offline').check();
   await page.getByRole('button', { name: 'Restart app' }).click();
-  await searchBar.click();
+  await phone.getByRole('tab', { name: 'Favourites' }).click();
   await phone
-    .getByRole('button', { name: /^Gent-Sint-Pieters,/ })
+    .getByRole('button', { name: /^Gent-Sint-Pieters/ })
     .first()
     .click();
 
-  await expect(phone.getByText(/as of \d\d:\d\d/)).toBeVisible();
+  await expect(phone.getByText(/^Offline · as of \d\d:\d\d/)).toBeVisible();
   await expect(firstTrain).toBeVisible();
 
   await phone.getByRole('tab', { name: 'Plan' }).click();

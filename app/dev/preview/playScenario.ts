@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/dom';
+import { fireEvent, screen, waitFor } from '@testing-library/dom';
 import { userEvent } from '@testing-library/user-event';
 import type { ElementName, Scenario, ScenarioUser } from '../scenarios/scenario';
 import { areMapsIdle } from './map/mountedMaps';
@@ -7,6 +7,7 @@ import type { SimulatedPhone } from './simulatedPhone';
 /** Longer than the 14 s of retries before "Live data unavailable". */
 const STEP_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
+const DRAG_STEP_COUNT = 6;
 const REQUIRED_IDLE_CHECK_COUNT = 7;
 
 function getVisibleElement(name: ElementName): HTMLElement {
@@ -25,10 +26,31 @@ function waitForElement(name: ElementName): Promise<HTMLElement> {
   return waitFor(() => getVisibleElement(name), { timeout: STEP_TIMEOUT_MS, onTimeout: (error) => error });
 }
 
+async function dragElement(name: ElementName, offset: { x: number; y: number }): Promise<void> {
+  await waitUntilIdle();
+  const element = await waitForElement(name);
+  const { x, y } = element.getBoundingClientRect();
+  const getPointer = (step: number): PointerEventInit => ({
+    pointerId: 1,
+    pointerType: 'mouse',
+    buttons: 1,
+    clientX: x + (offset.x * step) / DRAG_STEP_COUNT,
+    clientY: y + (offset.y * step) / DRAG_STEP_COUNT,
+  });
+
+  fireEvent.pointerDown(element, getPointer(0));
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    fireEvent.pointerMove(element, getPointer(step));
+    await new Promise(requestAnimationFrame);
+  }
+  fireEvent.pointerUp(element, getPointer(DRAG_STEP_COUNT));
+}
+
 const user: ScenarioUser = {
   waitFor: waitForElement,
   press: async (name) => userEvent.click(await waitForElement(name), { pointerEventsCheck: 0 }),
   type: async (name, text) => userEvent.type(await waitForElement(name), text, { pointerEventsCheck: 0 }),
+  drag: dragElement,
   scrollTo: async (name) => (await waitForElement(name)).scrollIntoView({ block: 'center' }),
 };
 

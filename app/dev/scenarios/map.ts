@@ -1,5 +1,3 @@
-import { ALERTS } from '../fixtures/alerts';
-import { STOPS } from '../fixtures/stops';
 import { failNextRefresh, getMapRoute } from './mapSetup';
 import type { Scenario } from './scenario';
 
@@ -50,15 +48,6 @@ export const scenarios: Scenario[] = [
         lat: 50.8393,
         lon: 4.3556,
       },
-    }),
-  },
-  {
-    name: 'highlighted-stops',
-    route: getMapRoute({
-      type: 'alert',
-      alert: ALERTS.detour,
-      stops: [STOPS.central, STOPS.flagey],
-      routes: [],
     }),
   },
   {

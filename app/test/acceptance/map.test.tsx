@@ -19,7 +19,10 @@ it('Fresh install, first open', async () => {
   expect(screen.getByText('Location is off')).toBeOnTheScreen();
   expect(isInBounds({ lat: BELGIUM_BOUNDS.north, lon: BELGIUM_BOUNDS.west }, bounds)).toBe(true);
   expect(isInBounds({ lat: BELGIUM_BOUNDS.south, lon: BELGIUM_BOUNDS.east }, bounds)).toBe(true);
-  expect(app.runtime.storage.favourites.items.get()).toEqual([]);
+
+  await pressByLabel(app, 'Favourites');
+
+  expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
 });
 
 it('Delay shown exactly', async () => {
@@ -59,7 +62,7 @@ it('Offline mode', async () => {
   await app.setIsOnline(false);
   await app.restart();
 
-  await pressByLabel(app, 'Search for a stop, station or address');
+  await pressByLabel(app, 'Favourites');
   await pressByLabel(app, /^Work/);
 
   expect(screen.getByText(/as of 17:36/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { useStore } from '@nanostores/react';
 import { useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { resolveLanguage } from '../../../src/i18n/resolveLanguage';
 import { GRAND_PLACE_POSITION } from '../../fakes/fakeLocation';
 import type { SimulatedPhone } from '../simulatedPhone';
@@ -92,8 +92,7 @@ export function PhoneControls({ phone, frame }: { phone: SimulatedPhone; frame: 
         label="System theme"
         labelsByValue={{ light: 'Light', dark: 'Dark' }}
         value={themeName}
-        // A frame's color-scheme sets prefers-color-scheme inside it.
-        onChange={(name) => frame.style.setProperty('color-scheme', name)}
+        onChange={(name) => Appearance.setColorScheme(name)}
       />
       <div className="buttons">
         <button onClick={() => void phone.advanceOneMinute()}>+1 minute</button>

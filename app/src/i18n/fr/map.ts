@@ -9,7 +9,7 @@ export const map: Messages['map'] = {
   operatorDown: 'Pas de temps réel pour {{operators}}',
   styleFailed: 'Fond de carte indisponible',
   noTrains: 'Aucun train ne circule',
-  noVehicles: 'Aucun véhicule dans cette zone',
+  noVehicles: 'Aucun véhicule par ici',
   legend: {
     reported: 'Transmise',
     estimated: 'Calculée',

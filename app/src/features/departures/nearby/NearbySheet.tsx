@@ -1,8 +1,8 @@
 import { getDistanceMeters, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNearbyStops } from '../../../api/hooks/useNearbyStops';
 import { useIsOnline } from '../../../services/useIsOnline';
 import { useSettings } from '../../../storage/storageHooks';
@@ -11,8 +11,8 @@ import type { SheetLayout } from '../../map';
 import { DepartureSkeleton } from '../row/DepartureSkeleton';
 import { MIN_NEARBY_STOP_HEIGHT, NearbyStop, type NearbyStopHandlers } from './NearbyStop';
 
-const INITIAL_HEIGHT = 348;
-const SNAP_POINTS = [64, INITIAL_HEIGHT, '100%'];
+const COLLAPSED_HEIGHT = 72;
+const INITIAL_WINDOW_SHARE = 0.41;
 const STOP_COUNT = 5;
 const MAX_WALK_METERS = 2500;
 
@@ -39,8 +39,10 @@ export function NearbySheet({
   const { t } = useTranslation();
   const { walkSpeedMps, lastStaticRefresh } = useSettings();
   const isOnline = useIsOnline();
+  const initialHeight = Math.round(useWindowDimensions().height * INITIAL_WINDOW_SHARE);
+  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, initialHeight, '100%'], [initialHeight]);
   // Until this sheet comes to rest, layout.height is that of the previous one.
-  const [height, setHeight] = useState(INITIAL_HEIGHT);
+  const [height, setHeight] = useState(initialHeight);
   const stops = useNearbyStops(center, STOP_COUNT);
   const isLoading = stops === undefined || (stops.length === 0 && lastStaticRefresh === null && isOnline);
   const emptyReason = lastStaticRefresh === null ? 'notDownloaded' : 'noStops';
@@ -48,7 +50,7 @@ export function NearbySheet({
   function changeHeight(restingHeight: number): void {
     setHeight(restingHeight);
     // Expanding the list must not move the centre of the map, which would change the list.
-    layout.sheetProps.onHeightChange(Math.min(restingHeight, INITIAL_HEIGHT));
+    layout.sheetProps.onHeightChange(Math.min(restingHeight, initialHeight));
   }
 
   function estimateWalkSec(stop: Stop): number | undefined {
@@ -60,7 +62,7 @@ export function NearbySheet({
   return (
     <Sheet
       {...layout.sheetProps}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       index={1}
       onHeightChange={changeHeight}
       onBack={onClose}

@@ -10,8 +10,8 @@ import type { DepartureItem } from '../row/departureItems';
 import { DEPARTURE_ROW_HEIGHT, DepartureDivider, DepartureRow } from '../row/DepartureRow';
 import { DepartureSkeleton } from '../row/DepartureSkeleton';
 import { useDepartureItems } from '../row/useDepartureItems';
+import { NEARBY_ROW_COUNT, selectNearbyItems } from './selectNearbyItems';
 
-const ROW_COUNT = 2;
 export const MIN_NEARBY_STOP_HEIGHT = SIZE.touchTarget + DEPARTURE_ROW_HEIGHT;
 
 export interface NearbyStopHandlers {
@@ -80,13 +80,13 @@ export function NearbyStop({
           <Icon icon={ChevronRight} size={16} color="secondary" />
         </Row>
       </Touchable>
-      {isLoading && <DepartureSkeleton rowCount={ROW_COUNT} />}
+      {isLoading && <DepartureSkeleton rowCount={NEARBY_ROW_COUNT} />}
       {!isLoading && items.length === 0 && (
         <Text color="secondary" style={styles.emptyText}>
           {hasFailed ? t('departures.nearby.nothingSaved') : t('departures.none.title')}
         </Text>
       )}
-      {items.slice(0, ROW_COUNT).map((item, index) => (
+      {selectNearbyItems(items, walkSec).map((item, index) => (
         <Fragment key={item.key}>
           {index > 0 && <DepartureDivider />}
           <DepartureRow item={item} onPress={pressDeparture} />
