@@ -1,3 +1,4 @@
+import type { StopIndex } from '../../timetable/indexes';
 import type { StopTable } from '../../timetable/stopTable';
 import type { StopTimeUpdate, TripUpdate } from '../feedContent';
 import type { LiveStopTime } from '../liveTrips/liveTrip';
