@@ -43,16 +43,18 @@ export const locationModule = stubModule('MLRNLocationModule', [
 ]);
 locationModule.onUpdate.mockReturnValue({ remove: jest.fn() });
 
+export const headlessTaskModule = stubModule('HeadlessJsTaskSupport', ['notifyTaskFinished']);
 export const netInfoModule = stubModule('RNCNetInfo', ['configure', 'getCurrentState']);
 export const localizeModule = stubModule('RNLocalize', ['getLocales']);
 export const keepAwakeModule = stubModule('ReactNativeKCKeepAwake', ['activate', 'deactivate']);
+
+stubModule('MLRNLogModule', ['onLog']).onLog.mockReturnValue({ remove: jest.fn() });
 
 // Importing MapLibre requires each of its modules to exist.
 for (const name of [
   'Camera',
   'GeoJSONSource',
   'Images',
-  'Log',
   'MapView',
   'Network',
   'Offline',

@@ -5,6 +5,7 @@ import {
   AndroidForegroundServiceType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
 } from 'react-native-notify-kit';
 import { createAndroidNotifications } from './androidNotifications';
 
@@ -35,6 +36,15 @@ it('keeps markup in a stop name as text', async () => {
   await createNotifications().show({ ...NOTIFICATION, title: 'Tour & Taxis <b>' });
 
   expect(getDisplayedPayload().title).toBe('Tour &amp; Taxis &lt;b>');
+});
+
+it('shows the whole body in the expanded notification', async () => {
+  await createNotifications().show({ ...NOTIFICATION, body: 'Tour & Taxis' });
+
+  expect(getDisplayedPayload().android.style).toEqual({
+    type: AndroidStyle.BIGTEXT,
+    text: 'Tour &amp; Taxis',
+  });
 });
 
 it('cancels the scheduled notification that it shows directly', async () => {

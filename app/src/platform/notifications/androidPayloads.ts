@@ -2,6 +2,7 @@ import notifyKit, {
   AndroidCategory,
   AndroidForegroundServiceType,
   AndroidImportance,
+  AndroidStyle,
   AndroidVisibility,
   type AndroidChannel,
   type Notification,
@@ -43,7 +44,12 @@ export function createAudiblePayload(notification: LocalNotification): Promise<N
   return createPayload(
     notification,
     { id: 'audible', ...behavior },
-    { ...behavior, category: AndroidCategory.REMINDER },
+    {
+      ...behavior,
+      category: AndroidCategory.REMINDER,
+      // Without a style Android truncates a long body, also when the notification is expanded.
+      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(notification.body) },
+    },
   );
 }
 
