@@ -46,6 +46,12 @@ it('opens an empty file after deleting it directly after an asynchronous call', 
   expect(() => database.query(SELECT_NAMES)).toThrow('no such table');
 });
 
+it('keeps temporary data in memory', () => {
+  const MEMORY_TEMP_STORE = 2;
+
+  expect(database.query({ sql: 'PRAGMA temp_store' })).toEqual([{ temp_store: MEMORY_TEMP_STORE }]);
+});
+
 it('opens a file that the previous JavaScript bundle left open', () => {
   NitroSQLite.native.open('reloaded.sqlite');
 

@@ -23,6 +23,8 @@ function openConnection(name: string): NitroSQLiteConnection {
 
 export function openNitroDatabase(fileName: string): SqlDatabase {
   const connection = openConnection(fileName);
+  // Android 12 and earlier give SQLite no temporary directory, so a large statement would fail.
+  connection.execute('PRAGMA temp_store = MEMORY');
 
   return {
     query: <Row extends SqlRow>({ sql, parameters }: SqlStatement) =>
