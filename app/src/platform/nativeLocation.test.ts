@@ -15,10 +15,10 @@ function mockPrompt(status: string) {
   });
 }
 
-function emitPosition({ ageMs }: { ageMs: number }) {
+function emitPosition({ ageMs, accuracy = 12 }: { ageMs: number; accuracy?: number }) {
   const timestamp = (NOW_MS - ageMs) / Platform.select({ ios: 1000, default: 1 });
   const [onUpdate] = locationModule.onUpdate.mock.lastCall;
-  onUpdate({ coords: { latitude: 50.84, longitude: 4.35, accuracy: 12 }, timestamp });
+  onUpdate({ coords: { latitude: 50.84, longitude: 4.35, accuracy }, timestamp });
 }
 
 it('reports the permission as undetermined before the first prompt', async () => {
@@ -75,6 +75,18 @@ describe('while watching', () => {
 
     expect(listener).not.toHaveBeenCalled();
   });
+
+  it.each([
+    { accuracy: 12, expectedCallCount: 0 },
+    { accuracy: 2000, expectedCallCount: 1 },
+  ])(
+    'reports a position of 10 minutes ago only if it is approximate: $accuracy m',
+    ({ accuracy, expectedCallCount }) => {
+      emitPosition({ ageMs: 600_000, accuracy });
+
+      expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+    },
+  );
 
   it('stops the native updates when the watch ends', () => {
     stopWatching();

@@ -2,12 +2,14 @@ import { LocationManager, type GeolocationPosition } from '@maplibre/maplibre-re
 import type { Clock } from '@transit/core';
 import { Platform } from 'react-native';
 import { check, PERMISSIONS, request, requestMultiple } from 'react-native-permissions';
-import type { LocationService } from '../services/location';
+import { isApproximatePosition, type LocationService } from '../services/location';
 import type { PermissionService } from '../services/permission';
 import { createPermissionService } from './nativePermission';
 
 const MIN_DISPLACEMENT_METERS = 10;
-const MAX_POSITION_AGE_MS = 120_000;
+const MAX_PRECISE_POSITION_AGE_MS = 120_000;
+/** Both systems compute an approximate position only a few times an hour. */
+const MAX_APPROXIMATE_POSITION_AGE_MS = 1_200_000;
 /** MapLibre gives a position's timestamp in seconds on iOS and in milliseconds on Android. */
 const TIMESTAMP_UNIT_MS = Platform.OS === 'ios' ? 1000 : 1;
 
@@ -31,9 +33,12 @@ export function createNativeLocation(clock: Clock): LocationService {
     ...createLocationPermission(),
     watchPosition(listener) {
       function handleUpdate({ coords, timestamp }: GeolocationPosition): void {
+        const position = { lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy };
+        const maxAgeMs = isApproximatePosition(position)
+          ? MAX_APPROXIMATE_POSITION_AGE_MS
+          : MAX_PRECISE_POSITION_AGE_MS;
         // The library and iOS both begin with their last known position, however old.
-        if (clock.getEpochMs() - timestamp * TIMESTAMP_UNIT_MS > MAX_POSITION_AGE_MS) return;
-        listener({ lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy });
+        if (clock.getEpochMs() - timestamp * TIMESTAMP_UNIT_MS <= maxAgeMs) listener(position);
       }
 
       LocationManager.setMinDisplacement(MIN_DISPLACEMENT_METERS);

@@ -1,8 +1,15 @@
 import type { Coordinate } from '@transit/core';
 import type { PermissionService } from './permission';
 
+/** Both systems blur an approximate position by a kilometre or more. */
+const MIN_APPROXIMATE_ACCURACY_METERS = 500;
+
 export interface Position extends Coordinate {
   accuracyMeters: number;
+}
+
+export function isApproximatePosition({ accuracyMeters }: Position): boolean {
+  return accuracyMeters >= MIN_APPROXIMATE_ACCURACY_METERS;
 }
 
 export interface LocationService extends PermissionService {

@@ -1,10 +1,7 @@
 import { useStore } from '@nanostores/react';
-import type { Position } from './location';
+import { isApproximatePosition, type Position } from './location';
 import type { PermissionStatus } from './permission';
 import { useLocationTracker } from './servicesContext';
-
-/** Both systems blur an approximate position by a kilometre or more. */
-const MIN_APPROXIMATE_ACCURACY_METERS = 500;
 
 export interface LocationState {
   permission: PermissionStatus;
@@ -17,6 +14,6 @@ export function useLocation(): LocationState {
   const tracker = useLocationTracker();
   const permission = useStore(tracker.permission);
   const position = useStore(tracker.position);
-  const isApproximate = position !== null && position.accuracyMeters >= MIN_APPROXIMATE_ACCURACY_METERS;
+  const isApproximate = position !== null && isApproximatePosition(position);
   return { permission, position, isApproximate, locate: tracker.locate };
 }
