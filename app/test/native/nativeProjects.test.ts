@@ -77,6 +77,13 @@ it.each([
   expect(findMissingPaths(baseDirectory, getMatches(readAppFile(filePath), pattern))).toEqual([]);
 });
 
+it.each([
+  [`${ANDROID_SOURCE_DIRECTORY}/java/be/publictransport/app/MainActivity.kt`, /ComponentName.* = "(.+)"/g],
+  [`ios/${appName}/SceneDelegate.swift`, /withModuleName: "(.+)"/g],
+])('starts the component that index.js registers in %s', (filePath, pattern) => {
+  expect(getMatches(readAppFile(filePath), pattern)).toEqual([appName]);
+});
+
 it('finds every file of the Xcode project', () => {
   const project = xcode
     .project(path.join(APP_DIRECTORY, `ios/${appName}.xcodeproj/project.pbxproj`))

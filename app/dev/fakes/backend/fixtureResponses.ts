@@ -98,7 +98,7 @@ export class FixtureResponses {
     return { ...this.sharedFields, vehicles };
   }
 
-  getAlerts({ lang, operatorId, bbox, stopIds }: Api.AlertsQuery): Api.AlertsResponse {
+  getAlerts({ lang, operatorId, bbox, stopIds, cursor }: Api.AlertsQuery): Api.AlertsResponse {
     const matchingStopIds = this.stops
       .filter(
         (stop) =>
@@ -119,7 +119,10 @@ export class FixtureResponses {
         header: keepBestLanguage(alert.header, lang),
         description: keepBestLanguage(alert.description, lang),
       }));
-    return { ...this.sharedFields, alerts, nextCursor: null };
+    const startIndex = Number(cursor ?? 0);
+    const endIndex = startIndex + this.data.alertPageSize;
+    const nextCursor = endIndex < alerts.length ? String(endIndex) : null;
+    return { ...this.sharedFields, alerts: alerts.slice(startIndex, endIndex), nextCursor };
   }
 
   getPlan({ from, to, cursor, lastConnections, lang }: Api.PlanQuery): Api.PlanResponse | undefined {
