@@ -16,7 +16,9 @@ function createRootIn(parent: HTMLElement, className: string): Root {
 
 /** react-native-web always reports a font scale of 1, and ignores `maxFontSizeMultiplier`. */
 function emulateFontScale(fontScale: number): void {
-  Object.assign(Dimensions.get('window'), { fontScale });
+  const setFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
   document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
 }
 

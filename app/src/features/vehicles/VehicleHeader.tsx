@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../storage/storageHooks';
-import { Badge, LineBadge, Row, SheetHeader, SPACING, Text, WheelchairBadge } from '../../ui';
+import { Badge, LineBadge, Row, SheetHeader, SPACING, Text, useIsLargeText, WheelchairBadge } from '../../ui';
 
 const POSITION_BADGES = {
   reported: { icon: CircleDot, tone: 'positive' },
@@ -34,10 +34,13 @@ export function VehicleHeader({
   const trainNumber = route.mode === 'rail' ? trip.tripShortName : null;
   const vehicleName = [t(`general.modes.${route.mode}`), trainNumber].filter(Boolean).join(' ');
   const source = positionSource ?? 'none';
+  const isLargeText = useIsLargeText();
+  const badge = <LineBadge route={route} />;
   return (
     <>
-      <SheetHeader title={headsign} leading={<LineBadge route={route} />} onBack={onBack} onClose={onClose} />
+      <SheetHeader title={headsign} leading={!isLargeText && badge} onBack={onBack} onClose={onClose} />
       <Row isWrapping style={styles.details}>
+        {isLargeText && badge}
         <Text
           variant="detail"
           color="secondary"

@@ -13,6 +13,7 @@ import {
   SheetScrollView,
   SPACING,
   StateView,
+  useIsLargeText,
 } from '../../ui';
 import type { SheetLayout } from '../map';
 import { TripNotices } from './TripNotices';
@@ -71,6 +72,7 @@ export function VehicleSheet({
   ...listProps
 }: VehicleSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { status, refresh } = tripQuery;
   const response = status === 'notFound' ? undefined : tripQuery.data;
   const route = response?.routes.find(({ id }) => id === response.trip.routeId);
@@ -85,7 +87,7 @@ export function VehicleSheet({
     <Sheet
       {...layout.sheetProps}
       snapPoints={hasStateView ? STATE_SNAP_POINTS : SNAP_POINTS}
-      index={1}
+      index={isLargeText ? 2 : 1}
       onBack={onBack ?? onClose}
       footer={(phase === 'notStarted' || phase === 'running') && footer}
     >

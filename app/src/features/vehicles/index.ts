@@ -1,1 +1,2 @@
+export { TripRowLayout } from './TripRowLayout';
 export { VehicleSheet } from './VehicleSheet';

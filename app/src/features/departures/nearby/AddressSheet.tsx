@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { PlaceEndpoint } from '../../../storage/records';
 import { Button, Row, SPACING } from '../../../ui';
 import type { SheetLayout } from '../../map';
-import type { PlanHandler } from '../stop/StopHeader';
+import type { PlanHandler } from '../stop/StopDetails';
 import { NearbySheet } from './NearbySheet';
 import type { NearbyStopHandlers } from './NearbyStop';
 

@@ -1,6 +1,6 @@
 import { MINUTE_SEC } from '@transit/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDepartures } from '../../../api/hooks/useDepartures';
@@ -20,6 +20,7 @@ const DEPARTURE_WINDOW_SEC = 90 * MINUTE_SEC;
 export interface DepartureListProps {
   stopId: string;
   filter: DepartureFilter | null;
+  header: ReactNode;
   onFilterChange: (filter: DepartureFilter | null) => void;
   /** Must keep its identity between renders. */
   onDeparturePress: (item: DepartureItem) => void;
@@ -29,6 +30,7 @@ export interface DepartureListProps {
 export function DepartureList({
   stopId,
   filter,
+  header,
   onFilterChange,
   onDeparturePress,
   onPlanFromStop,
@@ -54,6 +56,7 @@ export function DepartureList({
       ItemSeparatorComponent={DepartureDivider}
       ListHeaderComponent={
         <>
+          {header}
           <StopNotices
             query={query}
             items={items}

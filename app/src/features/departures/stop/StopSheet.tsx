@@ -3,14 +3,17 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../../api/queryState';
-import { Sheet, SheetHeader, SheetScrollView, StateView } from '../../../ui';
+import { useLanguage } from '../../../storage/storageHooks';
+import { Sheet, SheetHeader, SheetScrollView, StateView, Text, useIsLargeText } from '../../../ui';
 import type { SheetLayout } from '../../map';
 import { DepartureList, type DepartureListProps } from './DepartureList';
-import { StopHeader, type PlanHandler } from './StopHeader';
+import { FavouriteButton } from './FavouriteButton';
+import { StopDetails, type PlanHandler } from './StopDetails';
+import { getStopTitle } from './stopTitle';
 
 const SNAP_POINTS = ['30%', '72%', '100%'];
 
-interface StopSheetProps extends Omit<DepartureListProps, 'onPlanFromStop'> {
+interface StopSheetProps extends Omit<DepartureListProps, 'header' | 'onPlanFromStop'> {
   stopQuery: QueryState<StopResponse>;
   layout: SheetLayout;
   onPlan: PlanHandler;
@@ -18,6 +21,7 @@ interface StopSheetProps extends Omit<DepartureListProps, 'onPlanFromStop'> {
   onClose: () => void;
 }
 
+/** With large text the sheet opens fully, and the details scroll away with the list. */
 export function StopSheet({
   stopQuery,
   layout,
@@ -27,14 +31,22 @@ export function StopSheet({
   ...listProps
 }: StopSheetProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const stop = stopQuery.data?.stop;
+  const names = stop && getStopTitle(stop, language);
+  const details = stop && <StopDetails stop={stop} onPlan={onPlan} />;
+
   return (
-    <Sheet {...layout.sheetProps} snapPoints={SNAP_POINTS} index={1} onBack={onClose}>
-      {stop ? (
-        <StopHeader stop={stop} filter={listProps.filter} onPlan={onPlan} onClose={onClose} />
-      ) : (
-        <SheetHeader title={t('departures.title')} onClose={onClose} />
-      )}
+    <Sheet {...layout.sheetProps} snapPoints={SNAP_POINTS} index={isLargeText ? 2 : 1} onBack={onClose}>
+      <SheetHeader
+        title={names?.title ?? t('departures.title')}
+        actions={stop && <FavouriteButton stop={stop} filter={listProps.filter} />}
+        onClose={onClose}
+      >
+        {names?.subtitle !== undefined && <Text color="secondary">{names.subtitle}</Text>}
+      </SheetHeader>
+      {!isLargeText && details}
       {stopQuery.status === 'notFound' ? (
         <SheetScrollView>
           <StateView
@@ -48,6 +60,7 @@ export function StopSheet({
         <DepartureList
           key={listProps.stopId}
           {...listProps}
+          header={isLargeText && details}
           onPlanFromStop={() => stop && onPlan({ origin: { type: 'stop', stop } })}
         />
       )}
