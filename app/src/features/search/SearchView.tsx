@@ -17,9 +17,11 @@ import {
   StateView,
   TextButton,
 } from '../../ui';
+import { EmptySearch } from './EmptySearch';
 import { SearchField } from './SearchField';
 import { SearchResultRow } from './SearchResultRow';
 import { buildResultSections, buildSuggestionSections, filterSections } from './searchSections';
+import { StopsOnlyBanner } from './StopsOnlyBanner';
 
 export type SearchPurpose = 'map' | 'origin' | 'destination' | 'favourite';
 
