@@ -142,6 +142,7 @@ describe('an empty plan', () => {
     ['same_origin_and_destination', { from: 'A', to: 'A~group' }],
     ['same_origin_and_destination', { from: '50.85,4.001', to: '50.85,4.001' }],
     ['outside_timetable', { from: 'A', to: 'C', time: '2026-08-01 10:00' }],
+    ['outside_timetable', { from: 'A', to: '50.86,4', time: '2026-08-01 10:00' }],
     ['no_stop_near_origin', { from: '50.5,4', to: 'C' }],
     ['no_stop_near_destination', { from: 'A', to: '50.5,4' }],
     ['no_route', { from: 'C', to: 'A' }],

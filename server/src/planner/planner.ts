@@ -3,9 +3,11 @@ import type { QueryContext } from '../realtime/queryContext';
 import { UnknownIdError } from '../timetable/queryErrors';
 import { decodeCursor } from './itineraries/cursor';
 import { decodeItineraryId, type ItineraryReference } from './itineraries/itineraryId';
-import type { PlanRequest, PlanResult } from './itineraries/planItineraries';
-import { getLocation, type JourneyRequest } from './journeys/journeyContext';
+import type { PlanResult } from './itineraries/planItineraries';
+import { getLocation } from './journeys/endpoint';
+import type { JourneyRequest } from './journeys/journeyContext';
 import { createResponseParts } from './responseParts';
+import type { PlanRequest } from './search/createPlan';
 
 /** Runs the searches, on the calling thread or on others. */
 export interface PlannerExecutor {

@@ -2,9 +2,10 @@
 import { workerData } from 'piscina';
 import { findItinerary } from './itineraries/findItinerary';
 import type { ItineraryReference } from './itineraries/itineraryId';
-import { planItineraries, type PlanRequest } from './itineraries/planItineraries';
+import { planItineraries } from './itineraries/planItineraries';
 import { createPlannerResources, type PlannerData } from './journeys/plannerResources';
 import { SCHEDULED_STATE } from './network/layerCache';
+import type { PlanRequest } from './search/createPlan';
 import type { WorkerReply, WorkerTask } from './workerTask';
 
 export type PlannerInput = { request: PlanRequest } | { reference: ItineraryReference };

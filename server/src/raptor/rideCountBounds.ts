@@ -16,6 +16,7 @@ export class RideCountBounds {
   private readonly lastProgressByLevel: Int16Array[][] = [];
   /** Stop index → 1 once the transfers that lead to it have been followed. */
   private readonly visitedStopFlags: Uint8Array;
+  private lastLevelStopCount = 0;
 
   constructor(private readonly query: DirectedQuery) {
     const stopCount = query.transfers.starts.length - 1;
@@ -27,9 +28,13 @@ export class RideCountBounds {
     this.addLevel(stopIndexes);
   }
 
-  /** Each level costs several times more than the one before. */
-  extendToLevel(maxLevel: number): void {
-    for (let level = this.lastProgressByLevel.length; level <= maxLevel; level++) {
+  /** Adds levels for as long as the last is smaller than the round to come, as in a bidirectional search. */
+  extendForRound(remainingRideCount: number, readyStopCount: number): void {
+    while (
+      this.lastProgressByLevel.length <= remainingRideCount &&
+      this.lastLevelStopCount < readyStopCount
+    ) {
+      const level = this.lastProgressByLevel.length;
       const stopIndexes: number[] = [];
       this.query.layers.forEach((layer, layerIndex) => {
         const lastProgress = this.lastProgressByLevel[level - 1][layerIndex];
@@ -58,6 +63,7 @@ export class RideCountBounds {
       return lastProgress;
     });
     this.lastProgressByLevel.push(level);
+    this.lastLevelStopCount = stopIndexes.length;
   }
 
   /** Returns the unvisited stops that a partition serves before its `lastProgress`. */

@@ -30,11 +30,6 @@ export class RoundSearch {
     this.queues = query.layers.map((layer) => new PartitionQueue(layer.partitionCount));
   }
 
-  /** Makes later searches faster without changing their results. The first rounds are small without bounds. */
-  boundLastRounds(roundCount: number): void {
-    this.bounds.extendToLevel(roundCount - 1);
-  }
-
   /** Overwrites `labels`. The results have ascending ride counts and descending times. */
   findTargetArrivals(labels: Labels, limits: SearchLimits): TargetArrival[] {
     this.endSec = limits.endSec;
@@ -64,6 +59,7 @@ export class RoundSearch {
   }
 
   private rideFromReadyStops(labels: Labels, readyStart: number): void {
+    this.bounds.extendForRound(this.remainingRideCount, labels.readyStopCount - readyStart);
     labels.startRound();
     this.query.layers.forEach((layer, layerIndex) => {
       const lastProgress = this.bounds.findLastProgress(this.remainingRideCount, layerIndex);

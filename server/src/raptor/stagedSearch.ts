@@ -5,13 +5,14 @@ import { RoundSearch, type TargetArrival } from './roundSearch';
 import { createLimits, reverseSpan, type SearchSpan } from './searchLimits';
 
 // These values affect only speed.
-const FIRST_STAGE_RIDE_COUNT = 2;
+const FIRST_STAGE_RIDE_COUNT = 3;
 /** A path with fewer rides that takes longer than `MAX_GOOD_DURATION_SEC` is probably far from the best. */
 const TYPICAL_RIDE_COUNT = 4;
 const MAX_GOOD_DURATION_SEC = 4 * 3600;
 const MAX_FIRST_OPPOSITE_DURATION_SEC = 3600;
 const OPPOSITE_GROWTH_FACTOR = 1.35;
-const OPPOSITE_LABEL_COUNT_PER_SEC = 0.05;
+/** Applies from `MAX_GOOD_DURATION_SEC`. Below it the count shrinks with the area that the time can cover. */
+const MAX_OPPOSITE_LABEL_COUNT = 400;
 
 export interface SearchLabels {
   main: Labels;
@@ -51,7 +52,6 @@ export class StagedSearch {
 
   /** Lowers `stage.endSec` to just before each arrival. */
   private *runStage(stage: SearchSpan, oppositeLabels?: Labels): Generator<TargetArrival> {
-    if (!oppositeLabels) this.main.boundLastRounds(Math.ceil(stage.maxRideCount / 2));
     const limits = createLimits(stage, this.query.minSlackSec, oppositeLabels);
     for (const arrival of this.main.findTargetArrivals(this.labels.main, limits)) {
       stage.endSec = arrival.endSec - 1;
@@ -64,7 +64,7 @@ export class StagedSearch {
     const labels = this.labels.opposite;
     const limits = createLimits(reverseSpan(span), this.query.minSlackSec);
     const spanSec = span.endSec - span.startSec;
-    const maxLabelCount = Math.min(spanSec, MAX_GOOD_DURATION_SEC) * OPPOSITE_LABEL_COUNT_PER_SEC;
+    const maxLabelCount = MAX_OPPOSITE_LABEL_COUNT * Math.min(spanSec / MAX_GOOD_DURATION_SEC, 1) ** 2;
     let durationSec = Math.min(spanSec / 2, MAX_FIRST_OPPOSITE_DURATION_SEC);
     do {
       limits.endSec = limits.startSec + Math.floor(durationSec);

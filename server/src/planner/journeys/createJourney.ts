@@ -10,7 +10,8 @@ import {
   type Ride,
   type Transfer,
 } from './journey';
-import type { Endpoint, JourneyContext } from './journeyContext';
+import type { Endpoint } from './endpoint';
+import type { JourneyContext } from './journeyContext';
 
 /** A platform change or a new timetable can move a planned stop out of reach; that walk is estimated. */
 function getEndpointWalk(context: JourneyContext, endpoint: Endpoint, stopTime: LiveStopTime): EndpointWalk {

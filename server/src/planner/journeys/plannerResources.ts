@@ -8,7 +8,7 @@ import { LayerCache } from '../network/layerCache';
 import type { RoutingData } from '../network/routingData';
 import { TransferTable } from '../network/transferTable';
 
-/** The limit of an ordinary search. Each further ride nearly doubles the cost of a national search. */
+/** The limit of an ordinary search. More rides rarely improve a journey, and make every search larger. */
 export const DEFAULT_MAX_RIDE_COUNT = 6;
 /** The limit when an ordinary search finds nothing. */
 export const MAX_RIDE_COUNT = 10;

@@ -20,6 +20,12 @@ function joinStopTimes(trips: readonly LiveTrip[]): LiveStopTime[] {
   );
 }
 
+/** Packs a stop and its two flags into one integer, so that trips of one pattern give equal lists. */
+function getCallKey(timetable: Timetable, stopTime: LiveStopTime): number {
+  const stopIndex = getRoutingStopIndex(timetable, stopTime);
+  return (stopIndex << 2) | (Number(canBoardAt(stopTime)) << 1) | Number(canAlightAt(stopTime));
+}
+
 class TripSetBuilder {
   readonly tripsByPattern: number[][] = [];
   private readonly patternKeys = new DistinctLists();
@@ -40,11 +46,7 @@ class TripSetBuilder {
 
   addTrip(modeMask: number, stopTimes: readonly LiveStopTime[]): void {
     const patternKey = [modeMask];
-    for (const stopTime of stopTimes) {
-      patternKey.push(
-        stopTime.stopIndex * 4 + Number(canBoardAt(stopTime)) * 2 + Number(canAlightAt(stopTime)),
-      );
-    }
+    for (const stopTime of stopTimes) patternKey.push(getCallKey(this.timetable, stopTime));
     const pattern = this.patternKeys.add(patternKey);
     if (pattern === this.modeMasks.length) this.addPattern(modeMask, stopTimes);
     if (stopTimes.some(isServed)) this.tripsByPattern[pattern].push(this.startTimesSec.length);

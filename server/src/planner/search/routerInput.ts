@@ -3,7 +3,8 @@ import type { PathRide, RouterQuery, StopWalk } from '../../raptor/query';
 import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import { getModeMask } from '../../timetable/stopTable';
 import type { Ride } from '../journeys/journey';
-import type { Endpoint, JourneyContext } from '../journeys/journeyContext';
+import type { Endpoint } from '../journeys/endpoint';
+import type { JourneyContext } from '../journeys/journeyContext';
 import { excludeLaterTrips, type TripLayer } from '../network/tripLayer';
 
 /** A longer walk at either end must gain this fraction of its extra duration to be preferred. */

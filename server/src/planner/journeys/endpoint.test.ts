@@ -60,6 +60,21 @@ describe('an origin or a destination', () => {
     expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual(['T1 A 10:00 C 10:14']);
   });
 
+  it('reaches both sides of a road when only one is within walking range', async () => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      B1     C      B2     X
+        T1    10:00  10:10  10:20  -      -
+        T2    -      -      10:25  10:35  -
+        T3    06:00  -      -      -      06:30
+        stop  X      50.9,4.3
+        stop  B1     X+460m station=B
+        stop  B2     X+440m station=B`,
+    });
+
+    expect(await planner.describePlan({ from: 'A', to: 'X' })).toEqual(['T1 A 10:00 B1 10:10, walk 621 m']);
+  });
+
   it('at a stop without the chosen modes reaches one that has them', async () => {
     const planner = createTestPlanner({
       timetable: `
