@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { createApi, type Api } from './api/createApi';
 import { startOfflineSync } from './api/offlineSync';
 import { connectQueryClient } from './api/queryClient';
+import { RideController } from './features/ride/control/rideController';
 import { createI18n } from './i18n/createI18n';
 import type { AppServices } from './services/appServices';
 import { LocationTracker } from './services/locationTracker';
@@ -14,6 +15,7 @@ export interface AppRuntime {
   api: Api;
   i18n: I18n;
   locationTracker: LocationTracker;
+  rideController: RideController;
   /** Stops every timer, request and subscription. */
   dispose: () => void;
 }
@@ -23,6 +25,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const api = createApi(services, storage);
   const i18n = createI18n(storage.language.get());
   const locationTracker = new LocationTracker(services.location);
+  const rideController = new RideController(services, storage, api, i18n);
 
   const stopFunctions = [
     connectQueryClient(api.queryClient, services),
@@ -30,8 +33,9 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     api.ticker.start(services.isInForeground),
     locationTracker.start(services.isInForeground),
     startOfflineSync(api, storage),
+    rideController.start(),
   ];
   const dispose = (): void => stopFunctions.reverse().forEach((stop) => stop());
 
-  return { services, storage, api, i18n, locationTracker, dispose };
+  return { services, storage, api, i18n, locationTracker, rideController, dispose };
 }

@@ -1,18 +1,12 @@
 import { STOPS } from '../fixtures/stops';
 import type { TripFixture } from '../fixtures/tripBuilders';
+import { skipStops } from '../fixtures/tripChanges';
 import { TRIPS } from '../fixtures/trips';
 import { failNextRefresh, getMapRoute } from './mapSetup';
 import type { RootRoute, Scenario } from './scenario';
 
 function getVehicleRoute({ trip }: TripFixture): RootRoute {
   return getMapRoute({ type: 'vehicle', tripId: trip.id, serviceDate: trip.serviceDate });
-}
-
-function skipStops(fixture: TripFixture, stopSequences: number[]): TripFixture {
-  const stopTimes = fixture.stopTimes.map((stopTime) =>
-    stopSequences.includes(stopTime.stopSequence) ? { ...stopTime, status: 'skipped' as const } : stopTime,
-  );
-  return { ...fixture, stopTimes };
 }
 
 const route = getVehicleRoute(TRIPS.tram92);

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ErrorBoundary } from '../ui';
+import { RideAccessory } from './RideAccessory';
 import type { PlanStackParamList, RootStackParamList, TabParamList } from './routes/paramLists';
 import { DataSourcesScreen } from './screens/DataSourcesScreen';
 import { DisruptionsScreen } from './screens/DisruptionsScreen';
@@ -25,7 +26,7 @@ function renderScreenLayout({ children }: { children: ReactNode }): ReactElement
 }
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  return <TabBar {...props} accessory={<RideAccessory state={props.state} />} />;
 }
 
 function PlanNavigator(): ReactElement {

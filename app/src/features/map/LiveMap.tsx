@@ -1,6 +1,6 @@
 import { BELGIUM_BOUNDS, type Coordinate, type Stop } from '@transit/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AreaRequest } from '../../api/client/apiClient';
@@ -38,6 +38,8 @@ interface LiveMapProps extends Pick<TransitMapProps, 'focus' | 'onViewportChange
   overlays: MapOverlays;
   /** False while a selection's sheet needs the room. */
   hasControls: boolean;
+  /** Offers a button that returns the camera to `focus` after the rider has panned. */
+  canRecenter: boolean;
   onLocate: () => void;
   onSearch: () => void;
   onOpenSettings: () => void;
@@ -48,13 +50,16 @@ export function LiveMap({
   viewport,
   layout,
   overlays,
+  focus,
   hasControls,
+  canRecenter,
   onLocate,
   onSearch,
   onOpenSettings,
   ...mapProps
 }: LiveMapProps): ReactElement {
   const { t } = useTranslation();
+  const [recenterCount, setRecenterCount] = useState(0);
   const bounds = viewport && findLoadingBounds(viewport);
   const vehiclesQuery = useVehicles(viewport && (bounds ? { bounds } : COUNTRY_TRAINS));
   const { data, status } = vehiclesQuery;
@@ -72,14 +77,14 @@ export function LiveMap({
 
   const bottomBar = (
     <Row style={styles.bottomBar}>
-      {isNothingRunning && <NoVehiclesNote isCountryView={bounds === null} />}
-      {!isNothingRunning && isLive && isOverview(viewport) && <VehicleLegend />}
+      {hasControls && isNothingRunning && <NoVehiclesNote isCountryView={bounds === null} />}
+      {hasControls && !isNothingRunning && isLive && isOverview(viewport) && <VehicleLegend />}
       <IconButton
         variant="floating"
         icon={LocateFixed}
         color="action"
-        label={t('map.locate')}
-        onPress={onLocate}
+        label={t(canRecenter ? 'ride.recenter' : 'map.locate')}
+        onPress={canRecenter ? () => setRecenterCount(recenterCount + 1) : onLocate}
         style={styles.locateButton}
       />
     </Row>
@@ -88,6 +93,7 @@ export function LiveMap({
   return (
     <TransitMap
       {...mapProps}
+      focus={focus && { ...focus, key: `${focus.key} ${recenterCount}` }}
       bottomInset={layout.height}
       sheetPosition={layout.sheetProps.animatedPosition}
       topBar={hasControls && <SearchBar onSearch={onSearch} onOpenSettings={onOpenSettings} />}
@@ -96,7 +102,7 @@ export function LiveMap({
           <LiveStatusBanner query={vehiclesQuery} />
         )
       }
-      bottomBar={hasControls && bottomBar}
+      bottomBar={(hasControls || canRecenter) && bottomBar}
     >
       <StopsOverlay bounds={bounds} selectedStopId={overlays.selectedStopId} isFaded={isFaded} />
       <PositionOverlay />

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ItineraryView } from '../../features/planner';
+import { FollowJourneyButton } from '../../features/ride';
 import type { PlanStackParamList } from '../routes/paramLists';
 import { useAppNavigation } from '../routes/useAppNavigation';
 
@@ -17,6 +18,13 @@ export function ItineraryScreen({
       onClose={() => navigation.goBack()}
       onPlanAgain={() => updatePlanner(journey)}
       onShowVehicle={({ tripId, serviceDate }) => showOnMap({ type: 'vehicle', tripId, serviceDate })}
+      renderFooter={(response) => (
+        <FollowJourneyButton
+          response={response}
+          destination={journey.destination}
+          onShowRide={() => showOnMap({ type: 'ride' })}
+        />
+      )}
     />
   );
 }

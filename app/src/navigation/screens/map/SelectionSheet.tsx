@@ -1,6 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
+import { AlertSheet } from '../../../features/alerts';
 import { AddressSheet, StopSheet, type DepartureItem } from '../../../features/departures';
 import type { SheetLayout } from '../../../features/map';
+import { FollowRideButton, RideSheet } from '../../../features/ride';
 import { VehicleSheet } from '../../../features/vehicles';
 import type { MapSelection } from '../../routes/paramLists';
 import { useAppNavigation } from '../../routes/useAppNavigation';
@@ -44,25 +46,50 @@ export function SelectionSheet({
   data,
   layout,
 }: SheetProps & { selection: MapSelection }): ReactElement | null {
-  const { planJourney } = useAppNavigation();
+  const { openTab, planJourney } = useAppNavigation();
   const { clearSelection, select, selectDeparture, selectStop } = useSelectionActions();
+
+  function returnToAlerts(): void {
+    clearSelection();
+    openTab({ screen: 'Disruptions' });
+  }
 
   switch (selection.type) {
     case 'stop':
       return <SelectedStopSheet stopId={selection.stopId} data={data} layout={layout} />;
     case 'vehicle': {
       const { previous, riderStopSequence } = selection;
+      const footer = data.tripQuery.data && (
+        <FollowRideButton
+          response={data.tripQuery.data}
+          boardStopSequence={riderStopSequence}
+          onShowRide={() => select({ type: 'ride' })}
+        />
+      );
       return (
         <VehicleSheet
           tripQuery={data.tripQuery}
           riderStopSequence={riderStopSequence}
           layout={layout}
+          footer={footer}
           onStopPress={selectStop}
           onBack={previous && (() => select(previous))}
           onClose={clearSelection}
         />
       );
     }
+    case 'ride':
+      return <RideSheet layout={layout} onPlan={planJourney} onClose={clearSelection} />;
+    case 'alert':
+      return (
+        <AlertSheet
+          data={selection}
+          layout={layout}
+          onStopPress={selectStop}
+          onBack={returnToAlerts}
+          onClose={clearSelection}
+        />
+      );
     case 'place':
       return (
         <AddressSheet
@@ -74,7 +101,5 @@ export function SelectionSheet({
           onClose={clearSelection}
         />
       );
-    default:
-      return null;
   }
 }

@@ -3,6 +3,7 @@ import { useStop } from '../../../api/hooks/useStop';
 import { useTrip } from '../../../api/hooks/useTrip';
 import type { QueryState } from '../../../api/queryState';
 import { getTripFocus, type MapFocus, type MapOverlays } from '../../../features/map';
+import { getRideMapContent, useRideSnapshot, type RideMapContent } from '../../../features/ride';
 import type { DepartureFilter } from '../../../storage/records';
 import { useFavourites } from '../../../storage/storageHooks';
 import type { MapSelection } from '../../routes/paramLists';
@@ -12,6 +13,7 @@ export interface SelectionData {
   stopQuery: QueryState<StopResponse>;
   filter: DepartureFilter | null;
   tripQuery: QueryState<TripResponse>;
+  ride: RideMapContent | null;
 }
 
 interface MapContent {
@@ -27,7 +29,8 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
   const favourite = useFavourites().find(({ stop }) => stop.id === stopQuery.data?.stop.id);
   const filter = stopSelection?.filter === undefined ? (favourite?.filter ?? null) : stopSelection.filter;
   const tripQuery = useTrip(selection?.type === 'vehicle' ? selection : null);
-  return { stopQuery, filter, tripQuery };
+  const rideSnapshot = useRideSnapshot();
+  return { stopQuery, filter, tripQuery, ride: rideSnapshot && getRideMapContent(rideSnapshot) };
 }
 
 function getStopContent({ stop, members }: StopResponse, filter: DepartureFilter | null): MapContent {
@@ -44,13 +47,15 @@ function getTripContent(trip: TripResponse, riderStopSequence: number | undefine
 
 export function getMapContent(
   selection: MapSelection | undefined,
-  { stopQuery, filter, tripQuery }: SelectionData,
+  { stopQuery, filter, tripQuery, ride }: SelectionData,
 ): MapContent {
   switch (selection?.type) {
     case 'stop':
       return stopQuery.data ? getStopContent(stopQuery.data, filter) : NO_CONTENT;
     case 'vehicle':
       return tripQuery.data ? getTripContent(tripQuery.data, selection.riderStopSequence) : NO_CONTENT;
+    case 'ride':
+      return ride ? getTripContent(ride.trip, ride.riderStopSequence) : NO_CONTENT;
     case 'place':
       return {
         focus: { key: selection.place.name, coordinates: [selection.place] },

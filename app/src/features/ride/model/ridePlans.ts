@@ -1,0 +1,110 @@
+import {
+  parseIsoTime,
+  type ItineraryResponse,
+  type StopTime,
+  type TransitLeg,
+  type TripResponse,
+} from '@transit/core';
+import type { JourneyEndpoint } from '../../../storage/records';
+import { getDepartureSec } from './legStops';
+import type { RideLeg, RidePlan } from './ride';
+
+function createLeg(response: TripResponse, boardStopSequence: number, alightStopSequence: number): RideLeg {
+  const respondedAtSec = parseIsoTime(response.serverTime);
+  const timestampSec = response.realtimeTimestamp;
+  return {
+    response,
+    respondedAtSec,
+    feedUpdate: timestampSec === null ? null : { timestampSec, receivedAtSec: respondedAtSec },
+    boardStopSequence,
+    alightStopSequence,
+    isInSeatTransfer: false,
+  };
+}
+
+/** Returns a leg to the terminus. Without `boardStopSequence` the rider is taken to be aboard already. */
+export function createVehicleLeg(response: TripResponse, boardStopSequence?: number): RideLeg {
+  const stopSequences = response.stopTimes.map(({ stopSequence }) => stopSequence);
+  return createLeg(
+    response,
+    boardStopSequence ?? response.lastDepartedStopSequence ?? Math.min(...stopSequences),
+    Math.max(...stopSequences),
+  );
+}
+
+export function createVehiclePlan(leg: RideLeg, alightStopSequence: number): RidePlan {
+  return { legs: [{ ...leg, alightStopSequence }], itineraryResponse: null, destination: null };
+}
+
+function listStopTimes(leg: TransitLeg): StopTime[] {
+  function createStopTime(scheduledTime: string, delaySec: number | null, end: 'from' | 'to'): StopTime {
+    return {
+      stopId: leg[`${end}StopId`],
+      stopSequence: leg[`${end}StopSequence`],
+      scheduledArrival: scheduledTime,
+      scheduledDeparture: scheduledTime,
+      arrivalDelaySec: delaySec,
+      departureDelaySec: delaySec,
+      // An itinerary does not say which end of a leg is skipped. The trip's own response does.
+      status: leg.status === 'skipped' ? 'live' : leg.status,
+      platformCode: leg[`${end}PlatformCode`],
+      scheduledPlatformCode: end === 'from' ? leg.scheduledFromPlatformCode : leg.scheduledToPlatformCode,
+      canBoard: true,
+      canAlight: true,
+    };
+  }
+
+  return [
+    createStopTime(leg.scheduledDepart, leg.departureDelaySec, 'from'),
+    ...(leg.intermediateStopTimes ?? []),
+    createStopTime(leg.scheduledArrive, leg.arrivalDelaySec, 'to'),
+  ];
+}
+
+/** Lets a leg be shown and its notification be scheduled before its own trip has been requested. */
+function convertToTripResponse(itineraryResponse: ItineraryResponse, leg: TransitLeg): TripResponse {
+  const { serverTime, routes, stops, alerts } = itineraryResponse;
+  const { tripId, serviceDate, routeId, tripShortName, headsign, headsignNl, headsignFr } = leg;
+  const stopTimes = listStopTimes(leg);
+  const departedStopTimes = stopTimes.filter(
+    (stopTime) => getDepartureSec(stopTime) <= parseIsoTime(serverTime),
+  );
+  const hasStarted = parseIsoTime(leg.depart) <= parseIsoTime(serverTime);
+  return {
+    serverTime,
+    unavailableOperatorIds: [],
+    trip: {
+      id: tripId,
+      serviceDate,
+      routeId,
+      tripShortName,
+      headsign,
+      headsignNl,
+      headsignFr,
+      status: leg.status === 'skipped' ? 'live' : leg.status,
+      wheelchairAccessible: null,
+    },
+    stopTimes,
+    shape: leg.geometry,
+    vehicle: null,
+    realtimeTimestamp: null,
+    lastDepartedStopSequence: hasStarted ? (departedStopTimes.at(-1)?.stopSequence ?? null) : null,
+    progressSource: leg.status === 'scheduled' ? 'scheduled' : 'live',
+    alerts: alerts.filter(({ id }) => leg.alertIds.includes(id)),
+    routes,
+    stops: stops.filter(({ id }) => stopTimes.some(({ stopId }) => stopId === id)),
+  };
+}
+
+export function createItineraryLegs(response: ItineraryResponse): RideLeg[] {
+  return response.itinerary.legs
+    .filter((leg) => leg.mode !== 'walk')
+    .map((leg) => ({
+      ...createLeg(convertToTripResponse(response, leg), leg.fromStopSequence, leg.toStopSequence),
+      isInSeatTransfer: leg.isInSeatTransfer,
+    }));
+}
+
+export function createItineraryPlan(response: ItineraryResponse, destination: JourneyEndpoint): RidePlan {
+  return { legs: createItineraryLegs(response), itineraryResponse: response, destination };
+}

@@ -1,0 +1,31 @@
+import type { TransferLeg, TransferStatus, TransitLeg } from '@transit/core';
+import type { Ride } from './ride';
+
+export interface RideTransfer {
+  status: TransferStatus | 'cancelled';
+  /** The index in `Ride.legs` of `departingLeg`. */
+  legIndex: number;
+  departingLeg: TransitLeg;
+  /** null where the vehicle was to continue as `departingLeg`, which is cancelled. */
+  walk: TransferLeg | null;
+}
+
+/** Returns the change of vehicle that leads to the leg at `legIndex`. */
+export function findTransfer({ itineraryResponse }: Ride, legIndex: number): RideTransfer | undefined {
+  const itineraryLegs = itineraryResponse?.itinerary.legs ?? [];
+  const departingLeg = itineraryLegs.filter((leg) => leg.mode !== 'walk')[legIndex];
+  if (!departingLeg || legIndex === 0) return undefined;
+
+  const walkIndex = itineraryLegs.indexOf(departingLeg) - 1;
+  const walk = itineraryLegs.find(
+    (leg, index): leg is TransferLeg => index === walkIndex && leg.transferStatus !== null,
+  );
+  const transfer = { legIndex, departingLeg, walk: walk ?? null };
+  if (departingLeg.status === 'cancelled') return { ...transfer, status: 'cancelled' };
+  if (!walk) return undefined;
+  return { ...transfer, status: departingLeg.status === 'skipped' ? 'cancelled' : walk.transferStatus };
+}
+
+export function needsNewPlan(transfer: RideTransfer | undefined): boolean {
+  return transfer?.status === 'at_risk' || transfer?.status === 'cancelled';
+}

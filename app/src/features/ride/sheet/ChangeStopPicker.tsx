@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRideController } from '../control/rideContext';
+import { getAlightingLegIndex, getLeg, type Ride, type RideLeg } from '../model/ride';
+import { StopPicker } from '../start/StopPicker';
+
+export function ChangeStopPicker({ ride, onClose }: { ride: Ride; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const controller = useRideController();
+  const alightingLegIndex = getAlightingLegIndex(ride);
+  const hasLaterLeg = alightingLegIndex < ride.legs.length - 1;
+
+  function chooseStop(leg: RideLeg, stopSequence: number): void {
+    controller.changeStop({ legIndex: ride.legs.indexOf(leg), stopSequence });
+    onClose();
+  }
+
+  return (
+    <StopPicker
+      legs={ride.legs.slice(ride.legIndex, alightingLegIndex + 1)}
+      selectedLeg={getLeg(ride, alightingLegIndex)}
+      hint={t(hasLaterLeg ? 'ride.picker.endsJourney' : 'ride.picker.hint')}
+      onChoose={chooseStop}
+      onClose={onClose}
+    />
+  );
+}

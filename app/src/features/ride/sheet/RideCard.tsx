@@ -1,0 +1,96 @@
+import RouteIcon from 'lucide-react-native/icons/route';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner, SPACING } from '../../../ui';
+import type { JourneyForm } from '../../planner';
+import { getLegReplanForm, getTransferReplanForm } from '../display/replanForms';
+import { isInProgress } from '../display/rideDisplay';
+import { useRideDisplay } from '../display/useRideDisplay';
+import { getAlightingLegIndex, getLeg, type RideSnapshot } from '../model/ride';
+import { hasLongLastSegment } from '../model/rideNotifications';
+import type { RideTransfer } from '../model/rideTransfers';
+import { ChangeStopPicker } from './ChangeStopPicker';
+import { NextStopLine } from './NextStopLine';
+import { ReminderSwitch } from './ReminderSwitch';
+import { RideCallout } from './RideCallout';
+import { RideFootnotes } from './RideFootnotes';
+import { RideHeader } from './RideHeader';
+import { RideNotices } from './RideNotices';
+import { RideProgress } from './RideProgress';
+import { TargetStop } from './TargetStop';
+import { NextVehicle, TransferStatus } from './TransferStatus';
+import { useNotificationProblem } from './useNotificationProblem';
+
+export interface RideActions {
+  /** Closes the sheet. The ride continues. */
+  onClose: () => void;
+  onPlan: (form: JourneyForm) => void;
+}
+
+export function RideCard({
+  snapshot,
+  onClose,
+  onPlan,
+}: RideActions & { snapshot: RideSnapshot }): ReactElement {
+  const { t } = useTranslation();
+  const display = useRideDisplay(snapshot);
+  const { ride, nowSec, phase, transfer, missedTransfer } = display;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const notificationProblem = useNotificationProblem();
+  const canNotify = notificationProblem === null || notificationProblem.type === 'inexact';
+  const openPicker = (): void => setIsPickerOpen(true);
+  const planFromTransfer = (from: RideTransfer): void => onPlan(getTransferReplanForm(ride, from, nowSec));
+  const transferStatus = transfer && (
+    <TransferStatus ride={ride} transfer={transfer} onPlanAgain={() => planFromTransfer(transfer)} />
+  );
+
+  return (
+    <View style={styles.card}>
+      <View>
+        <RideHeader display={display} onMinimize={onClose} />
+        <TargetStop display={display} onChangeStop={openPicker} />
+      </View>
+      {phase === 'changing' && transferStatus}
+      {phase !== 'cancelled' && (
+        <View style={styles.progress}>
+          <RideProgress display={display} />
+          {isInProgress(display) && <NextStopLine display={display} />}
+        </View>
+      )}
+      <RideCallout
+        display={display}
+        canNotify={canNotify}
+        onChangeStop={openPicker}
+        onPlanAgain={() => onPlan(getLegReplanForm(ride, nowSec))}
+      />
+      {isInProgress(display) && (
+        <>
+          {missedTransfer && (
+            <Banner
+              icon={RouteIcon}
+              message={t('ride.transfer.missed')}
+              onPress={() => planFromTransfer(missedTransfer)}
+            />
+          )}
+          {transfer && phase !== 'changing' && (
+            <View style={styles.nextTransfer}>
+              <NextVehicle ride={ride} transfer={transfer} />
+              {transferStatus}
+            </View>
+          )}
+          <RideNotices display={display} notificationProblem={notificationProblem} />
+          {canNotify && hasLongLastSegment(getLeg(ride, getAlightingLegIndex(ride))) && <ReminderSwitch />}
+          <RideFootnotes display={display} canNotify={canNotify} />
+        </>
+      )}
+      {isPickerOpen && <ChangeStopPicker ride={ride} onClose={() => setIsPickerOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  progress: { gap: 6 },
+  nextTransfer: { gap: SPACING.sm },
+});

@@ -1,0 +1,104 @@
+import { formatClockTime, getStopName, type Route } from '@transit/core';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  getTimeColor,
+  Icon,
+  ModalSheet,
+  needsOutline,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
+import { TripRowLayout } from '../../vehicles';
+import { getLegRoute } from '../display/rideDisplay';
+import { getArrivalDisplay } from '../display/rideTarget';
+import { useTranslator } from '../display/useRideDisplay';
+import { listAlightingOptions, type LegStop } from '../model/legStops';
+import type { RideLeg } from '../model/ride';
+
+interface StopOptionProps {
+  legStop: LegStop;
+  route: Route;
+  isSelected: boolean;
+  isLast: boolean;
+  onPress: () => void;
+}
+
+function StopOption({ legStop, route, isSelected, isLast, onPress }: StopOptionProps): ReactElement {
+  const { actionTint, card, muted } = useTheme().colors;
+  const name = getStopName(legStop.stop, useTranslator().language);
+  const time = getArrivalDisplay(legStop);
+  const clockTime = formatClockTime(time.liveSec);
+  const borderColor = needsOutline(route.color, card) ? muted : route.color;
+  return (
+    <Touchable
+      feedback="highlight"
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${name}, ${clockTime}`}
+      onPress={onPress}
+      style={isSelected && { backgroundColor: actionTint }}
+    >
+      <TripRowLayout
+        time={
+          <Text weight="semibold" color={getTimeColor(time)} isTabular>
+            {clockTime}
+          </Text>
+        }
+        marker={<View style={[styles.ring, { borderColor, backgroundColor: card }]} />}
+        upperColor={route.color}
+        lowerColor={isLast ? undefined : route.color}
+      >
+        <Row isSpread>
+          <Text variant="destination" weight={isSelected ? 'semibold' : 'regular'} style={styles.name}>
+            {name}
+          </Text>
+          {isSelected && <Icon icon={Check} color="action" />}
+        </Row>
+      </TripRowLayout>
+    </Touchable>
+  );
+}
+
+interface StopPickerProps {
+  /** The trips of one vehicle, in order. */
+  legs: RideLeg[];
+  /** The leg whose alighting stop is marked as the current choice. */
+  selectedLeg?: RideLeg;
+  hint: string;
+  onChoose: (leg: RideLeg, stopSequence: number) => void;
+  onClose: () => void;
+}
+
+export function StopPicker({ legs, selectedLeg, hint, onChoose, onClose }: StopPickerProps): ReactElement {
+  const { t } = useTranslator();
+  const options = legs.flatMap((leg) => listAlightingOptions(leg).map((legStop) => ({ leg, legStop })));
+  return (
+    <ModalSheet title={t('ride.picker.title')} onClose={onClose}>
+      <Text color="secondary" style={styles.hint}>
+        {options.length > 0 ? hint : t('ride.picker.empty')}
+      </Text>
+      {options.map(({ leg, legStop }, index) => (
+        <StopOption
+          key={`${leg.response.trip.id} ${legStop.stopSequence}`}
+          legStop={legStop}
+          route={getLegRoute(leg)}
+          isSelected={leg === selectedLeg && legStop.stopSequence === leg.alightStopSequence}
+          isLast={index === options.length - 1}
+          onPress={() => onChoose(leg, legStop.stopSequence)}
+        />
+      ))}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  ring: { width: 13, height: 13, borderWidth: 2.5, borderRadius: RADIUS.capsule },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,181 @@
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
+import { ITINERARIES } from '../../dev/fixtures/itineraries';
+import { cancelLeg, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
+import { STOPS } from '../../dev/fixtures/stops';
+import { cancelTrip, skipStops } from '../../dev/fixtures/tripChanges';
+import { TRIPS } from '../../dev/fixtures/trips';
+import { pressByLabel } from '../map/renderMap';
+import { getLastPlanQuery, pressControl } from '../planner/renderPlanner';
+import { renderJourney, renderRide, updateTrip } from './renderRide';
+
+describe('the ride sheet', () => {
+  it('shows the vehicle, the next stop, the minutes and the source of progress', async () => {
+    await renderRide();
+
+    expect(screen.getByText('Fort-Jaco')).toBeOnTheScreen();
+    expect(screen.getByText('Next stop Poelaert')).toBeOnTheScreen();
+    expect(screen.getByText('13 min')).toBeOnTheScreen();
+    expect(screen.getByText('Progress is calculated from live times.')).toBeOnTheScreen();
+  });
+
+  it('mentions a locked phone only on iOS', async () => {
+    await renderRide();
+
+    expect(screen.queryByText(/^A locked iPhone/) !== null).toBe(Platform.OS === 'ios');
+  });
+
+  it('keeps the screen awake only while it is open', async () => {
+    const app = await renderRide();
+    expect(app.services.isKeptAwake.get()).toBe(true);
+
+    await pressByLabel(app, 'Minimise');
+
+    expect(app.services.isKeptAwake.get()).toBe(false);
+  });
+
+  it('closes when the rider ends the ride', async () => {
+    const app = await renderRide();
+
+    await pressByLabel(app, 'End');
+
+    expect(screen.queryByLabelText(/^Get off at/)).toBeNull();
+  });
+
+  it('warns about a lost ride, and continues on its last times', async () => {
+    const app = await renderRide();
+    await app.setIsOnline(false);
+
+    await updateTrip(app, TRIPS.tram92, '17:44');
+
+    expect(screen.getByText(/^No updates since 17:36/)).toBeOnTheScreen();
+    expect(screen.getByText('Next stop Faider')).toBeOnTheScreen();
+  });
+
+  it('asks for another stop when the chosen one is skipped', async () => {
+    const app = await renderRide();
+    await updateTrip(app, skipStops(TRIPS.tram92, [7]));
+
+    await pressByLabel(app, 'Choose another stop');
+    await pressByLabel(app, 'Faider, 17:46');
+
+    expect(screen.getByText('You get an alert after Stéphanie / Stefania')).toBeOnTheScreen();
+  });
+
+  it('offers a plan to the alighting stop of a cancelled trip', async () => {
+    const app = await renderRide(TRIPS.tram92, 'Janson', { locationPermission: 'granted' });
+    await updateTrip(app, cancelTrip(TRIPS.tram92));
+
+    await pressByLabel(app, 'Plan another route');
+
+    expect(getLastPlanQuery(app).to).toBe(STOPS.janson.id);
+  });
+
+  it('remembers the reminder that it offers for a long last segment', async () => {
+    const app = await renderRide(TRIPS.trainToOostende, 'Gent-Sint-Pieters');
+
+    await pressByLabel(app, /^Extra reminder/);
+
+    expect(app.runtime.storage.settings.values.get().isArrivalReminderEnabled).toBe(true);
+  });
+
+  it('says so when the system rejects the scheduled notification', async () => {
+    const app = await renderRide();
+    jest.spyOn(app.services.notifications, 'schedule').mockRejectedValue(new Error('Too many alarms'));
+
+    await updateTrip(app, TRIPS.tram92);
+
+    expect(screen.getByText(/^Your alert could not be set/)).toBeOnTheScreen();
+  });
+
+  it('leads to the exact alarm setting while that is off', async () => {
+    const app = await renderRide(TRIPS.tram92, 'Janson', {
+      setUpServices: ({ notifications }) => (notifications.hasExactAlarmPermission = false),
+    });
+
+    await pressByLabel(app, 'Allow');
+
+    expect(app.services.notifications.hasExactAlarmPermission).toBe(true);
+  });
+});
+
+describe('the way back to the sheet', () => {
+  it('is the ride bar on another tab, also after a restart', async () => {
+    const app = await renderRide();
+    await app.restart();
+    await pressControl(app, 'Plan', 'tab');
+
+    await pressByLabel(app, 'Get off at Janson, 5 stops to go, 13 min');
+
+    expect(screen.getByText('Next stop Poelaert')).toBeOnTheScreen();
+  });
+
+  it('is a tap on the notification', async () => {
+    const app = await renderRide();
+    await pressByLabel(app, 'Minimise');
+
+    await act(() => app.services.notifications.pressNotification());
+    await app.advanceTime();
+
+    expect(screen.getByText('Next stop Poelaert')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Minimise', 'Next stop Poelaert'],
+    ['End', 'See what leaves near you'],
+  ])('is a tap that launches the app, which after "%s" shows "%s"', async (buttonLabel, expectedText) => {
+    const app = await renderRide();
+    await pressByLabel(app, buttonLabel);
+    jest.spyOn(app.services.notifications, 'addPressListener').mockImplementationOnce((listener) => {
+      listener();
+      return () => undefined;
+    });
+
+    await app.restart();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('a followed itinerary', () => {
+  it('offers a plan from the transfer stop when the transfer turns at risk', async () => {
+    const app = await renderJourney(ITINERARIES.feasible);
+    app.backend.data.itineraries = [{ ...ITINERARIES.atRisk, id: ITINERARIES.feasible.id }];
+    await updateTrip(app, TRIPS.trainToMidi);
+
+    await pressByLabel(app, 'Plan again from Bruxelles-Midi / Brussel-Zuid');
+
+    expect(getLastPlanQuery(app)).toMatchObject({
+      from: STOPS.midi.id,
+      to: STOPS.louise.id,
+      time: getFixtureTime('18:20'),
+    });
+  });
+
+  it('marks a cancelled later leg and offers a new plan', async () => {
+    const app = await renderJourney(ITINERARIES.feasible);
+
+    app.backend.data.itineraries = [cancelLeg(ITINERARIES.feasible, 2)];
+    await updateTrip(app, TRIPS.trainToMidi);
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Plan again from/)).toBeOnTheScreen();
+  });
+
+  it('shows the next departure and the transfer status while the rider changes', async () => {
+    const app = await renderJourney(ITINERARIES.feasible);
+
+    await updateTrip(app, { ...TRIPS.trainToMidi, lastDepartedStopSequence: 3 }, '18:16');
+
+    expect(screen.getByLabelText(/^Get on at Bruxelles-Midi \/ Brussel-Zuid, 18:24/)).toBeOnTheScreen();
+    expect(screen.getByText('Feasible · 4 min spare')).toBeOnTheScreen();
+  });
+
+  it('shows no transfer for a train that continues under another number', async () => {
+    await renderJourney(PLANNER_ITINERARIES.inSeatTransfer);
+
+    expect(screen.getByText('Get off at Leuven')).toBeOnTheScreen();
+    expect(screen.queryByText('Then change to')).toBeNull();
+  });
+});
