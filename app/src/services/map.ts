@@ -1,6 +1,7 @@
 /** A binding only draws what it is given. Layers, camera arithmetic and hit testing are in features/map. */
 import type {
   CircleLayerSpecification,
+  ExpressionSpecification,
   LineLayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
@@ -9,10 +10,13 @@ import type { Coordinate } from '@transit/core';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ComponentType, ReactNode } from 'react';
 
+/** A boolean `filter` is valid in a style, but fails on iOS. */
+type OverlayLayer<Layer> = Omit<Layer, 'source' | 'filter'> & { filter?: ExpressionSpecification };
+
 export type MapLayer =
-  | Omit<CircleLayerSpecification, 'source'>
-  | Omit<LineLayerSpecification, 'source'>
-  | Omit<SymbolLayerSpecification, 'source'>;
+  | OverlayLayer<CircleLayerSpecification>
+  | OverlayLayer<LineLayerSpecification>
+  | OverlayLayer<SymbolLayerSpecification>;
 
 /** The map is always north up and flat. */
 export interface MapCamera {

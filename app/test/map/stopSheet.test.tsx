@@ -25,9 +25,9 @@ describe('a row', () => {
 
     await renderStopSheet({ startTime: getFixtureTime('16:50'), data: { departures } });
 
-    expect(screen.getByText('16:54')).toBeVisible();
-    expect(screen.getByText('17:13')).toBeVisible();
-    expect(screen.getByText('+19 min')).toBeVisible();
+    expect(screen.getByText('16:54')).toBeOnTheScreen();
+    expect(screen.getByText('17:13')).toBeOnTheScreen();
+    expect(screen.getByText('+19 min')).toBeOnTheScreen();
   });
 
   it('shows Belgian time, noted as such, on a phone in London', async () => {

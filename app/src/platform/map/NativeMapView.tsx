@@ -8,7 +8,7 @@ import {
   type PressEvent,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import pointedMarker from '../../../assets/map/pointedMarker.png';
 import roundMarker from '../../../assets/map/roundMarker.png';
 import type { MapImageName, MapViewProps } from '../../services/map';
@@ -22,12 +22,14 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   const { cameraTransition, pressRadiusPoints } = props;
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
+  // Until the style has loaded, Android's camera rests at 0,0 and ignores easeTo.
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
 
-  // The native camera ignores easeTo until the style has loaded; initialViewState covers that time.
   useEffect(() => {
+    if (!isStyleLoaded) return;
     const { center, zoom, durationMs } = cameraTransition;
     cameraRef.current?.easeTo({ center: [center.lon, center.lat], zoom, duration: durationMs });
-  }, [cameraTransition]);
+  }, [cameraTransition, isStyleLoaded]);
 
   async function handlePress({ point: [x, y], lngLat: [lon, lat] }: PressEvent): Promise<void> {
     const features = await mapRef.current?.queryRenderedFeatures(
@@ -41,11 +43,11 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   }
 
   function handleMoveStart({ userInteraction }: ViewStateChangeEvent): void {
-    if (userInteraction) props.onGestureStart();
+    if (isStyleLoaded && userInteraction) props.onGestureStart();
   }
 
   function handleMoveEnd({ center: [lon, lat], zoom }: ViewStateChangeEvent): void {
-    props.onCameraChange({ center: { lat, lon }, zoom });
+    if (isStyleLoaded) props.onCameraChange({ center: { lat, lon }, zoom });
   }
 
   const { center, zoom } = cameraTransition;
@@ -65,6 +67,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       onPress={(event) => void handlePress(event.nativeEvent)}
       onRegionWillChange={(event) => handleMoveStart(event.nativeEvent)}
       onRegionDidChange={(event) => handleMoveEnd(event.nativeEvent)}
+      onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
       onDidFailLoadingMap={() => props.onStyleError()}
     >
       <Camera

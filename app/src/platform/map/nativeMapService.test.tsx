@@ -41,13 +41,19 @@ const sourceProps: MapSourceProps = {
 };
 
 /** The library mounts its native view after the first layout. */
-async function renderMap(props: Partial<MapViewProps> = {}) {
+async function renderLoadingMap(props: Partial<MapViewProps> = {}) {
   await render(<MapView {...viewProps} {...props} />);
   await fireEvent(screen.getByTestId('map-view'), 'layout');
 }
 
 function emitMapEvent(eventName: string, nativeEvent: object | null) {
   return fireEvent(screen.getByTestId('map'), eventName, { nativeEvent });
+}
+
+async function renderMap(props: Partial<MapViewProps> = {}) {
+  await renderLoadingMap(props);
+  await emitMapEvent('didFinishLoadingStyle', null);
+  setStop.mockClear();
 }
 
 function getNativeProps(componentName: string) {
@@ -72,6 +78,25 @@ it('eases to a new camera', async () => {
     duration: 600,
     easing: 'ease',
   });
+});
+
+it('applies a move made while the style loads once it has loaded', async () => {
+  await renderLoadingMap();
+  const cameraTransition = { center: { lat: 50.85, lon: 4.35 }, zoom: 15, durationMs: 600 };
+  await screen.rerender(<MapView {...viewProps} cameraTransition={cameraTransition} />);
+  expect(setStop).not.toHaveBeenCalled();
+
+  await emitMapEvent('didFinishLoadingStyle', null);
+
+  expect(setStop.mock.lastCall[1]).toMatchObject({ center: [4.35, 50.85], zoom: 15 });
+});
+
+it('does not report the camera while the style loads', async () => {
+  await renderLoadingMap();
+
+  await emitMapEvent('regionDidChange', { center: [0, 0], zoom: 0 });
+
+  expect(viewProps.onCameraChange).not.toHaveBeenCalled();
 });
 
 it('leaves the camera alone when it renders with the same transition', async () => {

@@ -1,4 +1,5 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapLayer } from '../../../services/map';
 import type { Theme, ThemeName } from '../../../ui';
 
 type SymbolLayerStyle = Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'>;
@@ -17,6 +18,11 @@ export const FADED_OPACITY = 0.25;
 /** Returns the `icon-size` at which the disc of a marker image measures `diameterPoints`. */
 export function getIconSize(diameterPoints: number): number {
   return diameterPoints / IMAGE_DISC_DIAMETER_PIXELS;
+}
+
+/** A hidden layer stays mounted, and so keeps its position in the stack. */
+export function setVisibility<Layer extends MapLayer>(layer: Layer, isVisible: boolean): Layer {
+  return { ...layer, layout: { ...layer.layout, visibility: isVisible ? 'visible' : 'none' } };
 }
 
 /** Writes a point's `name` property on whichever side of it has room. */

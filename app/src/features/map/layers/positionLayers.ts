@@ -1,6 +1,7 @@
 import type { MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { MAX_ZOOM } from '../camera/zoomLevels';
+import { setVisibility } from './layerTokens';
 
 /** The ground distance of one point at zoom 0, at Belgium's latitude. Each zoom level halves it. */
 const METERS_PER_POINT = 49_700;
@@ -13,36 +14,34 @@ export function buildPositionLayers(
   accuracyMeters: number,
 ): MapLayer[] {
   const radiusPoints = accuracyMeters / METERS_PER_POINT;
-  return [
-    {
-      id: 'position-halo',
-      type: 'circle',
-      paint: {
-        'circle-radius': isApproximate
-          ? [
-              'interpolate',
-              ['exponential', 2],
-              ['zoom'],
-              0,
-              radiusPoints,
-              MAX_ZOOM,
-              radiusPoints * 2 ** MAX_ZOOM,
-            ]
-          : EXACT_HALO_RADIUS_POINTS,
-        'circle-color': colors.action,
-        'circle-opacity': 0.15,
-      },
+  const halo: MapLayer = {
+    id: 'position-halo',
+    type: 'circle',
+    paint: {
+      'circle-radius': isApproximate
+        ? [
+            'interpolate',
+            ['exponential', 2],
+            ['zoom'],
+            0,
+            radiusPoints,
+            MAX_ZOOM,
+            radiusPoints * 2 ** MAX_ZOOM,
+          ]
+        : EXACT_HALO_RADIUS_POINTS,
+      'circle-color': colors.action,
+      'circle-opacity': 0.15,
     },
-    {
-      id: 'position-dot',
-      type: 'circle',
-      filter: !isApproximate,
-      paint: {
-        'circle-radius': 7,
-        'circle-color': colors.action,
-        'circle-stroke-width': 3,
-        'circle-stroke-color': '#FFFFFF',
-      },
+  };
+  const dot: MapLayer = {
+    id: 'position-dot',
+    type: 'circle',
+    paint: {
+      'circle-radius': 7,
+      'circle-color': colors.action,
+      'circle-stroke-width': 3,
+      'circle-stroke-color': '#FFFFFF',
     },
-  ];
+  };
+  return [halo, setVisibility(dot, !isApproximate)];
 }

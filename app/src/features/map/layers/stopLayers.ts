@@ -1,7 +1,7 @@
 import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS } from './layerTokens';
+import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
 
 export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
 export const PRESSABLE_STOP_LAYER_IDS = ['station-discs', 'stop-clusters', 'stop-discs', 'member-stop-discs'];
@@ -22,12 +22,10 @@ export function buildStationLayers(theme: Theme, isFaded: boolean): MapLayer[] {
         'circle-stroke-opacity': opacity,
       },
     },
-    {
-      id: 'station-names',
-      minzoom: STREET_ZOOM,
-      filter: !isFaded,
-      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1),
-    },
+    setVisibility(
+      { id: 'station-names', minzoom: STREET_ZOOM, ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1) },
+      !isFaded,
+    ),
   ];
 }
 
@@ -59,12 +57,10 @@ export function buildStopLayers(theme: Theme, isFaded: boolean): MapLayer[] {
         'circle-stroke-opacity': 0.85 * opacity,
       },
     },
-    {
-      id: 'stop-names',
-      minzoom: STOP_NAME_ZOOM,
-      filter: !isFaded,
-      ...buildNameLabel(theme, MAP_FONTS.regular),
-    },
+    setVisibility(
+      { id: 'stop-names', minzoom: STOP_NAME_ZOOM, ...buildNameLabel(theme, MAP_FONTS.regular) },
+      !isFaded,
+    ),
   ];
 }
 

@@ -1,7 +1,7 @@
 import type { DataDrivenPropertyValueSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapLayer } from '../../../services/map';
 import { ALL_STOPS_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { FADED_OPACITY, getIconSize, MAP_FONTS } from './layerTokens';
+import { FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
 
 type Size = DataDrivenPropertyValueSpecification<number>;
 
@@ -69,11 +69,10 @@ function buildMarkerLayer(id: string, diameterPoints: number): MapLayer {
 export function buildVehicleLayers(isFaded: boolean): MapLayer[] {
   return [
     buildDotLayer('vehicle-dots', DOT_RADIUS, isFaded ? FADED_OPACITY : 1),
-    {
-      ...buildMarkerLayer('vehicle-markers', MARKER_DIAMETER_POINTS),
-      minzoom: STREET_ZOOM,
-      filter: !isFaded,
-    },
+    setVisibility(
+      { ...buildMarkerLayer('vehicle-markers', MARKER_DIAMETER_POINTS), minzoom: STREET_ZOOM },
+      !isFaded,
+    ),
   ];
 }
 
