@@ -66,8 +66,8 @@ export function findBrokenJourney(
 
   function isRequested(scheduledJourney: Journey): boolean {
     const journey = findLiveJourney(context, scheduledJourney, search.range);
-    if (!journey || !isAtRisk(journey) || workingJourneys.some((other) => isOutperformed(journey, other)))
-      return false;
+    if (!journey || !isAtRisk(journey)) return false;
+    if (workingJourneys.some((other) => isOutperformed(journey, other, search.direction))) return false;
     return search.isAcceptable(journey) && search.isRequested(journey);
   }
   const scheduledSearch = { ...search, range, journeyCount: 1, isRequested };

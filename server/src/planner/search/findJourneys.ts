@@ -72,7 +72,7 @@ export function searchRange(
       const journey = createJourney(context, rides);
       (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
     }
-    const requestedJourneys = removeOutperformed(acceptedJourneys).filter(search.isRequested);
+    const requestedJourneys = removeOutperformed(acceptedJourneys, direction).filter(search.isRequested);
     journeys = sortInSearchOrder(requestedJourneys, direction).slice(0, journeyCount);
     // The search passes the last journey by one step, which can still find one that outperforms it.
     const isComplete =

@@ -24,3 +24,19 @@ describe('beside a direct trip from 10:00 to 10:30, a journey with a transfer', 
     },
   );
 });
+
+describe('a later trip that catches up with a direct one', () => {
+  const createTimetable = (arrival: string) => `
+    trip  A      B           C
+    T1    10:00  10:30       10:50
+    T2    10:14  ${arrival}  -`;
+
+  it.each([
+    { name: 'is offered with a feasible transfer', arrival: '10:27', expectedCount: 2 },
+    { name: 'is omitted with a tight transfer', arrival: '10:29', expectedCount: 1 },
+  ])('$name', async ({ arrival, expectedCount }) => {
+    const planner = createTestPlanner({ timetable: createTimetable(arrival) });
+
+    expect(await planner.describePlan({ from: 'A', to: 'C' })).toHaveLength(expectedCount);
+  });
+});

@@ -1,4 +1,5 @@
-import { MINUTE_SEC, type TransferStatus } from '@transit/core';
+import { MIN_FEASIBLE_SLACK_SEC, MINUTE_SEC, type TransferStatus } from '@transit/core';
+import { FORWARD, type Direction } from '../../raptor/query';
 import {
   getDurationSec,
   getWalkMeters,
@@ -9,6 +10,8 @@ import {
 
 /** The least time that a transfer must save. */
 export const MIN_TRANSFER_SAVING_SEC = 3 * MINUTE_SEC;
+/** The same for a tight transfer that does not improve the arrival or, in a backward search, the departure. */
+const MIN_UNSAFE_TRANSFER_SAVING_SEC = 15 * MINUTE_SEC;
 /** The most time that avoiding a transfer may cost. */
 const MAX_TRANSFER_AVOIDANCE_SEC = 20 * MINUTE_SEC;
 
@@ -36,11 +39,19 @@ function isDominated(journey: Journey, other: Journey): boolean {
   return safetyGain === 0 ? getWalkMeters(other) <= getWalkMeters(journey) : safetyGain > 0;
 }
 
-function hasNeedlessTransfer(journey: Journey, other: Journey): boolean {
-  const savedSec =
-    Math.max(0, journey.departureSec - other.departureSec) +
-    Math.max(0, other.arrivalSec - journey.arrivalSec);
-  return savedSec < (journey.transfers.length - other.transfers.length) * MIN_TRANSFER_SAVING_SEC;
+function countUnsafeTransfers({ transfers }: Journey): number {
+  return transfers.filter(({ slackSec }) => slackSec < MIN_FEASIBLE_SLACK_SEC).length;
+}
+
+function hasNeedlessTransfer(journey: Journey, other: Journey, direction: Direction): boolean {
+  const extraCount = journey.transfers.length - other.transfers.length;
+  const departureGainSec = Math.max(0, journey.departureSec - other.departureSec);
+  const arrivalGainSec = Math.max(0, other.arrivalSec - journey.arrivalSec);
+  const requestedGainSec = direction === FORWARD ? arrivalGainSec : departureGainSec;
+  const isNeedlessRisk =
+    requestedGainSec < MIN_TRANSFER_SAVING_SEC && countUnsafeTransfers(journey) > countUnsafeTransfers(other);
+  const minSavingSec = isNeedlessRisk ? MIN_UNSAFE_TRANSFER_SAVING_SEC : MIN_TRANSFER_SAVING_SEC;
+  return departureGainSec + arrivalGainSec < extraCount * minSavingSec;
 }
 
 function isDetourToAvoidTransfer(journey: Journey, other: Journey): boolean {
@@ -52,21 +63,22 @@ function isDetourToAvoidTransfer(journey: Journey, other: Journey): boolean {
   );
 }
 
-export function isOutperformed(journey: Journey, other: Journey): boolean {
+export function isOutperformed(journey: Journey, other: Journey, direction: Direction): boolean {
   if (isAtRisk(other) && !isAtRisk(journey)) return false;
   return (
     isDominated(journey, other) ||
-    hasNeedlessTransfer(journey, other) ||
+    hasNeedlessTransfer(journey, other, direction) ||
     isDetourToAvoidTransfer(journey, other)
   );
 }
 
 /** Removes the journeys that no rider would choose over another. Of two equivalent ones, the first stays. */
-export function removeOutperformed(journeys: readonly Journey[]): Journey[] {
+export function removeOutperformed(journeys: readonly Journey[], direction: Direction): Journey[] {
   return journeys.filter((journey, index) =>
     journeys.every(
       (other, otherIndex) =>
-        !isOutperformed(journey, other) || (index <= otherIndex && isOutperformed(other, journey)),
+        !isOutperformed(journey, other, direction) ||
+        (index <= otherIndex && isOutperformed(other, journey, direction)),
     ),
   );
 }

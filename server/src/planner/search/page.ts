@@ -48,7 +48,7 @@ export function createPage(context: JourneyContext, search: PageSearch, candidat
   const feasibleAlternative = findFeasibleAlternative(context, search, journeys);
   if (!feasibleAlternative) return { journeys, consecutiveJourneys: journeys };
 
-  const consecutiveJourneys = removeOutperformed([...journeys, feasibleAlternative])
+  const consecutiveJourneys = removeOutperformed([...journeys, feasibleAlternative], search.direction)
     .filter((journey) => journey !== feasibleAlternative)
     .slice(0, search.journeyCount - 1);
   return { journeys: [...consecutiveJourneys, feasibleAlternative], consecutiveJourneys };

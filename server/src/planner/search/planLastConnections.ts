@@ -20,7 +20,7 @@ import type { Plan } from './plan';
 const MAX_NIGHT_OVERRUN_SEC = 6 * HOUR_SEC;
 
 function mergeJourneys(journeys: Journey[], otherJourneys: Journey[]): Journey[] {
-  return sortInSearchOrder(removeOutperformed([...journeys, ...otherJourneys]), BACKWARD);
+  return sortInSearchOrder(removeOutperformed([...journeys, ...otherJourneys], BACKWARD), BACKWARD);
 }
 
 /** Returns the journeys on night trips that leave after `journeys`. The first morning journey overtakes them. */
