@@ -2,9 +2,11 @@ import { formatIsoTime } from '@transit/core';
 import { STIB_TRIP_FEED } from '../src/operators/stib/tripFeed';
 import type { FeedBody } from '../src/realtime/liveFeed';
 import type { QueryContext } from '../src/realtime/queryContext';
+import { createRealtimeState } from '../src/realtime/realtimeState';
+import { createFeedRecord } from '../src/realtime/service/acceptedFeed';
+import { processFeed } from '../src/realtime/service/feedProcessor';
 import type { Timetable } from '../src/timetable/timetable';
 import { parseTestTime } from './buildFeedContent';
-import { buildFeedContext } from './buildQueryContext';
 
 export interface StibPoll {
   /** As for `parseTestTime`. */
@@ -53,14 +55,15 @@ export function encodeWaitingTimes(passingTimesByPointId: Record<string, TestPas
 /** Passes the polls through the adapter in order. As in the poller, a body stays until a later poll replaces it. */
 export function applyStibPolls(timetable: Timetable, ...polls: StibPoll[]): QueryContext {
   const bodies = new Map<string, FeedBody>();
-  let state: ReturnType<typeof STIB_TRIP_FEED.decode>['state'];
+  let previousState: unknown;
   const contexts = polls.map(({ time, positions, waitingTimes }) => {
     const nowSec = parseTestTime(time);
     if (positions) bodies.set('stib.vehiclePositions', { pages: [positions], changedAtSec: nowSec });
     if (waitingTimes) bodies.set('stib.waitingTimes', { pages: [waitingTimes], changedAtSec: nowSec });
-    const output = STIB_TRIP_FEED.decode({ bodies, timetable, nowSec, previousState: state });
-    state = structuredClone(output.state);
-    return buildFeedContext(timetable, 'stib', output.content, nowSec);
+    const processed = processFeed(timetable, STIB_TRIP_FEED, { bodies, previousState });
+    previousState = structuredClone(processed.adapterState);
+    const feedRecord = createFeedRecord(STIB_TRIP_FEED, true, { bodies, ...processed });
+    return { timetable, realtime: createRealtimeState([feedRecord], nowSec), nowSec };
   });
   return contexts[contexts.length - 1];
 }

@@ -104,6 +104,12 @@ describe('the alerts of a trip', () => {
     expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
   });
 
+  it('omit an alert on a route that the timetable lacks at one of its stops', () => {
+    const context = buildContext({ informedEntities: [{ routeId: 'delijn:unknown', stopId: 'delijn:B' }] });
+
+    expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
+  });
+
   it('include an alert on the station of its platform', () => {
     const context = buildContext({ id: 'nmbs:1', informedEntities: [{ stopId: 'nmbs:S' }] });
 

@@ -1,7 +1,6 @@
 /** The filters of `/alerts`. Each matches stops, and the routes that serve those stops. */
 import { isInBounds, type BoundingBox } from '@transit/core';
 import { getOrInsert } from '../arrays/getOrInsert';
-import { NO_INDEX } from '../arrays/indexLists';
 import type { RouteIndex, StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
 import type { SelectorPredicate } from './filterAlerts';
@@ -25,7 +24,7 @@ export function createBoundsFilter(timetable: Timetable, bounds: BoundingBox): S
   const isStopInBounds = (stopIndex: StopIndex): boolean =>
     stopIndex >= 0 && isInBounds(timetable.stops.getCoordinate(stopIndex), bounds);
   const isRouteInBounds = (routeIndex: RouteIndex): boolean =>
-    routeIndex !== NO_INDEX && (resultByRoute[routeIndex] ??= routeStops[routeIndex].some(isStopInBounds));
+    routeIndex >= 0 && (resultByRoute[routeIndex] ??= routeStops[routeIndex].some(isStopInBounds));
   return (routeIndex, stopIndex) => isRouteInBounds(routeIndex) || isStopInBounds(stopIndex);
 }
 

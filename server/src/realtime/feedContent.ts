@@ -24,8 +24,9 @@ export interface StopTimeUpdate {
   assignedStopId?: string;
   /** The live platform, when the timetable has no member stop for it. */
   platformCode?: string;
-  /** False when riders may only alight. */
+  /** Absent: as in the timetable. */
   canBoard?: boolean;
+  canAlight?: boolean;
   arrival?: StopTimeEvent;
   departure?: StopTimeEvent;
 }

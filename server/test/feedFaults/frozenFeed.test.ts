@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { parseTestTime } from '../buildFeedContent';
-import { encodeDelay } from '../polling/encodeFeedMessage';
+import { encodeDelay, encodeFeedMessage } from '../polling/encodeFeedMessage';
 import { startTestPolling } from '../polling/startTestPolling';
 
 async function startFrozenFeed(timestampSec: number) {
@@ -33,10 +33,21 @@ it('recovers when a body with a zero timestamp changes', async () => {
   expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +90');
 });
 
-it('does not count an unchanged body without a timestamp as frozen while no trip runs', async () => {
-  const polling = await startFrozenFeed(0);
+it('does not count an unchanged empty body without a timestamp as frozen while no trip runs', async () => {
+  const polling = await startTestPolling();
+  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeFeedMessage(0, [])));
+  await polling.pollAllAt('10:00');
 
   await polling.pollAllAt('23:00');
 
   expect(polling.getDownOperatorIds()).toEqual([]);
+});
+
+it('keeps a feed that froze during service down after the last trip', async () => {
+  const polling = await startFrozenFeed(0);
+  await polling.pollAllAt('10:06');
+
+  await polling.pollAllAt('23:00');
+
+  expect(polling.getDownOperatorIds()).toEqual(['tec']);
 });

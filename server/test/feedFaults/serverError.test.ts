@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
+import { NMBS_TRIP_FEED } from '../../src/operators/nmbs/tripFeed';
+import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { startTestPolling } from '../polling/startTestPolling';
 import { describeFailedPoll } from './describeFailedPoll';
 
@@ -15,4 +17,15 @@ it('retries a slowly polled feed once before its next regular poll', async () =>
   await polling.pollFor(180);
 
   expect(polling.getRequests(TEC_ALERT_FEED)).toHaveLength(2);
+});
+
+it('keeps polling the others while two operators answer 503 with Retry-After', async () => {
+  const polling = await startTestPolling();
+  polling.respond(TEC_TRIP_FEED, (response) => response.writeHead(503, { 'retry-after': '3600' }).end());
+  polling.respond(NMBS_TRIP_FEED, (response) => response.writeHead(503, { 'retry-after': '3600' }).end());
+
+  await polling.pollAllAt('10:00');
+  await polling.pollAllAt('10:10');
+
+  expect(polling.getDownOperatorIds()).toEqual(['nmbs', 'tec']);
 });

@@ -61,6 +61,16 @@ it('matches on the station when an added stop has shifted the sequences', () => 
   ]);
 });
 
+it('does not apply an unknown added stop to the scheduled stop that has its sequence', () => {
+  const stopTimes = getStopTimesAfter({
+    stopSequence: 2,
+    stopId: 'gs:nmbssncb:8700000_9',
+    departure: { time: parseTestTime('10:15') },
+  });
+
+  expect(stopTimes[1]).toMatchObject({ platformCode: '3', status: 'scheduled' });
+});
+
 it('adds a stop whose platform is unknown without naming one', () => {
   const stopTimes = getStopTimesAfter({
     stopId: 'gs:nmbssncb:8895000',

@@ -73,6 +73,16 @@ describe('STIB positions', () => {
     expect(getTrip(context, 'stib:T1', {}).progressSource).toBe('reported');
   });
 
+  it('are replaced by an estimate from waiting times after 5 minutes without a change', () => {
+    const context = applyStibPolls(
+      timetable,
+      { time: '10:02', positions: encodePositions({ pointId: '0470', distanceFromPoint: 300 }) },
+      { time: '10:15', waitingTimes: encodeWaitingTimes({ C: [{ time: '10:21' }] }) },
+    );
+
+    expect(getTrip(context, 'stib:T1', {}).vehicle).toMatchObject({ timestamp: context.nowSec });
+  });
+
   it('postpone earlier waiting times when the vehicle is overdue', () => {
     const context = applyStibPolls(
       timetable,

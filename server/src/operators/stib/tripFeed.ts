@@ -29,8 +29,9 @@ const WAITING_TIMES_ENDPOINT: FeedEndpoint = {
 
 function updatePositions({ bodies, timetable, previousState }: FeedInput<StibState>): StibState['positions'] {
   const body = bodies.get(POSITIONS_ENDPOINT.id);
+  if (!body) return undefined;
   const previous = previousState?.positions;
-  if (!body || body.changedAtSec === previous?.changedAtSec) return previous;
+  if (body.changedAtSec === previous?.changedAtSec) return previous;
   const poll = { vehicles: parseVehiclePositions(body.pages), observedAtSec: body.changedAtSec };
   const { assignments } = matchVehicles(poll, timetable, previous?.assignments ?? new Map());
   return { changedAtSec: body.changedAtSec, assignments };

@@ -7,8 +7,8 @@ import type { Timetable } from '../../timetable/timetable';
 import { getAlertSortKey } from './alertOrder';
 import type { FeedAlert, InformedEntity } from './feedAlert';
 
-/** A stop that the timetable lacks. It equals no StopIndex, whereas `NO_INDEX` selects every stop. */
-const UNKNOWN_STOP_INDEX = -2;
+/** A stop or route that the timetable lacks. It selects none, whereas `NO_INDEX` selects all. */
+const UNKNOWN_INDEX = -2;
 
 /** The part of an alert that depends on neither the time nor the language of a request. */
 export type AlertRecord = Omit<Alert, 'activeFrom' | 'activeTo'>;
@@ -44,8 +44,8 @@ interface ResolvedAlert {
 
 function resolveEntity({ routes, stops }: Timetable, { routeId, stopId }: InformedEntity): Selector {
   return {
-    routeIndex: routeId === undefined ? NO_INDEX : (routes.findIndex(routeId) ?? NO_INDEX),
-    stopIndex: stopId === undefined ? NO_INDEX : (stops.findIndex(stopId) ?? UNKNOWN_STOP_INDEX),
+    routeIndex: routeId === undefined ? NO_INDEX : (routes.findIndex(routeId) ?? UNKNOWN_INDEX),
+    stopIndex: stopId === undefined ? NO_INDEX : (stops.findIndex(stopId) ?? UNKNOWN_INDEX),
   };
 }
 

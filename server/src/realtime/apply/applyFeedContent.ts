@@ -40,6 +40,7 @@ function applyTripUpdates(
     const trip = applyTripUpdate(timetable, update, timestampSec);
     if (!trip) continue;
     matchedCount++;
+    if (trips.hasTrip(trip)) continue;
     trips.addTrip(trip);
     const cancellation = findCancellation(timetable, trip);
     if (cancellation) cancellations.addTrip(cancellation);

@@ -108,6 +108,19 @@ describe('cancelled and deleted trips', () => {
     expect(getTrip(context, 'delijn:T1').trip.status).toBe('cancelled');
   });
 
+  it('ignores a second update for a trip also once the feed is stale', () => {
+    const context = buildQueryContext({
+      timetable,
+      feedAgeSec: 600,
+      tripUpdates: [
+        { tripId: 'T1', delaySec: 60 },
+        { tripId: 'T1', relationship: 'cancelled' },
+      ],
+    });
+
+    expect(summarizeDepartures(getDepartures(context, 'delijn:A'))).toBe('T1 10:00 scheduled');
+  });
+
   it('hides a deleted trip', () => {
     const context = buildQueryContext({
       timetable,

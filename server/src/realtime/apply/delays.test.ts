@@ -81,3 +81,22 @@ describe('clamping', () => {
     expect(summarizeStopTimes(trip)).toBe('A scheduled, B scheduled, C -240, D -240');
   });
 });
+
+describe('a stop without data between two live stops', () => {
+  const trip = getTrip(
+    buildQueryContext({
+      timetable,
+      now: '10:12',
+      tripUpdates: [{ tripId: 'T1', stops: { A: { delaySec: 660 }, B: 'noData', D: { delaySec: 600 } } }],
+    }),
+    'delijn:T1',
+  );
+
+  it('is not departed as soon as the late vehicle leaves the previous stop', () => {
+    expect(trip.lastDepartedStopSequence).toBe(1);
+  });
+
+  it('has no delay of its own', () => {
+    expect(summarizeStopTimes(trip)).toBe('A +660, B scheduled, C scheduled, D +600');
+  });
+});

@@ -1,6 +1,6 @@
 import type { Timetable } from '../../timetable/timetable';
 import { getTripStatus, isServed, type LiveTrip } from '../liveTrips/liveTrip';
-import { getScheduledStopTime } from '../liveTrips/scheduledTrip';
+import { getScheduledStopTime, isPassengerStop } from '../liveTrips/scheduledTrip';
 
 /** Returns what outlives a stale feed: a cancelled trip or its skipped stops, on scheduled times. */
 export function findCancellation(timetable: Timetable, trip: LiveTrip): LiveTrip | undefined {
@@ -12,7 +12,7 @@ export function findCancellation(timetable: Timetable, trip: LiveTrip): LiveTrip
     if (liveStopTime.position === null) return [];
     const stopTime = getScheduledStopTime(timetable, { tripIndex, serviceDay }, liveStopTime.position);
     if (!isServed(liveStopTime)) stopTime.status = liveStopTime.status;
-    return stopTime;
+    return isPassengerStop(stopTime) ? stopTime : [];
   });
   return { ...trip, status: getTripStatus(stopTimes), stopTimes };
 }

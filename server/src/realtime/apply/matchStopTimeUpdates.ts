@@ -65,6 +65,8 @@ export function matchStopTimeUpdates(
       if (position === undefined || !visitPositions.includes(position)) {
         position = selectVisit(stopTimes, visitPositions, stopIndex, startPosition);
       }
+    } else if (stopId !== undefined) {
+      position = undefined;
     }
     if (position !== undefined) startPosition = position + 1;
     return { update, stopIndex, position };

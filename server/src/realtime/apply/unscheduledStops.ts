@@ -8,6 +8,7 @@ import { findPlausibleDelaySec } from './delays';
 import type { StopTimeMatch } from './matchStopTimeUpdates';
 
 const MAX_DISTANCE_FROM_FEED_TIME_SEC = 2 * DAY_SEC;
+const STATUSES_BY_RELATIONSHIP = { scheduled: 'live', skipped: 'skipped', noData: 'scheduled' } as const;
 
 function findTimedEvent(
   event: StopTimeEvent | undefined,
@@ -43,18 +44,18 @@ export function createUnscheduledStopTime(
   if (stopIndex === undefined || !departure) return undefined;
 
   const arrival = findTimedEvent(update.arrival, feedTimestampSec) ?? departure;
-  const isSkipped = update.relationship === 'skipped';
+  const status = STATUSES_BY_RELATIONSHIP[update.relationship];
   return {
     stopIndex,
     scheduledStopIndex: stopIndex,
     position: null,
-    canBoard: true,
-    canAlight: true,
-    status: isSkipped ? 'skipped' : 'live',
+    canBoard: update.canBoard ?? true,
+    canAlight: update.canAlight ?? true,
+    status,
     scheduledArrivalSec: arrival.timeSec - arrival.delaySec,
     scheduledDepartureSec: departure.timeSec - departure.delaySec,
-    arrivalDelaySec: isSkipped ? null : arrival.delaySec,
-    departureDelaySec: isSkipped ? null : departure.delaySec,
+    arrivalDelaySec: status === 'live' ? arrival.delaySec : null,
+    departureDelaySec: status === 'live' ? departure.delaySec : null,
     arrivalSec: arrival.timeSec,
     departureSec: departure.timeSec,
     unlistedPlatformCode: update.platformCode ?? (stopIndex === namedStopIndex ? null : ''),

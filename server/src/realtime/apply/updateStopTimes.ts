@@ -33,7 +33,8 @@ export function updateStopTimes(
     if (match.position === undefined) continue;
     updatesByPosition[match.position] = match.update;
     const stopTime = scheduledStopTimes[match.position];
-    stopTime.canBoard &&= match.update.canBoard ?? true;
+    stopTime.canBoard = match.update.canBoard ?? stopTime.canBoard;
+    stopTime.canAlight = match.update.canAlight ?? stopTime.canAlight;
     stopTime.stopIndex = findLivePlatformIndex(stops, match) ?? stopTime.stopIndex;
     stopTime.unlistedPlatformCode = match.update.platformCode ?? null;
   }

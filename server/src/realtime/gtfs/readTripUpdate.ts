@@ -1,4 +1,5 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { IS_AVAILABLE_BY_PICKUP_TYPE } from '../../timetable/pickupType';
 import type { StopTimeEvent, StopTimeUpdate, TripUpdate } from '../feedContent';
 import { findEpochSec, findNumber } from './feedMessage';
 import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescriptor';
@@ -28,7 +29,15 @@ function readEvent(
   const timeSec = findEpochSec(event.time);
   const scheduledSec = findEpochSec(event.scheduledTime);
   const delaySec = timeSec && scheduledSec ? timeSec - scheduledSec : findNumber(event, 'delay');
-  return { timeSec, delaySec };
+  return { timeSec: timeSec ?? (scheduledSec && scheduledSec + (delaySec ?? 0)), delaySec };
+}
+
+function findAvailability(
+  { stopTimeProperties }: transit_realtime.TripUpdate.IStopTimeUpdate,
+  field: 'pickupType' | 'dropOffType',
+): boolean | undefined {
+  const type = stopTimeProperties ? findNumber(stopTimeProperties, field) : undefined;
+  return type === undefined ? undefined : IS_AVAILABLE_BY_PICKUP_TYPE[type];
 }
 
 function readStopTimeUpdate(
@@ -41,6 +50,8 @@ function readStopTimeUpdate(
     stopSequence: findNumber(update, 'stopSequence'),
     stopId: findPublicId(update.stopId, toPublicId),
     assignedStopId: findPublicId(update.stopTimeProperties?.assignedStopId, toPublicId),
+    canBoard: findAvailability(update, 'pickupType'),
+    canAlight: findAvailability(update, 'dropOffType'),
     arrival: readEvent(update.arrival),
     departure: readEvent(update.departure),
   };

@@ -12,7 +12,7 @@ export interface LiveStopTime {
   /** The position in the trip pattern; null for an unscheduled stop. */
   position: StopPosition | null;
   stopSequence: number;
-  /** What the timetable allows, regardless of `status`. */
+  /** What the pickup and drop-off types allow, regardless of `status`. */
   canBoard: boolean;
   canAlight: boolean;
   status: StopTimeStatus;

@@ -83,11 +83,12 @@ export class LiveTripTableBuilder {
 
   constructor(private readonly timetable: Timetable) {}
 
-  /** Ignores a trip instance that was added before. */
+  hasTrip(trip: TripSummary): boolean {
+    return this.tripRowsByKey.has(getTripKey(this.timetable, trip));
+  }
+
   addTrip({ stopTimes, ...trip }: LiveTrip): void {
-    const key = getTripKey(this.timetable, trip);
-    if (this.tripRowsByKey.has(key)) return;
-    this.tripRowsByKey.set(key, this.trips.length);
+    this.tripRowsByKey.set(getTripKey(this.timetable, trip), this.trips.length);
     this.trips.push(trip);
     this.stopTimeCounts.push(stopTimes.length);
 

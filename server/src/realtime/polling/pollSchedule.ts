@@ -22,7 +22,8 @@ export interface PollTarget {
   nextPollAtSec: number;
   /** The last second of a pause that `Retry-After` asked for. */
   pausedUntilSec: number;
-  hasFailed: boolean;
+  /** Absent unless the latest poll failed. */
+  fault?: PollFault;
 }
 
 /** Replicas that poll at the same instants share one upstream request through a caching proxy. */
@@ -50,17 +51,17 @@ export class PollSchedule {
         slotSec: 0,
         nextPollAtSec: 0,
         pausedUntilSec: 0,
-        hasFailed: false,
       })),
     );
   }
 
-  /** A pause for one operator's feed leaves the others running. Pauses for two operators show that the key is limited. */
+  /** A pause for one feed leaves the others running. Status 429 for two operators shows that the key is limited. */
   isPaused(target: PollTarget, nowSec: number): boolean {
     const pausedTargets = this.targets.filter(({ pausedUntilSec }) => pausedUntilSec >= nowSec);
-    return (
-      pausedTargets.includes(target) || new Set(pausedTargets.map(({ feed }) => feed.operatorId)).size > 1
-    );
+    const limitedOperatorIds = pausedTargets
+      .filter(({ fault }) => fault === 'rateLimited')
+      .map(({ feed }) => feed.operatorId);
+    return pausedTargets.includes(target) || new Set(limitedOperatorIds).size > 1;
   }
 
   consumeQuota(nowSec: number): void {
@@ -84,7 +85,7 @@ export class PollSchedule {
   }
 
   recordSuccess(target: PollTarget, pageCount: number): void {
-    target.hasFailed = false;
+    target.fault = undefined;
     target.requestsPerPoll = Math.max(pageCount, target.endpoint.paging?.expectedPageCount ?? 1);
   }
 
@@ -93,8 +94,8 @@ export class PollSchedule {
     const retryAfterSec = retryAfter === undefined ? undefined : parseRetryAfter(retryAfter, nowSec);
     const retryAtSec = getNextMultipleSec(nowSec + MIN_RETRY_DELAY_SEC, MIN_RETRY_DELAY_SEC);
     const isRetryUseful =
-      !target.hasFailed && TRANSIENT_FAULTS.includes(fault) && retryAtSec < target.nextPollAtSec;
-    target.hasFailed = true;
+      !target.fault && TRANSIENT_FAULTS.includes(fault) && retryAtSec < target.nextPollAtSec;
+    target.fault = fault;
     if (retryAfterSec !== undefined) target.pausedUntilSec = nowSec + retryAfterSec;
     else if (isRetryUseful && this.retryQuota.tryConsume(nowSec, target.requestsPerPoll))
       target.nextPollAtSec = retryAtSec;

@@ -9,9 +9,9 @@ export interface AcceptedFeed extends ProcessedFeed {
   bodies: FeedBodies;
 }
 
-export function hasSamePages(body: FeedBody | undefined, pages: readonly Uint8Array[]): boolean {
+export function hasSamePages(body: FeedBody, pages: readonly Uint8Array[]): boolean {
   return (
-    body?.pages.length === pages.length &&
+    body.pages.length === pages.length &&
     pages.every((page, index) => Buffer.compare(page, body.pages[index]) === 0)
   );
 }

@@ -1,6 +1,7 @@
 import { getEpochSec, type Clock } from '@transit/core';
 import type { Timetable } from '../../timetable/timetable';
-import type { FeedApi, FeedBodies, FeedEndpoint, LiveFeed } from '../liveFeed';
+import { isStale } from '../feedAge';
+import type { FeedApi, FeedBodies, FeedBody, FeedEndpoint, LiveFeed } from '../liveFeed';
 import type { QueryContext } from '../queryContext';
 import { createRealtimeState } from '../realtimeState';
 import { createFeedRecord, hasSamePages, isOutdated, type AcceptedFeed } from './acceptedFeed';
@@ -63,10 +64,9 @@ export class RealtimeService {
     const nowSec = getEpochSec(this.options.clock);
     return this.enqueue(async () => {
       const accepted = this.acceptedFeeds.get(feed);
-      // Only where content is expected to change does an equal body suggest a frozen feed, and keep its age.
-      const isChangeExpected =
-        !endpoint.kinds.includes('alerts') && this.serviceHours.isRunning(feed.operatorId, nowSec);
-      if (isChangeExpected && hasSamePages(accepted?.bodies.get(endpoint.id), pages)) return 'unchanged';
+      const body = accepted?.bodies.get(endpoint.id);
+      if (body && hasSamePages(body, pages) && this.isChangeExpected(feed, endpoint, body, nowSec))
+        return 'unchanged';
 
       const bodies = new Map(accepted?.bodies).set(endpoint.id, { pages, changedAtSec: nowSec });
       const candidate = await this.processBodies(feed, bodies, accepted?.adapterState);
@@ -91,6 +91,18 @@ export class RealtimeService {
   async close(): Promise<void> {
     await this.lastTask;
     await this.options.processor.close();
+  }
+
+  /**
+   * An equal body keeps its age only where a change is expected. A feed that froze with trips in it stays frozen
+   * overnight, or it would be applied to the next day's trips.
+   */
+  private isChangeExpected(feed: LiveFeed, endpoint: FeedEndpoint, body: FeedBody, nowSec: number): boolean {
+    if (endpoint.kinds.includes('alerts')) return false;
+    if (this.serviceHours.isRunning(feed.operatorId, nowSec)) return true;
+    return (
+      isStale(body.changedAtSec, nowSec) && this.acceptedFeeds.get(feed)?.applied.tripTable !== undefined
+    );
   }
 
   private async processBodies(

@@ -69,7 +69,7 @@ function buildTripUpdate(
       relationship: 'scheduled',
       arrival: { delaySec },
       departure: { delaySec },
-      canBoard,
+      ...(!canBoard && { canBoard }),
     }),
   );
   const diversionUpdates = skippedPositions.map((position) =>
