@@ -20,7 +20,11 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 const IGNORED_TEST_PATHS_BY_PLATFORM = {
   ios: ['/android\\w+\\.test'],
   // These directories have no platform-specific code.
-  android: ['/ios\\w+\\.test', '<rootDir>/src/(api|services|storage|features/ride)/'],
+  android: [
+    '/ios\\w+\\.test',
+    '<rootDir>/src/(api|services|storage|features/(departures|map|ride))/',
+    '<rootDir>/test/map/(?!android)',
+  ],
 };
 
 function createProject(platform) {
