@@ -1,8 +1,7 @@
 import type { FeedKind } from '@transit/core';
 import { decodeTripFeed } from '../realtime/gtfs/decodeTripFeed';
 import type { FeedEndpoint, LiveFeed } from '../realtime/liveFeed';
-import { formatPublicId } from '../timetable/publicId';
-import { getPortalFeedPath, stripPortalPrefix, type OperatorId } from './portal';
+import { createIdMapper, getPortalFeedPath, type OperatorId } from './portal';
 
 /** A position is out of date sooner than a delay, so positions get twice the share of the quota. */
 const PORTAL_RESOURCES = {
@@ -25,11 +24,10 @@ export function createPortalEndpoint(
 
 /** A GTFS Realtime feed of trip updates, vehicle positions or both. */
 export function createGtfsTripFeed(operatorId: OperatorId, endpoint: FeedEndpoint): LiveFeed {
-  const toPublicId = (feedId: string): string => formatPublicId(operatorId, stripPortalPrefix(feedId.trim()));
   return {
     id: endpoint.id,
     operatorId,
     endpoints: [endpoint],
-    decode: ({ bodies }) => ({ content: decodeTripFeed(bodies, toPublicId) }),
+    decode: ({ bodies }) => ({ content: decodeTripFeed(bodies, createIdMapper(operatorId)) }),
   };
 }

@@ -1,4 +1,5 @@
 /** Belgian Mobility Company's portal, which publishes the feeds of all four operators. */
+import { formatPublicId } from '../timetable/publicId';
 
 export const PORTAL_ORIGIN_WITH_KEY = 'https://api-management-opendata-production.azure-api.net';
 export const PORTAL_ORIGIN_WITHOUT_KEY = 'https://api-management-discovery-production.azure-api.net';
@@ -11,11 +12,17 @@ export type OperatorId = keyof typeof PORTAL_SLUGS;
 
 export const OPERATOR_IDS = Object.keys(PORTAL_SLUGS) as OperatorId[];
 
-const ID_PREFIX_PATTERN = new RegExp(`^g[strcw]:(${Object.values(PORTAL_SLUGS).join('|')}):`);
+/** Stops, trips, routes, services, shapes and alerts. */
+const ID_PREFIX_PATTERN = new RegExp(`^(gs|gt|gr|gc|gw|rs):(${Object.values(PORTAL_SLUGS).join('|')}):`);
 
 /** `gs:nmbssncb:8892007_8` becomes `8892007_8`. An id without a prefix is unchanged. */
 export function stripPortalPrefix(feedId: string): string {
   return feedId.replace(ID_PREFIX_PATTERN, '');
+}
+
+/** Returns a function that converts an id in one of the operator's live feeds to a public id. */
+export function createIdMapper(operatorId: OperatorId): (feedId: string) => string {
+  return (feedId) => formatPublicId(operatorId, stripPortalPrefix(feedId.trim()));
 }
 
 export function getPortalFeedPath(operatorId: OperatorId, resource: string): string {

@@ -5,8 +5,7 @@ import type { AlertEntity, AlertSource } from '../realtime/alertDecoding/readGtf
 import type { FeedAlert } from '../realtime/alerts/feedAlert';
 import { decodeEntityPart, decodeFeedMessage } from '../realtime/gtfs/feedMessage';
 import type { LiveFeed } from '../realtime/liveFeed';
-import { formatPublicId } from '../timetable/publicId';
-import { getPortalFeedPath, PORTAL_SLUGS, stripPortalPrefix, type OperatorId } from './portal';
+import { createIdMapper, getPortalFeedPath, type OperatorId } from './portal';
 
 export const ALERT_INTERVAL_SEC = 5 * MINUTE_SEC;
 
@@ -22,9 +21,7 @@ export function createPortalAlertFeed({
   readAlerts,
 }: PortalAlertAdapter): LiveFeed {
   const id = `${operatorId}.alerts`;
-  const entityIdPrefix = `rs:${PORTAL_SLUGS[operatorId]}:`;
-  const getPublicId = (feedId: string): string =>
-    formatPublicId(operatorId, stripPortalPrefix(feedId).replace(entityIdPrefix, ''));
+  const getPublicId = createIdMapper(operatorId);
   const path = getPortalFeedPath(operatorId, 'rt/alert?format=protobuf');
   return {
     id,

@@ -16,7 +16,7 @@ export interface FeedEndpoint {
   paging?: {
     /** The quota is planned with this count until a poll shows the real one. */
     expectedPageCount: number;
-    /** Runs on the main thread after each page. Throws when `page` is malformed. */
+    /** Runs on the main thread after each page. Throws when `page` is malformed or there are too many. */
     findNextPath(page: Uint8Array, pageIndex: number): string | undefined;
   };
 }

@@ -11,6 +11,7 @@ import {
 import type { FeedAlert } from '../../realtime/alerts/feedAlert';
 import { matchTripInstance } from '../../realtime/apply/matchTrip';
 import { readTripDescriptor } from '../../realtime/gtfs/readTripDescriptor';
+import { getScheduledTimeRange } from '../../realtime/liveTrips/scheduledTrip';
 
 const { CANCELED } = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const { NO_SERVICE } = bindings.transit_realtime.Alert.Effect;
@@ -49,13 +50,10 @@ function findCancelledTrip(
   const instance = matchTripInstance(timetable, descriptor, nowSec);
   if (!instance) return undefined;
 
-  const { tripIndex, serviceDay } = instance;
-  const departureSec = serviceDay.startSec + trips.getDepartureTimeSec(tripIndex, 0);
-  const patternIndex = trips.getPatternIndex(tripIndex);
-  const arrivalSec =
-    serviceDay.startSec + trips.getArrivalTimeSec(tripIndex, patterns.getStopCount(patternIndex) - 1);
+  const { tripIndex } = instance;
+  const { startSec: departureSec, endSec: arrivalSec } = getScheduledTimeRange(timetable, instance);
   const [, month, day] = getBelgianDate(departureSec).split('-');
-  const origin = stops.getNames(patterns.getStopIndex(patternIndex, 0)).localName;
+  const origin = stops.getNames(patterns.getStopIndex(trips.getPatternIndex(tripIndex), 0)).localName;
   const { headsign } = trips.getHeadsigns(tripIndex);
   return {
     departureSec,

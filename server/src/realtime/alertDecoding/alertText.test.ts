@@ -40,3 +40,10 @@ describe('deriveHeader', () => {
     expect(deriveHeader('omleiding '.repeat(20))).toBe(`${'omleiding '.repeat(8).trim()}…`);
   });
 });
+
+it.each(['Mons<Dour: bus de remplacement', 'Info: <www.letec.be>'])(
+  'keeps the plain text %j whole',
+  (text) => {
+    expect(convertToPlainText(text)).toBe(text);
+  },
+);

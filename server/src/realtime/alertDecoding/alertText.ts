@@ -6,6 +6,9 @@ const MAX_DERIVED_HEADER_LENGTH = 80;
 /** A first sentence under 25 characters ("Until May, works.") says too little, so the next one is included. */
 const FIRST_SENTENCE_PATTERN = /^.{25,}?(?=[.!?](?:\s+\p{Lu}|$))|^.*/u;
 
+/** Most texts are plain, and an HTML parser would drop the end of "Mons<Dour" and all of "<www.letec.be>". */
+const LITERAL_LESS_THAN_PATTERN = /<(?!!|\/?[a-z][\w:]*(?:\s[^<>]*)?\/?>)/gi;
+
 const convertHtml = compile({
   wordwrap: false,
   preserveNewlines: true,
@@ -31,7 +34,7 @@ export function mapTranslations(
 }
 
 export function convertToPlainText(html: string): string {
-  return convertHtml(html)
+  return convertHtml(html.replace(LITERAL_LESS_THAN_PATTERN, '&lt;'))
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 }

@@ -89,7 +89,7 @@ describe('an update for an unknown trip', () => {
   });
 });
 
-describe('cancelled and deleted trips', () => {
+describe('cancelled trips', () => {
   it('cancels every stop of a cancelled trip', () => {
     const context = buildQueryContext({
       timetable,
@@ -120,14 +120,16 @@ describe('cancelled and deleted trips', () => {
 
     expect(summarizeDepartures(getDepartures(context, 'delijn:A'))).toBe('T1 10:00 scheduled');
   });
+});
 
-  it('hides a deleted trip', () => {
-    const context = buildQueryContext({
-      timetable,
-      tripUpdates: [{ tripId: 'T1', relationship: 'deleted' }],
-    });
+describe('a deleted trip', () => {
+  const context = buildQueryContext({ timetable, tripUpdates: [{ tripId: 'T1', relationship: 'deleted' }] });
 
+  it('has no departures', () => {
     expect(getDepartures(context, 'delijn:A').departures).toEqual([]);
+  });
+
+  it('is not found by its id', () => {
     expect(() => getTrip(context, 'delijn:T1')).toThrow('Unknown trip id "delijn:T1"');
   });
 });

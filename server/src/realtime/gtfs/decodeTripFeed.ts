@@ -6,18 +6,21 @@ import type { IdMapper } from './readTripDescriptor';
 import { readTripUpdate } from './readTripUpdate';
 import { readVehicleReport } from './readVehicleReport';
 
-function* decodeTripUpdates(entities: readonly EncodedEntity[], toPublicId: IdMapper): Generator<TripUpdate> {
+function* decodeTripUpdates(
+  entities: readonly EncodedEntity[],
+  getPublicId: IdMapper,
+): Generator<TripUpdate> {
   for (const entity of entities) {
     const update = decodeEntityPart(bindings.transit_realtime.TripUpdate, entity.tripUpdate);
-    if (update) yield readTripUpdate(update, toPublicId);
+    if (update) yield readTripUpdate(update, getPublicId);
   }
 }
 
 /** Decodes the trip updates and vehicle positions of a GTFS Realtime feed. */
-export function decodeTripFeed(bodies: FeedBodies, toPublicId: IdMapper): FeedContent {
+export function decodeTripFeed(bodies: FeedBodies, getPublicId: IdMapper): FeedContent {
   const { timestampSec, entities } = decodeFeedMessage(bodies);
   const vehicleReports = entities
     .flatMap(({ vehicle }) => decodeEntityPart(bindings.transit_realtime.VehiclePosition, vehicle) ?? [])
-    .flatMap((vehicle) => readVehicleReport(vehicle, toPublicId) ?? []);
-  return { timestampSec, tripUpdates: decodeTripUpdates(entities, toPublicId), vehicleReports, alerts: [] };
+    .flatMap((vehicle) => readVehicleReport(vehicle, getPublicId) ?? []);
+  return { timestampSec, tripUpdates: decodeTripUpdates(entities, getPublicId), vehicleReports, alerts: [] };
 }

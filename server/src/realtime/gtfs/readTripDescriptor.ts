@@ -6,18 +6,18 @@ import type { TripDescriptor } from '../feedContent';
 export type IdMapper = (feedId: string) => string;
 
 /** The bindings read an absent string as empty. */
-export function findPublicId(feedId: string | null | undefined, toPublicId: IdMapper): string | undefined {
-  return feedId ? toPublicId(feedId) : undefined;
+export function findPublicId(feedId: string | null | undefined, getPublicId: IdMapper): string | undefined {
+  return feedId ? getPublicId(feedId) : undefined;
 }
 
 export function readTripDescriptor(
   trip: transit_realtime.ITripDescriptor,
-  toPublicId: IdMapper,
+  getPublicId: IdMapper,
 ): TripDescriptor {
   return {
-    tripId: toPublicId(trip.tripId ?? ''),
+    tripId: getPublicId(trip.tripId ?? ''),
     serviceDate: parseGtfsDate(trip.startDate?.trim() ?? ''),
     startTime: trip.startTime ? trip.startTime.trim().padStart('HH:MM:SS'.length, '0') : undefined,
-    routeId: findPublicId(trip.routeId, toPublicId),
+    routeId: findPublicId(trip.routeId, getPublicId),
   };
 }

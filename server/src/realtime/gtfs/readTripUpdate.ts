@@ -42,14 +42,14 @@ function findAvailability(
 
 function readStopTimeUpdate(
   update: transit_realtime.TripUpdate.IStopTimeUpdate,
-  toPublicId: IdMapper,
+  getPublicId: IdMapper,
 ): StopTimeUpdate {
   return {
     relationship:
       STOP_RELATIONSHIPS[update.scheduleRelationship ?? StopRelationship.SCHEDULED] ?? 'scheduled',
     stopSequence: findNumber(update, 'stopSequence'),
-    stopId: findPublicId(update.stopId, toPublicId),
-    assignedStopId: findPublicId(update.stopTimeProperties?.assignedStopId, toPublicId),
+    stopId: findPublicId(update.stopId, getPublicId),
+    assignedStopId: findPublicId(update.stopTimeProperties?.assignedStopId, getPublicId),
     canBoard: findAvailability(update, 'pickupType'),
     canAlight: findAvailability(update, 'dropOffType'),
     arrival: readEvent(update.arrival),
@@ -57,18 +57,18 @@ function readStopTimeUpdate(
   };
 }
 
-export function readTripUpdate(update: transit_realtime.ITripUpdate, toPublicId: IdMapper): TripUpdate {
+export function readTripUpdate(update: transit_realtime.ITripUpdate, getPublicId: IdMapper): TripUpdate {
   const { trip, tripProperties } = update;
   const headsign = tripProperties?.tripHeadsign;
   return {
-    trip: readTripDescriptor(trip, toPublicId),
+    trip: readTripDescriptor(trip, getPublicId),
     relationship: TRIP_RELATIONSHIPS[trip.scheduleRelationship ?? TripRelationship.SCHEDULED] ?? 'scheduled',
-    duplicate: tripProperties?.tripId ? readTripDescriptor(tripProperties, toPublicId) : undefined,
+    duplicate: tripProperties?.tripId ? readTripDescriptor(tripProperties, getPublicId) : undefined,
     headsigns: headsign ? { headsign, headsignNl: null, headsignFr: null } : undefined,
     shortName: tripProperties?.tripShortName || undefined,
     delaySec: findNumber(update, 'delay'),
     stopTimeUpdates: (update.stopTimeUpdate ?? []).map((stopUpdate) =>
-      readStopTimeUpdate(stopUpdate, toPublicId),
+      readStopTimeUpdate(stopUpdate, getPublicId),
     ),
   };
 }

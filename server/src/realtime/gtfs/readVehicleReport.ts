@@ -13,17 +13,17 @@ function findBearing(position: transit_realtime.IPosition): number | undefined {
 /** Returns nothing for a vehicle that is on no trip. */
 export function readVehicleReport(
   vehicle: transit_realtime.IVehiclePosition,
-  toPublicId: IdMapper,
+  getPublicId: IdMapper,
 ): VehicleReport | undefined {
   const { trip, position } = vehicle;
   if (!trip?.tripId) return undefined;
   return {
-    trip: readTripDescriptor(trip, toPublicId),
+    trip: readTripDescriptor(trip, getPublicId),
     timestampSec: findEpochSec(vehicle.timestamp),
     coordinate: position ? { lat: position.latitude, lon: position.longitude } : undefined,
     bearing: position ? findBearing(position) : undefined,
     currentStopSequence: findNumber(vehicle, 'currentStopSequence'),
-    currentStopId: findPublicId(vehicle.stopId, toPublicId),
+    currentStopId: findPublicId(vehicle.stopId, getPublicId),
     isAtStop: vehicle.currentStatus === STOPPED_AT,
   };
 }

@@ -7,13 +7,11 @@ export interface FetchLimits {
   timeoutMs: number;
   /** For all pages together, both as sent and decompressed. */
   maxBodyBytes: number;
-  maxPageCount: number;
 }
 
 export const DEFAULT_FETCH_LIMITS: FetchLimits = {
   timeoutMs: 20_000,
   maxBodyBytes: 32_000_000,
-  maxPageCount: 20,
 };
 
 const FAULTS_BY_STATUS: Partial<Record<number, PollFault>> = {
@@ -100,7 +98,7 @@ export class PageFetcher {
   }
 
   private async readPages(endpoint: FeedEndpoint, slotSec: number): Promise<Uint8Array[]> {
-    const { maxBodyBytes, maxPageCount } = this.limits;
+    const { maxBodyBytes } = this.limits;
     const { baseUrl, keyHeader, key = '' } = this.api;
     const headers = { [keyHeader]: key, [POLL_SLOT_HEADER]: String(slotSec) };
     const request = { headers, signal: this.controller.signal };
@@ -108,9 +106,6 @@ export class PageFetcher {
     let remainingBytes = maxBodyBytes;
     let path: string | undefined = endpoint.path;
     while (path !== undefined) {
-      if (pages.length === maxPageCount) {
-        throw new PollError('oversizedBody', `Body exceeds ${maxPageCount} pages`);
-      }
       this.consumeQuota();
       this.requestCount++;
       const bytes = await fetchPage(baseUrl + path, request, remainingBytes);
