@@ -12,13 +12,16 @@ it('neither sends nor stores the exact position during locate, nearby, disruptio
 
   await pressByLabel(app, 'Locate me');
   await pressControl(app, 'Disruptions', 'tab');
+  await pressControl(app, 'Near me', 'radio');
   await pressControl(app, 'Plan', 'tab');
   await pressControl(app, 'Where to?');
   await typeSearchText(app, 'leuven');
   await pressControl(app, /^Leuven/);
   await pressControl(app, 'Save this route');
   await pressControl(app, 'Save');
+  await pressControl(app, 'Favourites', 'tab');
 
+  expect(app.backend.getRequests('alerts')[0].searchParams.get('bbox')).toBe('4.32,50.82,4.38,50.86');
   expect(app.backend.getRequests('plan')[0].searchParams.get('from')).toBe('50.847,4.354');
   expect(app.backend.requests.join()).not.toMatch(EXACT_POSITION_PATTERN);
   expect(JSON.stringify(app.services.databases.writes)).not.toMatch(EXACT_POSITION_PATTERN);

@@ -28,7 +28,7 @@ export const scenarios: Scenario[] = [
     data: { alerts: [manyLines] },
     async play({ user, t }) {
       await user.press(t('alerts.showOnMap'));
-      await user.scrollTo(t('alerts.detail.lines', { count: manyLines.routeIds.length }));
+      await user.drag(t('alerts.detail.title'), { x: 0, y: -360 });
     },
   },
   {
@@ -38,7 +38,12 @@ export const scenarios: Scenario[] = [
     play: ({ user, t }) => user.press(t('alerts.showDetail')),
   },
   { name: 'none', route, data: { alerts: [] } },
-  { name: 'none-for-filter', route, play: ({ user }) => user.press('De Lijn') },
+  {
+    name: 'none-for-filter',
+    route,
+    data: { alerts: [ALERTS.detour] },
+    play: ({ user }) => user.press('NMBS/SNCB'),
+  },
   {
     name: 'no-favourites',
     route,

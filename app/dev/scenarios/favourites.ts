@@ -1,4 +1,3 @@
-import { userEvent } from '@testing-library/user-event';
 import { getFixtureTime } from '../fixtures/fixtureTime';
 import { LOCATION_TO_LEUVEN } from '../fixtures/journeys';
 import { saveFavourites, saveMaxFavourites } from '../fixtures/savedData';
@@ -10,14 +9,6 @@ import type { RootRoute, Scenario, ScenarioContext } from './scenario';
 const route: RootRoute = { name: 'Tabs', params: { screen: 'Favourites' } };
 const savedList = { route, seedStorage: saveFavourites };
 
-const SWIPE_POSITIONS_X = [260, 230, 200, 170, 140, 110];
-
-async function swipeLeft(target: HTMLElement): Promise<void> {
-  const clientY = target.getBoundingClientRect().top;
-  const [start, ...moves] = SWIPE_POSITIONS_X.map((clientX) => ({ target, coords: { clientX, clientY } }));
-  await userEvent.pointer([{ keys: '[MouseLeft>]', ...start }, ...moves], { pointerEventsCheck: 0 });
-}
-
 async function chooseMenuAction({ user, t }: ScenarioContext, action: 'rename' | 'delete'): Promise<void> {
   await user.press(t('favourites.actions.menu', { label: 'Pool' }));
   await user.waitFor(t('favourites.actions.rename'));
@@ -28,7 +19,11 @@ export const scenarios: Scenario[] = [
   { name: 'list', ...savedList },
   { name: 'empty', route },
   { name: 'one-stop', route, seedStorage: ({ favourites }) => favourites.add(STOPS.poelaert) },
-  { name: 'swipe', ...savedList, play: async ({ user }) => swipeLeft(await user.waitFor('Héros / Helden')) },
+  {
+    name: 'swipe',
+    ...savedList,
+    play: ({ user, t }) => user.drag(t('favourites.actions.menu', { label: 'Pool' }), { x: -150, y: 0 }),
+  },
   {
     name: 'menu',
     route,

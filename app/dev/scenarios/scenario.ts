@@ -12,6 +12,7 @@ export interface ScenarioUser {
   waitFor: (name: ElementName) => Promise<HTMLElement>;
   press: (name: ElementName) => Promise<void>;
   type: (name: ElementName, text: string) => Promise<void>;
+  drag: (name: ElementName, offset: { x: number; y: number }) => Promise<void>;
   scrollTo: (name: ElementName) => Promise<void>;
 }
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet, SheetHeader, SheetScrollView, SPACING } from '../../ui';
 import type { SheetLayout } from '../map';
-import { AffectedLines, AffectedStops } from './content/AffectedEntities';
 import { AlertMessage } from './content/AlertMessage';
+import { AlertStops } from './content/AlertStops';
 import type { AlertData } from './display/alertData';
 
 const SNAP_POINTS = ['22%', '52%', '100%'];
@@ -24,9 +24,8 @@ export function AlertSheet({ data, layout, onStopPress, onBack, onClose }: Alert
     <Sheet key={data.alert.id} {...layout.sheetProps} snapPoints={SNAP_POINTS} index={1} onBack={onBack}>
       <SheetHeader title={t('alerts.detail.title')} onBack={onBack} onClose={onClose} />
       <SheetScrollView contentContainerStyle={styles.content}>
-        <AlertMessage alert={data.alert} />
-        <AffectedLines routes={data.routes} />
-        <AffectedStops stops={data.stops} onStopPress={onStopPress} />
+        <AlertMessage alert={data.alert} routes={data.routes} />
+        <AlertStops stops={data.stops} onStopPress={onStopPress} />
       </SheetScrollView>
     </Sheet>
   );

@@ -6,7 +6,6 @@ import { useNowSec } from '../../api/useNowSec';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLocation } from '../../services/useLocation';
 import { LiveDataBanner, ModalSheet, Screen, ScreenHeader, SPACING } from '../../ui';
-import { AffectedLines } from './content/AffectedEntities';
 import { AlertMessage } from './content/AlertMessage';
 import type { AlertData } from './display/alertData';
 import { AlertFilterBar } from './list/AlertFilterBar';
@@ -80,8 +79,7 @@ export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): Re
       <ConnectionBanner query={query} />
       {modalData && (
         <ModalSheet title={t('alerts.detail.title')} onClose={() => setModalData(undefined)}>
-          <AlertMessage alert={modalData.alert} />
-          <AffectedLines routes={modalData.routes} />
+          <AlertMessage alert={modalData.alert} routes={modalData.routes} />
         </ModalSheet>
       )}
     </Screen>

@@ -18,6 +18,7 @@ import {
   useVisibleKeys,
 } from '../../ui';
 import type { Journey } from '../planner';
+import { SwipeableCardGroup } from './card/SwipeableCard';
 import { buildListItems, type ListItem, type ListSection } from './listItems';
 import { SavedRouteCard } from './routes/SavedRouteCard';
 import { FavouriteStopCard } from './stops/FavouriteStopCard';
@@ -86,8 +87,9 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
   }
 
   return (
-    <>
+    <SwipeableCardGroup>
       <LegendList
+        testID="favourite-list"
         {...viewabilityProps}
         data={items}
         extraData={renderItem}
@@ -103,7 +105,7 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
         contentContainerStyle={styles.content}
       />
       <LiveDataBanner status={bannerStatus} onRetry={refresh} tone="inverse" style={styles.banner} />
-    </>
+    </SwipeableCardGroup>
   );
 }
 

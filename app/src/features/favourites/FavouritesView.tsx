@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_FAVOURITE_COUNT } from '../../storage/favouriteRepository';
 import { useFavourites, useSavedRoutes } from '../../storage/storageHooks';
-import { IconButton, Screen, ScreenHeader, StateView, useShowToast } from '../../ui';
+import { IconButton, Screen, ScreenHeader, SPACING, StateView, useShowToast } from '../../ui';
 import { FavouriteList, type FavouriteListProps } from './FavouriteList';
 
 export function FavouritesView({ onAddStop, ...listProps }: FavouriteListProps): ReactElement {
@@ -44,4 +44,4 @@ export function FavouritesView({ onAddStop, ...listProps }: FavouriteListProps):
   );
 }
 
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter } });

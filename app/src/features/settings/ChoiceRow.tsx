@@ -1,7 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListRow, ModalSheet, RadioRow, SPACING, Text, type RowContent } from '../../ui';
+import {
+  Divider,
+  LIST_ROW_TEXT_INSET,
+  ListRow,
+  ModalSheet,
+  RadioRow,
+  SPACING,
+  Text,
+  type RowContent,
+} from '../../ui';
 
 interface ChoiceRowProps<Value> {
   icon: LucideIcon;
@@ -35,13 +44,15 @@ export function ChoiceRow<Value>({
       <ListRow icon={icon} title={title} value={currentTitle} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ModalSheet title={title} onClose={() => setIsOpen(false)}>
-          {choices.map(({ value: choiceValue, ...content }) => (
-            <RadioRow
-              key={content.title}
-              {...content}
-              isSelected={choiceValue === value}
-              onPress={() => chooseValue(choiceValue)}
-            />
+          {choices.map(({ value: choiceValue, ...content }, index) => (
+            <Fragment key={content.title}>
+              {index > 0 && <Divider inset={content.icon ? LIST_ROW_TEXT_INSET : SPACING.gutter} />}
+              <RadioRow
+                {...content}
+                isSelected={choiceValue === value}
+                onPress={() => chooseValue(choiceValue)}
+              />
+            </Fragment>
           ))}
           {note !== undefined && (
             <Text variant="detail" color="secondary" style={styles.note}>

@@ -52,7 +52,13 @@ function CreditRow({ icon, title, text, licence, url, badge }: CreditRowProps): 
       aria-label={[title, badge?.label, text, licenceText].filter(Boolean).join(', ')}
       onPress={openLink}
     >
-      <ParagraphRow icon={icon} title={title} text={text} badge={badge && <Badge {...badge} />}>
+      <ParagraphRow
+        icon={icon}
+        title={title}
+        text={text}
+        textVariant="detail"
+        badge={badge && <Badge {...badge} />}
+      >
         <IconNote
           icon={ExternalLink}
           text={licenceText}

@@ -1,19 +1,27 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconDisc, Row, SPACING, Text } from '../../ui';
+import { IconDisc, Row, SPACING, Text, type TextVariant } from '../../ui';
 
 interface ParagraphRowProps {
   icon: LucideIcon;
   title: string;
   text: string;
+  textVariant?: TextVariant;
   badge?: ReactNode;
   /** Lines under `text`. */
   children?: ReactNode;
 }
 
 /** A row of a `RowGroup` whose text runs over several lines. */
-export function ParagraphRow({ icon, title, text, badge, children }: ParagraphRowProps): ReactElement {
+export function ParagraphRow({
+  icon,
+  title,
+  text,
+  textVariant,
+  badge,
+  children,
+}: ParagraphRowProps): ReactElement {
   return (
     <Row gap={SPACING.md} style={styles.row}>
       <IconDisc icon={icon} />
@@ -24,7 +32,9 @@ export function ParagraphRow({ icon, title, text, badge, children }: ParagraphRo
           </Text>
           {badge}
         </Row>
-        <Text color="secondary">{text}</Text>
+        <Text variant={textVariant} color="secondary">
+          {text}
+        </Text>
         {children}
       </View>
     </Row>

@@ -2,9 +2,11 @@ import { useStore } from '@nanostores/react';
 import { HOUR_SEC, LANGUAGES, type Language } from '@transit/core';
 import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
+import Rabbit from 'lucide-react-native/icons/rabbit';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Turtle from 'lucide-react-native/icons/turtle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveLanguage } from '../../i18n/resolveLanguage';
@@ -18,6 +20,7 @@ import { ChoiceRow } from './ChoiceRow';
 
 /** Not translated, so that a rider finds their language in an interface that they cannot read. */
 const LANGUAGE_NAMES: Record<Language, string> = { nl: 'Nederlands', fr: 'Français', en: 'English' };
+const PACE_ICONS = { slow: Turtle, normal: MODE_ICONS.walk, fast: Rabbit };
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
@@ -72,6 +75,7 @@ export function WalkingPaceRow(): ReactElement {
       note={t('planner.options.walkingPaceNote')}
       choices={WALKING_PACES.map(({ name, walkSpeedMps }) => ({
         value: walkSpeedMps,
+        icon: PACE_ICONS[name],
         title: t(`planner.options.paces.${name}`),
         subtitle: t('settings.walkSpeed', { distance: formatDistance(walkSpeedMps * HOUR_SEC) }),
       }))}

@@ -32,8 +32,6 @@ export const alerts = {
   },
   detail: {
     title: 'Disruption',
-    lines_one: '{{count}} line affected',
-    lines_other: '{{count}} lines affected',
     stops_one: '{{count}} stop affected',
     stops_other: '{{count}} stops affected',
   },

@@ -27,6 +27,8 @@ export const favourites = {
   },
   stop: {
     line: 'Line {{name}}',
+    alerts_one: '{{count}} disruption',
+    alerts_other: '{{count}} disruptions',
     oneDirection: 'One direction',
     asOf: 'Departures as of {{time}}',
     next: 'Next departure: {{time}}',

@@ -34,8 +34,6 @@ export const alerts: Messages['alerts'] = {
   },
   detail: {
     title: 'Perturbation',
-    lines_one: '{{count}} ligne concernée',
-    lines_other: '{{count}} lignes concernées',
     stops_one: '{{count}} arrêt concerné',
     stops_other: '{{count}} arrêts concernés',
   },

@@ -30,6 +30,8 @@ export const favourites: Messages['favourites'] = {
   },
   stop: {
     line: 'Ligne {{name}}',
+    alerts_one: '{{count}} perturbation',
+    alerts_other: '{{count}} perturbations',
     oneDirection: 'Un seul sens',
     asOf: 'Départs mis à jour\u00A0: {{time}}',
     next: 'Prochain départ\u00A0: {{time}}',

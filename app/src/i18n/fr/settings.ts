@@ -8,18 +8,18 @@ export const settings: Messages['settings'] = {
   language: 'Langue',
   languageNote: 'Les noms d’arrêts restent ceux des panneaux.',
   appearance: { title: 'Apparence', light: 'Clair', dark: 'Sombre' },
-  dimEstimated: { title: 'Atténuer les positions calculées', subtitle: 'Véhicules sans position transmise' },
+  dimEstimated: { title: 'Positions calculées', subtitle: 'Les atténuer sur la carte' },
   walkSpeed: '{{distance}}/h',
   dataSources: {
-    title: 'Sources des données',
-    lastRefresh: 'Mise à jour\u00A0: {{day}} à {{time}}',
+    title: 'Sources',
+    lastRefresh: 'Mise à jour\u00A0: {{day}}\u00A0à\u00A0{{time}}',
     neverRefreshed: 'Pas encore de mise à jour',
-    summary: 'Données ouvertes officielles',
-    validUntil: 'Horaires valables jusqu’au {{date}}',
+    summary: 'Open data officiel',
+    validUntil: 'Horaires jusqu’au {{date}}',
     operators: 'Opérateurs',
     otherSources: 'Portail, carte et adresses',
     licence: 'Licence\u00A0: {{licence}}',
-    feeds: { up: 'Temps réel', partial: 'Temps réel partiel', down: 'Horaires théoriques' },
+    feeds: { up: 'Temps réel', partial: 'Temps réel partiel', down: 'Théorique' },
     purposes: {
       portal: 'Portail de données',
       basemap: 'Carte',
@@ -33,7 +33,7 @@ export const settings: Messages['settings'] = {
   },
   privacy: {
     title: 'Vie privée',
-    summary: 'Sans compte, sans suivi, sans pub',
+    summary: 'Ni compte, ni suivi, ni pub',
     introduction: 'L’app ne communique qu’avec son propre serveur.',
     sections: {
       local: 'Reste sur ce téléphone',

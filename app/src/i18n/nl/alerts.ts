@@ -34,8 +34,6 @@ export const alerts: Messages['alerts'] = {
   },
   detail: {
     title: 'Storing',
-    lines_one: '{{count}} betrokken lijn',
-    lines_other: '{{count}} betrokken lijnen',
     stops_one: '{{count}} betrokken halte',
     stops_other: '{{count}} betrokken haltes',
   },

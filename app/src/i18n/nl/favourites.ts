@@ -30,6 +30,8 @@ export const favourites: Messages['favourites'] = {
   },
   stop: {
     line: 'Lijn {{name}}',
+    alerts_one: '{{count}} storing',
+    alerts_other: '{{count}} storingen',
     oneDirection: 'Eén richting',
     asOf: 'Vertrektijden van {{time}}',
     next: 'Volgende vertrek: {{time}}',

@@ -1,14 +1,15 @@
-import type { Alert } from '@transit/core';
+import type { Alert, Route } from '@transit/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../storage/storageHooks';
-import { IconNote, SPACING, Text } from '../../../ui';
+import { IconNote, listDistinctLines, SPACING, Text } from '../../../ui';
 import { formatPeriod, type PeriodFormat } from '../display/alertPeriod';
 import { getAlertText } from '../display/alertText';
 import { usePeriodFormat } from '../display/usePeriodFormat';
 import { AlertBadges } from './AlertBadges';
+import { AlertLines } from './AlertLines';
 
 const MAX_PERIOD_COUNT = 4;
 
@@ -20,8 +21,8 @@ function listPeriodLines({ activePeriods }: Alert, format: PeriodFormat): string
   return count > 0 ? [...lines.slice(0, MAX_PERIOD_COUNT), format.t('alerts.period.more', { count })] : lines;
 }
 
-/** The full text of an alert, with its current and future periods. */
-export function AlertMessage({ alert }: { alert: Alert }): ReactElement {
+/** The full text of an alert, with its lines and its current and future periods. */
+export function AlertMessage({ alert, routes = [] }: { alert: Alert; routes?: Route[] }): ReactElement {
   const { t } = useTranslation();
   const { title, description } = getAlertText(alert, useLanguage(), t);
   const periodLines = listPeriodLines(alert, usePeriodFormat('minute'));
@@ -30,14 +31,16 @@ export function AlertMessage({ alert }: { alert: Alert }): ReactElement {
       <Text role="heading" variant="destination">
         {title}
       </Text>
-      <AlertBadges alert={alert} />
-      {periodLines.length > 0 && <IconNote icon={Calendar} text={periodLines.join('\n')} />}
+      <AlertBadges alert={alert}>
+        <AlertLines lines={listDistinctLines(routes)} />
+      </AlertBadges>
       {description !== '' && <Text style={styles.description}>{description}</Text>}
+      {periodLines.length > 0 && <IconNote icon={Calendar} text={periodLines.join('\n')} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  message: { gap: 10, paddingHorizontal: SPACING.gutter },
   description: { lineHeight: 22 },
 });

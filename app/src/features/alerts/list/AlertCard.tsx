@@ -1,4 +1,3 @@
-import type { Route } from '@transit/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
@@ -11,7 +10,6 @@ import { useLanguage } from '../../../storage/storageHooks';
 import {
   Card,
   IconNote,
-  LineBadge,
   listDistinctLines,
   Row,
   SPACING,
@@ -20,6 +18,7 @@ import {
   useIsLargeText,
 } from '../../../ui';
 import { AlertBadges } from '../content/AlertBadges';
+import { AlertLines } from '../content/AlertLines';
 import { listStopGroups, type AlertData } from '../display/alertData';
 import { formatPeriod } from '../display/alertPeriod';
 import { getAlertText } from '../display/alertText';
@@ -28,22 +27,8 @@ import { usePeriodFormat } from '../display/usePeriodFormat';
 export const ALERT_CARD_HEIGHT = 176;
 export const ALERT_CARD_GAP = 10;
 
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 5;
 const MAX_STOP_COUNT = 2;
-
-function LinePreview({ lines }: { lines: Route[] }): ReactElement {
-  const hiddenCount = lines.length - MAX_LINE_COUNT;
-  return (
-    <Row gap={SPACING.xs} isWrapping>
-      {lines.slice(0, MAX_LINE_COUNT).map((route) => (
-        <LineBadge key={route.id} route={route} />
-      ))}
-      {hiddenCount > 0 && (
-        <Text variant="detail" weight="semibold" color="secondary">{`+${hiddenCount}`}</Text>
-      )}
-    </Row>
-  );
-}
 
 export function AlertCard({
   data,
@@ -87,19 +72,20 @@ export function AlertCard({
         <Text variant="destination" numberOfLines={maxTextLineCount}>
           {title}
         </Text>
-        <Row isWrapping isSpread style={styles.badges}>
-          <AlertBadges alert={data.alert} />
-          {lines.length > 0 && <LinePreview lines={lines} />}
-        </Row>
+        <AlertBadges alert={data.alert}>
+          <AlertLines lines={lines} maxCount={MAX_LINE_COUNT} />
+        </AlertBadges>
         {description !== '' && (
           <Text color="secondary" numberOfLines={maxTextLineCount}>
             {description.replace(/\s*\n\s*/g, ' ')}
           </Text>
         )}
         {hasStops && period !== undefined && <IconNote icon={CircleDot} text={stopSummary} />}
-        <Row gap={SPACING.md} isWrapping>
-          {hasStops && period === undefined && <IconNote icon={CircleDot} text={stopSummary} />}
-          {period !== undefined && <IconNote icon={Calendar} text={period} />}
+        <Row gap={SPACING.md} isWrapping style={styles.footer}>
+          {hasStops && period === undefined && (
+            <IconNote icon={CircleDot} text={stopSummary} style={styles.lastNote} />
+          )}
+          {period !== undefined && <IconNote icon={Calendar} text={period} style={styles.lastNote} />}
           <IconNote {...action} color="action" weight="semibold" style={styles.action} />
         </Row>
       </Touchable>
@@ -109,6 +95,7 @@ export function AlertCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: 14 },
-  badges: { rowGap: SPACING.sm },
+  footer: { alignItems: 'flex-end' },
+  lastNote: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   action: { marginLeft: 'auto' },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { capitalizeText } from '../../../i18n/formatters';
 import { truncateLabel } from '../../../storage/label';
 import type { LabelledRecord } from '../../../storage/records';
-import { ActionMenu, IconButton, InlineText, Row, SPACING, Text, Touchable } from '../../../ui';
+import { ActionMenu, IconButton, Row, SPACING, Text, Touchable } from '../../../ui';
 import { LabelDialog } from '../../planner';
 import { SwipeableCard } from './SwipeableCard';
 import { useRecordActions, type StoredRecord } from './useRecordActions';
@@ -53,13 +53,15 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
             onLongPress={() => setOverlay('menu')}
             style={styles.heading}
           >
-            <Row isWrapping>
-              <Text weight="semibold" style={styles.title}>
+            <Row isWrapping style={styles.names}>
+              <Text weight="semibold" style={styles.name}>
                 {title}
-                {subtitle !== undefined && (
-                  <InlineText weight="regular" color="secondary">{`\u00A0· ${subtitle}`}</InlineText>
-                )}
               </Text>
+              {subtitle !== undefined && (
+                <Text variant="detail" color="secondary" style={styles.name}>
+                  {subtitle}
+                </Text>
+              )}
               {badge}
             </Row>
           </Touchable>
@@ -90,7 +92,14 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
 
 const styles = StyleSheet.create({
   // The header keeps its full touch target above the top padding of the content.
-  header: { zIndex: 1, marginBottom: -SPACING.sm },
-  heading: { flex: 1, paddingLeft: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  title: { flexShrink: 1 },
+  header: { zIndex: 1, alignItems: 'flex-start', marginBottom: -SPACING.sm },
+  heading: {
+    flex: 1,
+    paddingLeft: SPACING.gutter,
+    paddingTop: 14,
+    paddingBottom: 10,
+    justifyContent: 'flex-start',
+  },
+  names: { rowGap: 0 },
+  name: { flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { createRequiredContext } from '../../../services/createRequiredContext';
 import {
   Card,
   createThemedStyles,
@@ -12,6 +13,15 @@ import {
   Touchable,
   type MenuAction,
 } from '../../../ui';
+
+/** Holds the card of a list that was swiped last, so that only one is open. */
+const [SwipedCardContext, useSwipedCardRef] =
+  createRequiredContext<RefObject<SwipeableMethods | null>>('SwipedCardContext');
+
+export function SwipeableCardGroup({ children }: { children: ReactNode }): ReactElement {
+  const swipedCardRef = useRef<SwipeableMethods>(null);
+  return <SwipedCardContext value={swipedCardRef}>{children}</SwipedCardContext>;
+}
 
 /** Hidden from screen readers, which get the same command as an accessibility action. */
 function RevealedAction({
@@ -46,8 +56,18 @@ export function SwipeableCard({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const cardRef = useRef<SwipeableMethods>(null);
+  const swipedCardRef = useSwipedCardRef();
+
+  function closeOtherCard(): void {
+    if (swipedCardRef.current !== cardRef.current) swipedCardRef.current?.close();
+    swipedCardRef.current = cardRef.current;
+  }
+
   return (
     <Swipeable
+      ref={cardRef}
+      onSwipeableOpenStartDrag={closeOtherCard}
       overshootRight={false}
       containerStyle={styles.container}
       renderRightActions={(progress) => <RevealedAction action={action} progress={progress} />}

@@ -3,10 +3,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../../api/hooks/useItinerary';
 import { useIsQueryEnabled } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { SPACING, useIsNarrowScreen } from '../../../ui';
 import { ResultCard, useLiveItinerary } from '../../planner';
 import { CardFooter } from '../card/CardNote';
 import { hasDeparted, selectItinerary } from './itinerarySelection';
@@ -41,6 +43,7 @@ function StatusFooter({
 /** Shows one itinerary of `plan` until its live departure, then the next, and plans again after the last. */
 export function NextItinerary({ plan, isVisible, onPress, onPlanAgain }: NextItineraryProps): ReactElement {
   const nowSec = useNowSec();
+  const isNarrow = useIsNarrowScreen();
   const [selectionTimeSec, setSelectionTimeSec] = useState(nowSec);
   const itinerary = selectItinerary(plan, selectionTimeSec);
   const liveItinerary = useLiveItinerary(plan, itinerary, false).itinerary;
@@ -56,14 +59,19 @@ export function NextItinerary({ plan, isVisible, onPress, onPlanAgain }: NextIti
 
   return (
     <>
-      <ResultCard
-        plan={plan}
-        itinerary={itinerary}
-        isVisible={isVisible}
-        onOpen={onPress}
-        onPlanAgain={onPlanAgain}
-      />
+      <View style={isNarrow && styles.narrowCard}>
+        <ResultCard
+          plan={plan}
+          itinerary={itinerary}
+          isVisible={isVisible}
+          onOpen={onPress}
+          onPlanAgain={onPlanAgain}
+        />
+      </View>
       <StatusFooter plan={plan} itineraryId={itinerary.id} />
     </>
   );
 }
+
+// On a narrow screen ResultCard has less padding than the header above it.
+const styles = StyleSheet.create({ narrowCard: { paddingHorizontal: SPACING.xs } });

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Moon from 'lucide-react-native/icons/moon';
 import NavigationOff from 'lucide-react-native/icons/navigation-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -38,6 +39,8 @@ export function NextJourney({ journey, isVisible, onPress }: NextJourneyProps): 
   const { data, outcome } = plan;
   if (data && outcome === 'results')
     return <NextItinerary plan={data} isVisible={isVisible} onPress={onPress} onPlanAgain={plan.refresh} />;
+  if (plan.status === 'reconnecting')
+    return <EmptyCardRow icon={RefreshCw} text={t('general.liveData.reconnecting')} onPress={onPress} />;
   if (outcome === 'loading' || outcome === 'results') return <ResultsSkeleton cardCount={1} />;
   if (outcome === 'incompleteForm')
     return <EmptyCardRow icon={NavigationOff} text={t('favourites.route.needsLocation')} onPress={onPress} />;

@@ -1,12 +1,14 @@
 import { getStopName } from '@transit/core';
 import type { TFunction } from 'i18next';
 import Funnel from 'lucide-react-native/icons/funnel';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDepartures } from '../../../api/hooks/useDepartures';
 import type { DepartureFilter, FavouriteStop } from '../../../storage/records';
 import { useStorage } from '../../../storage/storageContext';
 import { useLanguage } from '../../../storage/storageHooks';
-import { Badge } from '../../../ui';
+import { Badge, IconButton } from '../../../ui';
 import { isDefaultLabel } from '../card/defaultLabel';
 import { RecordCard } from '../card/RecordCard';
 import { NextDepartures } from './NextDepartures';
@@ -36,6 +38,19 @@ export function FavouriteStopCard({ favourite, isVisible, onPress }: FavouriteSt
   const stopName = getStopName(stop, useLanguage());
   const hasOwnLabel = !isDefaultLabel(label, { type: 'stop', stop });
   const openStop = useCallback(() => onPress(stop.id), [onPress, stop.id]);
+  const query = useDepartures(stop.id, { isEnabled: isVisible });
+  const alertCount = query.data?.alerts.length ?? 0;
+
+  const alertButton = alertCount > 0 && (
+    <IconButton
+      variant="plain"
+      icon={TriangleAlert}
+      color="warning"
+      fill="warningTint"
+      label={t('favourites.stop.alerts', { count: alertCount })}
+      onPress={openStop}
+    />
+  );
 
   return (
     <RecordCard
@@ -44,9 +59,10 @@ export function FavouriteStopCard({ favourite, isVisible, onPress }: FavouriteSt
       title={hasOwnLabel ? label : stopName}
       subtitle={hasOwnLabel ? stopName : undefined}
       badge={filter && <Badge icon={Funnel} label={formatFilter(filter, t)} color="secondary" />}
+      headerButton={alertButton}
       onPress={openStop}
     >
-      <NextDepartures favourite={favourite} isVisible={isVisible} onPress={openStop} />
+      <NextDepartures query={query} filter={filter} onPress={openStop} />
     </RecordCard>
   );
 }

@@ -7,19 +7,18 @@ import Moon from 'lucide-react-native/icons/moon';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDepartures } from '../../../api/hooks/useDepartures';
 import type { QueryState } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
-import type { FavouriteStop } from '../../../storage/records';
+import type { DepartureFilter } from '../../../storage/records';
 import { DepartureDivider, DepartureRow, DepartureSkeleton, useDepartureItems } from '../../departures';
 import { CardFooter, EmptyCardRow, type Note } from '../card/CardNote';
 
 const ROW_COUNT = 2;
 
 interface NextDeparturesProps {
-  favourite: FavouriteStop;
-  isVisible: boolean;
+  query: QueryState<DeparturesResponse>;
+  filter: DepartureFilter | null;
   onPress: () => void;
 }
 
@@ -35,22 +34,17 @@ function useEmptyNote(
   if (status === 'notFound') return { icon: MapPinOff, text: t('departures.notFound.title') };
   if (status === 'offline') return { icon: WifiOff, text: t('departures.nearby.nothingSaved') };
   if (status === 'unavailable') return { icon: CloudOff, text: t('departures.nearby.nothingSaved') };
-  if (data?.nextDeparture) {
+  // nextDeparture can belong to a line that the filter excludes.
+  if (data?.nextDeparture && !isFiltered) {
     const time = formatDayAndTime(parseIsoTime(data.nextDeparture.scheduledTime), nowSec);
-    // nextDeparture can belong to a line that the filter excludes.
-    if (!isFiltered) return { icon: Moon, text: t('favourites.stop.next', { time }) };
+    return { icon: Moon, text: t('favourites.stop.next', { time }) };
   }
   if (data?.departures.length === 0) return { icon: Moon, text: t('departures.none.title') };
   return data && isFiltered ? { icon: Funnel, text: t('departures.none.title') } : undefined;
 }
 
-export function NextDepartures({
-  favourite: { stop, filter },
-  isVisible,
-  onPress,
-}: NextDeparturesProps): ReactElement {
+export function NextDepartures({ query, filter, onPress }: NextDeparturesProps): ReactElement {
   const { t } = useTranslation();
-  const query = useDepartures(stop.id, { isEnabled: isVisible });
   const { items, asOf } = useDepartureItems(query, filter);
   const emptyNote = useEmptyNote(query, filter !== null);
   const operators = query.data?.unavailableOperatorIds.map(getOperatorName).join(', ') ?? '';

@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import { ALERTS, buildAlert } from '../../dev/fixtures/alerts';
+import { LONG_ALERTS } from '../../dev/fixtures/longAlerts';
+import { STOPS } from '../../dev/fixtures/stops';
+import { getFeatureIds } from '../map/renderMap';
+import { pressControl } from '../planner/renderPlanner';
+import { renderApp } from '../renderApp';
+import type { RenderOptions } from '../renderWithRuntime';
+
+function renderAlerts(options: RenderOptions = {}) {
+  return renderApp({
+    ...options,
+    initialState: { routes: [{ name: 'Tabs', params: { screen: 'Disruptions' } }] },
+  });
+}
+
+describe('filters', () => {
+  const alerts = [
+    buildAlert({ id: 'stib:1', header: { en: 'Works in Brussels' }, stopIds: [STOPS.bourse.id] }),
+    buildAlert({
+      id: 'delijn:1',
+      header: { en: 'Works in Gent' },
+      operatorIds: ['delijn'],
+      stopIds: [STOPS.gentZuid.id],
+    }),
+  ];
+
+  function getListedTitles() {
+    return screen.queryAllByText(/^Works in /).map(({ props }) => props.children);
+  }
+
+  it('start on Everywhere without asking for the location', async () => {
+    const app = await renderAlerts({ data: { alerts } });
+
+    expect(getListedTitles()).toHaveLength(2);
+    expect(app.services.location.permission).toBe('undetermined');
+  });
+
+  it('start on Near me when the location is allowed', async () => {
+    await renderAlerts({ data: { alerts }, locationPermission: 'granted' });
+
+    expect(getListedTitles()).toEqual(['Works in Brussels']);
+  });
+
+  it.each([
+    ['Near me', 'Works in Brussels'],
+    ['Favourites', 'Works in Gent'],
+    ['De Lijn', 'Works in Gent'],
+  ])('narrow the list to %s', async (filterName, expectedTitle) => {
+    const app = await renderAlerts({
+      data: { alerts },
+      seedStorage: ({ favourites }) => favourites.add(STOPS.gentZuid),
+    });
+
+    await pressControl(app, filterName, 'radio');
+
+    expect(getListedTitles()).toEqual([expectedTitle]);
+  });
+
+  it('use the new position on return to the app', async () => {
+    const app = await renderAlerts({ data: { alerts }, locationPermission: 'granted' });
+    await app.setIsInForeground(false);
+    app.services.location.position.set({ ...STOPS.gentZuid, accuracyMeters: 12 });
+
+    await app.setIsInForeground(true);
+
+    expect(getListedTitles()).toEqual(['Works in Gent']);
+  });
+
+  it('offer the system settings when the location is blocked', async () => {
+    const app = await renderAlerts({ locationPermission: 'blocked' });
+
+    await pressControl(app, 'Near me', 'radio');
+    await pressControl(app, 'Open settings');
+
+    expect(app.services.openedUrls).toEqual(['app-settings:']);
+  });
+});
+
+describe('a card', () => {
+  it('reads as its header, effect, operator, lines, stops and period', async () => {
+    await renderAlerts({ data: { alerts: [ALERTS.plannedStopMove] } });
+
+    expect(
+      screen.getByLabelText(
+        'Poelaert stop moves 80 m, Stop moved, STIB/MIVB, Tram 92, Tram 93, Poelaert, From Mon 30 March',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('highlights its stops on the map', async () => {
+    const stopIds = [STOPS.bourse.id, STOPS.flagey.id];
+    const app = await renderAlerts({ data: { alerts: [buildAlert({ stopIds })] } });
+
+    await pressControl(app, /^Works/);
+
+    expect(getFeatureIds(app, 'highlighted-stops')).toEqual(stopIds);
+  });
+
+  it('is listed again after Back on the map', async () => {
+    const app = await renderAlerts({ data: { alerts: [ALERTS.detour] } });
+    await pressControl(app, /^Works/);
+
+    await pressControl(app, 'Back');
+
+    expect(screen.getByRole('tab', { name: 'Disruptions' })).toBeSelected();
+  });
+
+  it('opens its detail in place when it names no stop', async () => {
+    const app = await renderAlerts({ data: { alerts: [LONG_ALERTS.strike] } });
+
+    await pressControl(app, /^Strike on Monday/);
+
+    expect(screen.getByRole('heading', { name: 'Strike on Monday' })).toBeOnTheScreen();
+  });
+});
+
+describe('the list', () => {
+  it('is refreshed every 5 minutes', async () => {
+    const app = await renderAlerts({ data: { alerts: [] } });
+
+    await app.advanceTime(301_000);
+
+    expect(app.backend.getRequests('alerts')).toHaveLength(2);
+  });
+
+  it('stays with its time when the phone goes offline', async () => {
+    const app = await renderAlerts({ data: { alerts: [ALERTS.detour] } });
+
+    await app.setIsOnline(false);
+
+    expect(screen.getByText('Offline · as of 17:36')).toBeOnTheScreen();
+    expect(screen.getByText('Works: bus 71 is diverted')).toBeOnTheScreen();
+  });
+
+  it('names an operator whose alerts are missing', async () => {
+    await renderAlerts({ data: { alerts: [ALERTS.detour], unavailableOperatorIds: ['tec'] } });
+
+    expect(screen.getByText('No updates from TEC. This list may be incomplete.')).toBeOnTheScreen();
+  });
+
+  it('is replaced by an error state behind a captive portal', async () => {
+    const app = await renderAlerts({ setUpServices: ({ backend }) => backend.setFailure('captivePortal') });
+
+    await app.advanceTime(14_000);
+
+    expect(screen.getByRole('heading', { name: 'Live data unavailable' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,32 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { saveFavourites } from '../../dev/fixtures/savedData';
+import { pressControl } from '../planner/renderPlanner';
+import { renderApp } from '../renderApp';
+import type { RenderOptions, TestApp } from '../renderWithRuntime';
+
+const MENU_LABEL_PREFIX = 'Options for ';
+
+/** By default the list holds the stops "Work" and "Pool", and the route "Home". */
+export function renderFavourites(options: RenderOptions = {}) {
+  const initialState = { routes: [{ name: 'Tabs', params: { screen: 'Favourites' } }] };
+  return renderApp({ seedStorage: saveFavourites, ...options, initialState });
+}
+
+export function getCardTitles(): string[] {
+  return screen
+    .queryAllByLabelText(MENU_LABEL_PREFIX, { exact: false })
+    .map(({ props }) => props.accessibilityLabel.slice(MENU_LABEL_PREFIX.length));
+}
+
+export async function chooseMenuAction(app: TestApp, cardTitle: string, actionLabel: string) {
+  await pressControl(app, MENU_LABEL_PREFIX + cardTitle);
+  await pressControl(app, actionLabel);
+}
+
+/** Jest cannot swipe; the browser flows do. */
+export async function runAccessibilityAction(app: TestApp, cardLabel: string | RegExp, actionName: string) {
+  await fireEvent(screen.getByRole('button', { name: cardLabel }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await app.advanceTime();
+}
