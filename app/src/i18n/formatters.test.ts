@@ -15,9 +15,9 @@ it.each([
 });
 
 it.each([
-  ['en', 434, '430 m'],
-  ['en', 996, '1.0 km'],
-  ['fr', 1240, '1,2 km'],
+  ['en', 434, '430\u00A0m'],
+  ['en', 996, '1.0\u00A0km'],
+  ['fr', 1240, '1,2\u00A0km'],
 ])('formats a distance in %s of %i m as "%s"', (language, distanceMeters, expected) => {
   expect(getFormatters(language).formatDistance(distanceMeters)).toBe(expected);
 });

@@ -41,9 +41,9 @@ export function createFormatters(t: TFunction, language: string): Formatters {
 
   function formatDistance(distanceMeters: number): string {
     const roundedMeters = Math.round(distanceMeters / DISTANCE_STEP_METERS) * DISTANCE_STEP_METERS;
-    if (roundedMeters < METERS_PER_KILOMETER) return `${roundedMeters} m`;
+    if (roundedMeters < METERS_PER_KILOMETER) return `${roundedMeters}\u00A0m`;
     const kilometers = (roundedMeters / METERS_PER_KILOMETER).toFixed(1);
-    return `${kilometers.replace('.', t('general.units.decimalSeparator'))} km`;
+    return `${kilometers.replace('.', t('general.units.decimalSeparator'))}\u00A0km`;
   }
 
   function formatDate(epochSec: number, nowSec: number): string {

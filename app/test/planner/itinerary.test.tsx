@@ -69,7 +69,7 @@ it('shares the journey as text', async () => {
     '17:54 Gent-Sint-Pieters, Platform 10',
     '↓ Train IC towards Eupen',
     '18:27 Bruxelles-Central / Brussel-Centraal, Platform 3',
-    '↓ Walk 8 min (430 m)',
+    '↓ Walk 8 min (430\u00A0m)',
     '18:37 Royale / Koning',
     '↓ Tram 92 towards Fort-Jaco',
     '18:42 Louise / Louiza',

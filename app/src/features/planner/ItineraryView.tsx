@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../api/hooks/useItinerary';
 import { Sheet, SheetHeader, SheetScrollView } from '../../ui';
-import { getItineraryFocus, ItineraryOverlay, TransitMap, useSheetLayout } from '../map';
+import { getItineraryFocus, ItineraryOverlay, TransitMap, useSheetLayout, type MapFocus } from '../map';
 import { ItineraryDetail, type ItineraryActions } from './detail/ItineraryDetail';
 import { TimelineSkeleton } from './detail/TimelineSkeleton';
 import type { Journey } from './form/journeyForm';
@@ -22,6 +22,14 @@ interface ItineraryViewProps extends ItineraryActions {
 const SNAP_POINTS = ['24%', '72%', '100%'];
 const INITIAL_SNAP_INDEX = 1;
 
+/** What the map shows until the itinerary has loaded. */
+function getJourneyFocus({ origin, destination }: Journey): MapFocus {
+  const coordinates = [origin, destination]
+    .filter((endpoint) => endpoint.type !== 'currentLocation')
+    .map((endpoint) => (endpoint.type === 'stop' ? endpoint.stop : endpoint));
+  return { key: 'journey', coordinates };
+}
+
 export function ItineraryView({
   itineraryId,
   renderFooter,
@@ -30,8 +38,12 @@ export function ItineraryView({
   const { t } = useTranslation();
   const { data, status, refresh } = useItinerary(itineraryId);
   const { height: sheetHeight, sheetProps } = useSheetLayout();
+  const { journey } = detailProps;
   const itinerary = data?.itinerary;
-  const focus = useMemo(() => (itinerary ? getItineraryFocus(itinerary) : null), [itinerary]);
+  const focus = useMemo(
+    () => (itinerary ? getItineraryFocus(itinerary) : getJourneyFocus(journey)),
+    [itinerary, journey],
+  );
   const canBeFollowed =
     data !== undefined && !isWalkOnly(data.itinerary) && !findCancelledLeg(data.itinerary);
   const hasFailed = status === 'offline' || status === 'unavailable' || status === 'notFound';

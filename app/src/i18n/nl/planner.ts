@@ -66,7 +66,7 @@ export const planner: Messages['planner'] = {
     at_risk: 'Riskant',
     spare: '{{duration}} marge',
     short: '{{duration}} te kort',
-    arithmetic: '{{available}} overstaptijd, {{walkMin}} min wandelen ({{distance}})',
+    arithmetic: '{{available}} tijd, {{walkMin}} min te voet ({{distance}})',
     arithmeticInStation: '{{available}} overstaptijd, {{walkMin}} min nodig',
     arithmeticAtStop: '{{available}} overstaptijd, zonder te wandelen',
     leavesBeforeArrival: 'Je aansluiting vertrekt {{duration}} voor je aankomt',

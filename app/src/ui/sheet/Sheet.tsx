@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useBackButton } from '../primitives/useBackButton';
 import { SurfaceContext } from '../theme/surfaceContext';
 import { createThemedStyles } from '../theme/themeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useCoveredHeight } from './useCoveredHeight';
 
 interface SheetProps {
   /** Ascending heights above the footer, in points or as percentages such as `'50%'`. */
@@ -39,19 +40,15 @@ function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
 export function Sheet({ onBack, onHeightChange, footer, children, ...sheetProps }: SheetProps): ReactElement {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
-  const [parentHeight, setParentHeight] = useState<number>();
-  const [restingPosition, setRestingPosition] = useState<number>();
+  const [restingIndex, setRestingIndex] = useState(sheetProps.index ?? 0);
+  const snapPoint = sheetProps.snapPoints[restingIndex];
+  const { onSheetAreaLayout, onFooterLayout } = useCoveredHeight({ snapPoint, topInset, onHeightChange });
   useBackButton(useIsFocused() ? onBack : undefined);
-
-  useEffect(() => {
-    if (parentHeight === undefined || restingPosition === undefined) return;
-    onHeightChange?.(parentHeight - topInset - restingPosition);
-  }, [onHeightChange, parentHeight, restingPosition, topInset]);
 
   return (
     <SurfaceContext value="card">
-      <View style={styles.parent} onLayout={({ nativeEvent }) => setParentHeight(nativeEvent.layout.height)}>
-        <View style={styles.sheetArea}>
+      <View style={styles.parent}>
+        <View style={styles.sheetArea} onLayout={onSheetAreaLayout}>
           <BottomSheet
             {...sheetProps}
             accessible={false}
@@ -61,12 +58,14 @@ export function Sheet({ onBack, onHeightChange, footer, children, ...sheetProps 
             enableDynamicSizing={false}
             handleComponent={SheetHandle}
             backgroundComponent={SheetBackground}
-            onChange={(_index, position) => setRestingPosition(position)}
+            onChange={(index) => setRestingIndex(index)}
           >
             {children}
           </BottomSheet>
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View style={footer ? styles.footer : null} onLayout={onFooterLayout}>
+          {footer}
+        </View>
       </View>
     </SurfaceContext>
   );

@@ -2,20 +2,12 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import History from 'lucide-react-native/icons/history';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getEndpointKey } from '../../../storage/endpoints';
 import { useFavourites, useRecentSearches, useSavedRoutes } from '../../../storage/storageHooks';
-import {
-  Card,
-  Divider,
-  LIST_ROW_TEXT_INSET,
-  ListRow,
-  SectionHeader,
-  StateView,
-  type RowContent,
-} from '../../../ui';
+import { ListRow, RowGroup, StateView, type RowContent } from '../../../ui';
 import { buildSuggestionSections, useGetEndpointName } from '../../search';
 import type { Journey, JourneyForm } from './journeyForm';
 
@@ -36,17 +28,11 @@ function SuggestionGroup({
 }): ReactElement | null {
   if (rows.length === 0) return null;
   return (
-    <View>
-      <SectionHeader title={title} />
-      <Card>
-        {rows.map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider inset={LIST_ROW_TEXT_INSET} />}
-            <ListRow {...row} />
-          </Fragment>
-        ))}
-      </Card>
-    </View>
+    <RowGroup title={title}>
+      {rows.map((row, index) => (
+        <ListRow key={index} {...row} />
+      ))}
+    </RowGroup>
   );
 }
 

@@ -1,11 +1,11 @@
-import { LegendList, type OnViewableItemsChangedInfo } from '@legendapp/list/react-native';
+import { LegendList } from '@legendapp/list/react-native';
 import type { Itinerary } from '@transit/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../../api/hooks/useItinerary';
-import { SectionHeader, SPACING, TextButton } from '../../../ui';
+import { SectionHeader, SPACING, TextButton, useVisibleKeys } from '../../../ui';
 import { PlanStatusBanner } from './PlanStatusBanner';
 import { RESULT_CARD_GAP, RESULT_CARD_HEIGHT, ResultCard } from './ResultCard';
 import { ResultListHeader, type ResultListHeaderProps } from './ResultListHeader';
@@ -13,9 +13,6 @@ import { ResultListHeader, type ResultListHeaderProps } from './ResultListHeader
 interface ResultListProps extends ResultListHeaderProps {
   onOpen: (itineraryId: string) => void;
 }
-
-// With the default threshold, a card stays viewable after it has left the viewport.
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 
 export function ResultList({ form, plan, planState, onOpen }: ResultListProps): ReactElement {
   const { t } = useTranslation();
@@ -27,10 +24,7 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
     [firstMorningItinerary, isMorningSeparate, itineraries],
   );
 
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
-  const updateVisibleIds = useCallback(({ viewableItems }: OnViewableItemsChangedInfo<Itinerary>) => {
-    setVisibleIds(viewableItems.map(({ key }) => key));
-  }, []);
+  const { visibleKeys: visibleIds, viewabilityProps } = useVisibleKeys<Itinerary>();
 
   // Observes the query that the first visible card polls; the banner reports its state for all of them.
   const refreshState = useItinerary(visibleIds[0] ?? null, { isEnabled: false });
@@ -71,8 +65,7 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
         keyExtractor={({ id }) => id}
         estimatedItemSize={RESULT_CARD_HEIGHT + RESULT_CARD_GAP}
         recycleItems={false}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={updateVisibleIds}
+        {...viewabilityProps}
         ListHeaderComponent={<ResultListHeader form={form} plan={plan} planState={planState} />}
         ListFooterComponent={footer}
         refreshing={planState.isRefreshing}
