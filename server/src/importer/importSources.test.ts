@@ -138,3 +138,30 @@ describe('importSources', () => {
     });
   });
 });
+
+describe("an archive that starts today, after one that has yesterday's trips", () => {
+  async function createImporterWithNextArchive() {
+    const importer = await createTestImporter({});
+    const files = createGtfsFiles({ 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260323,1' });
+    await writeZipArchive(importer.getSourcePath('gtfs/tec.zip'), files);
+    await importer.runImport();
+    await importer.writeArchives({ tec: 'new' });
+    return importer;
+  }
+
+  it.each([
+    ['00:30', false],
+    ['04:00', true],
+  ])('gives a new snapshot at %s: %s', async (clockTime, isNewSnapshot) => {
+    const importer = await createImporterWithNextArchive();
+
+    expect(await importer.runImport(clockTime)).toMatchObject({ isNewSnapshot });
+  });
+
+  it('is not parsed again while it is rejected', async () => {
+    const importer = await createImporterWithNextArchive();
+    await importer.runImport('00:30');
+
+    expect(await importer.runImport('02:30')).toMatchObject({ steps: [], rejections: [expect.any(String)] });
+  });
+});

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { getBelgianDate, getEpochSec, type Clock } from '@transit/core';
+import { addDays, getBelgianDate, getEpochSec, getNightEndSec, type Clock } from '@transit/core';
 import { readManifest, type SnapshotManifest } from '../snapshot/manifest';
 import { SNAPSHOT_FORMAT_VERSION } from '../snapshot/snapshot';
 import { findCurrentSnapshotPath, pruneSnapshots, publishSnapshot } from '../snapshot/snapshotStore';
@@ -35,7 +35,8 @@ interface SelectedSources extends ParsedSources {
 }
 
 async function selectSources(selector: SourceSelector, options: ImportOptions): Promise<SelectedSources> {
-  const today = getBelgianDate(getEpochSec(options.clock));
+  // The day changes at 04:00, so that a new archive does not remove the trips that run past midnight.
+  const today = addDays(getBelgianDate(getNightEndSec(getEpochSec(options.clock))), -1);
   const feeds = [];
   for (const adapter of options.adapters) {
     const parsedFeed = await selector.selectData(
@@ -93,7 +94,7 @@ export async function importSources(options: ImportOptions): Promise<ImportRepor
   const snapshotPath = isNewSnapshot ? await createSnapshot(sources, manifest, options) : previousPath;
 
   await pruneSnapshots(snapshotDirectory);
-  await cache.prune(Object.values(selector.sourceHashes));
+  await cache.prune([...Object.values(selector.sourceHashes), ...selector.presentHashes]);
   return {
     snapshotPath,
     isNewSnapshot,

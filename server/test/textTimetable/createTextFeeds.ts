@@ -138,7 +138,7 @@ function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTri
   }
   return {
     operatorId,
-    startDate: null,
+    datasetDate: null,
     stops,
     stations,
     ...labels,

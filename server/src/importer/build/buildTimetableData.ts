@@ -16,7 +16,7 @@ const DEFAULT_ROUTE_COLOR = '#FFFFFF';
 
 function createDataset(feed: OperatorFeed): OperatorDataset {
   const servicePeriod = getServicePeriod(feed);
-  const datasetDate = feed.startDate ?? servicePeriod.firstServiceDate;
+  const datasetDate = feed.datasetDate ?? servicePeriod.firstServiceDate;
   return { operatorId: feed.operatorId, datasetDate, ...servicePeriod };
 }
 

@@ -71,8 +71,8 @@ export interface InSeatTransfer {
 export type Translations = Partial<Record<string, string>>;
 
 export interface GtfsFeed {
-  /** `feed_start_date`. */
-  startDate: string | null;
+  /** `feed_version` when that is a date, else `feed_start_date`. */
+  datasetDate: string | null;
   /** The stops and platforms at which vehicles call. */
   stops: FeedStop[];
   stations: FeedStop[];

@@ -3,13 +3,13 @@ import type { GtfsFeed } from '../gtfs/gtfsFeed';
 
 const MIN_RETAINED_TRIP_SHARE = 0.5;
 
-/** Compares the dates that both feeds cover. Feeds without such dates are compared on their busiest date. */
-function getRetainedTripShare(feed: GtfsFeed, lastGoodFeed: GtfsFeed): number {
+/** Compares the dates from `today` that both feeds cover. Feeds without such dates are compared on their busiest date. */
+function getRetainedTripShare(feed: GtfsFeed, lastGoodFeed: GtfsFeed, today: string): number {
   const { firstServiceDate, lastServiceDate } = getServicePeriod(feed);
   const tripCounts = countTripsByDate(feed);
   const lastGoodTripCounts = countTripsByDate(lastGoodFeed);
   const commonDates = [...lastGoodTripCounts.keys()].filter(
-    (date) => date >= firstServiceDate && date <= lastServiceDate,
+    (date) => date >= today && date >= firstServiceDate && date <= lastServiceDate,
   );
   if (commonDates.length === 0)
     return Math.max(...tripCounts.values()) / Math.max(...lastGoodTripCounts.values());
@@ -36,7 +36,7 @@ export function findFeedRegression(
   if (firstServiceDate > today && lastGood.firstServiceDate <= today) {
     return `its first service date is ${firstServiceDate}; the last good archive covers today`;
   }
-  const retainedShare = getRetainedTripShare(feed, lastGoodFeed);
+  const retainedShare = getRetainedTripShare(feed, lastGoodFeed, today);
   if (retainedShare >= MIN_RETAINED_TRIP_SHARE) return undefined;
   return `it has only ${Math.floor(retainedShare * 100)}% of the trips of the last good archive`;
 }

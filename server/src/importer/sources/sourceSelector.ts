@@ -14,6 +14,8 @@ interface SourceVersion<Data> {
 export class SourceSelector {
   /** Source name → hash of the chosen files. */
   readonly sourceHashes: Record<string, string> = {};
+  /** The hashes of the files in the source directory, rejected ones included. */
+  readonly presentHashes: string[] = [];
   readonly rejections: string[] = [];
   readonly degradations: string[] = [];
 
@@ -57,6 +59,7 @@ export class SourceSelector {
   /** Throws an `InputError` when the files are unusable or worse than the last good ones. */
   private async loadUpdate<Data>(source: Source<Data>, filePaths: string[]): Promise<SourceVersion<Data>> {
     const hash = await hashSourceFiles(source.name, filePaths);
+    this.presentHashes.push(hash);
     await this.cache.addFiles(hash, filePaths);
     const data = await this.loadData(source, hash);
     if (source.findRegression && hash !== this.lastGoodHashes[source.name]) {

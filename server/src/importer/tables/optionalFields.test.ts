@@ -138,3 +138,16 @@ describe('translations.txt', () => {
     expect(getStopById(timetable, 'tec:A').aliases).toEqual([{ language: 'de', name: 'Bahnhof' }]);
   });
 });
+
+describe('feed_info.txt', () => {
+  it.each([
+    ['2026-03-20', '2026-03-20'],
+    ['2_8', '2025-12-14'],
+  ])('with feed_version %s dates the data set %s', async (version, expectedDate) => {
+    const timetable = await importGtfs({
+      nmbs: { 'feed_info.txt': `feed_start_date,feed_version\n20251214,${version}` },
+    });
+
+    expect(timetable.datasets[0].datasetDate).toBe(expectedDate);
+  });
+});

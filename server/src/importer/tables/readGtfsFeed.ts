@@ -1,5 +1,6 @@
 import { BELGIAN_TIME_ZONE } from '@transit/core';
 import { DistinctStrings } from '../../arrays/distinctStrings';
+import { parseGtfsDate } from '../../timetable/gtfsTime';
 import { InputError } from '../files/inputError';
 import type { GtfsFeed } from '../gtfs/gtfsFeed';
 import { countTripsByDate } from '../gtfs/feedStatistics';
@@ -38,12 +39,14 @@ async function checkTimeZone(tables: GtfsTables): Promise<void> {
   });
 }
 
-async function readStartDate(tables: GtfsTables): Promise<string | null> {
-  let startDate: string | null = null;
+/** NMBS's archive starts up to a year before it is published, and has that date as its version. */
+async function readDatasetDate(tables: GtfsTables): Promise<string | null> {
+  let datasetDate: string | null = null;
   await tables.readTable('feed_info.txt', [], (row) => {
-    if (row.get('feed_start_date') !== '') startDate = getDate(row, 'feed_start_date');
+    if (row.get('feed_start_date') !== '') datasetDate = getDate(row, 'feed_start_date');
+    datasetDate = parseGtfsDate(row.get('feed_version').replaceAll('-', '')) ?? datasetDate;
   });
-  return startDate;
+  return datasetDate;
 }
 
 /** Throws an `InputError` when no trip in the tables is usable. */
@@ -65,7 +68,7 @@ export async function readGtfsFeed(tables: GtfsTables, maxServiceDate: string): 
   const stopTimeStore = await readStopTimes(tables, { ...referenced, tripRowsById });
   const startTimesByTrip = await readFrequencies(tables, tripRowsById);
   const feed: GtfsFeed = {
-    startDate: await readStartDate(tables),
+    datasetDate: await readDatasetDate(tables),
     stops,
     stations,
     routes,

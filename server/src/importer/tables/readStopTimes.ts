@@ -1,4 +1,5 @@
 import type { DistinctStrings } from '../../arrays/distinctStrings';
+import { IS_AVAILABLE_BY_PICKUP_TYPE } from '../../timetable/pickupType';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import { describeField, getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
@@ -9,9 +10,6 @@ import { BLANK_TIME_SEC, StopTimeStore, type StopTimeRow } from './stopTimeStore
 const FILE_NAME = 'stop_times.txt';
 const REQUIRED_COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
 
-/** `pickup_type` or `drop_off_type` → whether a rider without a booking can use the stop. */
-const IS_AVAILABLE_BY_TYPE = [true, false, false, true];
-
 interface ReferencedTables {
   tripRowsById: ReadonlyMap<string, TripRow>;
   stopIndexesById: ReadonlyMap<string, number>;
@@ -19,7 +17,9 @@ interface ReferencedTables {
 }
 
 function isAvailable(row: CsvRow, column: string): boolean {
-  return IS_AVAILABLE_BY_TYPE[Number(row.get(column))] ?? rejectField(row, column, 'is not 0, 1, 2 or 3');
+  return (
+    IS_AVAILABLE_BY_PICKUP_TYPE[Number(row.get(column))] ?? rejectField(row, column, 'is not 0, 1, 2 or 3')
+  );
 }
 
 function findTimeSec(row: CsvRow, column: string): number | undefined {
