@@ -5,6 +5,7 @@ import { STOPS } from '../../dev/fixtures/stops';
 import { buildVehicle } from '../../dev/fixtures/tripBuilders';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { THEMES } from '../../src/ui';
+import * as timeDisplay from '../../src/ui/transit/timeDisplay';
 import { getFeatureProperties, pressByLabel, renderStopSheet, renderVehicleSheet } from './renderMap';
 
 it('opens from a departure, and Back returns to its stop', async () => {
@@ -72,6 +73,17 @@ it('gives a white route a dark casing', async () => {
     color: '#FFFFFF',
     casingColor: THEMES.light.colors.secondary,
   });
+});
+
+it('renders no stop row again when only the vehicle has moved', async () => {
+  const formatRowDelay = jest.spyOn(timeDisplay, 'formatSpokenDelay');
+  const app = await renderVehicleSheet(TRIPS.tram92, { data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
+  const upcomingStopCount = 6;
+
+  app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
+  await app.advanceTime(60_000);
+
+  expect(formatRowDelay).toHaveBeenCalledTimes(upcomingStopCount);
 });
 
 it('moves the camera with the vehicle', async () => {

@@ -1,4 +1,4 @@
-import type { AddLayerObject, GeoJSONSource } from 'maplibre-gl';
+import type { GeoJSONSource } from 'maplibre-gl';
 import { useEffect } from 'react';
 import type { MapSourceProps } from '../../../src/services/map';
 import { useLoadedMap } from './loadedMapContext';
@@ -23,7 +23,7 @@ export function BrowserMapSource({ id, data, layers, clustering }: MapSourceProp
   }, [map, id, anchorLayerId, clustering]);
 
   useEffect(() => {
-    for (const layer of layers) map.addLayer({ ...layer, source: id } as AddLayerObject, anchorLayerId);
+    for (const layer of layers) map.addLayer({ ...layer, source: id }, anchorLayerId);
     return () => {
       if (mountedMaps.has(map)) layers.forEach((layer) => map.removeLayer(layer.id));
     };

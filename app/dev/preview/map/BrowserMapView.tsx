@@ -1,4 +1,4 @@
-import { Map, type MapMouseEvent, type MapOptions } from 'maplibre-gl';
+import { Map, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import pointedMarker from '../../../assets/map/pointedMarker.png';
 import roundMarker from '../../../assets/map/roundMarker.png';
@@ -62,7 +62,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
   const createMap = useEffectEvent((container: HTMLElement) => {
     return new Map({
       container,
-      style: props.mapStyle as MapOptions['style'],
+      style: props.mapStyle,
       center: cameraTransition.center,
       zoom: cameraTransition.zoom,
       minZoom: props.minZoom,

@@ -1,6 +1,6 @@
 export { useSheetLayout, type SheetLayout } from './camera/useSheetLayout';
 export type { MapFocus, MapViewport } from './camera/viewport';
-export { isOverview } from './camera/zoomLevels';
+export { getStopFocus, isOverview } from './camera/zoomLevels';
 export { LiveMap, type MapOverlays } from './LiveMap';
 export { ApproximateLocationBanner } from './location/ApproximateLocationBanner';
 export { OverviewSheet } from './location/OverviewSheet';

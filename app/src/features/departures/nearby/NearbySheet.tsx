@@ -1,12 +1,13 @@
-import { getDistanceMeters, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
+import { getDistanceMeters, HOUR_SEC, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNearbyStops } from '../../../api/hooks/useNearbyStops';
+import { useNowSec } from '../../../api/useNowSec';
 import { useIsOnline } from '../../../services/useIsOnline';
 import { useSettings } from '../../../storage/storageHooks';
-import { Callout, Sheet, SheetHeader, SheetScrollView, SPACING } from '../../../ui';
+import { BelgianTimeNote, Callout, Sheet, SheetHeader, SheetScrollView, SPACING } from '../../../ui';
 import type { SheetLayout } from '../../map';
 import { DepartureSkeleton } from '../row/DepartureSkeleton';
 import { MIN_NEARBY_STOP_HEIGHT, NearbyStop, type NearbyStopHandlers } from './NearbyStop';
@@ -38,6 +39,7 @@ export function NearbySheet({
 }: NearbySheetProps): ReactElement {
   const { t } = useTranslation();
   const { walkSpeedMps, lastStaticRefresh } = useSettings();
+  const nowSec = useNowSec(HOUR_SEC);
   const isOnline = useIsOnline();
   const initialHeight = Math.round(useWindowDimensions().height * INITIAL_WINDOW_SHARE);
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, initialHeight, '100%'], [initialHeight]);
@@ -70,6 +72,7 @@ export function NearbySheet({
       <SheetHeader title={title} onClose={onClose} />
       <SheetScrollView contentContainerStyle={styles.content}>
         {children}
+        <BelgianTimeNote nowSec={nowSec} />
         {isLoading && <DepartureSkeleton rowCount={STOP_COUNT} />}
         {!isLoading && stops.length === 0 && (
           <Callout

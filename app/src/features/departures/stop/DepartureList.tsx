@@ -16,6 +16,7 @@ import { EmptyDepartures } from './EmptyDepartures';
 import { StopNotices } from './StopNotices';
 
 const DEPARTURE_WINDOW_SEC = 90 * MINUTE_SEC;
+const MIN_ANCHORED_SCROLL_OFFSET = 2 * DEPARTURE_ROW_HEIGHT;
 
 export interface DepartureListProps {
   stopId: string;
@@ -38,6 +39,7 @@ export function DepartureList({
   const { t } = useTranslation();
   const nowSec = useNowSec();
   const [startSec, setStartSec] = useState<number | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const currentQuery = useDepartures(stopId, { isEnabled: startSec === null });
   const laterQuery = useLaterDepartures(stopId, startSec);
   const query = startSec === null ? currentQuery : laterQuery;
@@ -51,6 +53,9 @@ export function DepartureList({
       data={items}
       keyExtractor={(item) => item.key}
       estimatedItemSize={DEPARTURE_ROW_HEIGHT}
+      // At the top a departed row makes room for the next; further down the visible rows stay still.
+      maintainVisibleContentPosition={{ size: true, data: isScrolled }}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > MIN_ANCHORED_SCROLL_OFFSET)}
       extraData={onDeparturePress}
       renderItem={({ item }) => <DepartureRow item={item} onPress={onDeparturePress} />}
       ItemSeparatorComponent={DepartureDivider}

@@ -17,6 +17,10 @@ it('shows a single coordinate at the maximum zoom', () => {
   expect(getFocusCamera({ key: 'stop', coordinates: [LOUISE], maxZoom: 15 }, FRAME).zoom).toBe(15);
 });
 
+it('does not zoom out below the minimum zoom of the focus', () => {
+  expect(getFocusCamera({ ...COUNTRY_FOCUS, minZoom: 15 }, FRAME).zoom).toBe(15);
+});
+
 it('centres the focus in the part of the map above the sheet', () => {
   const frame = { ...FRAME, bottomInset: 500 };
 

@@ -25,6 +25,7 @@ export interface MapFocus {
   /** A new key always moves the camera. Under one key it follows `coordinates` until the rider pans. */
   key: string;
   coordinates: readonly Coordinate[];
+  minZoom?: number;
   maxZoom?: number;
   marginPoints?: number;
 }
@@ -60,7 +61,7 @@ export function getViewport(camera: MapCamera, frame: MapFrame): MapViewport {
 
 /** Returns the closest camera that shows every coordinate of `focus` in the uncovered part of `frame`. */
 export function getFocusCamera(focus: MapFocus, frame: MapFrame): MapCamera {
-  const { maxZoom = DEFAULT_MAX_ZOOM, marginPoints = DEFAULT_MARGIN_POINTS } = focus;
+  const { minZoom = 0, maxZoom = DEFAULT_MAX_ZOOM, marginPoints = DEFAULT_MARGIN_POINTS } = focus;
   const points = focus.coordinates.map(project);
   const left = Math.min(...points.map(({ x }) => x));
   const right = Math.max(...points.map(({ x }) => x));
@@ -71,7 +72,7 @@ export function getFocusCamera(focus: MapFocus, frame: MapFrame): MapCamera {
   const availableHeight = Math.max(uncoveredHeight - 2 * marginPoints, MIN_UNCOVERED_HEIGHT_POINTS);
   const availableWidth = frame.width - 2 * marginPoints;
   const worldSizePoints = Math.min(availableWidth / (right - left), availableHeight / (bottom - top));
-  const zoom = Math.min(Math.log2(worldSizePoints / TILE_SIZE_POINTS), maxZoom);
+  const zoom = Math.max(minZoom, Math.min(Math.log2(worldSizePoints / TILE_SIZE_POINTS), maxZoom));
 
   const centeredCamera = { center: unproject((left + right) / 2, (top + bottom) / 2), zoom };
   return { center: getOffsetCoordinate(centeredCamera, 0, (frame.bottomInset - frame.topInset) / 2), zoom };

@@ -1,4 +1,4 @@
-import { BELGIUM_BOUNDS, widenBoundsToGrid, type BoundingBox } from '@transit/core';
+import { BELGIUM_BOUNDS, widenBoundsToGrid, type BoundingBox, type Coordinate } from '@transit/core';
 import type { MapFocus, MapViewport } from './viewport';
 
 export const MIN_ZOOM = 5;
@@ -10,6 +10,7 @@ const NEARBY_ZOOM = 12.5;
 export const STREET_ZOOM = 13;
 export const STOP_NAME_ZOOM = 14;
 export const MEMBER_STOP_ZOOM = 15;
+const MAX_STOP_FOCUS_ZOOM = 16.5;
 
 export const COUNTRY_FOCUS: MapFocus = {
   key: 'country',
@@ -19,6 +20,11 @@ export const COUNTRY_FOCUS: MapFocus = {
   ],
   marginPoints: 8,
 };
+
+/** Frames the poles and platforms of a stop, close enough to tell the two sides of a road apart. */
+export function getStopFocus(key: string, coordinates: readonly Coordinate[]): MapFocus {
+  return { key, coordinates, minZoom: MEMBER_STOP_ZOOM, maxZoom: MAX_STOP_FOCUS_ZOOM, marginPoints: 28 };
+}
 
 /**
  * Returns the area whose stops and vehicles to load, or null at country zoom.

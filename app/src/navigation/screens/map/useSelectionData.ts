@@ -2,7 +2,7 @@ import type { StopResponse, TripResponse } from '@transit/core';
 import { useStop } from '../../../api/hooks/useStop';
 import { useTrip } from '../../../api/hooks/useTrip';
 import type { QueryState } from '../../../api/queryState';
-import { getTripFocus, type MapFocus, type MapOverlays } from '../../../features/map';
+import { getStopFocus, getTripFocus, type MapFocus, type MapOverlays } from '../../../features/map';
 import { getRideMapContent, useRideSnapshot, type RideMapContent } from '../../../features/ride';
 import type { DepartureFilter } from '../../../storage/records';
 import { useFavourites } from '../../../storage/storageHooks';
@@ -36,7 +36,7 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
 function getStopContent({ stop, members }: StopResponse, filter: DepartureFilter | null): MapContent {
   const markedStop = members.find(({ id }) => filter?.type === 'memberStop' && id === filter.stopId) ?? stop;
   return {
-    focus: { key: markedStop.id, coordinates: [markedStop] },
+    focus: getStopFocus(markedStop.id, markedStop === stop ? [stop, ...members] : [markedStop]),
     overlays: { selectedStopId: stop.id, selectedCoordinate: markedStop, memberStops: members },
   };
 }
