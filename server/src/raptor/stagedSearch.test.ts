@@ -6,7 +6,7 @@ describe('a staged search', () => {
     const planner = createTestPlanner({
       timetable: `
         trip  A      B      C      D      E      F
-        T0    09:55  -      -      -      -      12:00
+        T0    10:00  -      -      -      -      12:00
         T1    10:00  10:02  -      -      -      -
         T2    -      10:05  10:35  -      -      -
         T3    -      -      10:40  10:55  -      -
@@ -14,7 +14,7 @@ describe('a staged search', () => {
         T5    -      -      -      -      11:20  11:35`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'F', time: '09:55' });
+    const { itineraries } = await planner.plan({ from: 'A', to: 'F', time: '10:00' });
 
     expect(itineraries.map(({ transfers }) => transfers)).toEqual([0, 4]);
   });

@@ -43,8 +43,8 @@ export class StagedSearch {
     const stage = { ...span, maxRideCount: Math.min(FIRST_STAGE_RIDE_COUNT, span.maxRideCount) };
     yield* this.runStage(stage);
     while (stage.maxRideCount < span.maxRideCount) {
-      const hasGoodArrival = stage.endSec < span.endSec && isProbablyBest(stage);
-      const isLastStage = hasGoodArrival || stage.maxRideCount > TYPICAL_RIDE_COUNT;
+      const hasGoodArrival = stage.endSec < Math.min(span.endSec, span.startSec + MAX_GOOD_DURATION_SEC);
+      const isLastStage = hasGoodArrival || stage.maxRideCount === TYPICAL_RIDE_COUNT;
       stage.maxRideCount = isLastStage ? span.maxRideCount : stage.maxRideCount + 1;
       yield* this.runStage(stage, isLastStage ? this.exploreFromTarget(stage) : undefined);
     }
@@ -74,8 +74,4 @@ export class StagedSearch {
     labels.unexploredSec = this.opposite.endSec + 1;
     return labels;
   }
-}
-
-function isProbablyBest({ startSec, endSec, maxRideCount }: SearchSpan): boolean {
-  return maxRideCount >= TYPICAL_RIDE_COUNT || endSec - startSec <= MAX_GOOD_DURATION_SEC;
 }

@@ -49,7 +49,7 @@ class TripSetBuilder {
     for (const stopTime of stopTimes) patternKey.push(getCallKey(this.timetable, stopTime));
     const pattern = this.patternKeys.add(patternKey);
     if (pattern === this.modeMasks.length) this.addPattern(modeMask, stopTimes);
-    if (stopTimes.some(isServed)) this.tripsByPattern[pattern].push(this.startTimesSec.length);
+    this.tripsByPattern[pattern].push(this.startTimesSec.length);
     this.addTimes(stopTimes);
   }
 

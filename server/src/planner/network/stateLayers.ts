@@ -8,9 +8,9 @@ import type { TripLayer } from './tripLayer';
 /** Builds the layer of updated, added and duplicated trips. */
 export function buildUpdatedLayer({ timetable, realtime }: TripContext): TripLayer {
   const tripReaders = realtime.tripTables.flatMap((table) =>
-    Array.from({ length: countTripRows(table) }, (_, tripRow) => () => [
-      readLiveTrip(timetable, table, tripRow),
-    ]),
+    [...Array(countTripRows(table)).keys()]
+      .filter((tripRow) => readTripSummary(timetable, table, tripRow).status !== 'cancelled')
+      .map((tripRow) => () => [readLiveTrip(timetable, table, tripRow)]),
   );
   return buildLiveLayer(timetable, tripReaders);
 }
