@@ -17,6 +17,10 @@ export const departureSchema = z.object({
   ...headsignsSchema.shape,
   scheduledTime: isoTimeSchema,
   delaySec: z.int().nullable(),
+  assumedDelaySec: z
+    .int()
+    .nullable()
+    .describe("For a stop without live data, the delay that the trip's other stops imply"),
   status: stopTimeStatusSchema,
   platformCode: z.string().nullable(),
   scheduledPlatformCode: z.string().nullable(),

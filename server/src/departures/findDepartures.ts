@@ -11,7 +11,7 @@ import { hasTripUpdate, type TripContext } from '../realtime/liveTrips/tripLooku
 import type { PatternIndex, StopIndex, StopPosition } from '../timetable/indexes';
 import type { ServiceDay } from '../timetable/serviceCalendar';
 import type { Timetable } from '../timetable/timetable';
-import { findListedStopTime, getListedTimeSec } from './listedStopTime';
+import { findListedStopTime } from './listedStopTime';
 
 export interface LiveDeparture {
   trip: TripSummary;
@@ -80,7 +80,7 @@ function findUpdatedDepartures(
       row,
       stopTimeStarts[tripRow + 1],
     );
-    if (!stopTime || !isInRange(getListedTimeSec(stopTime), range)) continue;
+    if (!stopTime || !isInRange(stopTime.departureSec, range)) continue;
     if (!isGroup && stopTime.stopIndex !== stopIndex && stopTime.scheduledStopIndex !== stopIndex) continue;
     const trip = readTripSummary(timetable, table, tripRow);
     if (!trip.isDeleted) departures.push({ trip, stopTime });
@@ -91,7 +91,7 @@ function findUpdatedDepartures(
 /** Equal times are ordered by route and stop, so that rows keep their order from poll to poll. */
 function compareDepartures(first: LiveDeparture, second: LiveDeparture): number {
   return (
-    getListedTimeSec(first.stopTime) - getListedTimeSec(second.stopTime) ||
+    first.stopTime.departureSec - second.stopTime.departureSec ||
     first.trip.routeIndex - second.trip.routeIndex ||
     first.stopTime.scheduledStopIndex - second.stopTime.scheduledStopIndex
   );

@@ -257,3 +257,31 @@ it('rejects an unknown stop id', () => {
     'Unknown stop id "delijn:a"',
   );
 });
+
+describe('a stop without live data on a live trip', () => {
+  const lateTrip = {
+    tripId: 'T1',
+    stops: { A: { delaySec: 660 }, B: 'noData', C: { delaySec: 540 } },
+  } as const;
+
+  it('lists a late vehicle that cannot have passed it yet', () => {
+    const departures = listDepartures('delijn:B', { timetable, now: '10:12', tripUpdates: [lateTrip] });
+
+    expect(departures).toBe('T1 10:05 scheduled, T2 10:15 scheduled');
+  });
+
+  it('assumes the lesser delay of the live stops on either side', () => {
+    const context = buildQueryContext({ timetable, tripUpdates: [lateTrip] });
+
+    expect(getDepartures(context, 'delijn:B').departures).toMatchObject([
+      { assumedDelaySec: 540 },
+      { assumedDelaySec: null },
+    ]);
+  });
+
+  it('drops an early vehicle that has reached a later stop', () => {
+    const tripUpdates = [{ tripId: 'T1', stops: { C: { time: '10:03' } } }];
+
+    expect(listDepartures('delijn:B', { timetable, now: '10:04', tripUpdates })).toBe('T2 10:15 scheduled');
+  });
+});

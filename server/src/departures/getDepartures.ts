@@ -40,6 +40,8 @@ function formatDeparture(timetable: Timetable, { trip, stopTime }: LiveDeparture
   return {
     scheduledTime: formatIsoTime(stopTime.scheduledDepartureSec),
     delaySec: stopTime.departureDelaySec,
+    assumedDelaySec:
+      stopTime.status === 'scheduled' ? stopTime.departureSec - stopTime.scheduledDepartureSec || null : null,
     status: stopTime.status,
     ...describeTrip(timetable, trip, stopTime),
     stopId: timetable.stops.getId(stopTime.stopIndex),

@@ -1,10 +1,4 @@
-/** Which stop times a departure list shows, and where. */
 import { isServed, type LiveStopTime } from '../realtime/liveTrips/liveTrip';
-
-/** A cancelled or skipped stop time has no delay, so it keeps its scheduled position in the list. */
-export function getListedTimeSec({ scheduledDepartureSec, departureDelaySec }: LiveStopTime): number {
-  return scheduledDepartureSec + (departureDelaySec ?? 0);
-}
 
 /**
  * Returns a trip's stop time at `index` unless riders cannot leave on it. It reads the later stop times, up to
@@ -28,5 +22,12 @@ export function findListedStopTime(
     isCurtailed = true;
   }
   // The vehicle of a curtailed trip arrives, but the departure that riders expect does not take place.
-  return isCurtailed ? { ...stopTime, status: 'skipped', departureDelaySec: null } : undefined;
+  return isCurtailed
+    ? {
+        ...stopTime,
+        status: 'skipped',
+        departureDelaySec: null,
+        departureSec: stopTime.scheduledDepartureSec,
+      }
+    : undefined;
 }

@@ -54,14 +54,21 @@ function listReportedTrips(timetable: Timetable, table: VehicleTable): Candidate
   });
 }
 
+/** On a strike day a feed lists tens of thousands of cancelled trips. */
 function listMentionedTrips(timetable: Timetable, table: LiveTripTable): CandidateTrip[] {
-  return Array.from({ length: countTripRows(table) }, (_, tripRow) => {
-    const startSec = table.stopTimes.departuresSec[table.trips.stopTimeStarts[tripRow]];
-    return createCandidate(timetable, readTripSummary(timetable, table, tripRow), {
-      startSec,
-      endSec: Infinity,
-    });
-  });
+  const { stopTimeStarts } = table.trips;
+  const candidates: CandidateTrip[] = [];
+  for (let tripRow = 0; tripRow < countTripRows(table); tripRow++) {
+    const trip = readTripSummary(timetable, table, tripRow);
+    if (trip.status === 'cancelled') continue;
+    const timesSec = table.stopTimes.arrivalsSec.subarray(
+      stopTimeStarts[tripRow],
+      stopTimeStarts[tripRow + 1],
+    );
+    const range = { startSec: Math.min(...timesSec), endSec: Math.max(...timesSec) };
+    candidates.push(createCandidate(timetable, trip, range));
+  }
+  return candidates;
 }
 
 function listScheduledTrains(timetable: Timetable, serviceDay: ServiceDay): CandidateTrip[] {
