@@ -22,8 +22,8 @@ const IGNORED_TEST_PATHS_BY_PLATFORM = {
   // These directories have no platform-specific code.
   android: [
     '/ios\\w+\\.test',
-    '<rootDir>/src/(api|services|storage|features/(departures|map|ride))/',
-    '<rootDir>/test/map/(?!android)',
+    '<rootDir>/src/(api|services|storage|features/(alerts|departures|map|ride))/',
+    '<rootDir>/test/(alerts|favourites|map|settings)/(?!android)',
   ],
 };
 

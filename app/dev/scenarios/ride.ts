@@ -8,6 +8,7 @@ import { getFixtureSec } from '../fixtures/fixtureTime';
 import { ITINERARIES } from '../fixtures/itineraries';
 import { GENT_TO_LOUISE } from '../fixtures/journeys';
 import { cancelLeg, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
+import { saveFavourites } from '../fixtures/savedData';
 import { buildVehicle, type TripFixture } from '../fixtures/tripBuilders';
 import { cancelTrip, skipStops } from '../fixtures/tripChanges';
 import { TRIPS } from '../fixtures/trips';
@@ -61,7 +62,7 @@ const openSheet: Step = async ({ user, t }) => {
   await user.press(RIDE_BAR_LABEL);
   await user.waitFor(t('ride.end'));
 };
-const openPlanTab: Step = ({ user, t }) => user.press(t('general.tabs.plan'));
+const openFavourites: Step = ({ user, t }) => user.press(t('general.tabs.favourites'));
 const goOffline: Step = ({ services }) => services.connectivity.isOnline.set(false);
 const failRequests: Step = ({ services }) => failNextRefresh(services);
 const pressFollow: Step = ({ user, t }) => user.press(t('ride.followRide'));
@@ -119,6 +120,11 @@ export const scenarios: Scenario[] = [
     ...showTramRide,
     advanceTo('17:38', skipStops(TRIPS.tram92, [JANSON_STOP_SEQUENCE]), {}),
   ]),
+  defineScenario('boarding-stop-skipped', [
+    followTrip(TRIPS.tram92, JANSON_STOP_SEQUENCE, 4),
+    openSheet,
+    advanceTo('17:38', skipStops(TRIPS.tram92, [4]), {}),
+  ]),
   defineScenario('arrived', [
     ...showTramRide,
     advanceTo(
@@ -143,8 +149,8 @@ export const scenarios: Scenario[] = [
     ({ user, t }) => user.waitFor(t('general.retry')),
   ]),
   defineScenario('offline', [...showTramRide, goOffline]),
-  defineScenario('bar', [followTram, openPlanTab]),
+  defineScenario('bar', [followTram, openFavourites], { seedStorage: saveFavourites }),
   defineScenario('bar-on-the-map', [followItinerary(ITINERARIES.atRisk), departGent]),
-  defineScenario('bar-alerted', [followTram, departFaider, openPlanTab]),
-  defineScenario('bar-cancelled', [followTram, cancelTram, openPlanTab]),
+  defineScenario('bar-alerted', [followTram, departFaider, openFavourites], { seedStorage: saveFavourites }),
+  defineScenario('bar-cancelled', [followTram, cancelTram, openFavourites], { seedStorage: saveFavourites }),
 ];

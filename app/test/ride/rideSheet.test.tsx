@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
 import { cancelLeg, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
@@ -20,10 +19,15 @@ describe('the ride sheet', () => {
     expect(screen.getByText('Progress is calculated from live times.')).toBeOnTheScreen();
   });
 
-  it('mentions a locked phone only on iOS', async () => {
-    await renderRide();
+  it.each([
+    [1, false],
+    [0, true],
+  ])('has %i notes about a locked phone with canRunInBackground %s', async (count, canRunInBackground) => {
+    await renderRide(TRIPS.tram92, 'Janson', {
+      setUpServices: ({ notifications }) => (notifications.canRunInBackground = canRunInBackground),
+    });
 
-    expect(screen.queryByText(/^A locked iPhone/) !== null).toBe(Platform.OS === 'ios');
+    expect(screen.queryAllByText(/^A locked iPhone/)).toHaveLength(count);
   });
 
   it('keeps the screen awake only while it is open', async () => {
@@ -144,7 +148,7 @@ describe('a followed itinerary', () => {
     app.backend.data.itineraries = [{ ...ITINERARIES.atRisk, id: ITINERARIES.feasible.id }];
     await updateTrip(app, TRIPS.trainToMidi);
 
-    await pressByLabel(app, 'Plan again from Bruxelles-Midi / Brussel-Zuid');
+    await pressByLabel(app, 'New plan');
 
     expect(getLastPlanQuery(app)).toMatchObject({
       from: STOPS.midi.id,
@@ -160,7 +164,7 @@ describe('a followed itinerary', () => {
     await updateTrip(app, TRIPS.trainToMidi);
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Plan again from/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('New plan')).toBeOnTheScreen();
   });
 
   it('shows the next departure and the transfer status while the rider changes', async () => {

@@ -38,8 +38,8 @@ interface LiveMapProps extends Pick<TransitMapProps, 'focus' | 'onViewportChange
   overlays: MapOverlays;
   /** False while a selection's sheet needs the room. */
   hasControls: boolean;
-  /** Offers a button that returns the camera to `focus` after the rider has panned. */
-  canRecenter: boolean;
+  /** The ride sheet has its own status banner, and its map button returns the camera to `focus`. */
+  isRideShown: boolean;
   onLocate: () => void;
   onSearch: () => void;
   onOpenSettings: () => void;
@@ -52,7 +52,7 @@ export function LiveMap({
   overlays,
   focus,
   hasControls,
-  canRecenter,
+  isRideShown,
   onLocate,
   onSearch,
   onOpenSettings,
@@ -83,8 +83,8 @@ export function LiveMap({
         variant="floating"
         icon={LocateFixed}
         color="action"
-        label={t(canRecenter ? 'ride.recenter' : 'map.locate')}
-        onPress={canRecenter ? () => setRecenterCount(recenterCount + 1) : onLocate}
+        label={t(isRideShown ? 'ride.recenter' : 'map.locate')}
+        onPress={isRideShown ? () => setRecenterCount(recenterCount + 1) : onLocate}
         style={styles.locateButton}
       />
     </Row>
@@ -98,11 +98,12 @@ export function LiveMap({
       sheetPosition={layout.sheetProps.animatedPosition}
       topBar={hasControls && <SearchBar onSearch={onSearch} onOpenSettings={onOpenSettings} />}
       banner={
+        !isRideShown &&
         (hasControls || status === 'offline' || status === 'reconnecting') && (
           <LiveStatusBanner query={vehiclesQuery} />
         )
       }
-      bottomBar={(hasControls || canRecenter) && bottomBar}
+      bottomBar={(hasControls || isRideShown) && bottomBar}
     >
       <StopsOverlay bounds={bounds} selectedStopId={overlays.selectedStopId} isFaded={isFaded} />
       <PositionOverlay />

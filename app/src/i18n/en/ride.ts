@@ -23,7 +23,7 @@ export const ride = {
   },
   waiting: {
     notStarted: 'Not on its way yet',
-    approaching: 'Your stop is its next',
+    approaching: 'On its way to your stop',
     distance_one: '{{count}} stop before yours',
     distance_other: '{{count}} stops before yours',
     rideLength_one: '{{count}} stop · arrives at\u00A0{{time}}',
@@ -60,7 +60,8 @@ export const ride = {
     title: 'Then change to',
     at_risk: 'Connection at risk',
     cancelled: 'Connection cancelled',
-    planFrom: 'Plan again from {{stop}}',
+    problemWithLine: '{{problem}} ({{line}})',
+    planAgain: 'New plan',
     missed: 'Missed this connection?',
     inSeat: 'Stay on board at {{stop}}. It continues to {{headsign}}.',
   },
@@ -78,7 +79,7 @@ export const ride = {
   notices: {
     refused: 'Notifications are off, so no alert will be sent.',
     refusedAction: 'Turn on',
-    inexact: 'Without signal your alert can be late, unless you allow alarms.',
+    inexact: 'Allow alarms, or your alert can be late.',
     inexactAction: 'Allow',
     failed: 'Your alert could not be set. Keep this screen open.',
   },

@@ -25,7 +25,7 @@ export const ride: Messages['ride'] = {
   },
   waiting: {
     notStarted: 'Nog niet onderweg',
-    approaching: 'Jouw halte is de volgende',
+    approaching: 'Onderweg naar jouw halte',
     distance_one: 'Nog {{count}} halte voor de jouwe',
     distance_other: 'Nog {{count}} haltes voor de jouwe',
     rideLength_one: '{{count}} halte · aankomst om\u00A0{{time}}',
@@ -62,7 +62,8 @@ export const ride: Messages['ride'] = {
     title: 'Daarna overstappen op',
     at_risk: 'Riskante aansluiting',
     cancelled: 'Aansluiting afgeschaft',
-    planFrom: 'Opnieuw plannen vanaf {{stop}}',
+    problemWithLine: '{{problem}} ({{line}})',
+    planAgain: 'Herplannen',
     missed: 'Deze aansluiting gemist?',
     inSeat: 'Blijf zitten in {{stop}}. De rit gaat verder naar {{headsign}}.',
   },
@@ -80,7 +81,7 @@ export const ride: Messages['ride'] = {
   notices: {
     refused: 'Meldingen staan uit, dus je wordt niet verwittigd.',
     refusedAction: 'Aanzetten',
-    inexact: 'Zonder bereik kan je melding te laat komen, tenzij je wekkers toestaat.',
+    inexact: 'Sta wekkers toe, anders kan je melding te laat komen.',
     inexactAction: 'Toestaan',
     failed: 'Je melding kon niet worden ingesteld. Hou dit scherm open.',
   },

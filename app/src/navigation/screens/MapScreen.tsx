@@ -36,7 +36,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>):
         layout={layout}
         overlays={overlays}
         hasControls={selection === undefined}
-        canRecenter={selection?.type === 'ride'}
+        isRideShown={selection?.type === 'ride'}
         onViewportChange={setViewport}
         onTargetPress={pressTarget}
         onLocate={locateRider}

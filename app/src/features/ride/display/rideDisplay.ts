@@ -17,7 +17,12 @@ import {
   type RideSnapshot,
 } from '../model/ride';
 import { getAlightingNotification, isSent } from '../model/rideNotifications';
-import { findTransfer, type RideTransfer } from '../model/rideTransfers';
+import {
+  findFailingTransfer,
+  findTransfer,
+  type FailingTransfer,
+  type RideTransfer,
+} from '../model/rideTransfers';
 
 /** After two missed polls, progress continues on the predicted times. */
 const MAX_RESPONSE_AGE_SEC = 45;
@@ -42,6 +47,8 @@ export interface RideDisplay {
   stops: LegStop[];
   /** The part of `stops` that the vehicle has not departed. */
   remainingStops: LegStop[];
+  /** From the stop that the vehicle last departed to the boarding stop. */
+  approachStops: LegStop[];
   /** Lies beyond the alighting stop if that is skipped. */
   nextStop: LegStop | undefined;
   boardingStop: LegStop;
@@ -50,6 +57,7 @@ export interface RideDisplay {
   transfer: RideTransfer | undefined;
   /** The transfer to the current vehicle, if it was at risk when that vehicle departed. */
   missedTransfer: RideTransfer | undefined;
+  failingTransfer: FailingTransfer | undefined;
   progressSource: ProgressSource;
   isLost: boolean;
   isNotified: boolean;
@@ -68,6 +76,14 @@ function listStopsBeforeAlighting(leg: RideLeg, atSec: number): LegStop[] {
     .filter(
       ({ stopSequence }) => stopSequence >= leg.boardStopSequence && stopSequence < leg.alightStopSequence,
     );
+}
+
+function listApproachStops(leg: RideLeg, atSec: number): LegStop[] {
+  const stops = listLegStops(leg, atSec)
+    .filter(isServed)
+    .filter(({ stopSequence }) => stopSequence <= leg.boardStopSequence);
+  const departedCount = stops.filter(({ isDeparted }) => isDeparted).length;
+  return stops.slice(Math.max(0, departedCount - 1));
 }
 
 function getPhase(
@@ -106,6 +122,7 @@ export function getRideDisplay(snapshot: RideSnapshot, nowSec: number): RideDisp
   const remainingStops = stops.filter(({ isDeparted }) => !isDeparted);
   const phase = getPhase(snapshot, { boardingStop, alightingStop, remainingStops });
   const lastTransfer = findTransfer(ride, ride.legIndex);
+  const transferLegIndex = phase === 'changing' ? ride.legIndex : alightingLegIndex + 1;
 
   return {
     ride,
@@ -115,10 +132,12 @@ export function getRideDisplay(snapshot: RideSnapshot, nowSec: number): RideDisp
     route: getLegRoute(leg),
     stops,
     remainingStops,
+    approachStops: listApproachStops(leg, atSec),
     nextStop: remainingStops.find(isServed) ?? listAlightingOptions(leg)[0],
     boardingStop,
     alightingStop,
-    transfer: phase === 'changing' ? lastTransfer : findTransfer(ride, alightingLegIndex + 1),
+    transfer: findTransfer(ride, transferLegIndex),
+    failingTransfer: findFailingTransfer(ride, transferLegIndex),
     missedTransfer: boardingStop.isDeparted && lastTransfer?.status === 'at_risk' ? lastTransfer : undefined,
     progressSource: getProgressSource(leg, atSec),
     isLost: state === 'lost',

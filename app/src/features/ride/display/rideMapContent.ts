@@ -1,15 +1,21 @@
-import type { TripResponse } from '@transit/core';
-import { getBoardingStop } from '../model/legStops';
+import type { Stop, TripResponse } from '@transit/core';
+import { getAlightingStop, getBoardingStop } from '../model/legStops';
 import { getLeg, type RideSnapshot } from '../model/ride';
 
 export interface RideMapContent {
   trip: TripResponse;
   /** The boarding stop until the vehicle has departed it, then the alighting stop. */
   riderStopSequence: number;
+  /** Set once the rider has arrived, and the vehicle no longer matters. */
+  arrivalStop: Stop | null;
 }
 
-export function getRideMapContent({ ride }: RideSnapshot): RideMapContent {
+export function getRideMapContent({ state, ride }: RideSnapshot): RideMapContent {
   const leg = getLeg(ride);
   const isAboard = leg.isInSeatTransfer || getBoardingStop(leg).isDeparted;
-  return { trip: leg.response, riderStopSequence: isAboard ? leg.alightStopSequence : leg.boardStopSequence };
+  return {
+    trip: leg.response,
+    riderStopSequence: isAboard ? leg.alightStopSequence : leg.boardStopSequence,
+    arrivalStop: state === 'arrived' ? getAlightingStop(leg).stop : null,
+  };
 }

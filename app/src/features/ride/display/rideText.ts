@@ -66,14 +66,13 @@ function getPhaseSummary(display: RideDisplay, { t, language }: Translator): Rid
   }
 }
 
-function findWarning({ isLost, transfer }: RideDisplay, t: TFunction): string | undefined {
+function findWarning({ isLost, failingTransfer }: RideDisplay, t: TFunction): string | undefined {
   if (isLost) return t('ride.lost.title');
-  const status = transfer?.status;
-  return status === 'at_risk' || status === 'cancelled' ? t(`ride.transfer.${status}`) : undefined;
+  return failingTransfer && t(`ride.transfer.${failingTransfer.status}`);
 }
 
 /** The ride in two lines. */
 export function getRideSummary(display: RideDisplay, translator: Translator): RideSummary {
   const { title, detail } = getPhaseSummary(display, translator);
-  return { title, detail: joinDetails(findWarning(display, translator.t), detail) };
+  return { title, detail: findWarning(display, translator.t) ?? detail };
 }

@@ -1,10 +1,10 @@
-import type { RideDisplay } from './rideDisplay';
+import type { LegStop } from '../model/legStops';
 
-/** Keeps the marker visibly between two stops until the vehicle is known to have departed the second. */
-const SEGMENT_MARGIN = 0.2;
+/** The fraction of the track that keeps the vehicle's marker clear of the stops on either side. */
+const MARKER_CLEARANCE = 0.07;
 
 /** Returns how far the vehicle is along `stops`, spaced evenly: 0 at the first stop and 1 at the last. */
-export function getVehicleProgress({ stops, nowSec }: Pick<RideDisplay, 'stops' | 'nowSec'>): number {
+export function getVehicleProgress(stops: LegStop[], nowSec: number): number {
   const departedCount = stops.filter(({ isDeparted }) => isDeparted).length;
   const [lastStop, nextStop] = [stops[departedCount - 1], stops[departedCount]];
   if (!lastStop) return 0;
@@ -12,6 +12,8 @@ export function getVehicleProgress({ stops, nowSec }: Pick<RideDisplay, 'stops' 
 
   const segmentSec = Math.max(1, nextStop.predictedArrivalSec - lastStop.predictedDepartureSec);
   const elapsedFraction = (nowSec - lastStop.predictedDepartureSec) / segmentSec;
-  const segmentFraction = Math.min(1 - SEGMENT_MARGIN, Math.max(SEGMENT_MARGIN, elapsedFraction));
-  return (departedCount - 1 + segmentFraction) / (stops.length - 1);
+  const segmentCount = stops.length - 1;
+  const marginFraction = Math.min(0.5, MARKER_CLEARANCE * segmentCount);
+  const segmentFraction = Math.min(1 - marginFraction, Math.max(marginFraction, elapsedFraction));
+  return (departedCount - 1 + segmentFraction) / segmentCount;
 }

@@ -10,7 +10,7 @@ import {
   type RideLeg,
 } from './ride';
 import { canAlightFromLeg, CONFIRMATION_TIMEOUT_SEC, isExpired } from './rideRules';
-import { findTransfer, needsNewPlan } from './rideTransfers';
+import { findFailingTransfer } from './rideTransfers';
 
 const MAX_SHORT_SEGMENT_SEC = 10 * MINUTE_SEC;
 const REMINDER_LEAD_SEC = 3 * MINUTE_SEC;
@@ -80,20 +80,15 @@ export function findDueNotice(ride: Ride): RideNotification | undefined {
   return [...notices, ...reminders].find((notice) => !isSent(ride, notice));
 }
 
-/** Stops at the first transfer that the rider is not expected to make. */
-function listReachableLegIndexes(ride: Ride): number[] {
-  const legIndexes = listRemainingLegIndexes(ride);
-  const missedLegIndex = legIndexes.slice(1).find((legIndex) => needsNewPlan(findTransfer(ride, legIndex)));
-  return legIndexes.filter((legIndex) => legIndex < (missedLegIndex ?? Infinity));
-}
-
 /**
  * Returns what the operating system must deliver if the app does not run again. That includes the later
  * legs, because a suspended app cannot advance to them.
  */
 export function listNotificationsToSchedule(ride: Ride, isPolling: boolean): TimedNotification[] {
   const timeoutSec = isPolling ? CONFIRMATION_TIMEOUT_SEC : 0;
-  return listReachableLegIndexes(ride)
+  const unreachableLegIndex = findFailingTransfer(ride, ride.legIndex + 1)?.legIndex ?? Infinity;
+  return listRemainingLegIndexes(ride)
+    .filter((legIndex) => legIndex < unreachableLegIndex)
     .flatMap((legIndex) => predictNotifications(ride, legIndex))
     .filter((notification) => !isSent(ride, notification))
     .map((notification) => ({ ...notification, dueSec: notification.dueSec + timeoutSec }));

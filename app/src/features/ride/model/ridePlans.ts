@@ -27,7 +27,9 @@ export function createVehicleLeg(response: TripResponse, boardStopSequence?: num
   const stopSequences = response.stopTimes.map(({ stopSequence }) => stopSequence);
   return createLeg(
     response,
-    boardStopSequence ?? response.lastDepartedStopSequence ?? Math.min(...stopSequences),
+    stopSequences.find((stopSequence) => stopSequence === boardStopSequence) ??
+      response.lastDepartedStopSequence ??
+      Math.min(...stopSequences),
     Math.max(...stopSequences),
   );
 }

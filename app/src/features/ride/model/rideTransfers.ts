@@ -10,6 +10,8 @@ export interface RideTransfer {
   walk: TransferLeg | null;
 }
 
+export type FailingTransfer = RideTransfer & { status: 'at_risk' | 'cancelled' };
+
 /** Returns the change of vehicle that leads to the leg at `legIndex`. */
 export function findTransfer({ itineraryResponse }: Ride, legIndex: number): RideTransfer | undefined {
   const itineraryLegs = itineraryResponse?.itinerary.legs ?? [];
@@ -26,6 +28,13 @@ export function findTransfer({ itineraryResponse }: Ride, legIndex: number): Rid
   return { ...transfer, status: departingLeg.status === 'skipped' ? 'cancelled' : walk.transferStatus };
 }
 
-export function needsNewPlan(transfer: RideTransfer | undefined): boolean {
-  return transfer?.status === 'at_risk' || transfer?.status === 'cancelled';
+/** Returns the first transfer from `firstLegIndex` on that the rider is not expected to make. */
+export function findFailingTransfer(ride: Ride, firstLegIndex: number): FailingTransfer | undefined {
+  return ride.legs
+    .map((_leg, legIndex) => findTransfer(ride, legIndex))
+    .slice(firstLegIndex)
+    .find(
+      (transfer): transfer is FailingTransfer =>
+        transfer?.status === 'at_risk' || transfer?.status === 'cancelled',
+    );
 }

@@ -1,13 +1,13 @@
 import { getStopName, MINUTE_SEC } from '@transit/core';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClockSelector } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { InlineText, Row, Text, useIsLargeText } from '../../../ui';
+import { InlineText, Row, Text, useIsLargeText, useIsNarrowScreen } from '../../../ui';
 import { isBeforeBoarding, type RideDisplay } from '../display/rideDisplay';
 import { useTranslator } from '../display/useRideDisplay';
-import { isServed, listLegStops } from '../model/legStops';
 import { getLastUpdateSec } from '../model/rideRules';
 
 const AGE_STEP_SEC = 10;
@@ -28,39 +28,35 @@ function UpdateAge({ updatedAtSec }: { updatedAtSec: number }): ReactElement {
   );
 }
 
+function formatApproach({ approachStops }: RideDisplay, t: TFunction): string {
+  if (!approachStops[0]?.isDeparted) return t('ride.waiting.notStarted');
+  const count = approachStops.slice(1, -1).length;
+  return count === 0 ? t('ride.waiting.approaching') : t('ride.waiting.distance', { count });
+}
+
 function VehicleLocation({ display }: { display: RideDisplay }): ReactElement {
   const { t, language } = useTranslator();
-  const { leg } = display;
-  if (!isBeforeBoarding(display)) {
-    return (
-      <InlineText>
-        {t('ride.nextStop')}{' '}
-        <InlineText color="text" weight="semibold">
-          {display.nextStop && getStopName(display.nextStop.stop, language)}
-        </InlineText>
-      </InlineText>
-    );
-  }
-  if (leg.response.lastDepartedStopSequence === null)
-    return <InlineText>{t('ride.waiting.notStarted')}</InlineText>;
-
-  const count = listLegStops(leg)
-    .filter(isServed)
-    .filter(({ isDeparted, stopSequence }) => !isDeparted && stopSequence < leg.boardStopSequence).length;
+  if (isBeforeBoarding(display)) return <InlineText>{formatApproach(display, t)}</InlineText>;
   return (
     <InlineText>
-      {count === 0 ? t('ride.waiting.approaching') : t('ride.waiting.distance', { count })}
+      {t('ride.nextStop')}{' '}
+      <InlineText color="text" weight="semibold">
+        {display.nextStop && getStopName(display.nextStop.stop, language)}
+      </InlineText>
     </InlineText>
   );
 }
 
 export function NextStopLine({ display }: { display: RideDisplay }): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasRoomForAge = !useIsLargeText() && !isNarrowScreen;
   return (
-    <Row isSpread isWrapping={useIsLargeText()} style={styles.line}>
-      <Text color="secondary" style={styles.location}>
+    <Row isSpread style={styles.line}>
+      {/* The age changes width, which would otherwise rewrap this text and resize the sheet. */}
+      <Text color="secondary" numberOfLines={hasRoomForAge ? 1 : undefined} style={styles.location}>
         <VehicleLocation display={display} />
       </Text>
-      <UpdateAge updatedAtSec={getLastUpdateSec(display.leg)} />
+      {hasRoomForAge && <UpdateAge updatedAtSec={getLastUpdateSec(display.leg)} />}
     </Row>
   );
 }

@@ -80,9 +80,34 @@ function ArrivedCallout({ display: { ride } }: RideCalloutProps): ReactElement {
   return <Callout tone="positive" icon={CircleCheck} title={t('ride.arrived.title')} message={message} />;
 }
 
+function SkippedCallout({
+  display,
+  title,
+  onChangeStop,
+  onPlanAgain,
+}: RideCalloutProps & { title: string }): ReactElement {
+  const { t } = useTranslator();
+  const line = useFormatters().formatLineName(display.route);
+  const canChangeStop = display.phase === 'alightingSkipped';
+  const needsNewPlan = !canChangeStop || display.ride.itineraryResponse !== null;
+  return (
+    <>
+      <Callout tone="danger" icon={MapPinOff} title={title} message={t('ride.skipped.message', { line })} />
+      {canChangeStop && <Button label={t('ride.skipped.action')} onPress={onChangeStop} />}
+      {needsNewPlan && (
+        <Button
+          variant={canChangeStop ? 'secondary' : 'primary'}
+          label={t('ride.planAgain')}
+          onPress={onPlanAgain}
+        />
+      )}
+    </>
+  );
+}
+
 /** The one thing that the rider needs to know or do now. */
 export function RideCallout(props: RideCalloutProps): ReactElement {
-  const { display, onChangeStop, onPlanAgain } = props;
+  const { display, onPlanAgain } = props;
   const translator = useTranslator();
   const { t } = translator;
   const line = useFormatters().formatLineName(display.route);
@@ -114,21 +139,7 @@ export function RideCallout(props: RideCalloutProps): ReactElement {
       );
     case 'boardingSkipped':
     case 'alightingSkipped':
-      return (
-        <>
-          <Callout
-            tone="danger"
-            icon={MapPinOff}
-            title={title}
-            message={t('ride.skipped.message', { line })}
-          />
-          {display.phase === 'alightingSkipped' ? (
-            <Button label={t('ride.skipped.action')} onPress={onChangeStop} />
-          ) : (
-            <Button label={t('ride.planAgain')} onPress={onPlanAgain} />
-          )}
-        </>
-      );
+      return <SkippedCallout {...props} title={title} />;
   }
 }
 

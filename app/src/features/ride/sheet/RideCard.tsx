@@ -1,15 +1,12 @@
-import RouteIcon from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, SPACING } from '../../../ui';
+import { SPACING } from '../../../ui';
 import type { JourneyForm } from '../../planner';
-import { getLegReplanForm, getTransferReplanForm } from '../display/replanForms';
+import { getLegReplanForm } from '../display/replanForms';
 import { isInProgress } from '../display/rideDisplay';
 import { useRideDisplay } from '../display/useRideDisplay';
 import { getAlightingLegIndex, getLeg, type RideSnapshot } from '../model/ride';
 import { hasLongLastSegment } from '../model/rideNotifications';
-import type { RideTransfer } from '../model/rideTransfers';
 import { ChangeStopPicker } from './ChangeStopPicker';
 import { NextStopLine } from './NextStopLine';
 import { ReminderSwitch } from './ReminderSwitch';
@@ -19,6 +16,7 @@ import { RideHeader } from './RideHeader';
 import { RideNotices } from './RideNotices';
 import { RideProgress } from './RideProgress';
 import { TargetStop } from './TargetStop';
+import { TransferBanners } from './TransferBanners';
 import { NextVehicle, TransferStatus } from './TransferStatus';
 import { useNotificationProblem } from './useNotificationProblem';
 
@@ -33,17 +31,12 @@ export function RideCard({
   onClose,
   onPlan,
 }: RideActions & { snapshot: RideSnapshot }): ReactElement {
-  const { t } = useTranslation();
   const display = useRideDisplay(snapshot);
-  const { ride, nowSec, phase, transfer, missedTransfer } = display;
+  const { ride, nowSec, phase, transfer } = display;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const notificationProblem = useNotificationProblem();
   const canNotify = notificationProblem === null || notificationProblem.type === 'inexact';
   const openPicker = (): void => setIsPickerOpen(true);
-  const planFromTransfer = (from: RideTransfer): void => onPlan(getTransferReplanForm(ride, from, nowSec));
-  const transferStatus = transfer && (
-    <TransferStatus ride={ride} transfer={transfer} onPlanAgain={() => planFromTransfer(transfer)} />
-  );
 
   return (
     <View style={styles.card}>
@@ -51,8 +44,9 @@ export function RideCard({
         <RideHeader display={display} onMinimize={onClose} />
         <TargetStop display={display} onChangeStop={openPicker} />
       </View>
-      {phase === 'changing' && transferStatus}
-      {phase !== 'cancelled' && (
+      {isInProgress(display) && <TransferBanners display={display} onPlan={onPlan} />}
+      {transfer && phase === 'changing' && <TransferStatus ride={ride} transfer={transfer} />}
+      {phase !== 'cancelled' && phase !== 'boardingSkipped' && (
         <View style={styles.progress}>
           <RideProgress display={display} />
           {isInProgress(display) && <NextStopLine display={display} />}
@@ -66,17 +60,10 @@ export function RideCard({
       />
       {isInProgress(display) && (
         <>
-          {missedTransfer && (
-            <Banner
-              icon={RouteIcon}
-              message={t('ride.transfer.missed')}
-              onPress={() => planFromTransfer(missedTransfer)}
-            />
-          )}
           {transfer && phase !== 'changing' && (
             <View style={styles.nextTransfer}>
               <NextVehicle ride={ride} transfer={transfer} />
-              {transferStatus}
+              <TransferStatus ride={ride} transfer={transfer} />
             </View>
           )}
           <RideNotices display={display} notificationProblem={notificationProblem} />

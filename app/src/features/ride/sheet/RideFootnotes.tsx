@@ -21,16 +21,15 @@ export function RideFootnotes({
 }): ReactElement {
   const { t } = useTranslation();
   const { canRunInBackground } = useServices().notifications;
-  const { progressSource, isNotified, nowSec } = display;
+  const { progressSource, isNotified, nowSec, phase } = display;
+  const willNotify = canNotify && !isNotified && phase !== 'alightingSkipped';
   return (
     <View style={styles.footnotes}>
       <IconNote
         icon={PROGRESS_SOURCE_ICONS[progressSource]}
         text={t(`ride.progressSources.${progressSource}`)}
       />
-      {canNotify && !isNotified && !canRunInBackground && (
-        <IconNote icon={Lock} text={t('ride.lockedPhone')} />
-      )}
+      {willNotify && !canRunInBackground && <IconNote icon={Lock} text={t('ride.lockedPhone')} />}
       <BelgianTimeNote nowSec={nowSec} />
     </View>
   );

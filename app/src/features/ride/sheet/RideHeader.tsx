@@ -30,7 +30,7 @@ export function RideHeader({
 
   return (
     <Row isWrapping={isStacked}>
-      <Row gap={10} style={[styles.heading, isStacked && styles.stackedHeading]}>
+      <Row gap={10} style={isStacked ? styles.stackedHeading : styles.heading}>
         <LineBadge route={display.route} isCancelled={display.phase === 'cancelled'} />
         <Text role="heading" variant="destination" style={styles.headsign}>
           {getHeadsign(display.leg.response.trip, language)}
@@ -49,7 +49,7 @@ export function RideHeader({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, flexShrink: 1 },
+  heading: { flex: 1 },
   stackedHeading: { width: '100%' },
   headsign: { flexShrink: 1 },
   actions: { marginRight: -COMPACT_CONTROL_INSET },

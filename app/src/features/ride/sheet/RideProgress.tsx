@@ -2,7 +2,7 @@ import { getReadableTextColor } from '@transit/core';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { createThemedStyles, MODE_ICONS, needsOutline, RADIUS, useTheme } from '../../../ui';
-import type { RideDisplay } from '../display/rideDisplay';
+import { isBeforeBoarding, type RideDisplay } from '../display/rideDisplay';
 import { getVehicleProgress } from '../display/vehicleProgress';
 
 const VEHICLE_SIZE = 28;
@@ -35,14 +35,17 @@ function VehicleMarker({ display, progress }: { display: RideDisplay; progress: 
   );
 }
 
-/** A drawing of the stops from boarding to alighting. The text around it says the same. */
-export function RideProgress({ display }: { display: RideDisplay }): ReactElement {
+/** A drawing of the vehicle's way to the stop that the rider waits for. The text around it says the same. */
+export function RideProgress({ display }: { display: RideDisplay }): ReactElement | null {
   const styles = useStyles();
   const { card, muted, secondary } = useTheme().colors;
-  const { stops, route, phase } = display;
+  const { route, phase, nowSec } = display;
+  const stops = isBeforeBoarding(display) ? display.approachStops : display.stops;
+  const segmentCount = stops.length - 1;
+  if (segmentCount < 1) return null;
+
   const color = needsOutline(route.color, card) ? secondary : route.color;
-  const progress = getVehicleProgress(display);
-  const segmentCount = Math.max(1, stops.length - 1);
+  const progress = getVehicleProgress(stops, nowSec);
   const stopStyle = stops.length > MAX_RING_COUNT ? styles.smallStop : styles.stop;
 
   return (

@@ -16,90 +16,97 @@ import {
   TYPOGRAPHY,
   useIsLargeText,
 } from '../../../ui';
+import { formatMapLabel } from '../../map';
 import { isBeforeBoarding, type RideDisplay } from '../display/rideDisplay';
-import { getRideTarget } from '../display/rideTarget';
-import { formatCountdown } from '../display/rideText';
+import { getRideTarget, type RideCountdown } from '../display/rideTarget';
+import { formatCountdown, formatCountdownText } from '../display/rideText';
 import { useTranslator } from '../display/useRideDisplay';
 
 const MAX_LARGE_TEXT_SCALE = 1.5;
 
-/** The stop that the rider waits for, with its time and the countdown to it. */
-export function TargetStop({
-  display,
-  onChangeStop,
+function LargeCountdown({
+  countdown,
+  isEstimate,
 }: {
+  countdown: RideCountdown;
+  isEstimate: boolean;
+}): ReactElement {
+  const { value, unit } = formatCountdown(countdown, useTranslator().t);
+  return (
+    <Text
+      variant={'remainingMin' in countdown ? 'countdown' : 'screenTitle'}
+      isTabular={false}
+      color={isEstimate ? 'secondary' : 'text'}
+      maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+    >
+      {value}
+      <InlineText weight="medium" style={styles.unit}>
+        {unit}
+      </InlineText>
+    </Text>
+  );
+}
+
+interface TargetStopProps {
   display: RideDisplay;
   onChangeStop: () => void;
-}): ReactElement {
+}
+
+/** The stop that the rider waits for, with its time and the countdown to it. */
+export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactElement {
   const { t, language } = useTranslator();
   const isStacked = useIsLargeText();
   const { legStop, time, countdown } = getRideTarget(display);
-  const countdownParts = countdown && formatCountdown(countdown, t);
   const caption = t(isBeforeBoarding(display) ? 'ride.boardAt' : 'ride.alightAt');
-  const name = getStopName(legStop.stop, language);
-  const platform = {
-    mode: display.route.mode,
-    platformCode: time.state === 'cancelled' ? null : legStop.platformCode,
-    scheduledPlatformCode: legStop.scheduledPlatformCode,
-  };
+  const platformCode = time.state === 'cancelled' ? null : legStop.platformCode;
+  const platform = { ...legStop, mode: display.route.mode, platformCode };
   const isEditable = !isBeforeBoarding(display) && display.phase !== 'cancelled';
-  const label = [
-    `${caption} ${name}`,
+  const labelParts = [
+    `${caption} ${getStopName(legStop.stop, language)}`,
     formatClockTime(time.liveSec),
     formatSpokenDelay(time, t),
     formatPlatform(platform, t),
+    formatCountdownText(countdown, t),
     isEditable && t('ride.changeStop'),
   ];
+  const label = labelParts.filter(Boolean).join(', ');
 
   const content = (
     <>
-      <Text variant="detail" color="secondary">
-        {caption}
-      </Text>
-      <Row>
-        <Text variant="sheetTitle" maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE} style={styles.name}>
-          {name}
-        </Text>
-        {isEditable && <Icon icon={Pencil} size={17} color="action" />}
-      </Row>
+      <View style={!isStacked && styles.columns}>
+        <View style={!isStacked && styles.stop}>
+          <Text variant="detail" color="secondary">
+            {caption}
+          </Text>
+          <Row>
+            <Text variant="sheetTitle" maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE} style={styles.name}>
+              {formatMapLabel(legStop.stop, language)}
+            </Text>
+            {isEditable && <Icon icon={Pencil} size={17} color="action" />}
+          </Row>
+        </View>
+        {countdown && <LargeCountdown countdown={countdown} isEstimate={display.isLost} />}
+      </View>
       <Row gap={6} isWrapping style={styles.details}>
         <LiveTime time={time} />
         <PlatformLabel {...platform} isBadge />
       </Row>
     </>
   );
-  const stopProps = { 'aria-label': label.filter(Boolean).join(', '), style: !isStacked && styles.stop };
 
-  return (
-    <View style={!isStacked && styles.columns}>
-      {isEditable ? (
-        <Touchable {...stopProps} onPress={onChangeStop}>
-          {content}
-        </Touchable>
-      ) : (
-        <View {...stopProps} accessible role="group">
-          {content}
-        </View>
-      )}
-      {countdownParts && (
-        <Text
-          variant={countdownParts.unit ? 'countdown' : 'screenTitle'}
-          isTabular={false}
-          color={display.isLost ? 'secondary' : 'text'}
-          maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
-        >
-          {countdownParts.value}
-          <InlineText weight="medium" style={styles.unit}>
-            {countdownParts.unit}
-          </InlineText>
-        </Text>
-      )}
+  return isEditable ? (
+    <Touchable aria-label={label} onPress={onChangeStop}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   stop: { flex: 1 },
   name: { flexShrink: 1 },
   details: { marginTop: SPACING.xs },

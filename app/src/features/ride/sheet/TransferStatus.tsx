@@ -1,52 +1,21 @@
-import { formatClockTime, getHeadsign, getStopName } from '@transit/core';
-import RouteIcon from 'lucide-react-native/icons/route';
+import { formatClockTime, getHeadsign } from '@transit/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  DelayBadge,
-  getTimeDisplay,
-  LineBadge,
-  PlatformLabel,
-  Row,
-  SPACING,
-  Text,
-} from '../../../ui';
+import { DelayBadge, getTimeDisplay, LineBadge, PlatformLabel, Row, SPACING, Text } from '../../../ui';
 import { getBoardingPlatform, TransferNote } from '../../planner';
 import { getLegRoute } from '../display/rideDisplay';
 import { useTranslator } from '../display/useRideDisplay';
-import { getAlightingStop } from '../model/legStops';
 import { getLeg, type Ride } from '../model/ride';
-import { needsNewPlan, type RideTransfer } from '../model/rideTransfers';
+import type { RideTransfer } from '../model/rideTransfers';
 
 interface TransferProps {
   ride: Ride;
   transfer: RideTransfer;
 }
 
-/** The live status of a transfer, and a new plan if it no longer works. */
-export function TransferStatus({
-  ride,
-  transfer,
-  onPlanAgain,
-}: TransferProps & { onPlanAgain: () => void }): ReactElement {
-  const { t, language } = useTranslator();
-  const stop = getStopName(getAlightingStop(getLeg(ride, transfer.legIndex - 1)).stop, language);
-  return (
-    <>
-      {ride.itineraryResponse && transfer.walk && transfer.status !== 'cancelled' && (
-        <TransferNote data={ride.itineraryResponse} transfer={transfer.walk} />
-      )}
-      {needsNewPlan(transfer) && (
-        <Button
-          isCompact
-          icon={RouteIcon}
-          label={t('ride.transfer.planFrom', { stop })}
-          onPress={onPlanAgain}
-        />
-      )}
-    </>
-  );
+export function TransferStatus({ ride, transfer }: TransferProps): ReactElement | null {
+  if (!ride.itineraryResponse || !transfer.walk || transfer.status === 'cancelled') return null;
+  return <TransferNote data={ride.itineraryResponse} transfer={transfer.walk} />;
 }
 
 /** The vehicle that the rider takes after the current one. */

@@ -36,13 +36,21 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
 function getStopContent({ stop, members }: StopResponse, filter: DepartureFilter | null): MapContent {
   const markedStop = members.find(({ id }) => filter?.type === 'memberStop' && id === filter.stopId) ?? stop;
   return {
-    focus: getStopFocus(markedStop.id, markedStop === stop ? [stop, ...members] : [markedStop]),
+    focus: getStopFocus(markedStop, markedStop === stop ? members : []),
     overlays: { selectedStopId: stop.id, selectedCoordinate: markedStop, memberStops: members },
   };
 }
 
 function getTripContent(trip: TripResponse, riderStopSequence: number | undefined): MapContent {
   return { focus: getTripFocus(trip, riderStopSequence), overlays: { trip, riderStopSequence } };
+}
+
+function getRideContent({ trip, riderStopSequence, arrivalStop }: RideMapContent): MapContent {
+  if (arrivalStop === null) return getTripContent(trip, riderStopSequence);
+  return {
+    focus: { key: arrivalStop.id, coordinates: [arrivalStop] },
+    overlays: { selectedCoordinate: arrivalStop },
+  };
 }
 
 export function getMapContent(
@@ -55,7 +63,7 @@ export function getMapContent(
     case 'vehicle':
       return tripQuery.data ? getTripContent(tripQuery.data, selection.riderStopSequence) : NO_CONTENT;
     case 'ride':
-      return ride ? getTripContent(ride.trip, ride.riderStopSequence) : NO_CONTENT;
+      return ride ? getRideContent(ride) : NO_CONTENT;
     case 'place':
       return {
         focus: { key: selection.place.name, coordinates: [selection.place] },
