@@ -1,3 +1,5 @@
+export { FilterChips } from './filters/FilterChips';
+export { hasFilterChoices, listFilterOptions } from './filters/filterOptions';
 export { AddressSheet } from './nearby/AddressSheet';
 export { NearbySheet } from './nearby/NearbySheet';
 export type { DepartureItem } from './row/departureItems';

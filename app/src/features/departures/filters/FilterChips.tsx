@@ -6,7 +6,7 @@ import type { DepartureFilter } from '../../../storage/records';
 import { useLanguage } from '../../../storage/storageHooks';
 import { Chip, ChipRow, MODE_ICONS } from '../../../ui';
 import { findNextStopName } from '../row/nextStopName';
-import { listFilterOptions } from './filterOptions';
+import { hasFilterChoices, listFilterOptions } from './filterOptions';
 import { FilterPicker, type FilterChoice } from './FilterPicker';
 
 interface FilterChipsProps {
@@ -19,8 +19,9 @@ export function FilterChips({ response, filter, onChange }: FilterChipsProps): R
   const { t } = useTranslation();
   const { formatLineName } = useFormatters();
   const language = useLanguage();
-  const { modes, lines, memberStops } = useMemo(() => listFilterOptions(response), [response]);
-  if (lines.length < 2 && memberStops.length < 2 && filter === null) return null;
+  const options = useMemo(() => listFilterOptions(response), [response]);
+  const { modes, lines, memberStops } = options;
+  if (!hasFilterChoices(options) && filter === null) return null;
 
   function formatMemberStop(stop: Stop): string {
     if (stop.platformCode !== null) return `${t('general.platform.road')} ${stop.platformCode}`;

@@ -5,7 +5,7 @@ export interface FilterOptions {
   modes: TransitMode[];
   /** One route per line, by mode and then by number. */
   lines: Route[];
-  /** Rail platforms are left out, because a train can change its platform. */
+  /** In the order of their first line. Rail platforms are left out, because a train can change its platform. */
   memberStops: { stop: Stop; lines: Route[] }[];
 }
 
@@ -24,9 +24,17 @@ export function listFilterOptions({
     stop,
     lines: listLines({ departures: departures.filter(({ stopId }) => stopId === stop.id), routes }),
   }));
+  const getLineIndex = (route: Route | undefined): number =>
+    lines.findIndex(({ mode, shortName }) => mode === route?.mode && shortName === route.shortName);
   return {
     modes: [...new Set(lines.map(({ mode }) => mode))],
     lines,
-    memberStops: memberStops.filter((memberStop) => memberStop.lines.some(({ mode }) => mode !== 'rail')),
+    memberStops: memberStops
+      .filter((memberStop) => memberStop.lines.some(({ mode }) => mode !== 'rail'))
+      .sort((first, second) => getLineIndex(first.lines[0]) - getLineIndex(second.lines[0])),
   };
+}
+
+export function hasFilterChoices({ lines, memberStops }: FilterOptions): boolean {
+  return lines.length > 1 || memberStops.length > 1;
 }

@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   heading: { flex: 1 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  name: { flexGrow: 1, flexBasis: '60%' },
   emptyText: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
 });

@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
   headsign: { flexShrink: 1 },
   // The label moves to its own line when less than its flexBasis is left.
-  roadSide: { flexGrow: 1, flexShrink: 1, flexBasis: 120, textAlign: 'right' },
+  roadSide: { flexGrow: 1, flexBasis: 120, textAlign: 'right' },
 });

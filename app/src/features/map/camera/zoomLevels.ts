@@ -21,9 +21,22 @@ export const COUNTRY_FOCUS: MapFocus = {
   marginPoints: 8,
 };
 
-/** Frames the poles and platforms of a stop, close enough to tell the two sides of a road apart. */
-export function getStopFocus(key: string, coordinates: readonly Coordinate[]): MapFocus {
-  return { key, coordinates, minZoom: MEMBER_STOP_ZOOM, maxZoom: MAX_STOP_FOCUS_ZOOM, marginPoints: 28 };
+/** Centres on `stop`, as close as its `memberStops` allow. */
+export function getStopFocus(
+  stop: Coordinate & { id: string },
+  memberStops: readonly Coordinate[],
+): MapFocus {
+  const mirroredStops = memberStops.map(({ lat, lon }) => ({
+    lat: 2 * stop.lat - lat,
+    lon: 2 * stop.lon - lon,
+  }));
+  return {
+    key: stop.id,
+    coordinates: [stop, ...memberStops, ...mirroredStops],
+    minZoom: MEMBER_STOP_ZOOM,
+    maxZoom: MAX_STOP_FOCUS_ZOOM,
+    marginPoints: 28,
+  };
 }
 
 /**

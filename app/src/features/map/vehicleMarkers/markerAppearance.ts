@@ -43,7 +43,9 @@ export function getMarkerColors(
 ): MarkerColors {
   const { card, muted, secondary, text } = theme.colors;
   const isCloseToLand = needsOutline(routeColor, LAND_COLORS[theme.name]);
-  const visibleColor = isCloseToLand ? mixColors(text, routeColor, 0.35) : routeColor;
+  // A thin outline needs more contrast than a fill, above all on the dark map.
+  const visibleColor =
+    isCloseToLand || theme.name === 'dark' ? mixColors(text, routeColor, 0.35) : routeColor;
 
   if (appearance === 'bright' || appearance === 'outlined') {
     const rimColor = isCloseToLand && theme.name === 'light' ? visibleColor : RIM_COLOR;
