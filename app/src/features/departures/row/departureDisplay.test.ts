@@ -21,6 +21,16 @@ it.each(['cancelled', 'skipped'] as const)('shows a %s departure as cancelled', 
   expect(getDepartureDisplay(buildDeparture({ status }), NOW_SEC, false).state).toBe('cancelled');
 });
 
+it('keeps a departure that cannot have passed yet, without a countdown', () => {
+  const departure = buildDeparture({
+    scheduledTime: getFixtureTime('09:53'),
+    delaySec: null,
+    assumedDelaySec: 540,
+  });
+
+  expect(getDepartureDisplay(departure, NOW_SEC, false).state).toBe('clockTime');
+});
+
 it('does not count down on outdated data', () => {
   const departure = buildDeparture({ scheduledTime: getFixtureTime('10:05'), delaySec: 60 });
 

@@ -14,12 +14,14 @@ export function getDepartureDisplay(
   nowSec: number,
   isOutdated: boolean,
 ): DepartureDisplay {
-  const { scheduledTime, delaySec, status } = departure;
-  if (parseIsoTime(scheduledTime) + (delaySec ?? 0) < nowSec) return { state: 'departed' };
+  const { scheduledTime, delaySec, assumedDelaySec, status } = departure;
+  if (parseIsoTime(scheduledTime) + (delaySec ?? assumedDelaySec ?? 0) < nowSec) return { state: 'departed' };
 
   const time = getTimeDisplay(scheduledTime, delaySec, status);
   if (time.state === 'cancelled') return { state: 'cancelled', time };
   if (isOutdated) return { state: 'outdated', time };
+  // An assumed delay keeps the row listed, but is too uncertain to count down to.
+  if (assumedDelaySec !== null) return { state: 'clockTime', time };
 
   const remainingMin = findCountdownMin(time.liveSec, nowSec);
   return remainingMin === undefined
