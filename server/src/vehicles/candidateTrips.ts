@@ -9,6 +9,7 @@ import type { QueryContext } from '../realtime/queryContext';
 import type { PatternIndex } from '../timetable/indexes';
 import type { ServiceDay } from '../timetable/serviceCalendar';
 import type { Timetable } from '../timetable/timetable';
+import { BoundsIndex } from './boundsIndex';
 import { findPatternBounds } from './patternBounds';
 import { findReportedLocation } from './reportedLocation';
 
@@ -18,14 +19,27 @@ export interface CandidateTrip extends TimeRange {
   identity: TripIdentity;
   /** Null for an added trip, which has no pattern. */
   mode: TransitMode | null;
-  shapeBounds: BoundingBox | null;
+  /** Encloses the trip's shape and its reported position; null when it has neither. */
+  bounds: BoundingBox | null;
   reportedCoordinate: Coordinate | undefined;
 }
 
-const candidatesBySource = new WeakMap<VehicleTable | LiveTripTable | ServiceDay, CandidateTrip[]>();
+type CandidateSource = VehicleTable | LiveTripTable | ServiceDay;
+
+const indexBySource = new WeakMap<CandidateSource, BoundsIndex<CandidateTrip>>();
 
 function getPatternMode({ patterns, routes }: Timetable, patternIndex: PatternIndex): TransitMode {
   return routes.getRoute(patterns.getRouteIndex(patternIndex)).mode;
+}
+
+function extendBounds(bounds: BoundingBox | null, { lat, lon }: Coordinate): BoundingBox {
+  const { west = lon, south = lat, east = lon, north = lat } = bounds ?? {};
+  return {
+    west: Math.min(west, lon),
+    south: Math.min(south, lat),
+    east: Math.max(east, lon),
+    north: Math.max(north, lat),
+  };
 }
 
 function createCandidate(
@@ -36,13 +50,14 @@ function createCandidate(
 ): CandidateTrip {
   const patternIndex =
     identity.tripIndex === null ? null : timetable.trips.getPatternIndex(identity.tripIndex);
+  const shapeBounds = patternIndex === null ? null : findPatternBounds(timetable, patternIndex);
   return {
     key: getTripKey(timetable, identity),
     identity,
     startSec,
     endSec,
     mode: patternIndex === null ? null : getPatternMode(timetable, patternIndex),
-    shapeBounds: patternIndex === null ? null : findPatternBounds(timetable, patternIndex),
+    bounds: reportedCoordinate ? extendBounds(shapeBounds, reportedCoordinate) : shapeBounds,
     reportedCoordinate,
   };
 }
@@ -83,17 +98,20 @@ function listScheduledTrains(timetable: Timetable, serviceDay: ServiceDay): Cand
   return candidates;
 }
 
-/** Returns one list for each feed table and service day. A trip can be in several of them. */
-export function getCandidateLists({ timetable, realtime, nowSec }: QueryContext): CandidateTrip[][] {
+function getIndex(source: CandidateSource, listTrips: () => CandidateTrip[]): BoundsIndex<CandidateTrip> {
+  return getOrInsert(indexBySource, source, () => new BoundsIndex(listTrips()));
+}
+
+/** Returns one index for each feed table and service day. A trip can be in several of them. */
+export function getCandidateIndexes({
+  timetable,
+  realtime,
+  nowSec,
+}: QueryContext): BoundsIndex<CandidateTrip>[] {
+  const serviceDays = timetable.calendar.getDaysInRange(nowSec, nowSec);
   return [
-    ...realtime.vehicleTables.map((table) =>
-      getOrInsert(candidatesBySource, table, () => listReportedTrips(timetable, table)),
-    ),
-    ...realtime.tripTables.map((table) =>
-      getOrInsert(candidatesBySource, table, () => listMentionedTrips(timetable, table)),
-    ),
-    ...timetable.calendar
-      .getDaysInRange(nowSec, nowSec)
-      .map((day) => getOrInsert(candidatesBySource, day, () => listScheduledTrains(timetable, day))),
+    ...realtime.vehicleTables.map((table) => getIndex(table, () => listReportedTrips(timetable, table))),
+    ...realtime.tripTables.map((table) => getIndex(table, () => listMentionedTrips(timetable, table))),
+    ...serviceDays.map((day) => getIndex(day, () => listScheduledTrains(timetable, day))),
   ];
 }

@@ -1,13 +1,6 @@
 import { isInBounds, MAX_REPORTED_POSITION_AGE_SEC, type BoundingBox, type TransitMode } from '@transit/core';
 import type { QueryContext } from '../realtime/queryContext';
-import { getCandidateLists, type CandidateTrip } from './candidateTrips';
-
-function canBeInBounds({ shapeBounds, reportedCoordinate }: CandidateTrip, bounds: BoundingBox): boolean {
-  if (reportedCoordinate && isInBounds(reportedCoordinate, bounds)) return true;
-  if (!shapeBounds) return false;
-  const { west, south, east, north } = shapeBounds;
-  return west <= bounds.east && east >= bounds.west && south <= bounds.north && north >= bounds.south;
-}
+import { getCandidateIndexes, type CandidateTrip } from './candidateTrips';
 
 /** A recent report is drawn where it is, whereas an older one is advanced and can enter `bounds`. */
 function isReportedOutside(
@@ -26,13 +19,14 @@ export function findCandidateTrips(
   modes: readonly TransitMode[],
 ): CandidateTrip[] {
   const { nowSec } = context;
-  const isCandidate = (trip: CandidateTrip): boolean =>
-    trip.startSec <= nowSec &&
-    trip.endSec >= nowSec &&
-    (trip.mode === null || modes.includes(trip.mode)) &&
-    canBeInBounds(trip, bounds);
-
-  const candidates = getCandidateLists(context).flatMap((list) => list.filter(isCandidate));
+  const candidates = getCandidateIndexes(context).flatMap((index) =>
+    index
+      .findIntersecting(bounds)
+      .filter(
+        ({ startSec, endSec, mode }) =>
+          startSec <= nowSec && endSec >= nowSec && (mode === null || modes.includes(mode)),
+      ),
+  );
   const candidatesByKey = new Map(candidates.map((trip) => [trip.key, trip]));
   for (const trip of candidates) {
     if (isReportedOutside(trip, bounds, nowSec)) candidatesByKey.delete(trip.key);
