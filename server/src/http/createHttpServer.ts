@@ -38,22 +38,26 @@ const MAX_HEADER_BYTES = 16_384;
 /** Below this size a zlib stream costs more than the compression itself. */
 const MAX_SYNC_COMPRESSION_BYTES = 65_536;
 
-const ENDPOINT_REGISTRATIONS = [
-  registerStopsEndpoint,
-  registerStopEndpoint,
+const LIVE_ENDPOINTS = [
   registerDeparturesEndpoint,
   registerTripEndpoint,
   registerVehiclesEndpoint,
   registerAlertsEndpoint,
   registerPlanEndpoint,
   registerItineraryEndpoint,
-  registerPlacesEndpoint,
   registerOperatorsEndpoint,
+  registerHealthEndpoint,
+];
+
+/** Their responses change only with the snapshot, so they have an ETag. */
+const STATIC_ENDPOINTS = [
+  registerStopsEndpoint,
+  registerStopEndpoint,
+  registerPlacesEndpoint,
   registerMapStyleEndpoint,
   registerMapTilesEndpoint,
   registerMapFontsEndpoint,
   registerMapRailwaysEndpoint,
-  registerHealthEndpoint,
 ];
 
 /** Omits the URL and the error's message, since either can contain a rider's stop or search text. */
@@ -99,7 +103,6 @@ export async function createHttpServer(options: HttpServerOptions): Promise<ApiS
     errorResponseBuilder: (_request, { statusCode, max }) =>
       Object.assign(new Error(`The limit of ${max} requests per minute is exceeded`), { statusCode }),
   });
-  await server.register(etag, { weak: true });
   await server.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
@@ -107,6 +110,10 @@ export async function createHttpServer(options: HttpServerOptions): Promise<ApiS
   });
   await registerOpenApiEndpoint(server);
   registerMetricsEndpoint(server, options.metricsRegistry);
-  for (const registerEndpoint of ENDPOINT_REGISTRATIONS) registerEndpoint(server, options.getServices);
+  for (const registerEndpoint of LIVE_ENDPOINTS) registerEndpoint(server, options.getServices);
+  await server.register(async (scope) => {
+    await scope.register(etag, { weak: true });
+    for (const registerEndpoint of STATIC_ENDPOINTS) registerEndpoint(scope, options.getServices);
+  });
   return server;
 }
