@@ -40,6 +40,10 @@ describe('readCsv', () => {
     ]);
   });
 
+  it('keeps the quotes inside an unquoted value', async () => {
+    expect(await readRows('a,b\n', '1,Café "De Zon"\n')).toEqual([[2, '1', 'Café "De Zon"']]);
+  });
+
   it('reads the same values wherever a chunk ends', async () => {
     const value = fc.stringMatching(/^[a-zé€",]{1,4}x$/);
     const format = fc.record({ quoted: fc.boolean(), record_delimiter: fc.constantFrom('\n', '\r\n', '\r') });
@@ -68,6 +72,11 @@ describe('readCsv', () => {
       'an unclosed quote before a quoted value',
       ['a,b\n', '1,"2\n3,"4"\n'],
       'table.txt line 2: a quoted value is not closed',
+    ],
+    [
+      'an unescaped quote',
+      ['a,b\n', '1,"Café "De Zon""\n'],
+      'table.txt line 2: text follows a closing quote',
     ],
     ['Latin-1', [Buffer.from('a\nLiège\n', 'latin1')], 'table.txt is not encoded in UTF-8'],
     [

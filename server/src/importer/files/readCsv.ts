@@ -5,6 +5,11 @@ import type { InputFile } from './inputFile';
 import { MAX_LINE_LENGTH, readTextBlocks, type TextBlock } from './textBlocks';
 
 const BLANK_PATTERN = /^[\s,"]*$/;
+/** A quote with text on both sides, which is rare enough to test a whole block for. */
+const INNER_QUOTE_PATTERN = /"(?<=[^\s,"] *") *[^\s,"]/;
+const QUOTED_VALUE = ' *"(?:[^"]|"")*" *';
+/** uDSV would silently drop the quoted part of such a value. */
+const TEXT_AFTER_QUOTE_PATTERN = new RegExp(`^(?:${QUOTED_VALUE},|(?! *")[^,]*,)*${QUOTED_VALUE}[^\\s,"]`);
 
 function createSchema(columnCount: number): Schema {
   const header = `${Array(columnCount).fill('column').join(',')}\n`;
@@ -35,7 +40,9 @@ class CsvReader {
   ) {}
 
   readBlock({ text, firstLineNumber, lineCount }: TextBlock): void {
-    const rows = this.columnCount > 0 && !this.openRow ? parseCompleteRows(text, this.blockSchema) : [];
+    const hasInnerQuote = text.includes('"') && INNER_QUOTE_PATTERN.test(text);
+    const canParseBlock = this.columnCount > 0 && !this.openRow && !hasInnerQuote;
+    const rows = canParseBlock ? parseCompleteRows(text, this.blockSchema) : [];
     if (rows.length === lineCount && rows.every((fields) => this.endsAtLastColumn(fields))) {
       rows.forEach((fields, lineIndex) => this.emitRow(fields, firstLineNumber + lineIndex));
     } else {
@@ -69,6 +76,9 @@ class CsvReader {
     // With an odd count, the quote that ended the open value was the opening quote of another row's value.
     const quoteCount = row.text.split('"').length - 1;
     if (fields && quoteCount % 2 === 1) this.checkRowClosed();
+    if (TEXT_AFTER_QUOTE_PATTERN.test(row.text)) {
+      throw new InputError(`${this.fileName} line ${row.lineNumber}: text follows a closing quote`);
+    }
 
     this.openRow = fields ? null : row;
     if (fields) this.emitRow(fields, row.lineNumber);
