@@ -1,4 +1,4 @@
-import { getEpochSec, HOUR_SEC } from '@transit/core';
+import { getEpochSec, getNightEndSec, HOUR_SEC } from '@transit/core';
 import { SourceUpdater, type UnmatchedShares } from '../download/sourceUpdater';
 import { runImportProcess } from './importProcess';
 import { createRemoteSources } from './remoteSources';
@@ -25,9 +25,11 @@ export class DataRefresher {
   async refreshData(signal: AbortSignal, unmatchedShares?: UnmatchedShares): Promise<void> {
     const { configuration, clock, logger } = this.options;
     const hasChanges = await this.sourceUpdater.downloadDueSources({ signal, unmatchedShares });
-    if (!hasChanges && getEpochSec(clock) < this.importDueAtSec) return;
+    const nowSec = getEpochSec(clock);
+    if (!hasChanges && nowSec < this.importDueAtSec) return;
 
-    this.importDueAtSec = getEpochSec(clock) + IMPORT_RETRY_INTERVAL_SEC;
+    // An archive that was published ahead of its first service date becomes usable at 04:00.
+    this.importDueAtSec = Math.min(nowSec + IMPORT_RETRY_INTERVAL_SEC, getNightEndSec(nowSec));
     if (await runImportProcess(configuration, logger, signal)) this.importDueAtSec = Infinity;
   }
 }

@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { REPOSITORY_DIRECTORY, type Configuration } from './configuration';
 
 const IMPORT_COMMAND_PATH = path.join(import.meta.dirname, 'import.ts');
+const IMPORT_TIMEOUT_MS = 3_600_000;
 
 /** Imports in a child process, whose memory use or crash cannot affect the server. Returns whether it succeeded. */
 export async function runImportProcess(
@@ -22,6 +23,7 @@ export async function runImportProcess(
     },
     stdio: ['ignore', 'pipe', 'pipe'],
     signal,
+    timeout: IMPORT_TIMEOUT_MS,
   });
   createInterface(child.stdout).on('line', (line) => logger.info(line));
   createInterface(child.stderr).on('line', (line) => logger.error(line));

@@ -56,6 +56,7 @@ export async function startNginxDeployment(replicaCount: number) {
     LISTEN_DIRECTIVES: `listen 127.0.0.1:${publicPort};`,
     REPLICA_SERVERS: replicaPorts.map((port) => `server 127.0.0.1:${port};`).join(' '),
     FEED_CACHE_ADDRESS: `127.0.0.1:${feedCachePort}`,
+    DNS_RESOLVER: '127.0.0.1',
     PORTAL_ORIGIN: portal.baseUrl,
     DELIJN_ORIGIN: portal.baseUrl,
   });
