@@ -1,7 +1,7 @@
 import { failNextRefresh, getMapRoute } from './mapSetup';
 import type { Scenario } from './scenario';
 
-const NEARBY_HEADSIGN = 'Herrmann-Debroux';
+const NEARBY_HEADSIGN = 'Oostende';
 
 export const scenarios: Scenario[] = [
   { name: 'location-not-asked' },

@@ -99,7 +99,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
       <MapFooter
         sheetPosition={props.sheetPosition}
         restingPosition={height - props.bottomInset}
-        minPosition={frame.topInset + SPACING.lg + (props.bottomBar ? BAR_HEIGHT_POINTS : 0)}
+        minPosition={frame.topInset + SPACING.xl + (props.bottomBar ? BAR_HEIGHT_POINTS : 0)}
       >
         {props.bottomBar}
       </MapFooter>
