@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../api/hooks/useItinerary';
-import { Sheet, SheetHeader, SheetScrollView } from '../../ui';
+import { Sheet, SheetHeader, SheetScrollView, useIsLargeText } from '../../ui';
 import { getItineraryFocus, ItineraryOverlay, TransitMap, useSheetLayout, type MapFocus } from '../map';
 import { ItineraryDetail, type ItineraryActions } from './detail/ItineraryDetail';
 import { TimelineSkeleton } from './detail/TimelineSkeleton';
@@ -20,7 +20,6 @@ interface ItineraryViewProps extends ItineraryActions {
 }
 
 const SNAP_POINTS = ['24%', '72%', '100%'];
-const INITIAL_SNAP_INDEX = 1;
 
 /** What the map shows until the itinerary has loaded. */
 function getJourneyFocus({ origin, destination }: Journey): MapFocus {
@@ -38,6 +37,7 @@ export function ItineraryView({
   const { t } = useTranslation();
   const { data, status, refresh } = useItinerary(itineraryId);
   const { height: sheetHeight, sheetProps } = useSheetLayout();
+  const isLargeText = useIsLargeText();
   const { journey } = detailProps;
   const itinerary = data?.itinerary;
   const focus = useMemo(
@@ -55,7 +55,7 @@ export function ItineraryView({
       </TransitMap>
       <Sheet
         snapPoints={SNAP_POINTS}
-        index={INITIAL_SNAP_INDEX}
+        index={isLargeText ? 2 : 1}
         {...sheetProps}
         footer={canBeFollowed && renderFooter?.(data)}
       >

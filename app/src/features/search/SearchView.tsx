@@ -7,16 +7,7 @@ import { usePlaceSearch } from '../../api/hooks/usePlaceSearch';
 import type { JourneyEndpoint } from '../../storage/records';
 import { useStorage } from '../../storage/storageContext';
 import { useFavourites, useRecentSearches } from '../../storage/storageHooks';
-import {
-  Divider,
-  LIST_ROW_TEXT_INSET,
-  ListRow,
-  Screen,
-  SectionHeader,
-  SPACING,
-  StateView,
-  TextButton,
-} from '../../ui';
+import { Divider, LIST_ROW_TEXT_INSET, ListRow, Screen, SectionHeader, SPACING, TextButton } from '../../ui';
 import { EmptySearch } from './EmptySearch';
 import { SearchField } from './SearchField';
 import { SearchResultRow } from './SearchResultRow';

@@ -12,7 +12,7 @@ export const general = {
   undo: 'Undo',
   myLocation: 'My location',
   towards: 'towards {{name}}',
-  modes: { rail: 'Train', metro: 'Metro', tram: 'Tram', bus: 'Bus', walk: 'Walk' },
+  modes: { rail: 'Train', metro: 'Metro', tram: 'Tram', bus: 'Bus' },
   platform: { rail: 'Platform', road: 'Platform', changed: '{{platform}} instead of {{replacedCode}}' },
   units: {
     minuteSymbol: 'min',

@@ -14,13 +14,13 @@ export const general: Messages['general'] = {
   undo: 'Annuler',
   myLocation: 'Ma position',
   towards: 'vers {{name}}',
-  modes: { rail: 'Train', metro: 'Métro', tram: 'Tram', bus: 'Bus', walk: 'À pied' },
+  modes: { rail: 'Train', metro: 'Métro', tram: 'Tram', bus: 'Bus' },
   platform: { rail: 'Voie', road: 'Quai', changed: '{{platform}} au lieu de {{replacedCode}}' },
   units: {
     minuteSymbol: 'min',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}}',
+    minutes: '{{minutes}}\u00A0min',
+    hours: '{{hours}}\u00A0h',
+    hoursAndMinutes: '{{hours}}\u00A0h\u00A0{{minutes}}',
     decimalSeparator: ',',
   },
   time: {

@@ -14,7 +14,7 @@ export const general: Messages['general'] = {
   undo: 'Herstellen',
   myLocation: 'Mijn locatie',
   towards: 'richting {{name}}',
-  modes: { rail: 'Trein', metro: 'Metro', tram: 'Tram', bus: 'Bus', walk: 'Te voet' },
+  modes: { rail: 'Trein', metro: 'Metro', tram: 'Tram', bus: 'Bus' },
   platform: { rail: 'Spoor', road: 'Perron', changed: '{{platform}} in plaats van {{replacedCode}}' },
   units: {
     minuteSymbol: 'min',

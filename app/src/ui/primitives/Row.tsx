@@ -4,7 +4,10 @@ import { SPACING } from '../theme/tokens';
 
 interface RowProps extends ViewProps {
   gap?: number;
-  /** Moves children that do not fit to the next line, as large text requires. */
+  /**
+   * Moves children that do not fit to the next line, as large text requires. Yoga ignores the flexBasis
+   * of a sole child that both grows and shrinks, so give a growing child no flexShrink.
+   */
   isWrapping?: boolean;
   /** Pushes the first and last child to opposite ends. */
   isSpread?: boolean;

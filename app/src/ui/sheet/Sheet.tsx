@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,6 @@ interface SheetProps {
   /** Stays at the bottom at every snap point. */
   footer?: ReactNode;
   children: ReactNode;
-  ref?: Ref<BottomSheet>;
 }
 
 // The library's own handle and background carry English accessibility labels.

@@ -19,9 +19,9 @@ const COMPACT_DRAWING_SCALE = 0.75;
 export function StateView({ icon, tone, title, message, action }: StateViewProps): ReactElement {
   // A smaller drawing keeps the action in view on a small phone.
   const isCompact = useIsNarrowScreen();
-  const spacing = isCompact ? SPACING.md : SPACING.lg;
+  const spacing = isCompact ? SPACING.gutter : SPACING.lg;
   return (
-    <View style={[styles.view, { gap: spacing, padding: spacing }]}>
+    <View style={[styles.view, { gap: spacing, paddingVertical: spacing }]}>
       <StateDrawing icon={icon} tone={tone} scale={isCompact ? COMPACT_DRAWING_SCALE : 1} />
       <View style={styles.text}>
         <Text role="heading" variant="sheetTitle" style={styles.title}>
@@ -37,7 +37,7 @@ export function StateView({ icon, tone, title, message, action }: StateViewProps
 }
 
 const styles = StyleSheet.create({
-  view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  view: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.gutter },
   text: { alignItems: 'center', gap: 6, maxWidth: '100%' },
   title: { textAlign: 'center' },
   message: { maxWidth: 310, textAlign: 'center' },

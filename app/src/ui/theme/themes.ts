@@ -67,7 +67,12 @@ export interface Theme {
 
 export const THEMES: Record<ThemeName, Theme> = {
   light: { name: 'light', colors: LIGHT_COLORS, floatingShadow: '0 2px 12px rgba(21, 25, 30, 0.16)' },
-  dark: { name: 'dark', colors: DARK_COLORS, floatingShadow: '0 2px 12px rgba(0, 0, 0, 0.5)' },
+  // A shadow alone does not separate a dark card from the dark map, so it has a ring too.
+  dark: {
+    name: 'dark',
+    colors: DARK_COLORS,
+    floatingShadow: '0 0 0 1px #39424D, 0 2px 12px rgba(0, 0, 0, 0.5)',
+  },
 };
 
 export type Tone =

@@ -95,7 +95,7 @@ export function StopRow({
 
 const styles = StyleSheet.create({
   firstLine: { lineHeight: 22 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  name: { flexGrow: 1, flexBasis: '55%' },
   heading: { alignItems: 'flex-start' },
   // Extends beside the next row, whose time column is empty, so that a delay does not add height.
   scheduledTime: { marginBottom: -TYPOGRAPHY.detail.lineHeight },

@@ -68,7 +68,7 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
       </Row>
       <LegBar data={data} />
       <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.footer}>
-        <Text variant="detail" color="secondary" style={styles.note}>
+        <Text variant="detail" color="secondary" style={!isStacked && styles.note}>
           {departure?.text}
           {departure?.countdown !== undefined && (
             <InlineText
