@@ -30,6 +30,15 @@ export const scenarios: Scenario[] = [
     seedStorage: saveMaxFavourites,
     play: ({ user }) => user.press(/(for|voor|pour) (Bourse|Beurs)/),
   },
+  {
+    name: 'filter',
+    ...savedList,
+    async play({ user, t }) {
+      await user.press(t('favourites.actions.menu', { label: 'Work' }));
+      await user.press(t('favourites.stop.filter'));
+      await user.press(t('general.modes.rail'));
+    },
+  },
   { name: 'rename', ...savedList, play: (context) => chooseMenuAction(context, 'rename') },
   {
     name: 'invalid-label',

@@ -41,6 +41,7 @@ function SectionHint({ section, onPress }: { section: ListSection; onPress: () =
       <ListRow
         icon={HINT_ICONS[section]}
         iconTone="action"
+        style={styles.hint}
         title={t(`favourites.hints.${section}.title`)}
         subtitle={t(`favourites.hints.${section}.subtitle`)}
         onPress={onPress}
@@ -114,5 +115,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   header: { paddingTop: SPACING.gutter - CARD_GAP },
   card: { paddingBottom: CARD_GAP },
+  hint: { paddingVertical: SPACING.xs },
   banner: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
 });

@@ -27,6 +27,7 @@ export const alerts = {
     since: { time: 'Since {{instant}}', date: 'Since {{instant}}' },
     from: { time: 'From {{instant}}', date: 'From {{instant}}' },
     until: { time: 'Until {{instant}}', date: 'Until {{instant}}' },
+    unspecified: 'Period: see text',
     more_one: 'and {{count}} more period',
     more_other: 'and {{count}} more periods',
   },

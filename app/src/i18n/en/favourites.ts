@@ -29,6 +29,8 @@ export const favourites = {
     line: 'Line {{name}}',
     alerts_one: '{{count}} disruption',
     alerts_other: '{{count}} disruptions',
+    filter: 'Filter departures',
+    filterNote: 'This favourite shows only the departures that you choose.',
     oneDirection: 'One direction',
     asOf: 'Departures as of {{time}}',
     next: 'Next departure: {{time}}',

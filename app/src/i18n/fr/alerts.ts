@@ -29,6 +29,7 @@ export const alerts: Messages['alerts'] = {
     since: { time: 'Depuis {{instant}}', date: 'Depuis le {{instant}}' },
     from: { time: 'Dès {{instant}}', date: 'Dès le {{instant}}' },
     until: { time: 'Jusqu’à {{instant}}', date: 'Jusqu’au {{instant}}' },
+    unspecified: 'Période\u00A0: voir texte',
     more_one: 'et {{count}} autre période',
     more_other: 'et {{count}} autres périodes',
   },

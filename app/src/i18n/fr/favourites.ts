@@ -32,6 +32,8 @@ export const favourites: Messages['favourites'] = {
     line: 'Ligne {{name}}',
     alerts_one: '{{count}} perturbation',
     alerts_other: '{{count}} perturbations',
+    filter: 'Filtrer les départs',
+    filterNote: 'Ce favori n’affiche que les départs que vous choisissez.',
     oneDirection: 'Un seul sens',
     asOf: 'Départs mis à jour\u00A0: {{time}}',
     next: 'Prochain départ\u00A0: {{time}}',

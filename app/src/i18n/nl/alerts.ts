@@ -13,7 +13,7 @@ export const alerts: Messages['alerts'] = {
   namesAndMore_other: '{{names}} en\u00A0{{count}}\u00A0andere',
   incomplete: 'Geen updates van {{operators}}. Deze lijst is mogelijk onvolledig.',
   effects: {
-    NO_SERVICE: 'Geen bediening',
+    NO_SERVICE: 'Onderbreking',
     REDUCED_SERVICE: 'Minder ritten',
     SIGNIFICANT_DELAYS: 'Vertragingen',
     DETOUR: 'Omleiding',
@@ -29,6 +29,7 @@ export const alerts: Messages['alerts'] = {
     since: { time: 'Sinds {{instant}}', date: 'Sinds {{instant}}' },
     from: { time: 'Vanaf {{instant}}', date: 'Vanaf {{instant}}' },
     until: { time: 'Tot {{instant}}', date: 'T.e.m. {{instant}}' },
+    unspecified: 'Periode: zie tekst',
     more_one: 'en nog {{count}} periode',
     more_other: 'en nog {{count}} periodes',
   },

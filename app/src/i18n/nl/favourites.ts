@@ -32,6 +32,8 @@ export const favourites: Messages['favourites'] = {
     line: 'Lijn {{name}}',
     alerts_one: '{{count}} storing',
     alerts_other: '{{count}} storingen',
+    filter: 'Ritten filteren',
+    filterNote: 'Deze favoriet toont alleen de ritten die je kiest.',
     oneDirection: 'Eén richting',
     asOf: 'Vertrektijden van {{time}}',
     next: 'Volgende vertrek: {{time}}',

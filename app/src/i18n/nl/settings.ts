@@ -11,7 +11,7 @@ export const settings: Messages['settings'] = {
   dimEstimated: { title: 'Berekende posities dimmen', subtitle: 'Voertuigen zonder gemeten positie' },
   walkSpeed: '{{distance}}/u',
   dataSources: {
-    title: 'Gegevensbronnen',
+    title: 'Bronnen',
     lastRefresh: 'Laatst vernieuwd: {{day}} om {{time}}',
     neverRefreshed: 'Nog niet vernieuwd',
     summary: 'Officiële open data',

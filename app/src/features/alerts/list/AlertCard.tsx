@@ -24,7 +24,7 @@ import { formatPeriod } from '../display/alertPeriod';
 import { getAlertText } from '../display/alertText';
 import { usePeriodFormat } from '../display/usePeriodFormat';
 
-export const ALERT_CARD_HEIGHT = 176;
+export const ALERT_CARD_HEIGHT = 184;
 export const ALERT_CARD_GAP = 10;
 
 const MAX_LINE_COUNT = 5;
@@ -42,7 +42,7 @@ export function AlertCard({
   const language = useLanguage();
   const maxTextLineCount = useIsLargeText() ? 6 : 3;
   const { title, description, effect, operatorNames, languageLabel } = getAlertText(data.alert, language, t);
-  const period = formatPeriod(data.alert, usePeriodFormat('date'));
+  const period = formatPeriod(data.alert, usePeriodFormat('date')) ?? t('alerts.period.unspecified');
   const lines = listDistinctLines(data.routes);
   const stopNames = listStopGroups(data.stops, language).map(({ name }) => name);
   const hasStops = stopNames.length > 0;
@@ -80,12 +80,9 @@ export function AlertCard({
             {description.replace(/\s*\n\s*/g, ' ')}
           </Text>
         )}
-        {hasStops && period !== undefined && <IconNote icon={CircleDot} text={stopSummary} />}
+        {hasStops && <IconNote icon={CircleDot} text={stopSummary} />}
         <Row gap={SPACING.md} isWrapping style={styles.footer}>
-          {hasStops && period === undefined && (
-            <IconNote icon={CircleDot} text={stopSummary} style={styles.lastNote} />
-          )}
-          {period !== undefined && <IconNote icon={Calendar} text={period} style={styles.lastNote} />}
+          <IconNote icon={Calendar} text={period} style={styles.period} />
           <IconNote {...action} color="action" weight="semibold" style={styles.action} />
         </Row>
       </Touchable>
@@ -96,6 +93,6 @@ export function AlertCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: 14 },
   footer: { alignItems: 'flex-end' },
-  lastNote: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  period: { flexGrow: 1, flexBasis: '50%' },
   action: { marginLeft: 'auto' },
 });

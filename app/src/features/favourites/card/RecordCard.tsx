@@ -6,7 +6,7 @@ import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { capitalizeText } from '../../../i18n/formatters';
 import { truncateLabel } from '../../../storage/label';
 import type { LabelledRecord } from '../../../storage/records';
-import { ActionMenu, IconButton, Row, SPACING, Text, Touchable } from '../../../ui';
+import { ActionMenu, IconButton, Row, SPACING, Text, Touchable, type MenuAction } from '../../../ui';
 import { LabelDialog } from '../../planner';
 import { SwipeableCard } from './SwipeableCard';
 import { useRecordActions, type StoredRecord } from './useRecordActions';
@@ -16,13 +16,25 @@ interface RecordCardProps<Item extends LabelledRecord> extends StoredRecord<Item
   badge?: ReactNode;
   /** An icon button before the menu button. */
   headerButton?: ReactNode;
+  /** Listed after Rename. */
+  extraActions?: MenuAction[];
   onPress: () => void;
   children: ReactNode;
 }
 
 /** The frame of a favourite stop or a saved route, with its rename, move and delete commands. */
 export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<Item>): ReactElement {
-  const { record, repository, title, subtitle, badge, headerButton, onPress, children } = props;
+  const {
+    record,
+    repository,
+    title,
+    subtitle,
+    badge,
+    headerButton,
+    extraActions = [],
+    onPress,
+    children,
+  } = props;
   const { t } = useTranslation();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
   const { moveActions, deleteAction } = useRecordActions(props);
@@ -31,7 +43,7 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
     label: t('favourites.actions.rename'),
     onPress: () => setOverlay('rename'),
   };
-  const actions = [renameAction, ...moveActions, deleteAction];
+  const actions = [renameAction, ...extraActions, ...moveActions, deleteAction];
 
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     actions.find(({ label }) => label === nativeEvent.actionName)?.onPress();

@@ -2,15 +2,17 @@ import { getStopName } from '@transit/core';
 import type { TFunction } from 'i18next';
 import Funnel from 'lucide-react-native/icons/funnel';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDepartures } from '../../../api/hooks/useDepartures';
 import type { DepartureFilter, FavouriteStop } from '../../../storage/records';
 import { useStorage } from '../../../storage/storageContext';
 import { useLanguage } from '../../../storage/storageHooks';
 import { Badge, IconButton } from '../../../ui';
+import { hasFilterChoices, listFilterOptions } from '../../departures';
 import { isDefaultLabel } from '../card/defaultLabel';
 import { RecordCard } from '../card/RecordCard';
+import { FilterSheet } from './FilterSheet';
 import { NextDepartures } from './NextDepartures';
 
 interface FavouriteStopCardProps {
@@ -39,6 +41,16 @@ export function FavouriteStopCard({ favourite, isVisible, onPress }: FavouriteSt
   const hasOwnLabel = !isDefaultLabel(label, { type: 'stop', stop });
   const openStop = useCallback(() => onPress(stop.id), [onPress, stop.id]);
   const query = useDepartures(stop.id, { isEnabled: isVisible });
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const canFilter = useMemo(
+    () => query.data !== undefined && (filter !== null || hasFilterChoices(listFilterOptions(query.data))),
+    [filter, query.data],
+  );
+  const filterAction = {
+    icon: Funnel,
+    label: t('favourites.stop.filter'),
+    onPress: () => setIsFilterOpen(true),
+  };
   const alertCount = query.data?.alerts.length ?? 0;
 
   const alertButton = alertCount > 0 && (
@@ -59,10 +71,14 @@ export function FavouriteStopCard({ favourite, isVisible, onPress }: FavouriteSt
       title={hasOwnLabel ? label : stopName}
       subtitle={hasOwnLabel ? stopName : undefined}
       badge={filter && <Badge icon={Funnel} label={formatFilter(filter, t)} color="secondary" />}
+      extraActions={canFilter ? [filterAction] : []}
       headerButton={alertButton}
       onPress={openStop}
     >
       <NextDepartures query={query} filter={filter} onPress={openStop} />
+      {isFilterOpen && query.data && (
+        <FilterSheet favourite={favourite} response={query.data} onClose={() => setIsFilterOpen(false)} />
+      )}
     </RecordCard>
   );
 }
