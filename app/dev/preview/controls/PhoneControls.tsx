@@ -30,7 +30,7 @@ const PERMISSION_LABELS = {
   undetermined: 'Not asked',
   granted: 'Allowed',
   denied: 'Refused',
-  blocked: 'Blocked in settings',
+  blocked: 'Blocked',
 };
 
 export function PhoneControls({ phone, frame }: { phone: SimulatedPhone; frame: HTMLElement }): ReactElement {
