@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next';
+import { computed } from 'nanostores';
 import { createApi, type Api } from './api/createApi';
 import { startOfflineSync } from './api/offlineSync';
 import { connectQueryClient } from './api/queryClient';
@@ -26,10 +27,12 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const i18n = createI18n(storage.language.get());
   const locationTracker = new LocationTracker(services.location);
   const rideController = new RideController(services, storage, api, i18n);
+  const appearance = computed(storage.settings.values, (settings) => settings.appearance);
 
   const stopFunctions = [
     connectQueryClient(api.queryClient, services),
     storage.language.listen((language) => void i18n.changeLanguage(language)),
+    appearance.subscribe((value) => services.setAppearance(value)),
     api.ticker.start(services.isInForeground),
     locationTracker.start(services.isInForeground),
     startOfflineSync(api, storage),

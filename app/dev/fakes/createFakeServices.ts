@@ -2,7 +2,12 @@ import { formatIsoTime, getUtcOffsetSec } from '@transit/core';
 import { atom, type WritableAtom } from 'nanostores';
 import type { SqlJsStatic } from 'sql.js';
 import { createBackendPlaceSearch } from '../../src/api/client/backendPlaceSearch';
-import type { AppServices, BackendConnection, ConnectivityService } from '../../src/services/appServices';
+import type {
+  Appearance,
+  AppServices,
+  BackendConnection,
+  ConnectivityService,
+} from '../../src/services/appServices';
 import type { MapService } from '../../src/services/map';
 import type { PermissionStatus } from '../../src/services/permission';
 import { buildBackendData, type BackendData } from '../fixtures/backendData';
@@ -39,6 +44,7 @@ export interface FakeServices<Map extends MapService = MapService> extends AppSe
   /** The fake backend shares this clock. */
   deviceClock: FakeClock;
   isKeptAwake: WritableAtom<boolean>;
+  appearance: WritableAtom<Appearance>;
   sharedTexts: string[];
   /** The system settings appear as `app-settings:`. */
   openedUrls: string[];
@@ -58,6 +64,7 @@ export function createFakeServices<Map extends MapService>(
   const connection = options.connection ?? { apiBaseUrl: FAKE_API_BASE_URL, fetch: backend.fetch };
   const databases = new FakeDatabases(options.sqlJs);
   const isKeptAwake = atom(false);
+  const appearance = atom<Appearance>('system');
   const sharedTexts: string[] = [];
   const openedUrls: string[] = [];
 
@@ -78,6 +85,8 @@ export function createFakeServices<Map extends MapService>(
     createId: () => crypto.randomUUID(),
     isKeptAwake,
     setKeepAwake: (value) => isKeptAwake.set(value),
+    appearance,
+    setAppearance: (value) => appearance.set(value),
     sharedTexts,
     shareText: (text) => recordCall(sharedTexts, text),
     openedUrls,

@@ -1,5 +1,5 @@
 import { keepAwakeModule, localizeModule, netInfoModule } from '../../test/support/stubNativeModules';
-import { AppState, DeviceEventEmitter, Platform, Share, type AppStateStatus } from 'react-native';
+import { Appearance, AppState, DeviceEventEmitter, Platform, Share, type AppStateStatus } from 'react-native';
 import { createNativeServices } from './createNativeServices';
 import { nativeMapService } from './map/nativeMapService';
 
@@ -105,6 +105,18 @@ it.each([
   setKeepAwake(isKeptAwake);
 
   expect(expectedMethod).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['system', 'auto'],
+  ['dark', 'dark'],
+] as const)('sets the appearance %s as the colour scheme %s', async (appearance, expectedColorScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const { setAppearance } = await createServices();
+
+  setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedColorScheme);
 });
 
 it('treats a dismissed share sheet as no error', async () => {

@@ -1,6 +1,6 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { MINUTE_SEC, systemClock } from '@transit/core';
-import { Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 import 'react-native-get-random-values';
 import { v4 as createUuid } from 'uuid';
 import { createBackendPlaceSearch } from '../api/client/backendPlaceSearch';
@@ -37,6 +37,7 @@ export function createNativeServices(apiBaseUrl: string, map: MapService): AppSe
     getDeviceUtcOffsetSec: (epochSec) => -new Date(epochSec * 1000).getTimezoneOffset() * MINUTE_SEC,
     createId: () => createUuid(),
     setKeepAwake: (isKeptAwake) => (isKeptAwake ? activateKeepAwake() : deactivateKeepAwake()),
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
     async shareText(message) {
       await Share.share({ message });
     },

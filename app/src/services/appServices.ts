@@ -5,6 +5,8 @@ import type { MapService } from './map';
 import type { NotificationService } from './notifications';
 import type { OpenDatabase } from './sqlDatabase';
 
+export type Appearance = 'system' | 'light' | 'dark';
+
 export interface BackendConnection {
   /** Has no trailing slash. */
   apiBaseUrl: string;
@@ -41,6 +43,8 @@ export interface AppServices extends BackendConnection {
   /** Returns a random UUID. */
   createId: () => string;
   setKeepAwake: (isKeptAwake: boolean) => void;
+  /** Themes what the system draws: scroll indicators, spinners, text menus and the share sheet. */
+  setAppearance: (appearance: Appearance) => void;
   shareText: (text: string) => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;

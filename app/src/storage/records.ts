@@ -1,5 +1,6 @@
 /** What the rider stores on the phone. */
 import type { Coordinate, Language, Stop, TransitMode } from '@transit/core';
+import type { Appearance } from '../services/appServices';
 
 /** Enough of a stop to show it offline and to find it again when its id changes. */
 export type StopSummary = Pick<
@@ -61,7 +62,7 @@ export interface RideFollow {
 
 export interface Settings {
   language: 'system' | Language;
-  appearance: 'system' | 'light' | 'dark';
+  appearance: Appearance;
   dimEstimated: boolean;
   walkSpeedMps: number;
   isArrivalReminderEnabled: boolean;
