@@ -18,6 +18,13 @@ const RAW_TEXT_RESTRICTION = {
   message: 'Text outside a Text component crashes on a phone.',
 };
 
+const FLEX_BASIS_RESTRICTION = {
+  selector:
+    "ObjectExpression:has(> Property[key.name='flexBasis']):has(> Property[key.name='flexGrow']) > Property[key.name='flexShrink']",
+  message:
+    'Yoga ignores the flexBasis of a sole child that grows and shrinks, so its row never wraps on a phone.',
+};
+
 export default defineConfig(
   globalIgnores(['data/', 'screenshots/', '**/dist/', '**/test-results/', 'app/android/', 'app/ios/']),
   eslint.configs.recommended,
@@ -41,7 +48,14 @@ export default defineConfig(
   {
     files: ['*/src/**'],
     ignores: [...TEST_FILES, 'core/src/clock.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...SYSTEM_TIME_RESTRICTIONS, RAW_TEXT_RESTRICTION] },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...SYSTEM_TIME_RESTRICTIONS,
+        RAW_TEXT_RESTRICTION,
+        FLEX_BASIS_RESTRICTION,
+      ],
+    },
   },
   {
     files: ['*/src/**'],

@@ -116,6 +116,6 @@ export const TripStopRow = memo(function TripStopRow({
 const styles = StyleSheet.create({
   ring: { width: 13, height: 13, borderWidth: 2.5, borderRadius: RADIUS.capsule },
   // The status moves under the name when it would leave the name less than its flexBasis.
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 150, alignItems: 'flex-start' },
+  names: { flexGrow: 1, flexBasis: 150, alignItems: 'flex-start' },
   name: { fontSize: 16 },
 });
