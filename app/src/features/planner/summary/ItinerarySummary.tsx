@@ -68,7 +68,7 @@ export function ItinerarySummary({ data, onPress, style }: ItinerarySummaryProps
       </Row>
       <LegBar data={data} />
       <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.footer}>
-        <Text variant="detail" color="secondary" style={!isStacked && styles.note}>
+        <Text variant="detail" color="secondary" style={isStacked ? styles.stackedNote : styles.note}>
           {departure?.text}
           {departure?.countdown !== undefined && (
             <InlineText
@@ -96,4 +96,5 @@ const styles = StyleSheet.create({
   // Reserves two lines of text, so that a longer badge after a refresh does not change the card's height.
   footer: { minHeight: 36, marginTop: -SPACING.xs, marginBottom: -6 },
   note: { flexGrow: 1, flexShrink: 1 },
+  stackedNote: { width: '100%' },
 });
