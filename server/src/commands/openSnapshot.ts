@@ -9,7 +9,7 @@ import { RealtimeService } from '../realtime/service/realtimeService';
 import { loadSnapshot } from '../snapshot/loadSnapshot';
 import { Timetable } from '../timetable/timetable';
 
-export interface OpenSnapshot extends SnapshotServices {
+export interface LoadedSnapshot extends SnapshotServices {
   realtimeService: RealtimeService;
   close: () => Promise<void>;
 }
@@ -27,7 +27,7 @@ const REALTIME_WORKER_URL = new URL('./realtimeWorker.ts', import.meta.url);
 export async function openSnapshot(
   snapshotPath: string,
   { feedApis, plannerWorkerCount, clock, logger }: OpenSnapshotOptions,
-): Promise<OpenSnapshot> {
+): Promise<LoadedSnapshot> {
   const snapshot = await loadSnapshot(snapshotPath);
   const timetable = new Timetable(snapshot.timetable);
   const tileArchive = snapshot.basemapPath ? await openTileArchive(snapshot.basemapPath) : null;

@@ -1,24 +1,13 @@
 import { countDaysBetween, getBelgianDate } from '@transit/core';
 import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 import type { FeedPoller } from '../realtime/polling/feedPoller';
-import type { OpenSnapshot } from './openSnapshot';
+import type { LoadedSnapshot } from './openSnapshot';
+import { getUnmatchedShares } from './unmatchedShares';
 
 type Sample = [labels: Record<string, string>, value: number];
 
-/** Returns operator id → share of its latest trip updates that name an unknown trip. */
-export function getUnmatchedShares({ realtimeService }: OpenSnapshot): Map<string, number> {
-  return new Map(
-    realtimeService
-      .getTripUpdateCounts()
-      .map(({ operatorId, matchedCount, unmatchedCount }) => [
-        operatorId,
-        unmatchedCount / Math.max(1, matchedCount + unmatchedCount),
-      ]),
-  );
-}
-
 /** Every label value comes from a fixed set, never from a request. */
-export function createMetricsRegistry(getSnapshot: () => OpenSnapshot, poller: FeedPoller): Registry {
+export function createMetricsRegistry(getSnapshot: () => LoadedSnapshot, poller: FeedPoller): Registry {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
 

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { findCurrentSnapshotPath } from '../snapshot/snapshotStore';
-import type { OpenSnapshot } from './openSnapshot';
+import type { LoadedSnapshot } from './openSnapshot';
 import { startRepeatingTask } from './repeatingTask';
 
 export interface SnapshotSwitcher {
-  getCurrent: () => OpenSnapshot;
+  getCurrent: () => LoadedSnapshot;
   close: () => Promise<void>;
 }
 
@@ -16,7 +16,7 @@ const DRAIN_DELAY_MS = 1000;
 /** Opens the current snapshot, and replaces it whenever the importer publishes another. */
 export async function startSnapshotSwitcher(
   snapshotDirectory: string,
-  openSnapshot: (snapshotPath: string) => Promise<OpenSnapshot>,
+  openSnapshot: (snapshotPath: string) => Promise<LoadedSnapshot>,
   logger: Logger,
 ): Promise<SnapshotSwitcher> {
   let lastSeenPath = await findCurrentSnapshotPath(snapshotDirectory);

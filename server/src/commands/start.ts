@@ -1,12 +1,12 @@
 import { systemClock } from '@transit/core';
 import { pino } from 'pino';
+import { hasLoadableSnapshot } from '../snapshot/loadSnapshot';
 import { DataRefresher } from './dataRefresher';
 import { startRepeatingTask } from './repeatingTask';
 import { runCommand } from './runCommand';
-import { getUnmatchedShares } from './serverMetrics';
 import { closeOnSignal } from './shutdown';
 import { startServer } from './startServer';
-import { hasLoadableSnapshot } from '../snapshot/loadSnapshot';
+import { getUnmatchedShares } from './unmatchedShares';
 
 const REFRESH_CHECK_INTERVAL_MS = 5000;
 

@@ -5,7 +5,7 @@ import type { ApiServer } from '../http/endpoints/endpoint';
 import { createFeedApis } from '../operators/feedApis';
 import { FeedPoller } from '../realtime/polling/feedPoller';
 import type { Configuration } from './configuration';
-import { openSnapshot, type OpenSnapshot } from './openSnapshot';
+import { openSnapshot, type LoadedSnapshot } from './openSnapshot';
 import { createMetricsRegistry } from './serverMetrics';
 import { startSnapshotSwitcher } from './snapshotSwitcher';
 
@@ -19,7 +19,7 @@ export interface ServerOptions {
 
 export interface RunningServer {
   url: string;
-  getSnapshot: () => OpenSnapshot;
+  getSnapshot: () => LoadedSnapshot;
   /** Stops accepting connections and answers the requests in progress. */
   close: () => Promise<void>;
 }
@@ -38,7 +38,7 @@ export async function startServer({
   const feedApis = createFeedApis(configuration);
   const poller = new FeedPoller({ apis: feedApis, clock, logger });
 
-  async function openSnapshotWithLiveData(snapshotPath: string): Promise<OpenSnapshot> {
+  async function openSnapshotWithLiveData(snapshotPath: string): Promise<LoadedSnapshot> {
     const snapshot = await openSnapshot(snapshotPath, { feedApis, plannerWorkerCount, clock, logger });
     await poller.attach(snapshot.realtimeService);
     return snapshot;

@@ -76,6 +76,14 @@ describe('limits', () => {
     const response = await server.inject('/stops/delijn:A');
 
     expect(response).toMatchObject({ statusCode: 429, headers: { 'retry-after': expect.anything() } });
+  });
+
+  it('names the rate limit', async () => {
+    const server = await createTestServer({ rateLimitPerMinute: 1 });
+    await server.inject('/operators');
+
+    const response = await server.inject('/operators');
+
     expect(response.json().error).toEqual({
       code: 'rate_limited',
       message: 'The limit of 1 requests per minute is exceeded',
