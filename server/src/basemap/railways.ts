@@ -14,10 +14,10 @@ function sampleShape(shape: Shape, fromMeters: number, toMeters: number): LonLat
 }
 
 /** Returns one coarse line per pair of consecutive stations. Stock tiles lack railways at country zoom. */
-export function buildRailways({ patterns, routes, stops }: Timetable): MultiLineString {
+export function buildRailways({ patterns, stops }: Timetable): MultiLineString {
   const lineByStationPair = new Map<string, LonLat[]>();
   for (let patternIndex = 0; patternIndex < patterns.count; patternIndex++) {
-    if (routes.getRoute(patterns.getRouteIndex(patternIndex)).mode !== 'rail') continue;
+    if (patterns.getRoute(patternIndex).mode !== 'rail') continue;
     const shape = patterns.findShape(patternIndex);
     if (!shape) continue;
 

@@ -12,7 +12,6 @@ import { createLiveResponse } from '../realtime/liveResponse';
 import { describeTrip, getPlatformCodes, isServed } from '../realtime/liveTrips/liveTrip';
 import type { QueryContext } from '../realtime/queryContext';
 import type { StopIndex } from '../timetable/indexes';
-import { UnknownIdError } from '../timetable/queryErrors';
 import type { Timetable } from '../timetable/timetable';
 import { findDepartures, type LiveDeparture } from './findDepartures';
 
@@ -56,8 +55,7 @@ export function getDepartures(
   query: DeparturesQuery = {},
 ): DeparturesResponse {
   const { timetable } = context;
-  const stopIndex = timetable.stops.findIndex(stopId);
-  if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
+  const stopIndex = timetable.stops.getIndex(stopId);
 
   const startSec = query.time ?? context.nowSec;
   const endSec = startSec + WINDOW_SEC;

@@ -1,4 +1,5 @@
 import { splitSearchWords } from '@transit/core';
+import { listIndexes } from '../arrays/listIndexes';
 import type { StopIndex } from '../timetable/indexes';
 import type { StopTable } from '../timetable/stopTable';
 import type { LocalityFinder } from './localityFinder';
@@ -11,7 +12,7 @@ const RAIL_IMPORTANCE = 22;
 const IMPORTANCE_PER_RAIL_PLATFORM = 0.7;
 
 function getServedGroupIndexes(stops: StopTable): StopIndex[] {
-  return [...Array(stops.count).keys()].filter(
+  return listIndexes(stops.count).filter(
     (stopIndex) => stops.isGroup(stopIndex) && stops.isServed(stopIndex),
   );
 }

@@ -1,5 +1,4 @@
 import { TRANSIT_MODES, type Route, type StopResponse } from '@transit/core';
-import { UnknownIdError } from '../timetable/queryErrors';
 import type { Timetable } from '../timetable/timetable';
 
 const lineNameCollator = new Intl.Collator('en', { numeric: true });
@@ -11,8 +10,7 @@ function compareRoutes(first: Route, second: Route): number {
 
 /** `members` holds the served members of the stop's group; `routes` holds the routes at the stop itself. */
 export function getStop({ stops, patterns, routes }: Timetable, stopId: string): StopResponse {
-  const stopIndex = stops.findIndex(stopId);
-  if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
+  const stopIndex = stops.getIndex(stopId);
 
   const routeIndexes = patterns.getRouteIndexesAtStops(stops.getMemberIndexes(stopIndex));
   const memberIndexes = stops.getMemberIndexes(stops.getGroupIndex(stopIndex));

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildTimetable } from '../../test/buildTimetable';
 import { buildWayGraph, formatMapPoint } from '../../test/buildWayGraph';
 import { getIndexList } from '../arrays/indexLists';
+import { listIndexes } from '../arrays/listIndexes';
 import { buildFootpaths } from './footpaths';
 import type { StreetData } from './streetGraph';
 
@@ -11,7 +12,7 @@ function getFootpaths(timetableText: string, streets: StreetData | null): Record
   const { toStopIndexes, distancesMeters } = buildFootpaths(timetable, streets);
   const { stops } = timetable;
   return Object.fromEntries(
-    [...Array(stops.count).keys()].flatMap((from) =>
+    listIndexes(stops.count).flatMap((from) =>
       Array.from(getIndexList(toStopIndexes, from), (to, offset) => [
         `${stops.getId(from)} ${stops.getId(to)}`,
         distancesMeters[toStopIndexes.starts[from] + offset],

@@ -48,7 +48,7 @@ export function buildFootpaths({ stops }: Timetable, streets: StreetData | null)
   }
 
   for (let stopIndex = 0; stopIndex < stops.count; stopIndex++) {
-    if (stops.isGroup(stopIndex) || !stops.isServed(stopIndex)) continue;
+    if (!stops.isServedMember(stopIndex)) continue;
     const radiusMeters = getRadiusMeters(stops, stopIndex);
     const otherStopIndexes = findUnmeasuredStops(stops, stopIndex);
     network

@@ -11,6 +11,6 @@ export function findNearbyStops(
 ): StopIndex[] {
   return stops
     .findIndexesInBounds(getBoundsAround(center, radiusMeters))
-    .filter((stopIndex) => !stops.isGroup(stopIndex) && stops.isServed(stopIndex, modes))
+    .filter((stopIndex) => stops.isServedMember(stopIndex, modes))
     .filter((stopIndex) => getDistanceMeters(center, stops.getCoordinate(stopIndex)) <= radiusMeters);
 }

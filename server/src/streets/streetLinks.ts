@@ -32,7 +32,7 @@ function getSnapLimits(stops: StopTable, endpoint: WalkEndpoint): SnapLimits {
 export function buildStreetLinks(stops: StopTable, streets: StreetData | null): StreetLinks {
   const snapper = streets && new SegmentSnapper(streets);
   const nodeIndexLists = Array.from({ length: stops.count }, (_, stopIndex) => {
-    if (!snapper || stops.isGroup(stopIndex) || !stops.isServed(stopIndex)) return [];
+    if (!snapper || !stops.isServedMember(stopIndex)) return [];
     const point = projectCoordinate(stops.getCoordinate(stopIndex));
     return snapper.findSnapPoints(point, getSnapLimits(stops, stopIndex)).flatMap(getNodeIndexes);
   });

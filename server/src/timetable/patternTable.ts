@@ -1,5 +1,8 @@
+import type { Route } from '@transit/core';
 import { getIndexList, NO_INDEX } from '../arrays/indexLists';
+import { listIndexes } from '../arrays/listIndexes';
 import type { PatternIndex, RouteIndex, StopIndex, StopPosition, TripIndex } from './indexes';
+import type { RouteTable } from './routeTable';
 import { getShape, type Shape } from './shape';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG, type PatternData, type ShapeData } from './timetableData';
 
@@ -9,8 +12,15 @@ export class PatternTable {
   constructor(
     private readonly data: PatternData,
     private readonly shapes: ShapeData,
+    private readonly routes: RouteTable,
   ) {
     this.count = data.routeIndexes.length;
+  }
+
+  getIndexesOfOperator(operatorId: string): PatternIndex[] {
+    return listIndexes(this.count).filter(
+      (patternIndex) => this.getRoute(patternIndex).operatorId === operatorId,
+    );
   }
 
   /** Returns the patterns that allow boarding or alighting at a member stop. */
@@ -30,6 +40,10 @@ export class PatternTable {
 
   getRouteIndex(patternIndex: PatternIndex): RouteIndex {
     return this.data.routeIndexes[patternIndex];
+  }
+
+  getRoute(patternIndex: PatternIndex): Route {
+    return this.routes.getRoute(this.getRouteIndex(patternIndex));
   }
 
   /** Returns the pattern's trips, ordered by start time. `end` is exclusive. */

@@ -12,6 +12,7 @@ import { getIndexList, NO_INDEX } from '../arrays/indexLists';
 import { getString } from '../arrays/stringTable';
 import type { StopIndex } from './indexes';
 import { getOperatorId } from './publicId';
+import { UnknownIdError } from './queryErrors';
 import { WHEELCHAIR_ACCESS_BY_CODE, type StopData } from './timetableData';
 
 export type StopNameRecord = StopNames & Pick<Stop, 'aliases' | 'municipality'>;
@@ -31,6 +32,12 @@ export class StopTable {
 
   findIndex(stopId: string): StopIndex | undefined {
     return findIdIndex(this.data.ids, stopId);
+  }
+
+  getIndex(stopId: string): StopIndex {
+    const stopIndex = this.findIndex(stopId);
+    if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
+    return stopIndex;
   }
 
   /** Returns stop groups and member stops, served or not. */
@@ -65,6 +72,10 @@ export class StopTable {
 
   isServed(stopIndex: StopIndex, modes: readonly TransitMode[] = TRANSIT_MODES): boolean {
     return (this.data.modeMasks[stopIndex] & getModeMask(modes)) !== 0;
+  }
+
+  isServedMember(stopIndex: StopIndex, modes?: readonly TransitMode[]): boolean {
+    return !this.isGroup(stopIndex) && this.isServed(stopIndex, modes);
   }
 
   getDailyStopTimeCount(stopIndex: StopIndex): number {

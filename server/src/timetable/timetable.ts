@@ -20,7 +20,7 @@ export class Timetable {
     this.datasets = data.datasets;
     this.stops = new StopTable(data.stops);
     this.routes = new RouteTable(data.routes);
-    this.patterns = new PatternTable(data.patterns, data.shapes);
+    this.patterns = new PatternTable(data.patterns, data.shapes, this.routes);
     this.trips = new TripTable(data);
     this.calendar = new ServiceCalendar(data.calendar, data.trips.maxTimeSec);
   }

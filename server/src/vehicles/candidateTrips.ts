@@ -6,7 +6,6 @@ import { countTripRows, readTripSummary, type LiveTripTable } from '../realtime/
 import { getScheduledTimeRange, type TimeRange } from '../realtime/liveTrips/scheduledTrip';
 import { getTripKey, type TripIdentity, type TripKey } from '../realtime/liveTrips/tripKey';
 import type { QueryContext } from '../realtime/queryContext';
-import type { PatternIndex } from '../timetable/indexes';
 import type { ServiceDay } from '../timetable/serviceCalendar';
 import type { Timetable } from '../timetable/timetable';
 import { BoundsIndex } from './boundsIndex';
@@ -27,10 +26,6 @@ export interface CandidateTrip extends TimeRange {
 type CandidateSource = VehicleTable | LiveTripTable | ServiceDay;
 
 const indexBySource = new WeakMap<CandidateSource, BoundsIndex<CandidateTrip>>();
-
-function getPatternMode({ patterns, routes }: Timetable, patternIndex: PatternIndex): TransitMode {
-  return routes.getRoute(patterns.getRouteIndex(patternIndex)).mode;
-}
 
 function extendBounds(bounds: BoundingBox | null, { lat, lon }: Coordinate): BoundingBox {
   const { west = lon, south = lat, east = lon, north = lat } = bounds ?? {};
@@ -56,7 +51,7 @@ function createCandidate(
     identity,
     startSec,
     endSec,
-    mode: patternIndex === null ? null : getPatternMode(timetable, patternIndex),
+    mode: patternIndex === null ? null : timetable.patterns.getRoute(patternIndex).mode,
     bounds: reportedCoordinate ? extendBounds(shapeBounds, reportedCoordinate) : shapeBounds,
     reportedCoordinate,
   };
@@ -87,10 +82,10 @@ function listMentionedTrips(timetable: Timetable, table: LiveTripTable): Candida
 }
 
 function listScheduledTrains(timetable: Timetable, serviceDay: ServiceDay): CandidateTrip[] {
-  const { trips } = timetable;
+  const { patterns, trips } = timetable;
   const candidates: CandidateTrip[] = [];
   for (let tripIndex = 0; tripIndex < trips.count; tripIndex++) {
-    if (getPatternMode(timetable, trips.getPatternIndex(tripIndex)) !== 'rail') continue;
+    if (patterns.getRoute(trips.getPatternIndex(tripIndex)).mode !== 'rail') continue;
     if (!trips.isActive(tripIndex, serviceDay)) continue;
     const instance = { tripIndex, serviceDay };
     candidates.push(createCandidate(timetable, instance, getScheduledTimeRange(timetable, instance)));

@@ -29,13 +29,13 @@ interface RouteVehicle {
 const vehiclesByContext = new WeakMap<QueryContext, Map<TripKey, RouteVehicle | null>>();
 
 function isServedBy(
-  { patterns, routes }: Timetable,
+  { patterns }: Timetable,
   stopIndex: StopIndex,
   operatorId: string,
   modes: readonly TransitMode[],
 ): boolean {
   return [...patterns.getIndexesAtStop(stopIndex)]
-    .map((patternIndex) => routes.getRoute(patterns.getRouteIndex(patternIndex)))
+    .map((patternIndex) => patterns.getRoute(patternIndex))
     .some((route) => route.operatorId === operatorId && modes.includes(route.mode));
 }
 

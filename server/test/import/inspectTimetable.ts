@@ -1,27 +1,22 @@
 import type { Stop } from '@transit/core';
+import { listIndexes } from '../../src/arrays/listIndexes';
 import { formatGtfsTime } from '../../src/timetable/gtfsTime';
 import { UnknownIdError } from '../../src/timetable/queryErrors';
 import type { Timetable } from '../../src/timetable/timetable';
 
-export function getStopIndex({ stops }: Timetable, stopId: string): number {
-  const stopIndex = stops.findIndex(stopId);
-  if (stopIndex === undefined) throw new UnknownIdError('stop', stopId);
-  return stopIndex;
-}
-
 export function getStopById(timetable: Timetable, stopId: string): Stop {
-  return timetable.stops.getStop(getStopIndex(timetable, stopId));
+  return timetable.stops.getStop(timetable.stops.getIndex(stopId));
 }
 
 export function getGroupOf(timetable: Timetable, memberId: string): Stop {
-  return timetable.stops.getStop(timetable.stops.getGroupIndex(getStopIndex(timetable, memberId)));
+  return timetable.stops.getStop(timetable.stops.getGroupIndex(timetable.stops.getIndex(memberId)));
 }
 
 export function describeTrip({ trips, patterns, calendar }: Timetable, tripId: string) {
   const tripIndex = trips.findIndex(tripId);
   if (tripIndex === undefined) throw new UnknownIdError('trip', tripId);
   const patternIndex = trips.getPatternIndex(tripIndex);
-  const positions = [...Array(patterns.getStopCount(patternIndex)).keys()];
+  const positions = listIndexes(patterns.getStopCount(patternIndex));
   const serviceDays = calendar.days.filter((serviceDay) => trips.isActive(tripIndex, serviceDay));
   return {
     ...trips.getHeadsigns(tripIndex),

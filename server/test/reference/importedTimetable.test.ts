@@ -1,15 +1,16 @@
 import { getBoundsAround, getDistanceMeters } from '@transit/core';
 import { describe, expect, it } from 'vitest';
+import { listIndexes } from '../../src/arrays/listIndexes';
 import { getOperatorId } from '../../src/timetable/publicId';
-import { Timetable } from '../../src/timetable/timetable';
 import { getShapeLocation } from '../../src/timetable/shape';
+import { Timetable } from '../../src/timetable/timetable';
 import { getStopById } from '../import/inspectTimetable';
 import { loadReferenceSnapshot } from './referenceData';
 
 const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
 const { stops, trips, patterns } = timetable;
-const stopIndexes = [...Array(stops.count).keys()];
-const tripIndexes = [...Array(trips.count).keys()];
+const stopIndexes = listIndexes(stops.count);
+const tripIndexes = listIndexes(trips.count);
 
 function isMemberOf(operatorId: string, stopIndex: number) {
   return !stops.isGroup(stopIndex) && stops.getOperatorId(stopIndex) === operatorId;
@@ -105,7 +106,7 @@ describe('the imported timetable', () => {
   });
 
   it('locates 95% of the stops within 50 m of their shape', () => {
-    const offsetsMeters = [...Array(patterns.count).keys()].flatMap(measureShapeOffsets);
+    const offsetsMeters = listIndexes(patterns.count).flatMap(measureShapeOffsets);
 
     expect(offsetsMeters.filter((meters) => meters <= 50).length / offsetsMeters.length).toBeGreaterThan(
       0.95,

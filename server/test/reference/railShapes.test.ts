@@ -1,12 +1,13 @@
 import { getDistanceMeters } from '@transit/core';
 import { describe, expect, it } from 'vitest';
+import { listIndexes } from '../../src/arrays/listIndexes';
 import type { PatternIndex } from '../../src/timetable/indexes';
 import { Timetable } from '../../src/timetable/timetable';
 import { loadReferenceSnapshot } from './referenceData';
 
-const { patterns, routes, stops } = new Timetable((await loadReferenceSnapshot()).timetable);
-const railPatternIndexes = [...Array(patterns.count).keys()].filter(
-  (patternIndex) => routes.getRoute(patterns.getRouteIndex(patternIndex)).mode === 'rail',
+const { patterns, stops } = new Timetable((await loadReferenceSnapshot()).timetable);
+const railPatternIndexes = listIndexes(patterns.count).filter(
+  (patternIndex) => patterns.getRoute(patternIndex).mode === 'rail',
 );
 const shapedPatternIndexes = railPatternIndexes.filter((patternIndex) => patterns.findShape(patternIndex));
 

@@ -3,7 +3,6 @@ import { HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import { buildPositionRows } from '../../dev/mockPortal/formats/stibRows';
 import { createRandomSource } from '../../dev/mockPortal/simulation/seededRandom';
 import { findTripProgress, type SimulatedTrip } from '../../dev/mockPortal/simulation/simulatedTrip';
-import { getOperatorPatternIndexes } from '../../dev/mockPortal/simulation/simulation';
 import { buildDelayedStopTimes } from '../../dev/mockPortal/simulation/tripDelays';
 import { groupBy } from '../../src/arrays/groupBy';
 import { parseVehiclePositions } from '../../src/operators/stib/live/vehiclePositions';
@@ -52,10 +51,10 @@ function preventOvertaking(trips: SimulatedTrip[]): void {
 }
 
 function simulateMorning(timetable: Timetable, seed: number): SimulatedTrip[] {
-  const { patterns, routes, trips } = timetable;
+  const { patterns, trips } = timetable;
   const instances = findRunningTrips(
     timetable,
-    getOperatorPatternIndexes(timetable, 'stib'),
+    timetable.patterns.getIndexesOfOperator('stib'),
     START_SEC - HOUR_SEC,
     END_SEC,
   );
@@ -63,7 +62,7 @@ function simulateMorning(timetable: Timetable, seed: number): SimulatedTrip[] {
     const random = createRandomSource(seed, trips.getId(instance.tripIndex));
     return {
       ...instance,
-      route: routes.getRoute(patterns.getRouteIndex(trips.getPatternIndex(instance.tripIndex))),
+      route: patterns.getRoute(trips.getPatternIndex(instance.tripIndex)),
       isCancelled: random('missing') < MISSING_VEHICLE_PROBABILITY,
       stopTimes: buildDelayedStopTimes(timetable, instance, {
         startDelaySec: random('startDelay') * MAX_START_DELAY_SEC,

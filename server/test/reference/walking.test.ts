@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getIndexList } from '../../src/arrays/indexLists';
+import { listIndexes } from '../../src/arrays/listIndexes';
 import { findNearbyStops } from '../../src/streets/nearbyStops';
 import { STATION_MODES } from '../../src/streets/streetLinks';
 import { WalkRouter } from '../../src/streets/walkRouter';
@@ -11,8 +12,8 @@ const snapshot = await loadReferenceSnapshot();
 const timetable = new Timetable(snapshot.timetable);
 const router = new WalkRouter(timetable, snapshot.streets, snapshot.footpaths);
 const { stops } = timetable;
-const platformIndexes = [...Array(stops.count).keys()].filter(
-  (stopIndex) => !stops.isGroup(stopIndex) && stops.isServed(stopIndex, STATION_MODES),
+const platformIndexes = listIndexes(stops.count).filter((stopIndex) =>
+  stops.isServedMember(stopIndex, STATION_MODES),
 );
 
 function findMissingFootpaths(from: StopIndex, radiusMeters: number): string[] {

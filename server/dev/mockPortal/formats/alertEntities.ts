@@ -78,9 +78,7 @@ export function buildDeLijnAlertEntities(simulation: Simulation, nowSec: number)
 
 function buildTecCancellationEntity(timetable: Timetable, instance: TripInstance): FeedEntity {
   const { tripIndex, serviceDay } = instance;
-  const route = timetable.routes.getRoute(
-    timetable.patterns.getRouteIndex(timetable.trips.getPatternIndex(tripIndex)),
-  );
+  const route = timetable.patterns.getRoute(timetable.trips.getPatternIndex(tripIndex));
   const trip = {
     ...buildTripDescriptor(timetable, instance, formatPortalId),
     routeId: formatLocalId(route.id),

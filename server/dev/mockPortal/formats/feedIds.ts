@@ -19,7 +19,7 @@ export const formatPortalId: FeedIdFormatter = (publicId, kind) =>
 
 /** `startTimeErrorSec` falsifies `start_time`, except where it identifies a run from `frequencies.txt`. */
 export function buildTripDescriptor(
-  { trips, patterns, routes }: Timetable,
+  { trips, patterns }: Timetable,
   { tripIndex, serviceDay }: TripInstance,
   formatId: FeedIdFormatter,
   startTimeErrorSec: number = 0,
@@ -27,7 +27,7 @@ export function buildTripDescriptor(
   const [tripId, runStartTime] = trips.getId(tripIndex).split(/@(?=\d+:\d\d:\d\d$)/);
   return {
     tripId: formatId(tripId, 'trip'),
-    routeId: formatId(routes.getRoute(patterns.getRouteIndex(trips.getPatternIndex(tripIndex))).id, 'route'),
+    routeId: formatId(patterns.getRoute(trips.getPatternIndex(tripIndex)).id, 'route'),
     startDate: serviceDay.serviceDate.replaceAll('-', ''),
     startTime: runStartTime ?? formatGtfsTime(trips.getDepartureTimeSec(tripIndex, 0) + startTimeErrorSec),
   };

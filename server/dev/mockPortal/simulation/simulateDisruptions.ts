@@ -1,9 +1,10 @@
 import { addDays, getBelgianDate, parseBelgianTime, type Route } from '@transit/core';
+import { listIndexes } from '../../../src/arrays/listIndexes';
 import type { OperatorId } from '../../../src/operators/portal';
 import type { PatternIndex, RouteIndex, StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
 import { createRandomSource, getRandomInteger } from './seededRandom';
-import { getOperatorPatternIndexes, type Simulation } from './simulation';
+import type { Simulation } from './simulation';
 
 const DISRUPTION_KINDS = ['detour', 'plannedWorks', 'movedStop'] as const;
 const DISRUPTED_ROUTE_SHARE = 0.04;
@@ -43,7 +44,8 @@ function countTrips({ patterns }: Timetable, patternIndex: PatternIndex): number
 /** Returns the pattern with the most trips of each route. */
 function getMainPatternIndexes(timetable: Timetable, operatorId: OperatorId): PatternIndex[] {
   const patternIndexByRoute = new Map<RouteIndex, PatternIndex>(
-    getOperatorPatternIndexes(timetable, operatorId)
+    timetable.patterns
+      .getIndexesOfOperator(operatorId)
       .sort((a, b) => countTrips(timetable, a) - countTrips(timetable, b))
       .map((patternIndex) => [timetable.patterns.getRouteIndex(patternIndex), patternIndex]),
   );
@@ -56,10 +58,7 @@ function getRandomSection(
   stopCount: number,
   fraction: number,
 ): StopIndex[] {
-  const servedStopIndexes = Array.from(
-    { length: patterns.getStopCount(patternIndex) },
-    (_, position) => position,
-  )
+  const servedStopIndexes = listIndexes(patterns.getStopCount(patternIndex))
     .filter(
       (position) => patterns.canBoard(patternIndex, position) || patterns.canAlight(patternIndex, position),
     )
@@ -75,7 +74,7 @@ export function simulateDisruptions(
   nowSec: number,
 ): SimulatedDisruption[] {
   const candidates = getMainPatternIndexes(timetable, operatorId).map((patternIndex) => {
-    const route = timetable.routes.getRoute(timetable.patterns.getRouteIndex(patternIndex));
+    const route = timetable.patterns.getRoute(patternIndex);
     const random = createRandomSource(seed, route.id);
     return { patternIndex, route, random, rank: random('disruptionRank') };
   });

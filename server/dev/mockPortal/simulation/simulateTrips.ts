@@ -4,7 +4,7 @@ import { findRunningTrips } from '../../../src/realtime/runningTrips';
 import type { TripInstance } from '../../../src/timetable/tripTable';
 import { createRandomSource, type RandomSource } from './seededRandom';
 import type { SimulatedTrip } from './simulatedTrip';
-import { getOperatorPatternIndexes, type Simulation } from './simulation';
+import type { Simulation } from './simulation';
 import { applyTrainIncidents } from './trainIncidents';
 import { buildDelayedStopTimes, getDelayRange, getLateDelayRange } from './tripDelays';
 
@@ -37,7 +37,7 @@ function simulateTrip(simulation: Simulation, instance: TripInstance): Simulated
   const { timetable, delaysEveryTrip } = simulation;
   const random = createTripRandomSource(simulation, instance);
   const patternIndex = timetable.trips.getPatternIndex(instance.tripIndex);
-  const route = timetable.routes.getRoute(timetable.patterns.getRouteIndex(patternIndex));
+  const route = timetable.patterns.getRoute(patternIndex);
   const delayRange = delaysEveryTrip
     ? getLateDelayRange(random, route.mode)
     : getDelayRange(random, route.mode);
@@ -57,7 +57,7 @@ export function simulateTrips(
   operatorId: OperatorId,
   nowSec: number,
 ): SimulatedTrip[] {
-  const patternIndexes = getOperatorPatternIndexes(simulation.timetable, operatorId);
+  const patternIndexes = simulation.timetable.patterns.getIndexesOfOperator(operatorId);
   const toSec = nowSec + LOOKAHEAD_SEC[operatorId];
   return findRunningTrips(simulation.timetable, patternIndexes, nowSec - MAX_DELAY_SEC, toSec)
     .map((instance) => simulateTrip(simulation, instance))
@@ -73,7 +73,7 @@ export function findCancelledTrips(
   operatorId: OperatorId,
   nowSec: number,
 ): TripInstance[] {
-  const patternIndexes = getOperatorPatternIndexes(simulation.timetable, operatorId);
+  const patternIndexes = simulation.timetable.patterns.getIndexesOfOperator(operatorId);
   const dayStartSec = getServiceDateStartSec(getBelgianDate(nowSec));
   return findRunningTrips(simulation.timetable, patternIndexes, dayStartSec, dayStartSec + DAY_SEC).filter(
     (instance) => isCancelled(simulation, createTripRandomSource(simulation, instance)),

@@ -1,5 +1,3 @@
-import type { OperatorId } from '../../../src/operators/portal';
-import type { PatternIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
 
 /** Everything that is simulated is a pure function of these settings and the time. */
@@ -10,13 +8,4 @@ export interface Simulation {
   delaysEveryTrip?: boolean;
   /** Replaces the usual share of cancelled trips, as on a strike day. TEC publishes an alert for each. */
   cancellationProbability?: number;
-}
-
-export function getOperatorPatternIndexes(
-  { patterns, routes }: Timetable,
-  operatorId: OperatorId,
-): PatternIndex[] {
-  return Array.from({ length: patterns.count }, (_, patternIndex) => patternIndex).filter(
-    (patternIndex) => routes.getRoute(patterns.getRouteIndex(patternIndex)).operatorId === operatorId,
-  );
 }

@@ -1,7 +1,7 @@
-import type { Headsigns } from '@transit/core';
 import { DistinctStrings } from '../../arrays/distinctStrings';
 import { getOrInsert } from '../../arrays/getOrInsert';
 import { createStringTable, type StringTable } from '../../arrays/stringTable';
+import { createHeadsigns } from '../../timetable/headsigns';
 import type { OfficialNames } from '../names/stopLabel';
 
 export class HeadsignCollector {
@@ -10,14 +10,9 @@ export class HeadsignCollector {
 
   /** Returns the index of the headsign in `TimetableData.headsigns`. */
   add(names: OfficialNames): number {
-    return getOrInsert(this.indexByNames, names, () => {
-      const headsigns: Headsigns = {
-        headsign: names.localName,
-        headsignNl: names.nameNl,
-        headsignFr: names.nameFr,
-      };
-      return this.headsigns.add(JSON.stringify(headsigns));
-    });
+    return getOrInsert(this.indexByNames, names, () =>
+      this.headsigns.add(JSON.stringify(createHeadsigns(names))),
+    );
   }
 
   toStringTable(): StringTable {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { describeTrip, getStopIndex } from '../../../test/import/inspectTimetable';
+import { describeTrip } from '../../../test/import/inspectTimetable';
 import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
 
 describe('transfers.txt', () => {
@@ -24,8 +24,8 @@ describe('transfers.txt', () => {
     });
 
     const minTransferSec = timetable.findMinTransferSec(
-      getStopIndex(timetable, 'tec:A'),
-      getStopIndex(timetable, 'tec:B'),
+      timetable.stops.getIndex('tec:A'),
+      timetable.stops.getIndex('tec:B'),
     );
 
     expect(minTransferSec).toBe(expectedSec);

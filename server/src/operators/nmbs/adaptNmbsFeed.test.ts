@@ -1,7 +1,7 @@
 import { getStopName, LANGUAGES } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { describeTrip, getGroupOf, getStopById, getStopIndex } from '../../../test/import/inspectTimetable';
+import { describeTrip, getGroupOf, getStopById } from '../../../test/import/inspectTimetable';
 
 const nmbs = {
   'stops.txt': `
@@ -61,8 +61,8 @@ describe('the NMBS timetable', () => {
   });
 
   it("applies a station's transfer time between its platforms", () => {
-    const fromStopIndex = getStopIndex(timetable, 'nmbs:8892007_8');
-    const toStopIndex = getStopIndex(timetable, 'nmbs:8892007_9');
+    const fromStopIndex = timetable.stops.getIndex('nmbs:8892007_8');
+    const toStopIndex = timetable.stops.getIndex('nmbs:8892007_9');
 
     expect(timetable.findMinTransferSec(fromStopIndex, toStopIndex)).toBe(300);
   });

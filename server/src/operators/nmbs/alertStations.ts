@@ -1,6 +1,7 @@
 /** NMBS alerts select only the agency. Their headers name stations: "Landen - Luik-Guillemins: Geen treinen". */
 import { getCanonicalWord, splitSearchWords, type TranslatedText } from '@transit/core';
 import { groupBy } from '../../arrays/groupBy';
+import { listIndexes } from '../../arrays/listIndexes';
 import type { StopTable } from '../../timetable/stopTable';
 
 /** The key of a station's name or of a city's → station ids. */
@@ -19,7 +20,7 @@ function getNameKey(name: string): string {
 }
 
 function listStationNames(stops: StopTable): StationName[] {
-  return Array.from({ length: stops.count }, (_, stopIndex) => stopIndex)
+  return listIndexes(stops.count)
     .filter((stopIndex) => stops.isGroup(stopIndex) && stops.getOperatorId(stopIndex) === 'nmbs')
     .flatMap((stopIndex) => {
       const { localName, nameNl, nameFr, aliases } = stops.getNames(stopIndex);

@@ -42,10 +42,9 @@ export function findSelectorRouteId(
   { routeId, trip }: transit_realtime.IEntitySelector,
   { timetable, getPublicId }: AlertSource,
 ): string | undefined {
-  const { patterns, routes, trips } = timetable;
+  const { patterns, trips } = timetable;
   const tripIndex = trip?.tripId ? trips.findIndex(getPublicId(trip.tripId)) : undefined;
-  if (tripIndex !== undefined)
-    return routes.getRoute(patterns.getRouteIndex(trips.getPatternIndex(tripIndex))).id;
+  if (tripIndex !== undefined) return patterns.getRoute(trips.getPatternIndex(tripIndex)).id;
   const feedRouteId = routeId || trip?.routeId;
   return feedRouteId ? getPublicId(feedRouteId) : undefined;
 }

@@ -1,6 +1,7 @@
 /** Trips that the timetable does not have. */
-import { getBelgianDate, type Headsigns } from '@transit/core';
+import { getBelgianDate } from '@transit/core';
 import { parseGtfsTime } from '../../timetable/gtfsTime';
+import { createHeadsigns } from '../../timetable/headsigns';
 import type { RouteIndex, StopIndex } from '../../timetable/indexes';
 import { getOperatorId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
@@ -37,11 +38,6 @@ function findRouteIndex(
     .find((routeIndex) => timetable.routes.getRoute(routeIndex).operatorId === getOperatorId(tripId));
 }
 
-function getStopHeadsigns({ stops }: Timetable, stopIndex: StopIndex): Headsigns {
-  const { localName, nameNl, nameFr } = stops.getNames(stopIndex);
-  return { headsign: localName, headsignNl: nameNl, headsignFr: nameFr };
-}
-
 function createAddedStopTimes(
   { stops }: Timetable,
   update: TripUpdate,
@@ -68,8 +64,8 @@ export function createAddedTrip(
   const routeIndex = findRouteIndex(timetable, update.trip, stopTimes);
   if (!serviceDay || routeIndex === undefined) return undefined;
 
-  const headsigns =
-    update.headsigns ?? getStopHeadsigns(timetable, stopTimes[stopTimes.length - 1].stopIndex);
+  const lastStopIndex = stopTimes[stopTimes.length - 1].stopIndex;
+  const headsigns = update.headsigns ?? createHeadsigns(timetable.stops.getNames(lastStopIndex));
   return {
     tripIndex: null,
     serviceDay,

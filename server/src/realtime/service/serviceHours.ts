@@ -5,10 +5,10 @@ import { getScheduledTimeRange, type TimeRange } from '../liveTrips/scheduledTri
 
 /** Returns operator id → the time from its first departure to its last arrival. */
 function getOperatorTimeRanges(timetable: Timetable, serviceDay: ServiceDay): Map<string, TimeRange> {
-  const { trips, patterns, routes } = timetable;
+  const { trips, patterns } = timetable;
   const ranges = new Map<string, TimeRange>();
   for (let patternIndex = 0; patternIndex < patterns.count; patternIndex++) {
-    const { operatorId } = routes.getRoute(patterns.getRouteIndex(patternIndex));
+    const { operatorId } = patterns.getRoute(patternIndex);
     const range = ranges.get(operatorId) ?? { startSec: Infinity, endSec: -Infinity };
     const { start, end } = patterns.getTripRange(patternIndex);
     for (let tripIndex = start; tripIndex < end; tripIndex++) {

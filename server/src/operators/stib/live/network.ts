@@ -1,5 +1,6 @@
 import { getOrInsert } from '../../../arrays/getOrInsert';
 import { groupBy } from '../../../arrays/groupBy';
+import { listIndexes } from '../../../arrays/listIndexes';
 import type { PatternIndex, StopIndex, StopPosition } from '../../../timetable/indexes';
 import type { Timetable } from '../../../timetable/timetable';
 
@@ -43,11 +44,10 @@ function indexPattern({ patterns, stops }: Timetable, patternIndex: PatternIndex
 }
 
 function indexLines(timetable: Timetable): Map<string, Line> {
-  const { patterns, routes } = timetable;
-  const stibPatterns = Array.from({ length: patterns.count }, (_, patternIndex) => ({
-    patternIndex,
-    route: routes.getRoute(patterns.getRouteIndex(patternIndex)),
-  })).filter(({ route }) => route.operatorId === 'stib');
+  const { patterns } = timetable;
+  const stibPatterns = patterns
+    .getIndexesOfOperator('stib')
+    .map((patternIndex) => ({ patternIndex, route: patterns.getRoute(patternIndex) }));
 
   const lines = new Map<string, Line>();
   for (const [lineId, linePatterns] of groupBy(stibPatterns, ({ route }) => route.shortName)) {
@@ -63,7 +63,7 @@ function indexLines(timetable: Timetable): Map<string, Line> {
 }
 
 function indexStops({ stops }: Timetable): Map<string, StopIndex[]> {
-  const stopIndexes = Array.from({ length: stops.count }, (_, stopIndex) => stopIndex).filter(
+  const stopIndexes = listIndexes(stops.count).filter(
     (stopIndex) => !stops.isGroup(stopIndex) && stops.getOperatorId(stopIndex) === 'stib',
   );
   return groupBy(stopIndexes, (stopIndex) => getPointId(stops.getId(stopIndex)));

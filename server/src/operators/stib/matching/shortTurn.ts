@@ -1,4 +1,5 @@
 import { getHeadsign, getStopName, splitSearchWords, type Headsigns } from '@transit/core';
+import { createHeadsigns } from '../../../timetable/headsigns';
 import type { StopPosition } from '../../../timetable/indexes';
 import type { Timetable } from '../../../timetable/timetable';
 import type { CandidateTrip } from './tripLocation';
@@ -33,7 +34,7 @@ export function findShortTurn(
     const names = stops.getNames(patterns.getStopIndex(patternIndex, position));
     if (!isDestination(getStopName(names, 'fr'))) continue;
     return {
-      headsigns: { headsign: names.localName, headsignNl: names.nameNl, headsignFr: names.nameFr },
+      headsigns: createHeadsigns(names),
       unreachedPositions: Array.from(
         { length: lastPosition - position },
         (_, offset) => position + 1 + offset,
