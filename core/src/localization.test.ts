@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findTranslation, getHeadsign, getStopName } from './localization';
+import { findNextStopName, findTranslation, getHeadsign, getStopName } from './localization';
 
 describe('getStopName', () => {
   it.each([
@@ -10,6 +10,18 @@ describe('getStopName', () => {
     const stop = { localName: 'Louise / Louiza', nameNl: 'Louiza', nameFr: 'Louise', nameEn: null };
 
     expect(getStopName(stop, language)).toBe(expected);
+  });
+});
+
+describe('findNextStopName', () => {
+  it.each([
+    ['nl', 'Louiza'],
+    ['fr', 'Louise'],
+    ['en', 'Louise / Louiza'],
+  ])('names a Brussels stop in %s %s', (language, expected) => {
+    const stop = { nextStopName: 'Louise / Louiza', nextStopNameNl: 'Louiza', nextStopNameFr: 'Louise' };
+
+    expect(findNextStopName(stop, language)).toBe(expected);
   });
 });
 

@@ -13,6 +13,10 @@ export function getStopName(stop: StopNames, language: Language): string {
   return { nl: stop.nameNl, fr: stop.nameFr, en: stop.nameEn }[language] ?? stop.localName;
 }
 
+export function findNextStopName(stop: Stop, language: Language): string | null {
+  return { nl: stop.nextStopNameNl, fr: stop.nextStopNameFr, en: null }[language] ?? stop.nextStopName;
+}
+
 export function getHeadsign(headsigns: Headsigns, language: Language): string {
   return { nl: headsigns.headsignNl, fr: headsigns.headsignFr, en: null }[language] ?? headsigns.headsign;
 }

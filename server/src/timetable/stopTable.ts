@@ -97,6 +97,7 @@ export class StopTable {
       .filter((memberIndex) => this.isServed(memberIndex))
       .map((memberIndex) => this.getOperatorId(memberIndex));
     const nextStopIndex = this.data.nextStopIndexes[stopIndex];
+    const nextStopNames = nextStopIndex === NO_INDEX ? undefined : this.getNames(nextStopIndex);
     return {
       id,
       operatorId,
@@ -107,7 +108,9 @@ export class StopTable {
       modes: TRANSIT_MODES.filter((mode) => this.isServed(stopIndex, [mode])),
       wheelchairBoarding: WHEELCHAIR_ACCESS_BY_CODE[this.data.wheelchairCodes[stopIndex]],
       platformCode: this.getPlatformCode(stopIndex),
-      nextStopName: nextStopIndex === NO_INDEX ? null : this.getNames(nextStopIndex).localName,
+      nextStopName: nextStopNames?.localName ?? null,
+      nextStopNameNl: nextStopNames?.nameNl ?? null,
+      nextStopNameFr: nextStopNames?.nameFr ?? null,
     };
   }
 

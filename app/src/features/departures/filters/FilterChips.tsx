@@ -5,7 +5,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import type { DepartureFilter } from '../../../storage/records';
 import { useLanguage } from '../../../storage/storageHooks';
 import { Chip, ChipRow, MODE_ICONS } from '../../../ui';
-import { findNextStopName } from '../row/nextStopName';
+import { findShortNextStopName } from '../row/nextStopName';
 import { hasFilterChoices, listFilterOptions } from './filterOptions';
 import { FilterPicker, type FilterChoice } from './FilterPicker';
 
@@ -25,7 +25,7 @@ export function FilterChips({ response, filter, onChange }: FilterChipsProps): R
 
   function formatMemberStop(stop: Stop): string {
     if (stop.platformCode !== null) return `${t('general.platform.road')} ${stop.platformCode}`;
-    const name = findNextStopName(stop, language);
+    const name = findShortNextStopName(stop, language);
     return name === null ? getStopName(stop, language) : t('departures.filters.towards', { name });
   }
 

@@ -47,7 +47,6 @@ function MainTime({ display }: Pick<DepartureItem, 'display'>): ReactElement | n
 
 function BoardingPoint({ item }: { item: DepartureItem }): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { route, platformCode, scheduledPlatformCode } = item;
   if (item.nextStopName === null) {
     return (
@@ -59,12 +58,7 @@ function BoardingPoint({ item }: { item: DepartureItem }): ReactElement {
     );
   }
   return (
-    <Text
-      variant="detail"
-      color="secondary"
-      numberOfLines={isLargeText ? 2 : 1}
-      style={!isLargeText && styles.roadSide}
-    >
+    <Text variant="detail" color="secondary">
       {formatBoardingPoint(item, t)}
     </Text>
   );
@@ -131,6 +125,4 @@ const styles = StyleSheet.create({
   row: { minHeight: DEPARTURE_ROW_HEIGHT, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
   lines: { flex: 1, gap: 2 },
   headsign: { flexShrink: 1 },
-  // The label moves to its own line when less than its flexBasis is left.
-  roadSide: { flexGrow: 1, flexBasis: 120, textAlign: 'right' },
 });

@@ -7,7 +7,7 @@ import {
 } from '@transit/core';
 import type { DepartureFilter } from '../../../storage/records';
 import { getDepartureDisplay, type DepartureDisplay } from './departureDisplay';
-import { findNextStopName } from './nextStopName';
+import { findShortNextStopName } from './nextStopName';
 
 /** Holds only what a row shows, so that two equal items need no second render. */
 export interface DepartureItem extends Pick<
@@ -66,7 +66,7 @@ export function buildDepartureItems(
       scheduledPlatformCode,
       route,
       headsign: getHeadsign(departure, language),
-      nextStopName: needsRoadSide && stop ? findNextStopName(stop, language) : null,
+      nextStopName: needsRoadSide && stop ? findShortNextStopName(stop, language) : null,
       display,
     };
   });

@@ -1,18 +1,16 @@
 import { STOPS } from '../../../../dev/fixtures/stops';
-import { findNextStopName } from './nextStopName';
+import { findShortNextStopName } from './nextStopName';
 
-it.each([
-  { language: 'fr', expected: 'Stéphanie' },
-  { language: 'nl', expected: 'Stefania' },
-  { language: 'en', expected: 'Stéphanie / Stefania' },
-] as const)('gives "$expected" in Brussels in $language', ({ language, expected }) => {
-  expect(findNextStopName({ ...STOPS.louise, nextStopName: 'Stéphanie / Stefania' }, language)).toBe(
-    expected,
-  );
-});
+it('keeps the first word of a bilingual name', () => {
+  const stop = {
+    ...STOPS.louise,
+    localName: 'Porte de Namur / Naamsepoort',
+    nextStopName: 'Porte de Hal / Hallepoort',
+    nextStopNameNl: 'Hallepoort',
+    nextStopNameFr: 'Porte de Hal',
+  };
 
-it('keeps a name with a slash whole outside Brussels', () => {
-  expect(findNextStopName({ ...STOPS.gentZuid, nextStopName: 'Kerk / Markt' }, 'nl')).toBe('Kerk / Markt');
+  expect(findShortNextStopName(stop, 'fr')).toBe('Porte de Hal');
 });
 
 it.each([
@@ -20,5 +18,5 @@ it.each([
   { localName: 'Gent Zuid', nextStopName: 'Ledeberg Plein', expected: 'Ledeberg Plein' },
   { localName: 'De Panne Kerk', nextStopName: 'De Panne Centrum', expected: 'De Panne Centrum' },
 ])('writes $nextStopName as "$expected" at $localName', ({ expected, ...names }) => {
-  expect(findNextStopName({ ...STOPS.gentZuid, ...names }, 'nl')).toBe(expected);
+  expect(findShortNextStopName({ ...STOPS.gentZuid, ...names }, 'nl')).toBe(expected);
 });

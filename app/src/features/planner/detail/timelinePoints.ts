@@ -1,4 +1,4 @@
-import { getStopName, type Language, type Leg, type TransitLeg } from '@transit/core';
+import { findNextStopName, getStopName, type Language, type Leg, type TransitLeg } from '@transit/core';
 import type { PlatformAssignment, TimeDisplay } from '../../../ui';
 import { getArrivalDisplay, getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
 import { getBoardingPlatform, getStop, type ItineraryData } from '../itinerary/itineraryData';
@@ -28,7 +28,7 @@ function buildBoardingPoint(data: ItineraryData, leg: TransitLeg, language: Lang
     name: getStopName(stop, language),
     time: getDepartureDisplay(leg),
     platform: getBoardingPlatform(leg),
-    nextStopName: isRoadside ? stop.nextStopName : null,
+    nextStopName: isRoadside ? findNextStopName(stop, language) : null,
   };
 }
 
