@@ -12,6 +12,8 @@ export interface BoundingBox {
 /** A GeoJSON position. */
 export type LonLat = [lon: number, lat: number];
 
+export const MICRODEGREES_PER_DEGREE = 1e6;
+
 export const BELGIUM_BOUNDS: BoundingBox = { west: 2.5, south: 49.48, east: 6.42, north: 51.52 };
 
 /** The median ratio of street distance to straight-line distance, measured in Brussels. */

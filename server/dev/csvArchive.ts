@@ -1,9 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
-import { createWriteStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import yazl from 'yazl';
+import { writeZipFile } from './writeZipFile';
 
 export type Row = Record<string, string | number>;
 
@@ -18,7 +15,5 @@ export async function writeCsvArchive(archivePath: string, tables: Tables): Prom
   const archive = new yazl.ZipFile();
   for (const [fileName, rows] of Object.entries(tables))
     archive.addBuffer(Buffer.from(formatCsv(rows)), fileName);
-  archive.end();
-  await mkdir(path.dirname(archivePath), { recursive: true });
-  await pipeline(archive.outputStream, createWriteStream(archivePath));
+  await writeZipFile(archivePath, archive);
 }

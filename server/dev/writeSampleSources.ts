@@ -1,10 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { ServicePeriod } from '../src/importer/gtfs/feedStatistics';
 import { OPERATOR_IDS } from '../src/operators/portal';
 import { formatCsv, writeCsvArchive } from './csvArchive';
 import { createSampleBasemap } from './sampleBasemap/sampleBasemap';
 import { createAddressRows } from './sampleNetwork/addressRows';
-import { createGtfsTables, type ServicePeriod } from './sampleNetwork/gtfsTables';
+import { createGtfsTables } from './sampleNetwork/gtfsTables';
 import { SAMPLE_STATIONS } from './sampleNetwork/lines/stations';
 import { createSampleNetwork } from './sampleNetwork/sampleNetwork';
 

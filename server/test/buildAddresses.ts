@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { readAddressFiles } from '../src/importer/addresses/readAddresses';
 import type { AddressData } from '../src/places/addressData';
+import { createMemoryFile } from './import/gtfsFiles';
 
 const DEFAULT_ROW = {
   'EPSG:4326_lat': 51.05,
@@ -27,6 +27,6 @@ export type AddressRow = Partial<typeof DEFAULT_ROW>;
 /** Reads BeST Address rows through the importer. Omitted columns are those of Veldstraat 1, 9000 Gent. */
 export function buildAddresses(rows: AddressRow[]): Promise<AddressData> {
   const lines = [Object.keys(DEFAULT_ROW), ...rows.map((row) => Object.values({ ...DEFAULT_ROW, ...row }))];
-  const bytes = Buffer.from(lines.map((fields) => fields.join(',')).join('\n'));
-  return readAddressFiles([{ name: 'openaddress.csv', readChunks: () => Readable.from([bytes]) }]);
+  const text = lines.map((fields) => fields.join(',')).join('\n');
+  return readAddressFiles([createMemoryFile('openaddress.csv', text)]);
 }

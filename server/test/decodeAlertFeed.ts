@@ -7,10 +7,6 @@ import { decodeFeedPage } from './buildQueryContext';
 
 const { FeedMessage } = bindings.transit_realtime;
 
-export function buildTranslatedString(textByLanguage: Record<string, string>) {
-  return { translation: Object.entries(textByLanguage).map(([language, text]) => ({ language, text })) };
-}
-
 /** Enum values can be given by name. */
 export function encodeAlertMessage(entities: object[]): Uint8Array {
   const message = FeedMessage.fromObject({ header: { gtfsRealtimeVersion: '2.0' }, entity: entities });

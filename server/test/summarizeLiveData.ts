@@ -6,10 +6,7 @@ import {
   type StopTimeStatus,
   type TripResponse,
 } from '@transit/core';
-
-function getLocalId(publicId: string): string {
-  return publicId.slice(publicId.indexOf(':') + 1);
-}
+import { formatLocalId } from '../dev/mockPortal/formats/feedIds';
 
 function summarizeStatus(status: StopTimeStatus, delaySec: number | null): string {
   if (status !== 'live' || delaySec === null) return status;
@@ -21,7 +18,7 @@ export function summarizeStopTimes({ stopTimes }: TripResponse): string {
   return stopTimes
     .map(
       ({ stopId, status, departureDelaySec }) =>
-        `${getLocalId(stopId)} ${summarizeStatus(status, departureDelaySec)}`,
+        `${formatLocalId(stopId)} ${summarizeStatus(status, departureDelaySec)}`,
     )
     .join(', ');
 }
@@ -31,7 +28,7 @@ export function summarizeDepartures({ departures }: DeparturesResponse): string 
   return departures
     .map(({ tripId, scheduledTime, status, delaySec }) =>
       [
-        getLocalId(tripId),
+        formatLocalId(tripId),
         formatClockTime(parseIsoTime(scheduledTime)),
         summarizeStatus(status, delaySec),
       ].join(' '),

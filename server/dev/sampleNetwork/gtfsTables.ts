@@ -1,15 +1,12 @@
 /** Writes sample routes as GTFS in their operator's conventions: id prefixes, capitals, French names. */
-import { getReadableTextColor, type TransitMode } from '@transit/core';
+import { BELGIAN_TIME_ZONE, getReadableTextColor } from '@transit/core';
+import type { ServicePeriod } from '../../src/importer/gtfs/feedStatistics';
 import { PORTAL_SLUGS, type OperatorId } from '../../src/operators/portal';
 import { formatGtfsTime } from '../../src/timetable/gtfsTime';
 import type { Row, Tables } from '../csvArchive';
+import { formatGtfsDate, ROUTE_TYPES } from '../gtfsValues';
 import type { SampleRoute, SampleStop } from './sampleNetwork';
 import { getCallOffsets, getStartTimesSec } from './schedule';
-
-export interface ServicePeriod {
-  firstServiceDate: string;
-  lastServiceDate: string;
-}
 
 /** A route in one direction. */
 interface RouteDirection {
@@ -19,7 +16,6 @@ interface RouteDirection {
   directionId: number;
 }
 
-const ROUTE_TYPES: Record<TransitMode, number> = { tram: 0, metro: 1, rail: 2, bus: 3 };
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const MEMBER_STOP_OFFSET_DEGREES = 0.00008;
 
@@ -139,15 +135,15 @@ export function createGtfsTables(
       {
         agency_name: `Sample ${operatorId}`,
         agency_url: 'https://example.org',
-        agency_timezone: 'Europe/Brussels',
+        agency_timezone: BELGIAN_TIME_ZONE,
       },
     ],
     'calendar.txt': [
       {
         service_id: formatFeedId(operatorId, 'gc', 'daily'),
         ...Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, 1])),
-        start_date: period.firstServiceDate.replaceAll('-', ''),
-        end_date: period.lastServiceDate.replaceAll('-', ''),
+        start_date: formatGtfsDate(period.firstServiceDate),
+        end_date: formatGtfsDate(period.lastServiceDate),
       },
     ],
     'routes.txt': routes.map(({ shortName, mode, color, calls }, index) => ({

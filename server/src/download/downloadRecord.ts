@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
+import { writeFileAtomically } from '../files/atomicFile';
 
 /** Stored beside each downloaded file, for conditional requests. */
 export interface DownloadRecord {
@@ -20,7 +21,5 @@ export async function findDownloadRecord(filePath: string): Promise<DownloadReco
 }
 
 export async function writeDownloadRecord(filePath: string, record: DownloadRecord): Promise<void> {
-  const recordPath = getRecordPath(filePath);
-  await writeFile(`${recordPath}.partial`, JSON.stringify(record), { flush: true });
-  await rename(`${recordPath}.partial`, recordPath);
+  await writeFileAtomically(getRecordPath(filePath), JSON.stringify(record));
 }

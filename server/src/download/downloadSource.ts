@@ -1,8 +1,6 @@
 import { getEpochSec, type Clock } from '@transit/core';
-import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { writeFileAtomically } from '../files/atomicFile';
 import { findDownloadRecord, writeDownloadRecord } from './downloadRecord';
 import { fetchSource } from './fetchSource';
 import type { RemoteSource } from './remoteSource';
@@ -37,17 +35,6 @@ async function* readBody(
     yield chunk;
   }
   if (receivedBytes === 0) throw new Error('the response is empty');
-}
-
-async function writeFileAtomically(filePath: string, chunks: AsyncIterable<Uint8Array>): Promise<void> {
-  const partialPath = `${filePath}.partial`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  try {
-    await pipeline(chunks, createWriteStream(partialPath, { flush: true }));
-    await rename(partialPath, filePath);
-  } finally {
-    await rm(partialPath, { force: true });
-  }
 }
 
 function describeFailure(error: unknown): string {

@@ -2,7 +2,7 @@ import { mkdir, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createTestImporter } from '../../test/import/createTestImporter';
-import { createGtfsFiles, writeZipArchive } from '../../test/import/gtfsFiles';
+import { createGtfsFiles, writeTextArchive } from '../../test/import/gtfsFiles';
 
 /** Returns an importer whose current snapshot has the lines `delijn: 'old'` and `tec: 'old'`. */
 async function createImporterWithSnapshot() {
@@ -104,7 +104,7 @@ describe('importSources', () => {
   it('rejects an archive that has expired before the last good one', async () => {
     const importer = await createImporterWithSnapshot();
     const files = createGtfsFiles({ 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260101,1' });
-    await writeZipArchive(importer.getSourcePath('gtfs/tec.zip'), files);
+    await writeTextArchive(importer.getSourcePath('gtfs/tec.zip'), files);
 
     expect(await importer.runImport()).toMatchObject({
       isNewSnapshot: false,
@@ -143,7 +143,7 @@ describe("an archive that starts today, after one that has yesterday's trips", (
   async function createImporterWithNextArchive() {
     const importer = await createTestImporter({});
     const files = createGtfsFiles({ 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260323,1' });
-    await writeZipArchive(importer.getSourcePath('gtfs/tec.zip'), files);
+    await writeTextArchive(importer.getSourcePath('gtfs/tec.zip'), files);
     await importer.runImport();
     await importer.writeArchives({ tec: 'new' });
     return importer;

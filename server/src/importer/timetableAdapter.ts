@@ -1,5 +1,5 @@
-import type { Coordinate } from '@transit/core';
 import type { Locality } from '../places/addressData';
+import type { LocalityFinder } from '../places/localityFinder';
 import type { GtfsFeed } from './gtfs/gtfsFeed';
 import type { LabelledFeed } from './names/labelFeed';
 import type { RailStations } from './names/railStations';
@@ -9,7 +9,7 @@ export interface NamingContext {
   railStations: RailStations;
   localities: readonly Locality[];
   /** Returns the locality of the nearest address. */
-  findLocality: (coordinate: Coordinate) => Locality | undefined;
+  findLocality: LocalityFinder;
 }
 
 /** What is particular to one operator's GTFS archive, `gtfs/<operatorId>.zip`. */

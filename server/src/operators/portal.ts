@@ -1,4 +1,5 @@
 /** Belgian Mobility Company's portal, which publishes the feeds of all four operators. */
+import type { IdMapper } from '../realtime/gtfs/readTripDescriptor';
 import { formatPublicId } from '../timetable/publicId';
 
 export const PORTAL_ORIGIN_WITH_KEY = 'https://api-management-opendata-production.azure-api.net';
@@ -21,7 +22,7 @@ export function stripPortalPrefix(feedId: string): string {
 }
 
 /** Returns a function that converts an id in one of the operator's live feeds to a public id. */
-export function createIdMapper(operatorId: OperatorId): (feedId: string) => string {
+export function createIdMapper(operatorId: OperatorId): IdMapper {
   return (feedId) => formatPublicId(operatorId, stripPortalPrefix(feedId.trim()));
 }
 

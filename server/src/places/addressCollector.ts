@@ -1,15 +1,14 @@
-import { getDistanceMeters, type Coordinate } from '@transit/core';
+import { getDistanceMeters, MICRODEGREES_PER_DEGREE, type Coordinate } from '@transit/core';
 import { DistinctStrings } from '../arrays/distinctStrings';
+import { groupIndexesByKey } from '../arrays/groupIndexesByKey';
 import { createIdTable } from '../arrays/idTable';
 import { getIndexList } from '../arrays/indexLists';
 import { Int32List } from '../arrays/int32List';
-import { groupIndexesByKey } from '../arrays/groupIndexesByKey';
 import { sortDistinctStrings } from '../arrays/sortDistinctStrings';
 import { createStringTable } from '../arrays/stringTable';
 import {
   getHouseCoordinate,
   getMiddleHouseIndex,
-  MICRODEGREES_PER_DEGREE,
   normalizeHouseNumber,
   type AddressData,
   type Locality,

@@ -1,9 +1,7 @@
-import type { Coordinate, Stop } from '@transit/core';
+import { MICRODEGREES_PER_DEGREE, type Coordinate, type Stop } from '@transit/core';
 import { findLowerBound } from '../arrays/binarySearch';
 import { findIdIndex, type IdTable } from '../arrays/idTable';
 import { countStrings, getString, type StringTable } from '../arrays/stringTable';
-
-export const MICRODEGREES_PER_DEGREE = 1e6;
 
 /** `nameNl` and `nameFr` are set only where both languages are official. */
 export interface PlaceNames extends Pick<Stop, 'localName' | 'nameNl' | 'nameFr'> {

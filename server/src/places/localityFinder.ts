@@ -1,13 +1,7 @@
-import { getBoundsAround, type Coordinate } from '@transit/core';
+import { getBoundsAround, MICRODEGREES_PER_DEGREE, type Coordinate } from '@transit/core';
 import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
-import {
-  getHouseCoordinate,
-  getLocalities,
-  MICRODEGREES_PER_DEGREE,
-  type AddressData,
-  type Locality,
-} from './addressData';
+import { getHouseCoordinate, getLocalities, type AddressData, type Locality } from './addressData';
 
 /** Tried in order. A coordinate with no address within the last radius is abroad. */
 const SEARCH_RADII_METERS = [100, 400, 2000];

@@ -2,7 +2,11 @@
 import { constants } from 'node:fs';
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
-import { createDirectoryAtomically, listDirectory, removeDirectoriesAtomically } from './atomicDirectory';
+import {
+  createDirectoryAtomically,
+  listDirectory,
+  removeDirectoriesAtomically,
+} from '../files/atomicDirectory';
 import { writeManifest, type SnapshotManifest } from './manifest';
 import { writeSectionFiles } from './sectionFiles';
 import type { SnapshotSections } from './snapshot';

@@ -5,7 +5,7 @@ import { TIMETABLE_ADAPTERS } from '../../src/operators/timetableAdapters';
 import { loadCurrentSnapshot } from '../../src/snapshot/loadSnapshot';
 import { TEST_SERVICE_DATE } from '../buildTimetable';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
-import { createGtfsFiles, writeZipArchive } from './gtfsFiles';
+import { createGtfsFiles, writeTextArchive } from './gtfsFiles';
 
 /** Operator id → the name of the one line in its archive, by which a test tells versions of the archive apart. */
 type LineNames = Record<string, string>;
@@ -21,7 +21,7 @@ export async function createTestImporter(lineNames: LineNames) {
       const files = createGtfsFiles({
         'routes.txt': `route_id,route_short_name,route_type\nR1,${lineName},3`,
       });
-      await writeZipArchive(getSourcePath(`gtfs/${operatorId}.zip`), files);
+      await writeTextArchive(getSourcePath(`gtfs/${operatorId}.zip`), files);
     }
   }
 

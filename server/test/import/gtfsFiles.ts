@@ -1,9 +1,6 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import yazl from 'yazl';
+import { writeZipFile } from '../../dev/writeZipFile';
 import type { InputFile } from '../../src/importer/files/inputFile';
 
 /** File name → text, which may be indented. null omits a file. */
@@ -44,14 +41,12 @@ export function createMemoryFile(name: string, ...chunks: (string | Uint8Array)[
   return { name, readChunks: () => Readable.from(chunks.map((chunk) => Buffer.from(chunk))) };
 }
 
-export async function writeZipArchive(
+export async function writeTextArchive(
   archivePath: string,
   files: Record<string, string>,
   { compress = true } = {},
 ): Promise<void> {
   const archive = new yazl.ZipFile();
   for (const [name, text] of Object.entries(files)) archive.addBuffer(Buffer.from(text), name, { compress });
-  archive.end();
-  await mkdir(path.dirname(archivePath), { recursive: true });
-  await pipeline(archive.outputStream, createWriteStream(archivePath));
+  await writeZipFile(archivePath, archive);
 }

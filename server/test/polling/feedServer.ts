@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { onTestFinished } from 'vitest';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { LiveFeed } from '../../src/realtime/liveFeed';
+import { startLoopbackServer } from '../startLoopbackServer';
 
 export type Responder = (response: ServerResponse) => void;
 
@@ -17,15 +15,11 @@ export interface FeedServer {
 /** Starts a loopback server, which closes when the test ends. */
 export async function startFeedServer(defaultResponder: Responder): Promise<FeedServer> {
   const respondersByPath = new Map<string | undefined, Responder>();
-  const requests: IncomingMessage[] = [];
-  const server = createServer((request, response) => {
-    requests.push(request);
-    (respondersByPath.get(request.url) ?? defaultResponder)(response);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
+  const { url: baseUrl, requests } = await startLoopbackServer((request, response) =>
+    (respondersByPath.get(request.url) ?? defaultResponder)(response),
+  );
   return {
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    baseUrl,
     respond: (feed, responder) => respondersByPath.set(feed.endpoints[0].path, responder),
     getRequests: (feed) => requests.filter(({ url }) => !feed || url === feed.endpoints[0].path),
   };

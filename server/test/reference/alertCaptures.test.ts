@@ -5,13 +5,12 @@ import { NMBS_ALERT_FEED } from '../../src/operators/nmbs/alertFeed';
 import { STIB_ALERT_FEED } from '../../src/operators/stib/alertFeed';
 import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
 import type { LiveFeed } from '../../src/realtime/liveFeed';
-import { Timetable } from '../../src/timetable/timetable';
 import { parseTestTime } from '../buildFeedContent';
 import { buildFeedContext, decodeFeedPage } from '../buildQueryContext';
 import { readCapture } from './readCapture';
-import { loadReferenceSnapshot } from './referenceData';
+import { loadReferenceTimetable } from './referenceData';
 
-const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
+const timetable = await loadReferenceTimetable();
 
 function applyCapture(feed: LiveFeed, relativePath: string) {
   const nowSec = parseTestTime('2026-03-24 08:00');

@@ -3,11 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import { getOperatorId } from '../../src/timetable/publicId';
 import { getShapeLocation } from '../../src/timetable/shape';
-import { Timetable } from '../../src/timetable/timetable';
 import { getStopById } from '../import/inspectTimetable';
-import { loadReferenceSnapshot } from './referenceData';
+import { loadReferenceTimetable } from './referenceData';
 
-const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
+const timetable = await loadReferenceTimetable();
 const { stops, trips, patterns } = timetable;
 const stopIndexes = listIndexes(stops.count);
 const tripIndexes = listIndexes(trips.count);

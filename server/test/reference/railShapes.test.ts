@@ -2,10 +2,9 @@ import { getDistanceMeters } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import type { PatternIndex } from '../../src/timetable/indexes';
-import { Timetable } from '../../src/timetable/timetable';
-import { loadReferenceSnapshot } from './referenceData';
+import { loadReferenceTimetable } from './referenceData';
 
-const { patterns, stops } = new Timetable((await loadReferenceSnapshot()).timetable);
+const { patterns, stops } = await loadReferenceTimetable();
 const railPatternIndexes = listIndexes(patterns.count).filter(
   (patternIndex) => patterns.getRoute(patternIndex).mode === 'rail',
 );

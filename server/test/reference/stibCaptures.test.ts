@@ -6,16 +6,15 @@ import { getPointId, getStibNetwork } from '../../src/operators/stib/live/networ
 import { parseVehiclePositions } from '../../src/operators/stib/live/vehiclePositions';
 import { parseWaitingTimes } from '../../src/operators/stib/live/waitingTimes';
 import { listUpdatedTrips } from '../../src/realtime/liveTrips/tripLookup';
-import { Timetable } from '../../src/timetable/timetable';
 import { getTrip } from '../../src/trips/getTrip';
 import { getVehicles } from '../../src/vehicles/getVehicles';
 import { applyStibPolls, encodeStibPage } from '../stibFeed';
 import { readCapture } from './readCapture';
-import { loadReferenceSnapshot } from './referenceData';
+import { loadReferenceTimetable } from './referenceData';
 
 const VEHICLE_COUNT_OUTSIDE_TERMINI = 684;
 
-const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
+const timetable = await loadReferenceTimetable();
 const { lines, stopIndexesByPointId } = getStibNetwork(timetable);
 
 interface CapturedArrival {

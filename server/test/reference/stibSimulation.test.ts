@@ -1,9 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { Timetable } from '../../src/timetable/timetable';
-import { loadReferenceSnapshot } from './referenceData';
+import { loadReferenceTimetable } from './referenceData';
 import { scoreStibMatching } from './stibSimulation';
 
-const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
+const timetable = await loadReferenceTimetable();
 
 describe.each([1, 2, 3])('STIB matching in a simulated morning peak with seed %i', (seed) => {
   let scores: ReturnType<typeof scoreStibMatching>;

@@ -1,20 +1,20 @@
 import { formatIsoTime } from '@transit/core';
 import { describe, expect, it } from 'vitest';
+import { formatLocalId } from '../../dev/mockPortal/formats/feedIds';
 import { groupBy } from '../../src/arrays/groupBy';
 import { DELIJN_PORTAL_TRIP_FEED } from '../../src/operators/delijn/tripFeeds';
 import { TEC_POSITION_FEED, TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { applyFeedContent } from '../../src/realtime/apply/applyFeedContent';
 import type { FeedContent, TripDescriptor } from '../../src/realtime/feedContent';
 import { getOperatorId } from '../../src/timetable/publicId';
-import { Timetable } from '../../src/timetable/timetable';
 import { getTrip } from '../../src/trips/getTrip';
 import { buildFeedContext, decodeFeedPage } from '../buildQueryContext';
 import { buildTimetable } from '../buildTimetable';
 import { summarizeStopTimes } from '../summarizeLiveData';
 import { readCapture } from './readCapture';
-import { loadReferenceSnapshot } from './referenceData';
+import { loadReferenceTimetable } from './referenceData';
 
-const timetable = new Timetable((await loadReferenceSnapshot()).timetable);
+const timetable = await loadReferenceTimetable();
 
 function countStopTimeUpdates({ tripUpdates }: FeedContent): Record<string, number> {
   const updates = [...tripUpdates].flatMap(({ stopTimeUpdates }) => stopTimeUpdates);
@@ -36,7 +36,7 @@ function getCapturedTrip(content: FeedContent, { tripId, serviceDate }: TripDesc
   const operatorId = getOperatorId(tripId);
   const tripTimetable = buildTimetable(`
     trip A B C D E operator=${operatorId} dates=${serviceDate}
-    ${tripId.slice(operatorId.length + 1)} ${times}`);
+    ${formatLocalId(tripId)} ${times}`);
   return getTrip(buildFeedContext(tripTimetable, operatorId, content, content.timestampSec ?? 0), tripId);
 }
 

@@ -1,4 +1,4 @@
-import { DAY_SEC, type TranslatedText } from '@transit/core';
+import { DAY_SEC } from '@transit/core';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { Timetable } from '../../../src/timetable/timetable';
 import type { TripInstance } from '../../../src/timetable/tripTable';
@@ -11,6 +11,7 @@ import {
 import { findCancelledTrips } from '../simulation/simulateTrips';
 import type { Simulation } from '../simulation/simulation';
 import { buildTripDescriptor, formatLocalId, formatPortalId } from './feedIds';
+import { buildTranslatedString } from './translatedString';
 
 type FeedEntity = transit_realtime.IFeedEntity;
 
@@ -19,10 +20,6 @@ const { CANCELED } = bindings.transit_realtime.TripDescriptor.ScheduleRelationsh
 
 const FIRST_NMBS_MESSAGE_ID = 100_000;
 const STRIKE_DAY_OFFSET = 6;
-
-function buildTranslatedString(translatedText: TranslatedText): transit_realtime.ITranslatedString {
-  return { translation: Object.entries(translatedText).map(([language, text]) => ({ language, text })) };
-}
 
 function buildTextFields({ effect, header, description }: DisruptionText): transit_realtime.IAlert {
   return {

@@ -4,6 +4,7 @@ import { formatGtfsTime } from '../../../src/timetable/gtfsTime';
 import { getOperatorId } from '../../../src/timetable/publicId';
 import type { Timetable } from '../../../src/timetable/timetable';
 import type { TripInstance } from '../../../src/timetable/tripTable';
+import { formatGtfsDate } from '../../gtfsValues';
 
 const PORTAL_PREFIXES = { stop: 'gs', trip: 'gt', route: 'gr' };
 
@@ -28,7 +29,7 @@ export function buildTripDescriptor(
   return {
     tripId: formatId(tripId, 'trip'),
     routeId: formatId(patterns.getRoute(trips.getPatternIndex(tripIndex)).id, 'route'),
-    startDate: serviceDay.serviceDate.replaceAll('-', ''),
+    startDate: formatGtfsDate(serviceDay.serviceDate),
     startTime: runStartTime ?? formatGtfsTime(trips.getDepartureTimeSec(tripIndex, 0) + startTimeErrorSec),
   };
 }

@@ -1,6 +1,7 @@
 import { MINUTE_SEC } from '@transit/core';
-import { NO_INDEX } from '../../arrays/indexLists';
+import { getOrInsert } from '../../arrays/getOrInsert';
 import { groupBy } from '../../arrays/groupBy';
+import { NO_INDEX } from '../../arrays/indexLists';
 import type { FeedPattern, FeedStop, FeedTrip, GtfsFeed } from '../gtfs/gtfsFeed';
 
 const MAX_LAYOVER_SEC = 25 * MINUTE_SEC;
@@ -54,10 +55,9 @@ export function findContinuations(feed: GtfsFeed): Map<FeedTrip, Set<FeedTrip>> 
     // A link to an earlier start time refers to the next service date, which continuations do not span.
     if (!fromTrip || !toTrip || toTrip.startTimeSec < fromTrip.endTimeSec) continue;
 
-    const nextTrips = continuations.get(fromTrip) ?? new Set();
+    const nextTrips = getOrInsert(continuations, fromTrip, () => new Set<FeedTrip>());
     if (isAllowed) nextTrips.add(toTrip);
     else nextTrips.delete(toTrip);
-    continuations.set(fromTrip, nextTrips);
   }
   return continuations;
 }

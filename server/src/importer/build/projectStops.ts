@@ -1,4 +1,5 @@
 import type { Coordinate } from '@transit/core';
+import { getVectorLength } from '../../streets/planarPoint';
 import type { Shape } from '../../timetable/shape';
 
 /** The best placements of the stops so far, by the segment on which the latest stop lies. */
@@ -29,9 +30,10 @@ function placeStop({ lats, lons }: Shape, stop: Coordinate, previous: Placements
 
     const previousCost = costs[segment];
     const costFromEarlierSegment =
-      bestEarlierCost + getLength(stopX - nearestFraction * segmentX, stopY - nearestFraction * segmentY);
+      bestEarlierCost +
+      getVectorLength(stopX - nearestFraction * segmentX, stopY - nearestFraction * segmentY);
     const costFromSameSegment =
-      previousCost + getLength(stopX - forwardFraction * segmentX, stopY - forwardFraction * segmentY);
+      previousCost + getVectorLength(stopX - forwardFraction * segmentX, stopY - forwardFraction * segmentY);
     const isSameSegment = costFromSameSegment < costFromEarlierSegment;
     costs[segment] = isSameSegment ? costFromSameSegment : costFromEarlierSegment;
     current.fractions[segment] = isSameSegment ? forwardFraction : nearestFraction;
@@ -42,10 +44,6 @@ function placeStop({ lats, lons }: Shape, stop: Coordinate, previous: Placements
       bestEarlierSegment = segment;
     }
   }
-}
-
-function getLength(x: number, y: number): number {
-  return Math.sqrt(x * x + y * y);
 }
 
 function allocatePlacements(count: number, segmentCount: number): Placements[] {

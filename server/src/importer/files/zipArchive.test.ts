@@ -3,12 +3,12 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory';
-import { writeZipArchive } from '../../../test/import/gtfsFiles';
+import { writeTextArchive } from '../../../test/import/gtfsFiles';
 import { listZipFiles } from './zipArchive';
 
 async function createArchive(files: Record<string, string>, options = {}) {
   const archivePath = path.join(await createTemporaryDirectory(), 'archive.zip');
-  await writeZipArchive(archivePath, files, options);
+  await writeTextArchive(archivePath, files, options);
   return archivePath;
 }
 

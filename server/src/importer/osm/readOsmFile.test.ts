@@ -1,8 +1,8 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { getMapCoordinate } from '../../../test/buildWayGraph';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory';
 import { encodeOsmFile, type OsmFileContent } from '../../../test/encodeOsmFile';
 import type { WayGraph } from '../../streets/wayGraph';
 import { readOsmFile, type OsmData } from './readOsmFile';
@@ -14,9 +14,7 @@ const TRACK = { railway: 'rail' };
 const NODES = Object.fromEntries([1, 2, 3, 4, 5].map((id) => [id, getMapCoordinate(id * 100, 0)]));
 
 async function readBytes(bytes: Buffer): Promise<OsmData> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'osm-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const filePath = path.join(directory, 'streets.osm.pbf');
+  const filePath = path.join(await createTemporaryDirectory(), 'streets.osm.pbf');
   await writeFile(filePath, bytes);
   return readOsmFile(filePath);
 }

@@ -1,12 +1,13 @@
 import { constants, existsSync } from 'node:fs';
-import { copyFile, readFile, rename, writeFile } from 'node:fs/promises';
+import { copyFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Deserializer, Serializer } from 'node:v8';
 import {
   createDirectoryAtomically,
   listDirectory,
   removeDirectoriesAtomically,
-} from '../../snapshot/atomicDirectory';
+} from '../../files/atomicDirectory';
+import { writeFileAtomically } from '../../files/atomicFile';
 import { SNAPSHOT_FORMAT_VERSION } from '../../snapshot/snapshot';
 
 const PARSED_FILE_PREFIX = 'parsed-';
@@ -67,9 +68,7 @@ export class SourceCache {
   }
 
   async writeData(hash: string, data: unknown): Promise<void> {
-    const dataPath = this.getDataPath(hash);
-    await writeFile(`${dataPath}.incomplete`, serializeData(data), { flush: true });
-    await rename(`${dataPath}.incomplete`, dataPath);
+    await writeFileAtomically(this.getDataPath(hash), serializeData(data));
   }
 
   async prune(retainedHashes: readonly string[]): Promise<void> {

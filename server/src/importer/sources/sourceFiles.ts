@@ -2,7 +2,7 @@ import { createHash, type Hash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { listDirectory } from '../../snapshot/atomicDirectory';
+import { listDirectory } from '../../files/atomicDirectory';
 
 const HASH_DIGIT_COUNT = 16;
 const CHUNK_BYTES = 1024 * 1024;

@@ -7,12 +7,8 @@ const QUALIFIERS =
   'afstap afstaphalte debarquement dummy metro mivb opstaphalte stib tram vervanghalte wachthalte';
 const IGNORED_WORDS = new Set(`${ARTICLES} ${QUALIFIERS}`.split(' '));
 
-const SYNONYMS = new Map([
-  ['nmbs', 'station'],
-  ['sncb', 'station'],
-  ['aeroport', 'airport'],
-  ['luchthaven', 'airport'],
-]);
+/** "Mons SNCB" is the stop that another operator calls "Mons Station". */
+const RAILWAY_NAMES = new Set(['nmbs', 'sncb']);
 
 const STREET_TYPE_PATTERN =
   /^(avenue|boulevard|chaussee|place|rue|square)$|(laan|plaats|plein|square|straat)$/;
@@ -27,7 +23,7 @@ export interface NameKeys {
 export function getNameWords(name: string): string[] {
   return splitSearchWords(name.replace(/\(.*?\)/g, ' '))
     .filter((word) => !IGNORED_WORDS.has(word))
-    .map((word) => SYNONYMS.get(word) ?? getCanonicalWord(word));
+    .map((word) => (RAILWAY_NAMES.has(word) ? 'station' : getCanonicalWord(word)));
 }
 
 /** Returns the name in each of its languages, without the locality prefix. */

@@ -1,5 +1,6 @@
 import type { Coordinate } from '@transit/core';
 import { formatGtfsTime } from '../../timetable/gtfsTime';
+import { formatRunId } from '../../timetable/publicId';
 import type { GtfsFeed } from '../gtfs/gtfsFeed';
 import { PatternCollector } from '../gtfs/patternCollector';
 import type { ProblemLog } from './problemLog';
@@ -45,7 +46,7 @@ export function collectPatterns(
     if (!startTimesSec) collector.addTrip(trip, stopTimes);
     for (const startTimeSec of startTimesSec ?? []) {
       collector.addTrip(
-        { ...trip, id: `${trip.id}@${formatGtfsTime(startTimeSec)}` },
+        { ...trip, id: formatRunId(trip.id, formatGtfsTime(startTimeSec)) },
         stopTimes,
         startTimeSec,
       );

@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../arrays/getOrInsert';
 import type { CsvRow } from '../files/csvRow';
 import { InputError } from '../files/inputError';
 import { getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
@@ -26,9 +27,8 @@ export async function readFrequencies(
     if (runCount > MAX_RUN_COUNT)
       throw new InputError(`frequencies.txt exceeds the limit of ${MAX_RUN_COUNT} runs`);
 
-    const startTimesSec = startTimesByTrip.get(tripRow) ?? new Set();
+    const startTimesSec = getOrInsert(startTimesByTrip, tripRow, () => new Set<number>());
     for (let timeSec = startSec; timeSec < endSec; timeSec += headwaySec) startTimesSec.add(timeSec);
-    startTimesByTrip.set(tripRow, startTimesSec);
   }
 
   await tables.readTable('frequencies.txt', REQUIRED_COLUMNS, addRow, (badRow) =>

@@ -1,4 +1,4 @@
-import type { LonLat } from '@transit/core';
+import { MICRODEGREES_PER_DEGREE, type LonLat } from '@transit/core';
 import { DistinctStrings } from '../../arrays/distinctStrings';
 import { NO_INDEX } from '../../arrays/indexLists';
 import { Int32List } from '../../arrays/int32List';
@@ -8,7 +8,6 @@ import { getCoordinate, getInteger, getText } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 
 const REQUIRED_COLUMNS = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'];
-const MICRODEGREES_PER_DEGREE = 1e6;
 
 export interface ShapesTable {
   shapes: FeedShape[];

@@ -1,8 +1,9 @@
 import bindings from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs';
 import { describe, expect, it } from 'vitest';
+import { buildTranslatedString } from '../../../dev/mockPortal/formats/translatedString';
 import { buildTimetable } from '../../../test/buildTimetable';
-import { buildTranslatedString, decodeAlertFeed, encodeAlertMessage } from '../../../test/decodeAlertFeed';
+import { decodeAlertFeed, encodeAlertMessage } from '../../../test/decodeAlertFeed';
 import { DELIJN_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`

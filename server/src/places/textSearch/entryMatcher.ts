@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../arrays/getOrInsert';
 import { BestMatches, type EntryMatch } from './bestMatches';
 import { createQueryTerm, type QueryTerm } from './queryTerm';
 import { getMaxScore, scoreEntry } from './scoreEntry';
@@ -35,9 +36,7 @@ export class EntryMatcher {
   }
 
   private getTerm(word: string): QueryTerm {
-    const term = this.termsByWord.get(word) ?? createQueryTerm(this.index, word);
-    this.termsByWord.set(word, term);
-    return term;
+    return getOrInsert(this.termsByWord, word, () => createQueryTerm(this.index, word));
   }
 
   /** Function words are optional, unless the query has no other word. */

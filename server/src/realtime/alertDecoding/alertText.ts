@@ -25,10 +25,10 @@ const convertHtml = compile({
 /** Omits a language whose result is empty. */
 export function mapTranslations(
   translatedText: TranslatedText,
-  transform: (text: string, language: string) => string,
+  transform: (text: string) => string,
 ): TranslatedText {
   const entries = Object.entries(translatedText).map(
-    ([language, text]) => [language, transform(text, language)] as const,
+    ([language, text]) => [language, transform(text)] as const,
   );
   return Object.fromEntries(entries.filter(([, text]) => text !== ''));
 }

@@ -3,6 +3,7 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { Timetable } from '../../timetable/timetable';
 import type { FeedAlert, InformedEntity } from '../alerts/feedAlert';
 import { findEpochSec } from '../gtfs/feedMessage';
+import type { IdMapper } from '../gtfs/readTripDescriptor';
 import { hashAlertContent } from './alertIds';
 import { convertToPlainText, deriveHeader, mapTranslations } from './alertText';
 
@@ -18,7 +19,7 @@ export interface AlertSource {
   /** The language of a text without a language tag. */
   defaultLanguage: Language;
   /** Converts any id of the feed. */
-  getPublicId: (feedId: string) => string;
+  getPublicId: IdMapper;
 }
 
 const effectSchema = alertEffectSchema.catch('UNKNOWN_EFFECT');

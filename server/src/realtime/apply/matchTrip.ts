@@ -1,4 +1,5 @@
 import type { TripIndex } from '../../timetable/indexes';
+import { formatRunId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { TripDescriptor } from '../feedContent';
@@ -11,7 +12,7 @@ export function matchTripIndex(
 ): TripIndex | undefined {
   return (
     trips.findIndex(tripId) ??
-    (startTime === undefined ? undefined : trips.findIndex(`${tripId}@${startTime}`))
+    (startTime === undefined ? undefined : trips.findIndex(formatRunId(tripId, startTime)))
   );
 }
 
