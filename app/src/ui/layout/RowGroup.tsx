@@ -1,7 +1,6 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { LIST_ROW_TEXT_INSET } from '../controls/ListRow';
+import type { ReactElement, ReactNode } from 'react';
 import { Card } from './Card';
-import { Divider } from './Divider';
+import { DividedRows } from './DividedRows';
 import { SectionHeader } from './SectionHeader';
 
 /** A titled card of rows with icons, and the dividers between them. */
@@ -10,12 +9,7 @@ export function RowGroup({ title, children }: { title: string; children: ReactNo
     <>
       <SectionHeader title={title} />
       <Card>
-        {Children.map(children, (row, index) => (
-          <>
-            {index > 0 && <Divider inset={LIST_ROW_TEXT_INSET} />}
-            {row}
-          </>
-        ))}
+        <DividedRows>{children}</DividedRows>
       </Card>
     </>
   );

@@ -69,12 +69,12 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
               <Text weight="semibold" style={styles.name}>
                 {title}
               </Text>
+              {badge}
               {subtitle !== undefined && (
                 <Text variant="detail" color="secondary" style={styles.name}>
                   {subtitle}
                 </Text>
               )}
-              {badge}
             </Row>
           </Touchable>
           {headerButton}
@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     justifyContent: 'flex-start',
   },
-  names: { rowGap: 0 },
+  names: { rowGap: 2 },
   name: { flexShrink: 1 },
 });
