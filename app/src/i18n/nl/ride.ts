@@ -77,7 +77,7 @@ export const ride: Messages['ride'] = {
     live: 'Voortgang berekend op basis van realtime-info.',
     scheduled: 'Geen realtime-info: we volgen de dienstregeling.',
   },
-  lockedPhone: 'Een vergrendelde iPhone verwittigt je op het verwachte uur.',
+  lockedPhone: 'iPhone vergrendeld? Melding op het verwachte uur.',
   notices: {
     refused: 'Meldingen staan uit, dus je wordt niet verwittigd.',
     refusedAction: 'Aanzetten',

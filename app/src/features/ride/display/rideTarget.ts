@@ -7,7 +7,7 @@ import { isBeforeBoarding, type RideDisplay } from './rideDisplay';
 export type RideCountdown = { remainingMin: number } | { timeSec: number };
 
 /** What the rider waits for: the departure until boarding, then the arrival. */
-export interface RideTarget {
+interface RideTarget {
   legStop: LegStop;
   time: TimeDisplay;
   /** null after arrival, and for a stop that is not served. */

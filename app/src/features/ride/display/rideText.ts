@@ -10,7 +10,7 @@ export interface Translator {
   language: Language;
 }
 
-export interface RideSummary {
+interface RideSummary {
   title: string;
   detail: string;
 }

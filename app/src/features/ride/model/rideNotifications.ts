@@ -66,6 +66,7 @@ function predictNotifications(ride: Ride, legIndex: number): TimedNotification[]
 
 /** Returns an unsent cancellation, skipped stop or arrival reminder. These change no state by themselves. */
 export function findDueNotice(ride: Ride): RideNotification | undefined {
+  // An app that is opened the next day must not notify about the previous day's trip.
   if (isExpired(ride)) return undefined;
   const alightingLegIndex = getAlightingLegIndex(ride);
   const notices: RideNotification[] = listRemainingLegIndexes(ride)

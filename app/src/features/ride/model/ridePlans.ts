@@ -71,6 +71,7 @@ function convertToTripResponse(itineraryResponse: ItineraryResponse, leg: Transi
   const departedStopTimes = stopTimes.filter(
     (stopTime) => getDepartureSec(stopTime) <= parseIsoTime(serverTime),
   );
+  // A stop without live data can have an earlier time than a delayed boarding stop.
   const hasStarted = parseIsoTime(leg.depart) <= parseIsoTime(serverTime);
   return {
     serverTime,

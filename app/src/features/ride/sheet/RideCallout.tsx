@@ -110,7 +110,6 @@ export function RideCallout(props: RideCalloutProps): ReactElement {
   const { display, onPlanAgain } = props;
   const translator = useTranslator();
   const { t } = translator;
-  const line = useFormatters().formatLineName(display.route);
   const { title } = getRideSummary(display, translator);
 
   switch (display.phase) {

@@ -40,7 +40,7 @@ export function RideCard({
 
   return (
     <View style={styles.card}>
-      <View>
+      <View style={styles.summary}>
         <RideHeader display={display} onMinimize={onClose} />
         <TargetStop display={display} onChangeStop={openPicker} />
       </View>
@@ -78,6 +78,7 @@ export function RideCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  summary: { gap: SPACING.sm },
   progress: { gap: 6 },
   nextTransfer: { gap: SPACING.sm },
 });

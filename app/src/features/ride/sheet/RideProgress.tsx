@@ -22,7 +22,8 @@ function VehicleMarker({ display, progress }: { display: RideDisplay; progress: 
   const { card, muted, text } = useTheme().colors;
   const { color, mode } = display.route;
   const ModeIcon = MODE_ICONS[mode];
-  const isReported = display.progressSource === 'reported' && !display.isLost;
+  const isReported =
+    display.progressSource === 'reported' && display.leg.response.vehicle?.positionSource === 'reported';
   const appearance = {
     left: formatPercentage(progress),
     backgroundColor: isReported ? color : card,

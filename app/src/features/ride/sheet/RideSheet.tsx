@@ -9,7 +9,7 @@ import { RideCard, type RideActions } from './RideCard';
 
 const HANDLE_HEIGHT = 21;
 /** Shows the line, the stop and the countdown. */
-const COLLAPSED_HEIGHT = 152;
+const COLLAPSED_HEIGHT = 164;
 const INITIAL_CARD_HEIGHT = 336;
 /** The rest of the window stays free for the map and the tab bar. */
 const MAX_RESTING_WINDOW_FRACTION = 0.64;

@@ -6,14 +6,12 @@ import {
   formatPlatform,
   formatSpokenDelay,
   Icon,
-  InlineText,
   LiveTime,
   PlatformLabel,
   Row,
   SPACING,
   Text,
   Touchable,
-  TYPOGRAPHY,
   useIsLargeText,
 } from '../../../ui';
 import { formatMapLabel } from '../../map';
@@ -32,18 +30,23 @@ function LargeCountdown({
   isEstimate: boolean;
 }): ReactElement {
   const { value, unit } = formatCountdown(countdown, useTranslator().t);
+  const textProps = {
+    color: isEstimate ? 'secondary' : 'text',
+    maxFontSizeMultiplier: MAX_LARGE_TEXT_SCALE,
+  } as const;
   return (
-    <Text
-      variant={'remainingMin' in countdown ? 'countdown' : 'screenTitle'}
-      isTabular={false}
-      color={isEstimate ? 'secondary' : 'text'}
-      maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
-    >
-      {value}
-      <InlineText weight="medium" style={styles.unit}>
+    <Row gap={0} style={styles.countdown}>
+      <Text
+        variant={'remainingMin' in countdown ? 'countdown' : 'screenTitle'}
+        isTabular={false}
+        {...textProps}
+      >
+        {value}
+      </Text>
+      <Text variant="destination" weight="medium" {...textProps}>
         {unit}
-      </InlineText>
-    </Text>
+      </Text>
+    </Row>
   );
 }
 
@@ -110,5 +113,6 @@ const styles = StyleSheet.create({
   stop: { flex: 1 },
   name: { flexShrink: 1 },
   details: { marginTop: SPACING.xs },
-  unit: { fontSize: TYPOGRAPHY.destination.fontSize, letterSpacing: 0 },
+  // Digits have no descenders, so the space for those can overlap the row below.
+  countdown: { alignItems: 'baseline', marginBottom: -SPACING.xs },
 });
