@@ -30,7 +30,7 @@ test('a rider zooms from Belgium to a Brussels stop, opens a delayed vehicle and
 
   await test.step('the country shows stations and trains', async () => {
     await expect.poll(() => map.getDrawnIds('station-discs')).not.toEqual([]);
-    await expect.poll(() => map.getDrawnIds('vehicle-dots')).not.toEqual([]);
+    await expect.poll(() => map.getDrawnIds('vehicle-circles')).not.toEqual([]);
     await saveScreenshot('1-country');
   });
 

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { expect, type FrameLocator } from '@playwright/test';
+import { getAccessibilityViolations } from './support/accessibility';
 import { chooseSearchResult, test } from './support/previewTest';
 
 function getResultCards(phone: FrameLocator) {
@@ -12,14 +12,6 @@ async function planTo(phone: FrameLocator, destination: string): Promise<void> {
   await phone.getByRole('button', { name: 'Where to?' }).click();
   await chooseSearchResult(phone, destination);
   await expect(getResultCards(phone).first()).toBeVisible();
-}
-
-async function getAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .include(['iframe', '.app'])
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 test('search finds a station by its misspelled French name', async ({ phone }) => {

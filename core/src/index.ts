@@ -2,6 +2,7 @@ export * from './belgianTime';
 export * from './clock';
 export * from './colorContrast';
 export * from './delay';
+export * from './departureWindow';
 export * from './geography';
 export * from './localization';
 export * from './locationPrivacy';

@@ -70,7 +70,16 @@ export const scenarios: Scenario[] = [
   {
     name: 'later-departures',
     route,
-    data: { alerts: [], departures: [buildTrain('Oostende', '19:40'), buildTrain('Namur', '19:52')] },
+    startTime: getFixtureTime('23:36'),
+    data: {
+      alerts: [],
+      vehicles: [],
+      departures: [
+        buildTrain('Leuven', '23:52'),
+        buildTrain('Oostende', '29:12'),
+        buildTrain('Namur', '29:31'),
+      ],
+    },
     play: ({ user, t }) => user.press(t('departures.later.open')),
   },
   {

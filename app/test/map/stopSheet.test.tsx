@@ -133,16 +133,39 @@ it('gives the next departure when nothing leaves for 90 minutes', async () => {
   expect(screen.getByText('Next departure: tomorrow 05:12, Train IC to Oostende.')).toBeOnTheScreen();
 });
 
-it('loads the next 90 minutes on request', async () => {
-  const departures = [
-    buildDeparture(),
-    buildDeparture({ headsign: 'Namur', scheduledTime: getFixtureTime('19:30') }),
-  ];
-  const app = await renderStopSheet({ data: { departures } });
+describe('later departures', () => {
+  async function loadLaterTrain(clockTime: string) {
+    const laterTrain = buildDeparture({
+      tripId: 'later',
+      headsign: 'Namur',
+      scheduledTime: getFixtureTime(clockTime),
+    });
+    const app = await renderStopSheet({
+      data: { departures: [buildDeparture({ headsign: 'Oostende' }), laterTrain] },
+    });
+    await pressByLabel(app, 'Later departures');
+    return app;
+  }
 
-  await pressByLabel(app, 'Later departures');
+  it('extend the list', async () => {
+    await loadLaterTrain('19:30');
 
-  expect(screen.getByText('Namur')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^(Oostende|Namur)$/)).toHaveLength(2);
+  });
+
+  it('continue after a night without service, under the name of the day', async () => {
+    await loadLaterTrain('29:12');
+
+    expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+  });
+
+  it('list a departure once when it enters the first 90 minutes', async () => {
+    const app = await loadLaterTrain('19:06:10');
+
+    await app.advanceTime(20_000);
+
+    expect(screen.getAllByText('Namur')).toHaveLength(1);
+  });
 });
 
 it('keeps the departures under "Live data unavailable" after the retries', async () => {
@@ -167,7 +190,7 @@ it.each([
 ])('fills the planner with "$action"', async ({ action, expectedField }) => {
   const app = await renderStopSheet();
 
-  await pressByLabel(app, 'Directions');
+  await pressByLabel(app, 'Plan trip');
   await pressByLabel(app, action);
 
   expect(screen.getByLabelText(expectedField)).toBeOnTheScreen();

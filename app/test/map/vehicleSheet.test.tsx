@@ -8,13 +8,20 @@ import { THEMES } from '../../src/ui';
 import * as timeDisplay from '../../src/ui/transit/timeDisplay';
 import { getFeatureProperties, pressByLabel, renderStopSheet, renderVehicleSheet } from './renderMap';
 
-it('opens from a departure, and Back returns to its stop', async () => {
+it('opens from a departure', async () => {
   const app = await renderStopSheet();
 
   await pressByLabel(app, /^Train IC to Oostende/);
+
   expect(screen.getByText('Train 539 · NMBS/SNCB')).toBeOnTheScreen();
+});
+
+it('returns to its stop with Back', async () => {
+  const app = await renderStopSheet();
+  await pressByLabel(app, /^Train IC to Oostende/);
 
   await pressByLabel(app, 'Back');
+
   expect(screen.getByRole('heading', { name: STOPS.central.localName })).toBeOnTheScreen();
 });
 

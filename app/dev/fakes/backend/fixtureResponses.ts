@@ -1,12 +1,12 @@
 import {
   addDays,
+  DEPARTURE_WINDOW_SEC,
   findTranslation,
   formatIsoTime,
   formatOperatorAttribution,
+  getExpectedDepartureSec,
   isInBounds,
-  MINUTE_SEC,
   OPERATOR_CREDITS,
-  parseIsoTime,
   SOURCE_ATTRIBUTIONS,
 } from '@transit/core';
 import type * as Api from '@transit/core';
@@ -14,12 +14,7 @@ import { mergeById } from '../../../src/api/hooks/mergeById';
 import type { BackendData } from '../../fixtures/backendData';
 import { FIXTURE_DATE, getFixtureTime } from '../../fixtures/fixtureTime';
 
-const DEPARTURE_WINDOW_SEC = 90 * MINUTE_SEC;
 const TIMETABLE_DAY_COUNT = 19;
-
-function getLiveTimeSec({ scheduledTime, delaySec }: Api.Departure): number {
-  return parseIsoTime(scheduledTime) + (delaySec ?? 0);
-}
 
 function keepBestLanguage(text: Api.TranslatedText, lang: Api.Language | undefined): Api.TranslatedText {
   const translation = lang && findTranslation(text, lang);
@@ -63,10 +58,10 @@ export class FixtureResponses {
   ): Api.DeparturesResponse | undefined {
     if (!this.getStop(stopId)) return undefined;
     const upcoming = this.findDepartures(stopId)
-      .filter((departure) => getLiveTimeSec(departure) >= time)
-      .sort((first, second) => getLiveTimeSec(first) - getLiveTimeSec(second));
+      .filter((departure) => getExpectedDepartureSec(departure) >= time)
+      .sort((first, second) => getExpectedDepartureSec(first) - getExpectedDepartureSec(second));
     const departures = upcoming.filter(
-      (departure) => getLiveTimeSec(departure) <= time + DEPARTURE_WINDOW_SEC,
+      (departure) => getExpectedDepartureSec(departure) <= time + DEPARTURE_WINDOW_SEC,
     );
     const nextDeparture = departures.length === 0 ? (upcoming[0] ?? null) : null;
     const { alerts } = this.getAlerts({ stopIds: [stopId], lang });

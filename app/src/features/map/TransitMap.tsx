@@ -67,7 +67,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
   useEffect(() => reportViewport(), [camera, frame.bottomInset]);
 
   function handlePress(press: MapPress): void {
-    const target = findPressedTarget(press);
+    const target = findPressedTarget(press, camera.zoom);
     if (target?.type === 'cluster') {
       stopFollowingFocus();
       moveTo({ center: press.coordinate, zoom: camera.zoom + CLUSTER_ZOOM_STEP });

@@ -1,6 +1,7 @@
+export { getStopFocus } from './camera/focus';
 export { useSheetLayout, type SheetLayout } from './camera/useSheetLayout';
 export type { MapFocus, MapViewport } from './camera/viewport';
-export { getStopFocus, isOverview } from './camera/zoomLevels';
+export { isOverview } from './camera/zoomLevels';
 export { LiveMap, type MapOverlays } from './LiveMap';
 export { ApproximateLocationBanner } from './location/ApproximateLocationBanner';
 export { OverviewSheet } from './location/OverviewSheet';

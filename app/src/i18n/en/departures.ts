@@ -14,9 +14,9 @@ export const departures = {
     removed: 'Removed from favourites',
     limitReached: 'You can keep {{limit}} favourites. Delete one first.',
   },
-  plan: { open: 'Directions', from: 'Plan from here', to: 'Plan to here' },
+  plan: { open: 'Plan trip', from: 'Plan from here', to: 'Plan to here' },
   wheelchair: { yes: 'Wheelchair accessible', no: 'No wheelchair access' },
-  later: { open: 'Later departures', from: 'From {{time}}', backToNow: 'Back to now' },
+  later: { open: 'Later departures', until: 'Shown until {{time}}' },
   allCancelled: { message: 'All these departures are cancelled', action: 'Other ways' },
   none: {
     title: 'Nothing for 90 minutes',

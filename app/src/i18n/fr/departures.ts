@@ -19,7 +19,7 @@ export const departures: Messages['departures'] = {
   },
   plan: { open: 'Trajet', from: 'Partir d’ici', to: 'S’y rendre' },
   wheelchair: { yes: 'Accessible en chaise roulante', no: 'Pas d’accès PMR' },
-  later: { open: 'Départs suivants', from: 'Dès {{time}}', backToNow: 'Maintenant' },
+  later: { open: 'Départs suivants', until: 'Affichés jusqu’à {{time}}' },
   allCancelled: { message: 'Tous ces départs sont supprimés', action: 'Alternatives' },
   none: {
     title: 'Aucun départ d’ici 90\u00A0minutes',

@@ -19,7 +19,7 @@ export const departures: Messages['departures'] = {
   },
   plan: { open: 'Route', from: 'Plan vanaf hier', to: 'Plan naar hier' },
   wheelchair: { yes: 'Toegankelijk met een rolstoel', no: 'Niet rolstoeltoegankelijk' },
-  later: { open: 'Latere vertrektijden', from: 'Vanaf {{time}}', backToNow: 'Terug naar nu' },
+  later: { open: 'Latere vertrektijden', until: 'Getoond tot {{time}}' },
   allCancelled: { message: 'Al deze ritten zijn afgeschaft', action: 'Alternatief' },
   none: {
     title: 'Geen vertrek binnen 90 minuten',

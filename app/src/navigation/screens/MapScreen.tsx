@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { LiveMap, useRiderFocus, useSheetLayout, type MapTarget, type MapViewport } from '../../features/map';
 import type { TabParamList } from '../routes/paramLists';
 import { useAppNavigation } from '../routes/useAppNavigation';
+import { getMapContent } from './map/mapContent';
 import { RestingSheet } from './map/RestingSheet';
 import { SelectionSheet } from './map/SelectionSheet';
 import { useSelectionActions } from './map/useSelectionActions';
-import { getMapContent, useSelectionData } from './map/useSelectionData';
+import { useSelectionData } from './map/useSelectionData';
 
 export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>): ReactElement {
   const selection = route.params?.selection;

@@ -1,4 +1,4 @@
-import { getOperatorName, getStopName, type DeparturesResponse, type Stop } from '@transit/core';
+import { getHeadsign, getOperatorName, getStopName, type DeparturesResponse, type Stop } from '@transit/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -22,11 +22,23 @@ export function FilterChips({ response, filter, onChange }: FilterChipsProps): R
   const options = useMemo(() => listFilterOptions(response), [response]);
   const { modes, lines, memberStops } = options;
   if (!hasFilterChoices(options) && filter === null) return null;
+  const lineNamesByRouteId = new Map(response.routes.map(({ id, shortName }) => [id, shortName]));
 
   function formatMemberStop(stop: Stop): string {
     if (stop.platformCode !== null) return `${t('general.platform.road')} ${stop.platformCode}`;
     const name = findShortNextStopName(stop, language);
     return name === null ? getStopName(stop, language) : t('departures.filters.towards', { name });
+  }
+
+  /** Returns "92 Fort-Jaco · 93 Legrand": riders know where their line goes, seldom its next stop. */
+  function formatDestinations(stop: Stop): string {
+    const destinations = response.departures
+      .filter(({ stopId }) => stopId === stop.id)
+      .map(
+        (departure) =>
+          `${lineNamesByRouteId.get(departure.routeId)}\u00A0${getHeadsign(departure, language)}`,
+      );
+    return [...new Set(destinations)].sort().join(' · ');
   }
 
   const lineChoices = lines.map((route): FilterChoice => ({
@@ -35,10 +47,10 @@ export function FilterChips({ response, filter, onChange }: FilterChipsProps): R
     subtitle: getOperatorName(route.operatorId),
     route,
   }));
-  const memberStopChoices = memberStops.map((memberStop): FilterChoice => ({
-    filter: { type: 'memberStop', stopId: memberStop.stop.id },
-    title: formatMemberStop(memberStop.stop),
-    subtitle: memberStop.lines.map(formatLineName).join(' · '),
+  const memberStopChoices = memberStops.map((stop): FilterChoice => ({
+    filter: { type: 'memberStop', stopId: stop.id },
+    title: formatMemberStop(stop),
+    subtitle: formatDestinations(stop),
   }));
   // The mode chips would push a chosen line or member stop off the screen.
   const hasModeChips = filter === null ? modes.length > 1 : filter.type === 'mode';

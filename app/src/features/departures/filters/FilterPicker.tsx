@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { DepartureFilter } from '../../../storage/records';
 import { Chip, Icon, LineBadgeColumn, ModalSheet, Row, SPACING, Text, Touchable } from '../../../ui';
 
+const MAX_SUBTITLE_LINE_COUNT = 3;
+
 export interface FilterChoice {
   filter: DepartureFilter;
   title: string;
@@ -27,7 +29,7 @@ export function FilterPicker({ label, choices, filter, onChange }: FilterPickerP
   if (choices.length < 2 && filter === null) return null;
   const selectedChoice = choices.find((choice) => isDeepEqual(choice.filter, filter));
 
-  function choose(choice: FilterChoice): void {
+  function selectChoice(choice: FilterChoice): void {
     setIsOpen(false);
     onChange(choice.filter);
   }
@@ -49,7 +51,7 @@ export function FilterPicker({ label, choices, filter, onChange }: FilterPickerP
               feedback="highlight"
               aria-label={`${choice.title}, ${choice.subtitle}`}
               aria-checked={choice === selectedChoice}
-              onPress={() => choose(choice)}
+              onPress={() => selectChoice(choice)}
             >
               <Row gap={SPACING.md} style={styles.row}>
                 {choice.route && <LineBadgeColumn route={choice.route} />}
@@ -57,7 +59,7 @@ export function FilterPicker({ label, choices, filter, onChange }: FilterPickerP
                   <Text variant="destination" weight="medium">
                     {choice.title}
                   </Text>
-                  <Text variant="detail" color="secondary">
+                  <Text variant="detail" color="secondary" numberOfLines={MAX_SUBTITLE_LINE_COUNT}>
                     {choice.subtitle}
                   </Text>
                 </View>

@@ -6,7 +6,7 @@ export interface FilterOptions {
   /** One route per line, by mode and then by number. */
   lines: Route[];
   /** In the order of their first line. Rail platforms are left out, because a train can change its platform. */
-  memberStops: { stop: Stop; lines: Route[] }[];
+  memberStops: Stop[];
 }
 
 function listLines({ departures, routes }: Pick<DeparturesResponse, 'departures' | 'routes'>): Route[] {
@@ -31,7 +31,8 @@ export function listFilterOptions({
     lines,
     memberStops: memberStops
       .filter((memberStop) => memberStop.lines.some(({ mode }) => mode !== 'rail'))
-      .sort((first, second) => getLineIndex(first.lines[0]) - getLineIndex(second.lines[0])),
+      .sort((first, second) => getLineIndex(first.lines[0]) - getLineIndex(second.lines[0]))
+      .map(({ stop }) => stop),
   };
 }
 

@@ -87,7 +87,7 @@ export function NearbySheet({
             key={stop.id}
             stop={stop}
             walkSec={estimateWalkSec(stop)}
-            isVisible={(index + 1) * MIN_NEARBY_STOP_HEIGHT < height}
+            isVisible={height > initialHeight || (index + 1) * MIN_NEARBY_STOP_HEIGHT < height}
             {...handlers}
           />
         ))}

@@ -1,4 +1,4 @@
-import { parseIsoTime, type Departure } from '@transit/core';
+import { getExpectedDepartureSec, type Departure } from '@transit/core';
 import { findCountdownMin, getTimeDisplay, type TimeDisplay } from '../../../ui';
 
 export type DepartureDisplay =
@@ -15,7 +15,7 @@ export function getDepartureDisplay(
   isOutdated: boolean,
 ): DepartureDisplay {
   const { scheduledTime, delaySec, assumedDelaySec, status } = departure;
-  if (parseIsoTime(scheduledTime) + (delaySec ?? assumedDelaySec ?? 0) < nowSec) return { state: 'departed' };
+  if (getExpectedDepartureSec(departure) < nowSec) return { state: 'departed' };
 
   const time = getTimeDisplay(scheduledTime, delaySec, status);
   if (time.state === 'cancelled') return { state: 'cancelled', time };

@@ -5,6 +5,7 @@ import {
   type Language,
   type Route,
 } from '@transit/core';
+import { getDepartureKey } from '../../../api/hooks/appendDepartures';
 import type { DepartureFilter } from '../../../storage/records';
 import { getDepartureDisplay, type DepartureDisplay } from './departureDisplay';
 import { findShortNextStopName } from './nextStopName';
@@ -42,6 +43,10 @@ function matchesFilter(departure: Departure, route: Route, filter: DepartureFilt
   }
 }
 
+function getDisplayedSec({ display: { state, time } }: DepartureItem): number {
+  return state === 'outdated' ? time.scheduledSec : time.liveSec;
+}
+
 export function buildDepartureItems(
   { departures, routes, stops }: Pick<DeparturesResponse, 'departures' | 'routes' | 'stops'>,
   { filter, nowSec, isOutdated, language }: DepartureItemOptions,
@@ -49,7 +54,7 @@ export function buildDepartureItems(
   const routesById = new Map(routes.map((route) => [route.id, route]));
   const stopsById = new Map(stops.map((stop) => [stop.id, stop]));
 
-  return departures.flatMap((departure) => {
+  const items = departures.flatMap((departure) => {
     const route = routesById.get(departure.routeId);
     const display = getDepartureDisplay(departure, nowSec, isOutdated);
     if (!route || display.state === 'departed' || !matchesFilter(departure, route, filter)) return [];
@@ -58,7 +63,7 @@ export function buildDepartureItems(
     const stop = stopsById.get(departure.stopId);
     const needsRoadSide = platformCode === null && (route.mode === 'bus' || route.mode === 'tram');
     return {
-      key: `${tripId} ${serviceDate} ${stopSequence}`,
+      key: getDepartureKey(departure),
       tripId,
       serviceDate,
       stopSequence,
@@ -70,4 +75,6 @@ export function buildDepartureItems(
       display,
     };
   });
+  // A delay is displayed in whole minutes, so the server's order by seconds holds only within one minute.
+  return items.sort((first, second) => getDisplayedSec(first) - getDisplayedSec(second));
 }

@@ -3,7 +3,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueryState } from '../../../api/queryState';
+import type { PagedDepartures } from '../../../api/hooks/usePagedDepartures';
 import { useNowSec } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
@@ -13,16 +13,17 @@ import { DepartureSkeleton } from '../row/DepartureSkeleton';
 const SKELETON_ROW_COUNT = 8;
 
 interface EmptyDeparturesProps {
-  query: QueryState<DeparturesResponse>;
+  query: PagedDepartures;
   isFiltered: boolean;
   onClearFilter: () => void;
-  onShowFrom: (startSec: number) => void;
 }
 
-function NoDepartures({
-  response: { nextDeparture, routes },
-  onShowFrom,
-}: { response: DeparturesResponse } & Pick<EmptyDeparturesProps, 'onShowFrom'>): ReactElement {
+interface NoDeparturesProps {
+  response: DeparturesResponse;
+  onLoadMore: () => void;
+}
+
+function NoDepartures({ response: { nextDeparture, routes }, onLoadMore }: NoDeparturesProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime, formatLineName } = useFormatters();
   const language = useLanguage();
@@ -32,7 +33,6 @@ function NoDepartures({
     return <StateView icon={Moon} title={t('departures.none.title')} message={t('departures.none.noNext')} />;
   }
 
-  const departureSec = parseIsoTime(nextDeparture.scheduledTime);
   return (
     <StateView
       icon={Moon}
@@ -40,22 +40,17 @@ function NoDepartures({
       message={t('departures.none.next', {
         line: formatLineName(route),
         headsign: getHeadsign(nextDeparture, language),
-        time: formatDayAndTime(departureSec, nowSec),
+        time: formatDayAndTime(parseIsoTime(nextDeparture.scheduledTime), nowSec),
       })}
-      action={{ label: t('departures.later.open'), onPress: () => onShowFrom(departureSec) }}
+      action={{ label: t('departures.later.open'), onPress: onLoadMore }}
     />
   );
 }
 
 /** Says why the list has no rows. */
-export function EmptyDepartures({
-  query,
-  isFiltered,
-  onClearFilter,
-  onShowFrom,
-}: EmptyDeparturesProps): ReactElement {
+export function EmptyDepartures({ query, isFiltered, onClearFilter }: EmptyDeparturesProps): ReactElement {
   const { t } = useTranslation();
-  const { data, status, refresh } = query;
+  const { data, status, refresh, isLoadingMore, loadMore } = query;
   if (status === 'offline' || status === 'unavailable') {
     return (
       <ConnectionStateView
@@ -65,8 +60,9 @@ export function EmptyDepartures({
       />
     );
   }
-  if (data?.departures.length === 0) return <NoDepartures response={data} onShowFrom={onShowFrom} />;
-  if (data && isFiltered) {
+  if (data?.departures.length === 0 && !isLoadingMore)
+    return <NoDepartures response={data} onLoadMore={loadMore} />;
+  if (data?.departures.length && isFiltered) {
     return (
       <StateView
         icon={Funnel}

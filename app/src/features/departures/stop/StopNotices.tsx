@@ -1,34 +1,21 @@
 import type { DeparturesResponse } from '@transit/core';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { QueryState } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { Banner, BelgianTimeNote, LiveDataBanner, SPACING } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
 import type { DepartureItems } from '../row/useDepartureItems';
 
 interface StopNoticesProps extends DepartureItems {
   query: QueryState<DeparturesResponse>;
-  /** Null while the list starts now. */
-  startSec: number | null;
-  onShowNow: () => void;
   onPlanFromStop: () => void;
 }
 
-export function StopNotices({
-  query,
-  items,
-  asOf,
-  startSec,
-  onShowNow,
-  onPlanFromStop,
-}: StopNoticesProps): ReactElement {
+export function StopNotices({ query, items, asOf, onPlanFromStop }: StopNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
   const nowSec = useNowSec();
   const { data, status, refresh } = query;
   const areAllCancelled = items.length > 0 && items.every(({ display }) => display.state === 'cancelled');
@@ -54,14 +41,6 @@ export function StopNotices({
           icon={CircleX}
           message={t('departures.allCancelled.message')}
           action={{ label: t('departures.allCancelled.action'), onPress: onPlanFromStop }}
-          style={styles.notice}
-        />
-      )}
-      {startSec !== null && (
-        <Banner
-          icon={Clock}
-          message={t('departures.later.from', { time: formatDayAndTime(startSec, nowSec) })}
-          action={{ label: t('departures.later.backToNow'), onPress: onShowNow }}
           style={styles.notice}
         />
       )}

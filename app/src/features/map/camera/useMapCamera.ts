@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { CameraTransition, MapCamera } from '../../../services/map';
+import { COUNTRY_FOCUS } from './focus';
 import { getFocusCamera, type MapFocus, type MapFrame } from './viewport';
-import { COUNTRY_FOCUS } from './zoomLevels';
 
 const TRANSITION_DURATION_MS = 600;
 

@@ -1,6 +1,7 @@
 import { BELGIUM_BOUNDS } from '@transit/core';
+import { COUNTRY_FOCUS, getStopFocus } from './focus';
 import { getFocusCamera, getViewport } from './viewport';
-import { COUNTRY_FOCUS, findLoadingBounds, getStopFocus } from './zoomLevels';
+import { findLoadingBounds } from './zoomLevels';
 
 const FRAME = { width: 390, height: 760, topInset: 100, bottomInset: 100 };
 const LOUISE = { lat: 50.83555, lon: 4.35555 };
@@ -17,10 +18,10 @@ it('shows a single coordinate at the maximum zoom', () => {
   expect(getFocusCamera({ key: 'stop', coordinates: [LOUISE], maxZoom: 15 }, FRAME).zoom).toBe(15);
 });
 
-it('keeps a stop centred at the zoom of its poles when one of them is far away', () => {
-  const farPole = { lat: LOUISE.lat + 0.01, lon: LOUISE.lon };
+it('keeps a stop centred at the zoom of its member stops when one of them is far away', () => {
+  const distantMemberStop = { lat: LOUISE.lat + 0.01, lon: LOUISE.lon };
 
-  const camera = getFocusCamera(getStopFocus({ id: 'stop', ...LOUISE }, [farPole]), FRAME);
+  const camera = getFocusCamera(getStopFocus({ id: 'stop', ...LOUISE }, [distantMemberStop]), FRAME);
 
   expect(camera).toMatchObject({ center: { lat: expect.closeTo(LOUISE.lat, 5) }, zoom: 15 });
 });

@@ -2,6 +2,8 @@ import type { BoundingBox, Coordinate } from '@transit/core';
 import type { MapCamera } from '../../../services/map';
 
 const TILE_SIZE_POINTS = 512;
+/** At Belgium's latitude. */
+const METERS_PER_POINT_AT_ZOOM_0 = 49_700;
 const MIN_UNCOVERED_HEIGHT_POINTS = 80;
 const DEFAULT_MAX_ZOOM = 16;
 const DEFAULT_MARGIN_POINTS = 48;
@@ -47,6 +49,10 @@ function getOffsetCoordinate(
   const worldSizePoints = TILE_SIZE_POINTS * 2 ** zoom;
   const { x, y } = project(center);
   return unproject(x + rightPoints / worldSizePoints, y + downPoints / worldSizePoints);
+}
+
+export function getMetersPerPoint(zoom: number): number {
+  return METERS_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
 }
 
 export function getViewport(camera: MapCamera, frame: MapFrame): MapViewport {

@@ -1,5 +1,5 @@
-import { BELGIUM_BOUNDS, widenBoundsToGrid, type BoundingBox, type Coordinate } from '@transit/core';
-import type { MapFocus, MapViewport } from './viewport';
+import { widenBoundsToGrid, type BoundingBox } from '@transit/core';
+import type { MapViewport } from './viewport';
 
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
@@ -10,34 +10,6 @@ const NEARBY_ZOOM = 12.5;
 export const STREET_ZOOM = 13;
 export const STOP_NAME_ZOOM = 14;
 export const MEMBER_STOP_ZOOM = 15;
-const MAX_STOP_FOCUS_ZOOM = 16.5;
-
-export const COUNTRY_FOCUS: MapFocus = {
-  key: 'country',
-  coordinates: [
-    { lat: BELGIUM_BOUNDS.south, lon: BELGIUM_BOUNDS.west },
-    { lat: BELGIUM_BOUNDS.north, lon: BELGIUM_BOUNDS.east },
-  ],
-  marginPoints: 8,
-};
-
-/** Centres on `stop`, as close as its `memberStops` allow. */
-export function getStopFocus(
-  stop: Coordinate & { id: string },
-  memberStops: readonly Coordinate[],
-): MapFocus {
-  const mirroredStops = memberStops.map(({ lat, lon }) => ({
-    lat: 2 * stop.lat - lat,
-    lon: 2 * stop.lon - lon,
-  }));
-  return {
-    key: stop.id,
-    coordinates: [stop, ...memberStops, ...mirroredStops],
-    minZoom: MEMBER_STOP_ZOOM,
-    maxZoom: MAX_STOP_FOCUS_ZOOM,
-    marginPoints: 28,
-  };
-}
 
 /**
  * Returns the area whose stops and vehicles to load, or null at country zoom.

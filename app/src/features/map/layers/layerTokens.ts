@@ -3,6 +3,7 @@ import type { MapLayer } from '../../../services/map';
 import type { Theme, ThemeName } from '../../../ui';
 
 type SymbolLayerStyle = Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'>;
+type TextAnchors = NonNullable<SymbolLayerSpecification['layout']>['text-variable-anchor'];
 
 const IMAGE_DISC_DIAMETER_PIXELS = 48;
 
@@ -25,11 +26,12 @@ export function setVisibility<Layer extends MapLayer>(layer: Layer, isVisible: b
   return { ...layer, layout: { ...layer.layout, visibility: isVisible ? 'visible' : 'none' } };
 }
 
-/** Writes a point's `name` property on whichever side of it has room. */
+/** Writes a point's `name` property at the first of `anchors` that has room. */
 export function buildNameLabel(
   { name, colors }: Theme,
   font: string[],
   offsetEms: number = 0.9,
+  anchors: TextAnchors = ['left', 'right'],
 ): SymbolLayerStyle {
   return {
     type: 'symbol',
@@ -39,7 +41,7 @@ export function buildNameLabel(
       'text-size': 12,
       'text-line-height': 1.15,
       'text-max-width': 11,
-      'text-variable-anchor': ['left', 'right'],
+      'text-variable-anchor': anchors,
       'text-radial-offset': offsetEms,
       'text-justify': 'auto',
     },

@@ -46,10 +46,16 @@ export function buildPathLayers(theme: Theme, idPrefix: string): MapLayer[] {
         'circle-stroke-color': ['get', 'color'],
       },
     },
+    // A name extends towards the centre of the view, so that the edge of the screen does not clip it.
     {
-      id: `${idPrefix}-stop-names`,
-      filter: ['has', 'name'],
-      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1),
+      id: `${idPrefix}-western-stop-names`,
+      filter: ['==', ['get', 'isEastOfCenter'], false],
+      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, ['left', 'bottom-left', 'top-left']),
+    },
+    {
+      id: `${idPrefix}-eastern-stop-names`,
+      filter: ['==', ['get', 'isEastOfCenter'], true],
+      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, ['right', 'bottom-right', 'top-right']),
     },
   ];
 }

@@ -1,19 +1,17 @@
 import type { MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
+import { getMetersPerPoint } from '../camera/viewport';
 import { MAX_ZOOM } from '../camera/zoomLevels';
 import { setVisibility } from './layerTokens';
 
-/** The ground distance of one point at zoom 0, at Belgium's latitude. Each zoom level halves it. */
-const METERS_PER_POINT = 49_700;
 const EXACT_HALO_RADIUS_POINTS = 20;
 
-/** An approximate position is an area of `accuracyMeters` and has no dot, which would claim precision. */
+/** An approximate position is an area of `accuracyMeters` and has no marker, which would claim precision. */
 export function buildPositionLayers(
   { colors }: Theme,
   isApproximate: boolean,
   accuracyMeters: number,
 ): MapLayer[] {
-  const radiusPoints = accuracyMeters / METERS_PER_POINT;
   const halo: MapLayer = {
     id: 'position-halo',
     type: 'circle',
@@ -24,17 +22,17 @@ export function buildPositionLayers(
             ['exponential', 2],
             ['zoom'],
             0,
-            radiusPoints,
+            accuracyMeters / getMetersPerPoint(0),
             MAX_ZOOM,
-            radiusPoints * 2 ** MAX_ZOOM,
+            accuracyMeters / getMetersPerPoint(MAX_ZOOM),
           ]
         : EXACT_HALO_RADIUS_POINTS,
       'circle-color': colors.action,
       'circle-opacity': 0.15,
     },
   };
-  const dot: MapLayer = {
-    id: 'position-dot',
+  const marker: MapLayer = {
+    id: 'position-marker',
     type: 'circle',
     paint: {
       'circle-radius': 7,
@@ -43,5 +41,5 @@ export function buildPositionLayers(
       'circle-stroke-color': '#FFFFFF',
     },
   };
-  return [halo, setVisibility(dot, !isApproximate)];
+  return [halo, setVisibility(marker, !isApproximate)];
 }

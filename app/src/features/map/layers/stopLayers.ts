@@ -4,7 +4,14 @@ import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '.
 import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
 
 export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
-export const PRESSABLE_STOP_LAYER_IDS = ['station-discs', 'stop-clusters', 'stop-discs', 'member-stop-discs'];
+export const PRESSABLE_STOP_LAYER_IDS = [
+  'station-discs',
+  'station-names',
+  'stop-clusters',
+  'stop-discs',
+  'stop-names',
+  'member-stop-discs',
+];
 
 export function buildStationLayers(theme: Theme, isFaded: boolean): MapLayer[] {
   const opacity = isFaded ? FADED_OPACITY : 1;
@@ -64,7 +71,7 @@ export function buildStopLayers(theme: Theme, isFaded: boolean): MapLayer[] {
   ];
 }
 
-/** The poles and platforms of the selected stop. */
+/** The member stops of the selected stop group. */
 export function buildMemberStopLayers({ colors }: Theme): MapLayer[] {
   return [
     {
@@ -83,7 +90,7 @@ export function buildMemberStopLayers({ colors }: Theme): MapLayer[] {
       type: 'symbol',
       minzoom: MEMBER_STOP_ZOOM,
       filter: ['!=', ['get', 'platformCode'], ''],
-      // Disc and code are one symbol, so a platform that has no room stays a dot.
+      // Disc and code are one symbol, so a platform that has no room keeps only its circle.
       layout: {
         'icon-image': 'roundMarker' satisfies MapImageName,
         'icon-size': getIconSize(18),

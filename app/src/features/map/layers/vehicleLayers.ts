@@ -5,12 +5,12 @@ import { FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTok
 
 type Size = DataDrivenPropertyValueSpecification<number>;
 
-const MARKER_DIAMETER_POINTS = 24;
+export const MARKER_DIAMETER_POINTS = 24;
 const SELECTED_MARKER_DIAMETER_POINTS = 30;
 
 // Buses, trams and metros start much smaller than trains, because a city has a thousand of them.
 // prettier-ignore
-const DOT_RADIUS: Size = [
+const CIRCLE_RADIUS: Size = [
   'interpolate', ['linear'], ['zoom'],
   6, 2.3,
   ALL_STOPS_ZOOM, ['match', ['get', 'mode'], 'rail', 3.6, 1.2],
@@ -18,22 +18,22 @@ const DOT_RADIUS: Size = [
   16, 6,
 ];
 // prettier-ignore
-const DOT_OUTLINE_WIDTH: Size = [
+const CIRCLE_OUTLINE_WIDTH: Size = [
   'interpolate', ['linear'], ['zoom'],
   ALL_STOPS_ZOOM, ['match', ['get', 'mode'], 'rail', 1, 0.5],
   STREET_ZOOM, 1,
 ];
 
-export const PRESSABLE_VEHICLE_LAYER_IDS = ['vehicle-dots', 'vehicle-markers'];
+export const PRESSABLE_VEHICLE_LAYER_IDS = ['vehicle-circles', 'vehicle-markers'];
 
-function buildDotLayer(id: string, radius: Size, opacity: number): MapLayer {
+function buildCircleLayer(id: string, radius: Size, opacity: number): MapLayer {
   return {
     id,
     type: 'circle',
     paint: {
       'circle-radius': radius,
-      'circle-color': ['get', 'dotColor'],
-      'circle-stroke-width': DOT_OUTLINE_WIDTH,
+      'circle-color': ['get', 'circleColor'],
+      'circle-stroke-width': CIRCLE_OUTLINE_WIDTH,
       'circle-stroke-color': ['get', 'outlineColor'],
       'circle-opacity': opacity,
       'circle-stroke-opacity': opacity,
@@ -41,7 +41,7 @@ function buildDotLayer(id: string, radius: Size, opacity: number): MapLayer {
   };
 }
 
-/** A marker covers its dot. Where its line number has no room, or without glyphs, only the dot shows. */
+/** A marker covers its circle. Where its line number has no room, or without glyphs, only the circle shows. */
 function buildMarkerLayer(id: string, diameterPoints: number): MapLayer {
   return {
     id,
@@ -68,7 +68,7 @@ function buildMarkerLayer(id: string, diameterPoints: number): MapLayer {
 
 export function buildVehicleLayers(isFaded: boolean): MapLayer[] {
   return [
-    buildDotLayer('vehicle-dots', DOT_RADIUS, isFaded ? FADED_OPACITY : 1),
+    buildCircleLayer('vehicle-circles', CIRCLE_RADIUS, isFaded ? FADED_OPACITY : 1),
     setVisibility(
       { ...buildMarkerLayer('vehicle-markers', MARKER_DIAMETER_POINTS), minzoom: STREET_ZOOM },
       !isFaded,
@@ -82,6 +82,6 @@ export const SELECTED_VEHICLE_LAYERS: MapLayer[] = [
     type: 'circle',
     paint: { 'circle-radius': 28, 'circle-color': ['get', 'lineColor'], 'circle-opacity': 0.2 },
   },
-  buildDotLayer('selected-vehicle-dot', 9, 1),
+  buildCircleLayer('selected-vehicle-circle', 9, 1),
   buildMarkerLayer('selected-vehicle-marker', SELECTED_MARKER_DIAMETER_POINTS),
 ];

@@ -5,8 +5,9 @@ import type { Position } from '../../../services/location';
 import { useServices } from '../../../services/servicesContext';
 import { useLocation } from '../../../services/useLocation';
 import { useShowToast } from '../../../ui';
+import { COUNTRY_FOCUS } from '../camera/focus';
 import type { MapFocus } from '../camera/viewport';
-import { COUNTRY_FOCUS, STREET_ZOOM } from '../camera/zoomLevels';
+import { STREET_ZOOM } from '../camera/zoomLevels';
 
 const EXACT_POSITION_ZOOM = 15;
 

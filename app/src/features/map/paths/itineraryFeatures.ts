@@ -9,6 +9,7 @@ import {
 } from '@transit/core';
 import type { Feature } from 'geojson';
 import type { Theme } from '../../../ui';
+import { getCenterLon } from '../camera/focus';
 import type { MapFocus } from '../camera/viewport';
 import { formatMapLabel } from '../overlays/features';
 import { buildPathStopFeature, buildTransitLineFeatures, buildWalkLineFeatures } from './pathFeatures';
@@ -28,11 +29,17 @@ export function buildItineraryFeatures(
 ): Feature[] {
   // The two member stops of a transfer usually share a name, which is written once.
   const writtenNames = new Set<string>();
+  const centerLon = getCenterLon(getItineraryFocus(itinerary));
 
   function buildEndFeature(coordinate: Coordinate, stopId: string | null, color: string): Feature {
     const stop = stops.find(({ id }) => id === stopId);
     const name = stop ? formatMapLabel(stop, language) : '';
-    const style = { color, isEmphasized: true, name: writtenNames.has(name) ? '' : name };
+    const style = {
+      color,
+      isEmphasized: true,
+      name: writtenNames.has(name) ? '' : name,
+      isEastOfCenter: coordinate.lon > centerLon,
+    };
     writtenNames.add(name);
     return buildPathStopFeature(coordinate, style, theme);
   }

@@ -7,8 +7,10 @@ import { buildPointFeature } from '../overlays/features';
 
 interface PathStopStyle {
   color: string;
-  name?: string;
+  /** Empty for no label. */
+  name: string;
   isEmphasized: boolean;
+  isEastOfCenter: boolean;
 }
 
 /** Returns no feature for fewer than two positions, which GeoJSON does not allow. */

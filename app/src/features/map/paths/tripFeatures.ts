@@ -1,6 +1,7 @@
 import { decodePolyline, type Coordinate, type Language, type Stop, type TripResponse } from '@transit/core';
 import type { Feature } from 'geojson';
 import type { Theme } from '../../../ui';
+import { getCenterLon } from '../camera/focus';
 import type { MapFocus } from '../camera/viewport';
 import { formatMapLabel } from '../overlays/features';
 import { buildPathStopFeature, buildTransitLineFeatures } from './pathFeatures';
@@ -36,13 +37,15 @@ export function buildTripFeatures(
   if (vehicle) passedCoordinates.push(vehicle);
   const { behind, ahead } = splitShape(decodePolyline(shape ?? ''), passedCoordinates);
 
+  const centerLon = getCenterLon(getTripFocus(response, riderStopSequence));
   const stopFeatures = stops.map((stop) => {
-    const style = stop.isDeparted ? { color: muted } : { color, name: formatMapLabel(stop, language) };
-    return buildPathStopFeature(
-      stop,
-      { ...style, isEmphasized: stop.stopSequence === riderStopSequence },
-      theme,
-    );
+    const style = {
+      color: stop.isDeparted ? muted : color,
+      name: stop.isDeparted ? '' : formatMapLabel(stop, language),
+      isEmphasized: stop.stopSequence === riderStopSequence,
+      isEastOfCenter: stop.lon > centerLon,
+    };
+    return buildPathStopFeature(stop, style, theme);
   });
   return [
     ...buildTransitLineFeatures(behind, muted, theme),

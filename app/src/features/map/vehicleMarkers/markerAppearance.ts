@@ -8,8 +8,8 @@ export type MarkerAppearance = 'bright' | 'dimmed' | 'outlined' | 'greyed';
 export interface MarkerColors {
   lineColor: string;
   fillColor: string;
-  /** The fill at low zoom, where a marker is a small dot and needs a stronger tint. */
-  dotColor: string;
+  /** The fill at low zoom, where a marker is a small circle and needs a stronger tint. */
+  circleColor: string;
   outlineColor: string;
   outlineWidth: number;
   textColor: string;
@@ -53,7 +53,7 @@ export function getMarkerColors(
     return {
       lineColor: visibleColor,
       fillColor: routeColor,
-      dotColor: routeColor,
+      circleColor: routeColor,
       outlineColor: appearance === 'bright' ? rimColor : estimatedOutlineColor,
       outlineWidth: 2,
       textColor: getReadableTextColor(routeColor),
@@ -66,7 +66,7 @@ export function getMarkerColors(
   return {
     lineColor,
     fillColor: mixColors(tintColor, card, 0.22),
-    dotColor: mixColors(tintColor, card, 0.35),
+    circleColor: mixColors(tintColor, card, 0.35),
     outlineColor: lineColor,
     outlineWidth: 1.2,
     textColor: isGreyed ? secondary : mixColors(text, card, 0.85),

@@ -2,7 +2,6 @@ import type { StopResponse, TripResponse } from '@transit/core';
 import { useStop } from '../../../api/hooks/useStop';
 import { useTrip } from '../../../api/hooks/useTrip';
 import type { QueryState } from '../../../api/queryState';
-import { getStopFocus, getTripFocus, type MapFocus, type MapOverlays } from '../../../features/map';
 import { getRideMapContent, useRideSnapshot, type RideMapContent } from '../../../features/ride';
 import type { DepartureFilter } from '../../../storage/records';
 import { useFavourites } from '../../../storage/storageHooks';
@@ -16,13 +15,6 @@ export interface SelectionData {
   ride: RideMapContent | null;
 }
 
-interface MapContent {
-  focus: MapFocus | null;
-  overlays: MapOverlays;
-}
-
-const NO_CONTENT: MapContent = { focus: null, overlays: {} };
-
 export function useSelectionData(selection: MapSelection | undefined): SelectionData {
   const stopSelection = selection?.type === 'stop' ? selection : undefined;
   const stopQuery = useStop(stopSelection?.stopId ?? null);
@@ -31,50 +23,4 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
   const tripQuery = useTrip(selection?.type === 'vehicle' ? selection : null);
   const rideSnapshot = useRideSnapshot();
   return { stopQuery, filter, tripQuery, ride: rideSnapshot && getRideMapContent(rideSnapshot) };
-}
-
-function getStopContent({ stop, members }: StopResponse, filter: DepartureFilter | null): MapContent {
-  const markedStop = members.find(({ id }) => filter?.type === 'memberStop' && id === filter.stopId) ?? stop;
-  return {
-    focus: getStopFocus(markedStop, markedStop === stop ? members : []),
-    overlays: { selectedStopId: stop.id, selectedCoordinate: markedStop, memberStops: members },
-  };
-}
-
-function getTripContent(trip: TripResponse, riderStopSequence: number | undefined): MapContent {
-  return { focus: getTripFocus(trip, riderStopSequence), overlays: { trip, riderStopSequence } };
-}
-
-function getRideContent({ trip, riderStopSequence, arrivalStop }: RideMapContent): MapContent {
-  if (arrivalStop === null) return getTripContent(trip, riderStopSequence);
-  return {
-    focus: { key: arrivalStop.id, coordinates: [arrivalStop] },
-    overlays: { selectedCoordinate: arrivalStop },
-  };
-}
-
-export function getMapContent(
-  selection: MapSelection | undefined,
-  { stopQuery, filter, tripQuery, ride }: SelectionData,
-): MapContent {
-  switch (selection?.type) {
-    case 'stop':
-      return stopQuery.data ? getStopContent(stopQuery.data, filter) : NO_CONTENT;
-    case 'vehicle':
-      return tripQuery.data ? getTripContent(tripQuery.data, selection.riderStopSequence) : NO_CONTENT;
-    case 'ride':
-      return ride ? getRideContent(ride) : NO_CONTENT;
-    case 'place':
-      return {
-        focus: { key: selection.place.name, coordinates: [selection.place] },
-        overlays: { selectedCoordinate: selection.place },
-      };
-    case 'alert':
-      return {
-        focus: { key: selection.alert.id, coordinates: selection.stops },
-        overlays: { highlightedStops: selection.stops },
-      };
-    default:
-      return NO_CONTENT;
-  }
 }
