@@ -23,13 +23,7 @@ const LOCAL_NAMES = new Map([
 
 export function findTowns(bounds: BoundingBox): Town[] {
   return cities
-    .filter(
-      ({
-        loc: {
-          coordinates: [lon, lat],
-        },
-      }) => isInBounds({ lat, lon }, bounds),
-    )
+    .filter(({ loc }) => isInBounds({ lon: loc.coordinates[0], lat: loc.coordinates[1] }, bounds))
     .map(({ name, population, loc, country }): Town => ({
       name: LOCAL_NAMES.get(name) ?? name,
       population,

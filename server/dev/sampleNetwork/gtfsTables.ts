@@ -6,7 +6,7 @@ import { formatGtfsTime } from '../../src/timetable/gtfsTime';
 import type { Row, Tables } from '../csvArchive';
 import { formatGtfsDate, ROUTE_TYPES } from '../gtfsValues';
 import type { SampleRoute, SampleStop } from './sampleNetwork';
-import { getCallOffsets, getStartTimesSec } from './schedule';
+import { getStopTimeOffsets, getStartTimesSec } from './schedule';
 
 /** A route in one direction. */
 interface RouteDirection {
@@ -53,10 +53,10 @@ function createMemberStopRow(
 
 function createTripTables(direction: RouteDirection): Tables {
   const { operatorId, route, routeNumber, directionId } = direction;
-  const stopIds = route.calls.map(({ stop }) => createMemberStopRow(direction, stop).stop_id);
-  const offsets = getCallOffsets(route);
+  const stopIds = route.patternStops.map(({ stop }) => createMemberStopRow(direction, stop).stop_id);
+  const offsets = getStopTimeOffsets(route);
   const shapeId = formatFeedId(operatorId, 'gw', `${routeNumber}${directionId}`);
-  const lastStop = route.calls[route.calls.length - 1].stop;
+  const lastStop = route.patternStops[route.patternStops.length - 1].stop;
   const trips = getStartTimesSec(route, routeNumber).map((startTimeSec, index) => {
     const tripNumber = routeNumber * 500 + index * 2 + directionId;
     return { startTimeSec, tripNumber, tripId: formatFeedId(operatorId, 'gt', tripNumber) };
@@ -72,7 +72,7 @@ function createTripTables(direction: RouteDirection): Tables {
       shape_id: shapeId,
     })),
     'stop_times.txt': trips.flatMap(({ tripId, startTimeSec }) =>
-      route.calls.map(({ isPassingPoint }, index) => ({
+      route.patternStops.map(({ isPassingPoint }, index) => ({
         trip_id: tripId,
         arrival_time: formatGtfsTime(startTimeSec + offsets[index].arrivalOffsetSec),
         departure_time: formatGtfsTime(startTimeSec + offsets[index].departureOffsetSec),
@@ -95,7 +95,7 @@ function createTripTables(direction: RouteDirection): Tables {
 
 function createStopRows(directions: RouteDirection[]): Row[] {
   const rows = directions.flatMap((direction) =>
-    direction.route.calls.flatMap(({ stop }) => [
+    direction.route.patternStops.flatMap(({ stop }) => [
       createMemberStopRow(direction, stop),
       ...(direction.route.mode === 'rail' ? [createStationRow(stop)] : []),
     ]),
@@ -104,7 +104,7 @@ function createStopRows(directions: RouteDirection[]): Row[] {
 }
 
 function createTranslationRows(operatorId: OperatorId, routes: SampleRoute[]): Row[] {
-  const stops = new Set(routes.flatMap(({ calls }) => calls.map(({ stop }) => stop)));
+  const stops = new Set(routes.flatMap(({ patternStops }) => patternStops.map(({ stop }) => stop)));
   return [...stops].flatMap((stop) => {
     const key = { table_name: 'stops', field_name: 'stop_name', field_value: getFeedName(operatorId, stop) };
     return [
@@ -116,7 +116,7 @@ function createTranslationRows(operatorId: OperatorId, routes: SampleRoute[]): R
 
 function reverseRoute(route: SampleRoute): SampleRoute {
   const segments = route.segments.map((segment) => segment.toReversed()).reverse();
-  return { ...route, calls: route.calls.toReversed(), segments };
+  return { ...route, patternStops: route.patternStops.toReversed(), segments };
 }
 
 export function createGtfsTables(
@@ -146,10 +146,10 @@ export function createGtfsTables(
         end_date: formatGtfsDate(period.lastServiceDate),
       },
     ],
-    'routes.txt': routes.map(({ shortName, mode, color, calls }, index) => ({
+    'routes.txt': routes.map(({ shortName, mode, color, patternStops }, index) => ({
       route_id: formatFeedId(operatorId, 'gr', index + 1),
       route_short_name: shortName,
-      route_long_name: [calls[0], calls[calls.length - 1]]
+      route_long_name: [patternStops[0], patternStops[patternStops.length - 1]]
         .map(({ stop }) => getFeedName(operatorId, stop))
         .join(' - '),
       route_type: ROUTE_TYPES[mode],

@@ -17,24 +17,24 @@ export interface SampleStop extends Coordinate {
   nameNl: string;
 }
 
-export interface SampleCall {
+export interface SamplePatternStop {
   stop: SampleStop;
   isPassingPoint: boolean;
 }
 
 export interface SampleRoute extends Omit<SampleLine, 'stops'> {
-  calls: SampleCall[];
-  /** The geometry from each call to the next. */
+  patternStops: SamplePatternStop[];
+  /** The geometry from each stop to the next. */
   segments: LonLat[][];
 }
 
 export type SampleNetwork = Record<OperatorId, SampleRoute[]>;
 
-const CALL_PATTERN = /^\(?(?<names>.+?)\)?( (?<lat>\d+\.\d+) (?<lon>\d+\.\d+))?$/;
+const STOP_TEXT_PATTERN = /^\(?(?<names>.+?)\)?( (?<lat>\d+\.\d+) (?<lon>\d+\.\d+))?$/;
 const FIRST_STOP_CODE = 101;
 
-function parseCall(text: string, stopByName: Map<string, SampleStop>): SampleCall {
-  const { names, lat, lon } = CALL_PATTERN.exec(text)?.groups ?? {};
+function parsePatternStop(text: string, stopByName: Map<string, SampleStop>): SamplePatternStop {
+  const { names, lat, lon } = STOP_TEXT_PATTERN.exec(text)?.groups ?? {};
   const [name, nameNl = name] = names.split('/');
   if (lat) {
     const code = String(FIRST_STOP_CODE + stopByName.size);
@@ -46,10 +46,13 @@ function parseCall(text: string, stopByName: Map<string, SampleStop>): SampleCal
 }
 
 /** Lines that connect the same two stops share one geometry, so that the map shows one street or track. */
-function createSegments(calls: SampleCall[], segmentByStopPair: Map<string, LonLat[]>): LonLat[][] {
-  const positions = calls.map(({ stop }): LonLat => [stop.lon, stop.lat]);
-  return calls.slice(1).map(({ stop: to }, index) => {
-    const from = calls[index].stop;
+function createSegments(
+  patternStops: SamplePatternStop[],
+  segmentByStopPair: Map<string, LonLat[]>,
+): LonLat[][] {
+  const positions = patternStops.map(({ stop }): LonLat => [stop.lon, stop.lat]);
+  return patternStops.slice(1).map(({ stop: to }, index) => {
+    const from = patternStops[index].stop;
     const segment = segmentByStopPair.get(`${from.code}-${to.code}`) ?? createSplineSegment(positions, index);
     segmentByStopPair
       .set(`${from.code}-${to.code}`, segment)
@@ -61,8 +64,8 @@ function createSegments(calls: SampleCall[], segmentByStopPair: Map<string, LonL
 function createRoutes(lines: SampleLine[], stopByName: Map<string, SampleStop> = new Map()): SampleRoute[] {
   const segmentByStopPair = new Map<string, LonLat[]>();
   return lines.map(({ stops, ...line }) => {
-    const calls = stops.split(';').map((text) => parseCall(text.trim(), stopByName));
-    return { ...line, calls, segments: createSegments(calls, segmentByStopPair) };
+    const patternStops = stops.split(';').map((text) => parsePatternStop(text.trim(), stopByName));
+    return { ...line, patternStops, segments: createSegments(patternStops, segmentByStopPair) };
   });
 }
 

@@ -2,7 +2,7 @@ import { HOUR_SEC, MINUTE_SEC, type TransitMode } from '@transit/core';
 import CheapRuler from 'cheap-ruler';
 import type { SampleRoute } from './sampleNetwork';
 
-export interface CallOffsets {
+export interface StopTimeOffsets {
   arrivalOffsetSec: number;
   departureOffsetSec: number;
 }
@@ -13,11 +13,11 @@ const TRAIN_DWELL_SEC = 60;
 
 const ruler = new CheapRuler(50.7, 'meters');
 
-/** Returns the times of each call in seconds after the trip's start, in whole minutes. */
-export function getCallOffsets({ mode, calls, segments }: SampleRoute): CallOffsets[] {
-  const offsets: CallOffsets[] = [{ arrivalOffsetSec: 0, departureOffsetSec: 0 }];
+/** Returns the times of each stop in seconds after the trip's start, in whole minutes. */
+export function getStopTimeOffsets({ mode, patternStops, segments }: SampleRoute): StopTimeOffsets[] {
+  const offsets: StopTimeOffsets[] = [{ arrivalOffsetSec: 0, departureOffsetSec: 0 }];
   segments.forEach((segment, index) => {
-    const isTrainStop = mode === 'rail' && !calls[index + 1].isPassingPoint;
+    const isTrainStop = mode === 'rail' && !patternStops[index + 1].isPassingPoint;
     const runningSec =
       ruler.lineDistance(segment) / SPEED_MPS[mode] + (isTrainStop ? TRAIN_ACCELERATION_SEC : 0);
     const arrivalOffsetSec =

@@ -20,11 +20,11 @@ export function createSplineSegment(positions: LonLat[], index: number): LonLat[
   const endControl = getControlPoint(positions[index + 2] ?? end, end, start);
 
   function interpolateAxis(axis: 0 | 1, fraction: number): number {
-    const rest = 1 - fraction;
+    const complement = 1 - fraction;
     return (
-      rest ** 3 * start[axis] +
-      3 * rest ** 2 * fraction * startControl[axis] +
-      3 * rest * fraction ** 2 * endControl[axis] +
+      complement ** 3 * start[axis] +
+      3 * complement ** 2 * fraction * startControl[axis] +
+      3 * complement * fraction ** 2 * endControl[axis] +
       fraction ** 3 * end[axis]
     );
   }

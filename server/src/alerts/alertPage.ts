@@ -44,7 +44,7 @@ function findPageCandidates(
       listKey: keyOffset + locator.table.sortKeys[locator.alertIndex],
     }));
   });
-  return candidates.sort((a, b) => a.listKey - b.listKey);
+  return candidates.sort((first, second) => first.listKey - second.listKey);
 }
 
 /** A cursor is the list key of the page's first alert, so that a poll between two pages shifts nothing. */

@@ -36,7 +36,9 @@ export function findAlerts(
       ? operatorIds.has(table.operatorIds[alertIndex])
       : hasSelector(table, alertIndex, isInScope),
   )
-    .sort((a, b) => a.table.sortKeys[a.alertIndex] - b.table.sortKeys[b.alertIndex])
+    .sort(
+      (first, second) => first.table.sortKeys[first.alertIndex] - second.table.sortKeys[second.alertIndex],
+    )
     .map((locator) => readAlert(locator, scope.fromSec, lang))
     .filter(({ activeFrom }) => activeFrom === null || activeFrom <= scope.toSec);
 }

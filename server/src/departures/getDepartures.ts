@@ -9,7 +9,7 @@ import {
 import { getAlertReferences } from '../alerts/alertReferences';
 import { findAlerts } from '../alerts/findAlerts';
 import { createLiveResponse } from '../realtime/liveResponse';
-import { describeTrip, getPlatformCodes, isServed } from '../realtime/liveTrips/liveTrip';
+import { describeTrip, getPlatformCodes, isServed, type LiveStopTime } from '../realtime/liveTrips/liveTrip';
 import type { QueryContext } from '../realtime/queryContext';
 import type { StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
@@ -34,13 +34,17 @@ function findNextDeparture(
   return undefined;
 }
 
+function findAssumedDelaySec({ status, departureSec, scheduledDepartureSec }: LiveStopTime): number | null {
+  const isShifted = status === 'scheduled' && departureSec !== scheduledDepartureSec;
+  return isShifted ? departureSec - scheduledDepartureSec : null;
+}
+
 /** The fields that differ from row to row come first, so that the others compress as one run. */
 function formatDeparture(timetable: Timetable, { trip, stopTime }: LiveDeparture): Departure {
   return {
     scheduledTime: formatIsoTime(stopTime.scheduledDepartureSec),
     delaySec: stopTime.departureDelaySec,
-    assumedDelaySec:
-      stopTime.status === 'scheduled' ? stopTime.departureSec - stopTime.scheduledDepartureSec || null : null,
+    assumedDelaySec: findAssumedDelaySec(stopTime),
     status: stopTime.status,
     ...describeTrip(timetable, trip, stopTime),
     stopId: timetable.stops.getId(stopTime.stopIndex),

@@ -10,6 +10,7 @@ const MIN_ATTEMPT_INTERVAL_SEC = 2 * HOUR_SEC;
 
 /** Above this share, an operator's live feed probably refers to a newer timetable than ours. */
 const MAX_UNMATCHED_SHARE = 0.1;
+const PROGRESS_STEP_PERCENT = 25;
 
 /** Operator id → share of its trip updates that name an unknown trip. */
 export type UnmatchedShares = ReadonlyMap<string, number>;
@@ -68,7 +69,9 @@ export class SourceUpdater {
   private createProgressLogger({ fileName }: RemoteSource): DownloadOptions['onProgress'] {
     let loggedPercent = 0;
     return (receivedBytes, totalBytes) => {
-      const percent = totalBytes > 0 ? Math.floor((4 * receivedBytes) / totalBytes) * 25 : 0;
+      if (totalBytes === 0) return;
+      const percent =
+        Math.floor((100 * receivedBytes) / totalBytes / PROGRESS_STEP_PERCENT) * PROGRESS_STEP_PERCENT;
       if (percent > loggedPercent && percent < 100) this.logger.info(`${fileName}: ${percent}%`);
       loggedPercent = percent;
     };

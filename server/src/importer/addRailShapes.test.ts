@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildWayGraph, formatMapPoint } from '../../test/buildWayGraph';
 import { importGtfs } from '../../test/import/importInMemory';
-import { describeTrip } from '../../test/import/inspectTimetable';
+import { inspectTrip } from '../../test/import/inspectTimetable';
 
 /** The trip's two stops are 4 km apart. */
 async function importTrip(routeType: number, track: string) {
@@ -13,7 +13,7 @@ async function importTrip(routeType: number, track: string) {
     'routes.txt': `route_id,route_type\nR1,${routeType}`,
   };
   const timetable = await importGtfs({ nmbs }, { osm: { streets: null, tracks: buildWayGraph(track) } });
-  return describeTrip(timetable, 'nmbs:T1');
+  return inspectTrip(timetable, 'nmbs:T1');
 }
 
 describe('addRailShapes', () => {

@@ -14,10 +14,8 @@ export function addRailShapes(feed: GtfsFeed, router: RailRouter): GtfsFeed {
   function addShape(stops: readonly Coordinate[]): number {
     const railShape = router.findShape(stops);
     if (!railShape) return NO_INDEX;
-    return (
-      shapes.push({ ...createFeedShape(railShape.positions), stopPointIndexes: railShape.stopPointIndexes }) -
-      1
-    );
+    shapes.push({ ...createFeedShape(railShape.positions), stopPointIndexes: railShape.stopPointIndexes });
+    return shapes.length - 1;
   }
 
   const patterns = feed.patterns.map((pattern) => {

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestImporter } from '../../test/import/createTestImporter';
 import { createGtfsFiles, writeTextArchive } from '../../test/import/gtfsFiles';
 
-/** Returns an importer whose current snapshot has the lines `delijn: 'old'` and `tec: 'old'`. */
+/** Returns an importer whose current snapshot has the routes `delijn: 'old'` and `tec: 'old'`. */
 async function createImporterWithSnapshot() {
   const importer = await createTestImporter({ delijn: 'old', tec: 'old' });
   await importer.runImport();
@@ -74,7 +74,7 @@ describe('importSources', () => {
 
     await importer.runImport();
 
-    expect(await importer.loadLineNames()).toEqual({ delijn: 'new', tec: 'old' });
+    expect(await importer.loadRouteNames()).toEqual({ delijn: 'new', tec: 'old' });
   });
 
   it('parses the last good archive again when its parsed data is gone', async () => {
@@ -86,7 +86,7 @@ describe('importSources', () => {
 
     await importer.runImport();
 
-    expect(await importer.loadLineNames()).toEqual({ delijn: 'new', tec: 'old' });
+    expect(await importer.loadRouteNames()).toEqual({ delijn: 'new', tec: 'old' });
   });
 
   it.each(['rail-stations.csv', 'streets.osm.pbf', 'basemap.pmtiles'])(

@@ -7,7 +7,7 @@ import {
   type PlaceNames,
 } from './addressData';
 import type { SearchTarget } from './placeData';
-import { getDistinctWords, getLocalityTexts, getOfficialNames, type SearchDocument } from './searchDocument';
+import { getDistinctWords, getLocalityTexts, listOfficialNames, type SearchDocument } from './searchDocument';
 
 /** With these weights a town ranks between its station and its bus stops, and a street below a stop of its name. */
 const TOWN_IMPORTANCE_PER_TENFOLD_STREETS = 10;
@@ -30,7 +30,7 @@ function createDocument(
 ): SearchDocument {
   return {
     target,
-    officialNames: getOfficialNames(names),
+    officialNames: listOfficialNames(names),
     aliases: names.translations,
     townWords,
     extraWords: [],

@@ -17,7 +17,7 @@ export interface SearchDocument {
   importance: number;
 }
 
-export function getOfficialNames({ localName, nameNl, nameFr }: Omit<PlaceNames, 'translations'>): string[] {
+export function listOfficialNames({ localName, nameNl, nameFr }: Omit<PlaceNames, 'translations'>): string[] {
   return nameNl && nameFr ? [nameFr, nameNl] : [localName];
 }
 

@@ -3,7 +3,7 @@ import { listIndexes } from '../arrays/listIndexes';
 import type { StopIndex } from '../timetable/indexes';
 import type { StopTable } from '../timetable/stopTable';
 import type { LocalityFinder } from './localityFinder';
-import { getDistinctWords, getLocalityTexts, getOfficialNames, type SearchDocument } from './searchDocument';
+import { getDistinctWords, getLocalityTexts, listOfficialNames, type SearchDocument } from './searchDocument';
 
 const IMPORTANCE_PER_TENFOLD_STOP_TIMES = 15;
 /** A train carries far more riders than a bus, and riders name a station by its town. */
@@ -35,10 +35,10 @@ function createStopDocument(
   findLocality: LocalityFinder,
 ): SearchDocument {
   const names = stops.getNames(groupIndex);
-  const officialNames = getOfficialNames(names);
+  const officialNames = listOfficialNames(names);
   const memberNames = stops
     .getMemberIndexes(groupIndex)
-    .flatMap((index) => getOfficialNames(stops.getNames(index)));
+    .flatMap((index) => listOfficialNames(stops.getNames(index)));
   const aliases = [...new Set([...names.aliases.map(({ name }) => name), ...memberNames])];
   const locality = findLocality(stops.getCoordinate(groupIndex));
   const isRail = stops.isServed(groupIndex, ['rail']);

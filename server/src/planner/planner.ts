@@ -4,7 +4,7 @@ import { UnknownIdError } from '../timetable/queryErrors';
 import { decodeCursor } from './itineraries/cursor';
 import { decodeItineraryId, type ItineraryReference } from './itineraries/itineraryId';
 import type { PlanResult } from './itineraries/planItineraries';
-import { getLocation } from './journeys/endpoint';
+import { resolveEndpoint } from './journeys/endpoint';
 import type { JourneyRequest } from './journeys/journeyContext';
 import { createResponseParts } from './responseParts';
 import type { PlanRequest } from './search/createPlan';
@@ -17,7 +17,7 @@ export interface PlannerExecutor {
 }
 
 function assertStopsExist({ timetable }: QueryContext, { from, to }: JourneyRequest): void {
-  for (const endpoint of [from, to]) getLocation(timetable, endpoint);
+  for (const endpoint of [from, to]) resolveEndpoint(timetable, endpoint);
 }
 
 /** Answers `/plan` and `/itinerary` for one snapshot. Bad input is refused before it reaches the executor. */

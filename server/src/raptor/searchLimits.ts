@@ -33,7 +33,7 @@ export function getQuerySpan(query: DirectedQuery): SearchSpan {
   };
 }
 
-/** Returns the same span for a search in the opposite direction. */
+/** Returns the same span for the opposite direction. Unary minus could give −0, which V8 stores as floating point. */
 export function reverseSpan({ startSec, endSec, maxRideCount }: SearchSpan): SearchSpan {
   return { startSec: 0 - endSec, endSec: 0 - startSec, maxRideCount };
 }

@@ -15,7 +15,7 @@ const sections = buildSections(
     T1    10:00  10:05  10:10`),
 );
 
-function publish(
+function publishTestSnapshot(
   directory: string,
   { importedAtSec = 0, formatVersion = SNAPSHOT_FORMAT_VERSION, basemapPath = '' } = {},
 ) {
@@ -26,7 +26,7 @@ function publish(
 describe('the snapshot directory', () => {
   it('gives back the sections that were published', async () => {
     const directory = await createTemporaryDirectory();
-    await publish(directory);
+    await publishTestSnapshot(directory);
 
     expect(await loadCurrentSnapshot(directory)).toEqual({
       ...sections,
@@ -38,7 +38,7 @@ describe('the snapshot directory', () => {
 
   it('loads arrays into shared memory', async () => {
     const directory = await createTemporaryDirectory();
-    await publish(directory);
+    await publishTestSnapshot(directory);
 
     const { timetable } = await loadCurrentSnapshot(directory);
 
@@ -49,7 +49,7 @@ describe('the snapshot directory', () => {
     const directory = await createTemporaryDirectory();
     const sourcePath = path.join(directory, 'source.pmtiles');
     await writeFile(sourcePath, 'tiles');
-    await publish(directory, { basemapPath: sourcePath });
+    await publishTestSnapshot(directory, { basemapPath: sourcePath });
     await rm(sourcePath);
 
     const { basemapPath } = await loadCurrentSnapshot(directory);
@@ -59,17 +59,19 @@ describe('the snapshot directory', () => {
 
   it('makes the last published snapshot current, even when the clock went back', async () => {
     const directory = await createTemporaryDirectory();
-    await publish(directory, { importedAtSec: 2000 });
-    await publish(directory, { importedAtSec: 1000 });
+    await publishTestSnapshot(directory, { importedAtSec: 2000 });
+    await publishTestSnapshot(directory, { importedAtSec: 1000 });
 
     expect(await loadCurrentSnapshot(directory)).toMatchObject({ importedAtSec: 1000 });
   });
 
   it('is unchanged by a publication that fails', async () => {
     const directory = await createTemporaryDirectory();
-    await publish(directory);
+    await publishTestSnapshot(directory);
 
-    await expect(publish(directory, { basemapPath: path.join(directory, 'absent') })).rejects.toThrow();
+    await expect(
+      publishTestSnapshot(directory, { basemapPath: path.join(directory, 'absent') }),
+    ).rejects.toThrow();
 
     expect(await readdir(directory)).toEqual([`000001-${VERSION}`]);
   });
@@ -96,7 +98,7 @@ describe('the snapshot directory', () => {
 
   it('refuses to load another format version', async () => {
     const directory = await createTemporaryDirectory();
-    await publish(directory, { formatVersion: 0 });
+    await publishTestSnapshot(directory, { formatVersion: 0 });
 
     expect(await hasLoadableSnapshot(directory)).toBe(false);
     await expect(loadCurrentSnapshot(directory)).rejects.toThrow('has format version 0');

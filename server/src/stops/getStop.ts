@@ -1,11 +1,11 @@
 import { TRANSIT_MODES, type Route, type StopResponse } from '@transit/core';
 import type { Timetable } from '../timetable/timetable';
 
-const lineNameCollator = new Intl.Collator('en', { numeric: true });
+const shortNameCollator = new Intl.Collator('en', { numeric: true });
 
 function compareRoutes(first: Route, second: Route): number {
   const modeOrder = TRANSIT_MODES.indexOf(first.mode) - TRANSIT_MODES.indexOf(second.mode);
-  return modeOrder || lineNameCollator.compare(first.shortName, second.shortName);
+  return modeOrder || shortNameCollator.compare(first.shortName, second.shortName);
 }
 
 /** `members` holds the served members of the stop's group; `routes` holds the routes at the stop itself. */

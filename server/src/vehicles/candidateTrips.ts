@@ -1,4 +1,4 @@
-/** What is known about a trip's whereabouts without reading its stop times. */
+/** The time range and bounds of each trip, which exclude most trips without reading their stop times. */
 import type { BoundingBox, Coordinate, TransitMode } from '@transit/core';
 import { getOrInsert } from '../arrays/getOrInsert';
 import type { VehicleTable } from '../realtime/apply/matchVehicleReports';
@@ -57,7 +57,7 @@ function createCandidate(
   };
 }
 
-function listReportedTrips(timetable: Timetable, table: VehicleTable): CandidateTrip[] {
+function listReportedCandidates(timetable: Timetable, table: VehicleTable): CandidateTrip[] {
   return [...table.values()].map((report) => {
     const range = { startSec: report.timestampSec, endSec: Infinity };
     return createCandidate(timetable, report.trip, range, findReportedLocation(timetable, report));
@@ -65,7 +65,7 @@ function listReportedTrips(timetable: Timetable, table: VehicleTable): Candidate
 }
 
 /** On a strike day a feed lists tens of thousands of cancelled trips. */
-function listMentionedTrips(timetable: Timetable, table: LiveTripTable): CandidateTrip[] {
+function listUpdatedCandidates(timetable: Timetable, table: LiveTripTable): CandidateTrip[] {
   const { stopTimeStarts } = table.trips;
   const candidates: CandidateTrip[] = [];
   for (let tripRow = 0; tripRow < countTripRows(table); tripRow++) {
@@ -81,7 +81,7 @@ function listMentionedTrips(timetable: Timetable, table: LiveTripTable): Candida
   return candidates;
 }
 
-function listScheduledTrains(timetable: Timetable, serviceDay: ServiceDay): CandidateTrip[] {
+function listScheduledRailCandidates(timetable: Timetable, serviceDay: ServiceDay): CandidateTrip[] {
   const { patterns, trips } = timetable;
   const candidates: CandidateTrip[] = [];
   for (let tripIndex = 0; tripIndex < trips.count; tripIndex++) {
@@ -105,8 +105,8 @@ export function getCandidateIndexes({
 }: QueryContext): BoundsIndex<CandidateTrip>[] {
   const serviceDays = timetable.calendar.getDaysInRange(nowSec, nowSec);
   return [
-    ...realtime.vehicleTables.map((table) => getIndex(table, () => listReportedTrips(timetable, table))),
-    ...realtime.tripTables.map((table) => getIndex(table, () => listMentionedTrips(timetable, table))),
-    ...serviceDays.map((day) => getIndex(day, () => listScheduledTrains(timetable, day))),
+    ...realtime.vehicleTables.map((table) => getIndex(table, () => listReportedCandidates(timetable, table))),
+    ...realtime.tripTables.map((table) => getIndex(table, () => listUpdatedCandidates(timetable, table))),
+    ...serviceDays.map((day) => getIndex(day, () => listScheduledRailCandidates(timetable, day))),
   ];
 }

@@ -76,8 +76,8 @@ export function getTripProgress(context: QueryContext, trip: LiveTrip): TripProg
     servedStopTimes[timedCount - 1]?.status === 'live' || servedStopTimes[timedCount]?.status === 'live';
 
   // A vehicle that has stopped reporting must not hold back a ride whose live times continue.
-  const canLiveTimesLead = isLive && reportAgeSec >= MAX_REPORTED_POSITION_AGE_SEC;
-  if (reportedCount === undefined || (canLiveTimesLead && timedCount > reportedCount)) {
+  const canLiveTimesOverride = isLive && reportAgeSec >= MAX_REPORTED_POSITION_AGE_SEC;
+  if (reportedCount === undefined || (canLiveTimesOverride && timedCount > reportedCount)) {
     return { servedStopTimes, departedCount: timedCount, source: isLive ? 'live' : 'scheduled', report };
   }
   return { servedStopTimes, departedCount: reportedCount, source: 'reported', report };

@@ -7,19 +7,19 @@ import { TEST_SERVICE_DATE } from '../buildTimetable';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
 import { createGtfsFiles, writeTextArchive } from './gtfsFiles';
 
-/** Operator id → the name of the one line in its archive, by which a test tells versions of the archive apart. */
-type LineNames = Record<string, string>;
+/** Operator id → the name of the one route in its archive, by which a test tells versions of the archive apart. */
+type RouteNames = Record<string, string>;
 
 /** Imports from and into temporary directories. */
-export async function createTestImporter(lineNames: LineNames) {
+export async function createTestImporter(routeNames: RouteNames) {
   const sourceDirectory = await createTemporaryDirectory();
   const snapshotDirectory = path.join(await createTemporaryDirectory(), 'snapshots');
   const getSourcePath = (name: string) => path.join(sourceDirectory, name);
 
-  async function writeArchives(newLineNames: LineNames) {
-    for (const [operatorId, lineName] of Object.entries(newLineNames)) {
+  async function writeArchives(newRouteNames: RouteNames) {
+    for (const [operatorId, routeName] of Object.entries(newRouteNames)) {
       const files = createGtfsFiles({
-        'routes.txt': `route_id,route_short_name,route_type\nR1,${lineName},3`,
+        'routes.txt': `route_id,route_short_name,route_type\nR1,${routeName},3`,
       });
       await writeTextArchive(getSourcePath(`gtfs/${operatorId}.zip`), files);
     }
@@ -37,11 +37,11 @@ export async function createTestImporter(lineNames: LineNames) {
     return { ...report, steps };
   }
 
-  async function loadLineNames(): Promise<LineNames> {
+  async function loadRouteNames(): Promise<RouteNames> {
     const { timetable } = await loadCurrentSnapshot(snapshotDirectory);
     return Object.fromEntries(timetable.routes.map(({ operatorId, shortName }) => [operatorId, shortName]));
   }
 
-  await writeArchives(lineNames);
-  return { sourceDirectory, snapshotDirectory, getSourcePath, writeArchives, runImport, loadLineNames };
+  await writeArchives(routeNames);
+  return { sourceDirectory, snapshotDirectory, getSourcePath, writeArchives, runImport, loadRouteNames };
 }

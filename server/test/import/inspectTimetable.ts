@@ -8,11 +8,11 @@ export function getStopById(timetable: Timetable, stopId: string): Stop {
   return timetable.stops.getStop(timetable.stops.getIndex(stopId));
 }
 
-export function getGroupOf(timetable: Timetable, memberId: string): Stop {
+export function getStopGroup(timetable: Timetable, memberId: string): Stop {
   return timetable.stops.getStop(timetable.stops.getGroupIndex(timetable.stops.getIndex(memberId)));
 }
 
-export function describeTrip({ trips, patterns, calendar }: Timetable, tripId: string) {
+export function inspectTrip({ trips, patterns, calendar }: Timetable, tripId: string) {
   const tripIndex = trips.findIndex(tripId);
   if (tripIndex === undefined) throw new UnknownIdError('trip', tripId);
   const patternIndex = trips.getPatternIndex(tripIndex);

@@ -11,6 +11,9 @@ import { isServed } from '../../src/realtime/liveTrips/liveTrip';
 import type { QueryContext } from '../../src/realtime/queryContext';
 import { findLegViolations, getLegStopTimes, listViolations } from './legViolations';
 
+const MIN_SLACK_SEC = -300;
+const MAX_NIGHT_WAIT_SEC = 5400;
+const MIN_TRANSFER_SAVING_SEC = 180;
 const [AT_RISK, TIGHT, FEASIBLE] = [0, 1, 2];
 const SAFETY_BY_STATUS = { at_risk: AT_RISK, tight: TIGHT, feasible: FEASIBLE };
 
@@ -25,9 +28,9 @@ function summarizeItinerary(itinerary: Itinerary) {
   };
 }
 
-type Summary = ReturnType<typeof summarizeItinerary>;
+type ItinerarySummary = ReturnType<typeof summarizeItinerary>;
 
-function isDoublingBack(context: QueryContext, { transitLegs }: Summary): boolean {
+function isDoublingBack(context: QueryContext, { transitLegs }: ItinerarySummary): boolean {
   const groupsByLeg = transitLegs.map((leg) =>
     getLegStopTimes(context, leg)
       .filter(isServed)
@@ -40,7 +43,7 @@ function isDoublingBack(context: QueryContext, { transitLegs }: Summary): boolea
   });
 }
 
-function isAllowedByTimetable({ legs }: Summary): boolean {
+function isAllowedByTimetable({ legs }: ItinerarySummary): boolean {
   return legs
     .slice(1)
     .every((leg, index) => parseIsoTime(leg.scheduledDepart) >= parseIsoTime(legs[index].scheduledArrive));
@@ -49,17 +52,17 @@ function isAllowedByTimetable({ legs }: Summary): boolean {
 function findItineraryViolations(
   context: QueryContext,
   query: PlanQuery,
-  itinerary: Summary,
-  all: Summary[],
+  itinerary: ItinerarySummary,
+  summaries: ItinerarySummary[],
 ): string[] {
   const timeSec = query.time ?? context.nowSec;
   const slacksSec = itinerary.legs.flatMap(({ slackSec }) => slackSec ?? []);
   const isLastResort =
-    all.every(({ safety, transitLegs }) => safety === AT_RISK || transitLegs.length === 0) &&
-    Math.min(...slacksSec) >= -300;
+    summaries.every(({ safety, transitLegs }) => safety === AT_RISK || transitLegs.length === 0) &&
+    Math.min(...slacksSec) >= MIN_SLACK_SEC;
   const isTonight =
     itinerary.transitLegs.slice(0, 1).every(({ depart }) => parseIsoTime(depart) < getNightEndSec(timeSec)) &&
-    Math.max(...slacksSec) <= 5400;
+    Math.max(...slacksSec) <= MAX_NIGHT_WAIT_SEC;
   return listViolations({
     'an itinerary misses the requested time': query.arriveBy
       ? itinerary.arrivalSec > timeSec
@@ -77,7 +80,7 @@ function findItineraryViolations(
   });
 }
 
-function findPairViolations(itinerary: Summary, other: Summary): string[] {
+function findPairViolations(itinerary: ItinerarySummary, other: ItinerarySummary): string[] {
   if (itinerary === other || itinerary.safety > other.safety) return [];
   const savedSec =
     Math.max(0, itinerary.departureSec - other.departureSec) +
@@ -85,27 +88,34 @@ function findPairViolations(itinerary: Summary, other: Summary): string[] {
   return listViolations({
     'an itinerary is dominated':
       savedSec === 0 && itinerary.transfers >= other.transfers && itinerary.walkMeters >= other.walkMeters,
-    'a transfer saves under 3 minutes': savedSec < 180 && itinerary.transfers > other.transfers,
+    'a transfer saves under 3 minutes':
+      savedSec < MIN_TRANSFER_SAVING_SEC && itinerary.transfers > other.transfers,
     'an itinerary is slower than walking':
       other.transitLegs.length === 0 &&
       itinerary.arrivalSec - itinerary.departureSec > other.arrivalSec - other.departureSec,
   });
 }
 
-function findListViolations(query: PlanQuery, { emptyReason }: PlanResponse, all: Summary[]): string[] {
-  const workingRides = all.filter(({ safety, transitLegs }) => safety !== AT_RISK && transitLegs.length > 0);
+function findListViolations(
+  query: PlanQuery,
+  { emptyReason }: PlanResponse,
+  summaries: ItinerarySummary[],
+): string[] {
+  const workingRides = summaries.filter(
+    ({ safety, transitLegs }) => safety !== AT_RISK && transitLegs.length > 0,
+  );
   const expectedLastDepartures = query.lastConnections
     ? workingRides.slice(-1).map(({ departAt }) => departAt)
     : [];
-  const lastDepartures = all
+  const lastDepartures = summaries
     .filter(({ isLastConnection }) => isLastConnection)
     .map(({ departAt }) => departAt);
   return listViolations({
-    'there are more than five itineraries': all.length > 5,
-    'the itineraries are not sorted': all
+    'there are more than five itineraries': summaries.length > 5,
+    'the itineraries are not sorted': summaries
       .slice(1)
-      .some(({ departureSec }, index) => departureSec < all[index].departureSec),
-    'emptyReason does not match the itineraries': (emptyReason === null) === (all.length === 0),
+      .some(({ departureSec }, index) => departureSec < summaries[index].departureSec),
+    'emptyReason does not match the itineraries': (emptyReason === null) === (summaries.length === 0),
     'the wrong itinerary is the last connection': lastDepartures.join() !== expectedLastDepartures.join(),
   });
 }
@@ -115,13 +125,13 @@ export function findPlanViolations(
   query: PlanQuery,
   response: PlanResponse,
 ): string[] {
-  const all = response.itineraries.map(summarizeItinerary);
+  const summaries = response.itineraries.map(summarizeItinerary);
   return [
-    ...findListViolations(query, response, all),
-    ...all.flatMap((itinerary) => [
+    ...findListViolations(query, response, summaries),
+    ...summaries.flatMap((itinerary) => [
       ...findLegViolations(context, itinerary, query.walkSpeedMps),
-      ...findItineraryViolations(context, query, itinerary, all),
-      ...all.flatMap((other) => findPairViolations(itinerary, other)),
+      ...findItineraryViolations(context, query, itinerary, summaries),
+      ...summaries.flatMap((other) => findPairViolations(itinerary, other)),
     ]),
   ];
 }

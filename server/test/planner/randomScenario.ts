@@ -32,7 +32,7 @@ const TRANSFER_LINES = [
 const DATES = ['2026-03-24', '2026-03-29', '2026-10-25'];
 const MAX_STOP_COUNT = 5;
 
-const callArbitrary = fc.record({
+const stopTimeArbitrary = fc.record({
   runMin: fc.integer({ min: 0, max: 25 }),
   dwellMin: fc.constantFrom(0, 0, 1, 6),
   change: fc.constantFrom(
@@ -49,7 +49,7 @@ const tripArbitrary = fc.record({
   /** A trip of the previous service date has times past 24:00. */
   isPreviousDate: fc.boolean(),
   startMin: fc.integer({ min: 0, max: 300 }),
-  calls: fc.array(callArbitrary, { minLength: MAX_STOP_COUNT, maxLength: MAX_STOP_COUNT }),
+  stopTimes: fc.array(stopTimeArbitrary, { minLength: MAX_STOP_COUNT, maxLength: MAX_STOP_COUNT }),
   update: fc.constantFrom('none', 'none', 'changed', 'changed', 'cancelled'),
   block: fc.constantFrom('', '', 'block=1'),
 });
@@ -74,8 +74,8 @@ type RandomTrip = RandomRoute['trips'][number] & { tripId: string; serviceDate: 
 function formatTripLine({ stops }: RandomRoute, trip: RandomTrip): string {
   let timeSec = trip.startMin * MINUTE_SEC + (trip.isPreviousDate ? 23 * HOUR_SEC : 0);
   const cells = stops.map(({ cellSuffix }, position) => {
-    const arrivalSec = timeSec + trip.calls[position].runMin * MINUTE_SEC;
-    timeSec = arrivalSec + trip.calls[position].dwellMin * MINUTE_SEC;
+    const arrivalSec = timeSec + trip.stopTimes[position].runMin * MINUTE_SEC;
+    timeSec = arrivalSec + trip.stopTimes[position].dwellMin * MINUTE_SEC;
     return `${formatGtfsTime(arrivalSec)}/${formatGtfsTime(timeSec)}${cellSuffix}`;
   });
   return `${trip.tripId} ${cells.join(' ')} dates=${trip.serviceDate} ${trip.block}`;
@@ -83,11 +83,11 @@ function formatTripLine({ stops }: RandomRoute, trip: RandomTrip): string {
 
 function createTripUpdates(
   { stops }: RandomRoute,
-  { tripId, serviceDate, update, calls }: RandomTrip,
+  { tripId, serviceDate, update, stopTimes }: RandomTrip,
 ): TestTripUpdate[] {
   if (update === 'none') return [];
   if (update === 'cancelled') return [{ tripId, serviceDate, relationship: 'cancelled' }];
-  const changes = calls
+  const changes = stopTimes
     .slice(0, stops.length)
     .flatMap(({ change }, position) => (change ? [[`#${position + 1}`, change]] : []));
   return [{ tripId, serviceDate, stops: Object.fromEntries(changes) }];

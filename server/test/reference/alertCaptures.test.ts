@@ -55,7 +55,7 @@ describe('the NMBS alerts of 23 November', () => {
 });
 
 describe('the TEC alerts of 23 November', () => {
-  it('fold three cancellations into one alert for each of two routes', () => {
+  it('merge three cancellations into one alert for each of two routes', () => {
     const { alerts } = applyCapture(TEC_ALERT_FEED, 'tec/alerts-2026-11-23.pb');
 
     expect(

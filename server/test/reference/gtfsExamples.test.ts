@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { loadCurrentSnapshot } from '../../src/snapshot/loadSnapshot';
 import { Timetable } from '../../src/timetable/timetable';
 import { createTestImporter } from '../import/createTestImporter';
-import { describeTrip } from '../import/inspectTimetable';
+import { inspectTrip } from '../import/inspectTimetable';
 import { getReferencePath } from './referenceData';
 
 async function createExampleImporter(archiveName: string) {
@@ -30,7 +30,7 @@ describe("Google's sample feed", () => {
 
     const timetable = new Timetable((await loadCurrentSnapshot(importer.snapshotDirectory)).timetable);
 
-    expect(describeTrip(timetable, 'tec:STBA@21:30:00').departureTimes).toEqual(['21:30:00', '21:50:00']);
+    expect(inspectTrip(timetable, 'tec:STBA@21:30:00').departureTimes).toEqual(['21:30:00', '21:50:00']);
   });
 });
 

@@ -7,7 +7,7 @@ import { createTestImporter } from '../import/createTestImporter';
 import { startImportCommand } from '../runImportCommand';
 import { getReferencePath } from './referenceData';
 
-const killMoments = fc.sample(
+const interruptions = fc.sample(
   fc.record({ step: fc.constantFrom('Reading', 'Building', 'Writing'), delayMs: fc.noBias(fc.nat(60)) }),
   10,
 );
@@ -22,18 +22,23 @@ async function killImport(sourceDirectory: string, snapshotDirectory: string, st
   await once(child, 'exit');
 }
 
-it.each(killMoments)('recovers from an import killed $delayMs ms after $step', async ({ step, delayMs }) => {
-  const importer = await createTestImporter({ tec: 'old' });
-  // Copying the base map makes the snapshot slow enough to write for the signal to interrupt it.
-  await cp(getReferencePath('belgium/basemap.pmtiles'), importer.getSourcePath('basemap.pmtiles'));
-  await importer.runImport();
-  await importer.writeArchives({ tec: 'new' });
+it.each(interruptions)(
+  'recovers from an import killed $delayMs ms after $step',
+  async ({ step, delayMs }) => {
+    const importer = await createTestImporter({ tec: 'old' });
+    // Copying the base map makes the snapshot slow enough to write for the signal to interrupt it.
+    await cp(getReferencePath('belgium/basemap.pmtiles'), importer.getSourcePath('basemap.pmtiles'));
+    await importer.runImport();
+    await importer.writeArchives({ tec: 'new' });
 
-  await killImport(importer.sourceDirectory, importer.snapshotDirectory, step, delayMs);
-  const linesAfterKill = await importer.loadLineNames();
-  await importer.runImport();
+    await killImport(importer.sourceDirectory, importer.snapshotDirectory, step, delayMs);
+    const routeNamesAfterKill = await importer.loadRouteNames();
+    await importer.runImport();
 
-  expect(linesAfterKill).toEqual({ tec: expect.stringMatching(/old|new/) });
-  expect(await importer.loadLineNames()).toEqual({ tec: 'new' });
-  expect(await readdir(importer.snapshotDirectory)).not.toContainEqual(expect.stringContaining('incomplete'));
-});
+    expect(routeNamesAfterKill).toEqual({ tec: expect.stringMatching(/old|new/) });
+    expect(await importer.loadRouteNames()).toEqual({ tec: 'new' });
+    expect(await readdir(importer.snapshotDirectory)).not.toContainEqual(
+      expect.stringContaining('incomplete'),
+    );
+  },
+);

@@ -2,7 +2,7 @@
 import { HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import { buildPositionRows } from '../../dev/mockPortal/formats/stibRows';
 import { createRandomSource } from '../../dev/mockPortal/simulation/seededRandom';
-import { findTripProgress, type SimulatedTrip } from '../../dev/mockPortal/simulation/simulatedTrip';
+import { findSegmentProgress, type SimulatedTrip } from '../../dev/mockPortal/simulation/simulatedTrip';
 import { buildDelayedStopTimes } from '../../dev/mockPortal/simulation/tripDelays';
 import { groupBy } from '../../src/arrays/groupBy';
 import { parseVehiclePositions } from '../../src/operators/stib/live/vehiclePositions';
@@ -30,15 +30,18 @@ interface Observation {
 
 /** Holds a vehicle back until the one scheduled before it on its line has left the stop. Modifies the stop times. */
 function preventOvertaking(trips: SimulatedTrip[]): void {
-  const calls = trips
+  const visits = trips
     .flatMap((trip) =>
       trip.stopTimes.map((stopTime, index) => ({ trip, stopTime, previous: trip.stopTimes[index - 1] })),
     )
     .sort(
-      (a, b) => a.stopTime.arrivalSec - a.stopTime.delaySec - (b.stopTime.arrivalSec - b.stopTime.delaySec),
+      (first, second) =>
+        first.stopTime.arrivalSec -
+        first.stopTime.delaySec -
+        (second.stopTime.arrivalSec - second.stopTime.delaySec),
     );
   const lastDepartureSecByStop = new Map<string, number>();
-  for (const { trip, stopTime, previous } of calls) {
+  for (const { trip, stopTime, previous } of visits) {
     const stopKey = `${trip.route.shortName}/${stopTime.stopIndex}`;
     const earliestSec = Math.max(
       (lastDepartureSecByStop.get(stopKey) ?? 0) + MIN_HEADWAY_SEC,
@@ -79,9 +82,9 @@ function simulateMorning(timetable: Timetable, seed: number): SimulatedTrip[] {
 function listVisibleTrips(trips: SimulatedTrip[], nowSec: number): SimulatedTrip[] {
   const random = createRandomSource(nowSec);
   const shuffledTrips = trips
-    .filter((trip) => findTripProgress(trip, nowSec))
+    .filter((trip) => findSegmentProgress(trip, nowSec))
     .map((trip) => ({ trip, rank: random(String(trip.tripIndex)) }))
-    .sort((a, b) => a.rank - b.rank)
+    .sort((first, second) => first.rank - second.rank)
     .map(({ trip }) => trip);
   return [...groupBy(shuffledTrips, ({ route }) => route.shortName).values()].flat();
 }

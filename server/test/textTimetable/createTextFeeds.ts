@@ -73,9 +73,9 @@ function createRoute({ options }: TextTrip): FeedRoute {
   };
 }
 
-function createStopTimes({ calls, options }: TextTrip, stops: FeedStop[]): StopTimeRecord[] {
+function createStopTimes({ stopTimes, options }: TextTrip, stops: FeedStop[]): StopTimeRecord[] {
   const stopSequences = options.sequences?.split(',').map(Number);
-  return calls.map(({ stopId, cell }, position) => {
+  return stopTimes.map(({ stopId, cell }, position) => {
     const [arrivalSec, departureSec = arrivalSec] = [...cell.matchAll(/(\d+):(\d\d)(?::(\d\d))?/g)].map(
       ([, hours, minutes, seconds = '0']) => Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds),
     );
@@ -102,12 +102,12 @@ function createTransfers(timetable: TextTimetable, stops: FeedStop[], stations: 
   }));
 }
 
-/** A stop belongs to every operator that calls at it. One without calls belongs to the first, unless it names one. */
+/** A stop belongs to every operator that serves it. An unserved one belongs to the first, unless it names one. */
 function getOperatorStops({ stops, trips }: TextTimetable, operatorId: string): [string, TextStop][] {
   return [...stops].filter(([id, { options }]) => {
-    const callingTrips = trips.filter(({ calls }) => calls.some(({ stopId }) => stopId === id));
-    if (callingTrips.length === 0) return operatorId === (options.operator ?? trips[0].options.operator);
-    return callingTrips.some((trip) => trip.options.operator === operatorId);
+    const servingTrips = trips.filter(({ stopTimes }) => stopTimes.some(({ stopId }) => stopId === id));
+    if (servingTrips.length === 0) return operatorId === (options.operator ?? trips[0].options.operator);
+    return servingTrips.some((trip) => trip.options.operator === operatorId);
   });
 }
 

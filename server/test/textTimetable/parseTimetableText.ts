@@ -9,7 +9,7 @@ export interface TextStop extends Coordinate {
 export interface TextTrip {
   id: string;
   options: Options & { operator: string; route: string };
-  calls: { stopId: string; cell: string }[];
+  stopTimes: { stopId: string; cell: string }[];
 }
 
 export interface TextTimetable {
@@ -72,7 +72,7 @@ function parseTrips(lines: Line[]): TextTrip[] {
         ...header.options,
         ...line.options,
       },
-      calls: header.values
+      stopTimes: header.values
         .map((stopId, column) => ({ stopId, cell: line.values[column] }))
         .filter(({ cell }) => cell !== '-'),
     });

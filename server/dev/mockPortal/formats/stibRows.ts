@@ -1,14 +1,14 @@
 /** The rows of STIB's datasets, whose values are JSON inside strings. */
 import { formatIsoTime, getHeadsign, MINUTE_SEC } from '@transit/core';
+import { groupBy } from '../../../src/arrays/groupBy';
 import type { StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
 import { getDisruptionText } from '../simulation/disruptionTexts';
 import { createRandomSource } from '../simulation/seededRandom';
-import { findTripProgress, type SimulatedStopTime, type SimulatedTrip } from '../simulation/simulatedTrip';
 import { simulateDisruptions } from '../simulation/simulateDisruptions';
+import { findSegmentProgress, type SimulatedStopTime, type SimulatedTrip } from '../simulation/simulatedTrip';
 import type { Simulation } from '../simulation/simulation';
 import { formatLocalId } from './feedIds';
-import { groupBy } from '../../../src/arrays/groupBy';
 
 export type StibRow = Record<string, string | number>;
 
@@ -39,7 +39,7 @@ function findStibPosition(
   trip: SimulatedTrip,
   nowSec: number,
 ): StibVehiclePosition | undefined {
-  const progress = findTripProgress(trip, nowSec);
+  const progress = findSegmentProgress(trip, nowSec);
   if (!progress) return undefined;
   const { from, to, fraction } = progress;
   const segmentMeters =
@@ -90,7 +90,7 @@ export function buildWaitingTimeRows(
   return [...arrivalLists.values()].map((stopArrivals) => {
     const lineId = stopArrivals[0].trip.route.shortName;
     const passingTimes = stopArrivals
-      .sort((a, b) => a.stopTime.arrivalSec - b.stopTime.arrivalSec)
+      .sort((first, second) => first.stopTime.arrivalSec - second.stopTime.arrivalSec)
       .slice(0, ARRIVALS_PER_ROW)
       .map((arrival) => {
         const waitMin = Math.max(0, Math.round((arrival.stopTime.arrivalSec - nowSec) / MINUTE_SEC));

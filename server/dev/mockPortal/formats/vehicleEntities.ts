@@ -3,7 +3,7 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import { getShapeLocation } from '../../../src/timetable/shape';
 import type { Timetable } from '../../../src/timetable/timetable';
 import { createRandomSource, getRandomInteger } from '../simulation/seededRandom';
-import { findTripProgress, type SimulatedTrip, type TripProgress } from '../simulation/simulatedTrip';
+import { findSegmentProgress, type SimulatedTrip, type SegmentProgress } from '../simulation/simulatedTrip';
 import type { Simulation } from '../simulation/simulation';
 import { buildTripDescriptor, type FeedIdFormatter } from './feedIds';
 
@@ -11,7 +11,7 @@ const { IN_TRANSIT_TO, STOPPED_AT } = bindings.transit_realtime.VehiclePosition.
 
 /** Such a vehicle has trip updates only, so that its position is estimated. */
 const MISSING_POSITION_PROBABILITY = 0.12;
-const MAX_POSITION_AGE_SEC = 15;
+const MAX_REPORT_LATENCY_SEC = 15;
 
 function interpolateValue(fromValue: number, toValue: number, fraction: number): number {
   return fromValue + (toValue - fromValue) * fraction;
@@ -20,7 +20,7 @@ function interpolateValue(fromValue: number, toValue: number, fraction: number):
 function getLocation(
   { patterns, stops, trips }: Timetable,
   { tripIndex }: SimulatedTrip,
-  { from, to, fraction }: TripProgress,
+  { from, to, fraction }: SegmentProgress,
 ): Coordinate & { bearing?: number } {
   const shape = patterns.findShape(trips.getPatternIndex(tripIndex));
   if (!shape) return stops.getCoordinate(from.stopIndex);
@@ -38,8 +38,8 @@ export function buildVehicleEntities(
 ): transit_realtime.IFeedEntity[] {
   return trips.flatMap((trip) => {
     const random = createRandomSource(seed, timetable.trips.getId(trip.tripIndex));
-    const timestamp = nowSec - getRandomInteger(random('positionAge'), 0, MAX_POSITION_AGE_SEC);
-    const progress = findTripProgress(trip, timestamp);
+    const timestamp = nowSec - getRandomInteger(random('positionAge'), 0, MAX_REPORT_LATENCY_SEC);
+    const progress = findSegmentProgress(trip, timestamp);
     const isReporting = delaysEveryTrip || random('missingPosition') >= MISSING_POSITION_PROBABILITY;
     if (!progress || !isReporting) return [];
 

@@ -12,7 +12,7 @@ const DISRUPTED_ROUTE_SHARE = 0.04;
 export type DisruptionKind = (typeof DISRUPTION_KINDS)[number];
 
 /** Epoch seconds. */
-export interface TimeRange {
+export interface DisruptionPeriod {
   start: number;
   end: number;
 }
@@ -24,11 +24,11 @@ export interface SimulatedDisruption {
   route: Route;
   /** Consecutive member stops of the route. A moved stop has one. */
   stopIndexes: StopIndex[];
-  activePeriods: TimeRange[];
+  activePeriods: DisruptionPeriod[];
 }
 
 /** Returns the operating hours from `firstDayOffset` to `lastDayOffset` days after `nowSec`. */
-export function getDayRange(nowSec: number, firstDayOffset: number, lastDayOffset: number): TimeRange {
+export function getDayRange(nowSec: number, firstDayOffset: number, lastDayOffset: number): DisruptionPeriod {
   const date = getBelgianDate(nowSec);
   return {
     start: parseBelgianTime(addDays(date, firstDayOffset), '05:00'),
@@ -46,7 +46,7 @@ function getMainPatternIndexes(timetable: Timetable, operatorId: OperatorId): Pa
   const patternIndexByRoute = new Map<RouteIndex, PatternIndex>(
     timetable.patterns
       .getIndexesOfOperator(operatorId)
-      .sort((a, b) => countTrips(timetable, a) - countTrips(timetable, b))
+      .sort((first, second) => countTrips(timetable, first) - countTrips(timetable, second))
       .map((patternIndex) => [timetable.patterns.getRouteIndex(patternIndex), patternIndex]),
   );
   return [...patternIndexByRoute.values()];
@@ -83,7 +83,7 @@ export function simulateDisruptions(
     Math.round(candidates.length * DISRUPTED_ROUTE_SHARE),
   );
   return candidates
-    .sort((a, b) => a.rank - b.rank)
+    .sort((first, second) => first.rank - second.rank)
     .slice(0, disruptionCount)
     .map(({ patternIndex, route, random }, serialNumber) => {
       const kind = DISRUPTION_KINDS[serialNumber % DISRUPTION_KINDS.length];

@@ -22,7 +22,7 @@ export interface SimulatedTrip extends TripInstance {
   stopTimes: SimulatedStopTime[];
 }
 
-export interface TripProgress {
+export interface SegmentProgress {
   /** The last stop reached. */
   from: SimulatedStopTime;
   to: SimulatedStopTime;
@@ -34,10 +34,10 @@ export interface TripProgress {
 const TERMINUS_DWELL_SEC = 60;
 
 /** Returns nothing when the trip has no vehicle at `timeSec`. */
-export function findTripProgress(
+export function findSegmentProgress(
   { isCancelled, stopTimes }: SimulatedTrip,
   timeSec: number,
-): TripProgress | undefined {
+): SegmentProgress | undefined {
   const lastIndex = stopTimes.length - 1;
   if (isCancelled || timeSec < stopTimes[0].departureSec - TERMINUS_DWELL_SEC) return undefined;
   if (timeSec > stopTimes[lastIndex].arrivalSec + TERMINUS_DWELL_SEC) return undefined;

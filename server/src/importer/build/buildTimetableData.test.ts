@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildTimetable } from '../../../test/buildTimetable';
-import { describeTrip, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopById } from '../../../test/import/inspectTimetable';
 
 describe('buildTimetableData', () => {
   it("orders a pattern's trips by start time", () => {
@@ -27,7 +27,7 @@ describe('buildTimetableData', () => {
       T1    10:00  10:05  operator=delijn
       T1    11:00  11:09  operator=tec`);
 
-    expect(describeTrip(timetable, 'tec:T1').departureTimes).toEqual(['11:00:00', '11:09:00']);
+    expect(inspectTrip(timetable, 'tec:T1').departureTimes).toEqual(['11:00:00', '11:09:00']);
   });
 
   it('gives a passing point no mode', () => {
@@ -56,7 +56,7 @@ describe('buildTimetableData', () => {
       trip   A      B      shape=S
       T1     10:00  10:05`);
 
-    expect(describeTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 702]);
+    expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 702]);
   });
 
   it('locates the second call at a stop on the return part of the shape', () => {
@@ -67,6 +67,6 @@ describe('buildTimetableData', () => {
       trip   A      B      C      B      A      shape=S
       T1     10:00  10:02  10:04  10:06  10:08`);
 
-    expect(describeTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 400, 1000, 1600, 2000]);
+    expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 400, 1000, 1600, 2000]);
   });
 });

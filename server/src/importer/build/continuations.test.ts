@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildTimetable } from '../../../test/buildTimetable';
-import { describeTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/import/inspectTimetable';
 
 /** Train T1 of block 7 arrives at platform B1 at 10:30. */
 function findContinuationIds(nextTrips: string) {
@@ -11,7 +11,7 @@ function findContinuationIds(nextTrips: string) {
     T1    10:00  10:30  block=7
     trip  B2  C  D  A  operator=nmbs
     ${nextTrips}`);
-  return describeTrip(timetable, 'nmbs:T1').continuationIds;
+  return inspectTrip(timetable, 'nmbs:T1').continuationIds;
 }
 
 describe('a train', () => {

@@ -2,8 +2,8 @@ import type { Coordinate } from '@transit/core';
 import { getVectorLength } from '../../streets/planarPoint';
 import type { Shape } from '../../timetable/shape';
 
-/** The best placements of the stops so far, by the segment on which the latest stop lies. */
-interface Placements {
+/** The best projections of the stops so far, by the segment on which the latest stop lies. */
+interface Projections {
   /** The sum of the distances between those stops and the shape, in degrees of latitude. */
   costs: Float64Array;
   /** How far along the segment the latest stop lies, from 0 to 1. */
@@ -12,8 +12,13 @@ interface Placements {
   previousSegments: Int32Array;
 }
 
-/** Updates `costs`, which all placements of one shape share. */
-function placeStop({ lats, lons }: Shape, stop: Coordinate, previous: Placements, current: Placements): void {
+/** Updates `costs`, which all projections of one shape share. */
+function projectStop(
+  { lats, lons }: Shape,
+  stop: Coordinate,
+  previous: Projections,
+  current: Projections,
+): void {
   const { costs } = current;
   const lonScale = Math.cos((stop.lat * Math.PI) / 180);
   let bestEarlierCost = Infinity;
@@ -23,9 +28,9 @@ function placeStop({ lats, lons }: Shape, stop: Coordinate, previous: Placements
     const segmentY = lats[segment + 1] - lats[segment];
     const stopX = (stop.lon - lons[segment]) * lonScale;
     const stopY = stop.lat - lats[segment];
-    const projection =
+    const lineFraction =
       (stopX * segmentX + stopY * segmentY) / (segmentX * segmentX + segmentY * segmentY || 1);
-    const nearestFraction = Math.min(Math.max(projection, 0), 1);
+    const nearestFraction = Math.min(Math.max(lineFraction, 0), 1);
     const forwardFraction = Math.max(nearestFraction, previous.fractions[segment]);
 
     const previousCost = costs[segment];
@@ -46,7 +51,7 @@ function placeStop({ lats, lons }: Shape, stop: Coordinate, previous: Placements
   }
 }
 
-function allocatePlacements(count: number, segmentCount: number): Placements[] {
+function allocateProjections(count: number, segmentCount: number): Projections[] {
   const costs = new Float64Array(segmentCount);
   const fractions = new Float32Array(count * segmentCount);
   const previousSegments = new Int32Array(count * segmentCount);
@@ -62,14 +67,14 @@ function allocatePlacements(count: number, segmentCount: number): Placements[] {
  * The nearest point alone is wrong where a route passes one street twice, so this is a dynamic program.
  */
 export function projectStops(shape: Shape, stops: readonly Coordinate[]): number[] {
-  const [start, ...placements] = allocatePlacements(stops.length + 1, shape.lats.length - 1);
+  const [start, ...projections] = allocateProjections(stops.length + 1, shape.lats.length - 1);
   stops.forEach((stop, position) =>
-    placeStop(shape, stop, placements[position - 1] ?? start, placements[position]),
+    projectStop(shape, stop, projections[position - 1] ?? start, projections[position]),
   );
 
   const distancesMeters: number[] = [];
   let segment = start.costs.indexOf(start.costs.reduce((least, cost) => Math.min(least, cost)));
-  for (const { fractions, previousSegments } of placements.reverse()) {
+  for (const { fractions, previousSegments } of projections.reverse()) {
     const startMeters = shape.distancesMeters[segment];
     distancesMeters.push(
       startMeters + fractions[segment] * (shape.distancesMeters[segment + 1] - startMeters),

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { getGroupOf } from '../../../test/import/inspectTimetable';
+import { getStopGroup } from '../../../test/import/inspectTimetable';
 
 async function findAliases(stopName: string, ...stationRows: string[]) {
   const timetable = await importGtfs(
     { delijn: { 'stops.txt': `stop_id,stop_name,stop_lat,stop_lon\nA,${stopName},51,4\nB,B,51,4.1` } },
     { railStations: await parseRailStations(...stationRows) },
   );
-  return getGroupOf(timetable, 'delijn:A').aliases;
+  return getStopGroup(timetable, 'delijn:A').aliases;
 }
 
 describe('a bus stop', () => {

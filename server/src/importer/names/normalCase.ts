@@ -5,11 +5,11 @@ const PARTICLES = new Set(
 const ABBREVIATION_PATTERN = /^([^AEIOUY]{2,}|[IVX]+)$/;
 const SAINT_ABBREVIATIONS = ['ST', 'STE'];
 
-export function isInCapitals(text: string): boolean {
+export function isUpperCase(text: string): boolean {
   return text === text.toUpperCase() && /\p{Lu}/u.test(text);
 }
 
-function recaseWord(word: string, offset: number, text: string): string {
+function convertWordCase(word: string, offset: number, text: string): string {
   const lowerCaseWord = word.toLowerCase();
   const isInnerWord = offset > 0 && offset + word.length < text.length && text[offset - 1] !== '/';
   if (isInnerWord && PARTICLES.has(lowerCaseWord)) return lowerCaseWord;
@@ -22,5 +22,5 @@ function recaseWord(word: string, offset: number, text: string): string {
 
 /** Text that has a lower-case letter is returned unchanged. */
 export function toNormalCase(text: string): string {
-  return isInCapitals(text) ? text.replace(/\p{L}+/gu, recaseWord) : text;
+  return isUpperCase(text) ? text.replace(/\p{L}+/gu, convertWordCase) : text;
 }

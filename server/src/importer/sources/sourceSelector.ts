@@ -30,7 +30,7 @@ export class SourceSelector {
   async selectData<Data>(source: Source<Data>): Promise<Data | undefined> {
     const filePaths = await findSourceFiles(path.join(this.sourceDirectory, source.name));
     try {
-      if (filePaths.length > 0) return this.select(source, await this.loadUpdate(source, filePaths));
+      if (filePaths.length > 0) return this.recordSelection(source, await this.loadUpdate(source, filePaths));
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
       this.rejections.push(`${source.name} is rejected: ${error.message}`);
@@ -41,7 +41,7 @@ export class SourceSelector {
     this.degradations.push(
       `${source.name} is ${state}: ${lastGood ? 'its last good data is used' : source.degradation}`,
     );
-    return lastGood && this.select(source, lastGood);
+    return lastGood && this.recordSelection(source, lastGood);
   }
 
   /** Returns the path of a copy of the chosen file, or undefined when the source has no usable one. */
@@ -51,7 +51,7 @@ export class SourceSelector {
     return hash && (await this.cache.getFilePaths(hash))[0];
   }
 
-  private select<Data>(source: Source<Data>, { hash, data }: SourceVersion<Data>): Data {
+  private recordSelection<Data>(source: Source<Data>, { hash, data }: SourceVersion<Data>): Data {
     this.sourceHashes[source.name] = hash;
     return data;
   }

@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseGtfs } from '../../../test/import/importInMemory';
-import { describeTrip, getGroupOf, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopGroup, getStopById } from '../../../test/import/inspectTimetable';
 
 describe('stops.txt', () => {
   const stops = `
@@ -15,8 +15,8 @@ describe('stops.txt', () => {
   it('groups the platforms of a parent station under its name', async () => {
     const timetable = await importGtfs({ tec: { 'stops.txt': stops } });
 
-    expect(getGroupOf(timetable, 'tec:B')).toMatchObject({
-      id: getGroupOf(timetable, 'tec:A').id,
+    expect(getStopGroup(timetable, 'tec:B')).toMatchObject({
+      id: getStopGroup(timetable, 'tec:A').id,
       localName: 'Central',
     });
   });
@@ -65,7 +65,7 @@ describe('trips.txt', () => {
       tec: { 'trips.txt': `trip_id,route_id,service_id,wheelchair_accessible\nT1,R1,S1,${code}` },
     });
 
-    expect(describeTrip(timetable, 'tec:T1').wheelchairAccess).toBe(expectedAccess);
+    expect(inspectTrip(timetable, 'tec:T1').wheelchairAccess).toBe(expectedAccess);
   });
 
   it.each([
@@ -79,7 +79,7 @@ describe('trips.txt', () => {
       },
     });
 
-    expect(describeTrip(timetable, 'nmbs:T1').shortName).toBe(expectedShortName);
+    expect(inspectTrip(timetable, 'nmbs:T1').shortName).toBe(expectedShortName);
   });
 
   it('keeps every character of an id after the portal prefix', async () => {
@@ -117,7 +117,7 @@ describe('shapes.txt', () => {
       },
     });
 
-    expect(describeTrip(timetable, 'tec:T1').shape?.lons).toEqual(Float32Array.of(4, 4.25, 4.5));
+    expect(inspectTrip(timetable, 'tec:T1').shape?.lons).toEqual(Float32Array.of(4, 4.25, 4.5));
   });
 });
 

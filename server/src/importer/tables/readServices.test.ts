@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, MAX_SERVICE_DATE } from '../../../test/import/importInMemory';
-import { describeTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/import/inspectTimetable';
 
 const CALENDAR_HEADER =
   'service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date';
@@ -12,7 +12,7 @@ async function importServiceDates(calendarRow: string, exceptionRow = '') {
       'calendar_dates.txt': `service_id,date,exception_type\n${exceptionRow}`,
     },
   });
-  return describeTrip(timetable, 'tec:T1').serviceDates;
+  return inspectTrip(timetable, 'tec:T1').serviceDates;
 }
 
 describe('service dates', () => {
@@ -48,6 +48,6 @@ describe('service dates', () => {
       tec: { 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260401,1' },
     });
 
-    expect(describeTrip(timetable, 'tec:T1').serviceDates).toEqual(['2026-04-01']);
+    expect(inspectTrip(timetable, 'tec:T1').serviceDates).toEqual(['2026-04-01']);
   });
 });

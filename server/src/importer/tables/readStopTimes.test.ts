@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { describeTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/import/inspectTimetable';
 
 async function importTrip(stopTimes: string) {
-  return describeTrip(await importGtfs({ tec: { 'stop_times.txt': stopTimes } }), 'tec:T1');
+  return inspectTrip(await importGtfs({ tec: { 'stop_times.txt': stopTimes } }), 'tec:T1');
 }
 
 describe('stop_times.txt', () => {
@@ -33,7 +33,7 @@ describe('stop_times.txt', () => {
       },
     });
 
-    expect(describeTrip(timetable, 'tec:T2').departureTimes).toEqual(['11:00:00', '11:09:00']);
+    expect(inspectTrip(timetable, 'tec:T2').departureTimes).toEqual(['11:00:00', '11:09:00']);
   });
 
   it('keeps times past 24:00', async () => {
@@ -108,6 +108,6 @@ describe('frequencies.txt', () => {
   it("gives each run the trip's running times", async () => {
     const timetable = await importGtfs({ tec: { 'frequencies.txt': frequencies } });
 
-    expect(describeTrip(timetable, 'tec:T1@06:30:00').departureTimes).toEqual(['06:30:00', '06:35:00']);
+    expect(inspectTrip(timetable, 'tec:T1@06:30:00').departureTimes).toEqual(['06:30:00', '06:35:00']);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { describeTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/import/inspectTimetable';
 import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
 
 describe('transfers.txt', () => {
@@ -54,7 +54,7 @@ describe('transfers.txt', () => {
         },
       });
 
-      expect(describeTrip(timetable, 'nmbs:T1').continuationIds).toEqual(expectedIds);
+      expect(inspectTrip(timetable, 'nmbs:T1').continuationIds).toEqual(expectedIds);
     },
   );
 });

@@ -20,7 +20,7 @@ function getStopLabel({ translations }: GtfsFeed, stop: FeedStop): StopLabel {
 }
 
 /** A route with a white `route_color` has its real colour in `route_text_color`. */
-function restoreLineColor(route: FeedRoute): FeedRoute {
+function restoreRouteColor(route: FeedRoute): FeedRoute {
   return route.color === WHITE && route.textColor
     ? { ...route, color: route.textColor, textColor: null }
     : route;
@@ -28,5 +28,5 @@ function restoreLineColor(route: FeedRoute): FeedRoute {
 
 export function adaptDeLijnFeed(feed: GtfsFeed): LabelledFeed {
   const labelledFeed = labelFeed(feed, (stop) => getStopLabel(feed, stop), createMonolingualNames);
-  return { ...labelledFeed, routes: feed.routes.map(restoreLineColor) };
+  return { ...labelledFeed, routes: feed.routes.map(restoreRouteColor) };
 }

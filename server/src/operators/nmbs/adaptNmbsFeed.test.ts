@@ -1,7 +1,7 @@
 import { getStopName, LANGUAGES } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { describeTrip, getGroupOf, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopGroup, getStopById } from '../../../test/import/inspectTimetable';
 
 const nmbs = {
   'stops.txt': `
@@ -45,11 +45,11 @@ describe('the NMBS timetable', () => {
   });
 
   it("names a station without a code after its platform's code", () => {
-    expect(getGroupOf(timetable, 'nmbs:8814001').nameNl).toBe('Brussel-Zuid');
+    expect(getStopGroup(timetable, 'nmbs:8814001').nameNl).toBe('Brussel-Zuid');
   });
 
   it('has a bilingual headsign for a train to Brussels', () => {
-    expect(describeTrip(timetable, 'nmbs:T1')).toMatchObject({
+    expect(inspectTrip(timetable, 'nmbs:T1')).toMatchObject({
       headsign: 'Bruxelles-Midi / Brussel-Zuid',
       headsignNl: 'Brussel-Zuid',
       headsignFr: 'Bruxelles-Midi',

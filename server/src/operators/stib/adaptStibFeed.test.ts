@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseGtfs } from '../../../test/import/importInMemory';
-import { describeTrip, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopById } from '../../../test/import/inspectTimetable';
 import { adaptStibFeed } from './adaptStibFeed';
 
 const stib = {
@@ -53,6 +53,6 @@ describe('the STIB timetable', () => {
 
     const timetable = await importGtfs({ stib: { ...stib, 'trips.txt': trips } });
 
-    expect(describeTrip(timetable, 'stib:T1').headsign).toBe(expectedHeadsign);
+    expect(inspectTrip(timetable, 'stib:T1').headsign).toBe(expectedHeadsign);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { describeTrip, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopById } from '../../../test/import/inspectTimetable';
 
 /** Trip T1 ends at stop B. */
 function createFeed(nameOfStopB: string) {
@@ -34,7 +34,7 @@ describe('the TEC timetable', () => {
   it('uses the last stop, without its platform, as the headsign', async () => {
     const timetable = await importGtfs(createFeed('GEMBLOUX Gare - Quai 4'));
 
-    expect(describeTrip(timetable, 'tec:T1').headsign).toBe('Gembloux Gare');
+    expect(inspectTrip(timetable, 'tec:T1').headsign).toBe('Gembloux Gare');
   });
 
   it('makes a route without a colour yellow', async () => {

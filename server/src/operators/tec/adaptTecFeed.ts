@@ -10,9 +10,9 @@ import { formatLocality, getLocalityPrefix, indexSpellings } from './tecLocality
 const TEC_YELLOW = '#FFCD00';
 
 /** Shorter words in capitals are abbreviations. */
-const LONG_CAPITALS_PATTERN = /\p{Lu}[\p{Lu}-]{6,}(?!\p{Ll})/gu;
+const LONG_UPPER_CASE_PATTERN = /\p{Lu}[\p{Lu}-]{6,}(?!\p{Ll})/gu;
 
-function listPlaceNames({ routes }: GtfsFeed, { railStations, localities }: NamingContext): string[] {
+function listReferenceNames({ routes }: GtfsFeed, { railStations, localities }: NamingContext): string[] {
   return [
     ...[...railStations.values()].map(({ names }) => names.localName),
     ...localities.flatMap(({ municipality, village }) => [municipality.localName, village?.localName ?? '']),
@@ -25,7 +25,7 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<str
   const prefix = getLocalityPrefix(name);
   const locality = formatLocality(prefix, spellings);
   const names = createMonolingualNames(
-    locality + name.slice(prefix.length).replace(LONG_CAPITALS_PATTERN, toNormalCase),
+    locality + name.slice(prefix.length).replace(LONG_UPPER_CASE_PATTERN, toNormalCase),
   );
   return {
     ...names,
@@ -36,7 +36,7 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<str
 }
 
 export function adaptTecFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
-  const spellings = indexSpellings(listPlaceNames(feed, context));
+  const spellings = indexSpellings(listReferenceNames(feed, context));
   return {
     ...labelFeed(feed, (stop) => getStopLabel(feed, stop, spellings)),
     routes: feed.routes.map((route) => ({ ...route, color: route.color ?? TEC_YELLOW })),

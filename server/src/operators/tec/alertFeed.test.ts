@@ -38,7 +38,7 @@ function decodeEntities(...entities: object[]) {
 }
 
 describe('the TEC alert feed', () => {
-  it('folds cancellations into one alert per route', () => {
+  it('merges cancellations into one alert per route', () => {
     const alerts = decodeEntities(
       buildCancellation('T1', 'R1'),
       buildCancellation('T3', 'R2'),
@@ -73,7 +73,7 @@ describe('the TEC alert feed', () => {
     });
   });
 
-  it('keeps the id of a folded alert when its trips change', () => {
+  it('keeps the id of a merged alert when its trips change', () => {
     expect(decodeEntities(buildCancellation('T2', 'R1'))[0].id).toBe(
       decodeEntities(buildCancellation('T1', 'R1'))[0].id,
     );

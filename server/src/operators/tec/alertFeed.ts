@@ -1,7 +1,7 @@
 import { groupBy } from '../../arrays/groupBy';
 import { readGtfsAlert } from '../../realtime/alertDecoding/readGtfsAlert';
 import { createPortalAlertFeed } from '../portalAlertFeed';
-import { findCancellationRouteId, foldCancellations } from './cancellationAlerts';
+import { findCancellationRouteId, mergeCancellations } from './cancellationAlerts';
 
 export const TEC_ALERT_FEED = createPortalAlertFeed({
   operatorId: 'tec',
@@ -10,6 +10,6 @@ export const TEC_ALERT_FEED = createPortalAlertFeed({
     [...groupBy(entities, (entity) => findCancellationRouteId(entity, source))].flatMap(([routeId, group]) =>
       routeId === undefined
         ? group.map((entity) => readGtfsAlert(entity, source))
-        : (foldCancellations(routeId, group, source) ?? []),
+        : (mergeCancellations(routeId, group, source) ?? []),
     ),
 });

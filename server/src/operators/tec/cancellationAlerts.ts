@@ -76,7 +76,7 @@ function listCancelledTrips(
 ): TranslatedText {
   const labels = cancellations
     .flatMap(({ trip }) => trip ?? [])
-    .sort((a, b) => a.departureSec - b.departureSec)
+    .sort((first, second) => first.departureSec - second.departureSec)
     .map(({ label }) => label);
   const feedDescriptions = cancellations
     .filter(({ trip }) => trip === undefined)
@@ -96,7 +96,7 @@ function mergeActivePeriods(cancellations: Cancellation[]): ActivePeriod[] {
 }
 
 /** TEC keeps a cancellation all day. This omits the trips that would have ended, and returns nothing when none is left. */
-export function foldCancellations(
+export function mergeCancellations(
   routeId: string,
   entities: AlertEntity[],
   source: AlertSource,

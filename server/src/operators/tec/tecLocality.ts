@@ -1,5 +1,5 @@
 import { groupBy } from '../../arrays/groupBy';
-import { isInCapitals, toNormalCase } from '../../importer/names/normalCase';
+import { isUpperCase, toNormalCase } from '../../importer/names/normalCase';
 import { getSpellingKey } from '../../importer/names/stopLabel';
 
 const WORD_PATTERN = /\p{L}+/gu;
@@ -14,7 +14,7 @@ const TRAILING_WORD_PATTERN = /^(BAS|DE|EN|HAUT|[\p{Lu}'-]{5,})$/u;
 export function getLocalityPrefix(name: string): string {
   const words = name.split(' ');
   const wordCount = words.findIndex((word, index) => {
-    if (!isInCapitals(word) || /\d/.test(word)) return true;
+    if (!isUpperCase(word) || /\d/.test(word)) return true;
     return index > 0 && !LEADING_WORDS.has(words[index - 1]) && !TRAILING_WORD_PATTERN.test(word);
   });
   return wordCount === -1 ? name : words.slice(0, wordCount).join(' ');
@@ -26,11 +26,11 @@ function getMostFrequent(words: readonly string[]): string {
   )[0][0];
 }
 
-/** Returns the usual lower-case spelling of each word in `placeNames`, by its spelling key. */
-export function indexSpellings(placeNames: readonly string[]): Map<string, string> {
-  const words = placeNames
-    .flatMap((placeName) => placeName.match(WORD_PATTERN) ?? [])
-    .filter((word) => !isInCapitals(word))
+/** Returns the usual lower-case spelling of each word in `referenceNames`, by its spelling key. */
+export function indexSpellings(referenceNames: readonly string[]): Map<string, string> {
+  const words = referenceNames
+    .flatMap((name) => name.match(WORD_PATTERN) ?? [])
+    .filter((word) => !isUpperCase(word))
     .map((word) => word.toLowerCase());
   return new Map(
     [...groupBy(words, getSpellingKey)].map(([key, spellings]) => [key, getMostFrequent(spellings)]),

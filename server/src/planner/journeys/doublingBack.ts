@@ -1,5 +1,5 @@
-import { isPassengerStop } from '../../realtime/liveTrips/scheduledTrip';
 import { isServed } from '../../realtime/liveTrips/liveTrip';
+import { isPassengerStop } from '../../realtime/liveTrips/scheduledTrip';
 import type { StopIndex } from '../../timetable/indexes';
 import type { Timetable } from '../../timetable/timetable';
 import { getRideStopTimes, type Ride } from './journey';
@@ -12,7 +12,8 @@ export function isDoublingBack({ stops }: Timetable, rides: readonly Ride[]): bo
     for (const stopTime of getRideStopTimes(ride)) {
       if (!isPassengerStop(stopTime) || !isServed(stopTime)) continue;
       const groupIndex = stops.getGroupIndex(stopTime.stopIndex);
-      if (groupIndex !== previousGroupIndex && (ridesByGroup.get(groupIndex) ?? ride) !== ride) return true;
+      const isOnEarlierRide = ridesByGroup.has(groupIndex) && ridesByGroup.get(groupIndex) !== ride;
+      if (isOnEarlierRide && groupIndex !== previousGroupIndex) return true;
       ridesByGroup.set(groupIndex, ride);
       previousGroupIndex = groupIndex;
     }

@@ -18,7 +18,7 @@ interface NearbyStop extends Omit<EndpointWalk, 'durationSec'> {
   stopIndex: StopIndex;
 }
 
-export function getLocation({ stops }: Timetable, planEndpoint: PlanEndpoint): WalkEndpoint {
+export function resolveEndpoint({ stops }: Timetable, planEndpoint: PlanEndpoint): WalkEndpoint {
   if (!('stopId' in planEndpoint)) return planEndpoint;
   const stopIndex = stops.findIndex(planEndpoint.stopId);
   if (stopIndex === undefined) throw new UnknownIdError('stop', planEndpoint.stopId);
@@ -89,7 +89,7 @@ export function createEndpoint(
   planEndpoint: PlanEndpoint,
   { modes, walkSpeedMps }: Pick<PlanQuery, 'modes' | 'walkSpeedMps'>,
 ): Endpoint {
-  const location = getLocation(resources.timetable, planEndpoint);
+  const location = resolveEndpoint(resources.timetable, planEndpoint);
   const nearbyStops = findNearbyStops(resources, location, modes);
   nearbyStops.push(...findMissingMembers(resources, nearbyStops));
 

@@ -21,7 +21,7 @@ function joinStopTimes(trips: readonly LiveTrip[]): LiveStopTime[] {
 }
 
 /** Packs a stop and its two flags into one integer, so that trips of one pattern give equal lists. */
-function getCallKey(timetable: Timetable, stopTime: LiveStopTime): number {
+function getPatternStopKey(timetable: Timetable, stopTime: LiveStopTime): number {
   const stopIndex = getRoutingStopIndex(timetable, stopTime);
   return (stopIndex << 2) | (Number(canBoardAt(stopTime)) << 1) | Number(canAlightAt(stopTime));
 }
@@ -46,7 +46,7 @@ class TripSetBuilder {
 
   addTrip(modeMask: number, stopTimes: readonly LiveStopTime[]): void {
     const patternKey = [modeMask];
-    for (const stopTime of stopTimes) patternKey.push(getCallKey(this.timetable, stopTime));
+    for (const stopTime of stopTimes) patternKey.push(getPatternStopKey(this.timetable, stopTime));
     const pattern = this.patternKeys.add(patternKey);
     if (pattern === this.modeMasks.length) this.addPattern(modeMask, stopTimes);
     this.tripsByPattern[pattern].push(this.startTimesSec.length);

@@ -15,7 +15,7 @@ export function buildUpdatedLayer({ timetable, realtime }: TripContext): TripLay
   return buildLiveLayer(timetable, tripReaders);
 }
 
-/** To the router a through trip is one more trip, so staying aboard counts as no transfer. */
+/** To the router a through trip is one more trip, so an in-seat transfer adds no ride. */
 export function buildThroughLayer(context: TripContext, serviceDay: ServiceDay): TripLayer {
   const tripReaders = findThroughTrips(context.timetable, serviceDay)
     .map((instances) => () => readThroughTrip(context, instances))

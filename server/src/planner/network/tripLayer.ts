@@ -2,7 +2,7 @@ import type { Layer } from '../../raptor/network';
 import type { LiveTrip } from '../../realtime/liveTrips/liveTrip';
 import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 
-/** A router layer, with the way back from its trips to the ones that riders see. */
+/** A router layer, with the mapping from its trip indexes to live trips. */
 export interface TripLayer extends TimeRange {
   layer: Layer;
   /** The router's positions index the concatenated stop times of the result. */

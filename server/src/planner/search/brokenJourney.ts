@@ -14,7 +14,7 @@ import { isOutperformed } from './journeyComparison';
 /** The delay of a first vehicle that is allowed for when no working journey shows the actual one. */
 const ASSUMED_FIRST_DELAY_SEC = HOUR_SEC;
 /** A journey at risk is not worth more rides than the working ones have, or than this. */
-const MIN_RIDE_LIMIT = 3;
+const MIN_RIDE_COUNT_LIMIT = 3;
 
 function isRunning(ride: Ride): boolean {
   return isServed(getBoarding(ride)) && isServed(getAlighting(ride));
@@ -47,9 +47,9 @@ function getScheduledRange(search: JourneySearch, workingJourneys: Journey[]): T
   return { startSec: Math.min(startSec, ...scheduledDeparturesSec), endSec };
 }
 
-function getRideLimit(workingJourneys: Journey[]): number {
+function getRideCountLimit(workingJourneys: Journey[]): number {
   if (workingJourneys.length === 0) return DEFAULT_MAX_RIDE_COUNT;
-  return Math.max(MIN_RIDE_LIMIT, ...workingJourneys.map(({ transfers }) => transfers.length + 1));
+  return Math.max(MIN_RIDE_COUNT_LIMIT, ...workingJourneys.map(({ transfers }) => transfers.length + 1));
 }
 
 /**
@@ -75,7 +75,7 @@ export function findBrokenJourney(
   const scheduledJourney = searchRange(
     scheduledContext,
     scheduledSearch,
-    getRideLimit(workingJourneys),
+    getRideCountLimit(workingJourneys),
   ).journeys.at(0);
   return scheduledJourney && findLiveJourney(context, scheduledJourney, search.range);
 }

@@ -5,7 +5,7 @@ import type { Endpoint } from '../journeys/endpoint';
 import type { JourneyContext } from '../journeys/journeyContext';
 import type { Cursor } from './paging';
 import type { Plan } from './plan';
-import { planFirstPage, planFurtherPage } from './planAroundTime';
+import { planFirstPage, planCursorPage } from './planAroundTime';
 import { planLastConnections } from './planLastConnections';
 
 export type PlanRequest = Omit<PlanQuery, 'cursor'> & { cursor: Cursor | undefined };
@@ -19,7 +19,7 @@ function isSameLocation({ timetable: { stops }, origin, destination }: JourneyCo
 }
 
 function searchPlan(context: JourneyContext, request: PlanRequest, timeSec: number): Plan {
-  if (request.cursor) return planFurtherPage(context, request.cursor);
+  if (request.cursor) return planCursorPage(context, request.cursor);
   if (request.lastConnections) return planLastConnections(context, timeSec);
   return planFirstPage(context, { direction: request.arriveBy ? BACKWARD : FORWARD, timeSec });
 }

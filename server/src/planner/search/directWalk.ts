@@ -33,11 +33,11 @@ export class DirectWalk {
   }
 
   /** Returns the walk if it takes no longer than at least one of `journeys`. */
-  findQuickerThan(journeys: readonly Journey[]): WalkLength | undefined {
+  findFasterThan(journeys: readonly Journey[]): WalkLength | undefined {
     return this.findWithin(Math.max(...journeys.map(getDurationSec)));
   }
 
   isSlowerThan(journey: Journey): boolean {
-    return this.findQuickerThan([journey]) === undefined;
+    return this.findFasterThan([journey]) === undefined;
   }
 }

@@ -2,8 +2,8 @@ import { getNightEndSec, HOUR_SEC } from '@transit/core';
 import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import type { StopIndex } from '../../timetable/indexes';
 import { createJourney } from '../journeys/createJourney';
-import { getBoarding, type EndpointWalk, type Journey, type Ride, type Transfer } from '../journeys/journey';
 import type { Endpoint } from '../journeys/endpoint';
+import { getBoarding, type EndpointWalk, type Journey, type Ride, type Transfer } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { canBoardAt, getRoutingStopIndex } from '../network/routingStop';
@@ -14,7 +14,7 @@ import { createRouterInput } from './routerInput';
 /** A fallback that arrives after the end of the night can be this much later than the plan. */
 const MAX_MORNING_LATENESS_SEC = 3 * HOUR_SEC;
 
-/** The rider stands at the boarding stop at `startSec`, and may walk on, but not to chase the missed trip. */
+/** Starts at the boarding stop at `startSec`. Walks are lengthened so that none reaches the missed trip in time. */
 function createMissedStopOrigin(context: JourneyContext, missedRide: Ride, startSec: number): Endpoint {
   const { timetable, transferTable, request } = context;
   const endpoint = getRoutingStopIndex(timetable, getBoarding(missedRide));
@@ -69,7 +69,7 @@ function findNextJourney(
     .at(0);
 }
 
-/** Returns the way on for a rider who misses `transfer`, or undefined when there is none tonight. */
+/** Returns the next journey for a rider who misses `transfer`, or undefined when there is none tonight. */
 export function findFallbackJourney(
   context: JourneyContext,
   journey: Journey,

@@ -15,27 +15,27 @@ const MIN_UNSAFE_TRANSFER_SAVING_SEC = 15 * MINUTE_SEC;
 /** The most time that avoiding a transfer may cost. */
 const MAX_TRANSFER_AVOIDANCE_SEC = 20 * MINUTE_SEC;
 
-const SAFETY_BY_STATUS: Record<TransferStatus, number> = { at_risk: 0, tight: 1, feasible: 2 };
+const SAFETY_RANK_BY_STATUS: Record<TransferStatus, number> = { at_risk: 0, tight: 1, feasible: 2 };
 
-function getSafety(journey: Journey): number {
-  return SAFETY_BY_STATUS[getWorstTransferStatus(journey)];
+function getSafetyRank(journey: Journey): number {
+  return SAFETY_RANK_BY_STATUS[getWorstTransferStatus(journey)];
 }
 
-function getMinute(epochSec: number): number {
+function getEpochMinute(epochSec: number): number {
   return Math.floor(epochSec / MINUTE_SEC);
 }
 
 /** Compares whole minutes, as a rider does. */
 function isWithinTimesOf(inner: Journey, outer: Journey): boolean {
   return (
-    getMinute(inner.departureSec) >= getMinute(outer.departureSec) &&
-    getMinute(inner.arrivalSec) <= getMinute(outer.arrivalSec)
+    getEpochMinute(inner.departureSec) >= getEpochMinute(outer.departureSec) &&
+    getEpochMinute(inner.arrivalSec) <= getEpochMinute(outer.arrivalSec)
   );
 }
 
 function isDominated(journey: Journey, other: Journey): boolean {
   if (!isWithinTimesOf(other, journey) || other.transfers.length > journey.transfers.length) return false;
-  const safetyGain = getSafety(other) - getSafety(journey);
+  const safetyGain = getSafetyRank(other) - getSafetyRank(journey);
   return safetyGain === 0 ? getWalkMeters(other) <= getWalkMeters(journey) : safetyGain > 0;
 }
 
@@ -43,15 +43,15 @@ function countUnsafeTransfers({ transfers }: Journey): number {
   return transfers.filter(({ slackSec }) => slackSec < MIN_FEASIBLE_SLACK_SEC).length;
 }
 
-function hasNeedlessTransfer(journey: Journey, other: Journey, direction: Direction): boolean {
-  const extraCount = journey.transfers.length - other.transfers.length;
+function hasRedundantTransfer(journey: Journey, other: Journey, direction: Direction): boolean {
+  const extraTransferCount = journey.transfers.length - other.transfers.length;
   const departureGainSec = Math.max(0, journey.departureSec - other.departureSec);
   const arrivalGainSec = Math.max(0, other.arrivalSec - journey.arrivalSec);
   const requestedGainSec = direction === FORWARD ? arrivalGainSec : departureGainSec;
-  const isNeedlessRisk =
+  const addsRiskWithoutGain =
     requestedGainSec < MIN_TRANSFER_SAVING_SEC && countUnsafeTransfers(journey) > countUnsafeTransfers(other);
-  const minSavingSec = isNeedlessRisk ? MIN_UNSAFE_TRANSFER_SAVING_SEC : MIN_TRANSFER_SAVING_SEC;
-  return departureGainSec + arrivalGainSec < extraCount * minSavingSec;
+  const minSavingSec = addsRiskWithoutGain ? MIN_UNSAFE_TRANSFER_SAVING_SEC : MIN_TRANSFER_SAVING_SEC;
+  return departureGainSec + arrivalGainSec < extraTransferCount * minSavingSec;
 }
 
 function isDetourToAvoidTransfer(journey: Journey, other: Journey): boolean {
@@ -67,7 +67,7 @@ export function isOutperformed(journey: Journey, other: Journey, direction: Dire
   if (isAtRisk(other) && !isAtRisk(journey)) return false;
   return (
     isDominated(journey, other) ||
-    hasNeedlessTransfer(journey, other, direction) ||
+    hasRedundantTransfer(journey, other, direction) ||
     isDetourToAvoidTransfer(journey, other)
   );
 }

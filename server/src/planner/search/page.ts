@@ -7,7 +7,7 @@ import { removeOutperformed } from './journeyComparison';
 
 export const MAX_ITINERARY_COUNT = 5;
 
-const MIN_LAST_RESORT_SLACK_SEC = -300;
+const MIN_RELAXED_SLACK_SEC = -300;
 
 export type PageSearch = Omit<JourneySearch, 'minSlackSec'>;
 
@@ -17,7 +17,7 @@ export interface Page {
   consecutiveJourneys: Journey[];
 }
 
-/** Returns working journeys beside one that a delay has broken or, when there are none, near misses. */
+/** Returns working journeys beside one that a delay has broken or, when there are none, ones with negative slack. */
 export function findCandidates(context: JourneyContext, pageSearch: PageSearch): SearchResult {
   const search = { ...pageSearch, minSlackSec: 0 };
   const result = findJourneys(context, search);
@@ -27,8 +27,8 @@ export function findCandidates(context: JourneyContext, pageSearch: PageSearch):
   const journeys = sortInSearchOrder(result.journeys.concat(brokenJourney ?? []), search.direction);
   if (journeys.length > 0) return { ...result, journeys };
 
-  const lastResort = findJourneys(context, { ...search, minSlackSec: MIN_LAST_RESORT_SLACK_SEC });
-  return { ...result, journeys: lastResort.journeys };
+  const relaxedResult = findJourneys(context, { ...search, minSlackSec: MIN_RELAXED_SLACK_SEC });
+  return { ...result, journeys: relaxedResult.journeys };
 }
 
 /** Returns the first feasible journey of the search, unless `journeys` holds one already. */

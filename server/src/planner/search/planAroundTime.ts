@@ -36,7 +36,7 @@ function findBestWalk(
 }
 
 /** Tests whether a rider could still set out tonight, but only to wait for the morning on the way. */
-function isStrandedTonight({ journeys, rejectedJourneys }: SearchResult, timeSec: number): boolean {
+function hasOnlyOvernightJourneys({ journeys, rejectedJourneys }: SearchResult, timeSec: number): boolean {
   return (
     rejectedJourneys.some(hasOvernightWait) &&
     !journeys.some((journey) => isStartingTonight(journey, timeSec))
@@ -78,14 +78,14 @@ export function planFirstPage(context: JourneyContext, cursor: Cursor): Plan {
     return { ...plan, walk, emptyReason: undefined };
   }
   const isNightEmpty = candidates.journeys.length === 0 && search.range.endSec >= getNightEndSec(timeSec);
-  if (direction === FORWARD && (isNightEmpty || isStrandedTonight(candidates, timeSec))) {
+  if (direction === FORWARD && (isNightEmpty || hasOnlyOvernightJourneys(candidates, timeSec))) {
     return planNextMorning(context, timeSec, directWalk);
   }
   return planPage(context, cursor, search, candidates.journeys);
 }
 
 /** Answers "Earlier" or "Later". */
-export function planFurtherPage(context: JourneyContext, cursor: Cursor): Plan {
+export function planCursorPage(context: JourneyContext, cursor: Cursor): Plan {
   const search = createPageSearch(cursor, getOverlapSec(context, cursor), new DirectWalk(context));
   return planPage(context, cursor, search, findCandidates(context, search).journeys);
 }

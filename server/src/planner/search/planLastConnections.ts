@@ -67,7 +67,7 @@ export function planLastConnections(context: JourneyContext, timeSec: number): P
   const { journeys: foundJourneys, rejectedJourneys } = findCandidates(context, search);
   const candidates = mergeJourneys(foundJourneys, findOvertakenJourneys(context, search, foundJourneys));
   if (candidates.length === 0) {
-    const walkLength = directWalk.findQuickerThan(
+    const walkLength = directWalk.findFasterThan(
       rejectedJourneys.filter((journey) => isConnectionTonight(journey, timeSec)),
     );
     return walkLength

@@ -75,7 +75,9 @@ function resolveAlert(timetable: Timetable, alert: FeedAlert): ResolvedAlert {
       routeIds: routes.map((route) => route.id),
       stopIds: stopIndexes.map((stopIndex) => timetable.stops.getId(stopIndex)),
       isOperatorWide: informedEntities.length === 0,
-      activePeriods: activePeriods.toSorted((a, b) => (a.activeFrom ?? 0) - (b.activeFrom ?? 0)),
+      activePeriods: activePeriods.toSorted(
+        (first, second) => (first.activeFrom ?? 0) - (second.activeFrom ?? 0),
+      ),
     },
     sortKey: getAlertSortKey(alert, routes.at(0)),
     selectors: selectors.flatMap((selector) => expandStopGroup(timetable, selector, operatorId)),
@@ -91,7 +93,7 @@ function getEndTimeSec(activePeriods: ActivePeriod[]): number {
 export function buildAlertData(timetable: Timetable, feedAlerts: readonly FeedAlert[]): AlertData {
   const alerts = feedAlerts
     .map((alert) => resolveAlert(timetable, alert))
-    .sort((a, b) => a.sortKey - b.sortKey);
+    .sort((first, second) => first.sortKey - second.sortKey);
   const records = alerts.map(({ record }) => record);
   const selectorLists = alerts.map(({ selectors }) => selectors);
   return {

@@ -29,13 +29,13 @@ interface PollInterval {
 function scaleInterval(
   { kinds, preferredIntervalSec }: FeedEndpoint,
   scale: number,
-  stretch: number = 1,
+  quotaExcessFactor: number = 1,
 ): PollInterval {
   const maxIntervalSec = kinds.includes('alerts') ? MAX_ALERT_INTERVAL_SEC : MAX_INTERVAL_SEC;
   const intervalSec = Math.min(Math.max(preferredIntervalSec * scale, MIN_INTERVAL_SEC), maxIntervalSec);
   return {
-    runningIntervalSec: Math.ceil(intervalSec * stretch),
-    idleIntervalSec: Math.ceil(Math.max(intervalSec, IDLE_INTERVAL_SEC) * stretch),
+    runningIntervalSec: Math.ceil(intervalSec * quotaExcessFactor),
+    idleIntervalSec: Math.ceil(Math.max(intervalSec, IDLE_INTERVAL_SEC) * quotaExcessFactor),
   };
 }
 

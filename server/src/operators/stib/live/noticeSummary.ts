@@ -41,7 +41,7 @@ function findStatement(description: string): Statement | undefined {
     const subject = description.slice(0, match.index).split(CLAUSE_SEPARATOR_PATTERN).at(-1);
     return { effect, text: `${subject}${match[0]}`.trim(), phraseIndex: match.index };
   });
-  return statements.sort((a, b) => a.phraseIndex - b.phraseIndex).at(0);
+  return statements.sort((first, second) => first.phraseIndex - second.phraseIndex).at(0);
 }
 
 function deriveNoticeHeader(description: string): string {

@@ -5,7 +5,7 @@
 import { MINUTE_SEC } from '@transit/core';
 import type { Timetable } from '../../../timetable/timetable';
 import type { TripInstance } from '../../../timetable/tripTable';
-import { getScheduledSec, type CandidateTrip, type TripLocation } from './tripLocation';
+import { getScheduledSec, type MatchableTrip, type TripLocation } from './tripLocation';
 
 /** Where and when the vehicle of a trip was last seen. */
 export interface Assignment extends TripInstance, TripLocation {
@@ -46,13 +46,13 @@ function getDeviationCost(deviationSec: number, scaleSec: number): number {
   return 2 * Math.hypot(2, deviationSec / scaleSec) - 4;
 }
 
-function getDelayCost(trip: CandidateTrip, location: TripLocation, delaySec: number): number {
+function getDelayCost(trip: MatchableTrip, location: TripLocation, delaySec: number): number {
   const { start, end } = delaySec < TYPICAL_DELAY_SEC ? EARLINESS_SCALE_SEC : LATENESS_SCALE_SEC;
   const progress = location.position / trip.pattern.lastPosition;
   return getDeviationCost(delaySec - TYPICAL_DELAY_SEC, start + (end - start) * progress);
 }
 
-function getRunningTripReward(timetable: Timetable, trip: CandidateTrip, nowSec: number): number {
+function getRunningTripReward(timetable: Timetable, trip: MatchableTrip, nowSec: number): number {
   if (nowSec < getScheduledSec(timetable, trip, 0)) return 0;
   const overdueSec = Math.max(0, nowSec - getScheduledSec(timetable, trip, trip.pattern.lastPosition));
   return RUNNING_TRIP_REWARD * Math.max(0, 1 - overdueSec / REWARD_FADE_SEC);
@@ -75,7 +75,7 @@ export function getDelaySec(location: TripLocation, observedAtSec: number): numb
 /** `previous` is the trip's latest assignment. */
 export function getAssignmentCost(
   timetable: Timetable,
-  trip: CandidateTrip,
+  trip: MatchableTrip,
   location: TripLocation,
   previous: Assignment | undefined,
   nowSec: number,

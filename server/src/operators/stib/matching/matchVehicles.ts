@@ -12,11 +12,11 @@ import {
   type Assignment,
 } from './assignmentCost';
 import {
-  findCandidateTrips,
+  findMatchableTrips,
   getTripLocation,
   isMatchableDelay,
   MAX_DELAY_SEC,
-  type CandidateTrip,
+  type MatchableTrip,
   type TripLocation,
 } from './tripLocation';
 
@@ -30,7 +30,7 @@ export type Assignments = ReadonlyMap<TripKey, Assignment>;
 
 interface VehicleMatch {
   vehicle: ObservedVehicle;
-  trip: CandidateTrip;
+  trip: MatchableTrip;
   location: TripLocation;
   cost: number;
 }
@@ -39,7 +39,7 @@ interface VehicleMatch {
 function listPossibleMatches(
   timetable: Timetable,
   vehicle: ObservedVehicle,
-  trips: CandidateTrip[],
+  trips: MatchableTrip[],
   previousAssignments: Assignments,
   nowSec: number,
 ): (VehicleMatch | undefined)[] {
@@ -57,7 +57,7 @@ function listPossibleMatches(
         const cost = getAssignmentCost(timetable, trip, location, previousAssignments.get(trip.key), nowSec);
         return { vehicle, trip, location, cost: cost + (hasOtherDestination ? OTHER_DESTINATION_COST : 0) };
       })
-      .sort((a, b) => a.cost - b.cost)
+      .sort((first, second) => first.cost - second.cost)
       .at(0);
   });
 }
@@ -73,7 +73,7 @@ function selectMatches(possibleMatches: (VehicleMatch | undefined)[][]): Vehicle
 }
 
 /** A vehicle at a terminus could be ending or starting any of several trips, unless it was tracked to there. */
-function isConclusive({ trip, location }: VehicleMatch, previous: Assignment | undefined): boolean {
+function isUnambiguousMatch({ trip, location }: VehicleMatch, previous: Assignment | undefined): boolean {
   if (location.position < trip.pattern.lastPosition) return !isAwaitingDeparture(location);
   return previous !== undefined && previous.position < trip.pattern.lastPosition;
 }
@@ -87,14 +87,14 @@ export function matchVehicles(
   const matches = [...groupBy(vehicles, ({ lineId }) => lineId)]
     .flatMap(([lineId, lineVehicles]) => {
       const line = getStibNetwork(timetable).lines.get(lineId);
-      const trips = line ? findCandidateTrips(timetable, line, observedAtSec, observedAtSec) : [];
+      const trips = line ? findMatchableTrips(timetable, line, observedAtSec, observedAtSec) : [];
       return selectMatches(
         lineVehicles.map((vehicle) =>
           listPossibleMatches(timetable, vehicle, trips, previousAssignments, observedAtSec),
         ),
       );
     })
-    .filter((match) => isConclusive(match, previousAssignments.get(match.trip.key)));
+    .filter((match) => isUnambiguousMatch(match, previousAssignments.get(match.trip.key)));
 
   const assignments = new Map(
     [...previousAssignments].filter(

@@ -10,11 +10,11 @@ import { getDelaySec, type Assignment } from './assignmentCost';
 import type { Assignments } from './matchVehicles';
 import { findShortTurn, type ShortTurn } from './shortTurn';
 import {
-  findCandidateTrips,
+  findMatchableTrips,
   getScheduledSec,
   hasDeparted,
   isMatchableDelay,
-  type CandidateTrip,
+  type MatchableTrip,
 } from './tripLocation';
 
 export interface StopPrediction extends WaitingTime {
@@ -33,7 +33,7 @@ export interface TripPrediction extends TripInstance {
 export type TripPredictions = ReadonlyMap<TripKey, TripPrediction>;
 
 interface Candidate {
-  trip: CandidateTrip;
+  trip: MatchableTrip;
   assignment: Assignment | undefined;
   stops: StopPrediction[];
 }
@@ -48,7 +48,7 @@ const BOARDING_AT_LAST_STOP_PENALTY_SEC = 30 * MINUTE_SEC;
 /** A trip that nothing is known about is more likely late than early. */
 const EARLINESS_WEIGHT = 3;
 
-function isPossible(
+function isPossibleMatch(
   { assignment, stops }: Candidate,
   { position, delaySec, expectedSec, canBoard }: StopPrediction,
 ): boolean {
@@ -78,7 +78,7 @@ function addToBestTrip(timetable: Timetable, candidates: Candidate[], waitingTim
     for (const position of positionsByPointId.get(waitingTime.pointId) ?? []) {
       const delaySec = waitingTime.expectedSec - getScheduledSec(timetable, candidate.trip, position);
       const stop = { position, delaySec, ...waitingTime };
-      if (!isPossible(candidate, stop)) continue;
+      if (!isPossibleMatch(candidate, stop)) continue;
       const penaltySec = position === lastPosition && stop.canBoard ? BOARDING_AT_LAST_STOP_PENALTY_SEC : 0;
       const costSec = getDeviationSec(candidate, stop) + penaltySec;
       if (costSec < (best?.costSec ?? Infinity)) best = { candidate, stop, costSec };
@@ -89,10 +89,14 @@ function addToBestTrip(timetable: Timetable, candidates: Candidate[], waitingTim
 
 /** Times are whole minutes apart, so consecutive stops often share one. The line's longest pattern orders those. */
 function sortInOrderOfTravel(line: Line, waitingTimes: WaitingTime[]): WaitingTime[] {
-  const patterns = [...line.patterns.values()].sort((a, b) => a.lastPosition - b.lastPosition);
+  const patterns = [...line.patterns.values()].sort(
+    (first, second) => first.lastPosition - second.lastPosition,
+  );
   const positionsByPointId = new Map(patterns.flatMap((pattern) => [...pattern.positionsByPointId]));
   const getPosition = ({ pointId }: WaitingTime): number => positionsByPointId.get(pointId)?.[0] ?? 0;
-  return waitingTimes.toSorted((a, b) => a.expectedSec - b.expectedSec || getPosition(a) - getPosition(b));
+  return waitingTimes.toSorted(
+    (first, second) => first.expectedSec - second.expectedSec || getPosition(first) - getPosition(second),
+  );
 }
 
 /** Follows every trip from stop to stop: each waiting time extends the trip whose delay it changes least. */
@@ -109,7 +113,7 @@ function matchLine(
   if (waitingTimes.length === 0) return [];
 
   const [fromSec, toSec] = [waitingTimes[0].expectedSec, waitingTimes[waitingTimes.length - 1].expectedSec];
-  const candidates = findCandidateTrips(timetable, line, fromSec, toSec).map((trip): Candidate => ({
+  const candidates = findMatchableTrips(timetable, line, fromSec, toSec).map((trip): Candidate => ({
     trip,
     assignment: assignments.get(trip.key),
     stops: [],

@@ -2,7 +2,7 @@ import { getHeadsign, getStopName, splitSearchWords, type Headsigns } from '@tra
 import { createHeadsigns } from '../../../timetable/headsigns';
 import type { StopPosition } from '../../../timetable/indexes';
 import type { Timetable } from '../../../timetable/timetable';
-import type { CandidateTrip } from './tripLocation';
+import type { MatchableTrip } from './tripLocation';
 
 /** A vehicle that ends before the last stop of its trip. */
 export interface ShortTurn {
@@ -19,7 +19,7 @@ const MIN_PREDICTED_STOP_COUNT = 2;
  */
 export function findShortTurn(
   { patterns, stops, trips }: Timetable,
-  { tripIndex, patternIndex, pattern: { lastPosition } }: CandidateTrip,
+  { tripIndex, patternIndex, pattern: { lastPosition } }: MatchableTrip,
   predictedStops: { position: StopPosition; destination: string }[],
 ): ShortTurn | undefined {
   if (predictedStops.length < MIN_PREDICTED_STOP_COUNT) return undefined;

@@ -10,7 +10,7 @@ const MIN_DELAY_SEC = -10 * MINUTE_SEC;
 export const MAX_DELAY_SEC = 25 * MINUTE_SEC;
 
 /** A trip instance that an observation can belong to. */
-export interface CandidateTrip extends TripInstance {
+export interface MatchableTrip extends TripInstance {
   key: TripKey;
   patternIndex: PatternIndex;
   pattern: LinePattern;
@@ -36,12 +36,12 @@ export function isMatchableDelay(delaySec: number): boolean {
 }
 
 /** Returns the line's trips that, at a matchable delay, are under way between two epoch seconds. */
-export function findCandidateTrips(
+export function findMatchableTrips(
   timetable: Timetable,
   line: Line,
   fromSec: number,
   toSec: number,
-): CandidateTrip[] {
+): MatchableTrip[] {
   return [...line.patterns].flatMap(([patternIndex, pattern]) =>
     findRunningTrips(timetable, [patternIndex], fromSec - MAX_DELAY_SEC, toSec - MIN_DELAY_SEC).map(
       (instance) => ({
@@ -62,7 +62,7 @@ export function getScheduledSec({ trips }: Timetable, trip: TripInstance, positi
 /** Locates a vehicle that is `distanceMeters` past the stop at `position`. A moving metro is taken to be halfway. */
 export function getTripLocation(
   timetable: Timetable,
-  trip: CandidateTrip,
+  trip: MatchableTrip,
   position: StopPosition,
   distanceMeters: number,
 ): TripLocation {

@@ -27,7 +27,7 @@ it.each([
   expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 scheduled');
 });
 
-it('applies a plausible delay that follows an absurd one', async () => {
+it('applies a plausible delay that follows an implausible one', async () => {
   const polling = await pollStopTimeUpdates([
     { stopId: 'A', departure: { delay: 86_400 } },
     { stopId: 'B', departure: { delay: 60 } },
