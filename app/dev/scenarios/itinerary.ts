@@ -34,5 +34,14 @@ export const scenarios: Scenario[] = [
     ...showItinerary(ITINERARIES.tight),
     setUpServices: ({ backend }) => backend.setFailure('noResponse', 'itinerary'),
   },
+  {
+    name: 'offline-with-cache',
+    ...showItinerary(ITINERARIES.tight),
+    async play({ user, services }) {
+      await user.waitFor('Eupen');
+      services.connectivity.isOnline.set(false);
+    },
+  },
+  { name: 'abroad', ...showItinerary(ITINERARIES.tight), deviceUtcOffsetSec: 0 },
   { name: 'needs-connection', ...showItinerary(ITINERARIES.tight), isOnline: false },
 ];

@@ -78,8 +78,15 @@ export const scenarios: Scenario[] = [
     startTime: getFixtureTime('24:40'),
     data: { ...buildEmptyPlan('no_connection_tonight'), firstMorningItinerary },
   },
+  {
+    name: 'morning-results-at-night',
+    route: openPlanner(LOCATION_TO_LEUVEN),
+    startTime: getFixtureTime('25:00'),
+    data: { itineraries: [firstMorningItinerary, buildItineraryToLeuven(30)] },
+  },
   { name: 'same-origin-and-destination', route: openPlanner(buildJourney(STOPS.namur, STOPS.namur)) },
   { name: 'no-route', route, data: buildEmptyPlan('no_route') },
+  { name: 'no-route-in-a-strike', route, data: { ...buildEmptyPlan('no_route'), alerts: [strike] } },
   {
     name: 'beyond-the-timetable',
     route: openPlanner({

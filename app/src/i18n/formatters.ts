@@ -1,4 +1,11 @@
-import { countDaysBetween, formatClockTime, getBelgianDate, MINUTE_SEC, type Route } from '@transit/core';
+import {
+  countDaysBetween,
+  formatClockTime,
+  getBelgianDate,
+  getOperatorName,
+  MINUTE_SEC,
+  type Route,
+} from '@transit/core';
 import dayjs from 'dayjs';
 import 'dayjs/locale/fr';
 import 'dayjs/locale/nl';
@@ -67,6 +74,10 @@ export function createFormatters(t: TFunction, language: string): Formatters {
   }
 
   return { formatDuration, formatDistance, formatDate, formatDay, formatDayAndTime, formatLineName };
+}
+
+export function formatOperatorNames(operatorIds: readonly string[]): string {
+  return operatorIds.map(getOperatorName).join(', ');
 }
 
 export function capitalizeText(text: string): string {

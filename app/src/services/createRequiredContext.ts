@@ -6,7 +6,7 @@ export function createRequiredContext<Value>(name: string): [Context<Value | nul
 
   function useRequiredContext(): Value {
     const value = useContext(context);
-    if (value === null) throw new Error(`${name} has no value: render inside RuntimeProvider`);
+    if (value === null) throw new Error(`${name} has no provider above this component`);
     return value;
   }
 

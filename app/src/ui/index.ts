@@ -8,6 +8,7 @@ export * from './controls/TextButton';
 export * from './controls/TextField';
 export * from './controls/WheelPicker';
 export * from './layout/Card';
+export * from './layout/DividedRows';
 export * from './layout/Divider';
 export * from './layout/RowGroup';
 export * from './layout/Screen';

@@ -15,6 +15,14 @@ describe('endpoints', () => {
     expect(getLastPlanQuery(app)).toMatchObject({ from: STOPS.gentSintPieters.id, to: '50.857,4.327' });
   });
 
+  it('names the municipality of an address', async () => {
+    await renderPlanner({
+      origin: { type: 'address', name: 'Markt', municipality: 'Brugge', lat: 51.209, lon: 3.224 },
+    });
+
+    expect(screen.getByText('Markt, Brugge')).toBeOnTheScreen();
+  });
+
   it('keeps a swap after a visit to another tab', async () => {
     const app = await renderPlanner(GENT_TO_LOUISE);
 

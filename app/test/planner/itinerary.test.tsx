@@ -48,11 +48,16 @@ it('shows a train that continues under another number as no transfer', async () 
   expect(screen.getByText(/^Stay on board/)).toBeOnTheScreen();
 });
 
-it('returns to new results from a leg that skips its stop', async () => {
-  const app = await renderItinerary(cancelLeg(ITINERARIES.feasible, 2, 'skipped'));
-  expect(screen.getByText('Metro 2 of 18:24 skips one of your stops.')).toBeOnTheScreen();
+it('names the leg that skips its stop', async () => {
+  await renderItinerary(cancelLeg(ITINERARIES.feasible, 2, 'skipped'));
 
+  expect(screen.getByText('Metro 2 at 18:24 skips one of your stops.')).toBeOnTheScreen();
+});
+
+it('returns to new results from a cancelled leg', async () => {
+  const app = await renderItinerary(cancelLeg(ITINERARIES.feasible, 0));
   app.backend.data.itineraries = [ITINERARIES.tight];
+
   await pressControl(app, 'Plan again');
 
   expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);

@@ -5,6 +5,7 @@ import type { JourneyForm } from '../../src/features/planner';
 import { renderApp } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
 
+export const REFRESH_INTERVAL_MS = 20_000;
 const SEARCH_DEBOUNCE_MS = 200;
 const RESULT_CARD_LABEL = /^From \d\d:\d\d to /;
 
@@ -18,6 +19,12 @@ export async function renderItinerary(itinerary: Itinerary, form: JourneyForm = 
   const app = await renderPlanner(form, { data: { itineraries: [itinerary] } });
   await pressControl(app, RESULT_CARD_LABEL);
   return app;
+}
+
+/** Has the next refresh answer with `itinerary`. */
+export function refreshItinerary(app: TestApp, itinerary: Itinerary) {
+  app.backend.data.itineraries = [itinerary];
+  return app.advanceTime(REFRESH_INTERVAL_MS);
 }
 
 export async function pressControl(app: TestApp, name: string | RegExp, role = 'button') {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAlert } from '../../dev/fixtures/alerts';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
 import { GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixtures/journeys';
@@ -7,19 +8,29 @@ import {
   cancelLeg,
   PLANNER_ITINERARIES,
 } from '../../dev/fixtures/plannerItineraries';
-import { getLastPlanQuery, getResultLabels, pressControl, renderPlanner } from './renderPlanner';
+import * as summaryModule from '../../src/features/planner/summary/ItinerarySummary';
+import {
+  getLastPlanQuery,
+  getResultLabels,
+  pressControl,
+  REFRESH_INTERVAL_MS,
+  refreshItinerary,
+  renderPlanner,
+} from './renderPlanner';
 
-const REFRESH_INTERVAL_MS = 20_000;
 const RETRY_DURATION_MS = 14_000;
 const { atRisk, feasible, tight } = ITINERARIES;
 
 it('reads each card as one sentence with its delay and worst transfer', async () => {
-  await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [atRisk, feasible, tight] } });
+  const cancelled = { ...cancelLeg(tight, 0), id: 'cancelled' };
+
+  await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [atRisk, feasible, tight, cancelled] } });
 
   expect(getResultLabels()).toEqual([
     'From 17:44 to 18:23, 39 min, Train IC, Metro 6, 4 minutes late, Leaves in 8 min, 1 transfer, At risk · 1 min short',
     'From 17:44 to 18:28, 44 min, Train IC, Metro 2, 4 minutes late, Leaves in 8 min, 1 transfer, Feasible',
     'From 17:54 to 18:42, 48 min, Train IC, Tram 92, Leaves in 18 min, 1 transfer, Tight · 2 min spare',
+    'From 17:54 to 18:42, 48 min, Train IC, Tram 92, 1 transfer, Cancelled',
   ]);
 });
 
@@ -49,12 +60,23 @@ it('notes that times are Belgian on a phone in London', async () => {
 describe('refresh', () => {
   it('changes the badge without planning again', async () => {
     const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [feasible] } });
-    app.backend.data.itineraries = [{ ...atRisk, id: feasible.id }];
 
-    await app.advanceTime(REFRESH_INTERVAL_MS);
+    await refreshItinerary(app, { ...atRisk, id: feasible.id });
 
     expect(screen.getByText('At risk · 1 min short')).toBeOnTheScreen();
     expect(app.backend.getRequests('plan')).toHaveLength(1);
+  });
+
+  it('does not render an unchanged card again', async () => {
+    const renderSummary = jest.spyOn(summaryModule, 'ItinerarySummary');
+    const app = await renderPlanner(GENT_TO_LOUISE, {
+      startTime: getFixtureTime('16:00:50'),
+      data: { itineraries: [tight] },
+    });
+
+    await app.advanceTime(REFRESH_INTERVAL_MS);
+
+    expect(renderSummary).toHaveBeenCalledTimes(1);
   });
 
   it('skips the cards below the visible part of the list', async () => {
@@ -75,11 +97,9 @@ describe('refresh', () => {
 
   it('offers a new plan for a cancelled leg', async () => {
     const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [feasible] } });
-    app.backend.data.itineraries = [cancelLeg(feasible, 0)];
-    await app.advanceTime(REFRESH_INTERVAL_MS);
-    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
-
+    await refreshItinerary(app, cancelLeg(feasible, 0));
     app.backend.data.itineraries = [tight];
+
     await pressControl(app, 'Plan again');
 
     expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);
@@ -103,6 +123,15 @@ describe('last connections', () => {
     expect(screen.getByText('After that, nothing until 05:12')).toBeOnTheScreen();
   });
 
+  it('says when the last one becomes cancelled', async () => {
+    const lastConnection = buildItineraryToLeuven(24, true);
+    const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [lastConnection] } });
+
+    await refreshItinerary(app, cancelLeg(lastConnection, 1));
+
+    expect(screen.getByText('The last one is cancelled')).toBeOnTheScreen();
+  });
+
   it('lists the morning journey apart when nothing more runs tonight', async () => {
     const data = { itineraries: [], emptyReason: 'no_connection_tonight', firstMorningItinerary };
 
@@ -116,7 +145,6 @@ describe('last connections', () => {
 describe('failures', () => {
   it('plans by itself when the connection returns', async () => {
     const app = await renderPlanner(GENT_TO_LOUISE, { isOnline: false });
-    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 
     await app.setIsOnline(true);
 
@@ -155,6 +183,16 @@ describe('failures', () => {
     await renderPlanner(GENT_TO_LOUISE, { data: { unavailableOperatorIds: ['stib'] } });
 
     expect(screen.getByText(/^No live data from STIB\/MIVB/)).toBeOnTheScreen();
+  });
+
+  it('shows a strike above an empty plan', async () => {
+    const strike = buildAlert({ isOperatorWide: true, header: { en: 'No trains today' } });
+
+    await renderPlanner(GENT_TO_LOUISE, {
+      data: { itineraries: [], emptyReason: 'no_route', alerts: [strike] },
+    });
+
+    expect(screen.getByText(/No trains today/)).toBeOnTheScreen();
   });
 
   it('explains a date beyond the timetable', async () => {

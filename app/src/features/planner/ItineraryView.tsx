@@ -1,22 +1,24 @@
 import type { ItineraryResponse } from '@transit/core';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../api/hooks/useItinerary';
-import { Sheet, SheetHeader, SheetScrollView, useIsLargeText } from '../../ui';
+import { Button, Sheet, SheetHeader, SheetScrollView, useIsLargeText } from '../../ui';
 import { getItineraryFocus, ItineraryOverlay, TransitMap, useSheetLayout, type MapFocus } from '../map';
-import { ItineraryDetail, type ItineraryActions } from './detail/ItineraryDetail';
+import { CancellationBanner } from './detail/CancellationBanner';
+import { ItineraryDetail, type ItineraryDetailProps } from './detail/ItineraryDetail';
 import { TimelineSkeleton } from './detail/TimelineSkeleton';
 import type { Journey } from './form/journeyForm';
 import { findCancelledLeg, isWalkOnly } from './itinerary/itineraryData';
 import { PlanProblemView } from './results/PlanProblemView';
 import { PlanStatusBanner } from './results/PlanStatusBanner';
 
-interface ItineraryViewProps extends ItineraryActions {
+interface ItineraryViewProps extends Omit<ItineraryDetailProps, 'data'> {
   itineraryId: string;
-  journey: Journey;
+  onPlanAgain: () => void;
   /** Called only for an itinerary that has a vehicle and no cancelled leg. */
-  renderFooter?: (response: ItineraryResponse) => ReactNode;
+  renderFollowButton: (response: ItineraryResponse) => ReactNode;
 }
 
 const SNAP_POINTS = ['24%', '72%', '100%'];
@@ -31,7 +33,8 @@ function getJourneyFocus({ origin, destination }: Journey): MapFocus {
 
 export function ItineraryView({
   itineraryId,
-  renderFooter,
+  onPlanAgain,
+  renderFollowButton,
   ...detailProps
 }: ItineraryViewProps): ReactElement {
   const { t } = useTranslation();
@@ -44,9 +47,20 @@ export function ItineraryView({
     () => (itinerary ? getItineraryFocus(itinerary) : getJourneyFocus(journey)),
     [itinerary, journey],
   );
-  const canBeFollowed =
-    data !== undefined && !isWalkOnly(data.itinerary) && !findCancelledLeg(data.itinerary);
+  const cancelledLeg = itinerary && findCancelledLeg(itinerary);
   const hasFailed = status === 'offline' || status === 'unavailable' || status === 'notFound';
+
+  function renderBanner(): ReactNode {
+    if (!data) return null;
+    if (cancelledLeg) return <CancellationBanner data={data} leg={cancelledLeg} />;
+    return <PlanStatusBanner status={status} response={data} onRetry={refresh} />;
+  }
+
+  function renderFooter(): ReactNode {
+    if (cancelledLeg || status === 'notFound')
+      return <Button icon={RefreshCw} label={t('planner.summary.planAgain')} onPress={onPlanAgain} />;
+    return data && !isWalkOnly(data.itinerary) && renderFollowButton(data);
+  }
 
   return (
     <View style={styles.screen}>
@@ -57,14 +71,11 @@ export function ItineraryView({
         snapPoints={SNAP_POINTS}
         index={isLargeText ? 2 : 1}
         {...sheetProps}
-        footer={canBeFollowed && renderFooter?.(data)}
+        banner={renderBanner()}
+        footer={renderFooter()}
       >
         {data ? (
-          <ItineraryDetail
-            {...detailProps}
-            data={data}
-            statusBanner={<PlanStatusBanner status={status} response={data} onRetry={refresh} />}
-          />
+          <ItineraryDetail {...detailProps} data={data} />
         ) : (
           <>
             <SheetHeader title={t('planner.detail.title')} onClose={detailProps.onClose} />

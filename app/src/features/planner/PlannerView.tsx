@@ -12,6 +12,7 @@ import { OptionsSheet } from './form/OptionsSheet';
 import { SaveRouteButton } from './form/SaveRouteButton';
 import { TimeChips } from './form/TimeChips';
 import { TimePickerSheet } from './form/TimePickerSheet';
+import { OperatorWideAlerts } from './results/OperatorWideAlerts';
 import { PlanProblemView, type PlannerActions } from './results/PlanProblemView';
 import { ResultList } from './results/ResultList';
 import { ResultsSkeleton } from './results/ResultsSkeleton';
@@ -98,7 +99,8 @@ export function PlannerView({
       </ScreenHeader>
       {journey && plan.data && plan.outcome === 'results' ? (
         <ResultList
-          form={fields}
+          fields={fields}
+          time={time}
           plan={plan.data}
           planState={plan}
           onOpen={(id) => onOpenItinerary(id, journey)}
@@ -106,6 +108,7 @@ export function PlannerView({
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
           {fields}
+          {plan.outcome === 'no_route' && <OperatorWideAlerts time={time} />}
           {renderWithoutResults()}
         </ScrollView>
       )}

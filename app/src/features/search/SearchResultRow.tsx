@@ -1,4 +1,4 @@
-import { getOperatorName, TRANSIT_MODES } from '@transit/core';
+import { TRANSIT_MODES } from '@transit/core';
 import type { TFunction } from 'i18next';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,9 +6,10 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatOperatorNames } from '../../i18n/formatters';
 import { IconDisc, InlineText, MODE_ICONS, Row, SPACING, Text, Touchable } from '../../ui';
+import { splitMatchedSpans } from './matchedSpans';
 import type { SearchResult } from './searchSections';
-import { splitMatchedSpans } from './textMatching';
 import { useGetEndpointName } from './useGetEndpointName';
 
 interface SearchResultRowProps {
@@ -46,7 +47,7 @@ function getDetails(
   t: TFunction,
 ): (string | null)[] {
   if (endpoint.type === 'stop') {
-    const operatorNames = endpoint.stop.operatorIds.map(getOperatorName).join(', ');
+    const operatorNames = formatOperatorNames(endpoint.stop.operatorIds);
     return [hasOtherName ? null : endpoint.stop.municipality, operatorNames];
   }
   const postcode = place?.postcode ?? null;

@@ -7,7 +7,7 @@ import { usePlaceSearch } from '../../api/hooks/usePlaceSearch';
 import type { JourneyEndpoint } from '../../storage/records';
 import { useStorage } from '../../storage/storageContext';
 import { useFavourites, useRecentSearches } from '../../storage/storageHooks';
-import { Divider, LIST_ROW_TEXT_INSET, ListRow, Screen, SectionHeader, SPACING, TextButton } from '../../ui';
+import { DividedRows, ListRow, Screen, SectionHeader, SPACING, TextButton } from '../../ui';
 import { EmptySearch } from './EmptySearch';
 import { SearchField } from './SearchField';
 import { SearchResultRow } from './SearchResultRow';
@@ -76,16 +76,16 @@ export function SearchView({ purpose, onChoose, onCancel }: SearchViewProps): Re
           {sections.map(({ name, results }) => (
             <Fragment key={name}>
               <SectionHeader title={t(`search.sections.${name}`)} style={styles.gutter} />
-              {results.map((result, index) => (
-                <Fragment key={index}>
-                  {index > 0 && <Divider inset={LIST_ROW_TEXT_INSET} />}
+              <DividedRows>
+                {results.map((result, index) => (
                   <SearchResultRow
+                    key={index}
                     result={result}
                     searchText={text}
                     onPress={() => chooseEndpoint(result.endpoint)}
                   />
-                </Fragment>
-              ))}
+                ))}
+              </DividedRows>
               {name === 'recent' && (
                 <TextButton
                   label={t('search.clearRecent')}

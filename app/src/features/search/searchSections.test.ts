@@ -19,10 +19,12 @@ it('moves a result that is a favourite to the top', () => {
   expect(getSectionNames(sections)).toEqual(['favourites', 'addresses']);
 });
 
-it('finds a favourite by its label', () => {
-  expect(getSectionNames(buildResultSections('hom', [HOME], { places: [], stops: [] }))).toEqual([
-    'favourites',
-  ]);
+it.each(['hom', 'st pieters'])('finds the favourite Home at Gent-Sint-Pieters by "%s"', (searchText) => {
+  const favourite = { stop: STOPS.gentSintPieters, label: 'Home' };
+
+  const sections = buildResultSections(searchText, [favourite], { places: [], stops: [] });
+
+  expect(getSectionNames(sections)).toEqual(['favourites']);
 });
 
 it('starts with the section of the best result', () => {

@@ -1,7 +1,7 @@
 import type { Place, PlacesResponse, Stop } from '@transit/core';
+import { isNameMatch } from '../../api/client/stopPlace';
 import { getEndpointKey } from '../../storage/endpoints';
 import type { FavouriteStop, PlaceEndpoint } from '../../storage/records';
-import { matchesSearchText } from './textMatching';
 
 export interface SearchResult {
   endpoint: PlaceEndpoint;
@@ -89,7 +89,7 @@ export function buildResultSections(
   const matchingFavourites = favourites.filter(
     ({ stop, label }) =>
       places.some(({ stopId }) => stopId === stop.id) ||
-      matchesSearchText(`${label} ${stop.localName}`, searchText),
+      isNameMatch(`${label} ${stop.localName}`, searchText),
   );
   const results = places.map((place) => convertPlaceToResult(place, stops));
   return prependFavourites(matchingFavourites, groupRankedResults(results));

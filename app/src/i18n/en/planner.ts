@@ -11,7 +11,7 @@ export const planner = {
   },
   start: {
     title: 'Plan a journey',
-    message: 'Train, metro, tram and bus in one journey, with an honest answer on every transfer.',
+    message: 'Train, metro, tram and bus in one journey. See at once if you will make each transfer.',
     savedRoutes: 'Saved routes',
     destinations: 'Go to',
   },
@@ -42,6 +42,8 @@ export const planner = {
     onlyAtRiskAfter: 'After that, only connections at risk',
     nothingAfter: 'After that, nothing more tonight',
     lastTonight: 'Last one tonight',
+    lastCancelled: 'The last one is cancelled',
+    firstLeavesAt: 'The first connection leaves at {{time}}',
     firstInMorning: 'First one in the morning',
     needsConnection: 'Needs connection · as of {{time}}',
   },
@@ -81,9 +83,9 @@ export const planner = {
     stops_other: '{{count}} stops',
     inSeatTransfer: 'Stay on board: it continues under another number',
     showVehicle: 'Show on the map',
-    cancelledTitle: 'This journey no longer works',
-    cancelled: '{{line}} of {{time}} is cancelled.',
-    skipped: '{{line}} of {{time}} skips one of your stops.',
+    cancelledTitle: 'No longer possible',
+    cancelled: '{{line}} at {{time}} is cancelled.',
+    skipped: '{{line}} at {{time}} skips one of your stops.',
   },
   savedRoute: {
     save: 'Save this route',
@@ -140,7 +142,7 @@ export const planner = {
     },
     no_connection_tonight: {
       title: 'Nothing more tonight',
-      message: 'The last connection of the night has left.',
+      message: 'No connection gets you there before the morning.',
     },
     no_route: {
       title: 'No route found',

@@ -13,7 +13,7 @@ export const planner: Messages['planner'] = {
   },
   start: {
     title: 'Planifiez un trajet',
-    message: 'Train, métro, tram et bus en un seul trajet, avec un avis franc sur chaque correspondance.',
+    message: 'Train, métro, tram et bus en un seul trajet. Voyez d’emblée si vous aurez vos correspondances.',
     savedRoutes: 'Trajets enregistrés',
     destinations: 'Aller à',
   },
@@ -39,13 +39,15 @@ export const planner: Messages['planner'] = {
     later: 'Plus tard',
     walkingIsQuicker: 'C’est plus rapide à pied',
     walkingDetail: '{{distance}}, environ {{duration}}',
-    leaveBy: 'Partez à {{time}} au plus tard',
+    leaveBy: 'Dernier départ à {{time}}',
     nothingUntil: 'Ensuite, plus rien avant {{time}}',
     onlyAtRiskAfter: 'Ensuite, uniquement des trajets risqués',
     nothingAfter: 'Ensuite, plus rien cette nuit',
     lastTonight: 'Le dernier cette nuit',
+    lastCancelled: 'Le dernier est supprimé',
+    firstLeavesAt: 'Premier départ à {{time}}',
     firstInMorning: 'Premier trajet du matin',
-    needsConnection: 'Connexion requise · infos\u00A0: {{time}}',
+    needsConnection: 'Connexion requise · mise à jour\u00A0: {{time}}',
   },
   summary: {
     times: 'De {{departure}} à {{arrival}}',
@@ -71,8 +73,8 @@ export const planner: Messages['planner'] = {
     arithmeticAtStop: '{{available}} pour changer, sans marcher',
     leavesBeforeArrival: 'Votre correspondance part {{duration}} avant votre arrivée',
     fallback: 'Si vous la ratez\u00A0: {{line}} à\u00A0{{departure}}, arrivée à\u00A0{{arrival}}',
-    noFallback: 'Si vous la ratez\u00A0: plus de trajet cette nuit',
-    noFallbackShort: 'Plus de trajet si vous ratez la correspondance',
+    noFallback: 'Si vous la ratez\u00A0: plus rien cette nuit',
+    noFallbackShort: 'Aucun autre trajet si vous ratez la correspondance',
   },
   detail: {
     title: 'Trajet',
@@ -81,9 +83,9 @@ export const planner: Messages['planner'] = {
     walk: '{{duration}} à pied ({{distance}})',
     stops_one: '{{count}} arrêt',
     stops_other: '{{count}} arrêts',
-    inSeatTransfer: 'Restez à bord\u00A0: il continue sous un autre numéro',
+    inSeatTransfer: 'Restez à bord\u00A0: seul le numéro change',
     showVehicle: 'Voir sur la carte',
-    cancelledTitle: 'Ce trajet n’est plus possible',
+    cancelledTitle: 'Trajet impossible',
     cancelled: '{{line}} de {{time}} supprimé.',
     skipped: '{{line}} de {{time}}\u00A0: un de vos arrêts n’est pas desservi.',
   },
@@ -117,7 +119,7 @@ export const planner: Messages['planner'] = {
     },
     locationRefused: {
       title: 'Localisation désactivée',
-      message: 'Choisissez un arrêt ou une adresse, ou autorisez-la dans les réglages.',
+      message: 'Choisissez un arrêt ou une adresse, ou autorisez la localisation dans les réglages.',
     },
     locationFailed: {
       title: 'Position introuvable',
@@ -142,7 +144,7 @@ export const planner: Messages['planner'] = {
     },
     no_connection_tonight: {
       title: 'Plus rien cette nuit',
-      message: 'Le dernier départ de la nuit est passé.',
+      message: 'Aucun trajet n’est possible avant le matin.',
     },
     no_route: {
       title: 'Aucun trajet trouvé',

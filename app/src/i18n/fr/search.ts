@@ -29,7 +29,7 @@ export const search: Messages['search'] = {
   noMatch: {
     title: 'Aucun résultat',
     message: 'Vérifiez l’orthographe ou ajoutez la commune.',
-    cacheMessage: 'Aucun arrêt de ce téléphone ne correspond. Connectez-vous pour tout chercher.',
+    cacheMessage: 'Aucun arrêt de ce téléphone ne correspond. Repassez en ligne pour chercher partout.',
     action: 'Nouvelle recherche',
   },
 };

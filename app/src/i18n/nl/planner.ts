@@ -13,7 +13,7 @@ export const planner: Messages['planner'] = {
   },
   start: {
     title: 'Plan je reis',
-    message: 'Trein, metro, tram en bus in één reis, met een eerlijk antwoord bij elke overstap.',
+    message: 'Trein, metro, tram en bus in één reis. Je ziet meteen of je je overstap haalt.',
     savedRoutes: 'Bewaarde routes',
     destinations: 'Ga naar',
   },
@@ -24,7 +24,7 @@ export const planner: Messages['planner'] = {
     day: 'Dag',
     hour: 'Uur',
     minute: 'Minuut',
-    confirm: 'Reizen tonen',
+    confirm: 'Reizen zoeken',
   },
   options: {
     title: 'Opties',
@@ -44,6 +44,8 @@ export const planner: Messages['planner'] = {
     onlyAtRiskAfter: 'Daarna enkel nog riskante verbindingen',
     nothingAfter: 'Daarna rijdt er vannacht niets meer',
     lastTonight: 'Laatste van vannacht',
+    lastCancelled: 'De laatste is afgeschaft',
+    firstLeavesAt: 'De eerste verbinding vertrekt om {{time}}',
     firstInMorning: 'Eerste verbinding in de ochtend',
     needsConnection: 'Internet nodig · info van {{time}}',
   },
@@ -66,7 +68,7 @@ export const planner: Messages['planner'] = {
     at_risk: 'Riskant',
     spare: '{{duration}} marge',
     short: '{{duration}} te kort',
-    arithmetic: '{{available}} tijd, {{walkMin}} min te voet ({{distance}})',
+    arithmetic: '{{available}} overstaptijd, {{walkMin}} min te voet ({{distance}})',
     arithmeticInStation: '{{available}} overstaptijd, {{walkMin}} min nodig',
     arithmeticAtStop: '{{available}} overstaptijd, zonder te wandelen',
     leavesBeforeArrival: 'Je aansluiting vertrekt {{duration}} voor je aankomt',
@@ -83,7 +85,7 @@ export const planner: Messages['planner'] = {
     stops_other: '{{count}} haltes',
     inSeatTransfer: 'Blijf zitten: de rit gaat verder onder een ander nummer',
     showVehicle: 'Toon op de kaart',
-    cancelledTitle: 'Deze reis lukt niet meer',
+    cancelledTitle: 'Niet meer mogelijk',
     cancelled: '{{line}} van {{time}} is afgeschaft.',
     skipped: '{{line}} van {{time}} slaat een van je haltes over.',
   },
@@ -142,11 +144,11 @@ export const planner: Messages['planner'] = {
     },
     no_connection_tonight: {
       title: 'Vannacht niets meer',
-      message: 'De laatste verbinding van de nacht is vertrokken.',
+      message: 'Er is geen verbinding meer tot de ochtend.',
     },
     no_route: {
       title: 'Geen route gevonden',
-      message: 'Er is geen verbinding tussen deze plaatsen binnen 12 uur van dat tijdstip.',
+      message: 'Binnen de 12 uur is er geen verbinding tussen deze plaatsen.',
     },
     noRouteForModes: {
       title: 'Geen route gevonden',

@@ -29,7 +29,7 @@ export const search: Messages['search'] = {
   noMatch: {
     title: 'Niets gevonden',
     message: 'Kijk de spelling na of voeg de gemeente toe.',
-    cacheMessage: 'Geen halte op dit toestel komt overeen. Ga online om alles te doorzoeken.',
+    cacheMessage: 'Niets gevonden tussen de haltes op dit toestel. Ga online om alles te doorzoeken.',
     action: 'Opnieuw zoeken',
   },
 };

@@ -18,7 +18,7 @@ export function ItineraryScreen({
       onClose={() => navigation.goBack()}
       onPlanAgain={() => updatePlanner(journey)}
       onShowVehicle={({ tripId, serviceDate }) => showOnMap({ type: 'vehicle', tripId, serviceDate })}
-      renderFooter={(response) => (
+      renderFollowButton={(response) => (
         <FollowJourneyButton
           response={response}
           destination={journey.destination}

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createRequiredContext } from '../../services/createRequiredContext';
 import type { Action } from '../primitives/Touchable';
 import { Banner } from '../status/Banner';
 import { SIZE, SPACING } from '../theme/tokens';
@@ -18,7 +19,9 @@ interface Toast {
 const CONFIRMATION_DURATION_MS = 4000;
 const ACTION_OR_ERROR_DURATION_MS = 8000;
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** A new toast replaces the current one. */
+const [ShowToastContext, useShowToast] = createRequiredContext<(toast: Toast) => void>('ShowToastContext');
+export { useShowToast };
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
   const { message, isError, action } = toast;
@@ -63,13 +66,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
     </ShowToastContext>
   );
-}
-
-/** Returns a function that shows a toast in place of the current one. */
-export function useShowToast(): (toast: Toast) => void {
-  const showToast = useContext(ShowToastContext);
-  if (showToast === null) throw new Error('useShowToast requires an OverlayProvider ancestor');
-  return showToast;
 }
 
 const styles = StyleSheet.create({

@@ -23,6 +23,8 @@ interface SheetProps {
   animatedPosition?: SharedValue<number>;
   /** Stays at the bottom at every snap point. */
   footer?: ReactNode;
+  /** Floats over the content, above the footer, so that nothing moves when it appears. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,7 +38,14 @@ function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactElement {
 }
 
 /** A draggable sheet over the map. It fills its parent and lets touches outside itself through. */
-export function Sheet({ onBack, onHeightChange, footer, children, ...sheetProps }: SheetProps): ReactElement {
+export function Sheet({
+  onBack,
+  onHeightChange,
+  footer,
+  banner,
+  children,
+  ...sheetProps
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
   const [restingIndex, setRestingIndex] = useState(sheetProps.index ?? 0);
@@ -61,6 +70,7 @@ export function Sheet({ onBack, onHeightChange, footer, children, ...sheetProps 
           >
             {children}
           </BottomSheet>
+          <View style={styles.banner}>{banner}</View>
         </View>
         <View style={footer ? styles.footer : null} onLayout={onFooterLayout}>
           {footer}
@@ -73,6 +83,7 @@ export function Sheet({ onBack, onHeightChange, footer, children, ...sheetProps 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   parent: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   sheetArea: { flex: 1, pointerEvents: 'box-none' },
+  banner: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -18,12 +18,18 @@ export interface BannerProps {
   tone?: Tone;
   /** A button inside the banner. Use either this or `onPress`. */
   action?: Action;
-  /** Makes the whole banner a button with a chevron. */
+  /** Makes the whole banner a button with a chevron, and shortens `message`. */
   onPress?: () => void;
   /** A short note at the trailing edge, such as "+1". */
   note?: string;
   style?: StyleProp<ViewStyle>;
 }
+
+/** For a banner under a list, where it is visible at every scroll position and moves no row when it appears. */
+export const BOTTOM_BANNER_PROPS = {
+  tone: 'inverse',
+  style: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
+} as const;
 
 const ACTION_COLORS: Partial<Record<Tone, 'action' | 'actionOnInverse'>> = {
   neutral: 'action',
@@ -41,12 +47,18 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { foreground, backgroundColor } = useToneColors(tone);
   const isStacked = useIsLargeText();
+  const maxLineCount = isStacked ? 4 : 2;
   const actionButton = action && <TextButton {...action} color={ACTION_COLORS[tone] ?? foreground} />;
   const content = (
     <Row style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} size={18} color={foreground} />
       <View style={styles.body}>
-        <Text weight="semibold" color={foreground} style={styles.message}>
+        <Text
+          weight="semibold"
+          color={foreground}
+          numberOfLines={onPress && maxLineCount}
+          style={styles.message}
+        >
           {message}
         </Text>
         {isStacked && actionButton}

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
 import { useToneColors } from '../theme/surfaceContext';
 import type { Tone } from '../theme/themes';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -13,8 +15,10 @@ interface CalloutProps {
   title: string;
   message?: string;
   tone?: Exclude<Tone, 'primary' | 'inverse'>;
-  /** Controls under the message. */
+  /** Controls under the message. Use either these or `onPress`. */
   children?: ReactNode;
+  /** Makes the whole callout a button with a chevron. */
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,11 +29,12 @@ export function Callout({
   message,
   tone = 'neutral',
   children,
+  onPress,
   style,
 }: CalloutProps): ReactElement {
   const { foreground, backgroundColor } = useToneColors(tone);
   const isHighlighted = tone === 'highlight';
-  return (
+  const content = (
     <Row gap={SPACING.md} style={[styles.callout, { backgroundColor }, style]}>
       <Icon icon={icon} size={26} color={foreground} />
       <View style={styles.body}>
@@ -41,11 +46,18 @@ export function Callout({
         </View>
         {children}
       </View>
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size={18} color={foreground} />
+        </View>
+      )}
     </Row>
   );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 const styles = StyleSheet.create({
   callout: { paddingHorizontal: SPACING.gutter, paddingVertical: 14, borderRadius: RADIUS.card },
   body: { flex: 1 },
+  chevron: { marginHorizontal: -SPACING.sm },
 });

@@ -1,15 +1,15 @@
-import { getOperatorName } from '@transit/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOperatorNames } from '../../i18n/formatters';
 import { Banner, type BannerProps } from './Banner';
 
 const STATUS_ICONS = { reconnecting: RefreshCw, unavailable: CloudOff, offline: WifiOff };
 
 interface LiveDataBannerProps extends Pick<BannerProps, 'style' | 'tone'> {
-  status: 'live' | 'reconnecting' | 'unavailable' | 'offline';
+  status: 'loading' | 'live' | 'reconnecting' | 'unavailable' | 'offline' | 'notFound';
   unavailableOperatorIds?: readonly string[];
   /** When the data on screen was fetched, from `formatDayAndTime`. */
   asOf?: string;
@@ -26,18 +26,19 @@ export function LiveDataBanner({
 }: LiveDataBannerProps): ReactElement | null {
   const { t } = useTranslation();
 
-  if (status === 'live') {
+  if (status === 'loading' || status === 'live') {
     if (unavailableOperatorIds.length === 0) return null;
-    const operators = unavailableOperatorIds.map(getOperatorName).join(', ');
+    const operators = formatOperatorNames(unavailableOperatorIds);
     return (
       <Banner icon={CloudOff} message={t('general.liveData.operatorDown', { operators })} {...bannerProps} />
     );
   }
 
-  const hasFailed = status !== 'reconnecting';
-  const statusText = t(`general.liveData.${status}`);
+  const cause = status === 'notFound' ? 'unavailable' : status;
+  const hasFailed = cause !== 'reconnecting';
+  const statusText = t(`general.liveData.${cause}`);
   const message =
     hasFailed && asOf ? `${statusText} · ${t('general.liveData.asOf', { time: asOf })}` : statusText;
   const action = hasFailed && onRetry ? { label: t('general.retry'), onPress: onRetry } : undefined;
-  return <Banner icon={STATUS_ICONS[status]} message={message} action={action} {...bannerProps} />;
+  return <Banner icon={STATUS_ICONS[cause]} message={message} action={action} {...bannerProps} />;
 }

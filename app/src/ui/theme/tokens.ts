@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, cardGap: 10, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
 
 export const RADIUS = { badge: 6, control: 12, card: 16, sheet: 24, capsule: 999 } as const;
 

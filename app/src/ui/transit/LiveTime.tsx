@@ -7,13 +7,13 @@ import { getTimeColor, type TimeDisplay } from './timeDisplay';
 
 /** The scheduled time, the live time when it differs, and the delay badge. */
 export function LiveTime({ time }: { time: TimeDisplay }): ReactElement {
-  const hasMoved = time.delayMin !== 0;
+  const hasDelay = time.delayMin !== 0;
   return (
     <Row gap={6} isWrapping>
-      <Text variant="detail" color="secondary" isTabular isStruck={hasMoved || time.state === 'cancelled'}>
+      <Text variant="detail" color="secondary" isTabular isStruck={hasDelay || time.state === 'cancelled'}>
         {formatClockTime(time.scheduledSec)}
       </Text>
-      {hasMoved && (
+      {hasDelay && (
         <Text variant="detail" weight="semibold" color={getTimeColor(time)} isTabular>
           {formatClockTime(time.liveSec)}
         </Text>

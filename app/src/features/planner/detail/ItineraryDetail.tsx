@@ -1,6 +1,5 @@
-import { formatClockTime, getBelgianDate, type ItineraryResponse, type TransitLeg } from '@transit/core';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import type { ReactElement, ReactNode } from 'react';
+import { getBelgianDate, type ItineraryResponse, type TransitLeg } from '@transit/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNowSec } from '../../../api/useNowSec';
@@ -9,63 +8,41 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
   BelgianTimeNote,
-  Button,
-  Callout,
   Divider,
   SheetHeader,
   SheetScrollView,
   SPACING,
   Text,
+  useFontScale,
 } from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey } from '../form/journeyForm';
 import { SaveRouteButton } from '../form/SaveRouteButton';
 import { getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
-import { findCancelledLeg, getRoute } from '../itinerary/itineraryData';
+import { findCancelledLeg } from '../itinerary/itineraryData';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
 import { ShareButton } from './ShareButton';
 import { Timeline } from './Timeline';
 import { buildTimelinePoints } from './timelinePoints';
 
-export interface ItineraryActions {
+export interface ItineraryDetailProps {
+  data: ItineraryResponse;
+  journey: Journey;
   onClose: () => void;
-  onPlanAgain: () => void;
   onShowVehicle: (leg: TransitLeg) => void;
 }
 
-interface ItineraryDetailProps extends ItineraryActions {
-  data: ItineraryResponse;
-  journey: Journey;
-  statusBanner: ReactNode;
-}
+/** Lets the last stop scroll clear of the sheet's banner. */
+const BANNER_CLEARANCE = 80;
 
-function CancellationCallout({
+export function ItineraryDetail({
   data,
-  onPlanAgain,
-}: Pick<ItineraryDetailProps, 'data' | 'onPlanAgain'>): ReactElement | null {
+  journey,
+  onClose,
+  onShowVehicle,
+}: ItineraryDetailProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLineName } = useFormatters();
-  const leg = findCancelledLeg(data.itinerary);
-  if (!leg) return null;
-
-  const message = t(leg.status === 'skipped' ? 'planner.detail.skipped' : 'planner.detail.cancelled', {
-    line: formatLineName(getRoute(data, leg.routeId)),
-    time: formatClockTime(getDepartureDisplay(leg).scheduledSec),
-  });
-  return (
-    <Callout tone="danger" icon={CircleX} title={t('planner.detail.cancelledTitle')} message={message}>
-      <Button
-        isCompact
-        label={t('planner.summary.planAgain')}
-        onPress={onPlanAgain}
-        style={styles.planAgain}
-      />
-    </Callout>
-  );
-}
-
-export function ItineraryDetail(props: ItineraryDetailProps): ReactElement {
-  const { data, journey, statusBanner, onClose, onPlanAgain, onShowVehicle } = props;
+  const paddingBottom = BANNER_CLEARANCE * useFontScale();
   const { itinerary } = data;
   const nowSec = useNowSec();
   const getEndpointName = useGetEndpointName();
@@ -93,22 +70,26 @@ export function ItineraryDetail(props: ItineraryDetailProps): ReactElement {
   return (
     <>
       <SheetHeader title={formatTimeRange(itinerary)} actions={actions} onClose={onClose}>
-        <Text variant="detail" color="secondary">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        {findCancelledLeg(itinerary) ? (
+          <Text variant="detail" weight="semibold" color="danger">
+            {t('planner.detail.cancelledTitle')}
+          </Text>
+        ) : (
+          <Text variant="detail" color="secondary">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        )}
       </SheetHeader>
       <Divider />
-      <SheetScrollView contentContainerStyle={styles.content}>
-        {statusBanner}
-        <CancellationCallout data={data} onPlanAgain={onPlanAgain} />
+      <SheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <BelgianTimeNote nowSec={nowSec} style={styles.timeNote} />
         <Timeline data={data} points={points} onShowVehicle={onShowVehicle} />
-        <BelgianTimeNote nowSec={nowSec} />
       </SheetScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.gutter, padding: SPACING.gutter, paddingBottom: SPACING.xl },
-  planAgain: { alignSelf: 'flex-start', marginTop: SPACING.xs },
+  content: { gap: SPACING.gutter, padding: SPACING.gutter },
+  timeNote: { marginVertical: -SPACING.sm },
 });

@@ -36,8 +36,8 @@ export function ShareButton({
 
   function formatPoint({ name, time, platform }: TimelinePoint): string {
     const delay = time.delayMin !== 0 || time.state === 'cancelled' ? ` (${formatDelay(time, t)})` : '';
-    const place = [name, platform && formatPlatform(platform, t)].filter(Boolean).join(', ');
-    return `${formatClockTime(time.liveSec)}${delay} ${place}`;
+    const stopLabel = [name, platform && formatPlatform(platform, t)].filter(Boolean).join(', ');
+    return `${formatClockTime(time.liveSec)}${delay} ${stopLabel}`;
   }
 
   function formatLeg(leg: Leg | undefined): string[] {

@@ -37,11 +37,11 @@ export function StopRow({
 }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const isCancelled = time.state === 'cancelled';
-  const hasMoved = time.delayMin !== 0;
+  const hasDelay = time.delayMin !== 0;
   const spokenParts = [
     formatClockTime(time.liveSec),
     name,
-    (hasMoved || isCancelled) && formatSpokenDelay(time, t),
+    (hasDelay || isCancelled) && formatSpokenDelay(time, t),
     platform && formatPlatform(platform, t),
     note,
   ];
@@ -57,7 +57,7 @@ export function StopRow({
       >
         {formatClockTime(time.liveSec)}
       </Text>
-      {hasMoved && !isIntermediate && (
+      {hasDelay && !isIntermediate && (
         <Text variant="detail" color="secondary" isTabular isStruck style={styles.scheduledTime}>
           {formatClockTime(time.scheduledSec)}
         </Text>

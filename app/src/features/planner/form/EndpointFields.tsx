@@ -4,7 +4,19 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Icon, IconButton, Row, SIZE, SPACING, Text, Touchable } from '../../../ui';
+import type { JourneyEndpoint } from '../../../storage/records';
+import {
+  Card,
+  Divider,
+  Icon,
+  IconButton,
+  InlineText,
+  Row,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey, JourneyForm } from './journeyForm';
 
@@ -20,6 +32,12 @@ const FIELD_ICONS = {
 const ICON_SIZE = 20;
 const SWAP_COLUMN_WIDTH = SIZE.touchTarget + SPACING.md;
 
+/** Most towns have a street named Markt or Rue de la Gare. */
+function getMunicipalitySuffix(endpoint: JourneyEndpoint | undefined): string {
+  if (endpoint?.type !== 'address' || endpoint.municipality === null) return '';
+  return endpoint.municipality === endpoint.name ? '' : `, ${endpoint.municipality}`;
+}
+
 function EndpointField({
   form,
   field,
@@ -29,10 +47,11 @@ function EndpointField({
   const getEndpointName = useGetEndpointName();
   const endpoint = form[field];
   const name = endpoint ? getEndpointName(endpoint) : t(`search.placeholders.${field}`);
+  const suffix = getMunicipalitySuffix(endpoint);
   return (
     <Touchable
       feedback="highlight"
-      aria-label={endpoint ? t(`planner.form.${field}`, { name }) : name}
+      aria-label={endpoint ? t(`planner.form.${field}`, { name: name + suffix }) : name}
       onPress={() => onEdit(field)}
     >
       <Row gap={SPACING.md} style={styles.field}>
@@ -45,6 +64,9 @@ function EndpointField({
           style={styles.name}
         >
           {name}
+          <InlineText color="secondary" weight="regular">
+            {suffix}
+          </InlineText>
         </Text>
       </Row>
     </Touchable>

@@ -5,43 +5,30 @@ import { useTranslation } from 'react-i18next';
 import type { QueryStatus } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { Banner, LiveDataBanner, type BannerProps } from '../../../ui';
+import { Banner, BOTTOM_BANNER_PROPS, LiveDataBanner } from '../../../ui';
 
-interface PlanStatusBannerProps extends Pick<BannerProps, 'tone' | 'style'> {
+interface PlanStatusBannerProps {
   status: QueryStatus;
   /** The response that is on screen. */
   response: LiveResponse;
   onRetry: () => void;
 }
 
-const BANNER_STATUSES = {
-  loading: 'live',
-  live: 'live',
-  reconnecting: 'reconnecting',
-  unavailable: 'unavailable',
-  notFound: 'unavailable',
-} as const;
-
-export function PlanStatusBanner({
-  status,
-  response,
-  onRetry,
-  ...bannerProps
-}: PlanStatusBannerProps): ReactElement {
+export function PlanStatusBanner({ status, response, onRetry }: PlanStatusBannerProps): ReactElement {
   const { t } = useTranslation();
   const asOf = useFormatters().formatDayAndTime(parseIsoTime(response.serverTime), useNowSec());
   if (status === 'offline')
     return (
       <Banner
-        {...bannerProps}
+        {...BOTTOM_BANNER_PROPS}
         icon={WifiOff}
         message={t('planner.results.needsConnection', { time: asOf })}
       />
     );
   return (
     <LiveDataBanner
-      {...bannerProps}
-      status={BANNER_STATUSES[status]}
+      {...BOTTOM_BANNER_PROPS}
+      status={status}
       unavailableOperatorIds={response.unavailableOperatorIds}
       asOf={asOf}
       onRetry={onRetry}

@@ -1,63 +1,67 @@
 import type { Itinerary, PlanResponse } from '@transit/core';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactElement } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, createThemedStyles, Divider, SPACING, Text, TextButton } from '../../../ui';
-import { findCancelledLeg, isTransferLeg } from '../itinerary/itineraryData';
+import { Card, createThemedStyles, SPACING, Text } from '../../../ui';
+import { isTransferLeg } from '../itinerary/itineraryData';
 import { useLiveItinerary } from '../itinerary/useLiveItinerary';
 import { ItinerarySummary } from '../summary/ItinerarySummary';
+import { useSummaryContent, type SummaryContent } from '../summary/useSummaryContent';
 
-interface ResultCardProps {
-  plan: PlanResponse;
-  itinerary: Itinerary;
-  isVisible: boolean;
+/** Both functions must keep their identity during a refresh, or the card renders again. */
+interface CardActions {
   onOpen: (itineraryId: string) => void;
   onPlanAgain: () => void;
 }
 
-export const RESULT_CARD_HEIGHT = 120;
-export const RESULT_CARD_GAP = 10;
+interface ResultCardViewProps extends CardActions, Pick<Itinerary, 'id' | 'isLastConnection'> {
+  content: SummaryContent;
+  lacksFallback: boolean;
+}
 
-export function ResultCard({
-  plan,
-  itinerary,
-  isVisible,
-  onOpen,
-  onPlanAgain,
-}: ResultCardProps): ReactElement {
+interface ResultCardProps extends CardActions {
+  plan: PlanResponse;
+  itinerary: Itinerary;
+  isVisible: boolean;
+}
+
+export const RESULT_CARD_HEIGHT = 120;
+
+const ResultCardView = memo(function ResultCardView(props: ResultCardViewProps): ReactElement {
+  const { id, isLastConnection, content, lacksFallback, onOpen, onPlanAgain } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const data = useLiveItinerary(plan, itinerary, isVisible);
-  const lacksFallback = itinerary.legs.some((leg) => isTransferLeg(leg) && leg.fallbackDeparture === null);
-
   return (
     <Card>
-      {itinerary.isLastConnection && (
+      {isLastConnection && (
         <View style={styles.lastConnection}>
           <Text variant="detail" weight="semibold" color="onHighlight">
             {t('planner.results.lastTonight')}
           </Text>
         </View>
       )}
-      <ItinerarySummary data={data} onPress={() => onOpen(itinerary.id)} />
+      <ItinerarySummary content={content} onPress={() => onOpen(id)} onPlanAgain={onPlanAgain} />
       {lacksFallback && (
         <Text variant="detail" weight="medium" color="warning" style={styles.fallbackNote}>
           {t('planner.transfer.noFallbackShort')}
         </Text>
       )}
-      {findCancelledLeg(data.itinerary) && (
-        <>
-          <Divider />
-          <TextButton
-            icon={RefreshCw}
-            label={t('planner.summary.planAgain')}
-            onPress={onPlanAgain}
-            style={styles.planAgain}
-          />
-        </>
-      )}
     </Card>
+  );
+}, isDeepEqual);
+
+/** The rows around the summary follow the planned itinerary, so that a refresh adds or removes none. */
+export function ResultCard({ plan, itinerary, isVisible, ...actions }: ResultCardProps): ReactElement {
+  const content = useSummaryContent(useLiveItinerary(plan, itinerary, isVisible));
+  return (
+    <ResultCardView
+      {...actions}
+      id={itinerary.id}
+      isLastConnection={itinerary.isLastConnection}
+      lacksFallback={itinerary.legs.some((leg) => isTransferLeg(leg) && leg.fallbackDeparture === null)}
+      content={content}
+    />
   );
 }
 
@@ -73,5 +77,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  planAgain: { alignItems: 'center' },
 }));

@@ -7,14 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../../api/hooks/useItinerary';
 import { SectionHeader, SPACING, TextButton, useVisibleKeys } from '../../../ui';
 import { PlanStatusBanner } from './PlanStatusBanner';
-import { RESULT_CARD_GAP, RESULT_CARD_HEIGHT, ResultCard } from './ResultCard';
-import { ResultListHeader, type ResultListHeaderProps } from './ResultListHeader';
+import { RESULT_CARD_HEIGHT, ResultCard } from './ResultCard';
+import { ResultListHeader, type ResultListProps } from './ResultListHeader';
 
-interface ResultListProps extends ResultListHeaderProps {
-  onOpen: (itineraryId: string) => void;
-}
-
-export function ResultList({ form, plan, planState, onOpen }: ResultListProps): ReactElement {
+export function ResultList(props: ResultListProps): ReactElement {
+  const { plan, planState, onOpen } = props;
   const { t } = useTranslation();
   const { itineraries, firstMorningItinerary } = plan;
   const isMorningSeparate =
@@ -63,24 +60,17 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
         extraData={renderItem}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
-        estimatedItemSize={RESULT_CARD_HEIGHT + RESULT_CARD_GAP}
+        estimatedItemSize={RESULT_CARD_HEIGHT + SPACING.cardGap}
         recycleItems={false}
         {...viewabilityProps}
-        ListHeaderComponent={<ResultListHeader form={form} plan={plan} planState={planState} />}
+        ListHeaderComponent={<ResultListHeader {...props} />}
         ListFooterComponent={footer}
         refreshing={planState.isRefreshing}
         onRefresh={planState.refresh}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
-      {/* Under the list, the banner is visible at every scroll position and moves no card when it appears. */}
-      <PlanStatusBanner
-        status={status}
-        response={refreshState.data ?? plan}
-        onRetry={refresh}
-        tone="inverse"
-        style={styles.banner}
-      />
+      <PlanStatusBanner status={status} response={refreshState.data ?? plan} onRetry={refresh} />
     </>
   );
 }
@@ -88,6 +78,5 @@ export function ResultList({ form, plan, planState, onOpen }: ResultListProps): 
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  banner: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
-  item: { paddingBottom: RESULT_CARD_GAP },
+  item: { paddingBottom: SPACING.cardGap },
 });

@@ -7,27 +7,42 @@ import type { PlanState } from '../../../api/hooks/usePlan';
 import { useNowSec } from '../../../api/useNowSec';
 import { BelgianTimeNote, SPACING, TextButton } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
-import { PlanCallout } from './PlanCallout';
+import type { JourneyTime } from '../form/journeyForm';
+import { LastConnectionCallout } from './LastConnectionCallout';
+import { NightGapCallout } from './NightGapCallout';
 import { PlanProblemView } from './PlanProblemView';
-import { RESULT_CARD_GAP } from './ResultCard';
+import { WalkingCallout } from './WalkingCallout';
 
-export interface ResultListHeaderProps {
-  /** Scrolls with the results, which leaves them the whole screen. */
-  form: ReactNode;
+export interface ResultListProps {
+  /** The form scrolls with the results, which leaves them the whole screen. */
+  fields: ReactNode;
+  time: JourneyTime | undefined;
   plan: PlanResponse;
   planState: PlanState;
+  onOpen: (itineraryId: string) => void;
 }
 
-export function ResultListHeader({ form, plan, planState }: ResultListHeaderProps): ReactElement {
+export function ResultListHeader({ fields, time, plan, planState, onOpen }: ResultListProps): ReactElement {
   const { t } = useTranslation();
   const nowSec = useNowSec();
   const hasEarlierPage = plan.earlierCursor !== null;
+  const lastConnection = plan.itineraries.find(({ isLastConnection }) => isLastConnection);
   return (
     <View>
-      {form}
+      {fields}
       <View style={[styles.notices, !hasEarlierPage && styles.lastBlock]}>
         <AlertsBanner alerts={plan.alerts.filter(({ isOperatorWide }) => isOperatorWide)} />
-        <PlanCallout plan={plan} />
+        {lastConnection ? (
+          <LastConnectionCallout
+            plan={plan}
+            lastConnection={lastConnection}
+            onOpen={onOpen}
+            onPlanAgain={planState.refresh}
+          />
+        ) : (
+          <WalkingCallout plan={plan} />
+        )}
+        <NightGapCallout plan={plan} time={time} />
         <BelgianTimeNote nowSec={nowSec} />
         {plan.emptyReason !== null && <PlanProblemView problem={plan.emptyReason} actions={{}} />}
       </View>
@@ -46,6 +61,6 @@ export function ResultListHeader({ form, plan, planState }: ResultListHeaderProp
 
 const styles = StyleSheet.create({
   notices: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  lastBlock: { paddingBottom: RESULT_CARD_GAP },
+  lastBlock: { paddingBottom: SPACING.cardGap },
   earlier: { marginTop: -SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, SIZE, Skeleton, SkeletonBlock } from '../../../ui';
-import { RESULT_CARD_GAP, RESULT_CARD_HEIGHT } from './ResultCard';
+import { Card, Row, SIZE, Skeleton, SkeletonBlock, SPACING } from '../../../ui';
+import { RESULT_CARD_HEIGHT } from './ResultCard';
 
 export function ResultsSkeleton({ cardCount = 4 }: { cardCount?: number }): ReactElement {
   return (
@@ -24,6 +24,6 @@ export function ResultsSkeleton({ cardCount = 4 }: { cardCount?: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  list: { gap: RESULT_CARD_GAP },
+  list: { gap: SPACING.cardGap },
   card: { height: RESULT_CARD_HEIGHT, justifyContent: 'space-between' },
 });

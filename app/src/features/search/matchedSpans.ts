@@ -1,4 +1,4 @@
-import { getCanonicalWord, splitSearchWords } from '@transit/core';
+import { splitSearchWords } from '@transit/core';
 
 interface TextSpan {
   text: string;
@@ -7,16 +7,6 @@ interface TextSpan {
 
 /** Captures runs of digits and Latin letters with their accents. */
 const WORD_PATTERN = /([0-9A-Za-zÀ-ÖØ-öø-ž]+)/;
-
-/** True when every word of `searchText` starts a word of `text`, whatever the accents, case and order. */
-export function matchesSearchText(text: string, searchText: string): boolean {
-  const words = splitSearchWords(text);
-  return splitSearchWords(searchText).every((searchWord) =>
-    words.some(
-      (word) => word.startsWith(searchWord) || getCanonicalWord(word) === getCanonicalWord(searchWord),
-    ),
-  );
-}
 
 function getMatchedPrefixLength(token: string, searchWords: readonly string[]): number {
   const [word = ''] = splitSearchWords(token);

@@ -1,0 +1,26 @@
+import { formatClockTime, parseIsoTime, type PlanResponse } from '@transit/core';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../ui';
+import type { JourneyForm } from '../form/journeyForm';
+import { findMorningDepartureSec } from './nightGap';
+
+/** Says that the results of a search at night are those of the morning. */
+export function NightGapCallout({
+  plan,
+  time,
+}: { plan: PlanResponse } & Pick<JourneyForm, 'time'>): ReactElement | null {
+  const { t } = useTranslation();
+  if (time && time.type !== 'departAt') return null;
+  const departSec = findMorningDepartureSec(plan.itineraries, time?.timeSec ?? parseIsoTime(plan.serverTime));
+  if (departSec === undefined) return null;
+  return (
+    <Callout
+      tone="action"
+      icon={MoonStar}
+      title={t('planner.states.no_connection_tonight.title')}
+      message={t('planner.results.firstLeavesAt', { time: formatClockTime(departSec) })}
+    />
+  );
+}

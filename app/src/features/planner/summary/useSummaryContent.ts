@@ -1,0 +1,116 @@
+import { findWorstTransfer, formatClockTime } from '@transit/core';
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { useNowSec } from '../../../api/useNowSec';
+import { capitalizeText } from '../../../i18n/formatters';
+import { useFormatters } from '../../../i18n/useFormatters';
+import {
+  formatPlatform,
+  formatSpokenDelay,
+  getTimeColor,
+  type ColorName,
+  type TimeDisplay,
+  type Tone,
+} from '../../../ui';
+import { findLargestDelay, getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
+import {
+  findCancelledLeg,
+  getBoardingPlatform,
+  getRoute,
+  getTransitLegs,
+  type ItineraryData,
+} from '../itinerary/itineraryData';
+import { getTransferArithmetic } from '../itinerary/transferArithmetic';
+import { TRANSFER_STYLES } from '../itinerary/transferStyles';
+import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
+import { getArrivalDayOffset, getDepartureNote } from './departureNote';
+import { buildLegSegments, type LegSegment } from './legSegments';
+
+/** Holds only what a card shows, so that equal contents need no second render. */
+export interface SummaryContent {
+  state: 'upcoming' | 'departed' | 'cancelled';
+  timeRange: string;
+  arrivalDayOffset: number;
+  duration: string;
+  delay: TimeDisplay | undefined;
+  segments: LegSegment[];
+  /** "Leaves in" and "8 min", or "Tomorrow" alone. Undefined when the clock time says enough. */
+  departure: { text: string; countdown?: string; countdownColor?: ColorName } | undefined;
+  transferCount: string;
+  /** Undefined for a direct itinerary that runs. */
+  badge: { label: string; shortLabel?: string; tone: Tone; icon: LucideIcon } | undefined;
+  /** The boarding platform, given where the absence of a badge leaves room for it. */
+  platform: string | undefined;
+  /** The whole summary as one sentence for screen readers. */
+  spokenText: string;
+}
+
+export function useSummaryContent(data: ItineraryData): SummaryContent {
+  const { t } = useTranslation();
+  const nowSec = useNowSec();
+  const { formatDay, formatLineName } = useFormatters();
+  const { formatSlack, formatTimeRange, formatTotalDuration, formatTransferCount } = useItineraryFormatters();
+  const { itinerary } = data;
+  const { departSec, arriveSec } = getDisplayedTimes(itinerary);
+  const transitLegs = getTransitLegs(itinerary);
+  const [firstLeg] = transitLegs;
+  const isCancelled = findCancelledLeg(itinerary) !== undefined;
+
+  function findDepartureText(): SummaryContent['departure'] {
+    const note = getDepartureNote(departSec, nowSec);
+    if (isCancelled || note.type === 'none') return undefined;
+    if (note.type === 'otherDay') return { text: capitalizeText(formatDay(departSec, nowSec)) };
+    if (note.type !== 'countdown') return { text: t(`planner.summary.${note.type}`) };
+    return {
+      text: t(itinerary.legs[0]?.mode === 'walk' ? 'planner.summary.leaveIn' : 'planner.summary.leavesIn'),
+      countdown: t('general.units.minutes', { minutes: note.remainingMin }),
+      countdownColor: firstLeg ? getTimeColor(getDepartureDisplay(firstLeg)) : 'text',
+    };
+  }
+
+  function findBadge(): SummaryContent['badge'] {
+    if (isCancelled) return { label: t('general.time.cancelled'), tone: 'danger', icon: X };
+    const transfer = findWorstTransfer(itinerary);
+    if (!transfer) return undefined;
+    const status = transfer.transferStatus;
+    const shortLabel = t(`planner.transfer.${status}`);
+    const label =
+      status === 'feasible' ? shortLabel : formatSlack(getTransferArithmetic(itinerary, transfer));
+    return { label, shortLabel, ...TRANSFER_STYLES[status] };
+  }
+
+  function formatSpokenText(content: Omit<SummaryContent, 'spokenText'>): string {
+    const { duration, delay, departure, transferCount, badge, platform } = content;
+    const parts = [
+      t('planner.summary.times', {
+        departure: formatClockTime(departSec),
+        arrival: formatClockTime(arriveSec),
+      }),
+      duration,
+      ...transitLegs.map(({ routeId }) => formatLineName(getRoute(data, routeId))),
+      delay && formatSpokenDelay(delay, t),
+      [departure?.text, departure?.countdown].filter(Boolean).join(' '),
+      transferCount,
+      badge?.label ?? platform,
+      transitLegs.some(({ alertIds }) => alertIds.length > 0) && t('planner.summary.hasAlerts'),
+    ];
+    return parts.filter(Boolean).join(', ');
+  }
+
+  const badge = findBadge();
+  const timeState = departSec < nowSec ? 'departed' : 'upcoming';
+  const content: Omit<SummaryContent, 'spokenText'> = {
+    state: isCancelled ? 'cancelled' : timeState,
+    timeRange: formatTimeRange(itinerary),
+    arrivalDayOffset: getArrivalDayOffset(departSec, arriveSec, nowSec),
+    duration: formatTotalDuration(itinerary),
+    delay: isCancelled ? undefined : findLargestDelay(itinerary),
+    segments: buildLegSegments(data),
+    departure: findDepartureText(),
+    transferCount: formatTransferCount(itinerary),
+    badge,
+    platform: firstLeg && !badge ? formatPlatform(getBoardingPlatform(firstLeg), t) : undefined,
+  };
+  return { ...content, spokenText: formatSpokenText(content) };
+}
