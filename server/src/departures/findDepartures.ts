@@ -2,14 +2,11 @@ import { findLowerBound } from '../arrays/binarySearch';
 import { getIndexList } from '../arrays/indexLists';
 import type { LiveStopTime, TripSummary } from '../realtime/liveTrips/liveTrip';
 import { readStopTime, readTripSummary, type LiveTripTable } from '../realtime/liveTrips/liveTripTable';
-import {
-  getScheduledStopTime,
-  getScheduledTripSummary,
-  type TimeRange,
-} from '../realtime/liveTrips/scheduledTrip';
+import { getScheduledStopTime, getScheduledTripSummary } from '../realtime/liveTrips/scheduledTrip';
 import { hasTripUpdate, type TripContext } from '../realtime/liveTrips/tripLookup';
 import type { PatternIndex, StopIndex, StopPosition } from '../timetable/indexes';
 import type { ServiceDay } from '../timetable/serviceCalendar';
+import type { TimeRange } from '../timetable/timeRange';
 import type { Timetable } from '../timetable/timetable';
 import { findListedStopTime } from './listedStopTime';
 

@@ -1,7 +1,7 @@
 import {
   DAY_SEC,
+  DEPARTURE_WINDOW_SEC,
   formatIsoTime,
-  MINUTE_SEC,
   type Departure,
   type DeparturesQuery,
   type DeparturesResponse,
@@ -9,13 +9,13 @@ import {
 import { getAlertReferences } from '../alerts/alertReferences';
 import { findAlerts } from '../alerts/findAlerts';
 import { createLiveResponse } from '../realtime/liveResponse';
-import { describeTrip, getPlatformCodes, isServed, type LiveStopTime } from '../realtime/liveTrips/liveTrip';
+import { describeTrip } from '../realtime/liveTrips/describeTrip';
+import { isServed, type LiveStopTime } from '../realtime/liveTrips/liveTrip';
+import { getPlatformCodes } from '../realtime/liveTrips/platformCodes';
 import type { QueryContext } from '../realtime/queryContext';
 import type { StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
 import { findDepartures, type LiveDeparture } from './findDepartures';
-
-const WINDOW_SEC = 90 * MINUTE_SEC;
 
 /** Longer than the summer holidays, during which some stops have no service. */
 const NEXT_DEPARTURE_HORIZON_SEC = 128 * DAY_SEC;
@@ -26,7 +26,7 @@ function findNextDeparture(
   stopIndex: StopIndex,
   startSec: number,
 ): LiveDeparture | undefined {
-  for (let lengthSec = WINDOW_SEC; lengthSec <= NEXT_DEPARTURE_HORIZON_SEC; lengthSec *= 2) {
+  for (let lengthSec = DEPARTURE_WINDOW_SEC; lengthSec <= NEXT_DEPARTURE_HORIZON_SEC; lengthSec *= 2) {
     const departures = findDepartures(context, stopIndex, { startSec, endSec: startSec + lengthSec });
     const departure = departures.find(({ stopTime }) => isServed(stopTime));
     if (departure) return departure;
@@ -62,7 +62,7 @@ export function getDepartures(
   const stopIndex = timetable.stops.getIndex(stopId);
 
   const startSec = query.time ?? context.nowSec;
-  const endSec = startSec + WINDOW_SEC;
+  const endSec = startSec + DEPARTURE_WINDOW_SEC;
   const allDepartures = findDepartures(context, stopIndex, { startSec, endSec });
   const departures = allDepartures.slice(0, query.limit);
   const hasService = allDepartures.some(({ stopTime }) => isServed(stopTime));

@@ -3,8 +3,9 @@ import { addDays, getBelgianDate, getEpochSec, getNightEndSec, type Clock } from
 import { readManifest, type SnapshotManifest } from '../snapshot/manifest';
 import { SNAPSHOT_FORMAT_VERSION } from '../snapshot/snapshot';
 import { findCurrentSnapshotPath, pruneSnapshots, publishSnapshot } from '../snapshot/snapshotStore';
-import { buildSections, mergeFeeds, type ParsedSources } from './buildSections';
+import { buildSections } from './buildSections';
 import { summarizeFeed, type ImportReport } from './importReport';
+import { mergeFeeds, type ParsedSources } from './mergeFeeds';
 import { SourceCache } from './sources/sourceCache';
 import {
   ADDRESSES_SOURCE,

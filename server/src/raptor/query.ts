@@ -6,6 +6,10 @@ export const BACKWARD = -1;
 /** Multiplying times and positions by the direction turns an arrive-by search into a depart-at search. */
 export type Direction = typeof FORWARD | typeof BACKWARD;
 
+export function reverseDirection(direction: Direction): Direction {
+  return direction === FORWARD ? BACKWARD : FORWARD;
+}
+
 /** The walk between a stop and the origin or the destination. */
 export interface StopWalk {
   stopIndex: number;

@@ -1,6 +1,6 @@
 import { createDirectedQuery } from './directedQuery';
 import type { Labels } from './labels';
-import { BACKWARD, FORWARD, type Direction, type RouterQuery } from './query';
+import { reverseDirection, type Direction, type RouterQuery } from './query';
 import { RoundSearch, type TargetArrival } from './roundSearch';
 import { createLimits, reverseSpan, type SearchSpan } from './searchLimits';
 
@@ -35,7 +35,7 @@ export class StagedSearch {
     private readonly labels: SearchLabels,
   ) {
     this.main = new RoundSearch(createDirectedQuery(query, direction));
-    this.opposite = new RoundSearch(createDirectedQuery(query, direction === FORWARD ? BACKWARD : FORWARD));
+    this.opposite = new RoundSearch(createDirectedQuery(query, reverseDirection(direction)));
   }
 
   /** The main labels describe each arrival until the caller asks for the next. */

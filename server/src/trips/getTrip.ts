@@ -2,8 +2,9 @@ import { encodePolyline, type Trip, type TripQuery, type TripResponse } from '@t
 import { getAlertReferences } from '../alerts/alertReferences';
 import { findAlerts } from '../alerts/findAlerts';
 import { createLiveResponse } from '../realtime/liveResponse';
+import { describeTrip } from '../realtime/liveTrips/describeTrip';
 import { formatStopTime } from '../realtime/liveTrips/formatStopTime';
-import { describeTrip, type LiveTrip } from '../realtime/liveTrips/liveTrip';
+import type { LiveTrip } from '../realtime/liveTrips/liveTrip';
 import { findLiveTrip } from '../realtime/liveTrips/tripLookup';
 import type { QueryContext } from '../realtime/queryContext';
 import { UnknownIdError } from '../timetable/queryErrors';

@@ -2,19 +2,17 @@ import {
   isInBounds,
   TRANSIT_MODES,
   type AreaQuery,
-  type BoundingBox,
-  type TransitMode,
   type VehiclePosition,
   type VehiclesResponse,
 } from '@transit/core';
 import { getOrInsert } from '../arrays/getOrInsert';
-import { createLiveResponse, getDownOperatorIds } from '../realtime/liveResponse';
+import { createLiveResponse } from '../realtime/liveResponse';
 import type { TripKey } from '../realtime/liveTrips/tripKey';
 import { findTripByIdentity } from '../realtime/liveTrips/tripLookup';
 import type { QueryContext } from '../realtime/queryContext';
-import type { RouteIndex, StopIndex } from '../timetable/indexes';
-import type { Timetable } from '../timetable/timetable';
+import type { RouteIndex } from '../timetable/indexes';
 import type { CandidateTrip } from './candidateTrips';
+import { getDownOperatorIdsInBounds } from './downOperators';
 import { findCandidateTrips } from './findCandidateTrips';
 import { formatVehicle } from './formatVehicle';
 import { locateVehicle } from './locateVehicle';
@@ -27,33 +25,6 @@ interface RouteVehicle {
 
 /** The requests of one second share a context, and most of them ask for the same few cities. */
 const vehiclesByContext = new WeakMap<QueryContext, Map<TripKey, RouteVehicle | null>>();
-
-function isServedBy(
-  { patterns }: Timetable,
-  stopIndex: StopIndex,
-  operatorId: string,
-  modes: readonly TransitMode[],
-): boolean {
-  return [...patterns.getIndexesAtStop(stopIndex)]
-    .map((patternIndex) => patterns.getRoute(patternIndex))
-    .some((route) => route.operatorId === operatorId && modes.includes(route.mode));
-}
-
-/** A rider in Gent is not told that the TEC feed is down. */
-function getDownOperatorIdsInBounds(
-  { timetable, realtime }: QueryContext,
-  bounds: BoundingBox,
-  modes: readonly TransitMode[],
-): string[] {
-  const downOperatorIds = getDownOperatorIds(realtime);
-  if (downOperatorIds.length === 0) return [];
-  const stopIndexes = timetable.stops
-    .findIndexesInBounds(bounds)
-    .filter((stopIndex) => timetable.stops.isServed(stopIndex, modes));
-  return downOperatorIds.filter((operatorId) =>
-    stopIndexes.some((stopIndex) => isServedBy(timetable, stopIndex, operatorId, modes)),
-  );
-}
 
 function findVehicle(context: QueryContext, { identity }: CandidateTrip): RouteVehicle | null {
   const trip = findTripByIdentity(context, identity);

@@ -1,4 +1,4 @@
-import { mergeFeeds, type ParsedSources } from '../../src/importer/buildSections';
+import { mergeFeeds, type ParsedSources } from '../../src/importer/mergeFeeds';
 import { readRailStations, type RailStations } from '../../src/importer/names/railStations';
 import { GtfsTables } from '../../src/importer/tables/gtfsTables';
 import { readGtfsFeed, type ParsedFeed } from '../../src/importer/tables/readGtfsFeed';

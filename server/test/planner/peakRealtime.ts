@@ -1,5 +1,6 @@
 import { MINUTE_SEC } from '@transit/core';
 import { createRandomSource, getRandomInteger } from '../../dev/mockPortal/simulation/seededRandom';
+import { listIndexes } from '../../src/arrays/listIndexes';
 import { applyFeedContent } from '../../src/realtime/apply/applyFeedContent';
 import type { TripUpdate } from '../../src/realtime/feedContent';
 import { createRealtimeState, type RealtimeState } from '../../src/realtime/realtimeState';
@@ -11,7 +12,7 @@ const MAX_DELAY_SEC = 10 * MINUTE_SEC;
 
 /** Returns a state in which every trip that runs at `nowSec` is late. */
 export function buildPeakRealtimeState(timetable: Timetable, nowSec: number, seed: number): RealtimeState {
-  const patternIndexes = [...Array(timetable.patterns.count).keys()];
+  const patternIndexes = listIndexes(timetable.patterns.count);
   const tripUpdates = findRunningTrips(timetable, patternIndexes, nowSec, nowSec).map(
     ({ tripIndex, serviceDay }): TripUpdate => ({
       trip: { tripId: timetable.trips.getId(tripIndex), serviceDate: serviceDay.serviceDate },

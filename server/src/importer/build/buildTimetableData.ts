@@ -1,7 +1,8 @@
-import { addDays, countDaysBetween, getReadableTextColor, type Route } from '@transit/core';
+import { getReadableTextColor, type Route } from '@transit/core';
 import { formatPublicId } from '../../timetable/publicId';
-import type { CalendarData, OperatorDataset, TimetableData } from '../../timetable/timetableData';
+import type { OperatorDataset, TimetableData } from '../../timetable/timetableData';
 import { getServicePeriod } from '../gtfs/feedStatistics';
+import { buildCalendarData } from './buildCalendarData';
 import { buildPatternData } from './buildPatternData';
 import { buildShapeData } from './buildShapeData';
 import { buildStopData } from './buildStopData';
@@ -26,28 +27,6 @@ function createRoutes({ operatorId, routes }: OperatorFeed): Route[] {
     const textColor = route.textColor ?? getReadableTextColor(color);
     return { ...route, id: formatPublicId(operatorId, route.id), operatorId, color, textColor };
   });
-}
-
-function buildCalendarData(
-  feeds: readonly OperatorFeed[],
-  datasets: readonly OperatorDataset[],
-): CalendarData {
-  const dates = datasets.flatMap((dataset) => [dataset.firstServiceDate, dataset.lastServiceDate]).sort();
-  const firstServiceDate = dates[0];
-  const dayCount = countDaysBetween(firstServiceDate, dates[dates.length - 1]) + 1;
-  const dayIndexByDate = new Map(
-    Array.from({ length: dayCount }, (_, dayIndex) => [addDays(firstServiceDate, dayIndex), dayIndex]),
-  );
-  const services = feeds.flatMap(({ serviceDates }) => serviceDates);
-  const activeDays = new Uint8Array(services.length * dayCount);
-  services.forEach((serviceDates, serviceIndex) => {
-    for (const date of serviceDates) {
-      // Only a service without trips has dates outside the timetable's period.
-      const dayIndex = dayIndexByDate.get(date);
-      if (dayIndex !== undefined) activeDays[serviceIndex * dayCount + dayIndex] = 1;
-    }
-  });
-  return { firstServiceDate, dayCount, activeDays };
 }
 
 /** Merges the operators' feeds, each of which has at least one trip, into the arrays that the server reads. */

@@ -17,7 +17,7 @@ import {
   type Transfer,
 } from '../journeys/journey';
 import { getRideReference } from '../journeys/rideReference';
-import type { WalkLength } from '../network/transferTable';
+import type { WalkLength } from '../network/walkLength';
 import { findFallbackJourney } from '../search/fallbackJourney';
 import { encodeItineraryId } from './itineraryId';
 import { addSeconds, getArrivalTime, getDepartureTime } from './legTimes';

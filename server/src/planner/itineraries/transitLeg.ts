@@ -1,6 +1,8 @@
 import { encodePolyline, type LonLat, type StopTimeStatus, type TransitLeg } from '@transit/core';
+import { describeTrip } from '../../realtime/liveTrips/describeTrip';
 import { formatStopTime } from '../../realtime/liveTrips/formatStopTime';
-import { describeTrip, getPlatformCodes, isServed } from '../../realtime/liveTrips/liveTrip';
+import { isServed } from '../../realtime/liveTrips/liveTrip';
+import { getPlatformCodes } from '../../realtime/liveTrips/platformCodes';
 import { isPassengerStop } from '../../realtime/liveTrips/scheduledTrip';
 import { sliceShape } from '../../timetable/shape';
 import type { Timetable } from '../../timetable/timetable';

@@ -1,7 +1,7 @@
 import { encodePolyline, type WalkLeg } from '@transit/core';
 import { getEndpointCoordinate, StraightLineNetwork, type WalkEndpoint } from '../../streets/walkNetwork';
 import type { JourneyContext } from '../journeys/journeyContext';
-import type { WalkLength } from '../network/transferTable';
+import type { WalkLength } from '../network/walkLength';
 import { addSeconds, formatLegTimes, type LegTime } from './legTimes';
 
 /** After a platform change, the drawn walk can be longer than the measured one. */

@@ -1,7 +1,8 @@
 import type { LiveStopTime } from '../../realtime/liveTrips/liveTrip';
 import { StraightLineNetwork } from '../../streets/walkNetwork';
 import { getRoutingStopIndex } from '../network/routingStop';
-import { getWalkSec } from '../network/transferTable';
+import { getWalkSec } from '../network/walkLength';
+import type { Endpoint } from './endpoint';
 import {
   getAlighting,
   getBoarding,
@@ -10,7 +11,6 @@ import {
   type Ride,
   type Transfer,
 } from './journey';
-import type { Endpoint } from './endpoint';
 import type { JourneyContext } from './journeyContext';
 
 /** A platform change or a new timetable can move a planned stop out of reach; that walk is estimated. */

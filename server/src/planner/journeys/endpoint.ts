@@ -2,9 +2,8 @@ import type { PlanEndpoint, PlanQuery, TransitMode } from '@transit/core';
 import type { FootpathData } from '../../streets/footpaths';
 import { getEndpointCoordinate, type WalkEndpoint } from '../../streets/walkNetwork';
 import type { StopIndex } from '../../timetable/indexes';
-import { UnknownIdError } from '../../timetable/queryErrors';
 import type { Timetable } from '../../timetable/timetable';
-import { getWalkSec } from '../network/transferTable';
+import { getWalkSec } from '../network/walkLength';
 import type { EndpointWalk } from './journey';
 import type { PlannerResources } from './plannerResources';
 
@@ -19,10 +18,7 @@ interface NearbyStop extends Omit<EndpointWalk, 'durationSec'> {
 }
 
 export function resolveEndpoint({ stops }: Timetable, planEndpoint: PlanEndpoint): WalkEndpoint {
-  if (!('stopId' in planEndpoint)) return planEndpoint;
-  const stopIndex = stops.findIndex(planEndpoint.stopId);
-  if (stopIndex === undefined) throw new UnknownIdError('stop', planEndpoint.stopId);
-  return stopIndex;
+  return 'stopId' in planEndpoint ? stops.getIndex(planEndpoint.stopId) : planEndpoint;
 }
 
 function followFootpaths(

@@ -2,7 +2,7 @@
 import { getTransferStatus, type TransferStatus } from '@transit/core';
 import type { LiveStopTime, LiveTrip } from '../../realtime/liveTrips/liveTrip';
 import type { WalkEndpoint } from '../../streets/walkNetwork';
-import type { WalkLength } from '../network/transferTable';
+import type { WalkLength } from '../network/walkLength';
 
 export interface Ride {
   trip: LiveTrip;

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import type { TripContext, TripState } from '../../realtime/liveTrips/tripLookup';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
+import type { TimeRange } from '../../timetable/timeRange';
 import type { Timetable } from '../../timetable/timetable';
 import { buildScheduledLayer, createScheduledTripSet } from './scheduledLayer';
 import { buildThroughLayer, buildUpdatedLayer, excludeUpdatedTrips } from './stateLayers';

@@ -1,3 +1,4 @@
+import { listIndexes } from '../../arrays/listIndexes';
 import { countTripRows, readLiveTrip, readTripSummary } from '../../realtime/liveTrips/liveTripTable';
 import type { TripContext } from '../../realtime/liveTrips/tripLookup';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
@@ -8,7 +9,7 @@ import type { TripLayer } from './tripLayer';
 /** Builds the layer of updated, added and duplicated trips. */
 export function buildUpdatedLayer({ timetable, realtime }: TripContext): TripLayer {
   const tripReaders = realtime.tripTables.flatMap((table) =>
-    [...Array(countTripRows(table)).keys()]
+    listIndexes(countTripRows(table))
       .filter((tripRow) => readTripSummary(timetable, table, tripRow).status !== 'cancelled')
       .map((tripRow) => () => [readLiveTrip(timetable, table, tripRow)]),
   );

@@ -5,19 +5,11 @@ import { StraightLineNetwork } from '../../streets/walkNetwork';
 import type { StopIndex } from '../../timetable/indexes';
 import type { Timetable } from '../../timetable/timetable';
 import { getStationChangeSec, type RoutingData, type TransferData } from './routingData';
+import { getWalkSec, type WalkLength } from './walkLength';
 
 const MAX_CACHED_WALK_SPEED_COUNT = 4;
 
-export interface WalkLength {
-  distanceMeters: number;
-  durationSec: number;
-}
-
 type RouterTransfers = Omit<Network, 'layers'>;
-
-export function getWalkSec(distanceMeters: number, walkSpeedMps: number): number {
-  return Math.round(distanceMeters / walkSpeedMps);
-}
 
 function buildTransfers(data: TransferData, walkSpeedMps: number): Transfers {
   const { distancesMeters, stationChangeTimesSec, minDurationsSec } = data;

@@ -1,6 +1,6 @@
 import type { Layer } from '../../raptor/network';
 import type { LiveTrip } from '../../realtime/liveTrips/liveTrip';
-import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+import type { TimeRange } from '../../timetable/timeRange';
 
 /** A router layer, with the mapping from its trip indexes to live trips. */
 export interface TripLayer extends TimeRange {

@@ -1,7 +1,7 @@
 import { HOUR_SEC } from '@transit/core';
 import { FORWARD } from '../../raptor/query';
 import { isServed } from '../../realtime/liveTrips/liveTrip';
-import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
 import { getAlighting, getBoarding, isAtRisk, type Journey, type Ride } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';

@@ -2,7 +2,7 @@ import { getDistanceMeters } from '@transit/core';
 import { getEndpointCoordinate } from '../../streets/walkNetwork';
 import { getDurationSec, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
-import { getWalkSec, type WalkLength } from '../network/transferTable';
+import { getWalkSec, type WalkLength } from '../network/walkLength';
 
 const MAX_DIRECT_WALK_METERS = 15_000;
 

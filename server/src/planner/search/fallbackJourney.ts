@@ -1,14 +1,15 @@
 import { getNightEndSec, HOUR_SEC } from '@transit/core';
-import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import type { StopIndex } from '../../timetable/indexes';
+import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
 import type { Endpoint } from '../journeys/endpoint';
 import { getBoarding, type EndpointWalk, type Journey, type Ride, type Transfer } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { canBoardAt, getRoutingStopIndex } from '../network/routingStop';
+import { SEARCH_DURATION_SEC } from './findJourneys';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
-import { hasOvernightWait, isOvernightWait, SEARCH_DURATION_SEC } from './night';
+import { hasOvernightWait, isOvernightWait } from './night';
 import { createRouterInput } from './routerInput';
 
 /** A fallback that arrives after the end of the night can be this much later than the plan. */

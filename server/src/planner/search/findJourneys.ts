@@ -1,15 +1,17 @@
-import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
-import { FORWARD, type Direction } from '../../raptor/query';
-import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
+import { HOUR_SEC, MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
+import type { Direction } from '../../raptor/query';
+import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
 import { isDoublingBack } from '../journeys/doublingBack';
-import { getDurationSec, isAtRisk, type Journey } from '../journeys/journey';
+import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT, MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { chooseTransferStops } from '../journeys/transferStops';
 import { removeOutperformed } from './journeyComparison';
 import { createRouterInput } from './routerInput';
+import { getSearchOrderSec, sortInSearchOrder } from './searchOrder';
 
+export const SEARCH_DURATION_SEC = 12 * HOUR_SEC;
 /** Ends a search whose results are all rejected, as between two stops that are quicker to walk. */
 const MAX_STEP_COUNT = 30;
 
@@ -32,20 +34,6 @@ export interface SearchResult {
   rejectedJourneys: Journey[];
   /** False when the search stopped before the end of its range. */
   isExhaustive: boolean;
-}
-
-/** Returns a time that increases in the order of a search. */
-export function getSearchOrderSec({ departureSec, arrivalSec }: Journey, direction: Direction): number {
-  return direction === FORWARD ? departureSec : -arrivalSec;
-}
-
-export function sortInSearchOrder(journeys: readonly Journey[], direction: Direction): Journey[] {
-  return journeys.toSorted(
-    (first, second) =>
-      getSearchOrderSec(first, direction) - getSearchOrderSec(second, direction) ||
-      Number(isAtRisk(first)) - Number(isAtRisk(second)) ||
-      getDurationSec(first) - getDurationSec(second),
-  );
 }
 
 export function searchRange(

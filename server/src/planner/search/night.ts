@@ -3,9 +3,7 @@ import { FORWARD } from '../../raptor/query';
 import { getBoarding, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import type { DirectWalk } from './directWalk';
-import { findJourneys } from './findJourneys';
-
-export const SEARCH_DURATION_SEC = 12 * HOUR_SEC;
+import { findJourneys, SEARCH_DURATION_SEC } from './findJourneys';
 
 const MAX_NIGHT_WAIT_SEC = 90 * MINUTE_SEC;
 /** From midnight to the end of the night. */

@@ -2,8 +2,9 @@ import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import { getWorstTransferStatus, isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { findBrokenJourney } from './brokenJourney';
-import { findJourneys, sortInSearchOrder, type JourneySearch, type SearchResult } from './findJourneys';
+import { findJourneys, type JourneySearch, type SearchResult } from './findJourneys';
 import { removeOutperformed } from './journeyComparison';
+import { sortInSearchOrder } from './searchOrder';
 
 export const MAX_ITINERARY_COUNT = 5;
 

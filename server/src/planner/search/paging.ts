@@ -1,13 +1,14 @@
-import { BACKWARD, FORWARD, type Direction } from '../../raptor/query';
+import { FORWARD, reverseDirection, type Direction } from '../../raptor/query';
 import { getMaxPenaltySec } from '../../raptor/searchLimits';
 import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import type { DirectWalk } from './directWalk';
-import { getSearchOrderSec } from './findJourneys';
+import { SEARCH_DURATION_SEC } from './findJourneys';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
-import { hasOvernightWait, SEARCH_DURATION_SEC } from './night';
+import { hasOvernightWait } from './night';
 import { MAX_ITINERARY_COUNT, type Page, type PageSearch } from './page';
 import { getStopWalks } from './routerInput';
+import { getSearchOrderSec } from './searchOrder';
 
 /** Selects the journeys that depart from `timeSec` on or, backwards, those that arrive by it. */
 export interface Cursor {
@@ -22,8 +23,8 @@ function isFromTime(journey: Journey, direction: Direction, timeSec: number): bo
 }
 
 function isSelected(journey: Journey, { direction, timeSec, boundarySec }: Cursor): boolean {
-  const otherDirection = direction === FORWARD ? BACKWARD : FORWARD;
-  if (boundarySec !== undefined && isFromTime(journey, otherDirection, boundarySec)) return false;
+  if (boundarySec !== undefined && isFromTime(journey, reverseDirection(direction), boundarySec))
+    return false;
   return isFromTime(journey, direction, timeSec);
 }
 

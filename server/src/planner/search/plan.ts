@@ -1,6 +1,6 @@
 import type { EmptyReason } from '@transit/core';
 import type { Journey } from '../journeys/journey';
-import type { WalkLength } from '../network/transferTable';
+import type { WalkLength } from '../network/walkLength';
 import type { Cursor } from './paging';
 
 export interface TimedWalk extends WalkLength {

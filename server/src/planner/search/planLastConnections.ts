@@ -4,7 +4,7 @@ import { isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { DirectWalk } from './directWalk';
-import { searchRange, sortInSearchOrder } from './findJourneys';
+import { searchRange } from './findJourneys';
 import { removeOutperformed } from './journeyComparison';
 import { findFirstMorningJourney, isConnectionTonight, NIGHT_DURATION_SEC } from './night';
 import {
@@ -15,6 +15,7 @@ import {
   type PageSearch,
 } from './page';
 import type { Plan } from './plan';
+import { sortInSearchOrder } from './searchOrder';
 
 /** How long after the end of the night a connection that started in it can still arrive. */
 const MAX_NIGHT_OVERRUN_SEC = 6 * HOUR_SEC;

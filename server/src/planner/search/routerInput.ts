@@ -1,9 +1,9 @@
 import { TRANSIT_MODES } from '@transit/core';
 import type { PathRide, RouterQuery, StopWalk } from '../../raptor/query';
-import type { TimeRange } from '../../realtime/liveTrips/scheduledTrip';
 import { getModeMask } from '../../timetable/stopTable';
-import type { Ride } from '../journeys/journey';
+import type { TimeRange } from '../../timetable/timeRange';
 import type { Endpoint } from '../journeys/endpoint';
+import type { Ride } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { excludeLaterTrips, type TripLayer } from '../network/tripLayer';
 

@@ -8,7 +8,7 @@ import type { Timetable } from '../../timetable/timetable';
 import type { TripDescriptor, TripUpdate } from '../feedContent';
 import { getTripStatus, type LiveStopTime, type LiveTrip } from '../liveTrips/liveTrip';
 import { createLiveTrip, getScheduledStopTimes } from '../liveTrips/scheduledTrip';
-import { clampTimes } from './delays';
+import { clampTimes } from './clampTimes';
 import { matchTripIndex } from './matchTrip';
 import { createUnscheduledStopTime } from './unscheduledStops';
 import { updateStopTimes } from './updateStopTimes';

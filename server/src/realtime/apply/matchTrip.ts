@@ -3,7 +3,7 @@ import { formatRunId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { TripDescriptor } from '../feedContent';
-import { findTripInstance } from '../liveTrips/scheduledTrip';
+import { findTripInstance } from '../liveTrips/findTripInstance';
 
 /** `startTime` only selects among the runs of `frequencies.txt`: feeds have had it 12 hours off for other trips. */
 export function matchTripIndex(

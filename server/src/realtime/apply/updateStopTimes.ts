@@ -3,7 +3,8 @@ import type { StopTable } from '../../timetable/stopTable';
 import type { StopTimeUpdate, TripUpdate } from '../feedContent';
 import type { LiveStopTime } from '../liveTrips/liveTrip';
 import { isPassengerStop } from '../liveTrips/scheduledTrip';
-import { clampTimes, propagateDelays } from './delays';
+import { clampTimes } from './clampTimes';
+import { propagateDelays } from './delays';
 import { matchStopTimeUpdates, type StopTimeMatch } from './matchStopTimeUpdates';
 import { insertUnscheduledStops } from './unscheduledStops';
 

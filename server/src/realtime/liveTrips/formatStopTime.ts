@@ -1,6 +1,7 @@
 import { formatIsoTime, type StopTime } from '@transit/core';
 import type { Timetable } from '../../timetable/timetable';
-import { getPlatformCodes, type LiveStopTime } from './liveTrip';
+import type { LiveStopTime } from './liveTrip';
+import { getPlatformCodes } from './platformCodes';
 
 export function formatStopTime(timetable: Timetable, stopTime: LiveStopTime): StopTime {
   return {

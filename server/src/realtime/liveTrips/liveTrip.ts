@@ -1,5 +1,5 @@
 /** One trip instance as riders see it now, whether it is scheduled, updated, added or duplicated. */
-import type { Departure, Headsigns, StopTimeStatus, Trip } from '@transit/core';
+import type { Headsigns, StopTimeStatus, Trip } from '@transit/core';
 import type { RouteIndex, StopIndex, StopPosition, TripIndex } from '../../timetable/indexes';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
 import type { Timetable } from '../../timetable/timetable';
@@ -53,52 +53,12 @@ export interface LiveTrip extends TripSummary {
   stopTimes: LiveStopTime[];
 }
 
-type TripDescription = Pick<Departure, 'tripId' | 'serviceDate' | 'routeId' | 'tripShortName'> & Headsigns;
-
-const NO_HEADSIGNS: Headsigns = { headsign: '', headsignNl: null, headsignFr: null };
-
 export function isServed({ status }: LiveStopTime): boolean {
   return status === 'scheduled' || status === 'live';
 }
 
 export function getTripId(timetable: Timetable, { tripIndex, overrides }: TripSummary): string {
   return overrides?.addedTripId ?? (tripIndex === null ? '' : timetable.trips.getId(tripIndex));
-}
-
-/** Returns the fields that name a trip in a response. `stopTime` selects that stop's own headsign. */
-export function describeTrip(
-  timetable: Timetable,
-  trip: TripSummary,
-  stopTime?: LiveStopTime,
-): TripDescription {
-  const { trips, routes } = timetable;
-  const { tripIndex, overrides } = trip;
-  const position = stopTime?.position ?? undefined;
-  const { headsign, headsignNl, headsignFr } =
-    overrides?.headsigns ?? (tripIndex === null ? NO_HEADSIGNS : trips.getHeadsigns(tripIndex, position));
-  return {
-    tripId: getTripId(timetable, trip),
-    serviceDate: trip.serviceDay.serviceDate,
-    routeId: routes.getRoute(trip.routeIndex).id,
-    tripShortName: overrides?.shortName ?? (tripIndex === null ? null : trips.getShortName(tripIndex)),
-    headsign,
-    headsignNl,
-    headsignFr,
-  };
-}
-
-export function getPlatformCodes(
-  { stops }: Timetable,
-  stopTime: LiveStopTime,
-): Pick<Departure, 'platformCode' | 'scheduledPlatformCode'> {
-  const platformCode = (stopTime.unlistedPlatformCode ?? stops.getPlatformCode(stopTime.stopIndex)) || null;
-  const isScheduledStop = stopTime.position !== null;
-  return {
-    platformCode,
-    scheduledPlatformCode: isScheduledStop
-      ? stops.getPlatformCode(stopTime.scheduledStopIndex)
-      : platformCode,
-  };
 }
 
 /** A trip whose skipped stops leave fewer than two takes no rider anywhere. */

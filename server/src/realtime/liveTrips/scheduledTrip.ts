@@ -1,15 +1,9 @@
 /** Trips as the timetable has them, before any trip update. */
-import type { StopPosition, TripIndex } from '../../timetable/indexes';
-import type { ServiceDay } from '../../timetable/serviceCalendar';
+import type { StopPosition } from '../../timetable/indexes';
+import type { TimeRange } from '../../timetable/timeRange';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import { getTripStatus, type LiveStopTime, type LiveTrip, type TripSummary } from './liveTrip';
-
-/** Epoch seconds; both ends are inclusive. */
-export interface TimeRange {
-  startSec: number;
-  endSec: number;
-}
 
 export function isPassengerStop({ canBoard, canAlight }: LiveStopTime): boolean {
   return canBoard || canAlight;
@@ -89,38 +83,4 @@ export function getScheduledTimeRange(
     startSec: serviceDay.startSec + trips.getDepartureTimeSec(tripIndex, 0),
     endSec: serviceDay.startSec + trips.getArrivalTimeSec(tripIndex, lastPosition),
   };
-}
-
-function findNearestServiceDay(
-  timetable: Timetable,
-  tripIndex: TripIndex,
-  nowSec: number,
-): ServiceDay | undefined {
-  let nearestDay: ServiceDay | undefined;
-  let minDistanceSec = Infinity;
-  for (const serviceDay of timetable.calendar.days) {
-    if (!timetable.trips.isActive(tripIndex, serviceDay)) continue;
-    const { startSec, endSec } = getScheduledTimeRange(timetable, { tripIndex, serviceDay });
-    const distanceSec = Math.max(startSec - nowSec, nowSec - endSec);
-    if (distanceSec >= minDistanceSec) break;
-    nearestDay = serviceDay;
-    minDistanceSec = distanceSec;
-  }
-  return nearestDay;
-}
-
-/** Without `serviceDate`, returns the trip instance nearest to `nowSec`. */
-export function findTripInstance(
-  timetable: Timetable,
-  tripIndex: TripIndex,
-  serviceDate: string | undefined,
-  nowSec: number,
-): TripInstance | undefined {
-  const serviceDay =
-    serviceDate === undefined
-      ? findNearestServiceDay(timetable, tripIndex, nowSec)
-      : timetable.calendar.findDay(serviceDate);
-  return serviceDay && timetable.trips.isActive(tripIndex, serviceDay)
-    ? { tripIndex, serviceDay }
-    : undefined;
 }

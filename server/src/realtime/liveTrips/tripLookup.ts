@@ -1,9 +1,10 @@
 /** The read API over live trips. Its results depend only on the realtime state, not on the current time. */
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
+import { findTripInstance } from './findTripInstance';
 import type { LiveTrip } from './liveTrip';
 import { countTripRows, readLiveTrip, type LiveTripTable } from './liveTripTable';
-import { findTripInstance, getScheduledStopTimes, createLiveTrip, isPassengerStop } from './scheduledTrip';
+import { getScheduledStopTimes, createLiveTrip, isPassengerStop } from './scheduledTrip';
 import { getTripKey, type TripIdentity } from './tripKey';
 
 /** The part of a realtime state that planner workers receive. */

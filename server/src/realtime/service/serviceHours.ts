@@ -1,7 +1,8 @@
 import { getOrInsert } from '../../arrays/getOrInsert';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
+import type { TimeRange } from '../../timetable/timeRange';
 import type { Timetable } from '../../timetable/timetable';
-import { getScheduledTimeRange, type TimeRange } from '../liveTrips/scheduledTrip';
+import { getScheduledTimeRange } from '../liveTrips/scheduledTrip';
 
 /** Returns operator id → the time from its first departure to its last arrival. */
 function getOperatorTimeRanges(timetable: Timetable, serviceDay: ServiceDay): Map<string, TimeRange> {

@@ -5,7 +5,8 @@
 import { MINUTE_SEC } from '@transit/core';
 import type { Timetable } from '../../../timetable/timetable';
 import type { TripInstance } from '../../../timetable/tripTable';
-import { getScheduledSec, type MatchableTrip, type TripLocation } from './tripLocation';
+import type { MatchableTrip } from './matchableTrips';
+import { getScheduledSec, type TripLocation } from './tripLocation';
 
 /** Where and when the vehicle of a trip was last seen. */
 export interface Assignment extends TripInstance, TripLocation {

@@ -11,14 +11,8 @@ import {
   UNASSIGNED_COST,
   type Assignment,
 } from './assignmentCost';
-import {
-  findMatchableTrips,
-  getTripLocation,
-  isMatchableDelay,
-  MAX_DELAY_SEC,
-  type MatchableTrip,
-  type TripLocation,
-} from './tripLocation';
+import { findMatchableTrips, isMatchableDelay, MAX_DELAY_SEC, type MatchableTrip } from './matchableTrips';
+import { getTripLocation, type TripLocation } from './tripLocation';
 
 export interface PositionPoll {
   vehicles: ObservedVehicle[];

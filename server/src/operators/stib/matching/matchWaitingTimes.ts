@@ -7,15 +7,10 @@ import type { TripInstance } from '../../../timetable/tripTable';
 import { getStibNetwork, type Line } from '../live/network';
 import type { WaitingTime, WaitingTimeRow } from '../live/waitingTimes';
 import { getDelaySec, type Assignment } from './assignmentCost';
+import { findMatchableTrips, isMatchableDelay, type MatchableTrip } from './matchableTrips';
 import type { Assignments } from './matchVehicles';
 import { findShortTurn, type ShortTurn } from './shortTurn';
-import {
-  findMatchableTrips,
-  getScheduledSec,
-  hasDeparted,
-  isMatchableDelay,
-  type MatchableTrip,
-} from './tripLocation';
+import { getScheduledSec, hasDeparted } from './tripLocation';
 
 export interface StopPrediction extends WaitingTime {
   position: StopPosition;

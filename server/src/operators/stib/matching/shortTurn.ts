@@ -2,7 +2,7 @@ import { getHeadsign, getStopName, splitSearchWords, type Headsigns } from '@tra
 import { createHeadsigns } from '../../../timetable/headsigns';
 import type { StopPosition } from '../../../timetable/indexes';
 import type { Timetable } from '../../../timetable/timetable';
-import type { MatchableTrip } from './tripLocation';
+import type { MatchableTrip } from './matchableTrips';
 
 /** A vehicle that ends before the last stop of its trip. */
 export interface ShortTurn {

@@ -1,0 +1,5 @@
+/** Epoch seconds; both ends are inclusive. */
+export interface TimeRange {
+  startSec: number;
+  endSec: number;
+}
