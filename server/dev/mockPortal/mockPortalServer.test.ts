@@ -88,7 +88,7 @@ describe('the mock portal, read by the real adapters', () => {
   it.each(OPERATOR_IDS)('delays the trips of %s', async (operatorId) => {
     const context = await pollPortal({ delaysEveryTrip: true });
 
-    expect(getTrip(context, `${operatorId}:T1`, {}).stopTimes[1].departureDelaySec).toBeGreaterThan(0);
+    expect(getTrip(context, `${operatorId}:T1`).stopTimes[1].departureDelaySec).toBeGreaterThan(0);
   });
 
   it.each(OPERATOR_IDS)('has alerts on the stops of %s', async (operatorId) => {

@@ -95,30 +95,30 @@ describe('the alerts of a trip', () => {
   it('include an alert on one of its stops', () => {
     const context = buildContext({ informedEntities: [{ stopId: 'delijn:B' }] });
 
-    expect(getTrip(context, 'delijn:T1', {}).alerts).toHaveLength(1);
+    expect(getTrip(context, 'delijn:T1').alerts).toHaveLength(1);
   });
 
   it('omit an alert on another route at one of its stops', () => {
     const context = buildContext({ informedEntities: [{ routeId: 'delijn:R2', stopId: 'delijn:B' }] });
 
-    expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
+    expect(getTrip(context, 'delijn:T1').alerts).toEqual([]);
   });
 
   it('omit an alert on a route that the timetable lacks at one of its stops', () => {
     const context = buildContext({ informedEntities: [{ routeId: 'delijn:unknown', stopId: 'delijn:B' }] });
 
-    expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
+    expect(getTrip(context, 'delijn:T1').alerts).toEqual([]);
   });
 
   it('include an alert on the station of its platform', () => {
     const context = buildContext({ id: 'nmbs:1', informedEntities: [{ stopId: 'nmbs:S' }] });
 
-    expect(getTrip(context, 'nmbs:IC1', {}).alerts).toHaveLength(1);
+    expect(getTrip(context, 'nmbs:IC1').alerts).toHaveLength(1);
   });
 
   it('omit a rail alert when the trip is a bus that stops at the station', () => {
     const context = buildContext({ id: 'nmbs:1', informedEntities: [{ stopId: 'nmbs:S' }] });
 
-    expect(getTrip(context, 'delijn:T1', {}).alerts).toEqual([]);
+    expect(getTrip(context, 'delijn:T1').alerts).toEqual([]);
   });
 });

@@ -28,10 +28,16 @@ describe('the window', () => {
     expect(departures).toBe('T2 10:00 scheduled, T3 11:30 scheduled');
   });
 
-  it('starts at the requested time and holds at most the limit', () => {
+  it('starts at the requested time', () => {
     const context = buildQueryContext({ timetable, now: '06:00' });
 
-    const response = getDepartures(context, 'delijn:A', { time: parseTestTime('09:30'), limit: 1 });
+    const response = getDepartures(context, 'delijn:A', { time: parseTestTime('09:30') });
+
+    expect(summarizeDepartures(response)).toBe('T1 10:00 scheduled, T2 10:10 scheduled');
+  });
+
+  it('holds at most the limit', () => {
+    const response = getDepartures(buildQueryContext({ timetable }), 'delijn:A', { limit: 1 });
 
     expect(summarizeDepartures(response)).toBe('T1 10:00 scheduled');
   });

@@ -79,10 +79,16 @@ describe('stop search', () => {
     expect(searchNames('Ongebruikt')).toEqual([]);
   });
 
-  it('keeps the local name as the title and reports the matched alias', () => {
+  it('keeps the local name as the title when an alias matches', () => {
     const { places } = searchPlaces(timetable, placeData, { q: 'gand', lang: 'fr' });
 
-    expect(places[0]).toMatchObject({ name: 'Gent-Sint-Pieters', matchedAlias: 'Gand-Saint-Pierre' });
+    expect(places[0].name).toBe('Gent-Sint-Pieters');
+  });
+
+  it('reports the matched alias', () => {
+    const { places } = searchPlaces(timetable, placeData, { q: 'gand', lang: 'fr' });
+
+    expect(places[0].matchedAlias).toBe('Gand-Saint-Pierre');
   });
 
   it.each([

@@ -17,7 +17,7 @@ describe('a planner on a worker thread', () => {
   });
   afterAll(() => planner.close());
 
-  it('plans', async () => {
+  it('returns the itineraries of a query', async () => {
     const { itineraries } = await planner.plan(context, query);
 
     expect(itineraries.map(describeItinerary)).toEqual(['T1 A 10:00 B 10:10']);

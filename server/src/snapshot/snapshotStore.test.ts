@@ -96,11 +96,17 @@ describe('the snapshot directory', () => {
     expect(await readdir(directory)).toEqual(['backups']);
   });
 
-  it('refuses to load another format version', async () => {
+  it('has no loadable snapshot in another format version', async () => {
     const directory = await createTemporaryDirectory();
     await publishTestSnapshot(directory, { formatVersion: 0 });
 
     expect(await hasLoadableSnapshot(directory)).toBe(false);
+  });
+
+  it('refuses to load another format version', async () => {
+    const directory = await createTemporaryDirectory();
+    await publishTestSnapshot(directory, { formatVersion: 0 });
+
     await expect(loadCurrentSnapshot(directory)).rejects.toThrow('has format version 0');
   });
 });

@@ -202,11 +202,12 @@ describe('the query', () => {
     tripUpdates: [{ tripId: 'T2', delaySec: 0 }],
   });
 
-  it('returns the vehicles inside the box, with their routes', () => {
-    expect(getVehicles(context, { bbox: westernBounds })).toMatchObject({
-      vehicles: [{ tripId: 'nmbs:T1' }],
-      routes: [{ id: 'nmbs:R1' }],
-    });
+  it('returns the vehicles inside the box', () => {
+    expect(getVehicles(context, { bbox: westernBounds }).vehicles).toMatchObject([{ tripId: 'nmbs:T1' }]);
+  });
+
+  it('includes the routes of its vehicles', () => {
+    expect(getVehicles(context, { bbox: westernBounds }).routes).toMatchObject([{ id: 'nmbs:R1' }]);
   });
 
   it('returns a vehicle whose old position has advanced into the box', () => {

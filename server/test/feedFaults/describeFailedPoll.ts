@@ -46,12 +46,17 @@ export function describeFailedPoll(name: string, { responder, expectedFault, ...
       expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +180');
     });
 
-    it(`is logged as ${expectedFault}, without the key, the query string or the body`, async () => {
+    it(`is logged as ${expectedFault}`, async () => {
       const { logLines } = await pollWithFaultAt('10:01');
 
       expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
         { endpointId: 'tec.tripUpdates', fault: expectedFault },
       ]);
+    });
+
+    it('is logged without the key, the query string or the body', async () => {
+      const { logLines } = await pollWithFaultAt('10:01');
+
       expect(logLines[0]).not.toMatch(new RegExp(`${TEST_PORTAL_KEY}|format=|Bus|html`));
     });
   });

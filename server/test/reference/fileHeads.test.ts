@@ -73,9 +73,14 @@ describe.each([
   },
 ])('the file heads of $operatorId', ({ operatorId, ...expected }) => {
   it('have no bad row', async () => {
-    const { problems, stops, routes, tripRows, stopTimes } = await readAllTables(operatorId);
+    const { problems } = await readAllTables(operatorId);
 
     expect(problems.examples).toEqual([]);
+  });
+
+  it('give a record for every row', async () => {
+    const { stops, routes, tripRows, stopTimes } = await readAllTables(operatorId);
+
     expect([stops.length, routes.length, tripRows.length, stopTimes.length]).toEqual(
       Array(4).fill(ROW_COUNT),
     );

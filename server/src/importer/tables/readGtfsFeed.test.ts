@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createGtfsFiles } from '../../../test/import/gtfsFiles';
-import { parseGtfs, parseGtfsFiles } from '../../../test/import/importInMemory';
+import { importGtfs, parseGtfs, parseGtfsFiles } from '../../../test/import/importInMemory';
 
 function editLines(editFields: (fields: string[]) => string[]) {
   return (text: string) => text.replace(/.+/g, (line) => editFields(line.split(',')).join(','));
@@ -56,5 +56,18 @@ describe('readGtfsFeed', () => {
     await expect(parseGtfs({ 'routes.txt': routes })).rejects.toThrow(
       'no valid trip runs on any date; routes.txt line 2: route_type "4" is not a train, metro, tram or bus',
     );
+  });
+});
+
+describe('feed_info.txt', () => {
+  it.each([
+    ['2026-03-20', '2026-03-20'],
+    ['2_8', '2025-12-14'],
+  ])('with feed_version %s dates the data set %s', async (version, expectedDate) => {
+    const timetable = await importGtfs({
+      nmbs: { 'feed_info.txt': `feed_start_date,feed_version\n20251214,${version}` },
+    });
+
+    expect(timetable.datasets[0].datasetDate).toBe(expectedDate);
   });
 });

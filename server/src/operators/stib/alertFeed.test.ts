@@ -21,7 +21,13 @@ function decodeNotices(...notices: object[]) {
 }
 
 describe('the STIB alert feed', () => {
-  it('resolves a line by its short name and a stop without its letter suffix', () => {
+  it('resolves a line by its short name', () => {
+    const [alert] = decodeNotices(buildNotice({ en: 'Works.' }, { lines: ['7'], points: [] }));
+
+    expect(alert.informedEntities).toEqual([{ routeId: 'stib:R1' }]);
+  });
+
+  it('resolves a stop without its letter suffix', () => {
     const [alert] = decodeNotices(buildNotice({ en: 'Works.' }, { lines: ['7'], points: ['0470'] }));
 
     expect(alert.informedEntities).toEqual([{ routeId: 'stib:R1', stopId: 'stib:0470F' }]);

@@ -27,7 +27,7 @@ describe('STIB positions', () => {
       positions: encodePositions({ pointId: 'B', distanceFromPoint: 0 }),
     });
 
-    expect(getTrip(context, 'stib:T1', {}).vehicle).toMatchObject({ lon: 4.05, positionSource: 'estimated' });
+    expect(getTrip(context, 'stib:T1').vehicle).toMatchObject({ lon: 4.05, positionSource: 'estimated' });
   });
 
   it.each([
@@ -41,7 +41,7 @@ describe('STIB positions', () => {
         positions: encodePositions({ pointId: 'B', distanceFromPoint }),
       });
 
-      expect(getTrip(context, 'stib:T1', {}).lastDepartedStopSequence).toBe(stopSequence);
+      expect(getTrip(context, 'stib:T1').lastDepartedStopSequence).toBe(stopSequence);
     },
   );
 
@@ -70,7 +70,7 @@ describe('STIB positions', () => {
       { time: '10:13:30', waitingTimes: encodeWaitingTimes({ C: [{ time: '10:23' }] }) },
     );
 
-    expect(getTrip(context, 'stib:T1', {}).progressSource).toBe('reported');
+    expect(getTrip(context, 'stib:T1').progressSource).toBe('reported');
   });
 
   it('are replaced by an estimate from waiting times after 5 minutes without a change', () => {
@@ -80,7 +80,7 @@ describe('STIB positions', () => {
       { time: '10:15', waitingTimes: encodeWaitingTimes({ C: [{ time: '10:21' }] }) },
     );
 
-    expect(getTrip(context, 'stib:T1', {}).vehicle).toMatchObject({ timestamp: context.nowSec });
+    expect(getTrip(context, 'stib:T1').vehicle).toMatchObject({ timestamp: context.nowSec });
   });
 
   it('postpone earlier waiting times when the vehicle is overdue', () => {

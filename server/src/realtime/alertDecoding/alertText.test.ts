@@ -13,12 +13,16 @@ describe('convertToPlainText', () => {
     expect(convertToPlainText(html)).toBe(expectedText);
   });
 
-  it.each(['Gent <> Brugge', 'Delay < 5 min', 'av. J&P Carsoel', 'Lijn 1\nLijn 2'])(
-    'leaves %j unchanged',
-    (text) => {
-      expect(convertToPlainText(text)).toBe(text);
-    },
-  );
+  it.each([
+    'Gent <> Brugge',
+    'Delay < 5 min',
+    'av. J&P Carsoel',
+    'Mons<Dour: bus de remplacement',
+    'Info: <www.letec.be>',
+    'Lijn 1\nLijn 2',
+  ])('leaves %j unchanged', (text) => {
+    expect(convertToPlainText(text)).toBe(text);
+  });
 
   it('converts deeply nested markup', () => {
     expect(convertToPlainText(`Werken${'<div>'.repeat(10_000)}`)).toContain('Werken');
@@ -40,10 +44,3 @@ describe('deriveHeader', () => {
     expect(deriveHeader('omleiding '.repeat(20))).toBe(`${'omleiding '.repeat(8).trim()}…`);
   });
 });
-
-it.each(['Mons<Dour: bus de remplacement', 'Info: <www.letec.be>'])(
-  'keeps the plain text %j whole',
-  (text) => {
-    expect(convertToPlainText(text)).toBe(text);
-  },
-);
