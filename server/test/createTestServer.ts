@@ -7,10 +7,10 @@ import { createHttpServer } from '../src/http/createHttpServer';
 import type { SnapshotServices } from '../src/http/endpoints/snapshotServices';
 import { createSameThreadPlanner } from '../src/planner/sameThreadPlanner';
 import { Timetable } from '../src/timetable/timetable';
-import { parseTestTime } from './buildFeedContent';
-import { buildRealtimeState, type TestContextOptions } from './buildQueryContext';
-import { buildTestSnapshot } from './buildTestSnapshot';
-import { TEST_OPERATOR_ID } from './buildTimetable';
+import { buildRealtimeState, type TestContextOptions } from './realtime/buildQueryContext';
+import { parseTestTime } from './testTime';
+import { buildTestSnapshot } from './timetable/buildTestSnapshot';
+import { TEST_OPERATOR_ID } from './timetable/parseTimetableText';
 
 interface TestServerOptions extends Partial<TestContextOptions> {
   basemapPath?: string;

@@ -3,7 +3,7 @@
  * run it. Arguments: the options of `buildQueryContext` as JSON, and the trip id.
  */
 import { getTrip } from '../src/trips/getTrip';
-import { buildQueryContext } from './buildQueryContext';
+import { buildQueryContext } from './realtime/buildQueryContext';
 
 const [optionsJson, tripId] = process.argv.slice(2);
 console.log(JSON.stringify(getTrip(buildQueryContext(JSON.parse(optionsJson)), tripId)));

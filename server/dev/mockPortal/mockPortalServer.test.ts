@@ -12,9 +12,9 @@ import { createSameThreadFeedProcessor } from '../../src/realtime/service/feedPr
 import { RealtimeService } from '../../src/realtime/service/realtimeService';
 import { getTrip } from '../../src/trips/getTrip';
 import { getVehicles } from '../../src/vehicles/getVehicles';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildTimetable } from '../../test/buildTimetable';
 import { createTemporaryDirectory } from '../../test/createTemporaryDirectory';
+import { parseTestTime } from '../../test/testTime';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import {
   MOCK_DELIJN_API_KEY,
   MOCK_PORTAL_API_KEY,

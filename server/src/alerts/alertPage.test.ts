@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { buildFeedAlert } from '../../test/buildFeedAlert';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildQueryContext } from '../../test/buildQueryContext';
+import { buildFeedAlert } from '../../test/realtime/buildFeedAlert';
+import { buildQueryContext } from '../../test/realtime/buildQueryContext';
+import { parseTestTime } from '../../test/testTime';
 import { getAlerts } from './getAlerts';
 
 const timetable = `

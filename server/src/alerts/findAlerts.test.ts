@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildFeedAlert } from '../../test/buildFeedAlert';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildQueryContext } from '../../test/buildQueryContext';
+import { buildFeedAlert } from '../../test/realtime/buildFeedAlert';
+import { buildQueryContext } from '../../test/realtime/buildQueryContext';
+import { parseTestTime } from '../../test/testTime';
 import { getDepartures } from '../departures/getDepartures';
 import type { FeedAlert } from '../realtime/alerts/feedAlert';
 import { getTrip } from '../trips/getTrip';

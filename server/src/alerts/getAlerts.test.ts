@@ -1,8 +1,8 @@
 import { getBoundsAround, type AlertsQuery } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { buildFeedAlert } from '../../test/buildFeedAlert';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildQueryContext } from '../../test/buildQueryContext';
+import { buildFeedAlert } from '../../test/realtime/buildFeedAlert';
+import { buildQueryContext } from '../../test/realtime/buildQueryContext';
+import { parseTestTime } from '../../test/testTime';
 import type { FeedAlert } from '../realtime/alerts/feedAlert';
 import { createRealtimeState } from '../realtime/realtimeState';
 import { getAlerts } from './getAlerts';

@@ -1,7 +1,7 @@
 import { truncate } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { createTestImporter } from '../../test/import/createTestImporter';
-import { runImportCommand } from '../../test/runImportCommand';
+import { runImportCommand } from '../../test/import/runImportCommand';
 
 describe('npm run import', () => {
   it('prints a summary per operator', async () => {

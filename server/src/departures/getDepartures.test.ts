@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildQueryContext, type TestContextOptions } from '../../test/buildQueryContext';
-import { summarizeDepartures } from '../../test/summarizeLiveData';
+import { buildQueryContext, type TestContextOptions } from '../../test/realtime/buildQueryContext';
+import { summarizeDepartures } from '../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../test/testTime';
 import { getDepartures } from './getDepartures';
 
 const timetable = `

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildWayGraph, formatMapPoint } from '../../test/buildWayGraph';
+import { buildWayGraph, formatMapPoint } from '../../test/geography/buildWayGraph';
 import { importGtfs } from '../../test/import/importInMemory';
-import { inspectTrip } from '../../test/import/inspectTimetable';
+import { inspectTrip } from '../../test/timetable/inspectTimetable';
 
 /** The trip's two stops are 4 km apart. */
 async function importTrip(routeType: number, track: string) {

@@ -1,10 +1,11 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it } from 'vitest';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildFeedContext, decodeFeedPage } from '../../test/buildQueryContext';
-import { buildTimetable } from '../../test/buildTimetable';
-import { encodeFeedMessage, TripRelationship } from '../../test/polling/encodeFeedMessage';
-import { summarizeDepartures } from '../../test/summarizeLiveData';
+import { buildFeedContext } from '../../test/realtime/buildQueryContext';
+import { decodeFeedPage } from '../../test/realtime/decodeFeedPage';
+import { encodeFeedMessage, TripRelationship } from '../../test/realtime/encodeFeedMessage';
+import { summarizeDepartures } from '../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../test/testTime';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { getDepartures } from '../departures/getDepartures';
 import { TEC_TRIP_FEED } from './tec/tripFeeds';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildAddresses } from '../../test/buildAddresses';
+import { buildAddresses } from '../../test/geography/buildAddresses';
 import { createLocalityFinder } from './localityFinder';
 
 describe('createLocalityFinder', () => {

@@ -1,7 +1,7 @@
 import type { Place, PlacesQuery } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { buildAddresses, type AddressRow } from '../../test/buildAddresses';
-import { buildTimetable } from '../../test/buildTimetable';
+import { buildAddresses, type AddressRow } from '../../test/geography/buildAddresses';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { buildPlaceData } from './buildPlaceData';
 import { searchPlaces } from './searchPlaces';
 

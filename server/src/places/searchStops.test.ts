@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../test/buildTimetable';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { buildPlaceData } from './buildPlaceData';
 import { searchPlaces } from './searchPlaces';
 

@@ -1,10 +1,10 @@
 import { HOUR_SEC, type Itinerary, type PlanQuery } from '@transit/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildRealtimeState } from '../../test/buildQueryContext';
-import { buildTestSnapshot } from '../../test/buildTestSnapshot';
 import { findPlanViolations } from '../../test/planner/planViolations';
 import { scenarioArbitrary, type RandomScenario } from '../../test/planner/randomScenario';
+import { buildRealtimeState } from '../../test/realtime/buildQueryContext';
+import { buildTestSnapshot } from '../../test/timetable/buildTestSnapshot';
 import { Timetable } from '../timetable/timetable';
 import { createSameThreadPlanner } from './sameThreadPlanner';
 

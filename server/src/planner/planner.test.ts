@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildFeedAlert } from '../../test/buildFeedAlert';
 import { createTestPlanner } from '../../test/planner/createTestPlanner';
+import { buildFeedAlert } from '../../test/realtime/buildFeedAlert';
 import { InvalidParameterError, UnknownIdError } from '../timetable/queryErrors';
 
 const ONE_TRIP = `

@@ -1,8 +1,8 @@
 import { planQuerySchema } from '@transit/core';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import { buildQueryContext, buildRealtimeState } from '../../test/buildQueryContext';
-import { buildTestSnapshot } from '../../test/buildTestSnapshot';
 import { describeItinerary } from '../../test/planner/describeItinerary';
+import { buildQueryContext, buildRealtimeState } from '../../test/realtime/buildQueryContext';
+import { buildTestSnapshot } from '../../test/timetable/buildTestSnapshot';
 import { createWorkerPlanner } from './workerPlanner';
 
 describe('a planner on a worker thread', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { buildQueryContext } from '../../test/buildQueryContext';
 import type { FaultyInput } from '../../test/planner/faultyWorker';
+import { buildQueryContext } from '../../test/realtime/buildQueryContext';
 import { OverloadError } from '../timetable/queryErrors';
 import { WorkerPool } from './workerPool';
 

@@ -1,10 +1,10 @@
 import { HOUR_SEC, MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildRealtimeState } from '../../test/buildQueryContext';
-import { buildTestSnapshot } from '../../test/buildTestSnapshot';
 import { getParetoSet, listAllPaths, sortPaths } from '../../test/planner/bruteForceRouter';
 import { scenarioArbitrary, type RandomScenario } from '../../test/planner/randomScenario';
+import { buildRealtimeState } from '../../test/realtime/buildQueryContext';
+import { buildTestSnapshot } from '../../test/timetable/buildTestSnapshot';
 import { createJourneyContext } from '../planner/journeys/journeyContext';
 import { createPlannerResources } from '../planner/journeys/plannerResources';
 import { createRouterInput } from '../planner/search/routerInput';

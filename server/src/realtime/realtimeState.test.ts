@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { buildFeedAlert } from '../../test/buildFeedAlert';
-import { buildFeedContent, parseTestTime } from '../../test/buildFeedContent';
-import { buildFeedRecord, buildQueryContext } from '../../test/buildQueryContext';
-import { buildTimetable } from '../../test/buildTimetable';
-import { summarizeDepartures, summarizeStopTimes } from '../../test/summarizeLiveData';
+import { buildFeedAlert } from '../../test/realtime/buildFeedAlert';
+import { buildFeedContent } from '../../test/realtime/buildFeedContent';
+import { buildFeedRecord, buildQueryContext } from '../../test/realtime/buildQueryContext';
+import { summarizeDepartures, summarizeStopTimes } from '../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../test/testTime';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { getDepartures } from '../departures/getDepartures';
 import { getTrip } from '../trips/getTrip';
 import { createRealtimeState } from './realtimeState';

@@ -1,8 +1,8 @@
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../test/buildTimetable';
 import { createTemporaryDirectory } from '../../test/createTemporaryDirectory';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { buildSections } from '../importer/buildSections';
 import { hasLoadableSnapshot, loadCurrentSnapshot } from './loadSnapshot';
 import { SNAPSHOT_FORMAT_VERSION } from './snapshot';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../test/buildTimetable';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { getStop } from './getStop';
 
 const timetable = buildTimetable(`

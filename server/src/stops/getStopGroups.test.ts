@@ -1,6 +1,6 @@
 import { BELGIUM_BOUNDS } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../test/buildTimetable';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { getStopGroups } from './getStopGroups';
 
 const timetable = buildTimetable(`

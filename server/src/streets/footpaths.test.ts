@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../test/buildTimetable';
-import { buildWayGraph, formatMapPoint } from '../../test/buildWayGraph';
+import { buildWayGraph, formatMapPoint } from '../../test/geography/buildWayGraph';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { getIndexList } from '../arrays/indexLists';
 import { listIndexes } from '../arrays/listIndexes';
 import { buildFootpaths } from './footpaths';

@@ -1,8 +1,13 @@
 import type { TransitMode } from '@transit/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../test/buildTimetable';
-import { buildWayGraph, formatMapPath, formatMapPoint, getMapCoordinate } from '../../test/buildWayGraph';
+import {
+  buildWayGraph,
+  formatMapPath,
+  formatMapPoint,
+  getMapCoordinate,
+} from '../../test/geography/buildWayGraph';
+import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { buildFootpaths } from './footpaths';
 import type { StreetData } from './streetGraph';
 import { WalkRouter } from './walkRouter';

@@ -1,9 +1,9 @@
 import { decodePolyline } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { buildFeedAlert } from '../../test/buildFeedAlert';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildQueryContext, type TestContextOptions } from '../../test/buildQueryContext';
-import { summarizeStopTimes } from '../../test/summarizeLiveData';
+import { buildFeedAlert } from '../../test/realtime/buildFeedAlert';
+import { buildQueryContext, type TestContextOptions } from '../../test/realtime/buildQueryContext';
+import { summarizeStopTimes } from '../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../test/testTime';
 import { getTrip } from './getTrip';
 
 const timetable = `

@@ -1,6 +1,6 @@
 import { BELGIUM_BOUNDS } from '@transit/core';
 import { expect, it } from 'vitest';
-import { buildQueryContext } from '../../test/buildQueryContext';
+import { buildQueryContext } from '../../test/realtime/buildQueryContext';
 import { findCandidateTrips } from './findCandidateTrips';
 
 const timetable = `

@@ -1,7 +1,7 @@
 import { BELGIUM_BOUNDS } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { parseTestTime } from '../../test/buildFeedContent';
-import { buildQueryContext, type TestContextOptions } from '../../test/buildQueryContext';
+import { buildQueryContext, type TestContextOptions } from '../../test/realtime/buildQueryContext';
+import { parseTestTime } from '../../test/testTime';
 import { getVehicles } from './getVehicles';
 
 /** The stops are at longitude 4, 4.05 and 4.1, so the vehicle moves 0.005° a minute. */

@@ -5,8 +5,8 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { REPOSITORY_DIRECTORY } from '../../src/commands/configuration';
-import { parseTestTime } from '../buildFeedContent';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
+import { parseTestTime } from '../testTime';
 import { createSampleDeployment } from './sampleDeployment';
 import { startServerProcess } from './serverProcess';
 

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { TEC_POSITION_FEED, TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
-import { parseTestTime } from '../buildFeedContent';
-import { encodeDelay, encodeFeedMessage } from '../polling/encodeFeedMessage';
 import { startTestPolling } from '../polling/startTestPolling';
+import { encodeDelay, encodeFeedMessage } from '../realtime/encodeFeedMessage';
+import { parseTestTime } from '../testTime';
 
 const futureSec = parseTestTime('12:00');
 

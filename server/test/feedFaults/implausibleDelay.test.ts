@@ -1,9 +1,9 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { expect, it } from 'vitest';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
-import { parseTestTime } from '../buildFeedContent';
-import { encodeFeedMessage } from '../polling/encodeFeedMessage';
 import { startTestPolling } from '../polling/startTestPolling';
+import { encodeFeedMessage } from '../realtime/encodeFeedMessage';
+import { parseTestTime } from '../testTime';
 
 async function pollStopTimeUpdates(stopTimeUpdate: transit_realtime.TripUpdate.IStopTimeUpdate[]) {
   const polling = await startTestPolling();

@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { getDepartures } from '../../src/departures/getDepartures';
 import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
-import { parseTestTime } from '../buildFeedContent';
-import { encodeDelay, encodeFeedMessage, TripRelationship } from '../polling/encodeFeedMessage';
 import { startTestPolling } from '../polling/startTestPolling';
+import { encodeDelay, encodeFeedMessage, TripRelationship } from '../realtime/encodeFeedMessage';
+import { parseTestTime } from '../testTime';
 
 it('ignores a body that is older than the previous one', async () => {
   const polling = await startTestPolling();

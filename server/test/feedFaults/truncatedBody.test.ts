@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { parseTestTime } from '../buildFeedContent';
-import { encodeDelay } from '../polling/encodeFeedMessage';
+import { encodeDelay } from '../realtime/encodeFeedMessage';
+import { parseTestTime } from '../testTime';
 import { describeFailedPoll } from './describeFailedPoll';
 
 const body = encodeDelay(parseTestTime('10:01'), 'Bus', 600);

@@ -4,9 +4,10 @@ import type { QueryContext } from '../../src/realtime/queryContext';
 import type { StreetData } from '../../src/streets/streetGraph';
 import { formatPublicId } from '../../src/timetable/publicId';
 import { Timetable } from '../../src/timetable/timetable';
-import { parseTestTime, type TestLiveData } from '../buildFeedContent';
-import { buildRealtimeState, type TestContextOptions } from '../buildQueryContext';
-import { buildTestSnapshot } from '../buildTestSnapshot';
+import type { TestLiveData } from '../realtime/buildFeedContent';
+import { buildRealtimeState, type TestContextOptions } from '../realtime/buildQueryContext';
+import { parseTestTime } from '../testTime';
+import { buildTestSnapshot } from '../timetable/buildTestSnapshot';
 import { describeItinerary } from './describeItinerary';
 
 interface TestPlannerOptions extends TestContextOptions {

@@ -2,7 +2,7 @@
 import { addDays, getServiceDateStartSec, HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import fc from 'fast-check';
 import { formatGtfsTime } from '../../src/timetable/gtfsTime';
-import type { TestTripUpdate } from '../buildFeedContent';
+import type { TestTripUpdate } from '../realtime/buildFeedContent';
 
 export interface RandomScenario {
   timetable: string;

@@ -1,8 +1,8 @@
 import { onTestFinished, vi } from 'vitest';
-import { parseTestTime } from '../buildFeedContent';
-import { buildTimetable } from '../buildTimetable';
+import { encodeDelay } from '../realtime/encodeFeedMessage';
+import { parseTestTime } from '../testTime';
+import { buildTimetable } from '../timetable/buildTimetable';
 import { createTestPoller, type TestPollerOptions } from './createTestPoller';
-import { encodeDelay } from './encodeFeedMessage';
 
 interface SimulationOptions extends TestPollerOptions {
   /** As for `parseTestTime`. */

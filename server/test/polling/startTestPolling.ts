@@ -4,11 +4,11 @@ import { NMBS_TRIP_FEED } from '../../src/operators/nmbs/tripFeed';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { getDownOperatorIds } from '../../src/realtime/liveResponse';
 import { getVehicles } from '../../src/vehicles/getVehicles';
-import { parseTestTime } from '../buildFeedContent';
-import { buildTimetable } from '../buildTimetable';
-import { summarizeDepartures } from '../summarizeLiveData';
+import { encodeDelay, encodeFeedMessage } from '../realtime/encodeFeedMessage';
+import { summarizeDepartures } from '../realtime/summarizeLiveData';
+import { parseTestTime } from '../testTime';
+import { buildTimetable } from '../timetable/buildTimetable';
 import { createTestPoller, type TestPollerOptions } from './createTestPoller';
-import { encodeDelay, encodeFeedMessage } from './encodeFeedMessage';
 import { startFeedServer } from './feedServer';
 
 const TIMETABLE = `

@@ -5,8 +5,9 @@ import { NMBS_ALERT_FEED } from '../../src/operators/nmbs/alertFeed';
 import { STIB_ALERT_FEED } from '../../src/operators/stib/alertFeed';
 import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
 import type { LiveFeed } from '../../src/realtime/liveFeed';
-import { parseTestTime } from '../buildFeedContent';
-import { buildFeedContext, decodeFeedPage } from '../buildQueryContext';
+import { buildFeedContext } from '../realtime/buildQueryContext';
+import { decodeFeedPage } from '../realtime/decodeFeedPage';
+import { parseTestTime } from '../testTime';
 import { readCapture } from './readCapture';
 import { loadReferenceTimetable } from './referenceData';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { TestProject } from 'vitest/node';
 import { REPOSITORY_DIRECTORY } from '../../src/commands/configuration';
 import { findCurrentSnapshotPath } from '../../src/snapshot/snapshotStore';
-import { runImportCommand } from '../runImportCommand';
+import { runImportCommand } from '../import/runImportCommand';
 
 declare module 'vitest' {
   interface ProvidedContext {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { loadCurrentSnapshot } from '../../src/snapshot/loadSnapshot';
 import { Timetable } from '../../src/timetable/timetable';
 import { createTestImporter } from '../import/createTestImporter';
-import { inspectTrip } from '../import/inspectTimetable';
+import { inspectTrip } from '../timetable/inspectTimetable';
 import { getReferencePath } from './referenceData';
 
 async function createExampleImporter(archiveName: string) {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import { getOperatorId } from '../../src/timetable/publicId';
 import { getShapeLocation } from '../../src/timetable/shape';
-import { getStopById } from '../import/inspectTimetable';
+import { getStopById } from '../timetable/inspectTimetable';
 import { loadReferenceTimetable } from './referenceData';
 
 const timetable = await loadReferenceTimetable();

@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createTestImporter } from '../import/createTestImporter';
-import { startImportCommand } from '../runImportCommand';
+import { startImportCommand } from '../import/runImportCommand';
 import { getReferencePath } from './referenceData';
 
 const interruptions = fc.sample(

@@ -8,7 +8,7 @@ import { parseWaitingTimes } from '../../src/operators/stib/live/waitingTimes';
 import { listUpdatedTrips } from '../../src/realtime/liveTrips/tripLookup';
 import { getTrip } from '../../src/trips/getTrip';
 import { getVehicles } from '../../src/vehicles/getVehicles';
-import { applyStibPolls, encodeStibPage } from '../stibFeed';
+import { applyStibPolls, encodeStibPage } from '../realtime/stibFeed';
 import { readCapture } from './readCapture';
 import { loadReferenceTimetable } from './referenceData';
 

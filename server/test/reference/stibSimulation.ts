@@ -9,8 +9,8 @@ import { parseVehiclePositions } from '../../src/operators/stib/live/vehiclePosi
 import { matchVehicles, type Assignments } from '../../src/operators/stib/matching/matchVehicles';
 import { findRunningTrips } from '../../src/realtime/runningTrips';
 import type { Timetable } from '../../src/timetable/timetable';
-import { parseTestTime } from '../buildFeedContent';
-import { encodeStibPage } from '../stibFeed';
+import { encodeStibPage } from '../realtime/stibFeed';
+import { parseTestTime } from '../testTime';
 
 const START_SEC = parseTestTime('2026-03-24 06:00');
 const SCORING_START_SEC = START_SEC + HOUR_SEC;

@@ -8,9 +8,10 @@ import { applyFeedContent } from '../../src/realtime/apply/applyFeedContent';
 import type { FeedContent, TripDescriptor } from '../../src/realtime/feedContent';
 import { getOperatorId } from '../../src/timetable/publicId';
 import { getTrip } from '../../src/trips/getTrip';
-import { buildFeedContext, decodeFeedPage } from '../buildQueryContext';
-import { buildTimetable } from '../buildTimetable';
-import { summarizeStopTimes } from '../summarizeLiveData';
+import { buildFeedContext } from '../realtime/buildQueryContext';
+import { decodeFeedPage } from '../realtime/decodeFeedPage';
+import { summarizeStopTimes } from '../realtime/summarizeLiveData';
+import { buildTimetable } from '../timetable/buildTimetable';
 import { readCapture } from './readCapture';
 import { loadReferenceTimetable } from './referenceData';
 

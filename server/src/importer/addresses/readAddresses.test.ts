@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildAddresses, type AddressRow } from '../../../test/buildAddresses';
+import { buildAddresses, type AddressRow } from '../../../test/geography/buildAddresses';
 import { getHouseNumber, getLocality } from '../../places/addressData';
 
 async function readHouseNumbers(rows: AddressRow[]): Promise<string[]> {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { inspectTrip, getStopById } from '../../../test/import/inspectTimetable';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { inspectTrip, getStopById } from '../../../test/timetable/inspectTimetable';
 
 describe('buildTimetableData', () => {
   it("orders a pattern's trips by start time", () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { inspectTrip } from '../../../test/import/inspectTimetable';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { inspectTrip } from '../../../test/timetable/inspectTimetable';
 
 /** Train T1 of block 7 arrives at platform B1 at 10:30. */
 function findContinuationIds(nextTrips: string) {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { getStopGroup } from '../../../test/import/inspectTimetable';
+import { getStopGroup } from '../../../test/timetable/inspectTimetable';
 
 async function findAliases(stopName: string, ...stationRows: string[]) {
   const timetable = await importGtfs(

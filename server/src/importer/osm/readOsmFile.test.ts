@@ -1,9 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { getMapCoordinate } from '../../../test/buildWayGraph';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory';
-import { encodeOsmFile, type OsmFileContent } from '../../../test/encodeOsmFile';
+import { getMapCoordinate } from '../../../test/geography/buildWayGraph';
+import { encodeOsmFile, type OsmFileContent } from '../../../test/geography/encodeOsmFile';
 import type { WayGraph } from '../../streets/wayGraph';
 import { readOsmFile, type OsmData } from './readOsmFile';
 

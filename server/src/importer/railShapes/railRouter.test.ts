@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildWayGraph, formatMapPath, getMapCoordinate } from '../../../test/buildWayGraph';
+import { buildWayGraph, formatMapPath, getMapCoordinate } from '../../../test/geography/buildWayGraph';
 import { RailRouter } from './railRouter';
 
 describe('RailRouter', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createTextFeeds } from '../../../test/textTimetable/createTextFeeds';
-import { parseTimetableText } from '../../../test/textTimetable/parseTimetableText';
+import { createTextFeeds } from '../../../test/timetable/createTextFeeds';
+import { parseTimetableText } from '../../../test/timetable/parseTimetableText';
 import { findFeedRegression } from './feedRegression';
 
 const TODAY = '2026-03-20';

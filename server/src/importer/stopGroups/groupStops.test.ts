@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../../test/buildTimetable';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { getStopGroup } from '../../../test/import/inspectTimetable';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { getStopGroup } from '../../../test/timetable/inspectTimetable';
 
 /** `firstStop` describes stop A of `firstOperatorId`, and `secondStop` De Lijn's stop B. */
 function isOneGroup(firstOperatorId: string, firstStop: string, secondStop: string) {

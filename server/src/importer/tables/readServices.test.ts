@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, MAX_SERVICE_DATE } from '../../../test/import/importInMemory';
-import { inspectTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/timetable/inspectTimetable';
 
 const CALENDAR_HEADER =
   'service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date';

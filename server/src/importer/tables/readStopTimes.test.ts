@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { inspectTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/timetable/inspectTimetable';
 
 async function importTrip(stopTimes: string) {
   return inspectTrip(await importGtfs({ tec: { 'stop_times.txt': stopTimes } }), 'tec:T1');

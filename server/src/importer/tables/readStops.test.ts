@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { getStopGroup, getStopById } from '../../../test/import/inspectTimetable';
+import { getStopGroup, getStopById } from '../../../test/timetable/inspectTimetable';
 
 describe('stops.txt', () => {
   const stops = `

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { inspectTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/timetable/inspectTimetable';
 import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
 
 describe('transfers.txt', () => {

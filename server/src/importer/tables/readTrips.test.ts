@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { inspectTrip } from '../../../test/import/inspectTimetable';
+import { inspectTrip } from '../../../test/timetable/inspectTimetable';
 
 describe('trips.txt', () => {
   it.each([

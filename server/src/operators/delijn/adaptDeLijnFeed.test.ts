@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { getStopById } from '../../../test/import/inspectTimetable';
+import { getStopById } from '../../../test/timetable/inspectTimetable';
 
 describe('the De Lijn timetable', () => {
   it.each([

@@ -2,8 +2,8 @@ import bindings from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs';
 import { describe, expect, it } from 'vitest';
 import { buildTranslatedString } from '../../../dev/mockPortal/formats/translatedString';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { decodeAlertFeed, encodeAlertMessage } from '../../../test/decodeAlertFeed';
+import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { DELIJN_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`

@@ -1,7 +1,7 @@
 import { getStopName, LANGUAGES } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { inspectTrip, getStopGroup, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopGroup, getStopById } from '../../../test/timetable/inspectTimetable';
 
 const nmbs = {
   'stops.txt': `

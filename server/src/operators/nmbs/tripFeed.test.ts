@@ -1,9 +1,10 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { expect, it } from 'vitest';
-import { parseTestTime } from '../../../test/buildFeedContent';
-import { buildFeedContext, decodeFeedPage } from '../../../test/buildQueryContext';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { encodeFeedMessage, TripRelationship } from '../../../test/polling/encodeFeedMessage';
+import { buildFeedContext } from '../../../test/realtime/buildQueryContext';
+import { decodeFeedPage } from '../../../test/realtime/decodeFeedPage';
+import { encodeFeedMessage, TripRelationship } from '../../../test/realtime/encodeFeedMessage';
+import { parseTestTime } from '../../../test/testTime';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getTrip } from '../../trips/getTrip';
 import { NMBS_TRIP_FEED } from './tripFeed';
 

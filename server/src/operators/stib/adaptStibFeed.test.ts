@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseGtfs } from '../../../test/import/importInMemory';
-import { inspectTrip, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopById } from '../../../test/timetable/inspectTimetable';
 import { adaptStibFeed } from './adaptStibFeed';
 
 const stib = {

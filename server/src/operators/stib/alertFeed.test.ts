@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { decodeAlertFeed } from '../../../test/decodeAlertFeed';
-import { encodeStibPage } from '../../../test/stibFeed';
+import { decodeAlertFeed } from '../../../test/realtime/decodeAlertFeed';
+import { encodeStibPage } from '../../../test/realtime/stibFeed';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { STIB_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`

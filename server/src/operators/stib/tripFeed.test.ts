@@ -1,7 +1,7 @@
 import { formatClockTime, parseIsoTime } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { applyStibPolls, encodePositions, encodeWaitingTimes } from '../../../test/stibFeed';
+import { applyStibPolls, encodePositions, encodeWaitingTimes } from '../../../test/realtime/stibFeed';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getDepartures } from '../../departures/getDepartures';
 import type { QueryContext } from '../../realtime/queryContext';
 import { getTrip } from '../../trips/getTrip';

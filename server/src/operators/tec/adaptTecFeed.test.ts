@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
-import { inspectTrip, getStopById } from '../../../test/import/inspectTimetable';
+import { inspectTrip, getStopById } from '../../../test/timetable/inspectTimetable';
 
 /** Trip T1 ends at stop B. */
 function createFeed(nameOfStopB: string) {

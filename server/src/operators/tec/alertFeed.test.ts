@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildTranslatedString } from '../../../dev/mockPortal/formats/translatedString';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { decodeAlertFeed, encodeAlertMessage } from '../../../test/decodeAlertFeed';
+import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { TEC_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`

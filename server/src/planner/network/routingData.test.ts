@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildWayGraph, formatMapPoint } from '../../../test/buildWayGraph';
+import { buildWayGraph, formatMapPoint } from '../../../test/geography/buildWayGraph';
 import { createTestPlanner } from '../../../test/planner/createTestPlanner';
 
 describe('the walking time of a transfer', () => {

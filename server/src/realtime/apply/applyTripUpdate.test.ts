@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildFeedContent, parseTestTime, type TestTripUpdate } from '../../../test/buildFeedContent';
-import { buildQueryContext } from '../../../test/buildQueryContext';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { summarizeDepartures, summarizeStopTimes } from '../../../test/summarizeLiveData';
+import { buildFeedContent, type TestTripUpdate } from '../../../test/realtime/buildFeedContent';
+import { buildQueryContext } from '../../../test/realtime/buildQueryContext';
+import { summarizeDepartures, summarizeStopTimes } from '../../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../../test/testTime';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getDepartures } from '../../departures/getDepartures';
 import { getTrip } from '../../trips/getTrip';
 import { applyFeedContent } from './applyFeedContent';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import type { TestTripUpdate } from '../../../test/buildFeedContent';
-import { buildQueryContext } from '../../../test/buildQueryContext';
-import { summarizeStopTimes } from '../../../test/summarizeLiveData';
+import type { TestTripUpdate } from '../../../test/realtime/buildFeedContent';
+import { buildQueryContext } from '../../../test/realtime/buildQueryContext';
+import { summarizeStopTimes } from '../../../test/realtime/summarizeLiveData';
 import { getTrip } from '../../trips/getTrip';
 
 const timetable = `

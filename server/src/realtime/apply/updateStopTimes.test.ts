@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parseTestTime, type TestTripUpdate } from '../../../test/buildFeedContent';
-import { buildQueryContext, buildRealtimeState } from '../../../test/buildQueryContext';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { summarizeStopTimes } from '../../../test/summarizeLiveData';
+import type { TestTripUpdate } from '../../../test/realtime/buildFeedContent';
+import { buildQueryContext, buildRealtimeState } from '../../../test/realtime/buildQueryContext';
+import { summarizeStopTimes } from '../../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../../test/testTime';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getTrip } from '../../trips/getTrip';
 import { isServed } from '../liveTrips/liveTrip';
 import { listUpdatedTrips } from '../liveTrips/tripLookup';

@@ -4,7 +4,7 @@ import {
   encodeFeedMessage,
   TripRelationship,
   type TestEntity,
-} from '../../../test/polling/encodeFeedMessage';
+} from '../../../test/realtime/encodeFeedMessage';
 import { decodeTripFeed } from './decodeTripFeed';
 
 const { FeedHeader, FeedMessage, TripUpdate, VehiclePosition } = bindings.transit_realtime;

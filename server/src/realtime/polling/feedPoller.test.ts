@@ -1,10 +1,10 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { parseTestTime } from '../../../test/buildFeedContent';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { encodeFeedMessage } from '../../../test/polling/encodeFeedMessage';
 import { startTestPolling } from '../../../test/polling/startTestPolling';
-import { summarizeDepartures } from '../../../test/summarizeLiveData';
+import { encodeFeedMessage } from '../../../test/realtime/encodeFeedMessage';
+import { summarizeDepartures } from '../../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../../test/testTime';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getDepartures } from '../../departures/getDepartures';
 import { DELIJN_OWN_TRIP_FEED, DELIJN_PORTAL_TRIP_FEED } from '../../operators/delijn/tripFeeds';
 import { TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';

@@ -1,7 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
-import { parseTestTime } from '../../../test/buildFeedContent';
-import { buildTimetable } from '../../../test/buildTimetable';
-import { encodeDelay } from '../../../test/polling/encodeFeedMessage';
+import { encodeDelay } from '../../../test/realtime/encodeFeedMessage';
+import { parseTestTime } from '../../../test/testTime';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
 import { createWorkerFeedProcessor, processFeed } from './feedProcessor';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildTimetable } from '../../../../test/buildTimetable';
-import { encodeStibPage } from '../../../../test/stibFeed';
+import { encodeStibPage } from '../../../../test/realtime/stibFeed';
+import { buildTimetable } from '../../../../test/timetable/buildTimetable';
 import { describeDataset } from './dataset';
 import { getPointId } from './network';
 import { parseNotices } from './notices';

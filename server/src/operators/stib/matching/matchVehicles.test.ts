@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { parseTestTime } from '../../../../test/buildFeedContent';
-import { buildTimetable } from '../../../../test/buildTimetable';
+import { parseTestTime } from '../../../../test/testTime';
+import { buildTimetable } from '../../../../test/timetable/buildTimetable';
 import type { ObservedVehicle } from '../live/vehiclePositions';
 import { matchVehicles, type Assignments } from './matchVehicles';
 

@@ -1,7 +1,7 @@
 import type { Coordinate, LonLat } from '@transit/core';
-import { DistinctStrings } from '../src/arrays/distinctStrings';
-import { projectCoordinate, unprojectPoint } from '../src/streets/planarPoint';
-import { createWayGraph, type WayGraph } from '../src/streets/wayGraph';
+import { DistinctStrings } from '../../src/arrays/distinctStrings';
+import { projectCoordinate, unprojectPoint } from '../../src/streets/planarPoint';
+import { createWayGraph, type WayGraph } from '../../src/streets/wayGraph';
 
 /** Returns the coordinate of a point of a test map, in metres east and north of its origin. */
 export function getMapCoordinate(x: number, y: number): Coordinate {

@@ -1,4 +1,4 @@
-import type { FeedAlert } from '../src/realtime/alerts/feedAlert';
+import type { FeedAlert } from '../../src/realtime/alerts/feedAlert';
 
 /** Without `informedEntities` the alert is operator-wide. */
 export function buildFeedAlert(fields: Partial<FeedAlert> & Pick<FeedAlert, 'id'>): FeedAlert {

@@ -1,11 +1,11 @@
-import { applyFeedContent } from '../src/realtime/apply/applyFeedContent';
-import type { LiveFeed } from '../src/realtime/liveFeed';
-import type { QueryContext } from '../src/realtime/queryContext';
-import { createRealtimeState, type FeedRecord, type RealtimeState } from '../src/realtime/realtimeState';
-import type { FeedContent, TripUpdate } from '../src/realtime/feedContent';
-import type { Timetable } from '../src/timetable/timetable';
-import { buildFeedContent, parseTestTime, type TestLiveData } from './buildFeedContent';
-import { buildTimetable } from './buildTimetable';
+import { applyFeedContent } from '../../src/realtime/apply/applyFeedContent';
+import type { FeedContent } from '../../src/realtime/feedContent';
+import type { QueryContext } from '../../src/realtime/queryContext';
+import { createRealtimeState, type FeedRecord, type RealtimeState } from '../../src/realtime/realtimeState';
+import type { Timetable } from '../../src/timetable/timetable';
+import { parseTestTime } from '../testTime';
+import { buildTimetable } from '../timetable/buildTimetable';
+import { buildFeedContent, type TestLiveData } from './buildFeedContent';
 
 export interface TestContextOptions extends TestLiveData {
   /** As for `buildTimetable`. */
@@ -48,18 +48,6 @@ export function buildQueryContext({
   const timetable = buildTimetable(text);
   const nowSec = parseTestTime(now);
   return { timetable, realtime: buildRealtimeState(timetable, liveData, nowSec), nowSec };
-}
-
-/** Runs one page through a real adapter. */
-export function decodeFeedPage(
-  feed: LiveFeed,
-  timetable: Timetable,
-  page: Uint8Array,
-  nowSec: number,
-): FeedContent & { tripUpdates: TripUpdate[] } {
-  const bodies = new Map([[feed.endpoints[0].id, { pages: [page], changedAtSec: nowSec }]]);
-  const { content } = feed.decode({ bodies, timetable, nowSec });
-  return { ...content, tripUpdates: [...content.tripUpdates] };
 }
 
 export function buildFeedContext(

@@ -1,11 +1,8 @@
 import { getDistanceMeters, type Coordinate } from '@transit/core';
-import { buildTimetableData } from '../src/importer/build/buildTimetableData';
-import { Timetable } from '../src/timetable/timetable';
-import { createTextFeeds } from './textTimetable/createTextFeeds';
-import { parseTimetableText, type TextTimetable } from './textTimetable/parseTimetableText';
-
-export { TEST_SERVICE_DATE } from './textTimetable/createTextFeeds';
-export { TEST_OPERATOR_ID } from './textTimetable/parseTimetableText';
+import { buildTimetableData } from '../../src/importer/build/buildTimetableData';
+import { Timetable } from '../../src/timetable/timetable';
+import { createTextFeeds } from './createTextFeeds';
+import { parseTimetableText, type TextTimetable } from './parseTimetableText';
 
 function findMunicipality({ stops }: TextTimetable, coordinate: Coordinate): string | null {
   const nearestStop = [...stops.values()].reduce((nearest, stop) =>

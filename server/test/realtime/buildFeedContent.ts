@@ -1,6 +1,6 @@
 /** A compact notation for live data in tests. Ids are written without their operator. */
-import { parseBelgianTime, type Coordinate } from '@transit/core';
-import type { FeedAlert } from '../src/realtime/alerts/feedAlert';
+import type { Coordinate } from '@transit/core';
+import type { FeedAlert } from '../../src/realtime/alerts/feedAlert';
 import type {
   FeedContent,
   StopTimeEvent,
@@ -8,10 +8,10 @@ import type {
   TripDescriptor,
   TripUpdate,
   VehicleReport,
-} from '../src/realtime/feedContent';
-import { formatPublicId, getOperatorId } from '../src/timetable/publicId';
-import type { Timetable } from '../src/timetable/timetable';
-import { TEST_SERVICE_DATE } from './buildTimetable';
+} from '../../src/realtime/feedContent';
+import { formatPublicId, getOperatorId } from '../../src/timetable/publicId';
+import type { Timetable } from '../../src/timetable/timetable';
+import { parseTestTime } from '../testTime';
 
 interface TestEvent {
   delaySec?: number;
@@ -48,12 +48,6 @@ export interface TestLiveData {
   alerts?: FeedAlert[];
   /** The age of every feed. Default: 0. */
   feedAgeSec?: number;
-}
-
-/** Parses Belgian `10:05` or `10:05:30` on the test service date, or `2026-03-25 00:30`. */
-export function parseTestTime(text: string): number {
-  const [clockTime, date = TEST_SERVICE_DATE] = text.split(' ').reverse();
-  return parseBelgianTime(date, clockTime);
 }
 
 /** The operator that has the trip, else its first stop, else the first operator. */

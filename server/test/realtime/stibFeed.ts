@@ -1,12 +1,12 @@
 import { formatIsoTime } from '@transit/core';
-import { STIB_TRIP_FEED } from '../src/operators/stib/tripFeed';
-import type { FeedBody } from '../src/realtime/liveFeed';
-import type { QueryContext } from '../src/realtime/queryContext';
-import { createRealtimeState } from '../src/realtime/realtimeState';
-import { createFeedRecord } from '../src/realtime/service/acceptedFeed';
-import { processFeed } from '../src/realtime/service/feedProcessor';
-import type { Timetable } from '../src/timetable/timetable';
-import { parseTestTime } from './buildFeedContent';
+import { STIB_TRIP_FEED } from '../../src/operators/stib/tripFeed';
+import type { FeedBody } from '../../src/realtime/liveFeed';
+import type { QueryContext } from '../../src/realtime/queryContext';
+import { createRealtimeState } from '../../src/realtime/realtimeState';
+import { createFeedRecord } from '../../src/realtime/service/acceptedFeed';
+import { processFeed } from '../../src/realtime/service/feedProcessor';
+import type { Timetable } from '../../src/timetable/timetable';
+import { parseTestTime } from '../testTime';
 
 export interface StibPoll {
   /** As for `parseTestTime`. */

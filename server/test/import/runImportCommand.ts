@@ -1,6 +1,6 @@
 /** Runs what `npm run import` runs, in a child process. */
 import { spawn, spawnSync } from 'node:child_process';
-import { REPOSITORY_DIRECTORY } from '../src/commands/configuration';
+import { REPOSITORY_DIRECTORY } from '../../src/commands/configuration';
 
 const NODE_ARGUMENTS = ['--import', 'tsx', 'server/src/commands/import.ts'];
 

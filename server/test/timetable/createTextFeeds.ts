@@ -13,9 +13,8 @@ import {
   type StopLabel,
 } from '../../src/importer/names/stopLabel';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG, FORBIDDEN_TRANSFER_SEC } from '../../src/timetable/timetableData';
+import { TEST_SERVICE_DATE } from '../testTime';
 import type { TextStop, TextTimetable, TextTrip } from './parseTimetableText';
-
-export const TEST_SERVICE_DATE = '2026-03-24';
 
 const FLAGS_BY_CELL_SUFFIX: Record<string, number> = { ')': 0, b: CAN_BOARD_FLAG, a: CAN_ALIGHT_FLAG };
 

@@ -6,7 +6,7 @@ import {
   type StopTimeStatus,
   type TripResponse,
 } from '@transit/core';
-import { formatLocalId } from '../dev/mockPortal/formats/feedIds';
+import { formatLocalId } from '../../dev/mockPortal/formats/feedIds';
 
 function summarizeStatus(status: StopTimeStatus, delaySec: number | null): string {
   if (status !== 'live' || delaySec === null) return status;

@@ -1,9 +1,9 @@
 import bindings from 'gtfs-realtime-bindings';
-import type { FeedAlert } from '../src/realtime/alerts/feedAlert';
-import type { LiveFeed } from '../src/realtime/liveFeed';
-import type { Timetable } from '../src/timetable/timetable';
-import { parseTestTime } from './buildFeedContent';
-import { decodeFeedPage } from './buildQueryContext';
+import type { FeedAlert } from '../../src/realtime/alerts/feedAlert';
+import type { LiveFeed } from '../../src/realtime/liveFeed';
+import type { Timetable } from '../../src/timetable/timetable';
+import { parseTestTime } from '../testTime';
+import { decodeFeedPage } from './decodeFeedPage';
 
 const { FeedMessage } = bindings.transit_realtime;
 

@@ -1,9 +1,10 @@
 import { getServiceDateStartSec } from '@transit/core';
-import { buildSections } from '../src/importer/buildSections';
-import type { AddressData } from '../src/places/addressData';
-import type { Snapshot } from '../src/snapshot/snapshot';
-import type { StreetData } from '../src/streets/streetGraph';
-import { buildTimetable, TEST_SERVICE_DATE } from './buildTimetable';
+import { buildSections } from '../../src/importer/buildSections';
+import type { AddressData } from '../../src/places/addressData';
+import type { Snapshot } from '../../src/snapshot/snapshot';
+import type { StreetData } from '../../src/streets/streetGraph';
+import { TEST_SERVICE_DATE } from '../testTime';
+import { buildTimetable } from './buildTimetable';
 
 interface OtherSources {
   streets?: StreetData | null;

@@ -1,6 +1,6 @@
-import { readAddressFiles } from '../src/importer/addresses/readAddresses';
-import type { AddressData } from '../src/places/addressData';
-import { createMemoryFile } from './import/gtfsFiles';
+import { readAddressFiles } from '../../src/importer/addresses/readAddresses';
+import type { AddressData } from '../../src/places/addressData';
+import { createMemoryFile } from '../import/gtfsFiles';
 
 const DEFAULT_ROW = {
   'EPSG:4326_lat': 51.05,
