@@ -1,5 +1,7 @@
 import { getFixtureTime } from '../fixtures/fixtureTime';
+import { ITINERARIES } from '../fixtures/itineraries';
 import { LOCATION_TO_LEUVEN } from '../fixtures/journeys';
+import { cancelLeg } from '../fixtures/plannerItineraries';
 import { saveFavourites, saveMaxFavourites } from '../fixtures/savedData';
 import { buildStop, STOPS } from '../fixtures/stops';
 import { buildDeparture } from '../fixtures/tripBuilders';
@@ -65,6 +67,19 @@ export const scenarios: Scenario[] = [
       favourites.add(buildStop({ id: 'tec:removed', localName: 'Spa Casino', lat: 50.492, lon: 5.864 }));
       savedRoutes.add({ ...LOCATION_TO_LEUVEN, label: 'Campus' });
     },
+  },
+  {
+    name: 'strike',
+    route,
+    data: {
+      departures: [
+        buildDeparture({ tripId: 'nmbs:1', scheduledTime: getFixtureTime('17:40'), status: 'cancelled' }),
+        buildDeparture({ tripId: 'nmbs:2', scheduledTime: getFixtureTime('17:55'), status: 'cancelled' }),
+        buildDeparture({ tripId: 'nmbs:3', scheduledTime: getFixtureTime('18:25') }),
+      ],
+      itineraries: [cancelLeg(ITINERARIES.feasible, 0)],
+    },
+    seedStorage: saveFavourites,
   },
   { name: 'loading', ...savedList, setUpServices: ({ backend }) => backend.setFailure('noResponse') },
   {

@@ -22,6 +22,7 @@ const lastConnectionsRoute = openPlanner({ ...LOCATION_TO_LEUVEN, time: { type: 
 const firstMorningItinerary = buildItineraryToLeuven(29);
 const strike = buildAlert({
   isOperatorWide: true,
+  operatorIds: ['nmbs'],
   header: {
     en: 'Strike: half of the trains run',
     nl: 'Staking: de helft van de treinen rijdt',

@@ -1,10 +1,10 @@
 import type { Alert } from '@transit/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLanguage } from '../../storage/storageHooks';
-import { Banner, Divider, ModalSheet, SPACING } from '../../ui';
+import { Banner, DividedRows, ModalSheet, SPACING } from '../../ui';
 import { AlertMessage } from './content/AlertMessage';
 import { getAlertText } from './display/alertText';
 
@@ -22,12 +22,13 @@ export function AlertsBanner({
   const [firstAlert, ...otherAlerts] = alerts;
   if (!firstAlert) return null;
 
+  const { title, operatorNames } = getAlertText(firstAlert, language, t);
   return (
     <>
       <Banner
         tone="warning"
         icon={TriangleAlert}
-        message={getAlertText(firstAlert, language, t).title}
+        message={firstAlert.isOperatorWide ? `${operatorNames} · ${title}` : title}
         note={otherAlerts.length > 0 ? `+${otherAlerts.length}` : undefined}
         onPress={() => setIsOpen(true)}
         style={style}
@@ -35,12 +36,11 @@ export function AlertsBanner({
       {isOpen && (
         <ModalSheet title={t('alerts.title')} onClose={() => setIsOpen(false)}>
           <View style={styles.alerts}>
-            {alerts.map((alert, index) => (
-              <Fragment key={alert.id}>
-                {index > 0 && <Divider inset={SPACING.gutter} />}
-                <AlertMessage alert={alert} />
-              </Fragment>
-            ))}
+            <DividedRows inset={SPACING.gutter}>
+              {alerts.map((alert) => (
+                <AlertMessage key={alert.id} alert={alert} />
+              ))}
+            </DividedRows>
           </View>
         </ModalSheet>
       )}

@@ -1,41 +1,19 @@
-import { parseIsoTime } from '@transit/core';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useNowSec } from '../../api/useNowSec';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useLocation } from '../../services/useLocation';
-import { LiveDataBanner, ModalSheet, Screen, ScreenHeader, SPACING } from '../../ui';
+import { ModalSheet, Screen, ScreenHeader, SPACING } from '../../ui';
 import { AlertMessage } from './content/AlertMessage';
 import type { AlertData } from './display/alertData';
 import { AlertFilterBar } from './list/AlertFilterBar';
 import { AlertList } from './list/AlertList';
+import { AlertsStatusBanner } from './list/AlertsStatusBanner';
 import { EmptyAlerts } from './list/EmptyAlerts';
-import { useFilteredAlerts, type AlertFilter, type FilteredAlerts } from './list/useFilteredAlerts';
+import { useFilteredAlerts, type AlertFilter } from './list/useFilteredAlerts';
 
 interface AlertsViewProps {
   onShowOnMap: (data: AlertData) => void;
   onAddFavourite: () => void;
-}
-
-/** Without alerts, a state view reports the failure instead. */
-function ConnectionBanner({
-  query: { data, status, refresh },
-}: {
-  query: FilteredAlerts;
-}): ReactElement | null {
-  const { formatDayAndTime } = useFormatters();
-  const nowSec = useNowSec();
-  if (status === 'loading' || (status !== 'reconnecting' && !data?.alerts.length)) return null;
-  return (
-    <LiveDataBanner
-      status={status === 'notFound' ? 'unavailable' : status}
-      asOf={data && formatDayAndTime(parseIsoTime(data.serverTime), nowSec)}
-      onRetry={refresh}
-      tone="inverse"
-      style={styles.banner}
-    />
-  );
 }
 
 export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): ReactElement {
@@ -46,10 +24,10 @@ export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): Re
   const filter: AlertFilter = chosenFilter ?? { scope: permission === 'granted' ? 'nearMe' : 'everywhere' };
   const query = useFilteredAlerts(filter);
 
-  function openAlert(data: AlertData): void {
-    if (data.stops.length > 0) onShowOnMap(data);
-    else setModalData(data);
-  }
+  const openAlert = useCallback(
+    (data: AlertData) => (data.stops.length > 0 ? onShowOnMap(data) : setModalData(data)),
+    [onShowOnMap],
+  );
 
   return (
     <Screen>
@@ -76,7 +54,7 @@ export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): Re
           />
         </ScrollView>
       )}
-      <ConnectionBanner query={query} />
+      <AlertsStatusBanner query={query} />
       {modalData && (
         <ModalSheet title={t('alerts.detail.title')} onClose={() => setModalData(undefined)}>
           <AlertMessage alert={modalData.alert} routes={modalData.routes} />
@@ -88,5 +66,4 @@ export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): Re
 
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
-  banner: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
 });

@@ -10,6 +10,7 @@ import { useNowSec } from '../../api/useNowSec';
 import { useFavourites, useSavedRoutes } from '../../storage/storageHooks';
 import {
   BelgianTimeNote,
+  BOTTOM_BANNER_PROPS,
   Card,
   ListRow,
   LiveDataBanner,
@@ -31,7 +32,6 @@ export interface FavouriteListProps {
 }
 
 const ESTIMATED_CARD_HEIGHT = 180;
-const CARD_GAP = 10;
 const HINT_ICONS = { stops: Star, routes: Bookmark };
 
 function SectionHint({ section, onPress }: { section: ListSection; onPress: () => void }): ReactElement {
@@ -62,7 +62,7 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
   // Observes the query that the first visible stop polls; the banner reports its state for all of them.
   const firstVisibleStop = favourites.find(({ id }) => visibleKeys.includes(id))?.stop;
   const { status } = useDepartures(firstVisibleStop?.id ?? null, { isEnabled: false });
-  const bannerStatus = status === 'loading' || status === 'notFound' ? 'live' : status;
+  const bannerStatus = status === 'notFound' ? 'live' : status;
 
   function renderCard(item: Exclude<ListItem, { type: 'header' }>): ReactElement {
     const isVisible = visibleKeys.includes(item.key);
@@ -105,7 +105,7 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
         style={styles.list}
         contentContainerStyle={styles.content}
       />
-      <LiveDataBanner status={bannerStatus} onRetry={refresh} tone="inverse" style={styles.banner} />
+      <LiveDataBanner {...BOTTOM_BANNER_PROPS} status={bannerStatus} onRetry={refresh} />
     </SwipeableCardGroup>
   );
 }
@@ -113,8 +113,7 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  header: { paddingTop: SPACING.gutter - CARD_GAP },
-  card: { paddingBottom: CARD_GAP },
+  header: { paddingTop: SPACING.gutter - SPACING.cardGap },
+  card: { paddingBottom: SPACING.cardGap },
   hint: { paddingVertical: SPACING.xs },
-  banner: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
 });

@@ -1,16 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Divider,
-  LIST_ROW_TEXT_INSET,
-  ListRow,
-  ModalSheet,
-  RadioRow,
-  SPACING,
-  Text,
-  type RowContent,
-} from '../../ui';
+import { DividedRows, ListRow, ModalSheet, RadioRow, SPACING, Text, type RowContent } from '../../ui';
 
 interface ChoiceRowProps<Value> {
   icon: LucideIcon;
@@ -44,16 +35,16 @@ export function ChoiceRow<Value>({
       <ListRow icon={icon} title={title} value={currentTitle} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ModalSheet title={title} onClose={() => setIsOpen(false)}>
-          {choices.map(({ value: choiceValue, ...content }, index) => (
-            <Fragment key={content.title}>
-              {index > 0 && <Divider inset={content.icon ? LIST_ROW_TEXT_INSET : SPACING.gutter} />}
+          <DividedRows inset={choices[0]?.icon ? undefined : SPACING.gutter}>
+            {choices.map(({ value: choiceValue, ...content }) => (
               <RadioRow
+                key={content.title}
                 {...content}
                 isSelected={choiceValue === value}
                 onPress={() => chooseValue(choiceValue)}
               />
-            </Fragment>
-          ))}
+            ))}
+          </DividedRows>
           {note !== undefined && (
             <Text variant="detail" color="secondary" style={styles.note}>
               {note}

@@ -14,7 +14,7 @@ export const settings: Messages['settings'] = {
     title: 'Sources',
     lastRefresh: 'Mise à jour\u00A0: {{day}}\u00A0à\u00A0{{time}}',
     neverRefreshed: 'Pas encore de mise à jour',
-    summary: 'Open data officiel',
+    summary: 'Données officielles',
     validUntil: 'Horaires jusqu’au {{date}}',
     operators: 'Opérateurs',
     otherSources: 'Portail, carte et adresses',
@@ -33,7 +33,7 @@ export const settings: Messages['settings'] = {
   },
   privacy: {
     title: 'Vie privée',
-    summary: 'Ni compte, ni suivi, ni pub',
+    summary: 'Ni compte, ni pistage, ni pub',
     introduction: 'L’app ne communique qu’avec son propre serveur.',
     sections: {
       local: 'Reste sur ce téléphone',

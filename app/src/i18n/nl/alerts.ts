@@ -57,7 +57,7 @@ export const alerts: Messages['alerts'] = {
     },
     noFavourites: {
       title: 'Nog geen favoriete haltes',
-      message: 'Voeg een halte toe aan je favorieten en zie hier de storingen op haar lijnen.',
+      message: 'Voeg een halte toe aan je favorieten, dan zie je hier de storingen op die lijnen.',
     },
     locationRefused: {
       title: 'Locatie staat uit',

@@ -5,11 +5,11 @@ export const favourites: Messages['favourites'] = {
   empty: {
     title: 'Nog geen favorieten',
     message:
-      'Tik op de ster bij een halte en zie hier de volgende ritten. Je favorieten blijven op dit toestel.',
+      'Tik op de ster bij een halte, dan zie je hier de volgende ritten. Je favorieten blijven op dit toestel.',
     action: 'Zoek een halte',
   },
   hints: {
-    stops: { title: 'Halte toevoegen', subtitle: 'Zie hier de volgende ritten' },
+    stops: { title: 'Halte toevoegen', subtitle: 'Dan zie je hier de volgende ritten' },
     routes: { title: 'Route bewaren', subtitle: 'Plan een reis en tik op de bladwijzer' },
   },
   actions: {
@@ -35,7 +35,7 @@ export const favourites: Messages['favourites'] = {
     filter: 'Ritten filteren',
     filterNote: 'Deze favoriet toont alleen de ritten die je kiest.',
     oneDirection: 'Eén richting',
-    asOf: 'Vertrektijden van {{time}}',
+    asOf: 'Laatst bijgewerkt: {{time}}',
     next: 'Volgende vertrek: {{time}}',
   },
   route: {

@@ -23,7 +23,7 @@ interface SheetProps {
   animatedPosition?: SharedValue<number>;
   /** Stays at the bottom at every snap point. */
   footer?: ReactNode;
-  /** Floats over the content, above the footer, so that nothing moves when it appears. */
+  /** Covers the bottom of the content, so that nothing moves when it appears. */
   banner?: ReactNode;
   children: ReactNode;
 }
@@ -83,7 +83,7 @@ export function Sheet({
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   parent: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   sheetArea: { flex: 1, pointerEvents: 'box-none' },
-  banner: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  banner: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.card },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

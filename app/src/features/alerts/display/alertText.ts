@@ -1,5 +1,6 @@
-import { findTranslation, getOperatorName, type Alert, type Language } from '@transit/core';
+import { findTranslation, type Alert, type Language } from '@transit/core';
 import type { TFunction } from 'i18next';
+import { formatOperatorNames } from '../../../i18n/formatters';
 
 const NAMED_LANGUAGES = ['nl', 'fr', 'de', 'en'] as const;
 
@@ -30,7 +31,7 @@ export function getAlertText(alert: Alert, language: Language, t: TFunction): Al
     title: firstLine || effect,
     description: otherLines.join('\n').trim(),
     effect,
-    operatorNames: alert.operatorIds.map(getOperatorName).join(', '),
+    operatorNames: formatOperatorNames(alert.operatorIds),
     languageLabel: otherLanguage === undefined ? undefined : getLanguageLabel(otherLanguage, t),
   };
 }

@@ -1,8 +1,9 @@
+import isDeepEqual from 'fast-deep-equal';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -20,29 +21,26 @@ import {
 import { AlertBadges } from '../content/AlertBadges';
 import { AlertLines } from '../content/AlertLines';
 import { listStopGroups, type AlertData } from '../display/alertData';
-import { formatPeriod } from '../display/alertPeriod';
 import { getAlertText } from '../display/alertText';
-import { usePeriodFormat } from '../display/usePeriodFormat';
 
 export const ALERT_CARD_HEIGHT = 184;
-export const ALERT_CARD_GAP = 10;
 
 const MAX_LINE_COUNT = 5;
 const MAX_STOP_COUNT = 2;
 
-export function AlertCard({
-  data,
-  onPress,
-}: {
+interface AlertCardProps {
   data: AlertData;
+  period: string;
+  /** Must keep its identity, or every card renders again with its list. */
   onPress: (data: AlertData) => void;
-}): ReactElement {
+}
+
+export const AlertCard = memo(function AlertCard({ data, period, onPress }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatLineName } = useFormatters();
   const language = useLanguage();
   const maxTextLineCount = useIsLargeText() ? 6 : 3;
   const { title, description, effect, operatorNames, languageLabel } = getAlertText(data.alert, language, t);
-  const period = formatPeriod(data.alert, usePeriodFormat('date')) ?? t('alerts.period.unspecified');
   const lines = listDistinctLines(data.routes);
   const stopNames = listStopGroups(data.stops, language).map(({ name }) => name);
   const hasStops = stopNames.length > 0;
@@ -88,7 +86,7 @@ export function AlertCard({
       </Touchable>
     </Card>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: 14 },

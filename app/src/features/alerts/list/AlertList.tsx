@@ -1,14 +1,14 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { getOperatorName, type AlertsResponse } from '@transit/core';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { AlertsResponse } from '@transit/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AlertsState } from '../../../api/hooks/useAlerts';
-import { useNowSec } from '../../../api/useNowSec';
-import { Banner, BelgianTimeNote, SectionHeader, SPACING, TextButton } from '../../../ui';
+import { BelgianTimeNote, SectionHeader, SPACING, TextButton } from '../../../ui';
 import { getAlertData, type AlertData } from '../display/alertData';
-import { ALERT_CARD_GAP, ALERT_CARD_HEIGHT, AlertCard } from './AlertCard';
+import { formatPeriod } from '../display/alertPeriod';
+import { usePeriodFormat } from '../display/usePeriodFormat';
+import { ALERT_CARD_HEIGHT, AlertCard } from './AlertCard';
 import { buildAlertItems, type AlertItem } from './alertItems';
 
 interface AlertListProps {
@@ -19,19 +19,10 @@ interface AlertListProps {
 
 export function AlertList({ response, query, onAlertPress }: AlertListProps): ReactElement {
   const { t } = useTranslation();
-  const nowSec = useNowSec();
+  const periodFormat = usePeriodFormat('date');
+  const { nowSec } = periodFormat;
   const items = useMemo(() => buildAlertItems(response.alerts, nowSec), [response.alerts, nowSec]);
-  const operators = response.unavailableOperatorIds.map(getOperatorName).join(', ');
 
-  const header =
-    operators === '' ? null : (
-      <Banner
-        tone="warning"
-        icon={CloudOff}
-        message={t('alerts.incomplete', { operators })}
-        style={styles.banner}
-      />
-    );
   const footer = query.hasMore ? (
     <TextButton label={t('alerts.showMore')} onPress={query.loadMore} style={styles.showMore} />
   ) : (
@@ -42,7 +33,11 @@ export function AlertList({ response, query, onAlertPress }: AlertListProps): Re
     return (
       <View style={!startedSection && styles.followingItem}>
         {startedSection ? <SectionHeader title={t(`alerts.sections.${startedSection}`)} /> : null}
-        <AlertCard data={getAlertData(alert, response)} onPress={onAlertPress} />
+        <AlertCard
+          data={getAlertData(alert, response)}
+          period={formatPeriod(alert, periodFormat) ?? t('alerts.period.unspecified')}
+          onPress={onAlertPress}
+        />
       </View>
     );
   }
@@ -53,10 +48,9 @@ export function AlertList({ response, query, onAlertPress }: AlertListProps): Re
       extraData={renderItem}
       renderItem={renderItem}
       keyExtractor={({ alert }) => alert.id}
-      estimatedItemSize={ALERT_CARD_HEIGHT + ALERT_CARD_GAP}
+      estimatedItemSize={ALERT_CARD_HEIGHT + SPACING.cardGap}
       recycleItems={false}
       maintainVisibleContentPosition
-      ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={query.hasMore ? query.loadMore : undefined}
       refreshing={query.isRefreshing}
@@ -70,8 +64,7 @@ export function AlertList({ response, query, onAlertPress }: AlertListProps): Re
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
-  banner: { marginTop: SPACING.sm },
-  followingItem: { paddingTop: ALERT_CARD_GAP },
+  followingItem: { paddingTop: SPACING.cardGap },
   showMore: { alignItems: 'center' },
   timeNote: { marginTop: SPACING.md },
 });

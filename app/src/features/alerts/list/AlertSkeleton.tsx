@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Row, SectionHeader, SIZE, Skeleton, SkeletonBlock } from '../../../ui';
-import { ALERT_CARD_GAP, ALERT_CARD_HEIGHT } from './AlertCard';
+import { Card, Row, SectionHeader, SIZE, Skeleton, SkeletonBlock, SPACING } from '../../../ui';
+import { ALERT_CARD_HEIGHT } from './AlertCard';
 
 const CARD_COUNT = 3;
 
@@ -30,6 +30,6 @@ export function AlertSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: ALERT_CARD_GAP },
+  list: { gap: SPACING.cardGap },
   card: { height: ALERT_CARD_HEIGHT, justifyContent: 'space-between' },
 });

@@ -1,4 +1,3 @@
-import { getOperatorName } from '@transit/core';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Globe from 'lucide-react-native/icons/globe';
@@ -7,6 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatOperatorNames } from '../../../i18n/formatters';
 import { useServices } from '../../../services/servicesContext';
 import { useLocation } from '../../../services/useLocation';
 import { StateView } from '../../../ui';
@@ -56,7 +56,7 @@ export function EmptyAlerts({
     unavailable: { icon: CloudOff, tone: 'warning', action: tryAgain },
     operatorDown: { icon: CloudOff, tone: 'warning', action: tryAgain },
   };
-  const operators = query.data?.unavailableOperatorIds.map(getOperatorName).join(', ') ?? '';
+  const operators = formatOperatorNames(query.data?.unavailableOperatorIds ?? []);
 
   return (
     <StateView

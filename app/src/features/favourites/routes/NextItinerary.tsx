@@ -1,4 +1,4 @@
-import { getOperatorName, parseIsoTime, type PlanResponse } from '@transit/core';
+import { parseIsoTime, type PlanResponse } from '@transit/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useItinerary } from '../../../api/hooks/useItinerary';
 import { useIsQueryEnabled } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
+import { formatOperatorNames } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING, useIsNarrowScreen } from '../../../ui';
 import { ResultCard, useLiveItinerary } from '../../planner';
@@ -31,7 +32,7 @@ function StatusFooter({
   const { t } = useTranslation();
   const { data: response = plan, status } = useItinerary(itineraryId, { isEnabled: false });
   const time = useFormatters().formatDayAndTime(parseIsoTime(response.serverTime), useNowSec());
-  const operators = response.unavailableOperatorIds.map(getOperatorName).join(', ');
+  const operators = formatOperatorNames(response.unavailableOperatorIds);
 
   if (status === 'offline' || status === 'unavailable' || status === 'notFound') {
     const cause = t(status === 'offline' ? 'general.liveData.offline' : 'general.liveData.unavailable');

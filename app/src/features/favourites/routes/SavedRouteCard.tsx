@@ -1,5 +1,5 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavedRoute } from '../../../storage/records';
 import { useStorage } from '../../../storage/storageContext';
@@ -35,7 +35,11 @@ function useRouteHeading({ label, origin, destination }: SavedRoute): { title: s
   return { title: label, subtitle };
 }
 
-export function SavedRouteCard({ route, isVisible, onPress }: SavedRouteCardProps): ReactElement {
+export const SavedRouteCard = memo(function SavedRouteCard({
+  route,
+  isVisible,
+  onPress,
+}: SavedRouteCardProps): ReactElement {
   const { t } = useTranslation();
   const { savedRoutes } = useStorage();
   const showToast = useShowToast();
@@ -69,4 +73,4 @@ export function SavedRouteCard({ route, isVisible, onPress }: SavedRouteCardProp
       <NextJourney journey={journey} isVisible={isVisible} onPress={openPlanner} />
     </RecordCard>
   );
-}
+});

@@ -2,7 +2,7 @@ import { getStopName } from '@transit/core';
 import type { TFunction } from 'i18next';
 import Funnel from 'lucide-react-native/icons/funnel';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDepartures } from '../../../api/hooks/useDepartures';
 import type { DepartureFilter, FavouriteStop } from '../../../storage/records';
@@ -33,7 +33,11 @@ function formatFilter(filter: DepartureFilter, t: TFunction): string {
   }
 }
 
-export function FavouriteStopCard({ favourite, isVisible, onPress }: FavouriteStopCardProps): ReactElement {
+export const FavouriteStopCard = memo(function FavouriteStopCard({
+  favourite,
+  isVisible,
+  onPress,
+}: FavouriteStopCardProps): ReactElement {
   const { t } = useTranslation();
   const { favourites } = useStorage();
   const { stop, label, filter } = favourite;
@@ -81,4 +85,4 @@ export function FavouriteStopCard({ favourite, isVisible, onPress }: FavouriteSt
       )}
     </RecordCard>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { getOperatorName, parseIsoTime, type DeparturesResponse } from '@transit/core';
+import { parseIsoTime, type DeparturesResponse } from '@transit/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Funnel from 'lucide-react-native/icons/funnel';
 import History from 'lucide-react-native/icons/history';
@@ -9,12 +9,12 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
+import { formatOperatorNames } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { DepartureFilter } from '../../../storage/records';
 import { DepartureDivider, DepartureRow, DepartureSkeleton, useDepartureItems } from '../../departures';
 import { CardFooter, EmptyCardRow, type Note } from '../card/CardNote';
-
-const ROW_COUNT = 2;
+import { ROW_COUNT, selectDepartures } from './departureSelection';
 
 interface NextDeparturesProps {
   query: QueryState<DeparturesResponse>;
@@ -47,7 +47,7 @@ export function NextDepartures({ query, filter, onPress }: NextDeparturesProps):
   const { t } = useTranslation();
   const { items, asOf } = useDepartureItems(query, filter);
   const emptyNote = useEmptyNote(query, filter !== null);
-  const operators = query.data?.unavailableOperatorIds.map(getOperatorName).join(', ') ?? '';
+  const operators = formatOperatorNames(query.data?.unavailableOperatorIds ?? []);
 
   if (items.length === 0 || query.status === 'notFound')
     return emptyNote ? (
@@ -58,7 +58,7 @@ export function NextDepartures({ query, filter, onPress }: NextDeparturesProps):
 
   return (
     <>
-      {items.slice(0, ROW_COUNT).map((item, index) => (
+      {selectDepartures(items).map((item, index) => (
         <Fragment key={item.key}>
           {index > 0 && <DepartureDivider />}
           <DepartureRow item={item} onPress={onPress} />
