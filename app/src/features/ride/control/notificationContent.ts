@@ -7,7 +7,7 @@ import { getArrivalDisplay, getRideTarget } from '../display/rideTarget';
 import { formatCountdownText, getRideSummary, joinDetails, type Translator } from '../display/rideText';
 import { getAlightingStop } from '../model/legStops';
 import { getLeg, type Ride, type RideLeg, type RideSnapshot } from '../model/ride';
-import type { RideNotification } from '../model/rideNotifications';
+import { getNotificationId, type RideNotification } from '../model/rideNotifications';
 
 /** A scheduled notification rests on a prediction, so it is worded as an expectation. */
 type Delivery = 'direct' | 'scheduled';
@@ -48,14 +48,14 @@ function getText(
 
 export function createNotification(
   ride: Ride,
-  { type, legIndex }: RideNotification,
+  notification: RideNotification,
   delivery: Delivery,
   translator: Translator,
 ): LocalNotification {
   return {
-    id: `ride-${type}-${legIndex}`,
+    id: getNotificationId(ride, notification),
     channelName: translator.t('ride.notifications.alertChannel'),
-    ...getText(getLeg(ride, legIndex), type, delivery, translator),
+    ...getText(getLeg(ride, notification.legIndex), notification.type, delivery, translator),
   };
 }
 

@@ -74,7 +74,7 @@ export class RideController {
       id: this.services.createId(),
       legIndex: 0,
       isReminderEnabled: this.storage.settings.values.get().isArrivalReminderEnabled,
-      sentAtSecByKey: {},
+      sentAtSecById: {},
       startedAtSec: nowSec,
       arrivedAtSec: null,
       polledAtSec: nowSec,
@@ -119,8 +119,8 @@ export class RideController {
   private update(event?: RideEvent): void {
     if (!this.actor) return;
     const previousLegIndex = this.actor.getSnapshot().context.legIndex;
-    for (const { key, dueSec } of this.notifier.takeElapsed()) {
-      this.actor.send({ type: 'scheduledNotificationSent', key, sentAtSec: dueSec });
+    for (const { id, dueSec } of this.notifier.takeElapsed()) {
+      this.actor.send({ type: 'scheduledNotificationSent', id, sentAtSec: dueSec });
     }
     if (event) this.actor.send(event);
 

@@ -4,11 +4,7 @@ import { z } from 'zod';
 import type { AppServices } from '../../../services/appServices';
 import type { Translator } from '../display/rideText';
 import type { Ride, RideSnapshot } from '../model/ride';
-import {
-  getNotificationKey,
-  type RideNotification,
-  type TimedNotification,
-} from '../model/rideNotifications';
+import type { RideNotification, TimedNotification } from '../model/rideNotifications';
 import { createNotification, createOngoingContent } from './notificationContent';
 
 /** This close to its time a notification may already be on its way, and replacing it could send it twice. */
@@ -18,7 +14,6 @@ const MIN_DELAY_MS = 5000;
 
 export const scheduledNotificationSchema = z.object({
   id: z.string(),
-  key: z.string(),
   dueSec: z.number(),
   /** The operating system delivers by the phone's clock, which can differ from the server's. */
   deviceDueMs: z.number(),
@@ -62,7 +57,7 @@ export class RideNotifier {
       const delayMs = Math.max(MIN_DELAY_MS, dueSec * 1000 - this.serverClock.getEpochMs());
       requests.push(this.services.notifications.schedule(content, delayMs));
       const deviceDueMs = this.services.deviceClock.getEpochMs() + delayMs;
-      return { id: content.id, key: getNotificationKey(ride, notification), dueSec, deviceDueMs };
+      return { id: content.id, dueSec, deviceDueMs };
     });
 
     const obsoleteIds = previousIds.filter((id) => !this.scheduled.some((current) => current.id === id));

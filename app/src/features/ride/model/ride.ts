@@ -25,8 +25,8 @@ export const rideSchema = z.object({
   /** Where a new plan leads. null means the alighting stop. */
   destination: z.custom<JourneyEndpoint>().nullable(),
   isReminderEnabled: z.boolean(),
-  /** The key comes from `getNotificationKey`. */
-  sentAtSecByKey: z.record(z.string(), z.number()),
+  /** The id comes from `getNotificationId`. */
+  sentAtSecById: z.record(z.string(), z.number()),
   startedAtSec: z.number(),
   arrivedAtSec: z.number().nullable(),
   /** Timeouts are measured up to this instant, so that a resumed app polls before it declares a ride lost. */

@@ -3,7 +3,7 @@ import type { Ride } from './ride';
 import {
   findDueNotice,
   getAlightingNotification,
-  getNotificationKey,
+  getNotificationId,
   isSent,
   markAsSent,
   type RideNotification,
@@ -16,7 +16,7 @@ export type RideEvent =
   | ({ type: 'pollSettled' } & PollResult)
   | ({ type: 'stopChanged' } & StopChoice)
   | { type: 'reminderChanged'; isReminderEnabled: boolean }
-  | { type: 'scheduledNotificationSent'; key: string; sentAtSec: number }
+  | { type: 'scheduledNotificationSent'; id: string; sentAtSec: number }
   | { type: 'end' };
 
 interface NotificationEvent {
@@ -68,7 +68,7 @@ export const rideMachine = setup({
       ({ context: ride, enqueue }, params: { findNotification: typeof findDueNotice }) => {
         const notification = params.findNotification(ride);
         if (!notification) return;
-        enqueue.assign(markAsSent(ride, getNotificationKey(ride, notification), ride.polledAtSec));
+        enqueue.assign(markAsSent(ride, getNotificationId(ride, notification), ride.polledAtSec));
         enqueue.emit({ type: 'notificationDue', ride, notification });
       },
     ),
@@ -82,7 +82,7 @@ export const rideMachine = setup({
     stopChanged: { actions: assign(({ context, event }) => changeAlightingStop(context, event)) },
     reminderChanged: { actions: assign({ isReminderEnabled: ({ event }) => event.isReminderEnabled }) },
     scheduledNotificationSent: {
-      actions: assign(({ context, event }) => markAsSent(context, event.key, event.sentAtSec)),
+      actions: assign(({ context, event }) => markAsSent(context, event.id, event.sentAtSec)),
     },
     end: '.ended',
   },

@@ -67,6 +67,18 @@ describe('the scheduled notification', () => {
     ]);
   });
 
+  it('is not lost when the rider leaves its stop and returns to it just before it is due', async () => {
+    const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
+    await phone.setIsOnline(false);
+    await phone.runUntil('10:13:29');
+
+    phone.changeStop('D');
+    phone.changeStop('C');
+    await phone.runUntil('10:14');
+
+    expect(phone.getNotifications()).toHaveLength(1);
+  });
+
   it('counts as sent after the app was killed', async () => {
     const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C' });
     phone.killApp();

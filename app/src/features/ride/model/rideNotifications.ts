@@ -24,13 +24,13 @@ export interface TimedNotification extends RideNotification {
   dueSec: number;
 }
 
-/** A ride sends one notification per key. */
-export function getNotificationKey(ride: Ride, { type, legIndex }: RideNotification): string {
+/** A ride sends one notification per id. */
+export function getNotificationId(ride: Ride, { type, legIndex }: RideNotification): string {
   return `${type}:${legIndex}:${getLeg(ride, legIndex).alightStopSequence}`;
 }
 
 export function findSentAtSec(ride: Ride, notification: RideNotification): number | undefined {
-  return ride.sentAtSecByKey[getNotificationKey(ride, notification)];
+  return ride.sentAtSecById[getNotificationId(ride, notification)];
 }
 
 export function getAlightingNotification({ legIndex }: Ride): RideNotification {
@@ -41,8 +41,8 @@ export function isSent(ride: Ride, notification: RideNotification): boolean {
   return findSentAtSec(ride, notification) !== undefined;
 }
 
-export function markAsSent(ride: Ride, key: string, sentAtSec: number): Ride {
-  return { ...ride, sentAtSecByKey: { ...ride.sentAtSecByKey, [key]: sentAtSec } };
+export function markAsSent(ride: Ride, id: string, sentAtSec: number): Ride {
+  return { ...ride, sentAtSecById: { ...ride.sentAtSecById, [id]: sentAtSec } };
 }
 
 export function hasLongLastSegment(leg: RideLeg): boolean {
