@@ -19,6 +19,11 @@ export const scenarios: Scenario[] = [
     route: getMapRoute({ type: 'stop', stopId: STOPS.central.id, filter: { type: 'mode', mode: 'rail' } }),
     play: ({ user }) => user.press('Oostende'),
   },
+  {
+    name: 'several-stops-away',
+    route: getMapRoute({ type: 'stop', stopId: STOPS.faider.id }),
+    play: ({ user }) => user.press(/Fort-Jaco.*17:46/),
+  },
   { name: 'no-position', route, data: { vehicles: [] } },
   { name: 'not-started', route: getVehicleRoute(TRIPS.trainToLiege) },
   { name: 'stops-skipped', route, data: { trips: [skipStops(TRIPS.tram92, [4, 5])] } },

@@ -10,8 +10,12 @@ import type { Coordinate } from '@transit/core';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ComponentType, ReactNode } from 'react';
 
-/** A boolean `filter` is valid in a style, but fails on iOS. */
-type OverlayLayer<Layer> = Omit<Layer, 'source' | 'filter'> & { filter?: ExpressionSpecification };
+type OverlayLayer<Layer> = Omit<Layer, 'source' | 'filter'> & {
+  /** A boolean is valid in a style, but fails on iOS. */
+  filter?: ExpressionSpecification;
+  /** The layer of the base map under which this one is drawn. Default: above the base map. */
+  beforeId?: string;
+};
 
 export type MapLayer =
   | OverlayLayer<CircleLayerSpecification>

@@ -6,7 +6,13 @@ import { buildVehicle } from '../../dev/fixtures/tripBuilders';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { THEMES } from '../../src/ui';
 import * as timeDisplay from '../../src/ui/transit/timeDisplay';
-import { getFeatureProperties, pressByLabel, renderStopSheet, renderVehicleSheet } from './renderMap';
+import {
+  getFeatureProperties,
+  pressByLabel,
+  renderSelection,
+  renderStopSheet,
+  renderVehicleSheet,
+} from './renderMap';
 
 it('opens from a departure', async () => {
   const app = await renderStopSheet();
@@ -52,8 +58,17 @@ it('shows the departed stops only on request', async () => {
   expect(screen.getByText('Royale / Koning')).toBeOnTheScreen();
 });
 
+it("starts at the rider's stop while the vehicle is several stops before it", async () => {
+  const { id: tripId, serviceDate } = TRIPS.tram92.trip;
+
+  await renderSelection({ type: 'vehicle', tripId, serviceDate, riderStopSequence: 6 });
+
+  expect(screen.getByText('3 stops before yours')).toBeOnTheScreen();
+  expect(screen.queryByText('Poelaert')).toBeNull();
+});
+
 it.each([
-  { trip: TRIPS.trainToLiege, expectedText: 'This trip has not started yet' },
+  { trip: TRIPS.trainToLiege, expectedText: 'Not started yet · runs today' },
   { trip: TRIPS.trainToNivelles, expectedText: 'This trip is cancelled' },
   { trip: { ...TRIPS.tram92, lastDepartedStopSequence: 8 }, expectedText: 'This trip has ended' },
 ])('says "$expectedText"', async ({ trip, expectedText }) => {

@@ -20,7 +20,7 @@ export const stopSchema = z.object({
   wheelchairBoarding: wheelchairAccessSchema,
   platformCode: z.string().nullable(),
   nextStopName: z.string().nullable().describe('Local name of the stop that most trips serve next'),
-  nextStopNameNl: z.string().nullable().default(null),
-  nextStopNameFr: z.string().nullable().default(null),
+  nextStopNameNl: z.string().nullable(),
+  nextStopNameFr: z.string().nullable(),
 });
 export type Stop = z.infer<typeof stopSchema>;

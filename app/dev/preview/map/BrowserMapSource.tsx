@@ -23,7 +23,9 @@ export function BrowserMapSource({ id, data, layers, clustering }: MapSourceProp
   }, [map, id, anchorLayerId, clustering]);
 
   useEffect(() => {
-    for (const layer of layers) map.addLayer({ ...layer, source: id }, anchorLayerId);
+    for (const { beforeId = anchorLayerId, ...layer } of layers) {
+      map.addLayer({ ...layer, source: id }, beforeId);
+    }
     return () => {
       if (mountedMaps.has(map)) layers.forEach((layer) => map.removeLayer(layer.id));
     };

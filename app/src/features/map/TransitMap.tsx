@@ -17,7 +17,7 @@ import { findPressedTarget } from './findPressedTarget';
 import { PRESSABLE_STOP_LAYER_IDS } from './layers/stopLayers';
 import { PRESSABLE_VEHICLE_LAYER_IDS } from './layers/vehicleLayers';
 import type { MapTarget } from './overlays/features';
-import { HasGlyphsContext } from './overlays/FeatureSource';
+import { IsFallbackStyleContext } from './overlays/FeatureSource';
 import { useMapStyle } from './useMapStyle';
 
 const PRESSABLE_LAYER_IDS = [...PRESSABLE_STOP_LAYER_IDS, ...PRESSABLE_VEHICLE_LAYER_IDS];
@@ -93,7 +93,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
         onCameraChange={setRestingCamera}
         onStyleError={() => setHasFailed(true)}
       >
-        <HasGlyphsContext value={!hasFailed}>{props.children}</HasGlyphsContext>
+        <IsFallbackStyleContext value={hasFailed}>{props.children}</IsFallbackStyleContext>
       </MapView>
       <StatusBarScrim height={safeAreaTop + SPACING.gutter} />
       <MapFooter

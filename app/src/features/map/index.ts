@@ -6,7 +6,7 @@ export { LiveMap, type MapOverlays } from './LiveMap';
 export { ApproximateLocationBanner } from './location/ApproximateLocationBanner';
 export { OverviewSheet } from './location/OverviewSheet';
 export { useRiderFocus } from './location/useRiderFocus';
-export { formatMapLabel, type MapTarget } from './overlays/features';
+export { formatStackedStopName, type MapTarget } from './overlays/features';
 export { getItineraryFocus } from './paths/itineraryFeatures';
 export { ItineraryOverlay } from './paths/ItineraryOverlay';
 export { getTripFocus } from './paths/tripFeatures';

@@ -24,9 +24,10 @@ interface TripNoticesProps extends Pick<QueryState<TripResponse>, 'status' | 're
 
 export function TripNotices({ response, status, refresh }: TripNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatDay, formatDayAndTime } = useFormatters();
   const nowSec = useNowSec();
   const phase = getTripPhase(response);
+  const startSec = parseIsoTime(response.stopTimes[0]?.scheduledDeparture ?? response.serverTime);
   // A banner for a short reconnection would move the rows; the map's own banner reports it.
   const hasStatusBanner = status === 'live' || status === 'offline' || status === 'unavailable';
   return (
@@ -41,7 +42,11 @@ export function TripNotices({ response, status, refresh }: TripNoticesProps): Re
         />
       )}
       {phase !== 'running' && (
-        <Banner {...PHASE_BANNERS[phase]} message={t(`vehicles.phases.${phase}`)} style={styles.notice} />
+        <Banner
+          {...PHASE_BANNERS[phase]}
+          message={t(`vehicles.phases.${phase}`, { day: formatDay(Math.max(startSec, nowSec), nowSec) })}
+          style={styles.notice}
+        />
       )}
       <AlertsBanner alerts={response.alerts} style={styles.notice} />
       <BelgianTimeNote nowSec={nowSec} style={styles.notice} />

@@ -1,7 +1,8 @@
 import type { PositionSource, Route, TripResponse } from '@transit/core';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../storage/storageHooks';
-import { buildTripStopItems, getTripPhase, type TripStopItem } from './tripProgress';
+import { buildTripStopItems, countEarlierStops, getTripPhase, type TripStopItem } from './tripProgress';
 import { TripStopRow } from './TripStopRow';
 import { VehicleRow } from './VehicleRow';
 
@@ -20,12 +21,22 @@ export function TripStopList({
   riderStopSequence,
   onStopPress,
 }: TripStopListProps): ReactElement {
-  const [areDepartedStopsShown, setAreDepartedStopsShown] = useState(false);
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
   const items = buildTripStopItems(response, useLanguage());
-  const departedItems = items.filter(({ isDeparted }) => isDeparted);
-  const upcomingItems = items.filter(({ isDeparted }) => !isDeparted);
+  const earlierCount =
+    getTripPhase(response) === 'finished' ? 0 : countEarlierStops(items, riderStopSequence);
+  const visibleItems = isExpanded ? items : items.slice(earlierCount);
+  const upcomingItems = visibleItems.filter(({ isDeparted }) => !isDeparted);
   const nextItem = upcomingItems.find(({ time }) => time.state !== 'cancelled');
-  const isRunning = getTripPhase(response) === 'running';
+
+  function formatEarlierStops(): string {
+    if (isExpanded) return t('vehicles.hideEarlierStops');
+    const upcomingCount = items.slice(0, earlierCount).filter(({ isDeparted }) => !isDeparted).length;
+    return upcomingCount > 0
+      ? t('vehicles.stopsBeforeRider', { count: upcomingCount })
+      : t('vehicles.earlierStops', { count: earlierCount });
+  }
 
   function renderRow(item: TripStopItem): ReactElement {
     return (
@@ -42,14 +53,14 @@ export function TripStopList({
 
   return (
     <>
-      {(areDepartedStopsShown || !isRunning) && departedItems.map(renderRow)}
-      {isRunning && (
+      {visibleItems.filter(({ isDeparted }) => isDeparted).map(renderRow)}
+      {earlierCount > 0 && (
         <VehicleRow
           route={route}
           positionSource={positionSource}
-          departedStopCount={departedItems.length}
-          isExpanded={areDepartedStopsShown}
-          onPress={() => setAreDepartedStopsShown(!areDepartedStopsShown)}
+          label={formatEarlierStops()}
+          isExpanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
       {upcomingItems.map(renderRow)}

@@ -10,21 +10,20 @@ import {
   formatPlatform,
   formatSpokenDelay,
   getTimeColor,
-  needsOutline,
   PlatformLabel,
-  RADIUS,
   Row,
   Text,
   Touchable,
   useTheme,
 } from '../../ui';
+import { StopMarker } from './StopMarker';
 import { TripRowLayout } from './TripRowLayout';
 import type { TripStopItem } from './tripProgress';
 
 interface TripStopRowProps {
   item: TripStopItem;
   route: Route;
-  /** The next stop is the only one with a delay badge. */
+  /** The first upcoming stop in view is the only one with a delay badge. */
   isNext: boolean;
   /** The stop from which the rider opened this trip. */
   isRiderStop: boolean;
@@ -63,11 +62,10 @@ export const TripStopRow = memo(function TripStopRow({
   onPress,
 }: TripStopRowProps): ReactElement {
   const { t } = useTranslation();
-  const { actionTint, card, muted } = useTheme().colors;
+  const { actionTint, muted } = useTheme().colors;
   const isCancelled = item.time.state === 'cancelled';
   const isInactive = item.isDeparted || isCancelled;
   const lineColor = item.isDeparted || (isCancelled && !item.isSkipped) ? muted : route.color;
-  const ringColor = isInactive || needsOutline(lineColor, card) ? muted : lineColor;
   const timeColor = isInactive ? 'secondary' : getTimeColor(item.time);
 
   return (
@@ -83,7 +81,7 @@ export const TripStopRow = memo(function TripStopRow({
             {formatClockTime(item.time.liveSec)}
           </Text>
         }
-        marker={<View style={[styles.ring, { borderColor: ringColor, backgroundColor: card }]} />}
+        marker={<StopMarker route={route} isMuted={isInactive} />}
         upperColor={item.isFirst ? undefined : lineColor}
         lowerColor={item.isLast ? undefined : lineColor}
       >
@@ -114,7 +112,6 @@ export const TripStopRow = memo(function TripStopRow({
 }, isDeepEqual);
 
 const styles = StyleSheet.create({
-  ring: { width: 13, height: 13, borderWidth: 2.5, borderRadius: RADIUS.capsule },
   // The status moves under the name when it would leave the name less than its flexBasis.
   names: { flexGrow: 1, flexBasis: 150, alignItems: 'flex-start' },
   name: { fontSize: 16 },

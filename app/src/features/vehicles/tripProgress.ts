@@ -1,6 +1,9 @@
 import { getStopName, type Language, type StopTime, type TripResponse } from '@transit/core';
 import { getTimeDisplay, type TimeDisplay } from '../../ui';
 
+/** With more stops before it, the rider's stop would be out of view in the resting sheet. */
+const MAX_STOPS_BEFORE_RIDER_STOP = 1;
+
 export type TripPhase = 'notStarted' | 'running' | 'finished' | 'cancelled';
 
 /** Holds only what a row shows, so that two equal items need no second render. */
@@ -24,6 +27,13 @@ export function getTripPhase({ trip, stopTimes, lastDepartedStopSequence }: Trip
     ({ stopSequence, status }) => stopSequence > lastDepartedStopSequence && status !== 'skipped',
   );
   return hasNextStop ? 'running' : 'finished';
+}
+
+/** Counts the leading items that start collapsed: the departed ones, or all before a distant rider's stop. */
+export function countEarlierStops(items: TripStopItem[], riderStopSequence: number | undefined): number {
+  const departedCount = items.filter(({ isDeparted }) => isDeparted).length;
+  const riderStopIndex = items.findIndex(({ stopSequence }) => stopSequence === riderStopSequence);
+  return riderStopIndex - departedCount > MAX_STOPS_BEFORE_RIDER_STOP ? riderStopIndex : departedCount;
 }
 
 /** Each stop shows its departure, and the last one its arrival. */

@@ -24,8 +24,6 @@ export const ride = {
   waiting: {
     notStarted: 'Not on its way yet',
     approaching: 'On its way to your stop',
-    distance_one: '{{count}} stop before yours',
-    distance_other: '{{count}} stops before yours',
     rideLength_one: '{{count}} stop · arrives at\u00A0{{time}}',
     rideLength_other: '{{count}} stops · arrives at\u00A0{{time}}',
   },
@@ -40,10 +38,11 @@ export const ride = {
     minutes_other: '{{stop}}, in about {{count}}\u00A0minutes',
     now: '{{stop}}, any moment now',
     later: '{{stop}}, at {{time}}',
+    overdue: '{{stop}} was expected at {{time}}',
   },
   arrived: {
     title: 'You have arrived',
-    message: 'Following stops by itself in a few minutes.',
+    message: 'This ride closes by itself shortly.',
     walk: '{{walk}} to {{destination}}',
   },
   cancelled: { title: '{{line}} is cancelled', message: 'We have stopped following this ride.' },

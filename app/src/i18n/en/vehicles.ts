@@ -3,13 +3,15 @@ export const vehicles = {
   offlineMessage: 'The stops and position of this vehicle load as soon as you are back online.',
   position: { reported: 'reported position', estimated: 'calculated position', none: 'no position' },
   phases: {
-    notStarted: 'This trip has not started yet',
+    notStarted: 'Not started yet · runs {{day}}',
     finished: 'This trip has ended',
     cancelled: 'This trip is cancelled',
   },
   skipped: 'Not served',
   earlierStops_one: '{{count}} earlier stop',
   earlierStops_other: '{{count}} earlier stops',
+  stopsBeforeRider_one: '{{count}} stop before yours',
+  stopsBeforeRider_other: '{{count}} stops before yours',
   hideEarlierStops: 'Hide earlier stops',
   notFound: {
     title: 'This trip is no longer listed',

@@ -26,8 +26,6 @@ export const ride: Messages['ride'] = {
   waiting: {
     notStarted: 'Pas encore en route',
     approaching: 'En route vers votre arrêt',
-    distance_one: 'Encore {{count}} arrêt avant le vôtre',
-    distance_other: 'Encore {{count}} arrêts avant le vôtre',
     rideLength_one: '{{count}} arrêt · arrivée à\u00A0{{time}}',
     rideLength_other: '{{count}} arrêts · arrivée à\u00A0{{time}}',
   },
@@ -42,6 +40,7 @@ export const ride: Messages['ride'] = {
     minutes_other: '{{stop}}, dans environ {{count}}\u00A0min',
     now: '{{stop}}, dans un instant',
     later: '{{stop}}, à {{time}}',
+    overdue: '{{stop}} était prévu à {{time}}',
   },
   arrived: {
     title: 'Vous y êtes',

@@ -5,13 +5,15 @@ export const vehicles: Messages['vehicles'] = {
   offlineMessage: 'Les arrêts et la position de ce véhicule s’afficheront dès le retour de la connexion.',
   position: { reported: 'position transmise', estimated: 'position calculée', none: 'pas de position' },
   phases: {
-    notStarted: 'Ce trajet n’a pas encore commencé',
+    notStarted: 'Pas encore parti · circule {{day}}',
     finished: 'Ce trajet est terminé',
     cancelled: 'Ce trajet est supprimé',
   },
   skipped: 'Non desservi',
   earlierStops_one: '{{count}} arrêt précédent',
   earlierStops_other: '{{count}} arrêts précédents',
+  stopsBeforeRider_one: 'Encore {{count}} arrêt avant le vôtre',
+  stopsBeforeRider_other: 'Encore {{count}} arrêts avant le vôtre',
   hideEarlierStops: 'Masquer les précédents',
   notFound: {
     title: 'Ce trajet n’existe plus',

@@ -26,8 +26,6 @@ export const ride: Messages['ride'] = {
   waiting: {
     notStarted: 'Nog niet onderweg',
     approaching: 'Onderweg naar jouw halte',
-    distance_one: 'Nog {{count}} halte voor de jouwe',
-    distance_other: 'Nog {{count}} haltes voor de jouwe',
     rideLength_one: '{{count}} halte · aankomst om\u00A0{{time}}',
     rideLength_other: '{{count}} haltes · aankomst om\u00A0{{time}}',
   },
@@ -42,6 +40,7 @@ export const ride: Messages['ride'] = {
     minutes_other: '{{stop}}, over ongeveer {{count}}\u00A0minuten',
     now: '{{stop}}, zo meteen',
     later: '{{stop}}, om {{time}}',
+    overdue: '{{stop}} was verwacht om {{time}}',
   },
   arrived: {
     title: 'Je bent aangekomen',

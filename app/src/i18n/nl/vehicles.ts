@@ -5,13 +5,15 @@ export const vehicles: Messages['vehicles'] = {
   offlineMessage: 'De haltes en de positie van dit voertuig verschijnen zodra je weer online bent.',
   position: { reported: 'gemeten positie', estimated: 'berekende positie', none: 'geen positie' },
   phases: {
-    notStarted: 'Deze rit is nog niet vertrokken',
+    notStarted: 'Nog niet vertrokken · rijdt {{day}}',
     finished: 'Deze rit is afgelopen',
     cancelled: 'Deze rit is afgeschaft',
   },
   skipped: 'Niet bediend',
   earlierStops_one: '{{count}} vorige halte',
   earlierStops_other: '{{count}} vorige haltes',
+  stopsBeforeRider_one: 'Nog {{count}} halte voor de jouwe',
+  stopsBeforeRider_other: 'Nog {{count}} haltes voor de jouwe',
   hideEarlierStops: 'Vorige haltes verbergen',
   notFound: {
     title: 'Deze rit bestaat niet meer',

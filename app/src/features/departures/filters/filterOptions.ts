@@ -5,13 +5,18 @@ export interface FilterOptions {
   modes: TransitMode[];
   /** One route per line, by mode and then by number. */
   lines: Route[];
-  /** In the order of their first line. Rail platforms are left out, because a train can change its platform. */
+  /** By platform code. Rail platforms are left out, because a train can change its platform. */
   memberStops: Stop[];
 }
 
-function listLines({ departures, routes }: Pick<DeparturesResponse, 'departures' | 'routes'>): Route[] {
-  const routeIds = new Set(departures.map(({ routeId }) => routeId));
-  return listDistinctLines(routes.filter(({ id }) => routeIds.has(id)));
+/** Comparing lengths first sorts platform 2 before platform 11. */
+function comparePlatforms(first: Stop, second: Stop): number {
+  const [firstCode, secondCode] = [first.platformCode ?? '', second.platformCode ?? ''];
+  return (
+    firstCode.length - secondCode.length ||
+    firstCode.localeCompare(secondCode) ||
+    first.id.localeCompare(second.id)
+  );
 }
 
 export function listFilterOptions({
@@ -19,20 +24,16 @@ export function listFilterOptions({
   routes,
   stops,
 }: Pick<DeparturesResponse, 'departures' | 'routes' | 'stops'>): FilterOptions {
-  const lines = listLines({ departures, routes });
-  const memberStops = stops.map((stop) => ({
-    stop,
-    lines: listLines({ departures: departures.filter(({ stopId }) => stopId === stop.id), routes }),
-  }));
-  const getLineIndex = (route: Route | undefined): number =>
-    lines.findIndex(({ mode, shortName }) => mode === route?.mode && shortName === route.shortName);
+  const routeIds = new Set(departures.map(({ routeId }) => routeId));
+  const railRouteIds = new Set(routes.filter(({ mode }) => mode === 'rail').map(({ id }) => id));
+  const stopIds = new Set(
+    departures.filter(({ routeId }) => !railRouteIds.has(routeId)).map(({ stopId }) => stopId),
+  );
+  const lines = listDistinctLines(routes.filter(({ id }) => routeIds.has(id)));
   return {
     modes: [...new Set(lines.map(({ mode }) => mode))],
     lines,
-    memberStops: memberStops
-      .filter((memberStop) => memberStop.lines.some(({ mode }) => mode !== 'rail'))
-      .sort((first, second) => getLineIndex(first.lines[0]) - getLineIndex(second.lines[0]))
-      .map(({ stop }) => stop),
+    memberStops: stops.filter(({ id }) => stopIds.has(id)).sort(comparePlatforms),
   };
 }
 

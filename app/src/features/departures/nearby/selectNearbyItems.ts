@@ -7,11 +7,11 @@ const RUNNING_TIME_SHARE = 0.5;
 
 /** Returns the next departures that the rider can still reach, one per line and headsign. */
 export function selectNearbyItems(items: readonly DepartureItem[], walkSec: number = 0): DepartureItem[] {
+  const runningMin = Math.round((walkSec * RUNNING_TIME_SHARE) / MINUTE_SEC);
   const itemsByDirection = new Map<string, DepartureItem>();
   for (const item of items) {
     const { display, route, headsign } = item;
-    const isTooSoon =
-      display.state === 'countdown' && (display.remainingMin + 1) * MINUTE_SEC < walkSec * RUNNING_TIME_SHARE;
+    const isTooSoon = display.state === 'countdown' && display.remainingMin < runningMin;
     // A cancelled departure must not hide the next one that runs.
     const direction = `${route.shortName} ${headsign} ${display.state === 'cancelled'}`;
     if (!isTooSoon && !itemsByDirection.has(direction)) itemsByDirection.set(direction, item);

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
   Countdown,
+  DelayBadge,
   Divider,
   LineBadgeColumn,
   LiveTime,
@@ -76,7 +77,7 @@ function Details({ item }: { item: DepartureItem }): ReactElement {
   }
   return (
     <Row isWrapping isSpread>
-      <LiveTime time={time} />
+      {state === 'clockTime' && time.delayMin === 0 ? <DelayBadge time={time} /> : <LiveTime time={time} />}
       {state !== 'cancelled' && <BoardingPoint item={item} />}
     </Row>
   );

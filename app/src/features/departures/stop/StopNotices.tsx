@@ -20,8 +20,7 @@ export function StopNotices({ query, items, asOf, onPlanFromStop }: StopNoticesP
   const { data, status, refresh } = query;
   const areAllCancelled = items.length > 0 && items.every(({ display }) => display.state === 'cancelled');
   // A banner for a short reconnection would move the rows; the map's own banner reports it.
-  const hasStatusBanner =
-    status === 'live' || (asOf !== undefined && status !== 'loading' && status !== 'notFound');
+  const hasStatusBanner = status === 'live' || asOf !== undefined;
 
   return (
     <>

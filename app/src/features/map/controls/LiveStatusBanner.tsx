@@ -1,10 +1,11 @@
-import { getOperatorName, type LiveResponse } from '@transit/core';
+import type { LiveResponse } from '@transit/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../../api/queryState';
+import { formatOperatorNames } from '../../../i18n/formatters';
 import { MapBanner } from './MapBanner';
 
 /** Says why vehicles are grey or missing. */
@@ -21,6 +22,6 @@ export function LiveStatusBanner({
     const action = { label: t('general.retry'), onPress: refresh };
     return <MapBanner icon={CloudOff} message={t('general.liveData.unavailable')} action={action} />;
   }
-  const operators = data?.unavailableOperatorIds.map(getOperatorName).join(', ');
+  const operators = formatOperatorNames(data?.unavailableOperatorIds ?? []);
   return operators ? <MapBanner icon={CloudOff} message={t('map.operatorDown', { operators })} /> : null;
 }

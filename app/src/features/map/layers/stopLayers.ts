@@ -1,7 +1,14 @@
 import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
+import {
+  buildNameLabel,
+  FADED_OPACITY,
+  getIconSize,
+  MAP_FONTS,
+  setVisibility,
+  TOWN_LABEL_LAYER_ID,
+} from './layerTokens';
 
 export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
 export const PRESSABLE_STOP_LAYER_IDS = [
@@ -19,9 +26,10 @@ export function buildStationLayers(theme: Theme, isFaded: boolean): MapLayer[] {
   return [
     {
       id: 'station-discs',
+      beforeId: TOWN_LABEL_LAYER_ID,
       type: 'circle',
       paint: {
-        'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 0.7, 9, 2.2, 12, 4, 14, 5.5],
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 1, 9, 2.2, 12, 4, 14, 5.5],
         'circle-color': card,
         'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 6, 0.7, 9, 1.2, 12, 2, 14, 3],
         'circle-stroke-color': ['step', ['zoom'], secondary, ALL_STOPS_ZOOM, text],
@@ -42,6 +50,7 @@ export function buildStopLayers(theme: Theme, isFaded: boolean): MapLayer[] {
   return [
     {
       id: 'stop-clusters',
+      beforeId: TOWN_LABEL_LAYER_ID,
       type: 'circle',
       minzoom: ALL_STOPS_ZOOM,
       maxzoom: STREET_ZOOM,

@@ -17,7 +17,7 @@ export function buildPointFeature<Properties extends object>(
 }
 
 /** A bilingual name takes one line per language. */
-export function formatMapLabel(stop: StopNames, language: Language): string {
+export function formatStackedStopName(stop: StopNames, language: Language): string {
   return getStopName(stop, language).replace(' / ', '\n');
 }
 
@@ -26,7 +26,7 @@ export function buildStopFeatures(stops: readonly MapStop[], language: Language)
     buildPointFeature<MapTarget & { name: string }>(stop, {
       type: 'stop',
       id: stop.id,
-      name: formatMapLabel(stop, language),
+      name: formatStackedStopName(stop, language),
     }),
   );
 }

@@ -11,7 +11,7 @@ import type { Feature } from 'geojson';
 import type { Theme } from '../../../ui';
 import { getCenterLon } from '../camera/focus';
 import type { MapFocus } from '../camera/viewport';
-import { formatMapLabel } from '../overlays/features';
+import { formatStackedStopName } from '../overlays/features';
 import { buildPathStopFeature, buildTransitLineFeatures, buildWalkLineFeatures } from './pathFeatures';
 
 export type MappedItinerary = Pick<ItineraryResponse, 'itinerary' | 'routes' | 'stops'>;
@@ -33,7 +33,7 @@ export function buildItineraryFeatures(
 
   function buildEndFeature(coordinate: Coordinate, stopId: string | null, color: string): Feature {
     const stop = stops.find(({ id }) => id === stopId);
-    const name = stop ? formatMapLabel(stop, language) : '';
+    const name = stop ? formatStackedStopName(stop, language) : '';
     const style = {
       color,
       isEmphasized: true,

@@ -3,7 +3,7 @@ import type { Feature } from 'geojson';
 import type { Theme } from '../../../ui';
 import { getCenterLon } from '../camera/focus';
 import type { MapFocus } from '../camera/viewport';
-import { formatMapLabel } from '../overlays/features';
+import { formatStackedStopName } from '../overlays/features';
 import { buildPathStopFeature, buildTransitLineFeatures } from './pathFeatures';
 import { splitShape } from './splitShape';
 
@@ -41,7 +41,7 @@ export function buildTripFeatures(
   const stopFeatures = stops.map((stop) => {
     const style = {
       color: stop.isDeparted ? muted : color,
-      name: stop.isDeparted ? '' : formatMapLabel(stop, language),
+      name: stop.isDeparted ? '' : formatStackedStopName(stop, language),
       isEmphasized: stop.stopSequence === riderStopSequence,
       isEastOfCenter: stop.lon > centerLon,
     };
@@ -54,16 +54,21 @@ export function buildTripFeatures(
   ];
 }
 
-/** Frames the vehicle with the stops up to the rider's, else with its next stops, else the whole trip. */
-export function getTripFocus(response: TripResponse, riderStopSequence: number | undefined): MapFocus {
-  const { trip, vehicle } = response;
+/** Returns the vehicle with the stops up to the rider's, or the one of the two that exists with its next stops. */
+function listFocusCoordinates(response: TripResponse, riderStopSequence: number | undefined): Coordinate[] {
+  const { vehicle } = response;
   const stops = listServedStops(response);
   const nextStops = stops.filter(({ isDeparted }) => !isDeparted);
   const riderStopIndex = nextStops.findIndex(({ stopSequence }) => stopSequence === riderStopSequence);
-  const framedStops = nextStops.slice(0, riderStopIndex < 0 ? FOCUSED_STOP_COUNT : riderStopIndex + 1);
+  if (riderStopIndex < 0) return vehicle ? [vehicle, ...nextStops.slice(0, FOCUSED_STOP_COUNT)] : stops;
+  if (vehicle) return [vehicle, ...nextStops.slice(0, riderStopIndex + 1)];
+  return nextStops.slice(riderStopIndex, riderStopIndex + 1 + FOCUSED_STOP_COUNT);
+}
+
+export function getTripFocus(response: TripResponse, riderStopSequence: number | undefined): MapFocus {
   return {
-    key: `${trip.id} ${trip.serviceDate}`,
-    coordinates: vehicle ? [vehicle, ...framedStops] : stops,
+    key: `${response.trip.id} ${response.trip.serviceDate}`,
+    coordinates: listFocusCoordinates(response, riderStopSequence),
     maxZoom: MAX_TRIP_ZOOM,
   };
 }

@@ -19,7 +19,8 @@ import {
 import type { RidePhase } from '../display/rideDisplay';
 import { getRideTarget } from '../display/rideTarget';
 import { formatCountdown, formatCountdownText, getRideSummary } from '../display/rideText';
-import { useRideDisplay, useTranslator } from '../display/useRideDisplay';
+import { useRideDisplay } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 import type { RideSnapshot } from '../model/ride';
 
 const PHASE_TONES: Record<RidePhase, Tone> = {

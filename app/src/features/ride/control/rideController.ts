@@ -132,7 +132,9 @@ export class RideController {
 
   private publishSnapshot(snapshot: RideSnapshot): void {
     const { state, ride } = snapshot;
-    const notifications = isTravelling(snapshot) ? listNotificationsToSchedule(ride, this.canPoll()) : [];
+    // Offline no poll can confirm a departure, and waiting for one would outlast a short last segment.
+    const isPolling = this.canPoll() && this.services.connectivity.isOnline.get();
+    const notifications = isTravelling(snapshot) ? listNotificationsToSchedule(ride, isPolling) : [];
     this.notifier.replaceScheduled(ride, notifications);
     if (state === 'ended') this.notifier.hideOngoing();
     else this.notifier.showOngoing(snapshot);

@@ -7,7 +7,7 @@ import { useClockSelector } from '../../../api/useNowSec';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { InlineText, Row, Text, useIsLargeText, useIsNarrowScreen } from '../../../ui';
 import { isBeforeBoarding, type RideDisplay } from '../display/rideDisplay';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 import { getLastUpdateSec } from '../model/rideRules';
 
 const AGE_STEP_SEC = 10;
@@ -31,7 +31,7 @@ function UpdateAge({ updatedAtSec }: { updatedAtSec: number }): ReactElement {
 function formatApproach({ approachStops }: RideDisplay, t: TFunction): string {
   if (!approachStops[0]?.isDeparted) return t('ride.waiting.notStarted');
   const count = approachStops.slice(1, -1).length;
-  return count === 0 ? t('ride.waiting.approaching') : t('ride.waiting.distance', { count });
+  return count === 0 ? t('ride.waiting.approaching') : t('vehicles.stopsBeforeRider', { count });
 }
 
 function VehicleLocation({ display }: { display: RideDisplay }): ReactElement {

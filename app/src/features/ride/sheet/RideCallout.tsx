@@ -1,4 +1,4 @@
-import { formatClockTime, getStopName } from '@transit/core';
+import { formatClockTime, getStopName, MINUTE_SEC } from '@transit/core';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -15,7 +15,7 @@ import { useGetEndpointName } from '../../search';
 import type { RideDisplay } from '../display/rideDisplay';
 import { getArrivalDisplay, getRideTarget } from '../display/rideTarget';
 import { getRideSummary, type Translator } from '../display/rideText';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 
 interface RideCalloutProps {
   display: RideDisplay;
@@ -29,6 +29,9 @@ function formatTimeToAlight(display: RideDisplay, { t, language }: Translator): 
   const { countdown, time } = getRideTarget(display);
   if (countdown === null || 'timeSec' in countdown) {
     return t('ride.alighting.later', { stop, time: formatClockTime(time.liveSec) });
+  }
+  if (display.isLost && display.nowSec >= time.liveSec + MINUTE_SEC) {
+    return t('ride.alighting.overdue', { stop, time: formatClockTime(time.liveSec) });
   }
   const count = countdown.remainingMin;
   return count === 0 ? t('ride.alighting.now', { stop }) : t('ride.alighting.minutes', { stop, count });

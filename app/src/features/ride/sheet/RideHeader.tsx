@@ -14,7 +14,7 @@ import {
 } from '../../../ui';
 import { useRideController } from '../control/rideContext';
 import { isInProgress, type RideDisplay } from '../display/rideDisplay';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 
 export function RideHeader({
   display,

@@ -11,7 +11,7 @@ import { Banner, LiveDataBanner } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
 import { useRideController } from '../control/rideContext';
 import type { RideDisplay } from '../display/rideDisplay';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 import { getAlightingStop } from '../model/legStops';
 import { endsWithInSeatTransfer, getLeg } from '../model/ride';
 import { getLastUpdateSec } from '../model/rideRules';

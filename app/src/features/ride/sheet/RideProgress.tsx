@@ -1,11 +1,10 @@
-import { getReadableTextColor } from '@transit/core';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { createThemedStyles, MODE_ICONS, needsOutline, RADIUS, useTheme } from '../../../ui';
+import { createThemedStyles, needsOutline, RADIUS, useTheme } from '../../../ui';
+import { VEHICLE_MARKER_SIZE, VehicleMarker } from '../../vehicles';
 import { isBeforeBoarding, type RideDisplay } from '../display/rideDisplay';
 import { getVehicleProgress } from '../display/vehicleProgress';
 
-const VEHICLE_SIZE = 28;
 const ALIGHTING_STOP_SIZE = 18;
 const STOP_SIZE = 12;
 const SMALL_STOP_SIZE = 3;
@@ -17,23 +16,8 @@ function formatPercentage(fraction: number): DimensionValue {
   return `${fraction * 100}%`;
 }
 
-function VehicleMarker({ display, progress }: { display: RideDisplay; progress: number }): ReactElement {
-  const styles = useStyles();
-  const { card, muted, text } = useTheme().colors;
-  const { color, mode } = display.route;
-  const ModeIcon = MODE_ICONS[mode];
-  const isReported =
-    display.progressSource === 'reported' && display.leg.response.vehicle?.positionSource === 'reported';
-  const appearance = {
-    left: formatPercentage(progress),
-    backgroundColor: isReported ? color : card,
-    borderColor: display.isLost || needsOutline(color, card) ? muted : color,
-  };
-  return (
-    <View style={[styles.marker, styles.vehicle, appearance]}>
-      <ModeIcon size={15} color={isReported ? getReadableTextColor(color) : text} />
-    </View>
-  );
+function isPositionReported({ progressSource, leg }: RideDisplay): boolean {
+  return progressSource === 'reported' && leg.response.vehicle?.positionSource === 'reported';
 }
 
 /** A drawing of the vehicle's way to the stop that the rider waits for. The text around it says the same. */
@@ -64,7 +48,14 @@ export function RideProgress({ display }: { display: RideDisplay }): ReactElemen
         />
       ))}
       <View style={[styles.marker, styles.alightingStop, { borderColor: color }]} />
-      {progress > 0 && phase !== 'arrived' && <VehicleMarker display={display} progress={progress} />}
+      {progress > 0 && phase !== 'arrived' && (
+        <VehicleMarker
+          route={route}
+          isReported={isPositionReported(display)}
+          isMuted={display.isLost}
+          style={[styles.vehicle, { left: formatPercentage(progress) }]}
+        />
+      )}
     </View>
   );
 }
@@ -75,7 +66,7 @@ function createDiscStyle(size: number): { width: number; height: number; marginL
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    height: VEHICLE_SIZE,
+    height: VEHICLE_MARKER_SIZE,
     justifyContent: 'center',
     marginLeft: STOP_SIZE / 2,
     marginRight: ALIGHTING_STOP_SIZE / 2,
@@ -85,10 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stop: { ...createDiscStyle(STOP_SIZE), borderWidth: 2.5 },
   smallStop: createDiscStyle(SMALL_STOP_SIZE),
   alightingStop: { ...createDiscStyle(ALIGHTING_STOP_SIZE), left: '100%', borderWidth: 4.5 },
-  vehicle: {
-    ...createDiscStyle(VEHICLE_SIZE),
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-  },
+  vehicle: { position: 'absolute', marginLeft: -VEHICLE_MARKER_SIZE / 2 },
 }));

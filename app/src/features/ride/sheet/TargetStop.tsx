@@ -14,11 +14,11 @@ import {
   Touchable,
   useIsLargeText,
 } from '../../../ui';
-import { formatMapLabel } from '../../map';
+import { formatStackedStopName } from '../../map';
 import { isBeforeBoarding, type RideDisplay } from '../display/rideDisplay';
 import { getRideTarget, type RideCountdown } from '../display/rideTarget';
 import { formatCountdown, formatCountdownText } from '../display/rideText';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 
 const MAX_LARGE_TEXT_SCALE = 1.5;
 
@@ -83,7 +83,7 @@ export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactEle
           </Text>
           <Row>
             <Text variant="sheetTitle" maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE} style={styles.name}>
-              {formatMapLabel(legStop.stop, language)}
+              {formatStackedStopName(legStop.stop, language)}
             </Text>
             {isEditable && <Icon icon={Pencil} size={17} color="action" />}
           </Row>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DelayBadge, getTimeDisplay, LineBadge, PlatformLabel, Row, SPACING, Text } from '../../../ui';
 import { getBoardingPlatform, TransferNote } from '../../planner';
 import { getLegRoute } from '../display/rideDisplay';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 import { getLeg, type Ride } from '../model/ride';
 import type { RideTransfer } from '../model/rideTransfers';
 

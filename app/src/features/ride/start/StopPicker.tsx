@@ -1,23 +1,12 @@
 import { formatClockTime, getStopName, type Route } from '@transit/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  getTimeColor,
-  Icon,
-  ModalSheet,
-  needsOutline,
-  RADIUS,
-  Row,
-  SPACING,
-  Text,
-  Touchable,
-  useTheme,
-} from '../../../ui';
-import { TripRowLayout } from '../../vehicles';
+import { StyleSheet } from 'react-native';
+import { getTimeColor, Icon, ModalSheet, Row, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import { StopMarker, TripRowLayout } from '../../vehicles';
 import { getLegRoute } from '../display/rideDisplay';
 import { getArrivalDisplay } from '../display/rideTarget';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 import { listAlightingOptions, type LegStop } from '../model/legStops';
 import type { RideLeg } from '../model/ride';
 
@@ -30,11 +19,10 @@ interface StopOptionProps {
 }
 
 function StopOption({ legStop, route, isSelected, isLast, onPress }: StopOptionProps): ReactElement {
-  const { actionTint, card, muted } = useTheme().colors;
+  const { actionTint } = useTheme().colors;
   const name = getStopName(legStop.stop, useTranslator().language);
   const time = getArrivalDisplay(legStop);
   const clockTime = formatClockTime(time.liveSec);
-  const borderColor = needsOutline(route.color, card) ? muted : route.color;
   return (
     <Touchable
       feedback="highlight"
@@ -50,7 +38,7 @@ function StopOption({ legStop, route, isSelected, isLast, onPress }: StopOptionP
             {clockTime}
           </Text>
         }
-        marker={<View style={[styles.ring, { borderColor, backgroundColor: card }]} />}
+        marker={<StopMarker route={route} />}
         upperColor={route.color}
         lowerColor={isLast ? undefined : route.color}
       >
@@ -99,6 +87,5 @@ export function StopPicker({ legs, selectedLeg, hint, onChoose, onClose }: StopP
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
-  ring: { width: 13, height: 13, borderWidth: 2.5, borderRadius: RADIUS.capsule },
   name: { flexShrink: 1 },
 });

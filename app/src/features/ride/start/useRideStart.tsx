@@ -5,12 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../../services/servicesContext';
 import { Dialog } from '../../../ui';
 import { useActiveRide, useRideController } from '../control/rideContext';
-import { useTranslator } from '../display/useRideDisplay';
+import { useTranslator } from '../display/useTranslator';
 import { getAlightingStop } from '../model/legStops';
 import { getLeg, type Ride, type RidePlan } from '../model/ride';
 
-type Question =
-  { type: 'replace'; plan: RidePlan; currentRide: Ride } | { type: 'permission'; plan: RidePlan };
+type Prompt = { type: 'replace'; plan: RidePlan; currentRide: Ride } | { type: 'permission'; plan: RidePlan };
 
 interface RideStart {
   /** Asks first whether to replace the current ride, and on first use for the notification permission. */
@@ -23,21 +22,21 @@ export function useRideStart(onStarted: () => void): RideStart {
   const { notifications } = useServices();
   const controller = useRideController();
   const activeRide = useActiveRide();
-  const [question, setQuestion] = useState<Question | null>(null);
+  const [prompt, setPrompt] = useState<Prompt | null>(null);
 
   function startRide(plan: RidePlan): void {
-    setQuestion(null);
+    setPrompt(null);
     controller.follow(plan);
     onStarted();
   }
 
   async function checkPermission(plan: RidePlan): Promise<void> {
-    if ((await notifications.getPermission()) === 'undetermined') setQuestion({ type: 'permission', plan });
+    if ((await notifications.getPermission()) === 'undetermined') setPrompt({ type: 'permission', plan });
     else startRide(plan);
   }
 
   function requestStart(plan: RidePlan): void {
-    if (activeRide) setQuestion({ type: 'replace', plan, currentRide: activeRide });
+    if (activeRide) setPrompt({ type: 'replace', plan, currentRide: activeRide });
     else void checkPermission(plan);
   }
 
@@ -50,7 +49,7 @@ export function useRideStart(onStarted: () => void): RideStart {
         message={t('ride.replace.message', { stop: getStopName(stop, language) })}
         confirmAction={{ label: t('ride.replace.confirm'), onPress: () => void checkPermission(plan) }}
         cancelLabel={t('ride.replace.cancel')}
-        onCancel={() => setQuestion(null)}
+        onCancel={() => setPrompt(null)}
       />
     );
   }
@@ -70,10 +69,10 @@ export function useRideStart(onStarted: () => void): RideStart {
     );
   }
 
-  if (question === null) return { requestStart, dialog: null };
+  if (prompt === null) return { requestStart, dialog: null };
   const dialog =
-    question.type === 'replace'
-      ? renderReplaceDialog(question.plan, question.currentRide)
-      : renderPermissionDialog(question.plan);
+    prompt.type === 'replace'
+      ? renderReplaceDialog(prompt.plan, prompt.currentRide)
+      : renderPermissionDialog(prompt.plan);
   return { requestStart, dialog };
 }
