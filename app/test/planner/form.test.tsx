@@ -66,6 +66,17 @@ describe('my location', () => {
     expect(app.backend.getRequests('plan')).toHaveLength(1);
   });
 
+  it('is read again when the rider returns to outdated results', async () => {
+    const app = await renderPlanner(LOCATION_TO_LEUVEN);
+    await app.setIsInForeground(false);
+    app.services.location.position.set({ lat: 50.9, lon: 4.4, accuracyMeters: 5 });
+    await app.advanceTime(6 * 60_000);
+
+    await app.setIsInForeground(true);
+
+    expect(getLastPlanQuery(app).from).toBe('50.9,4.4');
+  });
+
   it('is replaced through Search after a refusal', async () => {
     const app = await renderPlanner(LOCATION_TO_LEUVEN, {
       setUpServices: ({ location }) => (location.promptResult = 'denied'),

@@ -14,6 +14,8 @@ const MAX_PLAN_AGE_MS = 5 * MINUTE_MS;
 type PlanPages = InfiniteData<PlanResponse, string | undefined>;
 
 export interface PlanState extends QueryState<PlanResponse> {
+  /** True once the results are older than `MAX_PLAN_AGE_MS`. */
+  isStale: boolean;
   loadEarlier: () => void;
   loadLater: () => void;
   isLoadingEarlier: boolean;
@@ -82,6 +84,7 @@ export function usePlan(request: PlanRequest | null, options?: QueryOptions): Pl
       api.queryClient.setQueryData<PlanPages>(queryKey, (pages) => pages && keepInitialPage(pages));
       state.refresh();
     },
+    isStale: query.isStale,
     loadEarlier: () => void query.fetchPreviousPage({ cancelRefetch: false }),
     loadLater: () => void query.fetchNextPage({ cancelRefetch: false }),
     isLoadingEarlier: query.isFetchingPreviousPage,

@@ -3,6 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenReturn } from '../../services/useScreenReturn';
 import { useSettings } from '../../storage/storageHooks';
 import { IconButton, LiveDataBanner, Screen, ScreenHeader, SIZE, SPACING } from '../../ui';
 import { EndpointFields } from './form/EndpointFields';
@@ -39,6 +40,11 @@ export function PlannerView({
   const { origin, destination, time } = form;
   const journey = origin && destination && { origin, destination };
   const hasChangedOptions = modes.length < TRANSIT_MODES.length || walkSpeedMps !== DEFAULT_WALK_SPEED_MPS;
+
+  // Recent results stay as they are, even if the rider has walked on.
+  useScreenReturn(() => {
+    if (plan.isStale) plan.locateAgain();
+  });
 
   const actions: PlannerActions = {
     tryAgain: plan.refresh,

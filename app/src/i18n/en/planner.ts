@@ -61,6 +61,7 @@ export const planner = {
     planAgain: 'Plan again',
   },
   transfer: {
+    title: 'Transfer',
     feasible: 'Feasible',
     tight: 'Tight',
     at_risk: 'At risk',

@@ -63,6 +63,7 @@ export const planner: Messages['planner'] = {
     planAgain: 'Recalculer',
   },
   transfer: {
+    title: 'Correspondance',
     feasible: 'Faisable',
     tight: 'Serrée',
     at_risk: 'Risquée',

@@ -63,6 +63,7 @@ export const planner: Messages['planner'] = {
     planAgain: 'Opnieuw plannen',
   },
   transfer: {
+    title: 'Overstap',
     feasible: 'Haalbaar',
     tight: 'Krap',
     at_risk: 'Riskant',

@@ -18,7 +18,7 @@ import {
 import { useGetEndpointName } from '../../search';
 import type { Journey } from '../form/journeyForm';
 import { SaveRouteButton } from '../form/SaveRouteButton';
-import { getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
+import { getDisplayedTimes } from '../itinerary/displayedTimes';
 import { findCancelledLeg } from '../itinerary/itineraryData';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
 import { ShareButton } from './ShareButton';

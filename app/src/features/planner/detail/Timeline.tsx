@@ -32,8 +32,12 @@ function LegRows({ data, leg, onShowVehicle }: Omit<TimelineProps, 'points'> & {
   return (
     <TimelineRow trackAbove={track} trackBelow={track}>
       <View style={styles.walk}>
-        {isTransferLeg(leg) && !findCancelledLeg(data.itinerary) ? (
-          <TransferNote data={data} transfer={leg} />
+        {isTransferLeg(leg) ? (
+          <TransferNote
+            data={data}
+            transfer={leg}
+            isCancelled={findCancelledLeg(data.itinerary) !== undefined}
+          />
         ) : (
           <Row gap={6} style={styles.plainWalk}>
             <InlineIcon icon={MODE_ICONS.walk} size={16} color="secondary" />

@@ -3,24 +3,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { InlineIcon, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
+import { InlineIcon, MODE_ICONS, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
 import { getRoute, type ItineraryData } from '../itinerary/itineraryData';
 import { getTransferArithmetic } from '../itinerary/transferArithmetic';
 import { TRANSFER_STYLES } from '../itinerary/transferStyles';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
 
-/** The status of a transfer, the arithmetic behind it, and what happens if it is missed. */
-export function TransferNote({
-  data,
-  transfer,
-}: {
+interface TransferNoteProps {
   data: ItineraryData;
   transfer: TransferLeg;
-}): ReactElement {
+  /** Omits the status, which has no meaning in an itinerary with a cancelled leg. */
+  isCancelled?: boolean;
+}
+
+const CANCELLED_STYLE = { tone: 'neutral', icon: MODE_ICONS.walk } as const;
+
+/** The status of a transfer, the arithmetic behind it, and what happens if it is missed. */
+export function TransferNote({ data, transfer, isCancelled }: TransferNoteProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatLineName } = useFormatters();
   const { formatSlack } = useItineraryFormatters();
-  const { tone, icon } = TRANSFER_STYLES[transfer.transferStatus];
+  const { tone, icon } = isCancelled ? CANCELLED_STYLE : TRANSFER_STYLES[transfer.transferStatus];
   const { foreground, backgroundColor } = useToneColors(tone);
   const arithmetic = getTransferArithmetic(data.itinerary, transfer);
   const { fallbackDeparture, walkMeters } = transfer;
@@ -49,7 +52,7 @@ export function TransferNote({
       <Row gap={6}>
         <InlineIcon icon={icon} size={16} color={foreground} />
         <Text weight="semibold" color={foreground} style={styles.title}>
-          {formatSlack(arithmetic)}
+          {isCancelled ? t('planner.transfer.title') : formatSlack(arithmetic)}
         </Text>
       </Row>
       <Text variant="detail">{formatArithmetic()}</Text>
