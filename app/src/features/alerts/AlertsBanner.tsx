@@ -6,7 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLanguage } from '../../storage/storageHooks';
 import { Banner, DividedRows, ModalSheet, SPACING } from '../../ui';
 import { AlertMessage } from './content/AlertMessage';
-import { getAlertText } from './display/alertText';
+import { formatAlertSummary } from './display/alertText';
 
 /** Shows the header of the first alert, and the full text of all of them when pressed. */
 export function AlertsBanner({
@@ -22,13 +22,12 @@ export function AlertsBanner({
   const [firstAlert, ...otherAlerts] = alerts;
   if (!firstAlert) return null;
 
-  const { title, operatorNames } = getAlertText(firstAlert, language, t);
   return (
     <>
       <Banner
         tone="warning"
         icon={TriangleAlert}
-        message={firstAlert.isOperatorWide ? `${operatorNames} · ${title}` : title}
+        message={formatAlertSummary(firstAlert, language, t)}
         note={otherAlerts.length > 0 ? `+${otherAlerts.length}` : undefined}
         onPress={() => setIsOpen(true)}
         style={style}

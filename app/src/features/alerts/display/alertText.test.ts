@@ -1,6 +1,6 @@
 import { buildAlert } from '../../../../dev/fixtures/alerts';
 import { createI18n } from '../../../i18n/createI18n';
-import { getAlertText } from './alertText';
+import { formatAlertSummary, getAlertText } from './alertText';
 
 const { t } = createI18n('en');
 
@@ -34,4 +34,12 @@ it.each([
   [{ es: 'Obras' }, 'In another language'],
 ])('labels the description %j for an English rider as %s', (description, expected) => {
   expect(getAlertText(buildAlert({ description }), 'en', t).languageLabel).toBe(expected);
+});
+
+it.each([
+  [{ header: { en: 'Lift closed' } }, 'Lift closed'],
+  [{ header: { en: 'Strike' }, isOperatorWide: true, operatorIds: ['tec'] }, 'TEC · Strike'],
+  [{ header: { nl: 'Lijn 32 omgeleid' }, effect: 'DETOUR' }, 'Detour · In Dutch · Lijn 32 omgeleid'],
+])('summarizes %j as "%s"', (fields, expected) => {
+  expect(formatAlertSummary(buildAlert({ ...fields, description: {} }), 'en', t)).toBe(expected);
 });

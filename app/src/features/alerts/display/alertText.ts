@@ -35,3 +35,10 @@ export function getAlertText(alert: Alert, language: Language, t: TFunction): Al
     languageLabel: otherLanguage === undefined ? undefined : getLanguageLabel(otherLanguage, t),
   };
 }
+
+/** The title for use without badges: after the operator in a strike, and after the effect in another language. */
+export function formatAlertSummary(alert: Alert, language: Language, t: TFunction): string {
+  const { title, effect, operatorNames, languageLabel } = getAlertText(alert, language, t);
+  const parts = [alert.isOperatorWide && operatorNames, languageLabel && effect, languageLabel, title];
+  return parts.filter(Boolean).join(' · ');
+}
