@@ -75,9 +75,10 @@ describe('WheelPicker', () => {
     const onChange = jest.fn();
     const options = ['08', '09', '10'].map((value) => ({ value, label: value }));
     await renderThemed(<WheelPicker label="Hour" options={options} value="08" onChange={onChange} />);
+    const [scrollView] = screen.getByLabelText('Hour').children;
 
-    await fireEvent.scroll(screen.getByText('08'), { nativeEvent: { contentOffset: { y: 48 } } });
-    await fireEvent.scroll(screen.getByText('08'), { nativeEvent: { contentOffset: { y: 96 } } });
+    await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 48 } } });
+    await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 96 } } });
     jest.runOnlyPendingTimers();
 
     expect(onChange.mock.calls).toEqual([['10']]);

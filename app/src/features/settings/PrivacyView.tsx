@@ -44,7 +44,7 @@ export function PrivacyView({ onBack }: { onBack: () => void }): ReactElement {
       {SECTIONS.map(({ name, topics }) => (
         <RowGroup key={name} title={t(`settings.privacy.sections.${name}`)}>
           {topics.map((topic) => (
-            <View key={topic} accessible>
+            <View key={topic} accessible tabIndex={0}>
               <ParagraphRow
                 icon={TOPIC_ICONS[topic]}
                 title={t(`settings.privacy.topics.${topic}.title`)}

@@ -35,7 +35,11 @@ export const settings = {
     introduction: 'The app talks to its own server and to nobody else.',
     sections: { local: 'Stays on this phone', sent: 'Sent to our server', kept: 'Kept by our server' },
     topics: {
-      position: { title: 'Your exact position', message: 'It is never sent and never stored.' },
+      position: {
+        title: 'Your exact position',
+        message:
+          'It is never sent and never stored. A journey that you follow keeps its start, rounded to about 100\u00A0m, until the ride ends.',
+      },
       savedData: {
         title: 'What you save',
         message:

@@ -41,7 +41,11 @@ export const settings: Messages['settings'] = {
       kept: 'Conservé par notre serveur',
     },
     topics: {
-      position: { title: 'Votre position exacte', message: 'Elle n’est jamais envoyée ni enregistrée.' },
+      position: {
+        title: 'Votre position exacte',
+        message:
+          'Elle n’est jamais envoyée ni enregistrée. Tant que vous suivez un trajet, l’app retient son départ, arrondi à environ 100\u00A0m.',
+      },
       savedData: {
         title: 'Ce que vous enregistrez',
         message: 'Favoris, trajets, noms choisis, recherches récentes et réglages ne sont stockés qu’ici.',

@@ -41,7 +41,11 @@ export const settings: Messages['settings'] = {
       kept: 'Bewaard op onze server',
     },
     topics: {
-      position: { title: 'Je exacte positie', message: 'Die wordt nooit verstuurd en nooit bewaard.' },
+      position: {
+        title: 'Je exacte positie',
+        message:
+          'Die wordt nooit verstuurd en nooit bewaard. Zolang je een reis volgt, onthoudt de app het vertrekpunt, afgerond tot ongeveer 100\u00A0m.',
+      },
       savedData: {
         title: 'Wat je bewaart',
         message:
