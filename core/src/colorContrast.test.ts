@@ -11,6 +11,8 @@ describe('getReadableTextColor', () => {
   it.each([
     ['#FFCD00', '#000000'],
     ['#016AB3', '#FFFFFF'],
+    ['#15882E', '#FFFFFF'],
+    ['#E43C2E', '#000000'],
   ])('on %s gives %s', (backgroundColor, expected) => {
     expect(getReadableTextColor(backgroundColor)).toBe(expected);
   });

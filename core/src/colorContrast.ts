@@ -1,5 +1,7 @@
 /** WCAG 2 contrast between `#RRGGBB` colours. */
 
+const MIN_TEXT_CONTRAST_RATIO = 4.5;
+
 function getLinearChannel(color: string, offset: number): number {
   const channel = parseInt(color.slice(offset, offset + 2), 16) / 255;
   return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
@@ -18,8 +20,7 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-/** Returns black or white, whichever contrasts more with `backgroundColor`. */
+/** Prefers white, which reads better on saturated colours. Black has enough contrast wherever white has not. */
 export function getReadableTextColor(backgroundColor: string): string {
-  const whiteRatio = getContrastRatio(backgroundColor, '#FFFFFF');
-  return whiteRatio >= getContrastRatio(backgroundColor, '#000000') ? '#FFFFFF' : '#000000';
+  return getContrastRatio(backgroundColor, '#FFFFFF') >= MIN_TEXT_CONTRAST_RATIO ? '#FFFFFF' : '#000000';
 }
