@@ -107,7 +107,9 @@ describe('a style that fails to load', () => {
     await app.advanceTime();
 
     expect(app.services.map.getViewProps().mapStyle).toMatchObject({ layers: [{ type: 'background' }] });
-    expect(app.services.map.getSource('stations').layers).toMatchObject([{ type: 'circle' }]);
+    expect(app.services.map.getSource('stations').layers).toMatchObject([
+      { type: 'circle', beforeId: undefined },
+    ]);
     expect(getFeatureIds(app, 'stations')).toContain(STOPS.namur.id);
   });
 

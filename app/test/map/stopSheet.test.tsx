@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ALERTS } from '../../dev/fixtures/alerts';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { getMemberStop, STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture } from '../../dev/fixtures/tripBuilders';
@@ -17,6 +18,18 @@ it('opens from a stop on the map', async () => {
   await app.services.map.pressFeature('stops', STOPS.poelaert.id);
 
   expect(await screen.findByRole('heading', { name: 'Poelaert' })).toBeOnTheScreen();
+});
+
+it('has a badge for each operator', async () => {
+  await renderStopSheet({ data: { departures: [] } });
+
+  expect(screen.getAllByText(/^(NMBS\/SNCB|STIB\/MIVB)$/)).toHaveLength(2);
+});
+
+it("shows the stop's alert", async () => {
+  await renderStopSheet({ data: { departures: [], alerts: [ALERTS.detour] } });
+
+  expect(screen.getByText('Works: bus 71 is diverted')).toBeOnTheScreen();
 });
 
 describe('a row', () => {

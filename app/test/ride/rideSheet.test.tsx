@@ -47,14 +47,21 @@ describe('the ride sheet', () => {
     expect(screen.queryByLabelText(/^Get off at/)).toBeNull();
   });
 
-  it('warns about a lost ride, and continues on its last times', async () => {
+  it.each([
+    { behaviour: 'shows a warning', clockTime: '17:44', expectedText: /^No updates since 17:36/ },
+    { behaviour: 'continues on its last times', clockTime: '17:44', expectedText: 'Next stop Faider' },
+    {
+      behaviour: 'says that its arrival is past',
+      clockTime: '17:52',
+      expectedText: 'Janson was expected at 17:49',
+    },
+  ])('$behaviour when the ride is lost', async ({ clockTime, expectedText }) => {
     const app = await renderRide();
     await app.setIsOnline(false);
 
-    await updateTrip(app, TRIPS.tram92, '17:44');
+    await updateTrip(app, TRIPS.tram92, clockTime);
 
-    expect(screen.getByText(/^No updates since 17:36/)).toBeOnTheScreen();
-    expect(screen.getByText('Next stop Faider')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('asks for another stop when the chosen one is skipped', async () => {

@@ -189,6 +189,14 @@ it('attaches each layer to its source', async () => {
   });
 });
 
+it('inserts a layer under a layer of the base map', async () => {
+  const layers = [{ ...sourceProps.layers[0], beforeId: 'town-label' }];
+
+  await renderMap({ children: <MapSource {...sourceProps} layers={layers} /> });
+
+  expect(getNativeProps('MLRNLayer').beforeId).toBe('town-label');
+});
+
 it('clears the cached tiles', async () => {
   await nativeMapService.clearCache();
 

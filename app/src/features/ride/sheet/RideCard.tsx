@@ -9,6 +9,7 @@ import { getAlightingLegIndex, getLeg, type RideSnapshot } from '../model/ride';
 import { hasLongLastSegment } from '../model/rideNotifications';
 import { ChangeStopPicker } from './ChangeStopPicker';
 import { NextStopLine } from './NextStopLine';
+import { NextVehicle } from './NextVehicle';
 import { ReminderSwitch } from './ReminderSwitch';
 import { RideCallout } from './RideCallout';
 import { RideFootnotes } from './RideFootnotes';
@@ -17,7 +18,7 @@ import { RideNotices } from './RideNotices';
 import { RideProgress } from './RideProgress';
 import { TargetStop } from './TargetStop';
 import { TransferBanners } from './TransferBanners';
-import { NextVehicle, TransferStatus } from './TransferStatus';
+import { TransferStatus } from './TransferStatus';
 import { useNotificationProblem } from './useNotificationProblem';
 
 export interface RideActions {
