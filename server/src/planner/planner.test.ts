@@ -119,6 +119,19 @@ describe('a plan', () => {
     });
   });
 
+  it('reports the strike of an operator that appears in no itinerary', async () => {
+    const planner = createTestPlanner({
+      timetable: ONE_TRIP,
+      tripUpdates: [{ tripId: 'T1', relationship: 'cancelled' }],
+      alerts: [buildFeedAlert({ id: 'delijn:strike' })],
+    });
+
+    expect(await planner.plan({ from: 'A', to: 'B' })).toMatchObject({
+      itineraries: [],
+      alerts: [{ id: 'delijn:strike' }],
+    });
+  });
+
   it('omits the alert of a stop beyond the leg', async () => {
     const planner = createTestPlanner({
       timetable: ONE_TRIP,

@@ -6,6 +6,7 @@ import { decodeItineraryId, type ItineraryReference } from './itineraries/itiner
 import type { PlanResult } from './itineraries/planItineraries';
 import { resolveEndpoint } from './journeys/endpoint';
 import type { JourneyRequest } from './journeys/journeyContext';
+import { findOperatorWideAlerts } from './operatorWideAlerts';
 import { createResponseParts } from './responseParts';
 import type { PlanRequest } from './search/createPlan';
 
@@ -29,7 +30,9 @@ export class Planner {
     const cursor = query.cursor === undefined ? undefined : decodeCursor(query.cursor);
     const result = await this.executor.planItineraries(context, { ...query, cursor });
     const itineraries = result.itineraries.concat(result.firstMorningItinerary ?? []);
-    return { ...result, ...createResponseParts(context, itineraries, query) };
+    const parts = createResponseParts(context, itineraries, query);
+    const alerts = [...findOperatorWideAlerts(context, query), ...parts.alerts];
+    return { ...result, ...parts, alerts: [...new Map(alerts.map((alert) => [alert.id, alert])).values()] };
   }
 
   async getItinerary(context: QueryContext, { id, lang }: ItineraryQuery): Promise<ItineraryResponse> {
