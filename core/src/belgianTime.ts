@@ -12,29 +12,42 @@ export const HOUR_SEC = 3600;
 export const DAY_SEC = 86_400;
 
 const NIGHT_END_CLOCK_TIME = '04:00';
-const MAX_CACHED_OFFSET_COUNT = 20_000;
+const MAX_CACHED_HOUR_COUNT = 20_000;
+
+interface BelgianHour {
+  utcOffsetSec: number;
+  /** `YYYY-MM-DDTHH`. */
+  text: string;
+}
 
 // A zone lookup goes through Intl, which is too slow to run for every time in a response.
-const utcOffsetSecByEpochHour = new Map<number, number>();
+const belgianHoursByEpochHour = new Map<number, BelgianHour>();
+
+function getBelgianHour(epochSec: number): BelgianHour {
+  const epochHour = Math.floor(epochSec / HOUR_SEC);
+  const cachedHour = belgianHoursByEpochHour.get(epochHour);
+  if (cachedHour) return cachedHour;
+
+  const startSec = epochHour * HOUR_SEC;
+  const utcOffsetSec = dayjs.unix(startSec).tz(BELGIAN_TIME_ZONE).utcOffset() * MINUTE_SEC;
+  const hour = { utcOffsetSec, text: new Date((startSec + utcOffsetSec) * 1000).toISOString().slice(0, 13) };
+  if (belgianHoursByEpochHour.size >= MAX_CACHED_HOUR_COUNT) belgianHoursByEpochHour.clear();
+  belgianHoursByEpochHour.set(epochHour, hour);
+  return hour;
+}
 
 export function getUtcOffsetSec(epochSec: number): number {
-  const epochHour = Math.floor(epochSec / HOUR_SEC);
-  const cachedOffsetSec = utcOffsetSecByEpochHour.get(epochHour);
-  if (cachedOffsetSec !== undefined) return cachedOffsetSec;
+  return getBelgianHour(epochSec).utcOffsetSec;
+}
 
-  if (utcOffsetSecByEpochHour.size >= MAX_CACHED_OFFSET_COUNT) utcOffsetSecByEpochHour.clear();
-  const offsetSec =
-    dayjs
-      .unix(epochHour * HOUR_SEC)
-      .tz(BELGIAN_TIME_ZONE)
-      .utcOffset() * MINUTE_SEC;
-  utcOffsetSecByEpochHour.set(epochHour, offsetSec);
-  return offsetSec;
+function formatTwoDigits(value: number): string {
+  return String(Math.floor(value)).padStart(2, '0');
 }
 
 /** Returns `YYYY-MM-DDTHH:mm:ss` on a Belgian clock. */
 function formatLocalDateTime(epochSec: number): string {
-  return new Date((epochSec + getUtcOffsetSec(epochSec)) * 1000).toISOString().slice(0, 19);
+  const minute = formatTwoDigits((epochSec % HOUR_SEC) / MINUTE_SEC);
+  return `${getBelgianHour(epochSec).text}:${minute}:${formatTwoDigits(epochSec % MINUTE_SEC)}`;
 }
 
 /** Returns ISO 8601 with the Belgian offset, such as `2026-03-24T08:04:00+01:00`. */

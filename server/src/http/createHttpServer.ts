@@ -36,7 +36,7 @@ export interface HttpServerOptions {
 
 const MAX_HEADER_BYTES = 16_384;
 /** Below this size a zlib stream costs more than the compression itself. */
-const MAX_SYNC_COMPRESSION_BYTES = 65_536;
+const MAX_SYNC_COMPRESSION_BYTES = 32_768;
 
 const LIVE_ENDPOINTS = [
   registerDeparturesEndpoint,

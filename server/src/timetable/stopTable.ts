@@ -7,6 +7,7 @@ import {
   type TransitMode,
 } from '@transit/core';
 import Flatbush from 'flatbush';
+import { LRUCache } from 'lru-cache';
 import { findIdIndex } from '../arrays/idTable';
 import { getIndexList, NO_INDEX } from '../arrays/indexLists';
 import { getString } from '../arrays/stringTable';
@@ -21,9 +22,15 @@ export function getModeMask(modes: readonly TransitMode[]): number {
   return modes.reduce((mask, mode) => mask | (1 << TRANSIT_MODES.indexOf(mode)), 0);
 }
 
+const MAX_CACHED_STOP_COUNT = 15_000;
+
 export class StopTable {
   readonly count: number;
   private readonly spatialIndex: Flatbush;
+  private readonly stopCache = new LRUCache<StopIndex, Stop>({
+    max: MAX_CACHED_STOP_COUNT,
+    memoMethod: (stopIndex) => this.readStop(stopIndex),
+  });
 
   constructor(private readonly data: StopData) {
     this.count = data.lats.length;
@@ -90,7 +97,11 @@ export class StopTable {
     return JSON.parse(getString(this.data.names, this.data.nameIndexes[stopIndex])) as StopNameRecord;
   }
 
-  getStop(stopIndex: StopIndex): Stop {
+  getStop(stopIndex: StopIndex): Readonly<Stop> {
+    return this.stopCache.memo(stopIndex);
+  }
+
+  private readStop(stopIndex: StopIndex): Stop {
     const id = this.getId(stopIndex);
     const operatorId = getOperatorId(id);
     const memberOperatorIds = this.getMemberIndexes(stopIndex)

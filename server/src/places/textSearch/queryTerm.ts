@@ -1,7 +1,7 @@
 import { getSynonyms } from '@transit/core';
 import { countStrings } from '../../arrays/stringTable';
 import type { SearchIndex } from './searchIndex';
-import { getPrefixRange, getWordLength } from './vocabulary';
+import { getNextLetters, getPrefixRange, getWordLength, hasPrefix, type Vocabulary } from './vocabulary';
 
 export const NO_MATCH = 255;
 
@@ -14,7 +14,6 @@ const MIN_TYPO_WORD_LENGTH = 2;
 const MIN_TYPO_PREFIX_LENGTH = 5;
 /** Longer than any word in a Belgian name; the work grows with the square of the length. */
 const MAX_TYPO_WORD_LENGTH = 40;
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** The vocabulary words that one query word matches. */
 export interface QueryTerm {
@@ -30,15 +29,18 @@ export interface QueryTerm {
   isOptional: boolean;
 }
 
-/** Returns the strings at Damerau-Levenshtein distance 1. */
-function getSingleEdits(word: string): string[] {
+/** Returns the strings at Damerau-Levenshtein distance 1, except those whose start begins no vocabulary word. */
+function getSingleEdits(vocabulary: Vocabulary, word: string): string[] {
   const edits: string[] = [];
   for (let position = 0; position < word.length; position++) {
     const head = word.slice(0, position);
+    if (!hasPrefix(vocabulary, head)) break;
     const character = word[position];
     const tail = word.slice(position + 1);
     edits.push(head + tail, head + tail.slice(0, 1) + character + tail.slice(1));
-    for (const letter of ALPHABET) edits.push(head + letter + tail, head + letter + character + tail);
+    for (const letter of getNextLetters(vocabulary, head)) {
+      edits.push(head + letter + tail, head + letter + character + tail);
+    }
   }
   return edits;
 }
@@ -72,7 +74,7 @@ export function createQueryTerm({ vocabulary, entriesByWord }: SearchIndex, word
 
   addMatches(word, 0, true);
   for (const synonym of getSynonyms(word)) addMatches(synonym, SYNONYM_PENALTY, false);
-  for (const edit of allowsTypo(word) ? getSingleEdits(word) : []) {
+  for (const edit of allowsTypo(word) ? getSingleEdits(vocabulary, word) : []) {
     addMatches(edit, TYPO_PENALTY, word.length >= MIN_TYPO_PREFIX_LENGTH);
   }
   return term;

@@ -20,17 +20,35 @@ function compareWithPrefix({ starts, bytes }: Vocabulary, wordIndex: number, pre
   return 0;
 }
 
-export function getPrefixRange(vocabulary: Vocabulary, prefix: string): WordRange {
-  const wordCount = countStrings(vocabulary);
-  let start = 0;
-  let end = wordCount;
+/** Returns the first word from `firstIndex` on for which `compareWithPrefix` gives at least `minOrder`. */
+function findFirstWord(vocabulary: Vocabulary, prefix: string, minOrder: 0 | 1, firstIndex: number): number {
+  let start = firstIndex;
+  let end = countStrings(vocabulary);
   while (start < end) {
     const middle = (start + end) >>> 1;
-    if (compareWithPrefix(vocabulary, middle, prefix) < 0) start = middle + 1;
+    if (compareWithPrefix(vocabulary, middle, prefix) < minOrder) start = middle + 1;
     else end = middle;
   }
-  while (end < wordCount && compareWithPrefix(vocabulary, end, prefix) === 0) end++;
-  return { start, end };
+  return start;
+}
+
+export function getPrefixRange(vocabulary: Vocabulary, prefix: string): WordRange {
+  const start = findFirstWord(vocabulary, prefix, 0, 0);
+  const isEmpty = start === countStrings(vocabulary) || compareWithPrefix(vocabulary, start, prefix) !== 0;
+  return { start, end: isEmpty ? start : findFirstWord(vocabulary, prefix, 1, start) };
+}
+
+/** Returns each letter that follows `prefix` in some word. */
+export function getNextLetters(vocabulary: Vocabulary, prefix: string): string[] {
+  const letters: string[] = [];
+  const { end } = getPrefixRange(vocabulary, prefix);
+  let wordIndex = getPrefixRange(vocabulary, `${prefix}a`).start;
+  while (wordIndex < end) {
+    const letter = String.fromCharCode(vocabulary.bytes[vocabulary.starts[wordIndex] + prefix.length]);
+    letters.push(letter);
+    wordIndex = findFirstWord(vocabulary, prefix + letter, 1, wordIndex);
+  }
+  return letters;
 }
 
 export function getWordLength({ starts }: Vocabulary, wordIndex: number): number {
