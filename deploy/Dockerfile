@@ -17,4 +17,4 @@ USER node
 ENV HOST=0.0.0.0 NODE_ENV=production
 VOLUME /srv/transit/data
 EXPOSE 3000
-CMD ["node", "--import", "tsx", "server/src/commands/start.ts"]
+CMD ["npm", "start"]
