@@ -9,8 +9,8 @@ module.exports = (api) => {
       ['transform-define', { 'process.env.API_BASE_URL': apiBaseUrl }],
       // zod uses this syntax.
       '@babel/plugin-transform-export-namespace-from',
-      // This plugin must be the last.
-      'react-native-worklets/plugin',
+      // This plugin must be the last. Jest mocks the worklet runtime, and would spend minutes compiling for it.
+      ...(api.env('test') ? [] : ['react-native-worklets/plugin']),
     ],
   };
 };

@@ -43,4 +43,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// Each worker compiles React Native itself on a cold cache, so more than two gain little.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000, maxWorkers: 2 };
