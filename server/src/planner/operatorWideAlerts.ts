@@ -2,7 +2,7 @@ import { getBoundsAround, type Alert, type PlanQuery } from '@transit/core';
 import { findAlerts } from '../alerts/findAlerts';
 import type { QueryContext } from '../realtime/queryContext';
 import { getEndpointCoordinate } from '../streets/walkNetwork';
-import { resolveEndpoint } from './journeys/journeyContext';
+import { resolveEndpoint } from './journeys/endpoint';
 
 const ENDPOINT_RADIUS_METERS = 1000;
 

@@ -114,7 +114,7 @@ export function PlannerView({
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
           {fields}
-          {plan.outcome === 'no_route' && <OperatorWideAlerts time={time} />}
+          {plan.data && <OperatorWideAlerts alerts={plan.data.alerts} style={styles.banner} />}
           {renderWithoutResults()}
         </ScrollView>
       )}

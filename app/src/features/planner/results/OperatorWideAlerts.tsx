@@ -1,19 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useAlerts } from '../../../api/hooks/useAlerts';
-import { useNowSec } from '../../../api/useNowSec';
-import { SPACING } from '../../../ui';
+import type { ComponentProps, ReactElement } from 'react';
 import { AlertsBanner } from '../../alerts';
-import type { JourneyForm } from '../form/journeyForm';
 
-/** A strike can be the cause of an empty plan, but a plan holds only the alerts of its legs. */
-export function OperatorWideAlerts({ time }: Pick<JourneyForm, 'time'>): ReactElement {
-  const nowSec = useNowSec();
-  const timeSec = time && 'timeSec' in time ? time.timeSec : nowSec;
-  const alerts = (useAlerts({}).data?.alerts ?? []).filter(
-    ({ isOperatorWide, activeFrom }) => isOperatorWide && (activeFrom === null || activeFrom <= timeSec),
-  );
-  return <AlertsBanner alerts={alerts} style={styles.banner} />;
+/** Heads the results with a strike, which can also be the cause of an empty plan. */
+export function OperatorWideAlerts({ alerts, style }: ComponentProps<typeof AlertsBanner>): ReactElement {
+  return <AlertsBanner alerts={alerts.filter(({ isOperatorWide }) => isOperatorWide)} style={style} />;
 }
-
-const styles = StyleSheet.create({ banner: { marginTop: SPACING.xs } });

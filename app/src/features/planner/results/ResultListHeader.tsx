@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlanState } from '../../../api/hooks/usePlan';
 import { useNowSec } from '../../../api/useNowSec';
 import { BelgianTimeNote, SPACING, TextButton } from '../../../ui';
-import { AlertsBanner } from '../../alerts';
+import { OperatorWideAlerts } from './OperatorWideAlerts';
 import type { JourneyTime } from '../form/journeyForm';
 import { LastConnectionCallout } from './LastConnectionCallout';
 import { NightGapCallout } from './NightGapCallout';
@@ -31,7 +31,7 @@ export function ResultListHeader({ fields, time, plan, planState, onOpen }: Resu
     <View>
       {fields}
       <View style={[styles.notices, !hasEarlierPage && styles.lastBlock]}>
-        <AlertsBanner alerts={plan.alerts.filter(({ isOperatorWide }) => isOperatorWide)} />
+        <OperatorWideAlerts alerts={plan.alerts} />
         {lastConnection ? (
           <LastConnectionCallout
             plan={plan}
