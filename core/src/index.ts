@@ -6,6 +6,7 @@ export * from './departureWindow';
 export * from './geography';
 export * from './localization';
 export * from './locationPrivacy';
+export * from './mapAnchorLayer';
 export * from './operatorCredits';
 export * from './positionAge';
 export * from './searchText';

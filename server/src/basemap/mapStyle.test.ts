@@ -1,4 +1,5 @@
 import { createExpression, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { MAP_ANCHOR_LAYER } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { createMapStyle } from './mapStyle';
 
@@ -18,6 +19,10 @@ describe('createMapStyle', () => {
 
   it('is a valid style without a base map', () => {
     expect(validateStyleMin(createMapStyle(ORIGIN, null, { theme: 'light' }))).toEqual([]);
+  });
+
+  it("keeps the anchor of the app's markers without a base map", () => {
+    expect(createMapStyle(ORIGIN, null, { theme: 'light' }).layers).toContain(MAP_ANCHOR_LAYER);
   });
 
   it('takes the zoom range from the archive', () => {

@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { Language } from '@transit/core';
+import { MAP_ANCHOR_LAYER, type Language } from '@transit/core';
 import type { Polygon } from 'geojson';
 import { interpolateByZoom, matchClass, selectSourceLayer, type ZoomStops } from './expressions';
 import type { MapPalette } from './palette';
@@ -144,6 +144,7 @@ export function createLabelLayers(
     },
     createStreetLabelLayer('minor-road-label', 15, ['minor', 'path', 'tertiary']),
     createStreetLabelLayer('main-road-label', 13.5, ['primary', 'secondary', 'trunk']),
+    MAP_ANCHOR_LAYER,
     ...SETTLEMENT_CATEGORIES.map(createSettlementLayer),
   ];
 }

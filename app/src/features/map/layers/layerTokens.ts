@@ -13,9 +13,6 @@ export const LAND_COLORS: Record<ThemeName, string> = { light: '#F4F3EE', dark: 
 /** The glyph stacks that the backend serves. */
 export const MAP_FONTS = { regular: ['Inter Regular'], semibold: ['Inter SemiBold'], bold: ['Inter Bold'] };
 
-/** The backend's style draws town names in this layer, and only city names above it. */
-export const TOWN_LABEL_LAYER_ID = 'town-label';
-
 /** The opacity of stops and vehicles behind a selected route. */
 export const FADED_OPACITY = 0.25;
 

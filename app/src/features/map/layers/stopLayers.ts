@@ -1,14 +1,8 @@
+import { MAP_ANCHOR_LAYER } from '@transit/core';
 import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import {
-  buildNameLabel,
-  FADED_OPACITY,
-  getIconSize,
-  MAP_FONTS,
-  setVisibility,
-  TOWN_LABEL_LAYER_ID,
-} from './layerTokens';
+import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
 
 export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
 export const PRESSABLE_STOP_LAYER_IDS = [
@@ -26,7 +20,7 @@ export function buildStationLayers(theme: Theme, isFaded: boolean): MapLayer[] {
   return [
     {
       id: 'station-discs',
-      beforeId: TOWN_LABEL_LAYER_ID,
+      beforeId: MAP_ANCHOR_LAYER.id,
       type: 'circle',
       paint: {
         'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 1, 9, 2.2, 12, 4, 14, 5.5],
@@ -50,7 +44,7 @@ export function buildStopLayers(theme: Theme, isFaded: boolean): MapLayer[] {
   return [
     {
       id: 'stop-clusters',
-      beforeId: TOWN_LABEL_LAYER_ID,
+      beforeId: MAP_ANCHOR_LAYER.id,
       type: 'circle',
       minzoom: ALL_STOPS_ZOOM,
       maxzoom: STREET_ZOOM,

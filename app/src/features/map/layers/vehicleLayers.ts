@@ -1,7 +1,8 @@
+import { MAP_ANCHOR_LAYER } from '@transit/core';
 import type { DataDrivenPropertyValueSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapLayer } from '../../../services/map';
 import { ALL_STOPS_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility, TOWN_LABEL_LAYER_ID } from './layerTokens';
+import { FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
 
 type Size = DataDrivenPropertyValueSpecification<number>;
 
@@ -70,7 +71,7 @@ export function buildVehicleLayers(isFaded: boolean): MapLayer[] {
   return [
     {
       ...buildCircleLayer('vehicle-circles', CIRCLE_RADIUS, isFaded ? FADED_OPACITY : 1),
-      beforeId: TOWN_LABEL_LAYER_ID,
+      beforeId: MAP_ANCHOR_LAYER.id,
     },
     setVisibility(
       { ...buildMarkerLayer('vehicle-markers', MARKER_DIAMETER_POINTS), minzoom: STREET_ZOOM },
