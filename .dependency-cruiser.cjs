@@ -66,7 +66,7 @@ module.exports = {
     forbidImport(
       'timetable-only-to-arrays',
       { path: '^server/src/(timetable|arrays)/', pathNot: TEST_FILES },
-      { path: '^server/', pathNot: '^server/src/($1|arrays)/' },
+      { path: '^server/src/', pathNot: '^server/src/($1|arrays)/' },
     ),
     forbidImport(
       'raptor-imports-nothing',

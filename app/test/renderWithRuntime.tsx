@@ -75,7 +75,7 @@ export async function renderRoot(
 }
 
 /** Renders `element` with services, storage, API and translations, but without the app's screens. */
-export function renderWithRuntime(element: ReactElement, options: RenderOptions = {}): Promise<TestApp> {
+function renderWithRuntime(element: ReactElement, options: RenderOptions = {}): Promise<TestApp> {
   return renderRoot(
     (runtime) => (
       <RuntimeProvider runtime={runtime}>

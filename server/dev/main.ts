@@ -68,7 +68,7 @@ await runCommand(async (configuration) => {
       await poller.pollAll();
     },
   });
-  closeOnSignal(() => server.close().then(portal.close));
+  closeOnSignal(() => server.close().then(() => portal.close()));
 
   console.log(`
   Data     ${isSampleNetwork ? 'SAMPLE DATA, not for travel' : sourceDirectory}; live data is simulated

@@ -4,7 +4,7 @@ import { buildRoutingData } from '../planner/network/routingData';
 import type { SnapshotSections } from '../snapshot/snapshot';
 import { buildFootpaths } from '../streets/footpaths';
 import type { StreetData } from '../streets/streetGraph';
-import { Timetable } from '../timetable/timetable';
+import type { Timetable } from '../timetable/timetable';
 
 export function buildSections(
   timetable: Timetable,
