@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getContrastRatio, getReadableTextColor } from './colorContrast';
+import { getBadgeColor, getContrastRatio, getReadableTextColor } from './colorContrast';
 
 describe('getContrastRatio', () => {
   it('is 21 for black and white', () => {
@@ -15,5 +15,15 @@ describe('getReadableTextColor', () => {
     ['#E43C2E', '#000000'],
   ])('on %s gives %s', (backgroundColor, expected) => {
     expect(getReadableTextColor(backgroundColor)).toBe(expected);
+  });
+});
+
+describe('getBadgeColor', () => {
+  it('darkens a red until white text is readable on it', () => {
+    expect(getContrastRatio(getBadgeColor('#E43C2E'), '#FFFFFF')).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(['#FFCD00', '#016AB3'])('keeps %s', (lineColor) => {
+    expect(getBadgeColor(lineColor)).toBe(lineColor);
   });
 });

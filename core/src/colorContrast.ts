@@ -24,3 +24,19 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
 export function getReadableTextColor(backgroundColor: string): string {
   return getContrastRatio(backgroundColor, '#FFFFFF') >= MIN_TEXT_CONTRAST_RATIO ? '#FFFFFF' : '#000000';
 }
+
+/** Mixes `share` (0 to 1) of `color` into `baseColor`. Both are `#RRGGBB`. */
+export function mixColors(color: string, baseColor: string, share: number): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const channel = parseInt(color.slice(offset, offset + 2), 16);
+    const baseChannel = parseInt(baseColor.slice(offset, offset + 2), 16);
+    return Math.round(channel * share + baseChannel * (1 - share));
+  });
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Darkens `lineColor` a little where that allows white text, because black on a saturated red reads poorly. */
+export function getBadgeColor(lineColor: string): string {
+  const shades = [1, 0.96, 0.92].map((share) => mixColors(lineColor, '#000000', share).toUpperCase());
+  return shades.find((shade) => getReadableTextColor(shade) === '#FFFFFF') ?? lineColor;
+}

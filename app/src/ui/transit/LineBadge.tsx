@@ -1,4 +1,4 @@
-import { getReadableTextColor, type Route } from '@transit/core';
+import { getBadgeColor, getReadableTextColor, type Route } from '@transit/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -33,8 +33,8 @@ export function LineBadge({
   const { colors } = useTheme();
   const { formatLineName } = useFormatters();
   const fontScale = useFontScale();
-  const backgroundColor = isCancelled ? colors.dangerTint : route.color;
-  const textColor = isCancelled ? colors.danger : getReadableTextColor(route.color);
+  const backgroundColor = isCancelled ? colors.dangerTint : getBadgeColor(route.color);
+  const textColor = isCancelled ? colors.danger : getReadableTextColor(backgroundColor);
   const outlineColor = isCancelled ? colors.danger : colors.muted;
   const borderColor = needsOutline(backgroundColor, useSurfaceColor()) ? outlineColor : backgroundColor;
   const minWidth = (route.mode === 'metro' ? SIZE.lineBadgeHeight : SIZE.lineBadgeColumn) * fontScale;

@@ -1,4 +1,4 @@
-import { getReadableTextColor, type PositionSource } from '@transit/core';
+import { getReadableTextColor, mixColors, type PositionSource } from '@transit/core';
 import { needsOutline, type Theme } from '../../../ui';
 import { LAND_COLORS } from '../layers/layerTokens';
 
@@ -24,16 +24,6 @@ export function getMarkerAppearance(
   if (!isLive) return 'greyed';
   if (source === 'reported') return 'bright';
   return dimEstimated ? 'dimmed' : 'outlined';
-}
-
-/** Mixes `share` (0 to 1) of `color` into `baseColor`. Both are `#RRGGBB`. */
-function mixColors(color: string, baseColor: string, share: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const channel = parseInt(color.slice(offset, offset + 2), 16);
-    const baseChannel = parseInt(baseColor.slice(offset, offset + 2), 16);
-    return Math.round(channel * share + baseChannel * (1 - share));
-  });
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
 export function getMarkerColors(
