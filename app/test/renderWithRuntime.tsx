@@ -50,7 +50,7 @@ export async function renderRoot(
   const services = await createTestServices(serviceOptions);
   setUpServices?.(services);
 
-  async function mount() {
+  async function mountApp() {
     await render(<SafeAreaProvider>{createRoot(app.runtime)}</SafeAreaProvider>);
     await advanceTime();
   }
@@ -62,7 +62,7 @@ export async function renderRoot(
     async restart() {
       await screen.unmount();
       app.runtime = createTestRuntime(services);
-      await mount();
+      await mountApp();
     },
     advanceTime,
     setIsOnline: (isOnline) => actAndSettle(() => services.connectivity.isOnline.set(isOnline)),
@@ -70,7 +70,7 @@ export async function renderRoot(
   };
 
   await seedStorage?.(app.runtime.storage);
-  await mount();
+  await mountApp();
   return app;
 }
 

@@ -14,12 +14,12 @@ export class ClockTicker {
 
   /** Returns the function that stops the timer. */
   start(isInForeground: ReadableAtom<boolean>): () => void {
-    const tick = (): void => this.nowSec.set(getEpochSec(this.clock));
+    const updateTime = (): void => this.nowSec.set(getEpochSec(this.clock));
 
     return effect([isInForeground, this.clock.offsetMs], (isVisible) => {
-      tick();
+      updateTime();
       if (!isVisible) return undefined;
-      const intervalId = setInterval(tick, TICK_INTERVAL_MS);
+      const intervalId = setInterval(updateTime, TICK_INTERVAL_MS);
       return () => clearInterval(intervalId);
     });
   }

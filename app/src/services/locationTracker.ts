@@ -61,13 +61,13 @@ export class LocationTracker {
 
   private waitForPosition(): Promise<Position | null> {
     return new Promise((resolve) => {
-      const settle = (position: Position | null): void => {
+      const resolvePosition = (position: Position | null): void => {
         clearTimeout(timeoutId);
         unsubscribe();
         resolve(position);
       };
-      const timeoutId = setTimeout(() => settle(null), FIRST_POSITION_TIMEOUT_MS);
-      const unsubscribe = this.position.listen(settle);
+      const timeoutId = setTimeout(() => resolvePosition(null), FIRST_POSITION_TIMEOUT_MS);
+      const unsubscribe = this.position.listen(resolvePosition);
     });
   }
 }

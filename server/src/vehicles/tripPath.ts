@@ -29,7 +29,7 @@ export function findTripPath(
   return shape && { shape, stopTimes, distancesMeters };
 }
 
-function interpolate(
+function interpolateValue(
   value: number,
   fromValue: number,
   toValue: number,
@@ -50,7 +50,7 @@ export function findDistanceAtTime(
   if (index === stopTimes.length - 1 || timeSec <= stopTimes[index].departureSec) return fromMeters;
   const toMeters = distancesMeters[index + 1];
   if (fromMeters === undefined || toMeters === undefined) return undefined;
-  return interpolate(
+  return interpolateValue(
     timeSec,
     stopTimes[index].departureSec,
     stopTimes[index + 1].arrivalSec,
@@ -68,7 +68,7 @@ export function advanceDistance(path: TripPath, distanceMeters: number, elapsedS
   const fromMeters = distancesMeters[index];
   const toMeters = distancesMeters[index + 1];
   if (fromMeters === undefined || toMeters === undefined) return distanceMeters;
-  const timeSec = interpolate(
+  const timeSec = interpolateValue(
     distanceMeters,
     fromMeters,
     toMeters,

@@ -29,12 +29,13 @@ function requestPlan(
   signal: AbortSignal,
 ): Promise<PlanResponse> {
   const { from, to } = request;
-  const resolve = (endpoint: PlanEndpoint): PlanEndpoint =>
+  const resolveEndpoint = (endpoint: PlanEndpoint): PlanEndpoint =>
     'stopId' in endpoint ? { stopId: stopIds.getCurrentId(endpoint.stopId) } : endpoint;
 
   return stopIds.requestWithCurrentIds(
     [from, to].flatMap((endpoint) => ('stopId' in endpoint ? [endpoint.stopId] : [])),
-    () => client.getPlan({ ...request, from: resolve(from), to: resolve(to) }, language, signal),
+    () =>
+      client.getPlan({ ...request, from: resolveEndpoint(from), to: resolveEndpoint(to) }, language, signal),
   );
 }
 

@@ -33,11 +33,11 @@ export interface MapFocus {
 }
 
 /** Web Mercator, with the world from 0 to 1 on both axes and y increasing southwards. */
-function project({ lat, lon }: Coordinate): { x: number; y: number } {
+function projectCoordinate({ lat, lon }: Coordinate): { x: number; y: number } {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI) };
 }
 
-function unproject(x: number, y: number): Coordinate {
+function unprojectPoint(x: number, y: number): Coordinate {
   return { lat: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI, lon: (x - 0.5) * 360 };
 }
 
@@ -47,8 +47,8 @@ function getOffsetCoordinate(
   downPoints: number,
 ): Coordinate {
   const worldSizePoints = TILE_SIZE_POINTS * 2 ** zoom;
-  const { x, y } = project(center);
-  return unproject(x + rightPoints / worldSizePoints, y + downPoints / worldSizePoints);
+  const { x, y } = projectCoordinate(center);
+  return unprojectPoint(x + rightPoints / worldSizePoints, y + downPoints / worldSizePoints);
 }
 
 export function getMetersPerPoint(zoom: number): number {
@@ -68,7 +68,7 @@ export function getViewport(camera: MapCamera, frame: MapFrame): MapViewport {
 /** Returns the closest camera that shows every coordinate of `focus` in the uncovered part of `frame`. */
 export function getFocusCamera(focus: MapFocus, frame: MapFrame): MapCamera {
   const { minZoom = 0, maxZoom = DEFAULT_MAX_ZOOM, marginPoints = DEFAULT_MARGIN_POINTS } = focus;
-  const points = focus.coordinates.map(project);
+  const points = focus.coordinates.map(projectCoordinate);
   const left = Math.min(...points.map(({ x }) => x));
   const right = Math.max(...points.map(({ x }) => x));
   const top = Math.min(...points.map(({ y }) => y));
@@ -80,6 +80,6 @@ export function getFocusCamera(focus: MapFocus, frame: MapFrame): MapCamera {
   const worldSizePoints = Math.min(availableWidth / (right - left), availableHeight / (bottom - top));
   const zoom = Math.max(minZoom, Math.min(Math.log2(worldSizePoints / TILE_SIZE_POINTS), maxZoom));
 
-  const centeredCamera = { center: unproject((left + right) / 2, (top + bottom) / 2), zoom };
+  const centeredCamera = { center: unprojectPoint((left + right) / 2, (top + bottom) / 2), zoom };
   return { center: getOffsetCoordinate(centeredCamera, 0, (frame.bottomInset - frame.topInset) / 2), zoom };
 }
