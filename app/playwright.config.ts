@@ -29,7 +29,8 @@ export default defineConfig({
     {
       command: 'npm run dev:server',
       cwd: '..',
-      env: { PORT },
+      // The simulated delays depend on the date.
+      env: { PORT, DEV_START_TIME: '2026-03-24T17:30' },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       url: `${API_BASE_URL}/health`,
       timeout: SERVER_START_TIMEOUT_MS,
