@@ -37,6 +37,7 @@ export interface TransitMapProps {
   topBar?: ReactNode;
   /** One row of controls above the sheet. */
   bottomBar?: ReactNode;
+  /** Floats without moving the camera: a new view starts a new request, which would change the banner again. */
   banner?: ReactNode;
   onViewportChange?: (viewport: MapViewport) => void;
   onTargetPress?: (target: MapTarget) => void;
@@ -54,7 +55,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
   const frame: MapFrame = {
     width,
     height,
-    topInset: safeAreaTop + (props.topBar || props.banner ? BAR_HEIGHT_POINTS : 0),
+    topInset: safeAreaTop + (props.topBar ? BAR_HEIGHT_POINTS : 0),
     bottomInset: Math.min(props.bottomInset, height * MAX_COVERED_SHARE),
   };
   const { camera, transition, moveTo, stopFollowingFocus, setRestingCamera } = useMapCamera(
