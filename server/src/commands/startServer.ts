@@ -45,7 +45,6 @@ export async function startServer({
   }
 
   const switcher = await startSnapshotSwitcher(snapshotDirectory, openSnapshotWithLiveData, logger);
-  poller.start();
   const httpServer = await createHttpServer({
     getServices: switcher.getCurrent,
     metricsRegistry: createMetricsRegistry(switcher.getCurrent, poller),
@@ -55,6 +54,7 @@ export async function startServer({
   });
   await beforeListen?.(httpServer, poller);
   const url = await httpServer.listen({ host, port });
+  poller.start();
 
   logger.info(`Serving snapshot ${switcher.getCurrent().snapshot.version} at ${url}`);
   if (!configuration.portal.apiKey) logger.warn(MISSING_KEY_WARNING);
