@@ -37,7 +37,8 @@ export const RAIL_STATIONS_SOURCE: Source<RailStations> = {
 
 export const OSM_SOURCE: Source<OsmData> = {
   name: 'streets.osm.pbf',
-  degradation: 'walks are estimated from straight lines, and trains have no shape or position',
+  degradation:
+    'walks are estimated from straight lines, and a train without a shape in its feed has no position',
   parse: ([filePath]) => readOsmFile(filePath),
 };
 
