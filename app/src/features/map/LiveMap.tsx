@@ -66,6 +66,7 @@ export function LiveMap({
   const { data, status } = vehiclesQuery;
   const isLive = status !== 'offline' && status !== 'unavailable';
   const isFaded = overlays.trip !== undefined || Boolean(overlays.highlightedStops?.length);
+  const hasBanner = hasControls || status === 'offline' || status === 'reconnecting';
   const isNothingRunning =
     status === 'live' && data?.vehicles.length === 0 && data.unavailableOperatorIds.length === 0;
 
@@ -98,12 +99,7 @@ export function LiveMap({
       bottomInset={layout.height}
       sheetPosition={layout.sheetProps.animatedPosition}
       topBar={hasControls && <SearchBar onSearch={onSearch} onOpenSettings={onOpenSettings} />}
-      banner={
-        !isRideShown &&
-        (hasControls || status === 'offline' || status === 'reconnecting') && (
-          <LiveStatusBanner query={vehiclesQuery} />
-        )
-      }
+      banner={isRideShown ? undefined : hasBanner && <LiveStatusBanner query={vehiclesQuery} />}
       bottomBar={(hasControls || isRideShown) && bottomBar}
     >
       <StopsOverlay bounds={bounds} selectedStopId={overlays.selectedStopId} isFaded={isFaded} />

@@ -37,7 +37,10 @@ export interface TransitMapProps {
   topBar?: ReactNode;
   /** One row of controls above the sheet. */
   bottomBar?: ReactNode;
-  /** Floats without moving the camera: a new view starts a new request, which would change the banner again. */
+  /**
+   * `false` keeps the banner's space free. If its appearance moved the camera, the new view would start
+   * a new request, whose status would remove the banner again.
+   */
   banner?: ReactNode;
   onViewportChange?: (viewport: MapViewport) => void;
   onTargetPress?: (target: MapTarget) => void;
@@ -55,7 +58,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
   const frame: MapFrame = {
     width,
     height,
-    topInset: safeAreaTop + (props.topBar ? BAR_HEIGHT_POINTS : 0),
+    topInset: safeAreaTop + (props.topBar || props.banner !== undefined ? BAR_HEIGHT_POINTS : 0),
     bottomInset: Math.min(props.bottomInset, height * MAX_COVERED_SHARE),
   };
   const { camera, transition, moveTo, stopFollowingFocus, setRestingCamera } = useMapCamera(
