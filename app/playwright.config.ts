@@ -19,6 +19,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: 900, height: 920 },
     locale: 'en-GB',
+    timezoneId: 'Europe/Brussels',
     // Software WebGL draws only a few frames a second.
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,

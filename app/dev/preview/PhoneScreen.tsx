@@ -1,6 +1,6 @@
 import { useStore } from '@nanostores/react';
 import type { InitialState } from '@react-navigation/native';
-import { formatClockTime } from '@transit/core';
+import { formatClockTime, getUtcOffsetSec } from '@transit/core';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Plane from 'lucide-react-native/icons/plane';
 import Wifi from 'lucide-react-native/icons/wifi';
@@ -20,6 +20,7 @@ function getInitialState(route: RootRoute | undefined): InitialState | undefined
 
 function SystemBars({ runtime }: { runtime: AppRuntime }): ReactElement {
   const nowSec = useStore(runtime.api.ticker.nowSec);
+  const offsetFromBelgiumSec = runtime.services.getDeviceUtcOffsetSec(nowSec) - getUtcOffsetSec(nowSec);
   const NetworkIcon = useStore(runtime.services.connectivity.isOnline) ? Wifi : Plane;
   const { appearance } = useStore(runtime.storage.settings.values);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -27,7 +28,7 @@ function SystemBars({ runtime }: { runtime: AppRuntime }): ReactElement {
   return (
     <div className="system-bars" style={{ color }} aria-hidden>
       <div className="status-bar">
-        <time>{formatClockTime(nowSec)}</time>
+        <time>{formatClockTime(nowSec + offsetFromBelgiumSec)}</time>
         <NetworkIcon size={17} color={color} strokeWidth={2.5} />
         <BatteryFull size={24} color={color} />
       </div>

@@ -16,7 +16,7 @@ function createRootIn(parent: HTMLElement, className: string): Root {
   return createRoot(container, { onCaughtError: (error) => reportError(error) });
 }
 
-/** react-native-web always reports a font scale of 1, and ignores `maxFontSizeMultiplier`. */
+/** react-native-web always reports a font scale of 1. reactNative.js applies each text's own limit. */
 function emulateFontScale(fontScale: number): void {
   const setFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
   setFontScale();

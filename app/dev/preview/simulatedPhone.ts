@@ -60,6 +60,10 @@ async function waitForServerTime(): Promise<string> {
   return waitForServerTime();
 }
 
+function getBrowserUtcOffsetSec(epochSec: number): number {
+  return -new Date(epochSec * 1000).getTimezoneOffset() * MINUTE_SEC;
+}
+
 function connectToDevServer(services: FakeServices): void {
   services.fetch = (url, options) =>
     services.connectivity.isOnline.get()
@@ -76,6 +80,7 @@ export async function startPhone(scenario: Scenario | null, systemLanguage: stri
     ...createFakeServices({ sqlJs, map: browserMapService, systemLanguage, ...options }),
     apiBaseUrl,
   };
+  if (scenario?.deviceUtcOffsetSec === undefined) services.getDeviceUtcOffsetSec = getBrowserUtcOffsetSec;
   if (scenario === null) connectToDevServer(services);
   scenario?.setUpServices?.(services);
 

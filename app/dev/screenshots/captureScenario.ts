@@ -32,6 +32,7 @@ export function openPhonePage(
     colorScheme,
     deviceScaleFactor,
     isMobile: true,
+    timezoneId: 'Europe/Brussels',
     reducedMotion: 'reduce',
   });
 }
