@@ -38,7 +38,8 @@ function createStopDocument(
   const officialNames = listOfficialNames(names);
   const memberNames = stops
     .getMemberIndexes(groupIndex)
-    .flatMap((index) => listOfficialNames(stops.getNames(index)));
+    .map((index) => stops.getNames(index))
+    .flatMap((member) => [...listOfficialNames(member), ...member.aliases.map(({ name }) => name)]);
   const aliases = [...new Set([...names.aliases.map(({ name }) => name), ...memberNames])];
   const locality = findLocality(stops.getCoordinate(groupIndex));
   const isRail = stops.isServed(groupIndex, ['rail']);

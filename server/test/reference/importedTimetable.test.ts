@@ -65,6 +65,17 @@ describe('the imported timetable', () => {
     expect([...headsigns].filter((headsign) => /^$|^\p{Lu}{6}/u.test(headsign))).toEqual([]);
   });
 
+  it('has both official names for every De Lijn and TEC stop in a bilingual group', () => {
+    const monolingualIndexes = stopIndexes.filter(
+      (index) =>
+        (isMemberOf('delijn', index) || isMemberOf('tec', index)) &&
+        stops.getNames(stops.getGroupIndex(index)).nameFr !== null &&
+        stops.getNames(index).nameFr === null,
+    );
+
+    expect(monolingualIndexes.map((index) => stops.getId(index))).toEqual([]);
+  });
+
   it('has no white line', () => {
     expect(timetable.data.routes.filter(({ color }) => color === '#FFFFFF')).toEqual([]);
   });

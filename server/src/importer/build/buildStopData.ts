@@ -5,10 +5,9 @@ import { createStringTable } from '../../arrays/stringTable';
 import type { StopNameRecord } from '../../timetable/stopTable';
 import type { StopData } from '../../timetable/timetableData';
 import { getRepresentativeMembers } from '../stopGroups/describeGroup';
-import { groupStops } from '../stopGroups/groupStops';
 import type { MemberStop, StopGroup } from '../stopGroups/memberStop';
 import { createPointIndex } from '../stopGroups/pointIndex';
-import { createMemberStops, type MunicipalityFinder } from './memberStops';
+import type { MunicipalityFinder } from './memberStops';
 import { findNextStopIndexes } from './nextStops';
 import type { MergedFeed } from './operatorFeed';
 
@@ -44,10 +43,16 @@ function createNameRecord({ label, municipality }: StopEntry): StopNameRecord {
 }
 
 /** The member stops of all feeds come first, in feed order, and the stop groups follow them. */
-export function buildStopData(feeds: readonly MergedFeed[], findMunicipality: MunicipalityFinder): StopData {
-  const memberStops = feeds.flatMap((feed) => createMemberStops(feed, findMunicipality));
-  const groups = groupStops(memberStops).map((group) => createGroupEntry(group, findMunicipality));
-  const entries: StopEntry[] = [...memberStops, ...groups];
+export function buildStopData(
+  feeds: readonly MergedFeed[],
+  memberStops: readonly MemberStop[],
+  groups: readonly StopGroup[],
+  findMunicipality: MunicipalityFinder,
+): StopData {
+  const entries: StopEntry[] = [
+    ...memberStops,
+    ...groups.map((group) => createGroupEntry(group, findMunicipality)),
+  ];
   const groupIndexes = createGroupIndexes(entries);
   const nextStopIndexes = new Int32Array(entries.length).fill(NO_INDEX);
   nextStopIndexes.set(feeds.flatMap((feed) => findNextStopIndexes(feed, groupIndexes)));

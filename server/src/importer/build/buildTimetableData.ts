@@ -2,6 +2,8 @@ import { getReadableTextColor, type Route } from '@transit/core';
 import { formatPublicId } from '../../timetable/publicId';
 import type { OperatorDataset, TimetableData } from '../../timetable/timetableData';
 import { getServicePeriod } from '../gtfs/feedStatistics';
+import { applyBilingualLabel, createHeadsignNamer, findBilingualLabels } from '../stopGroups/bilingualNames';
+import { groupStops } from '../stopGroups/groupStops';
 import { buildCalendarData } from './buildCalendarData';
 import { buildPatternData } from './buildPatternData';
 import { buildShapeData } from './buildShapeData';
@@ -9,7 +11,7 @@ import { buildStopData } from './buildStopData';
 import { buildTransferRuleData } from './buildTransferRuleData';
 import { buildTripData } from './buildTripData';
 import { HeadsignCollector } from './headsignCollector';
-import type { MunicipalityFinder } from './memberStops';
+import { createMemberStops, type MunicipalityFinder } from './memberStops';
 import { assignIndexRanges, type OperatorFeed } from './operatorFeed';
 
 /** The GTFS default for `route_color`. */
@@ -36,9 +38,13 @@ export function buildTimetableData(
 ): TimetableData {
   const feeds = assignIndexRanges(operatorFeeds);
   const datasets = feeds.map(createDataset);
-  const stops = buildStopData(feeds, findMunicipality);
+  const memberStops = feeds.flatMap((feed) => createMemberStops(feed, findMunicipality));
+  const groups = groupStops(memberStops);
+  const bilingualLabels = findBilingualLabels(groups);
+  const namedMemberStops = memberStops.map((member) => applyBilingualLabel(member, bilingualLabels));
+  const stops = buildStopData(feeds, namedMemberStops, groups, findMunicipality);
   const shapes = buildShapeData(feeds.flatMap((feed) => feed.shapes));
-  const headsigns = new HeadsignCollector();
+  const headsigns = new HeadsignCollector(createHeadsignNamer(bilingualLabels));
   const patterns = buildPatternData(feeds, stops.lats.length, shapes, headsigns);
   const trips = buildTripData(feeds, headsigns);
   return {

@@ -1,20 +1,44 @@
 import type { FeedRoute, FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
+import { indexCityTranslations } from '../../importer/names/cityAliases';
 import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { splitPlatformCode } from '../../importer/names/platformCode';
-import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
+import {
+  createAliases,
+  createMonolingualNames,
+  getSpellingKey,
+  type StopLabel,
+} from '../../importer/names/stopLabel';
+import type { NamingContext } from '../../importer/timetableAdapter';
 
 const WHITE = '#FFFFFF';
 
 /** A name begins with its locality: one word, after an article in "De Panne" or "'s Gravenvoeren". */
 const LOCALITY_PATTERN = /^(?:(?:De|Den|Het|La|Le|Ten|Ter|'s|'t) )?\S+(?= )/;
 
-function getStopLabel({ translations }: GtfsFeed, stop: FeedStop): StopLabel {
+type LocalityNamer = (stop: FeedStop, prefix: string) => string;
+
+/** De Lijn translates the towns of Wallonia. The namer returns Liège for the prefix Luik of a stop in Liège. */
+function createLocalityNamer({ railStations, findLocality }: NamingContext): LocalityNamer {
+  const cityTranslations = indexCityTranslations(railStations);
+  const dutchNames = new Set([...cityTranslations.values()].map(({ nl }) => nl));
+  return (stop, prefix) => {
+    const municipality = dutchNames.has(prefix) ? findLocality(stop)?.municipality : undefined;
+    // The Dutch name of a Brussels municipality is official.
+    if (!municipality || municipality.nameNl !== null) return prefix;
+    const isTranslated = cityTranslations.get(getSpellingKey(municipality.localName))?.nl === prefix;
+    return isTranslated ? municipality.localName : prefix;
+  };
+}
+
+function getStopLabel({ translations }: GtfsFeed, stop: FeedStop, getLocalityName: LocalityNamer): StopLabel {
   const { name, platformCode } = splitPlatformCode(stop.name, stop.platformCode);
-  const names = createMonolingualNames(name);
+  const prefix = LOCALITY_PATTERN.exec(name)?.[0] ?? '';
+  const locality = prefix && getLocalityName(stop, prefix);
+  const names = createMonolingualNames(locality + name.slice(prefix.length));
   return {
     ...names,
     aliases: createAliases(names, translations.get(stop.name)),
-    locality: LOCALITY_PATTERN.exec(name)?.[0] ?? '',
+    locality,
     platformCode,
   };
 }
@@ -26,7 +50,12 @@ function restoreRouteColor(route: FeedRoute): FeedRoute {
     : route;
 }
 
-export function adaptDeLijnFeed(feed: GtfsFeed): LabelledFeed {
-  const labelledFeed = labelFeed(feed, (stop) => getStopLabel(feed, stop), createMonolingualNames);
+export function adaptDeLijnFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
+  const getLocalityName = createLocalityNamer(context);
+  const labelledFeed = labelFeed(
+    feed,
+    (stop) => getStopLabel(feed, stop, getLocalityName),
+    createMonolingualNames,
+  );
   return { ...labelledFeed, routes: feed.routes.map(restoreRouteColor) };
 }
