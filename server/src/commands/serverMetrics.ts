@@ -36,7 +36,7 @@ export function createMetricsRegistry(getSnapshot: () => LoadedSnapshot, poller:
   );
   registerGauge(
     'trip_update_match_ratio',
-    'Share of the latest trip updates that name a known trip',
+    'Share of the latest trip updates, or STIB vehicles, that match a trip',
     ['operator'],
     () =>
       [...getUnmatchedShares(getSnapshot())].map(([operator, unmatchedShare]) => [

@@ -2,11 +2,12 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it } from 'vitest';
 import { buildFeedContext } from '../../test/realtime/buildQueryContext';
 import { decodeFeedPage } from '../../test/realtime/decodeFeedPage';
-import { encodeFeedMessage, TripRelationship } from '../../test/realtime/encodeFeedMessage';
+import { encodeFeedMessage, TripRelationship, type TestEntity } from '../../test/realtime/encodeFeedMessage';
 import { summarizeDepartures } from '../../test/realtime/summarizeLiveData';
 import { parseTestTime } from '../../test/testTime';
 import { buildTimetable } from '../../test/timetable/buildTimetable';
 import { getDepartures } from '../departures/getDepartures';
+import { getTrip } from '../trips/getTrip';
 import { TEC_TRIP_FEED } from './tec/tripFeeds';
 
 const { ScheduleRelationship, StopTimeProperties } = bindings.transit_realtime.TripUpdate.StopTimeUpdate;
@@ -14,13 +15,16 @@ const { NONE, REGULAR } = StopTimeProperties.DropOffPickupType;
 
 const nowSec = parseTestTime('09:55');
 const timetable = buildTimetable(`
-  trip  A      B        C      D      operator=tec
+  trip  A      B        C      D      operator=tec wheelchair=1
   T1    10:00  (10:05)  10:10  10:15`);
 
+function applyEntities(...entities: TestEntity[]) {
+  const content = decodeFeedPage(TEC_TRIP_FEED, timetable, encodeFeedMessage(nowSec, entities), nowSec);
+  return buildFeedContext(timetable, 'tec', content, nowSec);
+}
+
 function listDepartures(stopId: string, tripUpdate: transit_realtime.ITripUpdate): string {
-  const page = encodeFeedMessage(nowSec, [{ tripUpdate }]);
-  const content = decodeFeedPage(TEC_TRIP_FEED, timetable, page, nowSec);
-  return summarizeDepartures(getDepartures(buildFeedContext(timetable, 'tec', content, nowSec), stopId));
+  return summarizeDepartures(getDepartures(applyEntities({ tripUpdate }), stopId));
 }
 
 describe('a live pickup or drop-off type', () => {
@@ -74,4 +78,76 @@ describe('a NEW trip', () => {
 
     expect(listDepartures('tec:B', { trip, stopTimeUpdate })).toBe(expected);
   });
+});
+
+describe('a trip descriptor without a trip id', () => {
+  const trip = { routeId: 'gr:tec:R1', directionId: 0, startTime: '10:00:00', startDate: '20260324' };
+
+  it('selects the trip of a trip update', () => {
+    expect(listDepartures('tec:C', { trip, delay: 60 })).toBe('T1 10:10 +60');
+  });
+
+  it('selects the trip of a vehicle position', () => {
+    const context = applyEntities({ vehicle: { trip, position: { latitude: 50.75, longitude: 4.25 } } });
+
+    expect(getTrip(context, 'tec:T1').vehicle).toMatchObject({ lat: 50.75, lon: 4.25 });
+  });
+});
+
+describe('a trip that TripModifications has changed', () => {
+  const modifiedTrip = { modificationsId: 'Detour', affectedTripId: 'T1' };
+
+  it('takes the update of the scheduled trip, whose sequences are those of the timetable', () => {
+    const createUpdate = (delay: number) => [{ stopSequence: 3, departure: { delay } }];
+
+    const context = applyEntities(
+      { tripUpdate: { trip: { tripId: 'T1', modifiedTrip }, stopTimeUpdate: createUpdate(600) } },
+      { tripUpdate: { trip: { tripId: 'T1' }, stopTimeUpdate: createUpdate(60) } },
+    );
+
+    expect(summarizeDepartures(getDepartures(context, 'tec:C'))).toBe('T1 10:10 +60');
+  });
+
+  it("takes its vehicle's position but not its stop sequence", () => {
+    const position = { latitude: 50.75, longitude: 4.25 };
+
+    const context = applyEntities({ vehicle: { trip: { modifiedTrip }, position, currentStopSequence: 4 } });
+
+    expect(getTrip(context, 'tec:T1')).toMatchObject({
+      vehicle: { lat: 50.75 },
+      lastDepartedStopSequence: null,
+    });
+  });
+});
+
+it('does not apply an ADDED copy at another start time to the original trip', () => {
+  const trip = { tripId: 'T1', startTime: '10:30:00', scheduleRelationship: TripRelationship.ADDED };
+  const stopTimeUpdate = [{ stopId: 'A', departure: { time: parseTestTime('10:30') } }];
+
+  expect(listDepartures('tec:A', { trip, stopTimeUpdate })).toBe('T1 10:00 scheduled');
+});
+
+it.each([
+  ['tec:A', 'Centre'],
+  ['tec:C', 'D'],
+])('shows a live headsign for stop A only: %s has %s', (stopId, expectedHeadsign) => {
+  const stopTimeUpdate = [{ stopId: 'A', stopTimeProperties: { stopHeadsign: 'Centre' } }];
+
+  const context = applyEntities({ tripUpdate: { trip: { tripId: 'T1' }, stopTimeUpdate } });
+
+  expect(getDepartures(context, stopId).departures[0].headsign).toBe(expectedHeadsign);
+});
+
+it.each([
+  ['NO_VALUE', true],
+  ['UNKNOWN', null],
+  ['WHEELCHAIR_INACCESSIBLE', false],
+] as const)('gives an accessible trip whose vehicle is %s the wheelchair access %s', (name, expected) => {
+  const vehicle = {
+    wheelchairAccessible: bindings.transit_realtime.VehicleDescriptor.WheelchairAccessible[name],
+  };
+
+  const context = applyEntities({ tripUpdate: { trip: { tripId: 'T1' }, vehicle } });
+
+  expect(getTrip(context, 'tec:T1').trip.wheelchairAccessible).toBe(expected);
 });

@@ -33,7 +33,13 @@ export function createPortalAlertFeed({
         const alert = decodeEntityPart(bindings.transit_realtime.Alert, entity.alert);
         return alert ? { id: entity.id ?? '', alert } : [];
       });
-      const alerts = readAlerts(alertEntities, { timetable, nowSec, defaultLanguage, getPublicId });
+      const alerts = readAlerts(alertEntities, {
+        timetable,
+        operatorId,
+        nowSec,
+        defaultLanguage,
+        getPublicId,
+      });
       return {
         content: { timestampSec, tripUpdates: [], vehicleReports: [], alerts: resolveDuplicateIds(alerts) },
       };

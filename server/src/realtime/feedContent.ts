@@ -3,12 +3,14 @@ import type { Coordinate, Headsigns } from '@transit/core';
 import type { FeedAlert } from './alerts/feedAlert';
 
 export interface TripDescriptor {
-  tripId: string;
+  /** Absent: the trip that `routeId`, `directionId`, `startTime` and `serviceDate` select. */
+  tripId?: string;
   /** Absent: the trip instance nearest to the feed's timestamp. */
   serviceDate?: string;
   /** `HH:MM:SS`; selects a run of a trip from `frequencies.txt`. */
   startTime?: string;
   routeId?: string;
+  directionId?: number;
 }
 
 /** `timeSec` (epoch seconds) takes precedence over `delaySec`. */
@@ -24,6 +26,8 @@ export interface StopTimeUpdate {
   assignedStopId?: string;
   /** The live platform, when the timetable has no member stop for it. */
   platformCode?: string;
+  /** Replaces the headsign at this stop only. */
+  headsign?: string;
   /** Absent: as in the timetable. */
   canBoard?: boolean;
   canAlight?: boolean;
@@ -41,6 +45,8 @@ export interface TripUpdate {
   headsigns?: Headsigns;
   /** Replaces the timetable's train number. */
   shortName?: string;
+  /** Replaces the timetable's value; null for unknown. */
+  wheelchairAccess?: boolean | null;
   /** Applies until the first stop time update. */
   delaySec?: number;
   /** True when stop sequences can differ from the timetable's. One then counts only where the stop id agrees. */
@@ -65,6 +71,11 @@ export interface VehicleReport {
   isAtStop?: boolean;
 }
 
+export interface MatchCounts {
+  matchedCount: number;
+  unmatchedCount: number;
+}
+
 export interface FeedContent {
   /** The feed's own timestamp. Absent: the time at which the body last changed. */
   timestampSec?: number;
@@ -72,4 +83,6 @@ export interface FeedContent {
   tripUpdates: Iterable<TripUpdate>;
   vehicleReports: VehicleReport[];
   alerts: FeedAlert[];
+  /** From an adapter that infers the trips, whose updates all match. Absent: the trip updates are counted. */
+  matchCounts?: MatchCounts;
 }

@@ -13,6 +13,8 @@ export const WHEELCHAIR_ACCESS_BY_CODE = [null, true, false] as const;
 /** The `minTransferSec` of a transfer that `transfer_type` 3 forbids. */
 export const FORBIDDEN_TRANSFER_SEC = -1;
 
+export const NO_DIRECTION_ID = -1;
+
 export interface OperatorDataset {
   operatorId: string;
   /** The date that the licence attribution names. */
@@ -89,6 +91,8 @@ export interface TripData {
   headsignIndexes: Int32Array;
   /** The train number; empty when riders see none. */
   shortNames: StringTable;
+  /** GTFS `direction_id`, or `NO_DIRECTION_ID`. */
+  directionIds: Int8Array;
   /** GTFS `wheelchair_accessible`. */
   wheelchairCodes: Uint8Array;
   /** TripIndexes that continue the trip with riders aboard, on service dates when both run. */

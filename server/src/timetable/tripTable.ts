@@ -69,6 +69,11 @@ export class TripTable {
     return getString(this.data.shortNames, tripIndex) || null;
   }
 
+  /** Returns 0, 1 or `NO_DIRECTION_ID`. */
+  getDirectionId(tripIndex: TripIndex): number {
+    return this.data.directionIds[tripIndex];
+  }
+
   getWheelchairAccess(tripIndex: TripIndex): boolean | null {
     return WHEELCHAIR_ACCESS_BY_CODE[this.data.wheelchairCodes[tripIndex]];
   }

@@ -2,7 +2,7 @@ import { encodePolyline, type Trip, type TripQuery, type TripResponse } from '@t
 import { getAlertReferences } from '../alerts/alertReferences';
 import { findAlerts } from '../alerts/findAlerts';
 import { createLiveResponse } from '../realtime/liveResponse';
-import { describeTrip } from '../realtime/liveTrips/describeTrip';
+import { describeTrip, getWheelchairAccess } from '../realtime/liveTrips/describeTrip';
 import { formatStopTime } from '../realtime/liveTrips/formatStopTime';
 import type { LiveTrip } from '../realtime/liveTrips/liveTrip';
 import { findLiveTrip } from '../realtime/liveTrips/tripLookup';
@@ -21,8 +21,7 @@ function formatTrip(timetable: Timetable, trip: LiveTrip): Trip {
     id: tripId,
     ...description,
     status: trip.status,
-    wheelchairAccessible:
-      trip.tripIndex === null ? null : timetable.trips.getWheelchairAccess(trip.tripIndex),
+    wheelchairAccessible: getWheelchairAccess(timetable, trip),
   };
 }
 

@@ -102,8 +102,7 @@ describe("TEC's trip updates", () => {
 
   it("are all counted as unmatched on another month's timetable", () => {
     expect(applyFeedContent(timetable, content, content.timestampSec ?? 0)).toMatchObject({
-      matchedTripUpdateCount: 0,
-      unmatchedTripUpdateCount: 120,
+      matchCounts: { matchedCount: 0, unmatchedCount: 120 },
     });
   });
 });

@@ -12,7 +12,12 @@ import {
   type OfficialNames,
   type StopLabel,
 } from '../../src/importer/names/stopLabel';
-import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG, FORBIDDEN_TRANSFER_SEC } from '../../src/timetable/timetableData';
+import {
+  NO_DIRECTION_ID,
+  CAN_ALIGHT_FLAG,
+  CAN_BOARD_FLAG,
+  FORBIDDEN_TRANSFER_SEC,
+} from '../../src/timetable/timetableData';
 import { TEST_SERVICE_DATE } from '../testTime';
 import type { TextStop, TextTimetable, TextTrip } from './parseTimetableText';
 
@@ -131,6 +136,7 @@ function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTri
       headsignIndex: options.headsign ? headsigns.add(options.headsign) : NO_INDEX,
       trainNumber: options.number ?? '',
       blockId: options.block ?? '',
+      directionId: Number(options.direction ?? NO_DIRECTION_ID),
       wheelchairCode: Number(options.wheelchair ?? 0),
     };
     patternCollector.addTrip(tripRecord, stopTimes);

@@ -71,6 +71,7 @@ export function buildTripData(feeds: readonly MergedFeed[], headsigns: HeadsignC
     ...mergeTimeOffsets(feeds),
     headsignIndexes: createColumn((entry) => headsigns.add(getHeadsignNames(entry))),
     shortNames: createStringTable(entries.map(({ trip }) => trip.trainNumber)),
+    directionIds: new Int8Array(entries.map(({ trip }) => trip.directionId)),
     wheelchairCodes: new Uint8Array(entries.map(({ trip }) => trip.wheelchairCode)),
     continuationIndexes: indexContinuations(feeds, entries),
     maxTimeSec: entries.reduce((maxTimeSec, { trip }) => Math.max(maxTimeSec, trip.endTimeSec), 0),

@@ -38,6 +38,8 @@ export interface FeedTrip {
   trainNumber: string;
   /** Empty except for trains: riders leave other vehicles at the terminus. */
   blockId: string;
+  /** 0, 1 or `NO_DIRECTION_ID`. */
+  directionId: number;
   wheelchairCode: number;
   startTimeSec: number;
   endTimeSec: number;

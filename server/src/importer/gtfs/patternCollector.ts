@@ -38,6 +38,7 @@ export class PatternCollector {
       headsignIndex: trip.headsignIndex,
       trainNumber: trip.trainNumber,
       blockId: trip.blockId,
+      directionId: trip.directionId,
       wheelchairCode: trip.wheelchairCode,
       startTimeSec,
       endTimeSec: startTimeSec + stopTimes[stopTimes.length - 1].arrivalSec - firstDepartureSec,

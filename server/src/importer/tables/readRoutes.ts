@@ -1,16 +1,9 @@
 import type { TransitMode } from '@transit/core';
+import { findRouteTypeMode } from '../../timetable/routeType';
 import type { CsvRow } from '../files/csvRow';
 import type { FeedRoute } from '../gtfs/gtfsFeed';
 import { getInteger, getNewId, normalizeName, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
-
-/** An extended `route_type` is listed by its hundreds. */
-const ROUTE_TYPES_BY_MODE: [TransitMode, number[]][] = [
-  ['tram', [0, 5, 900]],
-  ['metro', [1, 12, 400, 500, 600]],
-  ['rail', [2, 100, 300]],
-  ['bus', [3, 11, 200, 700, 800]],
-];
 
 export interface RoutesTable {
   routes: FeedRoute[];
@@ -18,10 +11,8 @@ export interface RoutesTable {
 }
 
 function getMode(row: CsvRow): TransitMode {
-  const routeType = getInteger(row, 'route_type');
-  const baseType = routeType < 100 ? routeType : routeType - (routeType % 100);
-  const entry = ROUTE_TYPES_BY_MODE.find(([, routeTypes]) => routeTypes.includes(baseType));
-  return entry?.[0] ?? rejectField(row, 'route_type', 'is not a train, metro, tram or bus');
+  const mode = findRouteTypeMode(getInteger(row, 'route_type'));
+  return mode ?? rejectField(row, 'route_type', 'is not a train, metro, tram or bus');
 }
 
 function findColor(row: CsvRow, column: string): string | null {

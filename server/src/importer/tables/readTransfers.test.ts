@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { importGtfs } from '../../../test/import/importInMemory';
+import { importGtfs, parseGtfs } from '../../../test/import/importInMemory';
 import { inspectTrip } from '../../../test/timetable/inspectTimetable';
 import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
 
@@ -10,7 +10,9 @@ describe('transfers.txt', () => {
     ['no rule for the opposite direction', 'B,A,2,240', undefined],
     ["a station's rule to its platforms", 'P,P,2,300', 300],
     ["a platform's rule in preference to its station's", 'A,B,2,60\nP,P,2,300', 60],
+    ["a timed transfer in preference to its station's prohibition", 'A,B,1,\nP,P,3,', 0],
     ['no rule that is limited to one trip', 'A,B,3,,T1', undefined],
+    ["a station's time although one trip has a timed transfer", 'P,P,2,300\nA,B,1,,T1', 300],
   ])('applies %s', async (_, rows, expectedSec) => {
     const timetable = await importGtfs({
       tec: {
@@ -29,6 +31,19 @@ describe('transfers.txt', () => {
     );
 
     expect(minTransferSec).toBe(expectedSec);
+  });
+
+  it.each([
+    ['a prohibition for one trip', 'A,B,3,,T1', 1],
+    ['a long time for one trip', 'A,B,2,600,T1', 1],
+    ['a short time for one trip', 'A,B,2,240,T1', 0],
+    ['an unknown transfer_type', 'A,B,9,,', 1],
+  ])('reports %s only when ignoring it could mislead', async (_, row, expectedCount) => {
+    const { problems } = await parseGtfs({
+      'transfers.txt': `from_stop_id,to_stop_id,transfer_type,min_transfer_time,from_trip_id\n${row}`,
+    });
+
+    expect(problems.badRowCount).toBe(expectedCount);
   });
 
   it.each([

@@ -1,19 +1,37 @@
+import { MINUTE_SEC } from '@transit/core';
 import { groupBy } from '../../arrays/groupBy';
 import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import type { GtfsFeed, InSeatTransfer, StopTransfer } from '../gtfs/gtfsFeed';
-import { getInteger, getReference, getText } from './fieldValues';
+import { getInteger, getReference, getText, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 import type { StopsTable } from './readStops';
 
-const TRANSFER_TYPES = { minimumTime: 2, forbidden: 3, inSeat: 4, notInSeat: 5 };
+const TRANSFER_TYPES = { recommended: 0, timed: 1, minimumTime: 2, forbidden: 3, inSeat: 4, notInSeat: 5 };
 const TRIP_AND_ROUTE_COLUMNS = ['from_trip_id', 'to_trip_id', 'from_route_id', 'to_route_id'];
+
+/** NMBS's usual time for a change. Its rows for particular trips allow less, so ignoring those is safe. */
+const USUAL_TRANSFER_SEC = 5 * MINUTE_SEC;
+
+function getMinTransferSec(row: CsvRow, type: number): number {
+  switch (type) {
+    case TRANSFER_TYPES.recommended:
+    case TRANSFER_TYPES.timed:
+      return 0;
+    case TRANSFER_TYPES.minimumTime:
+      return getInteger(row, 'min_transfer_time');
+    case TRANSFER_TYPES.forbidden:
+      return FORBIDDEN_TRANSFER_SEC;
+    default:
+      return rejectField(row, 'transfer_type', 'is not 0, 1, 2, 3, 4 or 5');
+  }
+}
 
 function countStopPairs({ fromStopIndexes, toStopIndexes }: StopTransfer): number {
   return fromStopIndexes.length * toStopIndexes.length;
 }
 
-/** A time or a prohibition for particular trips or routes is ignored: it does not hold for the stop as a whole. */
+/** A rule for particular trips or routes is not applied. It is logged when the planner could break it. */
 export async function readTransfers(
   tables: GtfsTables,
   { stops, stopIndexesById, stationIndexesById }: StopsTable,
@@ -29,20 +47,29 @@ export async function readTransfers(
   const inSeatTransfers: InSeatTransfer[] = [];
   await tables.readTable('transfers.txt', ['transfer_type'], (row) => {
     const type = Number(row.get('transfer_type'));
-    const isForAllTrips = TRIP_AND_ROUTE_COLUMNS.every((column) => row.get(column) === '');
     if (type === TRANSFER_TYPES.inSeat || type === TRANSFER_TYPES.notInSeat) {
       inSeatTransfers.push({
         fromTripId: tables.getLocalId(getText(row, 'from_trip_id')),
         toTripId: tables.getLocalId(getText(row, 'to_trip_id')),
         isAllowed: type === TRANSFER_TYPES.inSeat,
       });
-    } else if (isForAllTrips && (type === TRANSFER_TYPES.minimumTime || type === TRANSFER_TYPES.forbidden)) {
+      return;
+    }
+
+    const minTransferSec = getMinTransferSec(row, type);
+    const restrictingColumn = TRIP_AND_ROUTE_COLUMNS.find((column) => row.get(column) !== '');
+    if (!restrictingColumn) {
       stopTransfers.push({
         fromStopIndexes: getStopIndexes(row, 'from_stop_id'),
         toStopIndexes: getStopIndexes(row, 'to_stop_id'),
-        minTransferSec:
-          type === TRANSFER_TYPES.forbidden ? FORBIDDEN_TRANSFER_SEC : getInteger(row, 'min_transfer_time'),
+        minTransferSec,
       });
+    } else if (minTransferSec === FORBIDDEN_TRANSFER_SEC || minTransferSec > USUAL_TRANSFER_SEC) {
+      rejectField(
+        row,
+        restrictingColumn,
+        'limits the rule to some trips, which the planner does not support',
+      );
     }
   });
   stopTransfers.sort((first, second) => countStopPairs(second) - countStopPairs(first));

@@ -1,5 +1,6 @@
 import type { DistinctStrings } from '../../arrays/distinctStrings';
 import { NO_INDEX } from '../../arrays/indexLists';
+import { NO_DIRECTION_ID } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import type { TripRecord } from '../gtfs/patternCollector';
 import { describeField, getNewId, getReference, getWheelchairCode } from './fieldValues';
@@ -23,6 +24,11 @@ export function getHeadsignIndex(row: CsvRow, column: string, headsigns: Distinc
   return headsign === '' ? NO_INDEX : headsigns.add(headsign);
 }
 
+function getDirectionId(row: CsvRow): number {
+  const value = row.get('direction_id');
+  return value === '0' || value === '1' ? Number(value) : NO_DIRECTION_ID;
+}
+
 function parseTrip(row: CsvRow, id: string, referenced: ReferencedTables): TripRecord {
   const routeIndex = getReference(row, 'route_id', referenced.routeIndexesById);
   const isTrain = referenced.routes[routeIndex].mode === 'rail';
@@ -34,6 +40,7 @@ function parseTrip(row: CsvRow, id: string, referenced: ReferencedTables): TripR
     headsignIndex: getHeadsignIndex(row, 'trip_headsign', referenced.headsigns),
     trainNumber: isTrain ? row.get('trip_short_name') : '',
     blockId: isTrain ? row.get('block_id') : '',
+    directionId: getDirectionId(row),
     wheelchairCode: getWheelchairCode(row, 'wheelchair_accessible'),
   };
 }

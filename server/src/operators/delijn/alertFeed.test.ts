@@ -8,7 +8,8 @@ import { DELIJN_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`
   trip  A      B      route=R1
-  T1    10:00  10:05`);
+  T1    10:00  10:05
+  T2    11:00  11:05  route=Tram mode=tram`);
 
 function decodeEntities(...entities: object[]) {
   return decodeAlertFeed(DELIJN_ALERT_FEED, timetable, encodeAlertMessage(entities));
@@ -79,6 +80,18 @@ describe('a GTFS Realtime alert feed', () => {
 
   it('makes an alert that selects only the agency operator-wide', () => {
     expect(decodeAlert({ informedEntity: [{ agencyId: 'delijn' }] }).informedEntities).toEqual([]);
+  });
+
+  it('applies an alert on a route type to the routes of that type', () => {
+    const alert = decodeAlert({ informedEntity: [{ agencyId: 'delijn', routeType: 0 }] });
+
+    expect(alert.informedEntities).toEqual([{ routeId: 'delijn:Tram' }]);
+  });
+
+  it.each(['impactPeriod', 'communicationPeriod'])('prefers %s to activePeriod', (field) => {
+    const alert = decodeAlert({ activePeriod: [{ start: 100 }], [field]: [{ start: 200, end: 300 }] });
+
+    expect(alert.activePeriods).toEqual([{ activeFrom: 200, activeTo: 300 }]);
   });
 
   it('applies an alert on a trip to its route', () => {

@@ -29,7 +29,7 @@ export const NMBS_TRIP_FEED: LiveFeed = {
       // An added stop can shift the sequences, and only the stop id shows a platform change.
       hasOwnSequences: true,
       stopTimeUpdates: update.stopTimeUpdates.map((stop) =>
-        resolveUnlistedPlatform(input.timetable.stops, stop),
+        resolveUnlistedPlatform(input.timetable.stops, { ...stop, headsign: undefined }),
       ),
     }));
     return { content: { ...content, tripUpdates } };

@@ -1,10 +1,13 @@
 import { formatClockTime, parseIsoTime } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { applyStibPolls, encodePositions, encodeWaitingTimes } from '../../../test/realtime/stibFeed';
+import { parseTestTime } from '../../../test/testTime';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getDepartures } from '../../departures/getDepartures';
 import type { QueryContext } from '../../realtime/queryContext';
+import { processFeed } from '../../realtime/service/feedProcessor';
 import { getTrip } from '../../trips/getTrip';
+import { STIB_TRIP_FEED } from './tripFeed';
 
 const timetable = buildTimetable(`
   trip  0470F  B      C      D      operator=stib route=R1 line=7
@@ -193,4 +196,21 @@ describe('a STIB vehicle whose destination is before its last stop', () => {
   it('is not listed at the stops after it', () => {
     expect(listDepartures(context, 'stib:C')).toEqual(['stib:T2 10:35 scheduled']);
   });
+});
+
+it.each([
+  ['a vehicle on a trip as matched', 'B', '10:12', { matchedCount: 1, unmatchedCount: 0 }],
+  ['a vehicle at an unknown stop as unmatched', 'New', '10:12', { matchedCount: 0, unmatchedCount: 1 }],
+  ['a vehicle that no trip explains as unmatched', 'B', '15:00', { matchedCount: 0, unmatchedCount: 1 }],
+  ['no vehicle at a terminus', 'D', '15:00', { matchedCount: 0, unmatchedCount: 0 }],
+])('counts %s', (_, pointId, time, expectedCounts) => {
+  const body = {
+    pages: [encodePositions({ pointId, distanceFromPoint: 0 })],
+    changedAtSec: parseTestTime(time),
+  };
+  const bodies = new Map([['stib.vehiclePositions', body]]);
+
+  const { applied } = processFeed(timetable, STIB_TRIP_FEED, { bodies, previousState: undefined });
+
+  expect(applied.matchCounts).toEqual(expectedCounts);
 });

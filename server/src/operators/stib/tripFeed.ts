@@ -1,15 +1,18 @@
 import { MINUTE_SEC } from '@transit/core';
+import type { MatchCounts } from '../../realtime/feedContent';
 import type { FeedEndpoint, FeedInput, LiveFeed } from '../../realtime/liveFeed';
 import { describeDataset } from './live/dataset';
+import { getStibNetwork } from './live/network';
 import { parseVehiclePositions } from './live/vehiclePositions';
 import { parseWaitingTimes } from './live/waitingTimes';
 import { buildTripUpdates, buildVehicleReports } from './matching/buildTripContent';
+import { countMatches } from './matching/countMatches';
 import { matchVehicles, type Assignments } from './matching/matchVehicles';
 import { matchWaitingTimes, type TripPredictions } from './matching/matchWaitingTimes';
 
 /** Each body is matched once. `changedAtSec` identifies the body that the result is from. */
 interface StibState {
-  positions?: { changedAtSec: number; assignments: Assignments };
+  positions?: { changedAtSec: number; assignments: Assignments; matchCounts: MatchCounts };
   waitingTimes?: { changedAtSec: number; predictions: TripPredictions };
 }
 
@@ -33,8 +36,10 @@ function updatePositions({ bodies, timetable, previousState }: FeedInput<StibSta
   const previous = previousState?.positions;
   if (body.changedAtSec === previous?.changedAtSec) return previous;
   const poll = { vehicles: parseVehiclePositions(body.pages), observedAtSec: body.changedAtSec };
-  const { assignments } = matchVehicles(poll, timetable, previous?.assignments ?? new Map());
-  return { changedAtSec: body.changedAtSec, assignments };
+  const { matches, assignments } = matchVehicles(poll, timetable, previous?.assignments ?? new Map());
+  const matchedVehicles = new Set(matches.map(({ vehicle }) => vehicle));
+  const matchCounts = countMatches(getStibNetwork(timetable), poll.vehicles, matchedVehicles);
+  return { changedAtSec: body.changedAtSec, assignments, matchCounts };
 }
 
 function updateWaitingTimes(
@@ -63,6 +68,7 @@ export const STIB_TRIP_FEED: LiveFeed<StibState> = {
         tripUpdates: buildTripUpdates(timetable, assignments, waitingTimes?.predictions ?? new Map(), nowSec),
         vehicleReports: positions ? buildVehicleReports(timetable, assignments, positions.changedAtSec) : [],
         alerts: [],
+        matchCounts: positions?.matchCounts,
       },
       state: { positions, waitingTimes },
     };

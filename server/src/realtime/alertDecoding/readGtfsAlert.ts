@@ -1,9 +1,12 @@
 import { alertEffectSchema, type ActivePeriod, type Language, type TranslatedText } from '@transit/core';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { listIndexes } from '../../arrays/listIndexes';
+import { findRouteTypeMode } from '../../timetable/routeType';
 import type { Timetable } from '../../timetable/timetable';
 import type { FeedAlert, InformedEntity } from '../alerts/feedAlert';
-import { findEpochSec } from '../gtfs/feedMessage';
-import type { IdMapper } from '../gtfs/readTripDescriptor';
+import { matchTripIndex } from '../apply/matchTrip';
+import { findEpochSec, findNumber } from '../gtfs/feedMessage';
+import { findPublicId, readTripDescriptor, type IdMapper } from '../gtfs/readTripDescriptor';
 import { hashAlertContent } from './alertIds';
 import { convertToPlainText, deriveHeader, mapTranslations } from './alertText';
 
@@ -15,12 +18,16 @@ export interface AlertEntity {
 
 export interface AlertSource {
   timetable: Timetable;
+  operatorId: string;
   nowSec: number;
   /** The language of a text without a language tag. */
   defaultLanguage: Language;
   /** Converts any id of the feed. */
   getPublicId: IdMapper;
 }
+
+/** Every response with an alert includes its routes, so an alert on all buses counts as operator-wide. */
+const MAX_ROUTE_COUNT_OF_TYPE = 100;
 
 const effectSchema = alertEffectSchema.catch('UNKNOWN_EFFECT');
 
@@ -44,26 +51,35 @@ export function findSelectorRouteId(
   { timetable, getPublicId }: AlertSource,
 ): string | undefined {
   const { patterns, trips } = timetable;
-  const tripIndex = trip?.tripId ? trips.findIndex(getPublicId(trip.tripId)) : undefined;
+  const tripIndex = trip ? matchTripIndex(timetable, readTripDescriptor(trip, getPublicId)) : undefined;
   if (tripIndex !== undefined) return patterns.getRoute(trips.getPatternIndex(tripIndex)).id;
-  const feedRouteId = routeId || trip?.routeId;
-  return feedRouteId ? getPublicId(feedRouteId) : undefined;
+  return findPublicId(routeId || trip?.routeId, getPublicId);
 }
 
-function readInformedEntities(
-  { informedEntity }: transit_realtime.IAlert,
-  source: AlertSource,
-): InformedEntity[] {
-  return (informedEntity ?? [])
-    .filter(({ routeId, stopId, trip }) => routeId || stopId || trip)
-    .map((selector) => ({
-      routeId: findSelectorRouteId(selector, source),
-      stopId: selector.stopId ? source.getPublicId(selector.stopId) : undefined,
-    }));
+function listRouteIdsOfType(routeType: number, { timetable: { routes }, operatorId }: AlertSource): string[] {
+  const mode = findRouteTypeMode(routeType);
+  return routes
+    .getRoutes(listIndexes(routes.count))
+    .filter((route) => route.operatorId === operatorId && route.mode === mode)
+    .map(({ id }) => id);
 }
 
-export function readActivePeriods({ activePeriod }: transit_realtime.IAlert): ActivePeriod[] {
-  return (activePeriod ?? []).map(({ start, end }) => ({
+/** Returns nothing for an operator-wide selector. */
+function readSelector(selector: transit_realtime.IEntitySelector, source: AlertSource): InformedEntity[] {
+  const stopId = findPublicId(selector.stopId, source.getPublicId);
+  if (selector.routeId || selector.trip) return [{ routeId: findSelectorRouteId(selector, source), stopId }];
+  if (stopId) return [{ stopId }];
+  const routeType = findNumber(selector, 'routeType');
+  const routeIds = routeType === undefined ? [] : listRouteIdsOfType(routeType, source);
+  return routeIds.length > MAX_ROUTE_COUNT_OF_TYPE ? [] : routeIds.map((routeId) => ({ routeId }));
+}
+
+/** `impact_period` and `communication_period` supersede the deprecated `active_period`. */
+export function readActivePeriods(alert: transit_realtime.IAlert): ActivePeriod[] {
+  const periods = [alert.impactPeriod, alert.communicationPeriod, alert.activePeriod].find(
+    (ranges) => ranges?.length,
+  );
+  return (periods ?? []).map(({ start, end }) => ({
     activeFrom: findEpochSec(start) ?? null,
     activeTo: findEpochSec(end) ?? null,
   }));
@@ -82,7 +98,7 @@ export function readGtfsAlert({ id, alert }: AlertEntity, source: AlertSource): 
   };
   return {
     id: source.getPublicId(id || hashAlertContent(content)),
-    informedEntities: readInformedEntities(alert, source),
+    informedEntities: (alert.informedEntity ?? []).flatMap((selector) => readSelector(selector, source)),
     ...content,
   };
 }

@@ -10,6 +10,7 @@ import { getTripStatus, type LiveStopTime, type LiveTrip } from '../liveTrips/li
 import { createLiveTrip, getScheduledStopTimes } from '../liveTrips/scheduledTrip';
 import { clampTimes } from './clampTimes';
 import { matchTripIndex } from './matchTrip';
+import { findTripOverrides } from './tripOverrides';
 import { createUnscheduledStopTime } from './unscheduledStops';
 import { updateStopTimes } from './updateStopTimes';
 
@@ -20,7 +21,8 @@ function getRouteIndexesAtGroup({ stops, patterns }: Timetable, stopIndex: StopI
 /** Without a known `routeId`, takes the operator's route that serves most of the trip's stops. */
 function findRouteIndex(
   timetable: Timetable,
-  { tripId, routeId }: TripDescriptor,
+  tripId: string,
+  routeId: string | undefined,
   stopTimes: readonly LiveStopTime[],
 ): RouteIndex | undefined {
   const statedRouteIndex = routeId === undefined ? undefined : timetable.routes.findIndex(routeId);
@@ -56,12 +58,13 @@ export function createAddedTrip(
   update: TripUpdate,
   feedTimestampSec: number,
 ): LiveTrip | undefined {
+  const { tripId, routeId, serviceDate } = update.trip;
   const stopTimes = createAddedStopTimes(timetable, update, feedTimestampSec);
-  if (stopTimes.length < 2) return undefined;
+  if (tripId === undefined || stopTimes.length < 2) return undefined;
   const serviceDay = timetable.calendar.findDay(
-    update.trip.serviceDate ?? getBelgianDate(stopTimes[0].scheduledDepartureSec),
+    serviceDate ?? getBelgianDate(stopTimes[0].scheduledDepartureSec),
   );
-  const routeIndex = findRouteIndex(timetable, update.trip, stopTimes);
+  const routeIndex = findRouteIndex(timetable, tripId, routeId, stopTimes);
   if (!serviceDay || routeIndex === undefined) return undefined;
 
   const lastStopIndex = stopTimes[stopTimes.length - 1].stopIndex;
@@ -72,10 +75,18 @@ export function createAddedTrip(
     routeIndex,
     status: getTripStatus(stopTimes),
     isDeleted: false,
-    overrides: { addedTripId: update.trip.tripId, headsigns, shortName: update.shortName },
+    overrides: { ...findTripOverrides(update), addedTripId: tripId, headsigns },
     feedTimestampSec,
     stopTimes,
   };
+}
+
+/** A producer that predates DUPLICATED sends a copy as ADDED, with the original's id and its own start time. */
+export function isCopyOfScheduledTrip(timetable: Timetable, descriptor: TripDescriptor): boolean {
+  const tripIndex = matchTripIndex(timetable, descriptor);
+  const startTimeSec = parseGtfsTime(descriptor.startTime ?? '');
+  if (tripIndex === undefined || startTimeSec === undefined) return false;
+  return startTimeSec !== timetable.trips.getDepartureTimeSec(tripIndex, 0);
 }
 
 export function createDuplicatedTrip(
@@ -83,7 +94,7 @@ export function createDuplicatedTrip(
   update: TripUpdate,
   feedTimestampSec: number,
 ): LiveTrip | undefined {
-  const { duplicate, headsigns, shortName } = update;
+  const { duplicate } = update;
   const tripIndex = matchTripIndex(timetable, update.trip);
   const startTimeSec = parseGtfsTime(duplicate?.startTime ?? '');
   const serviceDay = timetable.calendar.findDay(duplicate?.serviceDate ?? getBelgianDate(feedTimestampSec));
@@ -95,6 +106,6 @@ export function createDuplicatedTrip(
   const stopTimes = updateStopTimes(timetable.stops, shiftedStopTimes, update, feedTimestampSec);
   return {
     ...createLiveTrip(timetable, { tripIndex, serviceDay }, stopTimes),
-    overrides: { addedTripId: duplicate.tripId, headsigns, shortName },
+    overrides: { ...findTripOverrides(update), addedTripId: duplicate.tripId },
   };
 }

@@ -1,6 +1,6 @@
 import type { Timetable } from '../../timetable/timetable';
 import { buildAlertData, type AlertData } from '../alerts/alertData';
-import type { FeedContent, TripUpdate } from '../feedContent';
+import type { FeedContent, MatchCounts, TripUpdate } from '../feedContent';
 import { LiveTripTableBuilder } from '../liveTrips/liveTripTableBuilder';
 import type { LiveTripTable } from '../liveTrips/liveTripTable';
 import { applyTripUpdate } from './applyTripUpdate';
@@ -17,14 +17,10 @@ export interface AppliedFeed {
   vehicleTable?: VehicleTable;
   alertTable?: AlertData;
   hasCoordinates: boolean;
-  matchedTripUpdateCount: number;
-  unmatchedTripUpdateCount: number;
+  matchCounts: MatchCounts;
 }
 
-type AppliedTripUpdates = Pick<
-  AppliedFeed,
-  'tripTable' | 'cancellationTable' | 'matchedTripUpdateCount' | 'unmatchedTripUpdateCount'
->;
+type AppliedTripUpdates = Pick<AppliedFeed, 'tripTable' | 'cancellationTable' | 'matchCounts'>;
 
 function applyTripUpdates(
   timetable: Timetable,
@@ -48,8 +44,7 @@ function applyTripUpdates(
   return {
     tripTable: trips.build(timestampSec),
     cancellationTable: cancellations.build(null),
-    matchedTripUpdateCount: matchedCount,
-    unmatchedTripUpdateCount: updateCount - matchedCount,
+    matchCounts: { matchedCount, unmatchedCount: updateCount - matchedCount },
   };
 }
 
@@ -61,9 +56,11 @@ export function applyFeedContent(
   const { tripUpdates, vehicleReports, alerts } = content;
   const timestampSec = Math.min(content.timestampSec ?? receivedAtSec, receivedAtSec);
   const vehicleTable = matchVehicleReports(timetable, vehicleReports, timestampSec, receivedAtSec);
+  const appliedUpdates = applyTripUpdates(timetable, tripUpdates, timestampSec);
   return {
     timestampSec,
-    ...applyTripUpdates(timetable, tripUpdates, timestampSec),
+    ...appliedUpdates,
+    matchCounts: content.matchCounts ?? appliedUpdates.matchCounts,
     vehicleTable: vehicleTable.size > 0 ? vehicleTable : undefined,
     alertTable: alerts.length > 0 ? buildAlertData(timetable, alerts) : undefined,
     hasCoordinates: [...vehicleTable.values()].some(({ coordinate }) => coordinate !== undefined),

@@ -86,7 +86,7 @@ describe('an update for an unknown trip', () => {
       nowSec,
     );
 
-    expect(applied).toMatchObject({ matchedTripUpdateCount: 1, unmatchedTripUpdateCount: 1 });
+    expect(applied.matchCounts).toEqual({ matchedCount: 1, unmatchedCount: 1 });
   });
 });
 

@@ -3,8 +3,9 @@ import type { TripInstance } from '../../timetable/tripTable';
 import type { TripUpdate } from '../feedContent';
 import type { LiveTrip } from '../liveTrips/liveTrip';
 import { createLiveTrip, getScheduledStopTimes, isPassengerStop } from '../liveTrips/scheduledTrip';
-import { createAddedTrip, createDuplicatedTrip } from './addedTrips';
+import { createAddedTrip, createDuplicatedTrip, isCopyOfScheduledTrip } from './addedTrips';
 import { matchTripInstance } from './matchTrip';
+import { findTripOverrides } from './tripOverrides';
 import { updateStopTimes } from './updateStopTimes';
 
 function cancelTrip(timetable: Timetable, instance: TripInstance, isDeleted: boolean): LiveTrip {
@@ -19,15 +20,13 @@ function updateTrip(
   update: TripUpdate,
   feedTimestampSec: number,
 ): LiveTrip {
-  const { headsigns, shortName } = update;
   const stopTimes = updateStopTimes(
     timetable.stops,
     getScheduledStopTimes(timetable, instance),
     update,
     feedTimestampSec,
   );
-  const trip = createLiveTrip(timetable, instance, stopTimes);
-  return (headsigns ?? shortName) ? { ...trip, overrides: { headsigns, shortName } } : trip;
+  return { ...createLiveTrip(timetable, instance, stopTimes), overrides: findTripOverrides(update) };
 }
 
 /** Returns nothing when the update matches no trip of the timetable and describes no usable new one. */
@@ -45,6 +44,7 @@ export function applyTripUpdate(
     case 'deleted':
       return instance && cancelTrip(timetable, instance, update.relationship === 'deleted');
     case 'added':
+      if (isCopyOfScheduledTrip(timetable, update.trip)) return undefined;
       // A newer timetable can already hold the trip, which must not be listed twice.
       return instance
         ? updateTrip(timetable, instance, update, feedTimestampSec)

@@ -4,12 +4,13 @@ import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { TripDescriptor } from '../feedContent';
 import { findTripInstance } from '../liveTrips/findTripInstance';
+import { findTripByStartTime } from './findTripByStartTime';
 
-/** `startTime` only selects among the runs of `frequencies.txt`: feeds have had it 12 hours off for other trips. */
-export function matchTripIndex(
-  { trips }: Timetable,
-  { tripId, startTime }: TripDescriptor,
-): TripIndex | undefined {
+/** With a `tripId`, `startTime` only selects a run of `frequencies.txt`: feeds have had it 12 hours off. */
+export function matchTripIndex(timetable: Timetable, descriptor: TripDescriptor): TripIndex | undefined {
+  const { trips } = timetable;
+  const { tripId, startTime } = descriptor;
+  if (tripId === undefined) return findTripByStartTime(timetable, descriptor);
   return (
     trips.findIndex(tripId) ??
     (startTime === undefined ? undefined : trips.findIndex(formatRunId(tripId, startTime)))

@@ -24,7 +24,7 @@ function findTripIdentity(
   feedTimestampSec: number,
 ): TripIdentity | undefined {
   const instance = matchTripInstance(timetable, descriptor, feedTimestampSec);
-  if (instance) return instance;
+  if (instance || descriptor.tripId === undefined) return instance;
   const serviceDay = timetable.calendar.findDay(descriptor.serviceDate ?? getBelgianDate(feedTimestampSec));
   return serviceDay && { tripIndex: null, serviceDay, overrides: { addedTripId: descriptor.tripId } };
 }

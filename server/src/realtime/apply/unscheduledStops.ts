@@ -59,6 +59,7 @@ export function createUnscheduledStopTime(
     arrivalSec: arrival.timeSec,
     departureSec: departure.timeSec,
     unlistedPlatformCode: update.platformCode ?? (stopIndex === namedStopIndex ? null : ''),
+    liveHeadsign: update.headsign ?? null,
   };
 }
 

@@ -120,6 +120,15 @@ describe('diversions', () => {
 
     expect(summarizeStopTimes(trip)).toBe('A +0, B10 skipped, C skipped, D +60');
   });
+
+  it('serves a passing point that a replacement trip lists', () => {
+    const trip = getUpdatedTrip(RAILWAY, {
+      relationship: 'replacement',
+      stops: { A: { time: '10:00' }, P: { time: '10:16' } },
+    });
+
+    expect(summarizeStopTimes(trip)).toBe('A +0, B10 skipped, P +60, C skipped, D skipped');
+  });
 });
 
 describe('any combination of stop time updates', () => {

@@ -27,15 +27,21 @@ export function updateStopTimes(
   feedTimestampSec: number,
 ): LiveStopTime[] {
   const matches = matchStopTimeUpdates(stops, scheduledStopTimes, tripUpdate);
-  const unlistedStopUpdate: StopTimeUpdate | undefined =
-    tripUpdate.relationship === 'replacement' ? { relationship: 'skipped' } : undefined;
+  const isReplacement = tripUpdate.relationship === 'replacement';
+  const unlistedStopUpdate: StopTimeUpdate | undefined = isReplacement
+    ? { relationship: 'skipped' }
+    : undefined;
   const updatesByPosition = scheduledStopTimes.map(() => unlistedStopUpdate);
   for (const match of matches) {
     if (match.position === undefined) continue;
     updatesByPosition[match.position] = match.update;
     const stopTime = scheduledStopTimes[match.position];
-    stopTime.canBoard = match.update.canBoard ?? stopTime.canBoard;
-    stopTime.canAlight = match.update.canAlight ?? stopTime.canAlight;
+    // A replacement lists the stops that it serves, whereas another update can also time a passing point.
+    const isExtraStop =
+      isReplacement && !isPassengerStop(stopTime) && match.update.relationship !== 'skipped';
+    stopTime.canBoard = match.update.canBoard ?? (stopTime.canBoard || isExtraStop);
+    stopTime.canAlight = match.update.canAlight ?? (stopTime.canAlight || isExtraStop);
+    stopTime.liveHeadsign = match.update.headsign ?? null;
     stopTime.stopIndex = findLivePlatformIndex(stops, match) ?? stopTime.stopIndex;
     stopTime.unlistedPlatformCode = match.update.platformCode ?? null;
   }

@@ -165,6 +165,14 @@ describe('vehicle positions', () => {
     expect(vehicleReports[0].bearing).toBe(expected);
   });
 
+  it('ignores a status without a stop sequence', () => {
+    const currentStatus = VehiclePosition.VehicleStopStatus.STOPPED_AT;
+
+    const { vehicleReports } = decodeEntity({ vehicle: { trip, stopId: 'C', currentStatus } });
+
+    expect(vehicleReports[0].isAtStop).toBe(false);
+  });
+
   it('omits a vehicle that is on no trip', () => {
     expect(decodeEntity({ vehicle: { position } }).vehicleReports).toEqual([]);
   });

@@ -12,7 +12,8 @@ function* decodeTripUpdates(
 ): Generator<TripUpdate> {
   for (const entity of entities) {
     const update = decodeEntityPart(bindings.transit_realtime.TripUpdate, entity.tripUpdate);
-    if (update) yield readTripUpdate(update, getPublicId);
+    // A modified trip has other stops and sequences. Its producer also sends an update for the scheduled trip.
+    if (update && !update.trip.modifiedTrip) yield readTripUpdate(update, getPublicId);
   }
 }
 

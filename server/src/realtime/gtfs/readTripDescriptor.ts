@@ -1,6 +1,7 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { parseGtfsDate } from '../../timetable/gtfsTime';
 import type { TripDescriptor } from '../feedContent';
+import { findNumber } from './feedMessage';
 
 /** Converts an id of the operator's feed to a public id. */
 export type IdMapper = (feedId: string) => string;
@@ -15,9 +16,10 @@ export function readTripDescriptor(
   getPublicId: IdMapper,
 ): TripDescriptor {
   return {
-    tripId: getPublicId(trip.tripId ?? ''),
+    tripId: findPublicId(trip.tripId, getPublicId),
     serviceDate: parseGtfsDate(trip.startDate?.trim() ?? ''),
     startTime: trip.startTime ? trip.startTime.trim().padStart('HH:MM:SS'.length, '0') : undefined,
     routeId: findPublicId(trip.routeId, getPublicId),
+    directionId: findNumber(trip, 'directionId'),
   };
 }

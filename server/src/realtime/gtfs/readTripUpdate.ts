@@ -1,4 +1,5 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { createUntranslatedHeadsigns } from '../../timetable/headsigns';
 import { IS_AVAILABLE_BY_PICKUP_TYPE } from '../../timetable/pickupType';
 import type { StopTimeEvent, StopTimeUpdate, TripUpdate } from '../feedContent';
 import { findEpochSec, findNumber } from './feedMessage';
@@ -6,6 +7,7 @@ import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescr
 
 const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+const { WheelchairAccessible } = bindings.transit_realtime.VehicleDescriptor;
 
 /** Any other value means `scheduled`. That includes UNSCHEDULED, which marks a run of `frequencies.txt`. */
 const TRIP_RELATIONSHIPS: Partial<Record<number, TripUpdate['relationship']>> = {
@@ -20,6 +22,12 @@ const TRIP_RELATIONSHIPS: Partial<Record<number, TripUpdate['relationship']>> = 
 const STOP_RELATIONSHIPS: Partial<Record<number, StopTimeUpdate['relationship']>> = {
   [StopRelationship.SKIPPED]: 'skipped',
   [StopRelationship.NO_DATA]: 'noData',
+};
+
+const WHEELCHAIR_ACCESS: Partial<Record<number, boolean | null>> = {
+  [WheelchairAccessible.UNKNOWN]: null,
+  [WheelchairAccessible.WHEELCHAIR_ACCESSIBLE]: true,
+  [WheelchairAccessible.WHEELCHAIR_INACCESSIBLE]: false,
 };
 
 function readEvent(
@@ -50,6 +58,7 @@ function readStopTimeUpdate(
     stopSequence: findNumber(update, 'stopSequence'),
     stopId: findPublicId(update.stopId, getPublicId),
     assignedStopId: findPublicId(update.stopTimeProperties?.assignedStopId, getPublicId),
+    headsign: update.stopTimeProperties?.stopHeadsign || undefined,
     canBoard: findAvailability(update, 'pickupType'),
     canAlight: findAvailability(update, 'dropOffType'),
     arrival: readEvent(update.arrival),
@@ -64,8 +73,10 @@ export function readTripUpdate(update: transit_realtime.ITripUpdate, getPublicId
     trip: readTripDescriptor(trip, getPublicId),
     relationship: TRIP_RELATIONSHIPS[trip.scheduleRelationship ?? TripRelationship.SCHEDULED] ?? 'scheduled',
     duplicate: tripProperties?.tripId ? readTripDescriptor(tripProperties, getPublicId) : undefined,
-    headsigns: headsign ? { headsign, headsignNl: null, headsignFr: null } : undefined,
+    headsigns: headsign ? createUntranslatedHeadsigns(headsign) : undefined,
     shortName: tripProperties?.tripShortName || undefined,
+    wheelchairAccess:
+      WHEELCHAIR_ACCESS[update.vehicle?.wheelchairAccessible ?? WheelchairAccessible.NO_VALUE],
     delaySec: findNumber(update, 'delay'),
     stopTimeUpdates: (update.stopTimeUpdate ?? []).map((stopUpdate) =>
       readStopTimeUpdate(stopUpdate, getPublicId),

@@ -16,14 +16,18 @@ export function readVehicleReport(
   getPublicId: IdMapper,
 ): VehicleReport | undefined {
   const { trip, position } = vehicle;
-  if (!trip?.tripId) return undefined;
+  if (!trip) return undefined;
+  const { modifiedTrip } = trip;
+  const scheduledTrip = modifiedTrip ? { ...modifiedTrip, tripId: modifiedTrip.affectedTripId } : trip;
+  // The sequences of a modified trip are not those of the timetable.
+  const currentStopSequence = modifiedTrip ? undefined : findNumber(vehicle, 'currentStopSequence');
   return {
-    trip: readTripDescriptor(trip, getPublicId),
+    trip: readTripDescriptor(scheduledTrip, getPublicId),
     timestampSec: findEpochSec(vehicle.timestamp),
     coordinate: position ? { lat: position.latitude, lon: position.longitude } : undefined,
     bearing: position ? findBearing(position) : undefined,
-    currentStopSequence: findNumber(vehicle, 'currentStopSequence'),
+    currentStopSequence,
     currentStopId: findPublicId(vehicle.stopId, getPublicId),
-    isAtStop: vehicle.currentStatus === STOPPED_AT,
+    isAtStop: currentStopSequence !== undefined && vehicle.currentStatus === STOPPED_AT,
   };
 }

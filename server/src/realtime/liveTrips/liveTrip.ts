@@ -25,6 +25,8 @@ export interface LiveStopTime {
   departureSec: number;
   /** Replaces the platform code of `stopIndex`; empty for an unknown platform. See `getPlatformCodes`. */
   unlistedPlatformCode: string | null;
+  /** A feed's headsign for this stop only. */
+  liveHeadsign: string | null;
 }
 
 /** Values from a feed that take precedence over the timetable's. */
@@ -33,6 +35,7 @@ export interface TripOverrides {
   addedTripId?: string;
   headsigns?: Headsigns;
   shortName?: string;
+  wheelchairAccess?: boolean | null;
 }
 
 export interface TripSummary {

@@ -42,6 +42,7 @@ export interface StopTimeColumns {
   arrivalsSec: Uint32Array;
   departuresSec: Uint32Array;
   unlistedPlatformCodes: Map<number, string>;
+  liveHeadsigns: Map<number, string>;
 }
 
 export interface LiveTripTable {
@@ -93,6 +94,7 @@ export function readStopTime({ stopTimes }: LiveTripTable, row: number): LiveSto
     arrivalSec,
     departureSec,
     unlistedPlatformCode: stopTimes.unlistedPlatformCodes.get(row) ?? null,
+    liveHeadsign: stopTimes.liveHeadsigns.get(row) ?? null,
   };
 }
 

@@ -39,15 +39,17 @@ function allocateStopTimeColumns(rowCount: number): StopTimeColumns {
     arrivalsSec: new Uint32Array(rowCount),
     departuresSec: new Uint32Array(rowCount),
     unlistedPlatformCodes: new Map(),
+    liveHeadsigns: new Map(),
   };
 }
 
 function resizeStopTimeColumns(
-  { unlistedPlatformCodes, ...arrays }: StopTimeColumns,
+  { unlistedPlatformCodes, liveHeadsigns, ...arrays }: StopTimeColumns,
   rowCount: number,
 ): StopTimeColumns {
   const resized = allocateStopTimeColumns(rowCount);
   resized.unlistedPlatformCodes = unlistedPlatformCodes;
+  resized.liveHeadsigns = liveHeadsigns;
   for (const name of Object.keys(arrays) as (keyof typeof arrays)[]) {
     resized[name].set(arrays[name].subarray(0, rowCount));
   }
@@ -71,6 +73,7 @@ function writeStopTime(columns: StopTimeColumns, row: number, stopTime: LiveStop
   columns.departuresSec[row] = stopTime.departureSec;
   if (stopTime.unlistedPlatformCode !== null)
     columns.unlistedPlatformCodes.set(row, stopTime.unlistedPlatformCode);
+  if (stopTime.liveHeadsign !== null) columns.liveHeadsigns.set(row, stopTime.liveHeadsign);
 }
 
 /** Stores each trip's stop times as it is added, so that their objects are short-lived. */

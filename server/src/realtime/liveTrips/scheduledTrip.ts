@@ -60,6 +60,7 @@ export function getScheduledStopTime(
     arrivalSec,
     departureSec,
     unlistedPlatformCode: null,
+    liveHeadsign: null,
   };
 }
 

@@ -31,5 +31,5 @@ it('processes the next body after the worker has crashed', async () => {
 
   const { applied } = await processor.processFeed(TEC_TRIP_FEED, delayTask);
 
-  expect(applied.matchedTripUpdateCount).toBe(1);
+  expect(applied.matchCounts.matchedCount).toBe(1);
 });

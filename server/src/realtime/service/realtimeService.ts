@@ -1,6 +1,7 @@
 import { getEpochSec, type Clock } from '@transit/core';
 import type { Timetable } from '../../timetable/timetable';
 import { isStale } from '../feedAge';
+import type { MatchCounts } from '../feedContent';
 import type { FeedApi, FeedBodies, FeedBody, FeedEndpoint, LiveFeed } from '../liveFeed';
 import type { QueryContext } from '../queryContext';
 import { createRealtimeState } from '../realtimeState';
@@ -18,10 +19,8 @@ interface RealtimeServiceOptions {
 
 export type BodyOutcome = 'applied' | 'unchanged' | 'outdated';
 
-interface TripUpdateCounts {
+interface TripUpdateCounts extends MatchCounts {
   operatorId: string;
-  matchedCount: number;
-  unmatchedCount: number;
 }
 
 /** Turns feed bodies into the realtime state of one snapshot. */
@@ -52,11 +51,7 @@ export class RealtimeService {
   getTripUpdateCounts(): TripUpdateCounts[] {
     return [...this.acceptedFeeds]
       .filter(([feed]) => feed.endpoints.some(({ kinds }) => kinds.includes('tripUpdates')))
-      .map(([{ operatorId }, { applied }]) => ({
-        operatorId,
-        matchedCount: applied.matchedTripUpdateCount,
-        unmatchedCount: applied.unmatchedTripUpdateCount,
-      }));
+      .map(([{ operatorId }, { applied }]) => ({ operatorId, ...applied.matchCounts }));
   }
 
   /** Rejects when the body cannot be decoded, and then keeps the feed's previous content. */
