@@ -81,7 +81,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: `^app/(android|ios)/|^app/(dev/)?dist/|test-results/|${TEST_FILES}` },
+    exclude: { path: `^app/(android|ios)/|^(app|app/dev|server)/dist/|test-results/|${TEST_FILES}` },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

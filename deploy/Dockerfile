@@ -11,7 +11,8 @@ RUN npm ci --omit=dev --workspace core --workspace server
 COPY core/src core/src
 COPY server/src server/src
 COPY server/assets server/assets
-RUN install --directory --owner node data
+COPY server/bundle.mjs server/run.sh server/
+RUN node server/bundle.mjs && install --directory --owner node data
 
 USER node
 ENV HOST=0.0.0.0 NODE_ENV=production

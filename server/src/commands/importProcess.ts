@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
+import { getEntryUrl, getLoaderOptions } from '../files/entryFile';
 import { REPOSITORY_DIRECTORY, type Configuration } from './configuration';
 
-const IMPORT_COMMAND_PATH = path.join(import.meta.dirname, 'import.ts');
+const IMPORT_COMMAND_URL = getEntryUrl('import', import.meta.url);
+const NODE_ARGUMENTS = [...getLoaderOptions(IMPORT_COMMAND_URL), fileURLToPath(IMPORT_COMMAND_URL)];
 const IMPORT_TIMEOUT_MS = 3_600_000;
 
 /** Imports in a child process, whose memory use or crash cannot affect the server. Returns whether it succeeded. */
@@ -14,7 +16,7 @@ export async function runImportProcess(
   logger: Logger,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const child = spawn(process.execPath, ['--import', 'tsx', IMPORT_COMMAND_PATH], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: REPOSITORY_DIRECTORY,
     env: {
       ...process.env,

@@ -1,6 +1,7 @@
 import type { Clock } from '@transit/core';
 import type { Logger } from 'pino';
 import { openTileArchive } from '../basemap/tileArchive';
+import { getEntryUrl } from '../files/entryFile';
 import type { SnapshotServices } from '../http/endpoints/snapshotServices';
 import { createWorkerPlanner } from '../planner/workerPlanner';
 import type { FeedApi } from '../realtime/liveFeed';
@@ -21,7 +22,7 @@ interface OpenSnapshotOptions {
   logger: Logger;
 }
 
-const REALTIME_WORKER_URL = new URL('./realtimeWorker.ts', import.meta.url);
+const REALTIME_WORKER_URL = getEntryUrl('realtimeWorker', import.meta.url);
 
 /** Loads a snapshot and starts the worker threads that share it. */
 export async function openSnapshot(

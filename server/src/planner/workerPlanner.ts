@@ -1,3 +1,4 @@
+import { getEntryUrl } from '../files/entryFile';
 import type { PlannerData } from './journeys/plannerResources';
 import { Planner } from './planner';
 import type { PlannerInput } from './plannerWorker';
@@ -12,7 +13,7 @@ export function createWorkerPlanner(
   options: Pick<WorkerPoolOptions, 'workerCount' | 'onWorkerError'>,
 ): Planner {
   const pool = new WorkerPool<PlannerInput>(
-    new URL('./plannerWorker.ts', import.meta.url),
+    getEntryUrl('plannerWorker', import.meta.url),
     { timetable, streets, footpaths, routing } satisfies PlannerData,
     {
       ...options,

@@ -1,4 +1,5 @@
 import { Piscina } from 'piscina';
+import { getLoaderOptions } from '../files/entryFile';
 import type { QueryContext } from '../realtime/queryContext';
 import { OverloadError } from '../timetable/queryErrors';
 import type { WorkerReply, WorkerTask } from './workerTask';
@@ -25,7 +26,7 @@ export class WorkerPool<Input> {
   ) {
     this.piscina = new Piscina({
       filename: workerUrl.href,
-      execArgv: ['--import', 'tsx'],
+      execArgv: getLoaderOptions(workerUrl),
       workerData,
       minThreads: options.workerCount,
       maxThreads: options.workerCount,

@@ -98,7 +98,7 @@ function getIndex(source: CandidateSource, listTrips: () => CandidateTrip[]): Bo
   return getOrInsert(indexBySource, source, () => new BoundsIndex(listTrips()));
 }
 
-/** Returns one index for each feed table and service day. A trip can be in several of them. */
+/** Returns one index for each feed table and service day, those of reports first. A trip can be in several of them. */
 export function getCandidateIndexes({
   timetable,
   realtime,

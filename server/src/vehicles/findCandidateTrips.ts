@@ -1,4 +1,5 @@
 import { isInBounds, MAX_REPORTED_POSITION_AGE_SEC, type BoundingBox, type TransitMode } from '@transit/core';
+import type { TripKey } from '../realtime/liveTrips/tripKey';
 import type { QueryContext } from '../realtime/queryContext';
 import { getCandidateIndexes, type CandidateTrip } from './candidateTrips';
 
@@ -19,17 +20,16 @@ export function findCandidateTrips(
   modes: readonly TransitMode[],
 ): CandidateTrip[] {
   const { nowSec } = context;
-  const candidates = getCandidateIndexes(context).flatMap((index) =>
-    index
-      .findIntersecting(bounds)
-      .filter(
-        ({ startSec, endSec, mode }) =>
-          startSec <= nowSec && endSec >= nowSec && (mode === null || modes.includes(mode)),
-      ),
-  );
-  const candidatesByKey = new Map(candidates.map((trip) => [trip.key, trip]));
-  for (const trip of candidates) {
-    if (isReportedOutside(trip, bounds, nowSec)) candidatesByKey.delete(trip.key);
+  const seenKeys = new Set<TripKey>();
+  const candidates: CandidateTrip[] = [];
+  for (const index of getCandidateIndexes(context)) {
+    for (const trip of index.findIntersecting(bounds)) {
+      const { key, startSec, endSec, mode } = trip;
+      const isMatch = startSec <= nowSec && endSec >= nowSec && (mode === null || modes.includes(mode));
+      if (!isMatch || seenKeys.has(key)) continue;
+      seenKeys.add(key);
+      if (!isReportedOutside(trip, bounds, nowSec)) candidates.push(trip);
+    }
   }
-  return [...candidatesByKey.values()];
+  return candidates;
 }

@@ -67,7 +67,7 @@ export async function startNginxDeployment(replicaCount: number) {
   const replicas = [];
   for (const port of replicaPorts) {
     replicas.push(
-      await startServerProcess('server/test/deployment/replica.ts', {
+      await startServerProcess('exec node --import tsx server/test/deployment/replica.ts', {
         ...variables,
         PORT: String(port),
         PORTAL_BASE_URL: feedCacheUrl,

@@ -5,13 +5,14 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
+import packageJson from '../../../package.json';
 import { importTimetable } from '../../dev/importTimetable';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
 import { sendRequestsDuring } from './requestLoad';
 import { createSampleDeployment } from './sampleDeployment';
-import { spawnEntryPoint, startServerProcess } from './serverProcess';
+import { spawnCommand, startServerProcess } from './serverProcess';
 
-const SERVE = 'server/src/commands/serve.ts';
+const SERVE = packageJson.scripts.serve;
 
 async function startPollingServer() {
   const deployment = await createSampleDeployment();
@@ -24,7 +25,7 @@ describe('npm run serve', () => {
   it('stops with the name of an invalid variable', async () => {
     const { variables } = await createSampleDeployment();
 
-    const command = spawnEntryPoint(SERVE, { ...variables, PORT: 'eighty' });
+    const command = spawnCommand(SERVE, { ...variables, PORT: 'eighty' });
 
     expect(await command.exitCode).toBe(1);
     expect(command.getOutput()).toContain('PORT: expected an integer');
@@ -33,7 +34,7 @@ describe('npm run serve', () => {
   it('says how to create a missing snapshot', async () => {
     const { variables } = await createSampleDeployment();
 
-    const command = spawnEntryPoint(SERVE, {
+    const command = spawnCommand(SERVE, {
       ...variables,
       SNAPSHOT_DIRECTORY: await createTemporaryDirectory(),
     });

@@ -5,9 +5,9 @@ import { REPOSITORY_DIRECTORY } from '../../src/commands/configuration';
 
 const WAIT_OPTIONS = { timeout: 60_000, interval: 100 };
 
-/** Runs a TypeScript entry point, given relative to the repository, until the test finishes. */
-export function spawnEntryPoint(entryPath: string, variables: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+/** Runs a shell command in the repository until the test finishes. */
+export function spawnCommand(command: string, variables: Record<string, string>) {
+  const child = spawn('sh', ['-c', command], {
     cwd: REPOSITORY_DIRECTORY,
     env: { PATH: process.env.PATH, ...variables },
   });
@@ -32,8 +32,8 @@ export function spawnEntryPoint(entryPath: string, variables: Record<string, str
   };
 }
 
-export async function startServerProcess(entryPath: string, variables: Record<string, string>) {
-  const serverProcess = spawnEntryPoint(entryPath, { PORT: '0', ...variables });
+export async function startServerProcess(command: string, variables: Record<string, string>) {
+  const serverProcess = spawnCommand(command, { PORT: '0', ...variables });
   const [, url] = await serverProcess.waitForOutput(/Serving snapshot \w+ at (http:[^"]+)/);
   const getJson = async (path: string) => (await fetch(url + path)).json();
 

@@ -1,13 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
+import packageJson from '../../../package.json';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
 import { createSampleDeployment } from './sampleDeployment';
 import { startServerProcess } from './serverProcess';
 
 /** The source directory is empty, so the command downloads what the mock portal publishes. */
 async function runStartCommand(variables) {
-  return startServerProcess('server/src/commands/start.ts', {
+  return startServerProcess(packageJson.scripts.start, {
     ...variables,
     SOURCE_DIRECTORY: await createTemporaryDirectory(),
   });

@@ -1,5 +1,6 @@
 /** Decodes a feed's bodies and applies them to the timetable: the expensive step of a poll. */
 import { Piscina } from 'piscina';
+import { getLoaderOptions } from '../../files/entryFile';
 import type { Timetable } from '../../timetable/timetable';
 import { applyFeedContent, type AppliedFeed } from '../apply/applyFeedContent';
 import { isStale } from '../feedAge';
@@ -45,7 +46,7 @@ export function createSameThreadFeedProcessor(timetable: Timetable): FeedProcess
 export function createWorkerFeedProcessor(workerUrl: URL, timetable: Timetable): FeedProcessor {
   const pool = new Piscina<WorkerFeedTask, ProcessedFeed>({
     filename: workerUrl.href,
-    execArgv: ['--import', 'tsx'],
+    execArgv: getLoaderOptions(workerUrl),
     workerData: timetable.data,
     minThreads: 1,
     maxThreads: 1,

@@ -1,0 +1,9 @@
+#!/bin/sh
+# Compiles the server, then runs the command named in $1: serve or start.
+set -e
+node server/bundle.mjs
+
+# With a fixed threshold, glibc returns the large arrays of each poll to the system instead of keeping them.
+export MALLOC_MMAP_THRESHOLD_=131072
+# V8 would size each thread's heap by the machine's memory.
+exec node --max-old-space-size=512 --max-semi-space-size=8 "server/dist/commands/$1.js"
