@@ -29,8 +29,9 @@ export function buildRailways({ patterns, stops }: Timetable): MultiLineString {
         .join();
       if (lineByStationPair.has(stationPair)) continue;
       const [fromMeters, toMeters] = positions.map((end) =>
-        patterns.getShapeDistanceMeters(patternIndex, end),
+        patterns.findShapeDistanceMeters(patternIndex, end),
       );
+      if (fromMeters === undefined || toMeters === undefined) continue;
       lineByStationPair.set(stationPair, sampleShape(shape, fromMeters, toMeters));
     }
   }

@@ -35,6 +35,7 @@ describe('readConfiguration', () => {
     ['PORTAL_BASE_URL', 'http://127.0.0.1/api'],
     ['PORTAL_DAILY_QUOTA', '12.000'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
+    ['TRUSTED_PROXIES', 'loopback, nginx'],
   ])('names %s when it is %j', (name, value) => {
     expect(() => readConfiguration({ [name]: value })).toThrow(name);
   });

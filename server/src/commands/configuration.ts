@@ -11,6 +11,20 @@ const baseUrlSchema = urlSchema.transform((url) => url.replace(/\/+$/, ''));
 const integerSchema = z.coerce.number('expected an integer').int('expected an integer');
 const apiKeySchema = z.string().regex(/^[!-~]+$/, 'expected printable ASCII without spaces');
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+    'expected IP addresses, CIDR ranges, loopback, linklocal or uniquelocal, separated by commas',
+  );
+
 const environmentSchema = z.object({
   SOURCE_DIRECTORY: directorySchema.prefault('data/sources'),
   SNAPSHOT_DIRECTORY: directorySchema.prefault('data/snapshots'),
@@ -29,7 +43,7 @@ const environmentSchema = z.object({
     'https://raw.githubusercontent.com/iRail/stations/master/stations.csv',
   ),
   RATE_LIMIT_PER_MINUTE: integerSchema.min(1).default(6000),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: proxyListSchema.default('loopback'),
   PLANNER_WORKER_COUNT: integerSchema.min(1).max(64).default(Math.min(2, availableParallelism())),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

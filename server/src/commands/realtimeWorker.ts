@@ -10,3 +10,8 @@ const timetable = new Timetable(workerData as TimetableData);
 export default function runFeedTask(task: WorkerFeedTask): ProcessedFeed {
   return processFeed(timetable, getLiveFeed(task.feedId), task);
 }
+
+/** Answers once this module has loaded. */
+export function confirmStarted(): boolean {
+  return true;
+}

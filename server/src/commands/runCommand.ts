@@ -6,8 +6,14 @@ export function printFailure(error: unknown): void {
   process.exitCode = 1;
 }
 
+/** A reader such as `head` can close the pipe early. The command then finishes without output. */
+function ignoreClosedPipe(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'EPIPE') throw error;
+}
+
 /** Runs a command with the process's configuration. A failure ends the process at once. */
 export async function runCommand(command: (configuration: Configuration) => Promise<void>): Promise<void> {
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', ignoreClosedPipe);
   try {
     await command(readConfiguration(process.env));
   } catch (error) {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { findCurrentSnapshotPath } from '../snapshot/snapshotStore';
+import { findCurrentSnapshotPath, getCurrentSnapshotPath } from '../snapshot/snapshotStore';
 import type { LoadedSnapshot } from './openSnapshot';
 import { startRepeatingTask } from './repeatingTask';
 
@@ -19,10 +19,7 @@ export async function startSnapshotSwitcher(
   openSnapshot: (snapshotPath: string) => Promise<LoadedSnapshot>,
   logger: Logger,
 ): Promise<SnapshotSwitcher> {
-  let lastSeenPath = await findCurrentSnapshotPath(snapshotDirectory);
-  if (!lastSeenPath) {
-    throw new Error(`SNAPSHOT_DIRECTORY ${snapshotDirectory} holds no snapshot. Run "npm run import" first.`);
-  }
+  let lastSeenPath = await getCurrentSnapshotPath(snapshotDirectory);
   let current = await openSnapshot(lastSeenPath);
 
   async function switchToLatestSnapshot(): Promise<void> {

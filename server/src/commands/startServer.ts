@@ -1,9 +1,11 @@
 import type { Clock } from '@transit/core';
+import path from 'node:path';
 import type { Logger } from 'pino';
 import { createHttpServer } from '../http/createHttpServer';
 import type { ApiServer } from '../http/endpoints/endpoint';
 import { createFeedApis } from '../operators/feedApis';
 import { FeedPoller } from '../realtime/polling/feedPoller';
+import { RequestCountFile } from '../realtime/polling/requestCountFile';
 import type { Configuration } from './configuration';
 import { openSnapshot, type LoadedSnapshot } from './openSnapshot';
 import { createMetricsRegistry } from './serverMetrics';
@@ -36,7 +38,18 @@ export async function startServer({
   const { snapshotDirectory, plannerWorkerCount, rateLimitPerMinute, trustedProxies, host, port } =
     configuration;
   const feedApis = createFeedApis(configuration);
-  const poller = new FeedPoller({ apis: feedApis, clock, logger });
+  const poller = new FeedPoller({
+    apis: feedApis,
+    clock,
+    logger,
+    // Replicas can share the snapshot directory, and each counts its own requests.
+    createCountStore: (api, quotaName) =>
+      new RequestCountFile(
+        path.join(snapshotDirectory, 'request-counts', `${port}-${api.id}-${quotaName}.json`),
+        api,
+        logger,
+      ),
+  });
 
   async function openSnapshotWithLiveData(snapshotPath: string): Promise<LoadedSnapshot> {
     const snapshot = await openSnapshot(snapshotPath, { feedApis, plannerWorkerCount, clock, logger });

@@ -67,6 +67,14 @@ describe('SourceUpdater', () => {
     expect(getLaterPaths()).toEqual(expectedPaths);
   });
 
+  it('makes no early check within 2 hours of one before a restart', async () => {
+    const { createUpdater, getLaterPaths } = await setUpUpdater();
+
+    await createUpdater().downloadDueSources({ unmatchedShares: new Map([['tec', 0.3]]) });
+
+    expect(getLaterPaths()).toEqual([]);
+  });
+
   it('continues with the other sources after a failure', async () => {
     const { firstPaths } = await setUpUpdater({ failingPath: '/tec' });
 

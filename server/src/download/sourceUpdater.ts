@@ -57,13 +57,13 @@ export class SourceUpdater {
     const nowSec = getEpochSec(this.options.clock);
     const lastAttemptSec = this.lastAttemptSecBySource.get(source) ?? -Infinity;
     if (nowSec - lastAttemptSec < MIN_ATTEMPT_INTERVAL_SEC) return false;
-    if (source.operatorId && (unmatchedShares.get(source.operatorId) ?? 0) > MAX_UNMATCHED_SHARE) return true;
 
     const record = await findDownloadRecord(path.join(this.options.sourceDirectory, source.fileName));
+    if (!record) return true;
+    const isOutdated = (unmatchedShares.get(source.operatorId ?? '') ?? 0) > MAX_UNMATCHED_SHARE;
+    if (isOutdated && nowSec - record.checkedAtSec >= MIN_ATTEMPT_INTERVAL_SEC) return true;
     // Checks are due at 04:00, because a snapshot switch resets the assignment of vehicles to trips.
-    return (
-      !record || nowSec >= getNightEndSec(record.checkedAtSec + (source.checkIntervalDays - 1) * DAY_SEC)
-    );
+    return nowSec >= getNightEndSec(record.checkedAtSec + (source.checkIntervalDays - 1) * DAY_SEC);
   }
 
   private createProgressLogger({ fileName }: RemoteSource): DownloadOptions['onProgress'] {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { readManifest } from './manifest';
 import { readSectionFiles } from './sectionFiles';
 import { SNAPSHOT_FORMAT_VERSION, type Snapshot, type SnapshotSections } from './snapshot';
-import { BASEMAP_FILE_NAME, findCurrentSnapshotPath } from './snapshotStore';
+import { BASEMAP_FILE_NAME, findCurrentSnapshotPath, getCurrentSnapshotPath } from './snapshotStore';
 
 export async function loadSnapshot(snapshotPath: string): Promise<Snapshot> {
   const { formatVersion, version, importedAtSec } = await readManifest(snapshotPath);
@@ -19,9 +19,7 @@ export async function loadSnapshot(snapshotPath: string): Promise<Snapshot> {
 }
 
 export async function loadCurrentSnapshot(snapshotDirectory: string): Promise<Snapshot> {
-  const snapshotPath = await findCurrentSnapshotPath(snapshotDirectory);
-  if (!snapshotPath) throw new Error(`${snapshotDirectory} holds no snapshot. Run \`npm run import\`.`);
-  return loadSnapshot(snapshotPath);
+  return loadSnapshot(await getCurrentSnapshotPath(snapshotDirectory));
 }
 
 export async function hasLoadableSnapshot(snapshotDirectory: string): Promise<boolean> {

@@ -34,6 +34,12 @@ export async function findCurrentSnapshotPath(snapshotDirectory: string): Promis
   return name && path.join(snapshotDirectory, name);
 }
 
+export async function getCurrentSnapshotPath(snapshotDirectory: string): Promise<string> {
+  const snapshotPath = await findCurrentSnapshotPath(snapshotDirectory);
+  if (snapshotPath) return snapshotPath;
+  throw new Error(`SNAPSHOT_DIRECTORY ${snapshotDirectory} holds no snapshot. Run "npm run import" first.`);
+}
+
 /** Makes `content` the current snapshot and returns its path. */
 export async function publishSnapshot(snapshotDirectory: string, content: SnapshotContent): Promise<string> {
   const { manifest, sections, basemapPath } = content;

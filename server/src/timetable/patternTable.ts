@@ -72,8 +72,15 @@ export class PatternTable {
     return (this.data.stopFlags[this.data.stopStarts[patternIndex] + position] & CAN_ALIGHT_FLAG) !== 0;
   }
 
+  /** For a bus, tram or metro, whose shape reaches every stop. */
   getShapeDistanceMeters(patternIndex: PatternIndex, position: StopPosition): number {
     return this.data.shapeDistancesMeters[this.data.stopStarts[patternIndex] + position];
+  }
+
+  /** Returns nothing for a stop beyond the tracks over which a train's shape was routed. */
+  findShapeDistanceMeters(patternIndex: PatternIndex, position: StopPosition): number | undefined {
+    const distanceMeters = this.getShapeDistanceMeters(patternIndex, position);
+    return Number.isNaN(distanceMeters) ? undefined : distanceMeters;
   }
 
   findShape(patternIndex: PatternIndex): Shape | undefined {

@@ -68,7 +68,7 @@ export interface PatternData {
   stopSequences: Uint32Array;
   /** Pattern stop → index of its `stop_headsign` in `TimetableData.headsigns`, or `NO_INDEX`. */
   stopHeadsignIndexes: Int32Array;
-  /** Pattern stop → metres from the start of the shape; 0 without a shape. */
+  /** Pattern stop → metres from the start of the shape; NaN for a stop that it does not reach, 0 without a shape. */
   shapeDistancesMeters: Float32Array;
   /** StopIndex of a member stop → distinct PatternIndexes that allow boarding or alighting there. */
   patternIndexesByStop: IndexLists;

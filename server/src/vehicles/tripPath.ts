@@ -11,7 +11,7 @@ const MAX_DISTANCE_FROM_SHAPE_METERS = 150;
 export interface TripPath {
   shape: Shape;
   stopTimes: readonly LiveStopTime[];
-  /** Parallel to `stopTimes`: metres along the shape. An unscheduled stop is not on the shape. */
+  /** Parallel to `stopTimes`: metres along the shape. An unscheduled stop, or one abroad, is not on the shape. */
   distancesMeters: (number | undefined)[];
 }
 
@@ -24,7 +24,7 @@ export function findTripPath(
   const patternIndex = trips.getPatternIndex(tripIndex);
   const shape = patterns.findShape(patternIndex);
   const distancesMeters = stopTimes.map(({ position }) =>
-    position === null ? undefined : patterns.getShapeDistanceMeters(patternIndex, position),
+    position === null ? undefined : patterns.findShapeDistanceMeters(patternIndex, position),
   );
   return shape && { shape, stopTimes, distancesMeters };
 }
@@ -39,7 +39,7 @@ function interpolateValue(
   return fromResult + ((value - fromValue) / (toValue - fromValue)) * (toResult - fromResult);
 }
 
-/** Returns nothing before the trip begins, and next to an unscheduled stop, where the path is unknown. */
+/** Returns nothing before the trip begins, and next to a stop off the shape, where the path is unknown. */
 export function findDistanceAtTime(
   { stopTimes, distancesMeters }: TripPath,
   timeSec: number,

@@ -21,6 +21,11 @@ async function startPollingServer() {
   return { ...deployment, server };
 }
 
+async function getQuotaUsedRatio(url: string) {
+  const metrics = await (await fetch(`${url}/metrics`)).text();
+  return Number(/^feed_quota_used_ratio{api="portal"} (.+)$/m.exec(metrics)?.[1]);
+}
+
 describe('npm run serve', () => {
   it('stops with the name of an invalid variable', async () => {
     const { variables } = await createSampleDeployment();
@@ -114,6 +119,17 @@ describe('npm run serve', () => {
     expect(metrics).toMatch(/^trip_update_match_ratio{operator="nmbs"} 1$/m);
     expect(metrics).toMatch(/^feed_quota_used_ratio{api="portal"} 0\.0/m);
     expect(metrics).toMatch(/^timetable_days_left{operator="tec"} [67]$/m);
+  });
+
+  it('reports the quota use of the process before a crash', async () => {
+    const { server, variables } = await startPollingServer();
+    const ratioBeforeCrash = await getQuotaUsedRatio(server.url);
+    server.child.kill('SIGKILL');
+
+    const restartedServer = await startServerProcess(SERVE, variables);
+    await restartedServer.waitForLiveData();
+
+    expect(await getQuotaUsedRatio(restartedServer.url)).toBeGreaterThan(1.5 * ratioBeforeCrash);
   });
 
   it('puts no key in its log or metrics when the portal refuses it', async () => {

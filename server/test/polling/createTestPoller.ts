@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { createFeedApis } from '../../src/operators/feedApis';
 import { FeedPoller } from '../../src/realtime/polling/feedPoller';
 import type { FetchLimits } from '../../src/realtime/polling/pageFetcher';
+import type { CountStoreFactory } from '../../src/realtime/polling/pollSchedule';
 import { createSameThreadFeedProcessor } from '../../src/realtime/service/feedProcessor';
 import { RealtimeService } from '../../src/realtime/service/realtimeService';
 import type { Timetable } from '../../src/timetable/timetable';
@@ -11,13 +12,14 @@ export interface TestPollerOptions {
   keys?: { portal?: string; delijn?: string };
   dailyQuota?: number;
   limits?: Partial<FetchLimits>;
+  createCountStore?: CountStoreFactory;
 }
 
 export const TEST_PORTAL_KEY = 'test-portal-key';
 
 /** Creates a poller for the real feed definitions, on a clock that the test sets. */
 export function createTestPoller(baseUrl: string, startSec: number, options: TestPollerOptions = {}) {
-  const { keys = { portal: TEST_PORTAL_KEY }, dailyQuota = 12_000, limits } = options;
+  const { keys = { portal: TEST_PORTAL_KEY }, dailyQuota = 12_000, limits, createCountStore } = options;
   const clock = { nowSec: startSec, getEpochMs: () => clock.nowSec * 1000 };
   const logLines: string[] = [];
   const logger = pino({ base: null }, { write: (line) => logLines.push(line) });
@@ -25,7 +27,7 @@ export function createTestPoller(baseUrl: string, startSec: number, options: Tes
     portal: { baseUrl, apiKey: keys.portal, dailyQuota },
     delijn: { baseUrl, apiKey: keys.delijn },
   });
-  const poller = new FeedPoller({ apis, clock, logger, limits });
+  const poller = new FeedPoller({ apis, clock, logger, limits, createCountStore });
 
   async function attachTimetable(timetable: Timetable, processor = createSameThreadFeedProcessor(timetable)) {
     const service = new RealtimeService({ timetable, apis, clock, processor });

@@ -15,7 +15,7 @@ function countTrips(patternIndexes: PatternIndex[]): number {
   return tripRanges.reduce((count, { start, end }) => count + end - start, 0);
 }
 
-/** Returns track distance ÷ straight-line distance for each pair of consecutive stops. */
+/** Returns track distance ÷ straight-line distance for each pair of consecutive stops on the shape. */
 function getDetourRatios(patternIndex: PatternIndex): number[] {
   const getCoordinate = (position: number) =>
     stops.getCoordinate(patterns.getStopIndex(patternIndex, position));
@@ -23,7 +23,7 @@ function getDetourRatios(patternIndex: PatternIndex): number[] {
   return Array.from({ length: patterns.getStopCount(patternIndex) - 1 }, (_, position) => {
     const straightMeters = getDistanceMeters(getCoordinate(position), getCoordinate(position + 1));
     return (getTrackMeters(position + 1) - getTrackMeters(position)) / straightMeters;
-  });
+  }).filter((ratio) => !Number.isNaN(ratio));
 }
 
 describe('rail shapes on the reference data', () => {

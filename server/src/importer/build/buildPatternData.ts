@@ -27,7 +27,10 @@ function indexPatternsByStop(entries: readonly PatternEntry[], stopCount: number
 /** Returns each stop's metres along the pattern's shape. */
 function measureStops({ feed, pattern }: PatternEntry, shape: Shape): number[] {
   const { stopPointIndexes } = feed.shapes[pattern.shapeIndex];
-  if (stopPointIndexes) return stopPointIndexes.map((pointIndex) => shape.distancesMeters[pointIndex]);
+  if (stopPointIndexes)
+    return stopPointIndexes.map((pointIndex) =>
+      pointIndex === NO_INDEX ? NaN : shape.distancesMeters[pointIndex],
+    );
   return projectStops(
     shape,
     pattern.stopIndexes.map((stopIndex) => feed.stops[stopIndex]),

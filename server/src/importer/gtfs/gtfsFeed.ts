@@ -50,7 +50,7 @@ export interface FeedTrip {
 export interface FeedShape {
   lats: Float32Array;
   lons: Float32Array;
-  /** Stop position → point, for a shape that was routed through its stops. */
+  /** Stop position → point or `NO_INDEX`, for a shape that was routed through its stops. */
   stopPointIndexes?: number[];
 }
 

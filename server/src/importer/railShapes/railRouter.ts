@@ -1,4 +1,5 @@
 import { getDistanceMeters, type Coordinate, type LonLat } from '@transit/core';
+import { NO_INDEX } from '../../arrays/indexLists';
 import { projectCoordinate, unprojectPoint } from '../../streets/planarPoint';
 import { SegmentSnapper, type SnapLimits } from '../../streets/segmentSnapper';
 import type { WayGraph } from '../../streets/wayGraph';
@@ -12,8 +13,19 @@ const MAX_EXTRA_DETOUR_METERS = 10_000;
 
 interface RailShape {
   positions: LonLat[];
-  /** Stop position → index into `positions`. */
+  /** Stop position → index into `positions`, or `NO_INDEX` for a stop that the shape does not reach. */
   stopPointIndexes: number[];
+}
+
+/** Returns the longest range of `paths` without a gap. `end` is exclusive. */
+function findLongestRun(paths: readonly (LonLat[] | undefined)[]): { start: number; end: number } {
+  let longestRun = { start: 0, end: 0 };
+  let start = 0;
+  paths.forEach((path, index) => {
+    if (!path) start = index + 1;
+    else if (index + 1 - start > longestRun.end - longestRun.start) longestRun = { start, end: index + 1 };
+  });
+  return longestRun;
 }
 
 /** Creates the shapes that a rail feed lacks. */
@@ -27,15 +39,23 @@ export class RailRouter {
     this.snapper = new SegmentSnapper(tracks);
   }
 
-  /** Returns undefined when tracks do not connect two consecutive stops; a gap is never drawn as a straight line. */
+  /**
+   * Returns the shape of the longest run of stops that tracks connect, such as the Belgian part of an international
+   * train. A gap is never drawn as a straight line.
+   */
   findShape(stopCoordinates: readonly Coordinate[]): RailShape | undefined {
+    const paths = stopCoordinates
+      .slice(1)
+      .map((to, position) => this.findCachedPath(stopCoordinates[position], to));
+    const { start, end } = findLongestRun(paths);
+    if (start === end) return undefined;
+
     const positions: LonLat[] = [];
-    const stopPointIndexes = [0];
-    for (let position = 1; position < stopCoordinates.length; position++) {
-      const path = this.findCachedPath(stopCoordinates[position - 1], stopCoordinates[position]);
-      if (!path) return undefined;
-      positions.push(...path);
-      stopPointIndexes.push(positions.length - 1);
+    const stopPointIndexes = stopCoordinates.map(() => NO_INDEX);
+    stopPointIndexes[start] = 0;
+    for (let position = start; position < end; position++) {
+      positions.push(...(paths[position] ?? []));
+      stopPointIndexes[position + 1] = positions.length - 1;
     }
     return { positions, stopPointIndexes };
   }

@@ -13,6 +13,7 @@ import { SNAPSHOT_FORMAT_VERSION } from '../../snapshot/snapshot';
 const PARSED_FILE_PREFIX = 'parsed-';
 /** An older V8 cannot read what a newer one serialized. */
 const PARSED_FILE_NAME = `${PARSED_FILE_PREFIX}format${SNAPSHOT_FORMAT_VERSION}-node${parseInt(process.versions.node, 10)}`;
+const REJECTION_FILE_NAME = `${PARSED_FILE_NAME}-rejection.txt`;
 
 // Unlike `v8.serialize`, these two keep the alignment of typed arrays, on which Flatbush depends.
 function serializeData(data: unknown): Buffer {
@@ -69,6 +70,16 @@ export class SourceCache {
 
   async writeData(hash: string, data: unknown): Promise<void> {
     await writeFileAtomically(this.getDataPath(hash), serializeData(data));
+  }
+
+  /** Returns why the files could not be parsed. */
+  async findRejection(hash: string): Promise<string | undefined> {
+    const rejectionPath = path.join(this.directory, hash, REJECTION_FILE_NAME);
+    return existsSync(rejectionPath) ? readFile(rejectionPath, 'utf8') : undefined;
+  }
+
+  async writeRejection(hash: string, cause: string): Promise<void> {
+    await writeFileAtomically(path.join(this.directory, hash, REJECTION_FILE_NAME), cause);
   }
 
   async prune(retainedHashes: readonly string[]): Promise<void> {

@@ -10,6 +10,12 @@ interface SourceVersion<Data> {
   data: Data;
 }
 
+/** A failed system call or allocation says nothing about the file, so the next import parses it again. */
+function isMachineFault(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return 'syscall' in error || error.message.includes('allocation failed') || isMachineFault(error.cause);
+}
+
 /** Chooses, for each source, between its present files and its last good ones. */
 export class SourceSelector {
   /** Source name → hash of the chosen files. */
@@ -84,10 +90,13 @@ export class SourceSelector {
 
   private async loadData<Data>(source: Source<Data>, hash: string): Promise<Data> {
     if (this.cache.hasData(hash)) return (await this.cache.readData(hash)) as Data;
+    const rejection = await this.cache.findRejection(hash);
+    if (rejection !== undefined) throw new InputError(rejection);
 
     this.onProgress?.(`Reading ${source.name}`);
     // The parsers of third-party libraries report unusable input with errors of any class.
-    const data = await source.parse(await this.cache.getFilePaths(hash)).catch((error: unknown) => {
+    const data = await source.parse(await this.cache.getFilePaths(hash)).catch(async (error: unknown) => {
+      if (!isMachineFault(error)) await this.cache.writeRejection(hash, getErrorMessage(error));
       throw new InputError(getErrorMessage(error), { cause: error });
     });
     await this.cache.writeData(hash, data);

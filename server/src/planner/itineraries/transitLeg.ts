@@ -24,8 +24,10 @@ function findShapeGeometry({ trips, patterns }: Timetable, ride: Ride): LonLat[]
 
   const patternIndex = trips.getPatternIndex(tripIndex);
   const shape = patterns.findShape(patternIndex);
-  const fromMeters = patterns.getShapeDistanceMeters(patternIndex, fromPosition);
-  return shape && sliceShape(shape, fromMeters, patterns.getShapeDistanceMeters(patternIndex, toPosition));
+  const fromMeters = patterns.findShapeDistanceMeters(patternIndex, fromPosition);
+  const toMeters = patterns.findShapeDistanceMeters(patternIndex, toPosition);
+  if (!shape || fromMeters === undefined || toMeters === undefined) return undefined;
+  return sliceShape(shape, fromMeters, toMeters);
 }
 
 function getStopGeometry({ stops }: Timetable, ride: Ride): LonLat[] {

@@ -4,8 +4,9 @@ import type { FeedApi } from '../liveFeed';
 import type { RealtimeService } from '../service/realtimeService';
 import { DEFAULT_FETCH_LIMITS, PageFetcher, type FetchLimits } from './pageFetcher';
 import { getErrorCode, PollError } from './pollError';
-import { PollSchedule, type PollTarget } from './pollSchedule';
+import { PollSchedule, type CountStoreFactory } from './pollSchedule';
 import { PollStatistics, type RequestCount } from './pollStatistics';
+import type { PollTarget } from './pollTarget';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -14,6 +15,8 @@ interface FeedPollerOptions {
   clock: Clock;
   logger: Pick<BaseLogger, 'info' | 'warn'>;
   limits?: Partial<FetchLimits>;
+  /** Absent: the request counts end with the poller. */
+  createCountStore?: CountStoreFactory;
 }
 
 interface PollCounters {
@@ -33,7 +36,9 @@ export class FeedPoller {
   private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly options: FeedPollerOptions) {
-    this.schedules = options.apis.filter(({ key }) => key !== undefined).map((api) => new PollSchedule(api));
+    this.schedules = options.apis
+      .filter(({ key }) => key !== undefined)
+      .map((api) => new PollSchedule(api, this.getNowSec(), options.createCountStore));
     this.statistics = new PollStatistics(options.logger);
   }
 
@@ -85,11 +90,13 @@ export class FeedPoller {
     const polls: Promise<void>[] = [];
     for (const schedule of this.schedules) {
       for (const target of schedule.targets) {
-        if (target.nextPollAtSec > dueSec || this.runningPolls.has(target)) continue;
+        if ((target.nextPollAtSec ?? 0) > dueSec || this.runningPolls.has(target)) continue;
         if (!service?.hasOperator(target.feed.operatorId)) continue;
-        schedule.scheduleNextPoll(target, service, nowSec);
-        if (schedule.isPaused(target, nowSec)) continue;
-        const poll = this.pollTarget(schedule, target).finally(() => this.runningPolls.delete(target));
+        const slotSec = schedule.advanceTarget(target, service, nowSec);
+        if (slotSec === undefined) continue;
+        const poll = this.pollTarget(schedule, target, slotSec).finally(() =>
+          this.runningPolls.delete(target),
+        );
         this.runningPolls.set(target, poll);
         polls.push(poll);
       }
@@ -97,13 +104,13 @@ export class FeedPoller {
     await Promise.all(polls);
   }
 
-  private async pollTarget(schedule: PollSchedule, target: PollTarget): Promise<void> {
+  private async pollTarget(schedule: PollSchedule, target: PollTarget, slotSec: number): Promise<void> {
     const { feed, endpoint } = target;
     const limits = { ...DEFAULT_FETCH_LIMITS, ...this.options.limits };
     const fetcher = new PageFetcher(schedule.api, limits, () => schedule.consumeQuota(this.getNowSec()));
     this.activeFetchers.add(fetcher);
     try {
-      const pages = await fetcher.fetchPages(endpoint, target.slotSec);
+      const pages = await fetcher.fetchPages(endpoint, slotSec);
       // The service is read after the fetch, during which a snapshot switch can have replaced it.
       const outcome = await this.service?.applyBody(feed, endpoint, pages);
       schedule.recordSuccess(target, pages.length);

@@ -3,6 +3,9 @@ import { runInNewContext } from 'node:vm';
 import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { simulatePolling } from '../../../test/polling/simulatePolling';
+import { formatGtfsTime } from '../../timetable/gtfsTime';
+import type { CountStoreFactory } from './pollSchedule';
+import type { MinuteCount } from './requestQuota';
 
 function measureRetainedBytes(): number {
   setFlagsFromString('--expose-gc');
@@ -67,5 +70,46 @@ describe('intervals', () => {
     expect(second.getRequestTimesSec('tec/rt/trip-update').slice(-5)).toEqual(
       first.getRequestTimesSec('tec/rt/trip-update').slice(-5),
     );
+  });
+});
+
+describe('restarts', () => {
+  /** Runs one process after another for 10 s each, with shared request counts. */
+  async function simulateCrashLoop(processCount: number) {
+    const countsByName = new Map<string, MinuteCount[]>();
+    const createCountStore: CountStoreFactory = (_, name) => ({
+      readCounts: () => countsByName.get(name) ?? [],
+      writeCounts: (counts) => countsByName.set(name, counts),
+    });
+    const processes = [];
+    for (let index = 0; index < processCount; index++) {
+      const start = formatGtfsTime(8 * HOUR_SEC + 10 * index);
+      const polling = await simulatePolling({ start, createCountStore });
+      await polling.pollFor(10);
+      processes.push(polling);
+    }
+    const requestCount = processes.flatMap((polling) => polling.getRequestTimesSec('/api/')).length;
+    return { requestCount, lastProcess: processes[processCount - 1] };
+  }
+
+  it('polls every feed at once after one restart', async () => {
+    const { lastProcess } = await simulateCrashLoop(2);
+
+    expect(lastProcess.getRequestTimesSec('tec/rt/alert')).toHaveLength(1);
+  });
+
+  it("counts the earlier processes' requests against the quota", async () => {
+    const { requestCount, lastProcess } = await simulateCrashLoop(3);
+
+    expect(lastProcess.poller.getCounters().quotas[0].usedCount).toBe(requestCount);
+  });
+
+  it('spends at most the reserve of 239 requests more in a crash loop than without one', async () => {
+    const stable = await simulatePolling({ start: '08:00' });
+    await stable.pollFor(10 * MINUTE_SEC);
+
+    const { requestCount } = await simulateCrashLoop(60);
+
+    expect(requestCount).toBeLessThanOrEqual(stable.getRequestTimesSec('/api/').length + 239);
   });
 });

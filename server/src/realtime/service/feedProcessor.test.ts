@@ -1,4 +1,4 @@
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { encodeDelay } from '../../../test/realtime/encodeFeedMessage';
 import { parseTestTime } from '../../../test/testTime';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
@@ -30,6 +30,16 @@ it('processes the next body after the worker has crashed', async () => {
   await expect(processor.processFeed(TEC_TRIP_FEED, createTask([]))).rejects.toThrow('worker exited');
 
   const { applied } = await processor.processFeed(TEC_TRIP_FEED, delayTask);
+
+  expect(applied.matchCounts.matchedCount).toBe(1);
+});
+
+it('does not time out while the worker is starting', async () => {
+  const slowWorkerUrl = new URL('../../../test/polling/slowRealtimeWorker.ts', import.meta.url);
+  const slowProcessor = createWorkerFeedProcessor(slowWorkerUrl, timetable, 2000);
+  onTestFinished(() => slowProcessor.close());
+
+  const { applied } = await slowProcessor.processFeed(TEC_TRIP_FEED, delayTask);
 
   expect(applied.matchCounts.matchedCount).toBe(1);
 });

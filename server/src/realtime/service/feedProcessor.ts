@@ -43,8 +43,12 @@ export function createSameThreadFeedProcessor(timetable: Timetable): FeedProcess
 }
 
 /** The worker holds no state, so nothing is lost when Piscina replaces one that crashed or timed out. */
-export function createWorkerFeedProcessor(workerUrl: URL, timetable: Timetable): FeedProcessor {
-  const pool = new Piscina<WorkerFeedTask, ProcessedFeed>({
+export function createWorkerFeedProcessor(
+  workerUrl: URL,
+  timetable: Timetable,
+  timeoutMs: number = WORKER_TIMEOUT_MS,
+): FeedProcessor {
+  const pool = new Piscina<WorkerFeedTask | undefined, ProcessedFeed>({
     filename: workerUrl.href,
     execArgv: getLoaderOptions(workerUrl),
     workerData: timetable.data,
@@ -53,8 +57,11 @@ export function createWorkerFeedProcessor(workerUrl: URL, timetable: Timetable):
     resourceLimits: { maxOldGenerationSizeMb: WORKER_MAX_HEAP_MB },
   });
   return {
-    processFeed: (feed, task) =>
-      pool.run({ ...task, feedId: feed.id }, { signal: AbortSignal.timeout(WORKER_TIMEOUT_MS) }),
+    async processFeed(feed, task) {
+      // The timeout excludes start-up. On a loaded machine it would otherwise end each worker before its first task.
+      await pool.run(undefined, { name: 'confirmStarted' });
+      return pool.run({ ...task, feedId: feed.id }, { signal: AbortSignal.timeout(timeoutMs) });
+    },
     close: () => pool.destroy(),
   };
 }

@@ -75,11 +75,12 @@ export class RealtimeService {
   rebuildFrom(previous: RealtimeService): Promise<void> {
     return this.enqueue(async () => {
       await previous.lastTask;
-      await Promise.allSettled(
-        [...previous.acceptedFeeds]
-          .filter(([feed]) => this.hasOperator(feed.operatorId))
-          .map(async ([feed, { bodies }]) => this.acceptFeed(feed, await this.processBodies(feed, bodies))),
-      );
+      // One at a time, because the processor's timeout includes the wait for its worker.
+      for (const [feed, { bodies }] of previous.acceptedFeeds) {
+        if (!this.hasOperator(feed.operatorId)) continue;
+        const accepted = await this.processBodies(feed, bodies).catch(() => undefined);
+        if (accepted) this.acceptFeed(feed, accepted);
+      }
     });
   }
 
