@@ -6,11 +6,11 @@ import { findCurrentSnapshotPath, pruneSnapshots, publishSnapshot } from '../sna
 import { buildSections } from './buildSections';
 import { summarizeFeed, type ImportReport } from './importReport';
 import { mergeFeeds, type ParsedSources } from './mergeFeeds';
+import { selectFeed } from './sources/selectFeed';
 import { SourceCache } from './sources/sourceCache';
 import {
   ADDRESSES_SOURCE,
   BASEMAP_SOURCE,
-  createGtfsSource,
   OSM_SOURCE,
   RAIL_STATIONS_SOURCE,
 } from './sources/sourceDefinitions';
@@ -40,9 +40,7 @@ async function selectSources(selector: SourceSelector, options: ImportOptions): 
   const today = addDays(getBelgianDate(getNightEndSec(getEpochSec(options.clock))), -1);
   const feeds = [];
   for (const adapter of options.adapters) {
-    const parsedFeed = await selector.selectData(
-      createGtfsSource(adapter.operatorId, adapter.getLocalId, today),
-    );
+    const parsedFeed = await selectFeed(selector, adapter, today);
     if (parsedFeed) feeds.push({ adapter, ...parsedFeed });
   }
   if (feeds.length === 0) {

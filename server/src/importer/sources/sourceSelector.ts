@@ -57,6 +57,23 @@ export class SourceSelector {
     return hash && (await this.cache.getFilePaths(hash))[0];
   }
 
+  /** Returns the data that the chosen files replaced if it `isRequired`, and then retains it for the next import. */
+  async selectEarlierData<Data>(
+    source: Source<Data>,
+    isRequired: (data: Data) => boolean,
+  ): Promise<Data | undefined> {
+    const earlierName = `earlier ${source.name}`;
+    for (const name of [source.name, earlierName]) {
+      const hash = this.lastGoodHashes[name];
+      const earlier =
+        hash === this.sourceHashes[source.name] ? undefined : await this.findCached(source, hash);
+      if (!earlier || !isRequired(earlier.data)) continue;
+      this.sourceHashes[earlierName] = earlier.hash;
+      return earlier.data;
+    }
+    return undefined;
+  }
+
   private recordSelection<Data>(source: Source<Data>, { hash, data }: SourceVersion<Data>): Data {
     this.sourceHashes[source.name] = hash;
     return data;
@@ -76,8 +93,14 @@ export class SourceSelector {
     return { hash, data };
   }
 
-  private async findLastGood<Data>(source: Source<Data>): Promise<SourceVersion<Data> | undefined> {
-    const hash = this.lastGoodHashes[source.name];
+  private findLastGood<Data>(source: Source<Data>): Promise<SourceVersion<Data> | undefined> {
+    return this.findCached(source, this.lastGoodHashes[source.name]);
+  }
+
+  private async findCached<Data>(
+    source: Source<Data>,
+    hash: string | undefined,
+  ): Promise<SourceVersion<Data> | undefined> {
     if (!hash || !this.cache.hasFiles(hash)) return undefined;
     try {
       return { hash, data: await this.loadData(source, hash) };
