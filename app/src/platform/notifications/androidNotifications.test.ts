@@ -6,6 +6,7 @@ import {
   AndroidImportance,
   AndroidNotificationSetting,
   AndroidStyle,
+  RepeatFrequency,
 } from 'react-native-notify-kit';
 import { createAndroidNotifications } from './androidNotifications';
 
@@ -59,6 +60,15 @@ it('schedules an exact alarm that also fires in Doze', async () => {
   expect(notifyKitModule.createTriggerNotification.mock.lastCall[1]).toMatchObject({
     timestamp: Date.now() + 90_000,
     alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+it('schedules a trigger that notify-kit skips for a century if the phone is off at its time', async () => {
+  await createNotifications().schedule(NOTIFICATION, 90_000);
+
+  expect(notifyKitModule.createTriggerNotification.mock.lastCall[1]).toMatchObject({
+    repeatFrequency: RepeatFrequency.MONTHLY,
+    repeatInterval: 1200,
   });
 });
 

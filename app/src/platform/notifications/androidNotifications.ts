@@ -1,5 +1,10 @@
 import type { Clock } from '@transit/core';
-import notifyKit, { AlarmType, AndroidNotificationSetting, TriggerType } from 'react-native-notify-kit';
+import notifyKit, {
+  AlarmType,
+  AndroidNotificationSetting,
+  RepeatFrequency,
+  TriggerType,
+} from 'react-native-notify-kit';
 import { checkNotifications, requestNotifications } from 'react-native-permissions';
 import { createTaskQueue } from '../../services/createTaskQueue';
 import type { LocalNotification, NotificationService } from '../../services/notifications';
@@ -8,6 +13,12 @@ import { createAudiblePayload } from './androidPayloads';
 import { registerForegroundService } from './androidForegroundService';
 import { observeNotificationPresses } from './notificationPresses';
 import { getTriggerEpochMs } from './triggerTime';
+
+/**
+ * After a reboot notify-kit shows a missed one-time trigger up to 24 hours late, when the stop is long past.
+ * It skips a missed occurrence of a repeating trigger, so ours repeats every 100 years until the ride ends.
+ */
+const SKIP_WHEN_MISSED = { repeatFrequency: RepeatFrequency.MONTHLY, repeatInterval: 100 * 12 };
 
 async function show(notification: LocalNotification): Promise<void> {
   await notifyKit.cancelTriggerNotification(notification.id);
@@ -29,6 +40,7 @@ export function createAndroidNotifications(deviceClock: Clock): NotificationServ
       type: TriggerType.TIMESTAMP,
       timestamp: getTriggerEpochMs(deviceClock, delayMs),
       alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      ...SKIP_WHEN_MISSED,
     });
   }
 
