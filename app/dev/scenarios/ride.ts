@@ -9,6 +9,7 @@ import { ITINERARIES } from '../fixtures/itineraries';
 import { GENT_TO_LOUISE } from '../fixtures/journeys';
 import { cancelLeg, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
 import { saveFavourites } from '../fixtures/savedData';
+import { CONTINUATION_TO_GENK, THROUGH_TRAIN_TRIPS } from '../fixtures/throughTrain';
 import { buildVehicle, type TripFixture } from '../fixtures/tripBuilders';
 import { cancelTrip, skipStops } from '../fixtures/tripChanges';
 import { TRIPS } from '../fixtures/trips';
@@ -85,6 +86,10 @@ const cancelTram = advanceTo('17:38', cancelTrip(TRIPS.tram92));
 
 const { id: tripId, serviceDate } = TRIPS.tram92.trip;
 const route = getMapRoute({ type: 'vehicle', tripId, serviceDate });
+const throughTrain = {
+  route: getMapRoute({ type: 'vehicle', tripId: TRIPS.trainToEupen.trip.id, serviceDate }),
+  data: { trips: THROUGH_TRAIN_TRIPS },
+};
 const { inSeatTransfer } = PLANNER_ITINERARIES;
 const cancelledConnection = cancelLeg(ITINERARIES.feasible, 2);
 
@@ -113,6 +118,17 @@ export const scenarios: Scenario[] = [
       advanceTo('18:24', { ...TRIPS.trainToEupen, lastDepartedStopSequence: 2 }),
     ],
     { data: { itineraries: [inSeatTransfer] } },
+  ),
+  defineScenario('choosing-a-stop-of-the-continuation', [pressFollow], throughTrain),
+  defineScenario(
+    'continuation-cancelled',
+    [
+      pressFollow,
+      ({ user }) => user.press('Leuven, 18:54'),
+      ({ user, t }) => user.waitFor(t('ride.end')),
+      advanceTo('17:40', cancelTrip(CONTINUATION_TO_GENK)),
+    ],
+    throughTrain,
   ),
   defineScenario('lost', [...showTramRide, goOffline, advanceTo('17:42:30', TRIPS.tram92)]),
   defineScenario('cancelled', [...showTramRide, cancelTram]),

@@ -14,6 +14,8 @@ export interface TestTrip {
   departedStop?: string;
   skippedStops?: string[];
   isCancelled?: boolean;
+  /** The `id` of the trip that the vehicle continues as. */
+  continuationId?: string;
   /** Freezes the feed. */
   realtimeTimestamp?: number;
 }
@@ -44,6 +46,7 @@ export function buildTestTrip(testTrip: TestTrip, nowSec: number): TripFixture {
       skippedStops.map((name) => getStopSequence(testTrip, name)),
     ),
     ...(realtimeTimestamp && { realtimeTimestamp }),
+    ...(testTrip.continuationId && { continuationId: `nmbs:${testTrip.continuationId}` }),
   };
   if (departedStop) {
     return {

@@ -30,9 +30,14 @@ describe('the ride sheet', () => {
     expect(screen.queryAllByText(/^A locked iPhone/)).toHaveLength(count);
   });
 
-  it('keeps the screen awake only while it is open', async () => {
+  it('keeps the screen awake', async () => {
     const app = await renderRide();
+
     expect(app.services.isKeptAwake.get()).toBe(true);
+  });
+
+  it('lets the screen sleep once it is minimised', async () => {
+    const app = await renderRide();
 
     await pressByLabel(app, 'Minimise');
 

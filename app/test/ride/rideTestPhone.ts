@@ -6,6 +6,7 @@ import {
   createItineraryPlan,
   createVehicleLeg,
   createVehiclePlan,
+  listVehicleLegs,
 } from '../../src/features/ride/model/ridePlans';
 import type { AppRuntime } from '../../src/runtime';
 import type { AppServices } from '../../src/services/appServices';
@@ -79,7 +80,8 @@ export class RideTestPhone {
   }
 
   changeStop(name: string) {
-    this.controller.changeStop({ legIndex: 0, stopSequence: getStopSequence(this.trips[0], name) });
+    const legIndex = this.trips.findIndex(({ stops }) => name in stops);
+    this.controller.changeStop({ legIndex, stopSequence: getStopSequence(this.trips[legIndex], name) });
   }
 
   async setIsLocked(isLocked: boolean) {
@@ -94,6 +96,11 @@ export class RideTestPhone {
 
   killApp() {
     this.runtime.dispose();
+  }
+
+  powerOff() {
+    this.killApp();
+    this.services.notifications.scheduled.set([]);
   }
 
   async restartApp() {
@@ -128,17 +135,23 @@ async function createPhone(
   return new RideTestPhone(services, trips, clockErrorMs);
 }
 
+/** `continuation` is the trip that the vehicle runs next. `alightAt` is a stop of either trip. */
 export async function followTrip({
   trip,
+  continuation,
   alightAt,
   ...options
-}: PhoneOptions & { trip: TestTrip; alightAt: string }) {
-  const phone = await createPhone([trip], options);
+}: PhoneOptions & { trip: TestTrip; continuation?: TestTrip; alightAt: string }) {
+  const trips = continuation ? [{ ...trip, continuationId: continuation.id }, continuation] : [trip];
+  const phone = await createPhone(trips, options);
   const response = await phone.runtime.api.client.getTrip(
     { tripId: 'nmbs:T1', serviceDate: FIXTURE_DATE },
     'en',
   );
-  phone.controller.follow(createVehiclePlan(createVehicleLeg(response), getStopSequence(trip, alightAt)));
+  const legs = listVehicleLegs(createVehicleLeg(response));
+  const legIndex = trips.findIndex(({ stops }) => alightAt in stops);
+  const stopSequence = getStopSequence(trips[legIndex], alightAt);
+  phone.controller.follow(createVehiclePlan(legs[legIndex], stopSequence, legs.slice(0, legIndex)));
   await jest.advanceTimersByTimeAsync(0);
   return phone;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { skipStops } from '../../dev/fixtures/tripChanges';
 import { pressByLabel, renderVehicleSheet } from '../map/renderMap';
@@ -14,6 +15,17 @@ it('offers only the served stops ahead of the vehicle', async () => {
 
   const labels = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
   expect(labels).toEqual(['Poelaert, 17:41', 'Janson, 17:49', 'Ma Campagne, 17:51']);
+});
+
+it('follows a train to a stop of the trip that it continues as', async () => {
+  const app = await renderVehicleSheet(TRIPS.trainToEupen, {
+    notificationPermission: 'granted',
+    data: { trips: THROUGH_TRAIN_TRIPS },
+  });
+
+  await followFromVehicleSheet(app, 'Leuven');
+
+  expect(screen.getByText(/^Stay on board at Bruxelles-Central/)).toBeOnTheScreen();
 });
 
 describe('on first use', () => {

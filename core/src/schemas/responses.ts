@@ -46,7 +46,7 @@ export const departuresResponseSchema = liveResponseSchema.extend({
 });
 export type DeparturesResponse = z.infer<typeof departuresResponseSchema>;
 
-export const tripResponseSchema = liveResponseSchema.extend({
+const tripDetailsSchema = z.object({
   trip: tripSchema,
   stopTimes: z.array(stopTimeSchema),
   shape: encodedPolylineSchema.nullable(),
@@ -54,6 +54,15 @@ export const tripResponseSchema = liveResponseSchema.extend({
   realtimeTimestamp: epochSecSchema.nullable(),
   lastDepartedStopSequence: stopSequenceSchema.nullable(),
   progressSource: progressSourceSchema,
+});
+export type TripDetails = z.infer<typeof tripDetailsSchema>;
+
+export const tripResponseSchema = liveResponseSchema.extend({
+  ...tripDetailsSchema.shape,
+  continuations: z
+    .array(tripDetailsSchema)
+    .default([])
+    .describe('The trips that the vehicle runs next with riders aboard, in order'),
   alerts,
   routes,
   stops,

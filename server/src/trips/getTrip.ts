@@ -1,4 +1,10 @@
-import { encodePolyline, type Trip, type TripQuery, type TripResponse } from '@transit/core';
+import {
+  encodePolyline,
+  type Trip,
+  type TripDetails,
+  type TripQuery,
+  type TripResponse,
+} from '@transit/core';
 import { getAlertReferences } from '../alerts/alertReferences';
 import { findAlerts } from '../alerts/findAlerts';
 import { createLiveResponse } from '../realtime/liveResponse';
@@ -7,6 +13,7 @@ import { formatStopTime } from '../realtime/liveTrips/formatStopTime';
 import type { LiveTrip } from '../realtime/liveTrips/liveTrip';
 import { findLiveTrip } from '../realtime/liveTrips/tripLookup';
 import type { QueryContext } from '../realtime/queryContext';
+import type { StopIndex } from '../timetable/indexes';
 import { UnknownIdError } from '../timetable/queryErrors';
 import { sliceShape } from '../timetable/shape';
 import type { Timetable } from '../timetable/timetable';
@@ -14,6 +21,7 @@ import { formatVehicle } from '../vehicles/formatVehicle';
 import { locateVehicle } from '../vehicles/locateVehicle';
 import { findTripPath } from '../vehicles/tripPath';
 import { getTripProgress, type TripProgress } from '../vehicles/tripProgress';
+import { listContinuations } from './continuations';
 
 function formatTrip(timetable: Timetable, trip: LiveTrip): Trip {
   const { tripId, ...description } = describeTrip(timetable, trip);
@@ -40,30 +48,47 @@ function getRealtimeTimestampSec({ feedTimestampSec }: LiveTrip, { report }: Tri
   return report ? Math.max(report.timestampSec, feedTimestampSec ?? 0) : feedTimestampSec;
 }
 
+function formatTripDetails(context: QueryContext, trip: LiveTrip): TripDetails {
+  const { timetable } = context;
+  const progress = getTripProgress(context, trip);
+  const location = locateVehicle(context, trip, progress);
+  return {
+    trip: formatTrip(timetable, trip),
+    stopTimes: trip.stopTimes.map((stopTime) => formatStopTime(timetable, stopTime)),
+    shape: encodeShape(timetable, trip),
+    vehicle: location ? formatVehicle(timetable, trip, location) : null,
+    realtimeTimestamp: getRealtimeTimestampSec(trip, progress),
+    lastDepartedStopSequence: progress.servedStopTimes[progress.departedCount - 1]?.stopSequence ?? null,
+    progressSource: progress.source,
+  };
+}
+
+function listStopIndexes({ stopTimes }: LiveTrip): StopIndex[] {
+  return stopTimes.map(({ stopIndex }) => stopIndex);
+}
+
 export function getTrip(context: QueryContext, tripId: string, query: TripQuery = {}): TripResponse {
   const { timetable, nowSec } = context;
   const trip = findLiveTrip(context, tripId, query.serviceDate);
   if (!trip) throw new UnknownIdError('trip', tripId);
 
   const { stopTimes, routeIndex } = trip;
-  const progress = getTripProgress(context, trip);
-  const location = locateVehicle(context, trip, progress);
-  const stopIndexes = stopTimes.map(({ stopIndex }) => stopIndex);
+  const stopIndexes = listStopIndexes(trip);
   const fromSec = stopTimes.at(0)?.scheduledDepartureSec ?? nowSec;
   const toSec = stopTimes.at(-1)?.arrivalSec ?? nowSec;
   const alerts = findAlerts(context, { stopIndexes, routeIndexes: [routeIndex], fromSec, toSec }, query.lang);
   const alertReferences = getAlertReferences(timetable, alerts);
+  const continuations = listContinuations(context, trip);
+  const trips = [trip, ...continuations];
   return {
     ...createLiveResponse(context, [timetable.routes.getRoute(routeIndex).operatorId]),
-    trip: formatTrip(timetable, trip),
-    stopTimes: stopTimes.map((stopTime) => formatStopTime(timetable, stopTime)),
-    shape: encodeShape(timetable, trip),
-    vehicle: location ? formatVehicle(timetable, trip, location) : null,
-    realtimeTimestamp: getRealtimeTimestampSec(trip, progress),
-    lastDepartedStopSequence: progress.servedStopTimes[progress.departedCount - 1]?.stopSequence ?? null,
-    progressSource: progress.source,
+    ...formatTripDetails(context, trip),
+    continuations: continuations.map((continuation) => formatTripDetails(context, continuation)),
     alerts,
-    routes: timetable.routes.getRoutes([routeIndex, ...alertReferences.routeIndexes]),
-    stops: timetable.stops.getStops([...stopIndexes, ...alertReferences.stopIndexes]),
+    routes: timetable.routes.getRoutes([
+      ...trips.map(({ routeIndex }) => routeIndex),
+      ...alertReferences.routeIndexes,
+    ]),
+    stops: timetable.stops.getStops([...trips.flatMap(listStopIndexes), ...alertReferences.stopIndexes]),
   };
 }

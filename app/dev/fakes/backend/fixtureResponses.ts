@@ -71,10 +71,13 @@ export class FixtureResponses {
   getTrip(tripId: string, { lang }: Api.TripQuery): Api.TripResponse | undefined {
     const fixture = this.data.trips.find(({ trip }) => trip.id === tripId);
     if (!fixture) return undefined;
+    const { continuationId } = fixture;
+    const continuation = continuationId === undefined ? undefined : this.getTrip(continuationId, { lang });
     return {
       realtimeTimestamp: fixture.trip.status === 'scheduled' ? null : this.nowSec,
       ...fixture,
       ...this.sharedFields,
+      continuations: continuation ? [continuation, ...continuation.continuations] : [],
       vehicle: this.data.vehicles.find((vehicle) => vehicle.tripId === tripId) ?? null,
       alerts: this.getAlerts({ lang }).alerts.filter(
         ({ routeIds, activeFrom }) =>

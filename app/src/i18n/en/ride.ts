@@ -63,6 +63,7 @@ export const ride = {
     planAgain: 'New plan',
     missed: 'Missed this connection?',
     inSeat: 'Stay on board at {{stop}}. It continues to {{headsign}}.',
+    inSeatCancelled: 'This vehicle no longer continues to {{headsign}}.',
   },
   reminder: {
     title: 'Extra reminder',
@@ -85,6 +86,7 @@ export const ride = {
   picker: {
     title: 'Where do you get off?',
     hint: 'You get an alert one stop before.',
+    continuation: 'Stay on board: it continues to {{headsign}}',
     endsJourney: 'With another stop, the rest of your journey is no longer followed.',
     empty: 'There are no more stops where you can get off.',
   },

@@ -65,6 +65,7 @@ export const ride: Messages['ride'] = {
     planAgain: 'Recalculer',
     missed: 'Correspondance ratée\u00A0?',
     inSeat: 'Restez à bord à {{stop}}. Le trajet continue vers {{headsign}}.',
+    inSeatCancelled: 'Ce véhicule ne continue plus vers {{headsign}}.',
   },
   reminder: {
     title: 'Rappel supplémentaire',
@@ -87,6 +88,7 @@ export const ride: Messages['ride'] = {
   picker: {
     title: 'Où descendez-vous\u00A0?',
     hint: 'Nous vous prévenons un arrêt avant.',
+    continuation: 'Restez à bord\u00A0: le trajet continue vers {{headsign}}',
     endsJourney: 'Si vous changez d’arrêt, la suite de votre itinéraire ne sera plus suivie.',
     empty: 'Il n’y a plus d’arrêt où descendre.',
   },

@@ -65,6 +65,7 @@ export const ride: Messages['ride'] = {
     planAgain: 'Herplannen',
     missed: 'Deze aansluiting gemist?',
     inSeat: 'Blijf zitten in {{stop}}. De rit gaat verder naar {{headsign}}.',
+    inSeatCancelled: 'Dit voertuig rijdt niet meer door naar {{headsign}}.',
   },
   reminder: {
     title: 'Extra herinnering',
@@ -87,6 +88,7 @@ export const ride: Messages['ride'] = {
   picker: {
     title: 'Waar stap je af?',
     hint: 'Je krijgt één halte vooraf een melding.',
+    continuation: 'Blijf zitten: de rit gaat verder naar {{headsign}}',
     endsJourney: 'Kies je een andere halte, dan volgen we de rest van je reis niet meer.',
     empty: 'Er zijn geen haltes meer waar je kunt afstappen.',
   },

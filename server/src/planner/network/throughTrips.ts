@@ -6,7 +6,7 @@ import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 
 /** Bounds the sequences of a vehicle that shuttles all day within one block. */
-const MAX_THROUGH_TRIP_LENGTH = 4;
+export const MAX_THROUGH_TRIP_LENGTH = 4;
 
 function postponeStopTime(stopTime: LiveStopTime, extraDelaySec: number): LiveStopTime {
   if (!isServed(stopTime)) return stopTime;

@@ -87,7 +87,7 @@ describe('a phone whose clock is two hours ahead', () => {
 });
 
 describe('polling', () => {
-  it('retries after 2, 4 and 8 s, then reports the live data as unavailable', async () => {
+  it('retries after 2, 4 and 8 s', async () => {
     const phone = await followTrip({ now: '10:01', trip: { stops }, alightAt: 'C' });
     const { backend } = phone.services;
     const previousCount = backend.getRequests('trip').length;
@@ -96,6 +96,14 @@ describe('polling', () => {
     await phone.runUntil('10:01:34');
 
     expect(backend.getRequests('trip')).toHaveLength(previousCount + 4);
+  });
+
+  it('reports the live data as unavailable after the last retry', async () => {
+    const phone = await followTrip({ now: '10:01', trip: { stops }, alightAt: 'C' });
+
+    phone.services.backend.setFailure('serverError');
+    await phone.runUntil('10:01:34');
+
     expect(phone.controller.poller.status.get()).toBe('unavailable');
   });
 

@@ -132,8 +132,8 @@ export class RideController {
 
   private publishSnapshot(snapshot: RideSnapshot): void {
     const { state, ride } = snapshot;
-    // Offline no poll can confirm a departure, and waiting for one would outlast a short last segment.
-    const isPolling = this.canPoll() && this.services.connectivity.isOnline.get();
+    // Without responses no poll can confirm a departure, and waiting for one would outlast a short last segment.
+    const isPolling = this.canPoll() && this.isServerReachable();
     const notifications = isTravelling(snapshot) ? listNotificationsToSchedule(ride, isPolling) : [];
     this.notifier.replaceScheduled(ride, notifications);
     if (state === 'ended') this.notifier.hideOngoing();
@@ -147,6 +147,10 @@ export class RideController {
   /** False while iOS suspends the app. */
   private canPoll(): boolean {
     return this.services.isInForeground.get() || this.services.notifications.canRunInBackground;
+  }
+
+  private isServerReachable(): boolean {
+    return this.services.connectivity.isOnline.get() && this.poller.status.get() === 'live';
   }
 
   private findRideToPoll(): Ride | undefined {

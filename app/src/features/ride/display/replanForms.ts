@@ -10,7 +10,7 @@ function getStopGroupEndpoint({ stop }: LegStop): JourneyEndpoint {
 }
 
 function getDestination(ride: Ride): JourneyEndpoint {
-  return ride.destination ?? getStopGroupEndpoint(getAlightingStop(getLeg(ride)));
+  return ride.destination ?? getStopGroupEndpoint(getAlightingStop(getLeg(ride, ride.legs.length - 1)));
 }
 
 /** Replaces the current leg. After its departure time the rider can be anywhere along it. */

@@ -12,6 +12,7 @@ import {
   getAlightingLegIndex,
   getLeg,
   isLegCancelled,
+  startsAboard,
   type Ride,
   type RideLeg,
   type RideSnapshot,
@@ -95,7 +96,7 @@ function getPhase(
   if (isLegCancelled(leg)) return 'cancelled';
   if (!isServed(stops.alightingStop)) return 'alightingSkipped';
 
-  const isAboard = leg.isInSeatTransfer || stops.boardingStop.isDeparted;
+  const isAboard = startsAboard(leg) || stops.boardingStop.isDeparted;
   if (isAboard) return stops.remainingStops.length > 1 ? 'riding' : 'alighting';
   if (!isServed(stops.boardingStop)) return 'boardingSkipped';
   return ride.legIndex === 0 ? 'waiting' : 'changing';

@@ -1,6 +1,6 @@
 import type { Stop, TripResponse } from '@transit/core';
 import { getAlightingStop, getBoardingStop } from '../model/legStops';
-import { getLeg, type RideSnapshot } from '../model/ride';
+import { getLeg, startsAboard, type RideSnapshot } from '../model/ride';
 
 export interface RideMapContent {
   trip: TripResponse;
@@ -12,7 +12,7 @@ export interface RideMapContent {
 
 export function getRideMapContent({ state, ride }: RideSnapshot): RideMapContent {
   const leg = getLeg(ride);
-  const isAboard = leg.isInSeatTransfer || getBoardingStop(leg).isDeparted;
+  const isAboard = startsAboard(leg) || getBoardingStop(leg).isDeparted;
   return {
     trip: leg.response,
     riderStopSequence: isAboard ? leg.alightStopSequence : leg.boardStopSequence,

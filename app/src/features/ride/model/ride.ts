@@ -56,9 +56,24 @@ export function isLegCancelled(leg: RideLeg): boolean {
   return leg.response.trip.status === 'cancelled';
 }
 
+function isStopSkipped({ response }: RideLeg, stopSequence: number): boolean {
+  return response.stopTimes.some(
+    (stopTime) => stopTime.stopSequence === stopSequence && stopTime.status === 'skipped',
+  );
+}
+
+/** False where live data shows that the vehicle of the previous leg does not continue as planned. */
+export function startsAboard(leg: RideLeg): boolean {
+  return leg.isInSeatTransfer && !isLegCancelled(leg) && !isStopSkipped(leg, leg.boardStopSequence);
+}
+
+export function canStayAboard(leg: RideLeg, nextLeg: RideLeg): boolean {
+  return startsAboard(nextLeg) && !isStopSkipped(leg, leg.alightStopSequence);
+}
+
 export function endsWithInSeatTransfer(ride: Ride, legIndex: number): boolean {
   const nextLeg = ride.legs[legIndex + 1];
-  return nextLeg !== undefined && nextLeg.isInSeatTransfer && !isLegCancelled(nextLeg);
+  return nextLeg !== undefined && canStayAboard(getLeg(ride, legIndex), nextLeg);
 }
 
 /** Returns the leg at whose end the rider leaves the current vehicle. */

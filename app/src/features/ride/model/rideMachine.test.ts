@@ -247,13 +247,20 @@ describe('a lost ride', () => {
 });
 
 describe('a cancelled trip', () => {
-  it('sends one notification at once and ends the ride', async () => {
+  it('sends one notification at once', async () => {
+    const phone = await followTrip({ now: '10:01', trip: { stops }, alightAt: 'C' });
+
+    await phone.updateTrip({ isCancelled: true });
+
+    expect(phone.getNotifications()).toEqual([expect.stringMatching(/^Train IC is cancelled/)]);
+  });
+
+  it('ends the ride', async () => {
     const phone = await followTrip({ now: '10:01', trip: { stops }, alightAt: 'C' });
 
     await phone.updateTrip({ isCancelled: true });
 
     expect(phone.getState()).toBe('ended');
-    expect(phone.getNotifications()).toEqual([expect.stringMatching(/^Train IC is cancelled/)]);
   });
 
   it('sends nothing more, also after a restart', async () => {

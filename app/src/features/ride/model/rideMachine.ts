@@ -109,6 +109,8 @@ export const rideMachine = setup({
       exit: 'clearArrival',
       always: [
         { guard: or(['hasArrivalTimedOut', 'isExpired']), target: 'ended' },
+        // The rider chose a stop of the trip that the vehicle continues as.
+        { guard: 'isNextLegDue', target: 'following' },
         // The rider chose a later stop, or live data shows that the timetable was ahead of the vehicle.
         { guard: not(or(['hasPassedAlightingStop', 'isCancelled'])), target: 'following' },
       ],

@@ -29,6 +29,26 @@ describe('the scheduled notification', () => {
     expect(phone.getScheduledTimes()).toEqual([getFixtureSec('10:12:00')]);
   });
 
+  it('is due at the predicted departure once a poll has failed', async () => {
+    const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C' });
+
+    phone.services.backend.setFailure('serverError');
+    await phone.runUntil('10:00:20');
+
+    expect(phone.getScheduledTimes()).toEqual([getFixtureSec('10:12:00')]);
+  });
+
+  it('waits for polling again when the server responds again', async () => {
+    const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C' });
+    phone.services.backend.setFailure('serverError');
+    await phone.runUntil('10:00:20');
+
+    phone.services.backend.setFailure(null);
+    await phone.runUntil('10:00:22');
+
+    expect(phone.getScheduledTimes()).toEqual([getFixtureSec('10:13:30')]);
+  });
+
   it('is replaced on an update', async () => {
     const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C' });
 
@@ -96,6 +116,29 @@ describe('the scheduled notification', () => {
 
     expect(phone.getState()).toBe('alerted');
     expect(phone.getNotifications()).toHaveLength(1);
+  });
+});
+
+describe('after a reboot that removed the scheduled notification', () => {
+  it('the app schedules it again', async () => {
+    const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C', platform: 'android' });
+    phone.powerOff();
+
+    await phone.runUntil('10:05');
+    await phone.restartApp();
+
+    expect(phone.getScheduledTimes()).toEqual([getFixtureSec('10:13:30')]);
+  });
+
+  it('the app sends nothing for a stop that the vehicle has passed', async () => {
+    const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C', platform: 'android' });
+    phone.powerOff();
+
+    await phone.runUntil('10:20');
+    await phone.restartApp();
+    await phone.runUntil('10:22');
+
+    expect(phone.getNotifications()).toEqual([]);
   });
 });
 

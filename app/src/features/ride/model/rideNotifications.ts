@@ -33,8 +33,8 @@ export function findSentAtSec(ride: Ride, notification: RideNotification): numbe
   return ride.sentAtSecById[getNotificationId(ride, notification)];
 }
 
-export function getAlightingNotification({ legIndex }: Ride): RideNotification {
-  return { type: 'alighting', legIndex };
+export function getAlightingNotification(ride: Ride): RideNotification {
+  return { type: 'alighting', legIndex: getAlightingLegIndex(ride) };
 }
 
 export function isSent(ride: Ride, notification: RideNotification): boolean {

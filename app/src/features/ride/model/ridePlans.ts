@@ -7,7 +7,7 @@ import {
 } from '@transit/core';
 import type { JourneyEndpoint } from '../../../storage/records';
 import { getDepartureSec } from './legStops';
-import type { RideLeg, RidePlan } from './ride';
+import { canStayAboard, type RideLeg, type RidePlan } from './ride';
 
 function createLeg(response: TripResponse, boardStopSequence: number, alightStopSequence: number): RideLeg {
   const respondedAtSec = parseIsoTime(response.serverTime);
@@ -22,9 +22,13 @@ function createLeg(response: TripResponse, boardStopSequence: number, alightStop
   };
 }
 
+function listStopSequences({ stopTimes }: TripResponse): number[] {
+  return stopTimes.map(({ stopSequence }) => stopSequence);
+}
+
 /** Returns a leg to the terminus. Without `boardStopSequence` the rider is taken to be aboard already. */
 export function createVehicleLeg(response: TripResponse, boardStopSequence?: number): RideLeg {
-  const stopSequences = response.stopTimes.map(({ stopSequence }) => stopSequence);
+  const stopSequences = listStopSequences(response);
   return createLeg(
     response,
     stopSequences.find((stopSequence) => stopSequence === boardStopSequence) ??
@@ -34,8 +38,35 @@ export function createVehicleLeg(response: TripResponse, boardStopSequence?: num
   );
 }
 
-export function createVehiclePlan(leg: RideLeg, alightStopSequence: number): RidePlan {
-  return { legs: [{ ...leg, alightStopSequence }], itineraryResponse: null, destination: null };
+/** Returns a leg from the first to the last stop of each trip that the vehicle is to continue as. */
+export function createContinuationLegs(response: TripResponse): RideLeg[] {
+  return response.continuations.map((continuation, index) => {
+    const continuations = response.continuations.slice(index + 1);
+    const continuationResponse = { ...response, ...continuation, continuations, alerts: [] };
+    const firstStopSequence = Math.min(...listStopSequences(continuationResponse));
+    return { ...createVehicleLeg(continuationResponse, firstStopSequence), isInSeatTransfer: true };
+  });
+}
+
+/** Returns `leg` extended to its terminus, and the later legs for which the rider can stay aboard. */
+export function listVehicleLegs(leg: RideLeg): RideLeg[] {
+  const extendedLeg = { ...leg, alightStopSequence: Math.max(...listStopSequences(leg.response)) };
+  const [nextLeg] = createContinuationLegs(leg.response);
+  if (!nextLeg || !canStayAboard(extendedLeg, nextLeg)) return [extendedLeg];
+  return [extendedLeg, ...listVehicleLegs(nextLeg)];
+}
+
+/** `previousLegs` are the trips that the vehicle runs before it continues as `leg`. */
+export function createVehiclePlan(
+  leg: RideLeg,
+  alightStopSequence: number,
+  previousLegs: RideLeg[] = [],
+): RidePlan {
+  return {
+    legs: [...previousLegs, { ...leg, alightStopSequence }],
+    itineraryResponse: null,
+    destination: null,
+  };
 }
 
 function listStopTimes(leg: TransitLeg): StopTime[] {
@@ -93,6 +124,7 @@ function convertToTripResponse(itineraryResponse: ItineraryResponse, leg: Transi
     realtimeTimestamp: null,
     lastDepartedStopSequence: hasStarted ? (departedStopTimes.at(-1)?.stopSequence ?? null) : null,
     progressSource: leg.status === 'scheduled' ? 'scheduled' : 'live',
+    continuations: [],
     alerts: alerts.filter(({ id }) => leg.alertIds.includes(id)),
     routes,
     stops: stops.filter(({ id }) => stopTimes.some(({ stopId }) => stopId === id)),

@@ -51,16 +51,21 @@ it('schedules nothing beyond a transfer that is at risk', async () => {
   expect(phone.getScheduledTimes()).toEqual([getFixtureSec('10:12')]);
 });
 
-it('reports a cancelled later leg at once, and still notifies for the current one', async () => {
+it('reports a cancelled later leg at once', async () => {
   const phone = await followItinerary({ now: '10:01', trips: [FIRST_TRIP, SECOND_TRIP] });
 
   await phone.updateTrip({ isCancelled: true }, 1);
+
+  expect(phone.getNotifications()).toEqual([expect.stringContaining('is cancelled')]);
+});
+
+it('still notifies for the current leg when a later leg is cancelled', async () => {
+  const phone = await followItinerary({ now: '10:01', trips: [FIRST_TRIP, SECOND_TRIP] });
+  await phone.updateTrip({ isCancelled: true }, 1);
+
   await phone.runUntil('10:11');
 
-  expect(phone.getNotifications()).toEqual([
-    expect.stringContaining('is cancelled'),
-    expect.stringContaining(': C'),
-  ]);
+  expect(phone.getNotifications().slice(1)).toEqual([expect.stringContaining(': C')]);
 });
 
 it('stops following the later legs when the rider chooses another stop', async () => {

@@ -1,6 +1,6 @@
 import { parseIsoTime, type ItineraryResponse, type TripResponse } from '@transit/core';
 import { getAlightingLegIndex, getLeg, type Ride, type RideLeg } from './ride';
-import { createItineraryLegs } from './ridePlans';
+import { createContinuationLegs, createItineraryLegs, listVehicleLegs } from './ridePlans';
 
 /** A response is absent if its request failed. */
 export interface PollResult {
@@ -10,6 +10,7 @@ export interface PollResult {
 }
 
 export interface StopChoice {
+  /** An index in `listLegsToLastStop`. */
   legIndex: number;
   stopSequence: number;
 }
@@ -49,16 +50,36 @@ function updateItinerary(ride: Ride, response: ItineraryResponse): Ride {
   return { ...ride, legs, itineraryResponse: response };
 }
 
+/** Without an itinerary, the later legs are continuations of the current trip, whose response includes them. */
+function updateContinuations(ride: Ride): Ride {
+  const continuationLegs = createContinuationLegs(getLeg(ride).response);
+  const legs = ride.legs.map((leg) => {
+    const updatedLeg = continuationLegs.find(({ response }) => isUsableResponse(leg, response));
+    return updatedLeg ? { ...updatedLeg, alightStopSequence: leg.alightStopSequence } : leg;
+  });
+  return { ...ride, legs };
+}
+
 export function applyPollResult(ride: Ride, { trip, itinerary, nowSec }: PollResult): Ride {
   const legs = ride.legs.map((leg, index) => (trip && index === ride.legIndex ? updateLeg(leg, trip) : leg));
   const polledRide = { ...ride, legs, polledAtSec: nowSec };
+  if (ride.itineraryResponse === null) return updateContinuations(polledRide);
   return itinerary ? updateItinerary(polledRide, itinerary) : polledRide;
+}
+
+/** Returns the ride's legs as they would be if the rider stayed in the current vehicle to its last stop. */
+export function listLegsToLastStop(ride: Ride): RideLeg[] {
+  const alightingLegIndex = getAlightingLegIndex(ride);
+  return [...ride.legs.slice(0, alightingLegIndex), ...listVehicleLegs(getLeg(ride, alightingLegIndex))];
 }
 
 /** Leaves the itinerary, because its later legs and its last walk do not start at the new stop. */
 export function changeAlightingStop(ride: Ride, { legIndex, stopSequence }: StopChoice): Ride {
-  const leg = getLeg(ride, legIndex);
-  if (legIndex === getAlightingLegIndex(ride) && stopSequence === leg.alightStopSequence) return ride;
-  const legs = [...ride.legs.slice(0, legIndex), { ...leg, alightStopSequence: stopSequence }];
+  const isCurrentChoice =
+    legIndex === getAlightingLegIndex(ride) && stopSequence === getLeg(ride, legIndex).alightStopSequence;
+  if (isCurrentChoice) return ride;
+  const legs = listLegsToLastStop(ride)
+    .slice(0, legIndex + 1)
+    .map((leg, index) => (index === legIndex ? { ...leg, alightStopSequence: stopSequence } : leg));
   return { ...ride, legs, itineraryResponse: null };
 }

@@ -3,6 +3,7 @@ import { formatClockTime, getHeadsign, getStopName } from '@transit/core';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Armchair from 'lucide-react-native/icons/armchair';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { useRideController } from '../control/rideContext';
 import type { RideDisplay } from '../display/rideDisplay';
 import { useTranslator } from '../display/useTranslator';
 import { getAlightingStop } from '../model/legStops';
-import { endsWithInSeatTransfer, getLeg } from '../model/ride';
+import { canStayAboard } from '../model/ride';
 import { getLastUpdateSec } from '../model/rideRules';
 import type { NotificationProblem } from './useNotificationProblem';
 
@@ -48,12 +49,17 @@ function NotificationBanner({ problem }: { problem: NotificationProblem }): Reac
 
 function InSeatTransferBanner({ display: { ride, leg } }: { display: RideDisplay }): ReactElement | null {
   const { t, language } = useTranslator();
-  if (!endsWithInSeatTransfer(ride, ride.legIndex)) return null;
-  const message = t('ride.transfer.inSeat', {
+  const nextLeg = ride.legs.at(ride.legIndex + 1);
+  if (!nextLeg?.isInSeatTransfer) return null;
+  const names = {
     stop: getStopName(getAlightingStop(leg).stop, language),
-    headsign: getHeadsign(getLeg(ride, ride.legIndex + 1).response.trip, language),
-  });
-  return <Banner tone="action" icon={Armchair} message={message} />;
+    headsign: getHeadsign(nextLeg.response.trip, language),
+  };
+  return canStayAboard(leg, nextLeg) ? (
+    <Banner tone="action" icon={Armchair} message={t('ride.transfer.inSeat', names)} />
+  ) : (
+    <Banner tone="danger" icon={CircleX} message={t('ride.transfer.inSeatCancelled', names)} />
+  );
 }
 
 interface RideNoticesProps {

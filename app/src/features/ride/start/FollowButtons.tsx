@@ -6,7 +6,12 @@ import type { JourneyEndpoint } from '../../../storage/records';
 import { Button } from '../../../ui';
 import { useActiveRide } from '../control/rideContext';
 import { getLeg, type RideLeg } from '../model/ride';
-import { createItineraryPlan, createVehicleLeg, createVehiclePlan } from '../model/ridePlans';
+import {
+  createItineraryPlan,
+  createVehicleLeg,
+  createVehiclePlan,
+  listVehicleLegs,
+} from '../model/ridePlans';
 import { StopPicker } from './StopPicker';
 import { useRideStart } from './useRideStart';
 
@@ -26,10 +31,11 @@ export function FollowRideButton({
   const ride = useActiveRide();
   const { requestStart, dialog } = useRideStart(onShowRide);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const legs = listVehicleLegs(createVehicleLeg(response, boardStopSequence));
 
   function chooseStop(leg: RideLeg, stopSequence: number): void {
     setIsPickerOpen(false);
-    requestStart(createVehiclePlan(leg, stopSequence));
+    requestStart(createVehiclePlan(leg, stopSequence, legs.slice(0, legs.indexOf(leg))));
   }
 
   const followedTrip = ride && getLeg(ride).response.trip;
@@ -41,7 +47,7 @@ export function FollowRideButton({
       <Button icon={BellRing} label={t('ride.followRide')} onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && (
         <StopPicker
-          legs={[createVehicleLeg(response, boardStopSequence)]}
+          legs={legs}
           hint={t('ride.picker.hint')}
           onChoose={chooseStop}
           onClose={() => setIsPickerOpen(false)}

@@ -1,8 +1,19 @@
-import { formatClockTime, getStopName, type Route } from '@transit/core';
+import { formatClockTime, getHeadsign, getStopName, type Route } from '@transit/core';
+import Armchair from 'lucide-react-native/icons/armchair';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getTimeColor, Icon, ModalSheet, Row, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import {
+  getTimeColor,
+  Icon,
+  IconNote,
+  ModalSheet,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { StopMarker, TripRowLayout } from '../../vehicles';
 import { getLegRoute } from '../display/rideDisplay';
 import { getArrivalDisplay } from '../display/rideTarget';
@@ -53,6 +64,17 @@ function StopOption({ legStop, route, isSelected, isLast, onPress }: StopOptionP
   );
 }
 
+function ContinuationRow({ leg }: { leg: RideLeg }): ReactElement {
+  const { t, language } = useTranslator();
+  const { color } = getLegRoute(leg);
+  const headsign = getHeadsign(leg.response.trip, language);
+  return (
+    <TripRowLayout marker={null} upperColor={color} lowerColor={color}>
+      <IconNote icon={Armchair} text={t('ride.picker.continuation', { headsign })} />
+    </TripRowLayout>
+  );
+}
+
 interface StopPickerProps {
   /** The trips of one vehicle, in order. */
   legs: RideLeg[];
@@ -65,21 +87,32 @@ interface StopPickerProps {
 
 export function StopPicker({ legs, selectedLeg, hint, onChoose, onClose }: StopPickerProps): ReactElement {
   const { t } = useTranslator();
-  const options = legs.flatMap((leg) => listAlightingOptions(leg).map((legStop) => ({ leg, legStop })));
+  const options = legs.flatMap((leg) =>
+    listAlightingOptions(leg).map((legStop, index) => ({
+      leg,
+      legStop,
+      startsContinuation: index === 0 && leg !== legs[0],
+    })),
+  );
+  const isSelected = ({ response }: RideLeg, { stopSequence }: LegStop): boolean =>
+    response.trip.id === selectedLeg?.response.trip.id && stopSequence === selectedLeg.alightStopSequence;
+
   return (
     <ModalSheet title={t('ride.picker.title')} onClose={onClose}>
       <Text color="secondary" style={styles.hint}>
         {options.length > 0 ? hint : t('ride.picker.empty')}
       </Text>
-      {options.map(({ leg, legStop }, index) => (
-        <StopOption
-          key={`${leg.response.trip.id} ${legStop.stopSequence}`}
-          legStop={legStop}
-          route={getLegRoute(leg)}
-          isSelected={leg === selectedLeg && legStop.stopSequence === leg.alightStopSequence}
-          isLast={index === options.length - 1}
-          onPress={() => onChoose(leg, legStop.stopSequence)}
-        />
+      {options.map(({ leg, legStop, startsContinuation }, index) => (
+        <Fragment key={`${leg.response.trip.id} ${legStop.stopSequence}`}>
+          {startsContinuation && <ContinuationRow leg={leg} />}
+          <StopOption
+            legStop={legStop}
+            route={getLegRoute(leg)}
+            isSelected={isSelected(leg, legStop)}
+            isLast={index === options.length - 1}
+            onPress={() => onChoose(leg, legStop.stopSequence)}
+          />
+        </Fragment>
       ))}
     </ModalSheet>
   );
