@@ -71,3 +71,31 @@ describe('the NMBS timetable', () => {
     expect(getStopById(await importGtfs({ nmbs }), 'nmbs:S8892007').localName).toBe('Gand-Saint-Pierre');
   });
 });
+
+describe('the transfer time of an NMBS station', () => {
+  it.each([
+    ['8800003', 60],
+    ['8800004', 300],
+  ])('is for station %s %i s when most stations have 300 s', async (stationCode, expectedSec) => {
+    const stationCodes = ['8800000', '8800001', '8800002', '8800003', '8800004'];
+    const stopRows = stationCodes.map((code) => `S${code},${code},51,4,1,\n${code},${code},51,4,0,S${code}`);
+    const stationsTimetable = await importGtfs({
+      nmbs: {
+        'stops.txt': `stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station
+          A,A,50,4,0,
+          B,B,50,5,0,
+          ${stopRows.join('\n')}`,
+        'transfers.txt': `
+          from_stop_id,to_stop_id,transfer_type,min_transfer_time
+          8800000,8800000,2,300
+          8800001,8800001,2,300
+          8800002,8800002,2,300
+          8800003,8800003,2,60`,
+      },
+    });
+
+    const stopIndex = stationsTimetable.stops.getIndex(`nmbs:${stationCode}`);
+
+    expect(stationsTimetable.findMinTransferSec(stopIndex, stopIndex)).toBe(expectedSec);
+  });
+});

@@ -25,6 +25,24 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, railStation: RailStation |
   };
 }
 
+/**
+ * NMBS states five minutes for most stations and nothing for Gent-Sint-Pieters. A station's platforms share one
+ * coordinate, so without a rule a change would take no time.
+ */
+function createDefaultTransfers({ stops, stations, stopTransfers }: GtfsFeed): StopTransfer[] {
+  const usualTransfers = [...groupBy(stopTransfers, ({ minTransferSec }) => minTransferSec).values()].find(
+    (transfers) => transfers.length > stations.length / 2,
+  );
+  if (!usualTransfers) return [];
+
+  const { minTransferSec } = usualTransfers[0];
+  const platformsByStation = groupBy(stops.keys(), (stopIndex) => stops[stopIndex].stationIndex);
+  return stations.map((_, stationIndex) => {
+    const stopIndexes = platformsByStation.get(stationIndex) ?? [];
+    return { fromStopIndexes: stopIndexes, toStopIndexes: stopIndexes, minTransferSec };
+  });
+}
+
 /** NMBS states a station's transfer time only on its stop without a platform. */
 function extendTransfersToPlatforms({ stops, stopTransfers }: GtfsFeed): StopTransfer[] {
   const stopIndexesByCode = groupBy(stops.keys(), (stopIndex) => findStationCode(stops[stopIndex]));
@@ -49,6 +67,6 @@ export function adaptNmbsFeed(feed: GtfsFeed, { railStations }: NamingContext): 
   return {
     ...labelledFeed,
     routes: localizeRouteNames(labelledFeed),
-    stopTransfers: extendTransfersToPlatforms(feed),
+    stopTransfers: [...createDefaultTransfers(feed), ...extendTransfersToPlatforms(feed)],
   };
 }
