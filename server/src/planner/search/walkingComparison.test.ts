@@ -1,0 +1,35 @@
+import { describe, expect, it } from 'vitest';
+import { createTestPlanner } from '../../../test/planner/createTestPlanner';
+
+describe('a ride that takes longer than the walk', () => {
+  it('is no last connection', async () => {
+    const planner = createTestPlanner({
+      now: '22:00',
+      timetable: `
+        trip  A      B
+        T1    23:00  23:12
+        stop  B      A+480m`,
+    });
+
+    expect(await planner.describePlan({ from: 'A', to: 'B', lastConnections: 'true' })).toEqual([
+      'walk 648 m',
+    ]);
+  });
+});
+
+describe('an itinerary that arrives a minute after another', () => {
+  it('is kept when it has less walking', async () => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      B      Near
+        T1    10:00  10:25  -
+        T2    10:01  -      10:20
+        stop  Near   B+200m`,
+    });
+
+    expect(await planner.describePlan({ from: 'A', to: 'B' })).toEqual([
+      'T1 A 10:00 B 10:25',
+      'T2 A 10:01 Near 10:20, walk 270 m',
+    ]);
+  });
+});
