@@ -1,4 +1,4 @@
-import type { StopTimeUpdate } from '../../realtime/feedContent';
+import type { StopTimeUpdate, TripUpdate } from '../../realtime/feedContent';
 import type { LiveFeed } from '../../realtime/liveFeed';
 import type { StopTable } from '../../timetable/stopTable';
 import { createGtfsTripFeed, createPortalEndpoint } from '../gtfsTripFeed';
@@ -18,20 +18,27 @@ function resolveUnlistedPlatform(stops: StopTable, update: StopTimeUpdate): Stop
     : update;
 }
 
-export const NMBS_TRIP_FEED: LiveFeed = {
-  ...GTFS_TRIP_FEED,
-  decode: (input) => {
-    const { content } = GTFS_TRIP_FEED.decode(input);
-    const tripUpdates = [...content.tripUpdates].map((update) => ({
+/** The feed's headsigns are all French. The timetable's headsign, or the last stop, has the local name. */
+function* adaptTripUpdates(stops: StopTable, updates: Iterable<TripUpdate>): Generator<TripUpdate> {
+  for (const update of updates) {
+    yield {
       ...update,
-      // The feed's names are all French. The timetable's headsign, or the last stop, has the local name.
       headsigns: undefined,
       // An added stop can shift the sequences, and only the stop id shows a platform change.
       hasOwnSequences: true,
       stopTimeUpdates: update.stopTimeUpdates.map((stop) =>
-        resolveUnlistedPlatform(input.timetable.stops, { ...stop, headsign: undefined }),
+        resolveUnlistedPlatform(stops, { ...stop, headsign: undefined }),
       ),
-    }));
-    return { content: { ...content, tripUpdates } };
+    };
+  }
+}
+
+export const NMBS_TRIP_FEED: LiveFeed = {
+  ...GTFS_TRIP_FEED,
+  decode: (input) => {
+    const { content } = GTFS_TRIP_FEED.decode(input);
+    return {
+      content: { ...content, tripUpdates: adaptTripUpdates(input.timetable.stops, content.tripUpdates) },
+    };
   },
 };
