@@ -53,6 +53,10 @@ class CsvReader {
     }
   }
 
+  hasHeader(): boolean {
+    return this.columnCount > 0;
+  }
+
   /** Throws when a quoted value is open. */
   checkRowClosed(): void {
     if (this.openRow) {
@@ -117,8 +121,9 @@ export async function readCsv(
   file: InputFile,
   requiredColumns: readonly string[],
   onRow: (row: CsvRow) => void,
-): Promise<void> {
+): Promise<{ hasHeader: boolean }> {
   const reader = new CsvReader(file.name, requiredColumns, onRow);
   for await (const block of readTextBlocks(file)) reader.readBlock(block);
   reader.checkRowClosed();
+  return { hasHeader: reader.hasHeader() };
 }

@@ -84,3 +84,9 @@ describe('a bad row', () => {
     expect([problems.badRowCount, problems.examples.length]).toEqual([10, 3]);
   });
 });
+
+it('reports an empty optional table, which a failed export can leave', async () => {
+  const { problems } = await parseGtfs({ 'calendar.txt': '' });
+
+  expect(problems.examples).toEqual(['calendar.txt line 1: the file is empty, and is read as absent']);
+});

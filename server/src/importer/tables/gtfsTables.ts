@@ -28,7 +28,7 @@ export class GtfsTables {
   ): Promise<void> {
     const file = this.findFile(fileName);
     if (!file) return;
-    await readCsv({ ...file, name: fileName }, requiredColumns, (row) => {
+    const { hasHeader } = await readCsv({ ...file, name: fileName }, requiredColumns, (row) => {
       try {
         if (row.hasSurplusValues)
           throw new BadRowError('the row has more values than the header has columns');
@@ -39,6 +39,7 @@ export class GtfsTables {
         onBadRow?.(row);
       }
     });
+    if (!hasHeader) this.problemLog.addBadRow(fileName, 1, 'the file is empty, and is read as absent');
   }
 
   private findFile(fileName: string): InputFile | undefined {

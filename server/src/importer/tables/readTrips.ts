@@ -25,8 +25,8 @@ export function getHeadsignIndex(row: CsvRow, column: string, headsigns: Distinc
 }
 
 function getDirectionId(row: CsvRow): number {
-  const value = row.get('direction_id');
-  return value === '0' || value === '1' ? Number(value) : NO_DIRECTION_ID;
+  const directionId = parseFloat(row.get('direction_id'));
+  return directionId === 0 || directionId === 1 ? directionId : NO_DIRECTION_ID;
 }
 
 function parseTrip(row: CsvRow, id: string, referenced: ReferencedTables): TripRecord {

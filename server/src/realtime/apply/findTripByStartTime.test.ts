@@ -37,9 +37,9 @@ it.each([
   expect(findTripByStartTime(timetable, { ...descriptor, ...fields })).toBeUndefined();
 });
 
-it('takes the direction from trips.txt', async () => {
+it.each(['1', '1.0'])('takes direction %s from trips.txt', async (value) => {
   const { trips } = await importGtfs({
-    tec: { 'trips.txt': 'trip_id,route_id,service_id,direction_id\nT1,R1,S1,1' },
+    tec: { 'trips.txt': `trip_id,route_id,service_id,direction_id\nT1,R1,S1,${value}` },
   });
 
   expect(trips.getDirectionId(0)).toBe(1);
