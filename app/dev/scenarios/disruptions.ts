@@ -2,10 +2,17 @@ import { screen } from '@testing-library/dom';
 import { ALERTS } from '../fixtures/alerts';
 import { LONG_ALERTS } from '../fixtures/longAlerts';
 import { failNextRefresh } from './mapSetup';
-import type { RootRoute, Scenario } from './scenario';
+import type { RootRoute, Scenario, ScenarioContext } from './scenario';
 
 const route: RootRoute = { name: 'Tabs', params: { screen: 'Disruptions' } };
-const { strike, manyLines, withoutPeriod, germanWithoutHeader, dutchOnly } = LONG_ALERTS;
+const { strike, manyLines, withoutPeriod, germanWithoutHeader, dutchOnly, linesOnly } = LONG_ALERTS;
+
+async function chooseScope({ user, t }: ScenarioContext, scope: 'nearMe' | 'favourites'): Promise<void> {
+  // With large text this opens the picker, and otherwise it is the selected segment.
+  await user.press(t('alerts.scopes.everywhere'));
+  // The Favourites tab would take a press by name.
+  (await screen.findByRole('radio', { name: t(`alerts.scopes.${scope}`) })).click();
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -32,9 +39,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'detail-without-stops',
+    name: 'whole-line-on-the-map',
     route,
-    data: { alerts: [{ ...manyLines, stopIds: [] }] },
+    data: { alerts: [linesOnly] },
+    play: ({ user, t }) => user.press(t('alerts.showOnMap')),
+  },
+  {
+    name: 'detail-of-a-whole-network',
+    route,
+    data: { alerts: [strike] },
     play: ({ user, t }) => user.press(t('alerts.showDetail')),
   },
   { name: 'none', route, data: { alerts: [] } },
@@ -47,15 +60,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'no-favourites',
     route,
-    // The tab of the same name would take a press by name.
-    play: async ({ t }) =>
-      (await screen.findByRole('radio', { name: t('alerts.scopes.favourites') })).click(),
+    play: (context) => chooseScope(context, 'favourites'),
   },
   {
     name: 'location-blocked',
     route,
     locationPermission: 'blocked',
-    play: ({ user, t }) => user.press(t('alerts.scopes.nearMe')),
+    play: (context) => chooseScope(context, 'nearMe'),
   },
   { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'alerts') },
   {

@@ -4,6 +4,7 @@ import { isRetryableError } from './client/apiError';
 
 export const MINUTE_MS = 60_000;
 export const LIVE_REFRESH_INTERVAL_MS = 20_000;
+export const STATIC_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 export const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 2000;

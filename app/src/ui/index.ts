@@ -16,6 +16,7 @@ export * from './layout/ScreenHeader';
 export * from './layout/SectionHeader';
 export * from './layout/useVisibleKeys';
 export * from './overlays/ActionMenu';
+export * from './overlays/ChoiceSheet';
 export * from './overlays/Dialog';
 export * from './overlays/ModalSheet';
 export * from './overlays/OverlayProvider';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ALERTS, buildAlert } from '../../dev/fixtures/alerts';
 import { LONG_ALERTS } from '../../dev/fixtures/longAlerts';
+import { ROUTES } from '../../dev/fixtures/routes';
 import { STOPS } from '../../dev/fixtures/stops';
 import { getFeatureIds } from '../map/renderMap';
 import { pressControl } from '../planner/renderPlanner';
@@ -97,6 +98,21 @@ describe('a card', () => {
     expect(getFeatureIds(app, 'highlighted-stops')).toEqual(stopIds);
   });
 
+  it('highlights the stops of its line when it names no stop', async () => {
+    const alert = buildAlert({ routeIds: [ROUTES.bus95.id], stopIds: [] });
+    const app = await renderAlerts({ data: { alerts: [alert] } });
+
+    await pressControl(app, /^Works/);
+
+    expect(getFeatureIds(app, 'highlighted-stops')).toEqual([STOPS.bourse.id, STOPS.royale.id]);
+  });
+
+  it('refers to its text when it has no period', async () => {
+    await renderAlerts({ data: { alerts: [buildAlert({ activePeriods: [] })] } });
+
+    expect(screen.getByText('Any dates are in the text')).toBeOnTheScreen();
+  });
+
   it('is listed again after Back on the map', async () => {
     const app = await renderAlerts({ data: { alerts: [ALERTS.detour] } });
     await pressControl(app, /^Works/);
@@ -106,7 +122,7 @@ describe('a card', () => {
     expect(screen.getByRole('tab', { name: 'Disruptions' })).toBeSelected();
   });
 
-  it('opens its detail in place when it names no stop', async () => {
+  it('opens its detail in place when it names no line or stop', async () => {
     const app = await renderAlerts({ data: { alerts: [LONG_ALERTS.strike] } });
 
     await pressControl(app, /^Strike on Monday/);

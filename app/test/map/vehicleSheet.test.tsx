@@ -68,13 +68,19 @@ it("starts at the rider's stop while the vehicle is several stops before it", as
 });
 
 it.each([
-  { trip: TRIPS.trainToLiege, expectedText: 'Not started yet · runs today' },
+  { trip: TRIPS.trainToLiege, expectedText: 'not started yet' },
   { trip: TRIPS.trainToNivelles, expectedText: 'This trip is cancelled' },
   { trip: { ...TRIPS.tram92, lastDepartedStopSequence: 8 }, expectedText: 'This trip has ended' },
 ])('says "$expectedText"', async ({ trip, expectedText }) => {
   await renderVehicleSheet(trip, { data: { trips: [trip] } });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('names the day of a trip that starts after today', async () => {
+  await renderVehicleSheet(TRIPS.trainToLiege, { startTime: '2026-03-23T22:00:00+01:00' });
+
+  expect(screen.getByText('This trip runs tomorrow')).toBeOnTheScreen();
 });
 
 it('draws the route in grey behind the vehicle and in its colour ahead', async () => {

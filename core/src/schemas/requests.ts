@@ -22,6 +22,9 @@ export const areaQuerySchema = z.object({
 });
 export type AreaQuery = z.infer<typeof areaQuerySchema>;
 
+export const routeStopsQuerySchema = z.object({ routeIds: idListParameterSchema });
+export type RouteStopsQuery = z.infer<typeof routeStopsQuerySchema>;
+
 export const departuresQuerySchema = z.object({
   time: timeParameterSchema.optional(),
   limit: z.coerce.number().int().min(1).max(2000).optional(),

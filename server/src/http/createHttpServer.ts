@@ -19,6 +19,7 @@ import { registerOpenApiEndpoint } from './endpoints/openApi';
 import { registerOperatorsEndpoint } from './endpoints/operators';
 import { registerPlacesEndpoint } from './endpoints/places';
 import { registerPlanEndpoint } from './endpoints/plan';
+import { registerRouteStopsEndpoint } from './endpoints/routeStops';
 import { registerStopEndpoint } from './endpoints/stop';
 import { registerStopsEndpoint } from './endpoints/stops';
 import { registerTripEndpoint } from './endpoints/trip';
@@ -53,6 +54,7 @@ const LIVE_ENDPOINTS = [
 const STATIC_ENDPOINTS = [
   registerStopsEndpoint,
   registerStopEndpoint,
+  registerRouteStopsEndpoint,
   registerPlacesEndpoint,
   registerMapStyleEndpoint,
   registerMapTilesEndpoint,

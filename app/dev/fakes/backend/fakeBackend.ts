@@ -7,6 +7,7 @@ import {
   languageSchema,
   placesQuerySchema,
   planQuerySchema,
+  routeStopsQuerySchema,
   tripQuerySchema,
   type Clock,
 } from '@transit/core';
@@ -22,6 +23,7 @@ const PATH_PATTERNS = {
   stops: /^\/stops$/,
   stop: /^\/stops\/[^/]+$/,
   departures: /^\/stops\/[^/]+\/departures$/,
+  routeStops: /^\/routes\/stops$/,
   trip: /^\/trips\/[^/]+$/,
   vehicles: /^\/vehicles$/,
   alerts: /^\/alerts$/,
@@ -101,6 +103,8 @@ export class FakeBackend {
         return responses.getStop(id);
       case 'departures':
         return responses.getDepartures(id, departuresQuerySchema.parse(query));
+      case 'routeStops':
+        return responses.getRouteStops(routeStopsQuerySchema.parse(query));
       case 'trip':
         return responses.getTrip(id, tripQuerySchema.parse(query));
       case 'vehicles':

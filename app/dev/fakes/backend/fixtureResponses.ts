@@ -52,6 +52,15 @@ export class FixtureResponses {
     return stop && { stop, members, routes: this.data.routes.filter(({ id }) => routeIds.includes(id)) };
   }
 
+  getRouteStops({ routeIds }: Api.RouteStopsQuery): Api.StopsResponse {
+    const groupIds = this.data.trips
+      .filter(({ trip }) => routeIds.includes(trip.routeId))
+      .flatMap(({ stops }) => stops.map(({ parentStationId }) => parentStationId));
+    return {
+      stops: [...new Set(groupIds)].flatMap((groupId) => this.stops.filter(({ id }) => id === groupId)),
+    };
+  }
+
   getDepartures(
     stopId: string,
     { time = this.nowSec, lang }: Api.DeparturesQuery,

@@ -100,6 +100,10 @@ export class ApiClient {
     return this.get(stopResponseSchema, { path: `/stops/${encodeURIComponent(stopId)}`, signal });
   }
 
+  getRouteStops(routeIds: readonly string[], signal?: AbortSignal): Promise<StopsResponse> {
+    return this.get(stopsResponseSchema, { path: '/routes/stops', parameters: { routeIds }, signal });
+  }
+
   getDepartures(
     request: DeparturesRequest,
     lang: Language,

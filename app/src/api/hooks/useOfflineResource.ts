@@ -1,10 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { OfflineResource } from '../offline/offlineResources';
-import { LIVE_REFRESH_INTERVAL_MS, LOCAL_QUERY_OPTIONS, MINUTE_MS } from '../queryClient';
+import { LIVE_REFRESH_INTERVAL_MS, LOCAL_QUERY_OPTIONS, STATIC_REFRESH_INTERVAL_MS } from '../queryClient';
 import { isConnectionFailure, type QueryOptions, type QueryState } from '../queryState';
 import { usePolledQuery } from './usePolledQuery';
-
-const STATIC_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 /**
  * Gives the resource's saved copy while there is no response:

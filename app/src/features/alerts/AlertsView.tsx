@@ -4,7 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useLocation } from '../../services/useLocation';
 import { ModalSheet, Screen, ScreenHeader, SPACING } from '../../ui';
 import { AlertMessage } from './content/AlertMessage';
-import type { AlertData } from './display/alertData';
+import { canShowOnMap, type AlertData } from './display/alertData';
 import { AlertFilterBar } from './list/AlertFilterBar';
 import { AlertList } from './list/AlertList';
 import { AlertsStatusBanner } from './list/AlertsStatusBanner';
@@ -25,7 +25,7 @@ export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): Re
   const query = useFilteredAlerts(filter);
 
   const openAlert = useCallback(
-    (data: AlertData) => (data.stops.length > 0 ? onShowOnMap(data) : setModalData(data)),
+    (data: AlertData) => (canShowOnMap(data) ? onShowOnMap(data) : setModalData(data)),
     [onShowOnMap],
   );
 

@@ -1,14 +1,13 @@
-import { parseIsoTime, type TripResponse } from '@transit/core';
+import { getBelgianDate, parseIsoTime, type TripResponse } from '@transit/core';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { QueryState } from '../../api/queryState';
 import { useNowSec } from '../../api/useNowSec';
 import { useFormatters } from '../../i18n/useFormatters';
-import { Banner, BelgianTimeNote, LiveDataBanner, SPACING } from '../../ui';
+import { Banner, BelgianTimeNote, SPACING } from '../../ui';
 import { AlertsBanner } from '../alerts';
 import { getTripPhase } from './tripProgress';
 
@@ -18,33 +17,21 @@ const PHASE_BANNERS = {
   cancelled: { icon: CircleX, tone: 'danger' },
 } as const;
 
-interface TripNoticesProps extends Pick<QueryState<TripResponse>, 'status' | 'refresh'> {
-  response: TripResponse;
-}
-
-export function TripNotices({ response, status, refresh }: TripNoticesProps): ReactElement {
+export function TripNotices({ response }: { response: TripResponse }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatDayAndTime } = useFormatters();
+  const { formatDay } = useFormatters();
   const nowSec = useNowSec();
   const phase = getTripPhase(response);
   const startSec = parseIsoTime(response.stopTimes[0]?.scheduledDeparture ?? response.serverTime);
-  // A banner for a short reconnection would move the rows; the map's own banner reports it.
-  const hasStatusBanner = status === 'live' || status === 'offline' || status === 'unavailable';
+  const startsAfterToday = getBelgianDate(startSec) > getBelgianDate(nowSec);
+  // For a trip that starts today, the header's badge is enough.
+  const hasPhaseBanner = phase !== 'running' && (phase !== 'notStarted' || startsAfterToday);
   return (
     <>
-      {hasStatusBanner && (
-        <LiveDataBanner
-          status={status}
-          unavailableOperatorIds={response.unavailableOperatorIds}
-          asOf={formatDayAndTime(parseIsoTime(response.serverTime), nowSec)}
-          onRetry={refresh}
-          style={styles.notice}
-        />
-      )}
-      {phase !== 'running' && (
+      {hasPhaseBanner && (
         <Banner
           {...PHASE_BANNERS[phase]}
-          message={t(`vehicles.phases.${phase}`, { day: formatDay(Math.max(startSec, nowSec), nowSec) })}
+          message={t(`vehicles.phases.${phase}`, { day: formatDay(startSec, nowSec) })}
           style={styles.notice}
         />
       )}

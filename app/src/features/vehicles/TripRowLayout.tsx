@@ -35,7 +35,7 @@ export function TripRowLayout({
 }: TripRowLayoutProps): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={{ width: TIME_COLUMN_WIDTH * useFontScale() }}>{time}</View>
+      <View style={[styles.time, { width: TIME_COLUMN_WIDTH * useFontScale() }]}>{time}</View>
       <View style={styles.lineColumn}>
         <LineHalf color={upperColor} />
         <LineHalf color={lowerColor} />
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.gutter,
   },
+  time: { paddingVertical: SPACING.xs },
   lineColumn: { alignSelf: 'stretch', alignItems: 'center', width: LINE_COLUMN_WIDTH },
   // The overlap hides the seam between two rows at a fractional pixel.
   lineHalf: { flex: 1, marginVertical: -0.5, width: LINE_WIDTH },

@@ -14,11 +14,15 @@ import {
   Row,
   Text,
   Touchable,
+  useFontScale,
   useTheme,
 } from '../../ui';
 import { StopMarker } from './StopMarker';
 import { TripRowLayout } from './TripRowLayout';
 import type { TripStopItem } from './tripProgress';
+
+/** The badge moves under the name when it would leave the name less than this. */
+const MIN_NAME_WIDTH = 125;
 
 interface TripStopRowProps {
   item: TripStopItem;
@@ -37,20 +41,21 @@ function formatSpokenStop(item: TripStopItem, route: Route, t: TFunction): strin
   return [item.name, formatClockTime(item.time.liveSec), status, platform].filter(Boolean).join(', ');
 }
 
-function StopStatus({ item, isNext }: Pick<TripStopRowProps, 'item' | 'isNext'>): ReactElement | null {
-  const { t } = useTranslation();
-  if (item.isSkipped) return <Badge tone="danger" label={t('vehicles.skipped')} />;
-  const hasMoved = item.time.delayMin !== 0 && !item.isDeparted;
-  if (!isNext && !hasMoved) return null;
+/** The live time, above the scheduled one when they differ. */
+function StopTimes({ item: { time, isDeparted } }: Pick<TripStopRowProps, 'item'>): ReactElement {
+  const isCancelled = time.state === 'cancelled';
+  const color = isDeparted || isCancelled ? 'secondary' : getTimeColor(time);
   return (
-    <Row>
-      {isNext && <DelayBadge time={item.time} />}
-      {hasMoved && (
+    <>
+      <Text weight="semibold" color={color} isTabular isStruck={isCancelled}>
+        {formatClockTime(time.liveSec)}
+      </Text>
+      {time.delayMin !== 0 && !isDeparted && (
         <Text variant="detail" color="secondary" isTabular isStruck>
-          {formatClockTime(item.time.scheduledSec)}
+          {formatClockTime(time.scheduledSec)}
         </Text>
       )}
-    </Row>
+    </>
   );
 }
 
@@ -63,10 +68,10 @@ export const TripStopRow = memo(function TripStopRow({
 }: TripStopRowProps): ReactElement {
   const { t } = useTranslation();
   const { actionTint, muted } = useTheme().colors;
+  const fontScale = useFontScale();
   const isCancelled = item.time.state === 'cancelled';
   const isInactive = item.isDeparted || isCancelled;
   const lineColor = item.isDeparted || (isCancelled && !item.isSkipped) ? muted : route.color;
-  const timeColor = isInactive ? 'secondary' : getTimeColor(item.time);
 
   return (
     <Touchable
@@ -76,17 +81,13 @@ export const TripStopRow = memo(function TripStopRow({
       style={isRiderStop && { backgroundColor: actionTint }}
     >
       <TripRowLayout
-        time={
-          <Text weight="semibold" color={timeColor} isTabular isStruck={isCancelled}>
-            {formatClockTime(item.time.liveSec)}
-          </Text>
-        }
+        time={<StopTimes item={item} />}
         marker={<StopMarker route={route} isMuted={isInactive} />}
         upperColor={item.isFirst ? undefined : lineColor}
         lowerColor={item.isLast ? undefined : lineColor}
       >
         <Row isWrapping isSpread>
-          <View style={styles.names}>
+          <View style={[styles.names, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <Text
               variant="destination"
               weight={isNext || isRiderStop ? 'semibold' : 'regular'}
@@ -104,7 +105,8 @@ export const TripStopRow = memo(function TripStopRow({
               />
             )}
           </View>
-          <StopStatus item={item} isNext={isNext} />
+          {item.isSkipped && <Badge tone="danger" label={t('vehicles.skipped')} />}
+          {isNext && <DelayBadge time={item.time} />}
         </Row>
       </TripRowLayout>
     </Touchable>
@@ -112,7 +114,6 @@ export const TripStopRow = memo(function TripStopRow({
 }, isDeepEqual);
 
 const styles = StyleSheet.create({
-  // The status moves under the name when it would leave the name less than its flexBasis.
-  names: { flexGrow: 1, flexBasis: 150, alignItems: 'flex-start' },
+  names: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start' },
   name: { fontSize: 16 },
 });

@@ -2,7 +2,7 @@ import { findAgedPositionSource, type TripResponse } from '@transit/core';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import type { QueryState } from '../../api/queryState';
 import { useClockSelector } from '../../api/useNowSec';
 import {
@@ -19,10 +19,11 @@ import type { SheetLayout } from '../map';
 import { TripNotices } from './TripNotices';
 import { getTripPhase } from './tripProgress';
 import { TripSkeleton } from './TripSkeleton';
+import { TripStatusBanner } from './TripStatusBanner';
 import { TripStopList } from './TripStopList';
 import { VehicleHeader } from './VehicleHeader';
 
-const SNAP_POINTS = ['22%', '55%', '100%'];
+const SNAP_POINTS = ['22%', '60%', '100%'];
 /** A state view needs more room than the first stops of a trip. */
 const STATE_SNAP_POINTS = ['22%', '72%', '100%'];
 
@@ -73,7 +74,7 @@ export function VehicleSheet({
 }: VehicleSheetProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { status, refresh } = tripQuery;
+  const { status, refresh, isRefreshing } = tripQuery;
   const response = status === 'notFound' ? undefined : tripQuery.data;
   const route = response?.routes.find(({ id }) => id === response.trip.routeId);
   const vehicle = response?.vehicle;
@@ -89,13 +90,14 @@ export function VehicleSheet({
       snapPoints={hasStateView ? STATE_SNAP_POINTS : SNAP_POINTS}
       index={isLargeText ? 2 : 1}
       onBack={onBack ?? onClose}
+      banner={<TripStatusBanner query={tripQuery} />}
       footer={(phase === 'notStarted' || phase === 'running') && footer}
     >
       {response && route ? (
         <VehicleHeader
           trip={response.trip}
           route={route}
-          positionSource={positionSource}
+          position={positionSource ?? (phase === 'notStarted' ? phase : 'none')}
           onBack={onBack}
           onClose={onClose}
         />
@@ -103,10 +105,14 @@ export function VehicleSheet({
         <SheetHeader title={t('vehicles.title')} onBack={onBack} onClose={onClose} />
       )}
       <Divider />
-      <SheetScrollView key={response?.trip.id} contentContainerStyle={styles.content}>
+      <SheetScrollView
+        key={response?.trip.id}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        contentContainerStyle={styles.content}
+      >
         {response && route ? (
           <>
-            <TripNotices response={response} status={status} refresh={refresh} />
+            <TripNotices response={response} />
             <TripStopList response={response} route={route} positionSource={positionSource} {...listProps} />
           </>
         ) : (

@@ -55,7 +55,11 @@ export const settings = {
         message:
           'Those that you open, those nearby and those in Favourites, to get their departures and disruptions.',
       },
-      trip: { title: 'The trip you follow', message: 'Also a vehicle that you open, to get its live times.' },
+      trip: {
+        title: 'The trip you follow',
+        message:
+          'Also a vehicle that you open, to get its live times, and the lines of a disruption that you open.',
+      },
       journey: {
         title: 'Start and destination',
         message: 'Of a journey that you plan or have saved, rounded to about 100\u00A0m.',

@@ -1,9 +1,14 @@
 export const vehicles = {
   title: 'Vehicle',
   offlineMessage: 'The stops and position of this vehicle load as soon as you are back online.',
-  position: { reported: 'reported position', estimated: 'calculated position', none: 'no position' },
+  position: {
+    reported: 'reported position',
+    estimated: 'calculated position',
+    notStarted: 'not started yet',
+    none: 'no position',
+  },
   phases: {
-    notStarted: 'Not started yet · runs {{day}}',
+    notStarted: 'This trip runs {{day}}',
     finished: 'This trip has ended',
     cancelled: 'This trip is cancelled',
   },

@@ -65,7 +65,8 @@ export const settings: Messages['settings'] = {
       },
       trip: {
         title: 'Le voyage suivi',
-        message: 'Ainsi qu’un véhicule que vous ouvrez, pour ses horaires en temps réel.',
+        message:
+          'Ainsi qu’un véhicule que vous ouvrez, pour ses horaires en temps réel, et les lignes d’une perturbation que vous ouvrez.',
       },
       journey: {
         title: 'Le départ et la destination',

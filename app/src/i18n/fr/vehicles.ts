@@ -3,9 +3,14 @@ import type { Messages } from '../en';
 export const vehicles: Messages['vehicles'] = {
   title: 'Véhicule',
   offlineMessage: 'Les arrêts et la position de ce véhicule s’afficheront dès le retour de la connexion.',
-  position: { reported: 'position transmise', estimated: 'position calculée', none: 'pas de position' },
+  position: {
+    reported: 'position transmise',
+    estimated: 'position calculée',
+    notStarted: 'pas encore parti',
+    none: 'pas de position',
+  },
   phases: {
-    notStarted: 'Pas encore parti · circule {{day}}',
+    notStarted: 'Ce trajet circule {{day}}',
     finished: 'Ce trajet est terminé',
     cancelled: 'Ce trajet est supprimé',
   },

@@ -63,7 +63,8 @@ export const settings: Messages['settings'] = {
       },
       trip: {
         title: 'De rit die je volgt',
-        message: 'Ook een voertuig dat je opent, voor de actuele tijden.',
+        message:
+          'Ook een voertuig dat je opent, voor de actuele tijden, en de lijnen van een storing die je opent.',
       },
       journey: {
         title: 'Vertrek en bestemming',

@@ -3,9 +3,14 @@ import type { Messages } from '../en';
 export const vehicles: Messages['vehicles'] = {
   title: 'Voertuig',
   offlineMessage: 'De haltes en de positie van dit voertuig verschijnen zodra je weer online bent.',
-  position: { reported: 'gemeten positie', estimated: 'berekende positie', none: 'geen positie' },
+  position: {
+    reported: 'gemeten positie',
+    estimated: 'berekende positie',
+    notStarted: 'nog niet vertrokken',
+    none: 'geen positie',
+  },
   phases: {
-    notStarted: 'Nog niet vertrokken · rijdt {{day}}',
+    notStarted: 'Deze rit rijdt {{day}}',
     finished: 'Deze rit is afgelopen',
     cancelled: 'Deze rit is afgeschaft',
   },

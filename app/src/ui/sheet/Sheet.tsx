@@ -23,7 +23,7 @@ interface SheetProps {
   animatedPosition?: SharedValue<number>;
   /** Stays at the bottom at every snap point. */
   footer?: ReactNode;
-  /** Covers the bottom of the content, so that nothing moves when it appears. */
+  /** Covers the bottom of the content, so that nothing moves when it appears. A collapsed sheet hides it. */
   banner?: ReactNode;
   children: ReactNode;
 }
@@ -49,6 +49,7 @@ export function Sheet({
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
   const [restingIndex, setRestingIndex] = useState(sheetProps.index ?? 0);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const snapPoint = sheetProps.snapPoints[restingIndex];
   const { onSheetAreaLayout, onFooterLayout } = useCoveredHeight({ snapPoint, topInset, onHeightChange });
   useBackButton(useIsFocused() ? onBack : undefined);
@@ -69,8 +70,15 @@ export function Sheet({
             onChange={(index) => setRestingIndex(index)}
           >
             {children}
+            {/* Lets the end of the content scroll clear of the banner. */}
+            <View style={{ height: bannerHeight }} />
           </BottomSheet>
-          <View style={styles.banner}>{banner}</View>
+          <View
+            style={styles.banner}
+            onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+          >
+            {restingIndex > 0 && banner}
+          </View>
         </View>
         <View style={footer ? styles.footer : null} onLayout={onFooterLayout}>
           {footer}

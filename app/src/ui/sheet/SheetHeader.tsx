@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
-import { COMPACT_CONTROL_INSET, SPACING } from '../theme/tokens';
+import { COMPACT_CONTROL_INSET, MAX_SHEET_TITLE_SCALE, SPACING } from '../theme/tokens';
 
 interface SheetHeaderProps {
   title: string;
@@ -19,8 +19,6 @@ interface SheetHeaderProps {
   /** Lines under the title. */
   children?: ReactNode;
 }
-
-const MAX_TITLE_SCALE = 1.5;
 
 export function SheetHeader({
   title,
@@ -37,7 +35,7 @@ export function SheetHeader({
       <Row gap={SPACING.md} style={styles.heading}>
         {leading}
         <View style={styles.text}>
-          <Text role="heading" variant="sheetTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          <Text role="heading" variant="sheetTitle" maxFontSizeMultiplier={MAX_SHEET_TITLE_SCALE}>
             {title}
           </Text>
           {children}

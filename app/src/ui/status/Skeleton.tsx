@@ -19,6 +19,7 @@ export function Skeleton({ children, style }: { children: ReactNode; style?: Vie
   return (
     <Animated.View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label={t('general.loading')}
       style={!isMotionReduced && PULSE_ANIMATION}

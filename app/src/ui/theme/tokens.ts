@@ -37,3 +37,6 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+export const MAX_SHEET_TITLE_SCALE = 1.5;
+/** For the search bar and captions, which would otherwise hide the map under them. */
+export const MAX_MAP_TEXT_SCALE = 1.3;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { InlineText, Text } from '../primitives/Text';
+import { useFontScale } from '../theme/fontScale';
 import { useTheme } from '../theme/themeContext';
 import { TYPOGRAPHY } from '../theme/tokens';
 import { getTimeColor, type TimeDisplay } from './timeDisplay';
@@ -18,8 +19,9 @@ export function findCountdownMin(timeSec: number, nowSec: number): number | unde
 
 function LiveMarker({ time }: { time: TimeDisplay }): ReactElement {
   const color = useTheme().colors[getTimeColor(time)];
+  const size = 13 * useFontScale();
   return (
-    <Svg width={13} height={13}>
+    <Svg width={size} height={size} viewBox="0 0 13 13">
       <Path
         d="M1.5 11A9.5 9.5 0 0 1 11 1.5M6 11a5 5 0 0 1 5-5"
         fill="none"

@@ -4,6 +4,7 @@ import {
   itineraryResponseSchema,
   operatorsResponseSchema,
   placesResponseSchema,
+  stopsResponseSchema,
   vehiclesResponseSchema,
 } from '@transit/core';
 import { describe, expect, it } from 'vitest';
@@ -52,6 +53,16 @@ describe('a delay', () => {
     });
 
     expect(itinerary.arriveAt).toBe('2026-03-24T10:15:00+01:00');
+  });
+});
+
+describe('GET /routes/stops', () => {
+  it('returns the stop groups of a route', async () => {
+    const server = await createTestServer({ timetable });
+
+    const { stops } = await server.getJson(stopsResponseSchema, '/routes/stops', { routeIds: 'delijn:R1' });
+
+    expect(stops.map(({ id }) => id)).toEqual(['delijn:A~group', 'delijn:B~group', 'delijn:C~group']);
   });
 });
 

@@ -35,7 +35,7 @@ export function AlertMessage({ alert, routes = [] }: { alert: Alert; routes?: Ro
         <AlertLines lines={listDistinctLines(routes)} />
       </AlertBadges>
       {description !== '' && <Text style={styles.description}>{description}</Text>}
-      {periodLines.length > 0 && <IconNote icon={Calendar} text={periodLines.join('\n')} />}
+      <IconNote icon={Calendar} text={periodLines.join('\n') || t('alerts.period.unspecified')} />
     </View>
   );
 }

@@ -7,6 +7,9 @@ import {
   type Stop,
 } from '@transit/core';
 
+/** The stops of more routes would cover the map. */
+const MAX_MAPPED_ROUTE_COUNT = 50;
+
 /** An alert with the routes and stops to which it refers. */
 export interface AlertData {
   alert: Alert;
@@ -25,6 +28,11 @@ export function getAlertData(
     routes: routes.filter(({ id }) => routeIds.has(id)),
     stops: stops.filter(({ id }) => stopIds.has(id)),
   };
+}
+
+/** An alert without stops is shown by the stops of its routes. */
+export function canShowOnMap({ routes, stops }: AlertData): boolean {
+  return stops.length > 0 || (routes.length > 0 && routes.length <= MAX_MAPPED_ROUTE_COUNT);
 }
 
 /** Feeds list each member stop, so a stop that is closed in both directions occurs twice in `stops`. */

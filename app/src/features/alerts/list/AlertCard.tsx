@@ -20,7 +20,7 @@ import {
 } from '../../../ui';
 import { AlertBadges } from '../content/AlertBadges';
 import { AlertLines } from '../content/AlertLines';
-import { listStopGroups, type AlertData } from '../display/alertData';
+import { canShowOnMap, listStopGroups, type AlertData } from '../display/alertData';
 import { getAlertText } from '../display/alertText';
 
 export const ALERT_CARD_HEIGHT = 184;
@@ -43,8 +43,7 @@ export const AlertCard = memo(function AlertCard({ data, period, onPress }: Aler
   const { title, description, effect, operatorNames, languageLabel } = getAlertText(data.alert, language, t);
   const lines = listDistinctLines(data.routes);
   const stopNames = listStopGroups(data.stops, language).map(({ name }) => name);
-  const hasStops = stopNames.length > 0;
-  const action = hasStops
+  const action = canShowOnMap(data)
     ? { icon: MapPin, text: t('alerts.showOnMap') }
     : { icon: Info, text: t('alerts.showDetail') };
 
@@ -78,9 +77,9 @@ export const AlertCard = memo(function AlertCard({ data, period, onPress }: Aler
             {description.replace(/\s*\n\s*/g, ' ')}
           </Text>
         )}
-        {hasStops && <IconNote icon={CircleDot} text={stopSummary} />}
-        <Row gap={SPACING.md} isWrapping style={styles.footer}>
-          <IconNote icon={Calendar} text={period} style={styles.period} />
+        {stopNames.length > 0 && <IconNote icon={CircleDot} text={stopSummary} />}
+        <Row gap={SPACING.md} isWrapping>
+          <IconNote icon={Calendar} text={period} />
           <IconNote {...action} color="action" weight="semibold" style={styles.action} />
         </Row>
       </Touchable>
@@ -90,7 +89,5 @@ export const AlertCard = memo(function AlertCard({ data, period, onPress }: Aler
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: 14 },
-  footer: { alignItems: 'flex-end' },
-  period: { flexGrow: 1, flexBasis: '50%' },
   action: { marginLeft: 'auto' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, SegmentedControl, SPACING, useIsLargeText } from '../../../ui';
+import { ScopePicker } from './ScopePicker';
 import { ALERT_SCOPES, type AlertFilter } from './useFilteredAlerts';
 
 interface AlertFilterBarProps {
@@ -10,45 +11,27 @@ interface AlertFilterBarProps {
   onChange: (filter: AlertFilter) => void;
 }
 
-function ScopeControl({ filter, onChange }: AlertFilterBarProps): ReactElement {
-  const { t } = useTranslation();
-  const options = ALERT_SCOPES.map((scope) => ({ value: scope, label: t(`alerts.scopes.${scope}`) }));
-  const selectScope = (scope: AlertFilter['scope']): void => onChange({ ...filter, scope });
-
-  // The bar does not scroll with the list, and stacked segments would take half of the screen.
-  if (useIsLargeText()) {
-    return (
-      <ChipRow>
-        {options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === filter.scope}
-            onPress={() => selectScope(value)}
-          />
-        ))}
-      </ChipRow>
-    );
-  }
-  return (
-    <View style={styles.segments}>
-      <SegmentedControl
-        label={t('alerts.scopeLabel')}
-        options={options}
-        value={filter.scope}
-        onChange={selectScope}
-      />
-    </View>
-  );
-}
-
 export function AlertFilterBar({ filter, onChange }: AlertFilterBarProps): ReactElement {
   const { t } = useTranslation();
+  // The bar does not scroll with the list, and stacked segments would take half of the screen.
+  const hasScopePicker = useIsLargeText();
+  const scopes = ALERT_SCOPES.map((scope) => ({ value: scope, label: t(`alerts.scopes.${scope}`) }));
   const operators = [{ id: undefined, displayName: t('alerts.allOperators') }, ...OPERATOR_CREDITS];
+  const selectScope = (scope: AlertFilter['scope']): void => onChange({ ...filter, scope });
   return (
     <>
-      <ScopeControl filter={filter} onChange={onChange} />
+      {!hasScopePicker && (
+        <View style={styles.segments}>
+          <SegmentedControl
+            label={t('alerts.scopeLabel')}
+            options={scopes}
+            value={filter.scope}
+            onChange={selectScope}
+          />
+        </View>
+      )}
       <ChipRow>
+        {hasScopePicker && <ScopePicker scope={filter.scope} onChange={selectScope} />}
         {operators.map(({ id, displayName }) => (
           <Chip
             key={displayName}

@@ -14,6 +14,7 @@ interface AddressSheetProps extends NearbyStopHandlers {
   address: Extract<PlaceEndpoint, { type: 'address' }>;
   layout: SheetLayout;
   onPlan: PlanHandler;
+  onSearch: () => void;
   onClose: () => void;
 }
 

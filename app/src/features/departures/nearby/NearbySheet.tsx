@@ -1,16 +1,16 @@
 import { getDistanceMeters, HOUR_SEC, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { useLiveDataRefresh } from '../../../api/hooks/useLiveDataRefresh';
 import { useNearbyStops } from '../../../api/hooks/useNearbyStops';
 import { useNowSec } from '../../../api/useNowSec';
 import { useIsOnline } from '../../../services/useIsOnline';
 import { useSettings } from '../../../storage/storageHooks';
-import { BelgianTimeNote, Callout, Sheet, SheetHeader, SheetScrollView, SPACING } from '../../../ui';
+import { BelgianTimeNote, Sheet, SheetHeader, SheetScrollView, SPACING } from '../../../ui';
 import type { SheetLayout } from '../../map';
 import { DepartureSkeleton } from '../row/DepartureSkeleton';
 import { MIN_NEARBY_STOP_HEIGHT, NearbyStop, type NearbyStopHandlers } from './NearbyStop';
+import { NoNearbyStops } from './NoNearbyStops';
 
 const COLLAPSED_HEIGHT = 72;
 const INITIAL_WINDOW_SHARE = 0.41;
@@ -23,6 +23,7 @@ interface NearbySheetProps extends NearbyStopHandlers {
   /** Where walking times are counted from. */
   walkOrigin: Coordinate | null;
   layout: SheetLayout;
+  onSearch: () => void;
   onClose?: () => void;
   /** Shown above the stops. */
   children?: ReactNode;
@@ -33,11 +34,12 @@ export function NearbySheet({
   center,
   walkOrigin,
   layout,
+  onSearch,
   onClose,
   children,
   ...handlers
 }: NearbySheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { refresh, isRefreshing } = useLiveDataRefresh();
   const { walkSpeedMps, lastStaticRefresh } = useSettings();
   const nowSec = useNowSec(HOUR_SEC);
   const isOnline = useIsOnline();
@@ -47,7 +49,9 @@ export function NearbySheet({
   const [height, setHeight] = useState(initialHeight);
   const stops = useNearbyStops(center, STOP_COUNT);
   const isLoading = stops === undefined || (stops.length === 0 && lastStaticRefresh === null && isOnline);
-  const emptyReason = lastStaticRefresh === null ? 'notDownloaded' : 'noStops';
+  const isEmpty = !isLoading && stops.length === 0;
+  // The empty state has its own title, and needs the room.
+  const hasHeader = !isEmpty || onClose !== undefined;
 
   function changeHeight(restingHeight: number): void {
     setHeight(restingHeight);
@@ -69,19 +73,15 @@ export function NearbySheet({
       onHeightChange={changeHeight}
       onBack={onClose}
     >
-      <SheetHeader title={title} onClose={onClose} />
-      <SheetScrollView contentContainerStyle={styles.content}>
+      {hasHeader && <SheetHeader title={title} onClose={onClose} />}
+      <SheetScrollView
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        contentContainerStyle={styles.content}
+      >
         {children}
         <BelgianTimeNote nowSec={nowSec} />
         {isLoading && <DepartureSkeleton rowCount={STOP_COUNT} />}
-        {!isLoading && stops.length === 0 && (
-          <Callout
-            icon={MapPinOff}
-            title={t(`departures.nearby.${emptyReason}.title`)}
-            message={t(`departures.nearby.${emptyReason}.message`)}
-            style={styles.callout}
-          />
-        )}
+        {isEmpty && <NoNearbyStops hasStopCache={lastStaticRefresh !== null} onSearch={onSearch} />}
         {stops?.map((stop, index) => (
           <NearbyStop
             key={stop.id}
@@ -98,5 +98,4 @@ export function NearbySheet({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.gutter },
-  callout: { marginHorizontal: SPACING.gutter, marginTop: SPACING.xs },
 });

@@ -4,8 +4,19 @@ import { Fragment, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDepartures } from '../../../api/hooks/useDepartures';
+import { useNowSec } from '../../../api/useNowSec';
 import { useLanguage } from '../../../storage/storageHooks';
-import { Icon, MODE_ICONS, Row, SIZE, SPACING, Text, Touchable } from '../../../ui';
+import {
+  Icon,
+  InlineIcon,
+  MODE_ICONS,
+  Row,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../ui';
 import type { DepartureItem } from '../row/departureItems';
 import { DEPARTURE_ROW_HEIGHT, DepartureDivider, DepartureRow } from '../row/DepartureRow';
 import { DepartureSkeleton } from '../row/DepartureSkeleton';
@@ -35,6 +46,8 @@ export function NearbyStop({
 }: NearbyStopProps): ReactElement {
   const { t } = useTranslation();
   const name = getStopName(stop, useLanguage());
+  const isLargeText = useIsLargeText();
+  const nowSec = useNowSec();
   const query = useDepartures(stop.id, { isEnabled: isVisible });
   const { items, asOf } = useDepartureItems(query, null);
   const pressDeparture = useCallback(
@@ -60,7 +73,7 @@ export function NearbyStop({
       >
         <Row gap={SPACING.xs}>
           <Row isWrapping isSpread style={styles.heading}>
-            <Text weight="semibold" style={styles.name}>
+            <Text weight="semibold" style={!isLargeText && styles.name}>
               {name}
             </Text>
             {asOfText !== undefined && (
@@ -70,7 +83,7 @@ export function NearbyStop({
             )}
             {asOfText === undefined && minutes !== undefined && (
               <Row gap={SPACING.xs}>
-                <Icon icon={MODE_ICONS.walk} size={14} color="secondary" />
+                <InlineIcon icon={MODE_ICONS.walk} size={14} color="secondary" />
                 <Text variant="detail" color="secondary">
                   {t('general.units.minutes', { minutes })}
                 </Text>
@@ -86,7 +99,7 @@ export function NearbyStop({
           {hasFailed ? t('departures.nearby.nothingSaved') : t('departures.none.title')}
         </Text>
       )}
-      {selectNearbyItems(items, walkSec).map((item, index) => (
+      {selectNearbyItems(items, nowSec, walkSec).map((item, index) => (
         <Fragment key={item.key}>
           {index > 0 && <DepartureDivider />}
           <DepartureRow item={item} onPress={pressDeparture} />
@@ -99,12 +112,13 @@ export function NearbyStop({
 const styles = StyleSheet.create({
   // The first row's padding overlaps the header, which keeps its full touch target.
   header: {
+    zIndex: 1,
     marginBottom: -SPACING.sm,
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   heading: { flex: 1 },
-  name: { flexGrow: 1, flexBasis: '60%' },
+  name: { flexGrow: 1, flexBasis: '50%' },
   emptyText: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
 });

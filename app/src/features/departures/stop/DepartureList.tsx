@@ -33,7 +33,7 @@ export function DepartureList({
 }: DepartureListProps): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   const query = usePagedDepartures(stopId);
-  const { items, asOf } = useDepartureItems(query, filter);
+  const { items } = useDepartureItems(query, filter);
 
   return (
     <SheetList
@@ -43,6 +43,8 @@ export function DepartureList({
       // At the top a departed row makes room for the next; further down the visible rows stay still.
       maintainVisibleContentPosition={{ size: true, data: isScrolled }}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > MIN_ANCHORED_SCROLL_OFFSET)}
+      refreshing={query.isRefreshing}
+      onRefresh={query.refresh}
       extraData={onDeparturePress}
       renderItem={({ item, index, data }) => (
         <>
@@ -54,7 +56,7 @@ export function DepartureList({
       ListHeaderComponent={
         <>
           {header}
-          <StopNotices query={query} items={items} asOf={asOf} onPlanFromStop={onPlanFromStop} />
+          <StopNotices alerts={query.data?.alerts ?? []} items={items} onPlanFromStop={onPlanFromStop} />
           {query.data && <FilterChips response={query.data} filter={filter} onChange={onFilterChange} />}
         </>
       }

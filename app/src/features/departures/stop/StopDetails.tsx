@@ -2,7 +2,7 @@ import { getOperatorName, getStopName, type Stop } from '@transit/core';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PlaceEndpoint } from '../../../storage/records';
@@ -11,23 +11,45 @@ import { ActionMenu, Badge, Row, SPACING, TextButton, useIsLargeText, Wheelchair
 
 export type PlanHandler = (journey: { origin: PlaceEndpoint } | { destination: PlaceEndpoint }) => void;
 
+interface StopDetailsProps {
+  stop: Stop;
+  onPlan: PlanHandler;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
 /** The operators and wheelchair access of a stop, and the way to the planner. */
-export function StopDetails({ stop, onPlan }: { stop: Stop; onPlan: PlanHandler }): ReactElement {
+export function StopDetails({ stop, onPlan, children }: StopDetailsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const endpoint: PlaceEndpoint = { type: 'stop', stop };
+  const badges = (
+    <>
+      {stop.operatorIds.map((operatorId) => (
+        <Badge key={operatorId} label={getOperatorName(operatorId)} color="secondary" />
+      ))}
+      <WheelchairBadge isAccessible={stop.wheelchairBoarding} />
+    </>
+  );
 
   return (
-    <Row isSpread isWrapping={isLargeText} style={[styles.details, !isLargeText && styles.underTitle]}>
-      <Row gap={6} isWrapping style={!isLargeText && styles.badges}>
-        {stop.operatorIds.map((operatorId) => (
-          <Badge key={operatorId} label={getOperatorName(operatorId)} color="secondary" />
-        ))}
-        <WheelchairBadge isAccessible={stop.wheelchairBoarding} />
-      </Row>
-      <TextButton icon={RouteIcon} label={t('departures.plan.open')} onPress={() => setIsMenuOpen(true)} />
+    <Row isWrapping={isLargeText} style={[styles.details, !isLargeText && styles.underTitle]}>
+      {isLargeText ? (
+        badges
+      ) : (
+        <Row gap={6} isWrapping style={styles.badges}>
+          {badges}
+        </Row>
+      )}
+      <TextButton
+        icon={RouteIcon}
+        label={t('departures.plan.open')}
+        onPress={() => setIsMenuOpen(true)}
+        style={styles.planButton}
+      />
+      {children}
       {isMenuOpen && (
         <ActionMenu
           title={getStopName(stop, language)}
@@ -52,6 +74,7 @@ export function StopDetails({ stop, onPlan }: { stop: Stop; onPlan: PlanHandler 
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
-  underTitle: { marginTop: -SPACING.md },
+  underTitle: { marginTop: -SPACING.sm },
+  planButton: { marginLeft: 'auto' },
   badges: { paddingVertical: SPACING.sm },
 });

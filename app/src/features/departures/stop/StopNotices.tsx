@@ -1,39 +1,27 @@
-import type { DeparturesResponse } from '@transit/core';
+import type { Alert } from '@transit/core';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { QueryState } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
-import { Banner, BelgianTimeNote, LiveDataBanner, SPACING } from '../../../ui';
+import { Banner, BelgianTimeNote, SPACING } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
-import type { DepartureItems } from '../row/useDepartureItems';
+import type { DepartureItem } from '../row/departureItems';
 
-interface StopNoticesProps extends DepartureItems {
-  query: QueryState<DeparturesResponse>;
+interface StopNoticesProps {
+  alerts: readonly Alert[];
+  items: readonly DepartureItem[];
   onPlanFromStop: () => void;
 }
 
-export function StopNotices({ query, items, asOf, onPlanFromStop }: StopNoticesProps): ReactElement {
+export function StopNotices({ alerts, items, onPlanFromStop }: StopNoticesProps): ReactElement {
   const { t } = useTranslation();
   const nowSec = useNowSec();
-  const { data, status, refresh } = query;
   const areAllCancelled = items.length > 0 && items.every(({ display }) => display.state === 'cancelled');
-  // A banner for a short reconnection would move the rows; the map's own banner reports it.
-  const hasStatusBanner = status === 'live' || asOf !== undefined;
 
   return (
     <>
-      {hasStatusBanner && (
-        <LiveDataBanner
-          status={status}
-          unavailableOperatorIds={data?.unavailableOperatorIds}
-          asOf={asOf}
-          onRetry={refresh}
-          style={styles.notice}
-        />
-      )}
-      <AlertsBanner alerts={data?.alerts ?? []} style={styles.notice} />
+      <AlertsBanner alerts={alerts} style={styles.notice} />
       {areAllCancelled && (
         <Banner
           tone="danger"

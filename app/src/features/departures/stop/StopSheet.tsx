@@ -9,9 +9,10 @@ import type { SheetLayout } from '../../map';
 import { DepartureList, type DepartureListProps } from './DepartureList';
 import { FavouriteButton } from './FavouriteButton';
 import { StopDetails, type PlanHandler } from './StopDetails';
+import { StopStatusBanner } from './StopStatusBanner';
 import { getStopTitle } from './stopTitle';
 
-const SNAP_POINTS = ['30%', '72%', '100%'];
+const SNAP_POINTS = ['30%', '78%', '100%'];
 
 interface StopSheetProps extends Omit<DepartureListProps, 'header' | 'onPlanFromStop'> {
   stopQuery: QueryState<StopResponse>;
@@ -21,7 +22,7 @@ interface StopSheetProps extends Omit<DepartureListProps, 'header' | 'onPlanFrom
   onClose: () => void;
 }
 
-/** With large text the sheet opens fully, and the details scroll away with the list. */
+/** With large text the sheet opens fully, and the details and the star scroll away with the list. */
 export function StopSheet({
   stopQuery,
   layout,
@@ -35,13 +36,24 @@ export function StopSheet({
   const isLargeText = useIsLargeText();
   const stop = stopQuery.data?.stop;
   const names = stop && getStopTitle(stop, language);
-  const details = stop && <StopDetails stop={stop} onPlan={onPlan} />;
+  const favouriteButton = stop && <FavouriteButton stop={stop} filter={listProps.filter} />;
+  const details = stop && (
+    <StopDetails stop={stop} onPlan={onPlan}>
+      {isLargeText && favouriteButton}
+    </StopDetails>
+  );
 
   return (
-    <Sheet {...layout.sheetProps} snapPoints={SNAP_POINTS} index={isLargeText ? 2 : 1} onBack={onClose}>
+    <Sheet
+      {...layout.sheetProps}
+      snapPoints={SNAP_POINTS}
+      index={isLargeText ? 2 : 1}
+      onBack={onClose}
+      banner={<StopStatusBanner stopId={listProps.stopId} />}
+    >
       <SheetHeader
         title={names?.title ?? t('departures.title')}
-        actions={stop && <FavouriteButton stop={stop} filter={listProps.filter} />}
+        actions={!isLargeText && favouriteButton}
         onClose={onClose}
       >
         {names?.subtitle !== undefined && <Text color="secondary">{names.subtitle}</Text>}

@@ -2,9 +2,17 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles, Icon, IconButton, RADIUS, Row, SPACING, Text, Touchable } from '../../../ui';
-
-const MAX_PLACEHOLDER_SCALE = 1.3;
+import {
+  createThemedStyles,
+  Icon,
+  IconButton,
+  MAX_MAP_TEXT_SCALE,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../ui';
 
 export function SearchBar({
   onSearch,
@@ -25,7 +33,7 @@ export function SearchBar({
             weight="regular"
             color="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_PLACEHOLDER_SCALE}
+            maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
             style={styles.placeholder}
           >
             {t('search.placeholders.map')}

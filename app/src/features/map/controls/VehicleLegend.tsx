@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../../storage/storageHooks';
-import { RADIUS, Row, SPACING, Text, useTheme } from '../../../ui';
+import { MAX_MAP_TEXT_SCALE, RADIUS, Row, SPACING, Text, useTheme } from '../../../ui';
 import { getMarkerAppearance, getMarkerColors } from '../vehicleMarkers/markerAppearance';
 import { MapCaption } from './MapCaption';
 
@@ -16,7 +16,7 @@ function LegendEntry({ source }: { source: PositionSource }): ReactElement {
   return (
     <Row gap={6}>
       <View style={[styles.marker, { backgroundColor: circleColor, borderColor: outlineColor }]} />
-      <Text variant="detail" color="secondary">
+      <Text variant="detail" color="secondary" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}>
         {t(`map.legend.${source}`)}
       </Text>
     </Row>

@@ -3,7 +3,7 @@ import type { MapLayer } from '../../../services/map';
 import type { Theme, ThemeName } from '../../../ui';
 
 type SymbolLayerStyle = Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'>;
-type TextAnchors = NonNullable<SymbolLayerSpecification['layout']>['text-variable-anchor'];
+export type TextAnchors = NonNullable<SymbolLayerSpecification['layout']>['text-variable-anchor'];
 
 const IMAGE_DISC_DIAMETER_PIXELS = 48;
 

@@ -1,11 +1,18 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { MapLayer } from '../../../services/map';
+import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
-import { buildNameLabel, MAP_FONTS } from './layerTokens';
+import { buildNameLabel, getIconSize, MAP_FONTS, type TextAnchors } from './layerTokens';
 
 export type PathPart = 'transit' | 'walk' | 'stop';
 
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+/** A name extends towards the centre of the view if it can, so that the edge of the screen does not clip it. */
+// prettier-ignore
+const NAME_ANCHORS = {
+  western: ['left', 'bottom-left', 'top-left', 'bottom', 'top', 'right', 'bottom-right', 'top-right'],
+  eastern: ['right', 'bottom-right', 'top-right', 'bottom', 'top', 'left', 'bottom-left', 'top-left'],
+} satisfies Record<string, TextAnchors>;
 
 function matchPart(part: PathPart): ExpressionSpecification {
   return ['==', ['get', 'part'], part];
@@ -46,16 +53,30 @@ export function buildPathLayers(theme: Theme, idPrefix: string): MapLayer[] {
         'circle-stroke-color': ['get', 'color'],
       },
     },
-    // A name extends towards the centre of the view, so that the edge of the screen does not clip it.
     {
       id: `${idPrefix}-western-stop-names`,
       filter: ['==', ['get', 'isEastOfCenter'], false],
-      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, ['left', 'bottom-left', 'top-left']),
+      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, NAME_ANCHORS.western),
     },
     {
       id: `${idPrefix}-eastern-stop-names`,
       filter: ['==', ['get', 'isEastOfCenter'], true],
-      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, ['right', 'bottom-right', 'top-right']),
+      ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, NAME_ANCHORS.eastern),
+    },
+    // Labels avoid only other symbols, so transparent ones along the line keep the names off it.
+    {
+      id: `${idPrefix}-label-obstacles`,
+      type: 'symbol',
+      filter: matchPart('transit'),
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': 6,
+        'icon-image': 'roundMarker' satisfies MapImageName,
+        'icon-size': getIconSize(2),
+        'icon-padding': 0,
+        'icon-allow-overlap': true,
+      },
+      paint: { 'icon-opacity': 0 },
     },
   ];
 }

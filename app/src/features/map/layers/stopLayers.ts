@@ -1,3 +1,4 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { MAP_ANCHOR_LAYER } from '@transit/core';
 import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
@@ -135,6 +136,11 @@ export function buildSelectionLayers({ colors }: Theme): MapLayer[] {
   ];
 }
 
+/** Shrinks a size at low zoom, where the stops of a whole route lie close together. */
+function scaleByZoom(sizePoints: number): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], ALL_STOPS_ZOOM, 0.6 * sizePoints, STOP_NAME_ZOOM, sizePoints];
+}
+
 /** The stops that an alert affects. */
 export function buildHighlightedStopLayers(theme: Theme): MapLayer[] {
   const { card, danger } = theme.colors;
@@ -142,15 +148,15 @@ export function buildHighlightedStopLayers(theme: Theme): MapLayer[] {
     {
       id: 'highlighted-stop-halos',
       type: 'circle',
-      paint: { 'circle-radius': 16, 'circle-color': danger, 'circle-opacity': 0.16 },
+      paint: { 'circle-radius': scaleByZoom(16), 'circle-color': danger, 'circle-opacity': 0.16 },
     },
     {
       id: 'highlighted-stop-discs',
       type: 'circle',
       paint: {
-        'circle-radius': 4,
+        'circle-radius': scaleByZoom(4),
         'circle-color': card,
-        'circle-stroke-width': 4,
+        'circle-stroke-width': scaleByZoom(4),
         'circle-stroke-color': danger,
       },
     },

@@ -36,6 +36,7 @@ export function RestingSheet({ viewport, layout, onLocate }: RestingSheetProps):
       layout={layout}
       onStopPress={selectStop}
       onDeparturePress={selectDeparture}
+      onSearch={() => openSearch('map')}
     >
       <ApproximateLocationBanner />
     </NearbySheet>

@@ -46,7 +46,7 @@ export function SelectionSheet({
   data,
   layout,
 }: SheetProps & { selection: MapSelection }): ReactElement | null {
-  const { openTab, planJourney } = useAppNavigation();
+  const { openSearch, openTab, planJourney } = useAppNavigation();
   const { clearSelection, select, selectDeparture, selectStop } = useSelectionActions();
 
   function returnToAlerts(): void {
@@ -84,6 +84,7 @@ export function SelectionSheet({
       return (
         <AlertSheet
           data={selection}
+          affectedStops={data.affectedStops}
           layout={layout}
           onStopPress={selectStop}
           onBack={returnToAlerts}
@@ -98,6 +99,7 @@ export function SelectionSheet({
           onPlan={planJourney}
           onStopPress={selectStop}
           onDeparturePress={selectDeparture}
+          onSearch={() => openSearch('map')}
           onClose={clearSelection}
         />
       );

@@ -34,7 +34,7 @@ function getRideContent({ trip, riderStopSequence, arrivalStop }: RideMapContent
 
 export function getMapContent(
   selection: MapSelection | undefined,
-  { stopQuery, filter, tripQuery, ride }: SelectionData,
+  { stopQuery, filter, tripQuery, affectedStops, ride }: SelectionData,
 ): MapContent {
   switch (selection?.type) {
     case 'stop':
@@ -50,8 +50,8 @@ export function getMapContent(
       };
     case 'alert':
       return {
-        focus: { key: selection.alert.id, coordinates: selection.stops },
-        overlays: { highlightedStops: selection.stops },
+        focus: { key: selection.alert.id, coordinates: affectedStops.stops },
+        overlays: { highlightedStops: affectedStops.stops },
       };
     default:
       return NO_CONTENT;

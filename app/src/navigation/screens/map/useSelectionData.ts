@@ -2,6 +2,7 @@ import type { StopResponse, TripResponse } from '@transit/core';
 import { useStop } from '../../../api/hooks/useStop';
 import { useTrip } from '../../../api/hooks/useTrip';
 import type { QueryState } from '../../../api/queryState';
+import { useAffectedStops, type AffectedStops } from '../../../features/alerts';
 import { getRideMapContent, useRideSnapshot, type RideMapContent } from '../../../features/ride';
 import type { DepartureFilter } from '../../../storage/records';
 import { useFavourites } from '../../../storage/storageHooks';
@@ -12,6 +13,7 @@ export interface SelectionData {
   stopQuery: QueryState<StopResponse>;
   filter: DepartureFilter | null;
   tripQuery: QueryState<TripResponse>;
+  affectedStops: AffectedStops;
   ride: RideMapContent | null;
 }
 
@@ -21,6 +23,13 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
   const favourite = useFavourites().find(({ stop }) => stop.id === stopQuery.data?.stop.id);
   const filter = stopSelection?.filter === undefined ? (favourite?.filter ?? null) : stopSelection.filter;
   const tripQuery = useTrip(selection?.type === 'vehicle' ? selection : null);
+  const affectedStops = useAffectedStops(selection?.type === 'alert' ? selection : null);
   const rideSnapshot = useRideSnapshot();
-  return { stopQuery, filter, tripQuery, ride: rideSnapshot && getRideMapContent(rideSnapshot) };
+  return {
+    stopQuery,
+    filter,
+    tripQuery,
+    affectedStops,
+    ride: rideSnapshot && getRideMapContent(rideSnapshot),
+  };
 }
