@@ -20,7 +20,6 @@ async function saveRoute(phone: FrameLocator): Promise<void> {
   await phone.getByRole('button', { name: 'Where to?' }).click();
   await chooseSearchResult(phone, 'Antwerpen-Centraal');
   await phone.getByRole('button', { name: 'Save this route' }).click();
-  await phone.getByRole('button', { name: 'Save', exact: true }).click();
 }
 
 async function deleteStopBySwipe(phone: FrameLocator): Promise<void> {

@@ -18,7 +18,6 @@ it('neither sends nor stores the exact position during locate, nearby, disruptio
   await typeSearchText(app, 'leuven');
   await pressControl(app, /^Leuven/);
   await pressControl(app, 'Save this route');
-  await pressControl(app, 'Save');
   await pressControl(app, 'Favourites', 'tab');
 
   expect(app.backend.getRequests('alerts')[0].searchParams.get('bbox')).toBe('4.32,50.82,4.38,50.86');

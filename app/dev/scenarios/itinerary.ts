@@ -2,7 +2,12 @@ import type { Itinerary } from '@transit/core';
 import type { Journey } from '../../src/features/planner';
 import { ITINERARIES } from '../fixtures/itineraries';
 import { GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../fixtures/journeys';
-import { buildItineraryToLeuven, cancelLeg, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
+import {
+  addDetourAlert,
+  buildItineraryToLeuven,
+  cancelLeg,
+  PLANNER_ITINERARIES,
+} from '../fixtures/plannerItineraries';
 import type { Scenario } from './scenario';
 
 function showItinerary(itinerary: Itinerary, journey: Journey = GENT_TO_LOUISE): Omit<Scenario, 'name'> {
@@ -26,6 +31,17 @@ export const scenarios: Scenario[] = [
     play: ({ user }) => user.press('Eupen'),
   },
   { name: 'platform-change-and-alert', ...showItinerary(PLANNER_ITINERARIES.threeVehicles) },
+  {
+    name: 'new-alert',
+    ...showItinerary(ITINERARIES.atRisk),
+    async play({ user, t, services: { backend, isInForeground } }) {
+      await user.waitFor(t('planner.detail.share'));
+      backend.data.itineraries = [addDetourAlert(ITINERARIES.atRisk)];
+      isInForeground.set(false);
+      isInForeground.set(true);
+      await user.waitFor(t('planner.detail.newAlert'));
+    },
+  },
   { name: 'last-connection', ...showItinerary(buildItineraryToLeuven(24, true), LOCATION_TO_LEUVEN) },
   { name: 'staying-aboard', ...showItinerary(PLANNER_ITINERARIES.inSeatTransfer) },
   { name: 'cancelled', ...showItinerary(cancelLeg(ITINERARIES.tight, 0)) },

@@ -110,6 +110,14 @@ describe('a route from the current location', () => {
   });
 });
 
+it('opens the itinerary that the card shows', async () => {
+  const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
+
+  await pressControl(app, /^From 17:54/);
+
+  expect(screen.getByRole('heading', { name: '17:54 – 18:42' })).toBeOnTheScreen();
+});
+
 it('runs the planner when it is pressed', async () => {
   const app = await renderSavedRoute(GENT_TO_LOUISE);
 

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ALERTS } from '../../dev/fixtures/alerts';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
 import {
+  addDetourAlert,
   buildItineraryToLeuven,
   cancelLeg,
   PLANNER_ITINERARIES,
@@ -39,6 +40,28 @@ it('shows the alert of a leg', async () => {
   await renderItinerary(PLANNER_ITINERARIES.threeVehicles);
 
   expect(screen.getByText(ALERTS.detour.header.en)).toBeOnTheScreen();
+});
+
+describe('an alert that a refresh brings', () => {
+  async function renderNewAlert() {
+    const app = await renderItinerary(PLANNER_ITINERARIES.inSeatTransfer);
+    app.backend.data.itineraries = [addDetourAlert(PLANNER_ITINERARIES.inSeatTransfer)];
+    await app.advanceTime(20_000);
+  }
+
+  it('inserts no banner', async () => {
+    await renderNewAlert();
+
+    expect(screen.queryByText(ALERTS.detour.header.en)).not.toBeOnTheScreen();
+  });
+
+  it('opens from a button beside the leg', async () => {
+    await renderNewAlert();
+
+    await fireEvent.press(screen.getAllByLabelText('New disruption')[0]);
+
+    expect(screen.getByText(ALERTS.detour.header.en)).toBeOnTheScreen();
+  });
 });
 
 it('shows a train that continues under another number as no transfer', async () => {

@@ -27,9 +27,9 @@ it('reads each card as one sentence with its delay and worst transfer', async ()
   await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [atRisk, feasible, tight, cancelled] } });
 
   expect(getResultLabels()).toEqual([
-    'From 17:44 to 18:23, 39 min, Train IC, Metro 6, 4 minutes late, Leaves in 8 min, 1 transfer, At risk · 1 min short',
-    'From 17:44 to 18:28, 44 min, Train IC, Metro 2, 4 minutes late, Leaves in 8 min, 1 transfer, Feasible',
-    'From 17:54 to 18:42, 48 min, Train IC, Tram 92, Leaves in 18 min, 1 transfer, Tight · 2 min spare',
+    'From 17:44 to 18:23, 39 min, Train IC, Metro 6, 4 minutes late, Leaves in 8 min, Platform 8, 1 transfer, At risk · 1 min short',
+    'From 17:44 to 18:28, 44 min, Train IC, Metro 2, 4 minutes late, Leaves in 8 min, Platform 8, 1 transfer, Feasible',
+    'From 17:54 to 18:42, 48 min, Train IC, Tram 92, Leaves in 18 min, Platform 10, 1 transfer, Tight · 2 min spare',
     'From 17:54 to 18:42, 48 min, Train IC, Tram 92, 1 transfer, Cancelled',
   ]);
 });

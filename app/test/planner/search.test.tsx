@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildBackendData } from '../../dev/fixtures/backendData';
 import { STOPS } from '../../dev/fixtures/stops';
 import type { SearchPurpose } from '../../src/features/search';
 import { renderApp } from '../renderApp';
@@ -17,6 +18,35 @@ it('shows the local name as the title and the matched alias under it', async () 
   expect(
     screen.getByLabelText('Gent-Sint-Pieters, Gand-Saint-Pierre · NMBS/SNCB, De Lijn'),
   ).toBeOnTheScreen();
+});
+
+it('shows the lines of a stop that is not a station', async () => {
+  const app = await renderSearch('map');
+
+  await typeSearchText(app, 'korenmarkt');
+
+  expect(screen.getByLabelText('Gent Korenmarkt, Gent · De Lijn, Tram T1')).toBeOnTheScreen();
+});
+
+it.each([
+  ['the municipality of a village', { name: 'Pellenberg', isMunicipality: true }, 'Pellenberg, 3212 Lubbeek'],
+  [
+    'an unknown house number',
+    { name: 'Pelgrimweg', unknownHouseNumber: '7' },
+    'Pelgrimweg, 3212 Lubbeek · no. 7 not found',
+  ],
+])('names %s', async (_, fields, expectedLabel) => {
+  const address = {
+    ...buildBackendData().addresses[0],
+    postcode: '3212',
+    municipality: 'Lubbeek',
+    ...fields,
+  };
+  const app = await renderSearch('map', { data: { addresses: [address] } });
+
+  await typeSearchText(app, 'pel');
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 it('keeps the previous results while the next ones load', async () => {

@@ -103,7 +103,7 @@ export const itineraryResponseSchema = liveResponseSchema.extend({
 });
 export type ItineraryResponse = z.infer<typeof itineraryResponseSchema>;
 
-export const placesResponseSchema = z.object({ places: z.array(placeSchema), stops });
+export const placesResponseSchema = z.object({ places: z.array(placeSchema), routes, stops });
 export type PlacesResponse = z.infer<typeof placesResponseSchema>;
 
 export const operatorsResponseSchema = z.object({

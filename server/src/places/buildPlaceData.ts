@@ -1,4 +1,4 @@
-import { splitSearchWords } from '@transit/core';
+import { getCanonicalWord, splitSearchWords } from '@transit/core';
 import { createStringTable } from '../arrays/stringTable';
 import type { Timetable } from '../timetable/timetable';
 import { AddressCollector } from './addressCollector';
@@ -13,15 +13,21 @@ import { SearchIndexBuilder, type SearchEntry } from './textSearch/searchIndex';
 /** Exceeds the penalty for one omitted word, so that a shorter alias does not displace a matching official name. */
 const ALIAS_PENALTY = 6;
 
+/** Returns 0 where the town is what identifies the name, as in "Gent" and "Berchem Station". */
+function getTownPrefixLength(nameWords: readonly string[], townWords: readonly string[]): number {
+  const isTownWord = (word: string): boolean => townWords.includes(word);
+  if (nameWords.every((word) => isTownWord(word) || getCanonicalWord(word) === 'station')) return 0;
+  return nameWords.findIndex((word) => !isTownWord(word));
+}
+
 function createEntry(
   { townWords, extraWords, importance }: SearchDocument,
   nameWords: string[],
   isAlias: boolean,
 ): SearchEntry {
-  const firstOtherPosition = nameWords.findIndex((word) => !townWords.includes(word));
   return {
     nameWords,
-    townPrefixLength: firstOtherPosition === -1 ? 0 : firstOtherPosition,
+    townPrefixLength: getTownPrefixLength(nameWords, townWords),
     contextWords: [
       ...townWords,
       ...extraWords.filter((word) => !nameWords.includes(word) && !townWords.includes(word)),

@@ -1,10 +1,9 @@
 import { getStopName, type Place, type PlacesQuery } from '@transit/core';
 import { getString } from '../arrays/stringTable';
 import type { StopIndex } from '../timetable/indexes';
-import type { StopTable } from '../timetable/stopTable';
+import type { Timetable } from '../timetable/timetable';
 import {
   getHouseCoordinate,
-  getHouseNumber,
   getLocality,
   getMiddleHouseIndex,
   getStreetNames,
@@ -13,6 +12,7 @@ import {
 } from './addressData';
 import { getTarget, type PlaceData, type SearchTarget } from './placeData';
 import type { PlaceMatch } from './rankPlaces';
+import { listLineRouteIndexes } from './stopLines';
 
 type SearchLanguage = PlacesQuery['lang'];
 type PlaceDescription = Omit<Place, 'matchedAlias'>;
@@ -23,7 +23,12 @@ function getTitle(names: Omit<PlaceNames, 'translations'>, language: SearchLangu
     : names.localName;
 }
 
-function describeStop(stops: StopTable, stopIndex: StopIndex, language: SearchLanguage): PlaceDescription {
+function describeStop(
+  timetable: Timetable,
+  stopIndex: StopIndex,
+  language: SearchLanguage,
+): PlaceDescription {
+  const { routes, stops } = timetable;
   const names = stops.getNames(stopIndex);
   return {
     type: 'stop',
@@ -32,6 +37,8 @@ function describeStop(stops: StopTable, stopIndex: StopIndex, language: SearchLa
     postcode: null,
     ...stops.getCoordinate(stopIndex),
     stopId: stops.getId(stopIndex),
+    routeIds: routes.getRoutes(listLineRouteIndexes(timetable, stopIndex)).map(({ id }) => id),
+    unknownHouseNumber: null,
     isMunicipality: false,
   };
 }
@@ -46,11 +53,13 @@ function describeStreet(
   const streetName = getTitle(getStreetNames(addresses, streetIndex), language);
   return {
     type: house?.isExact ? 'address' : 'street',
-    name: house?.isExact ? `${streetName} ${getHouseNumber(addresses, house.index)}` : streetName,
+    name: house?.isExact ? `${streetName} ${house.number}` : streetName,
     municipality: getTitle(municipality, language),
     postcode,
     ...getHouseCoordinate(addresses, house?.index ?? getMiddleHouseIndex(addresses, streetIndex)),
     stopId: null,
+    routeIds: [],
+    unknownHouseNumber: house && !house.isExact ? house.number : null,
     isMunicipality: false,
   };
 }
@@ -70,7 +79,7 @@ function describeTown(
 }
 
 export function describePlace(
-  stops: StopTable,
+  timetable: Timetable,
   places: PlaceData,
   match: PlaceMatch,
   language: SearchLanguage,
@@ -79,7 +88,7 @@ export function describePlace(
   const matchedAlias = getString(places.aliases, match.entryIndex) || null;
   switch (target.kind) {
     case 'stop':
-      return { ...describeStop(stops, target.index, language), matchedAlias };
+      return { ...describeStop(timetable, target.index, language), matchedAlias };
     case 'street':
       return { ...describeStreet(places.addresses, target.index, match.house, language), matchedAlias };
     case 'village':

@@ -15,8 +15,8 @@ const MISSING_HOUSE_PENALTY = 10;
 const MAX_TEXT_SCORE_GAP = 60;
 
 export interface PlaceMatch extends EntryMatch {
-  /** Set for a street when the query has a house number: that house, or else the closest one. */
-  house?: { index: number; isExact: boolean };
+  /** Set for a street when the query has a house `number`. `index` is that house, or else the closest one. */
+  house?: { number: string; index: number; isExact: boolean };
 }
 
 function findHouseMatches(
@@ -34,7 +34,7 @@ function findHouseMatches(
     return {
       entryIndex,
       score: score + (isExact ? EXISTING_HOUSE_BONUS : -MISSING_HOUSE_PENALTY),
-      house: { index, isExact },
+      house: { number: houseNumber, index, isExact },
     };
   });
 }

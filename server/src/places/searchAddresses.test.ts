@@ -76,6 +76,18 @@ describe('address search', () => {
     expect(place.name).toBe('11 Novemberlaan 4');
   });
 
+  it('finds a house by the alias of its city', async () => {
+    const [place] = await searchAddresses([{ ...VELDSTRAAT, house_number: '7' }], 'veldstraat 7 ghent');
+
+    expect(place.name).toBe('Veldstraat 7');
+  });
+
+  it('reports a house number that the street lacks', async () => {
+    const [place] = await searchAddresses([{ ...WETSTRAAT, house_number: '16' }], 'wetstraat 18');
+
+    expect(place.unknownHouseNumber).toBe('18');
+  });
+
   it('returns the street for a number that does not exist', async () => {
     const [place] = await searchAddresses([{ ...WETSTRAAT, house_number: '16' }], 'wetstraat 18');
 

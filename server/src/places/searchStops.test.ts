@@ -98,6 +98,19 @@ describe('stop search', () => {
     expect(searchPlaces(timetable, placeData, { q: 'zuid', lang }).places[0].name).toBe(expectedName);
   });
 
+  it('lists each line of a stop once, busiest first', () => {
+    const lineTimetable = buildTimetable(`
+      trip  A      B
+      T1    10:00  10:10  route=R1 line=7
+      T2    11:00  11:10  route=R2 line=9
+      T3    12:00  12:10  route=R3 line=9
+      stop  A  name=Dorp`);
+
+    const { routes } = searchPlaces(lineTimetable, buildPlaceData(lineTimetable, null), { q: 'dorp' });
+
+    expect(routes.map(({ shortName }) => shortName)).toEqual(['9', '7']);
+  });
+
   it('includes the stop of each stop result', () => {
     expect(searchPlaces(timetable, placeData, { q: 'courtrai' }).stops).toMatchObject([
       { id: 'nmbs:K', modes: ['rail'] },

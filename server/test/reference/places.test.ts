@@ -24,6 +24,7 @@ describe('place search on the reference data', () => {
     ['luik', 'Liège-Guillemins'],
     ['airport', 'Brussels Airport - Zaventem'],
     ['antwerpen', 'Antwerpen-Centraal'],
+    ["gare d'anvers", 'Antwerpen-Centraal'],
   ])('answers %j with the station %s', (q, expectedName) => {
     expect(findPlaces(q)[0]).toMatchObject({ name: expectedName, stopId: expect.stringMatching(/^nmbs:/) });
   });

@@ -21,6 +21,8 @@ export function convertStopToPlace(stop: Stop, searchText: string, language: Lan
     lat: stop.lat,
     lon: stop.lon,
     stopId: stop.id,
+    routeIds: [],
+    unknownHouseNumber: null,
     matchedAlias: matchedName === name ? null : matchedName,
     isMunicipality: false,
   };

@@ -49,7 +49,8 @@ export function usePlaceSearch(typedText: string): QueryState<PlacesResponse> {
     isLocalSearch ? { scope: 'all', key: ['search', text], read: (cache) => cache.search(text) } : null,
   );
   const localResults = useMemo(
-    () => stops && { stops, places: stops.map((stop) => convertStopToPlace(stop, text, language)) },
+    () =>
+      stops && { stops, routes: [], places: stops.map((stop) => convertStopToPlace(stop, text, language)) },
     [stops, text, language],
   );
 

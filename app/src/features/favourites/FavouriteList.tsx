@@ -1,33 +1,28 @@
 import { LegendList } from '@legendapp/list/react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactElement } from 'react';
+import { map } from 'nanostores';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDepartures } from '../../api/hooks/useDepartures';
 import { useLiveDataRefresh } from '../../api/hooks/useLiveDataRefresh';
 import { useNowSec } from '../../api/useNowSec';
+import { useIsOnline } from '../../services/useIsOnline';
 import { useFavourites, useSavedRoutes } from '../../storage/storageHooks';
-import {
-  BelgianTimeNote,
-  BOTTOM_BANNER_PROPS,
-  Card,
-  ListRow,
-  LiveDataBanner,
-  SectionHeader,
-  SPACING,
-  useVisibleKeys,
-} from '../../ui';
+import { BelgianTimeNote, Card, ListRow, SectionHeader, SPACING, useVisibleKeys } from '../../ui';
 import type { Journey } from '../planner';
 import { SwipeableCardGroup } from './card/SwipeableCard';
 import { buildListItems, type ListItem, type ListSection } from './listItems';
 import { SavedRouteCard } from './routes/SavedRouteCard';
+import { CardStatusContext, type CardStatusStore } from './status/cardStatusContext';
+import { ListStatusBanner } from './status/ListStatusBanner';
 import { FavouriteStopCard } from './stops/FavouriteStopCard';
 
 export interface FavouriteListProps {
   /** Must keep its identity between renders. */
   onOpenStop: (stopId: string) => void;
   onPlanJourney: (journey: Partial<Journey>) => void;
+  onOpenItinerary: (itineraryId: string, journey: Journey) => void;
   onAddStop: () => void;
 }
 
@@ -50,7 +45,12 @@ function SectionHint({ section, onPress }: { section: ListSection; onPress: () =
   );
 }
 
-export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: FavouriteListProps): ReactElement {
+export function FavouriteList({
+  onOpenStop,
+  onPlanJourney,
+  onOpenItinerary,
+  onAddStop,
+}: FavouriteListProps): ReactElement {
   const { t } = useTranslation();
   const nowSec = useNowSec();
   const favourites = useFavourites();
@@ -58,11 +58,8 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
   const items = useMemo(() => buildListItems(favourites, routes), [favourites, routes]);
   const { visibleKeys, viewabilityProps } = useVisibleKeys<ListItem>();
   const { refresh, isRefreshing } = useLiveDataRefresh();
-
-  // Observes the query that the first visible stop polls; the banner reports its state for all of them.
-  const firstVisibleStop = favourites.find(({ id }) => visibleKeys.includes(id))?.stop;
-  const { status } = useDepartures(firstVisibleStop?.id ?? null, { isEnabled: false });
-  const bannerStatus = status === 'notFound' ? 'live' : status;
+  const [cardStatusStore] = useState<CardStatusStore>(() => map({}));
+  const isOnline = useIsOnline();
 
   function renderCard(item: Exclude<ListItem, { type: 'header' }>): ReactElement {
     const isVisible = visibleKeys.includes(item.key);
@@ -70,7 +67,14 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
       case 'stop':
         return <FavouriteStopCard favourite={item.favourite} isVisible={isVisible} onPress={onOpenStop} />;
       case 'route':
-        return <SavedRouteCard route={item.route} isVisible={isVisible} onPress={onPlanJourney} />;
+        return (
+          <SavedRouteCard
+            route={item.route}
+            isVisible={isVisible}
+            onPress={onPlanJourney}
+            onOpenItinerary={onOpenItinerary}
+          />
+        );
       case 'hint':
         return (
           <SectionHint
@@ -88,25 +92,27 @@ export function FavouriteList({ onOpenStop, onPlanJourney, onAddStop }: Favourit
   }
 
   return (
-    <SwipeableCardGroup>
-      <LegendList
-        testID="favourite-list"
-        {...viewabilityProps}
-        data={items}
-        extraData={renderItem}
-        renderItem={renderItem}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-        recycleItems={false}
-        ListFooterComponent={<BelgianTimeNote nowSec={nowSec} />}
-        refreshing={isRefreshing && bannerStatus === 'live'}
-        onRefresh={refresh}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-      />
-      <LiveDataBanner {...BOTTOM_BANNER_PROPS} status={bannerStatus} onRetry={refresh} />
-    </SwipeableCardGroup>
+    <CardStatusContext value={cardStatusStore}>
+      <SwipeableCardGroup>
+        <LegendList
+          testID="favourite-list"
+          {...viewabilityProps}
+          data={items}
+          extraData={renderItem}
+          renderItem={renderItem}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+          recycleItems={false}
+          ListFooterComponent={<BelgianTimeNote nowSec={nowSec} />}
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refresh}
+          style={styles.list}
+          contentContainerStyle={styles.content}
+        />
+        <ListStatusBanner onRetry={refresh} />
+      </SwipeableCardGroup>
+    </CardStatusContext>
   );
 }
 

@@ -15,11 +15,14 @@ function buildSection(section: ListSection, cards: ListItem[]): ListItem[] {
   return cards.length > 0 ? [header, ...cards] : [header, { key: `${section} hint`, type: 'hint', section }];
 }
 
+/** The stops come first, unless there are none. */
 export function buildListItems(
   favourites: readonly FavouriteStop[],
   routes: readonly SavedRoute[],
 ): ListItem[] {
   const stopCards = favourites.map((favourite): ListItem => ({ key: favourite.id, type: 'stop', favourite }));
   const routeCards = routes.map((route): ListItem => ({ key: route.id, type: 'route', route }));
-  return [...buildSection('stops', stopCards), ...buildSection('routes', routeCards)];
+  const stopItems = buildSection('stops', stopCards);
+  const routeItems = buildSection('routes', routeCards);
+  return stopCards.length > 0 ? [...stopItems, ...routeItems] : [...routeItems, ...stopItems];
 }

@@ -1,6 +1,5 @@
 export { TransferNote } from './detail/TransferNote';
 export type { Journey, JourneyForm } from './form/journeyForm';
-export { LabelDialog } from './form/LabelDialog';
 export { WALKING_PACES } from './form/WalkingPaceControl';
 export { getDisplayedTimes } from './itinerary/displayedTimes';
 export { getBoardingPlatform } from './itinerary/itineraryData';

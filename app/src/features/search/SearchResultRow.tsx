@@ -1,4 +1,4 @@
-import { TRANSIT_MODES } from '@transit/core';
+import { TRANSIT_MODES, type Route } from '@transit/core';
 import type { TFunction } from 'i18next';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,9 +7,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatOperatorNames } from '../../i18n/formatters';
-import { IconDisc, InlineText, MODE_ICONS, Row, SPACING, Text, Touchable } from '../../ui';
+import { useFormatters } from '../../i18n/useFormatters';
+import {
+  IconDisc,
+  InlineText,
+  MODE_ICONS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useIsLargeText,
+  useIsNarrowScreen,
+} from '../../ui';
 import { splitMatchedSpans } from './matchedSpans';
 import type { SearchResult } from './searchSections';
+import { StopLines } from './StopLines';
 import { useGetEndpointName } from './useGetEndpointName';
 
 interface SearchResultRowProps {
@@ -17,6 +29,9 @@ interface SearchResultRowProps {
   searchText: string;
   onPress: () => void;
 }
+
+const MAX_LINE_COUNT = 3;
+const MAX_NARROW_LINE_COUNT = 2;
 
 function ResultIcon({ result: { endpoint, favouriteLabel, place } }: { result: SearchResult }): ReactElement {
   if (favouriteLabel !== undefined) return <IconDisc icon={Star} tone="warning" />;
@@ -51,29 +66,49 @@ function getDetails(
     return [hasOtherName ? null : endpoint.stop.municipality, operatorNames];
   }
   const postcode = place?.postcode ?? null;
-  if (place?.isMunicipality) return [t('search.municipality'), postcode];
-  return [[postcode, endpoint.municipality].filter(Boolean).join(' ')];
+  const isVillage = endpoint.name !== endpoint.municipality;
+  if (place?.isMunicipality && !isVillage) return [t('search.municipality'), postcode];
+  const number = place?.unknownHouseNumber ?? null;
+  return [
+    [postcode, endpoint.municipality].filter(Boolean).join(' '),
+    number && t('search.unknownHouseNumber', { number }),
+  ];
+}
+
+/** Riders know a station by its name, and other stops also by their lines. */
+function getIdentifyingRoutes({ routes = [] }: SearchResult): Route[] {
+  return routes.some(({ mode }) => mode === 'rail') ? [] : routes;
 }
 
 export function SearchResultRow({ result, searchText, onPress }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation();
+  const { formatLineName } = useFormatters();
+  const isStacked = useIsLargeText();
   const name = useGetEndpointName()(result.endpoint);
   const title = result.favouriteLabel ?? name;
   const otherName = title.includes(name) ? (result.place?.matchedAlias ?? '') : name;
   const subtitle = [otherName, ...getDetails(result, otherName !== '', t)].filter(Boolean).join(' · ');
+  const routes = getIdentifyingRoutes(result);
+  const shownRoutes = routes.slice(0, useIsNarrowScreen() ? MAX_NARROW_LINE_COUNT : MAX_LINE_COUNT);
+  const label = [title, subtitle, ...shownRoutes.map(formatLineName)].join(', ');
 
   return (
-    <Touchable feedback="highlight" aria-label={`${title}, ${subtitle}`} onPress={onPress}>
+    <Touchable feedback="highlight" aria-label={label} onPress={onPress}>
       <Row gap={SPACING.md} style={styles.row}>
         <ResultIcon result={result} />
         <View style={styles.text}>
           <Text variant="destination" weight="regular">
             <MatchedText text={title} searchText={searchText} />
           </Text>
-          <Text variant="detail" color="secondary">
-            <MatchedText text={otherName} searchText={searchText} />
-            {subtitle.slice(otherName.length)}
-          </Text>
+          <Row gap={SPACING.xs} isWrapping={isStacked}>
+            <Text variant="detail" color="secondary" style={isStacked ? styles.stackedSubtitle : styles.text}>
+              <MatchedText text={otherName} searchText={searchText} />
+              {subtitle.slice(otherName.length)}
+            </Text>
+            {routes.length > 0 && (
+              <StopLines routes={shownRoutes} omittedCount={routes.length - shownRoutes.length} />
+            )}
+          </Row>
         </View>
       </Row>
     </Touchable>
@@ -83,4 +118,5 @@ export function SearchResultRow({ result, searchText, onPress }: SearchResultRow
 const styles = StyleSheet.create({
   row: { minHeight: 60, paddingHorizontal: SPACING.gutter, paddingVertical: 10 },
   text: { flex: 1 },
+  stackedSubtitle: { width: '100%' },
 });

@@ -1,4 +1,4 @@
-import type { Place, PlacesResponse, Stop } from '@transit/core';
+import type { Place, PlacesResponse, Route } from '@transit/core';
 import { isNameMatch } from '../../api/client/stopPlace';
 import { getEndpointKey } from '../../storage/endpoints';
 import type { FavouriteStop, PlaceEndpoint } from '../../storage/records';
@@ -8,6 +8,8 @@ export interface SearchResult {
   favouriteLabel?: string;
   /** Undefined for a recent search, and for a favourite. */
   place?: Place;
+  /** The lines of `place`, busiest first. */
+  routes?: Route[];
 }
 
 interface SearchSection {
@@ -20,11 +22,12 @@ const SECTION_NAMES = { stop: 'stops', address: 'addresses' } as const;
 
 type Favourite = Pick<FavouriteStop, 'stop' | 'label'>;
 
-function convertPlaceToResult(place: Place, stops: readonly Stop[]): SearchResult {
+function convertPlaceToResult(place: Place, { routes, stops }: PlacesResponse): SearchResult {
   const stop = stops.find(({ id }) => id === place.stopId);
   const { name, municipality, lat, lon } = place;
   return {
     place,
+    routes: place.routeIds.flatMap((routeId) => routes.filter(({ id }) => id === routeId)),
     endpoint: stop ? { type: 'stop', stop } : { type: 'address', name, municipality, lat, lon },
   };
 }
@@ -84,13 +87,14 @@ function groupRankedResults(results: readonly SearchResult[]): SearchSection[] {
 export function buildResultSections(
   searchText: string,
   favourites: readonly Favourite[],
-  { places, stops }: PlacesResponse,
+  response: PlacesResponse,
 ): SearchSection[] {
+  const { places } = response;
   const matchingFavourites = favourites.filter(
     ({ stop, label }) =>
       places.some(({ stopId }) => stopId === stop.id) ||
       isNameMatch(`${label} ${stop.localName}`, searchText),
   );
-  const results = places.map((place) => convertPlaceToResult(place, stops));
+  const results = places.map((place) => convertPlaceToResult(place, response));
   return prependFavourites(matchingFavourites, groupRankedResults(results));
 }

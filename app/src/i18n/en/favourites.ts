@@ -32,7 +32,6 @@ export const favourites = {
     filter: 'Filter departures',
     filterNote: 'This favourite shows only the departures that you choose.',
     oneDirection: 'One direction',
-    asOf: 'Departures as of {{time}}',
     next: 'Next departure: {{time}}',
   },
   route: {

@@ -15,6 +15,7 @@ export const search = {
     more: 'More results',
   },
   municipality: 'Municipality',
+  unknownHouseNumber: 'no.\u00A0{{number}} not found',
   stopsOnly: {
     offline: 'Offline · stops and stations only',
     reconnecting: 'Reconnecting… Stops and stations only',
@@ -26,7 +27,7 @@ export const search = {
   },
   noMatch: {
     title: 'Nothing found',
-    message: 'Check the spelling, or add the name of the town.',
+    message: 'Check the spelling. For a shop, a hotel or a hospital, type its street or a stop nearby.',
     cacheMessage: 'No stop stored on this phone matches. Connect to search everything.',
     action: 'Search again',
   },

@@ -35,7 +35,6 @@ export const favourites: Messages['favourites'] = {
     filter: 'Filtrer les départs',
     filterNote: 'Ce favori n’affiche que les départs que vous choisissez.',
     oneDirection: 'Un seul sens',
-    asOf: 'Départs mis à jour\u00A0: {{time}}',
     next: 'Prochain départ\u00A0: {{time}}',
   },
   route: {

@@ -17,6 +17,7 @@ export const search: Messages['search'] = {
     more: 'Autres résultats',
   },
   municipality: 'Commune',
+  unknownHouseNumber: 'nº\u00A0{{number}} introuvable',
   stopsOnly: {
     offline: 'Hors ligne · arrêts et gares uniquement',
     reconnecting: 'Reconnexion… Arrêts et gares uniquement',
@@ -28,7 +29,8 @@ export const search: Messages['search'] = {
   },
   noMatch: {
     title: 'Aucun résultat',
-    message: 'Vérifiez l’orthographe ou ajoutez la commune.',
+    message:
+      'Vérifiez l’orthographe. Pour un magasin, un hôtel ou un hôpital, tapez sa rue ou un arrêt proche.',
     cacheMessage: 'Aucun arrêt de ce téléphone ne correspond. Repassez en ligne pour chercher partout.',
     action: 'Nouvelle recherche',
   },

@@ -35,7 +35,6 @@ export const favourites: Messages['favourites'] = {
     filter: 'Ritten filteren',
     filterNote: 'Deze favoriet toont alleen de ritten die je kiest.',
     oneDirection: 'Eén richting',
-    asOf: 'Laatst bijgewerkt: {{time}}',
     next: 'Volgende vertrek: {{time}}',
   },
   route: {

@@ -17,6 +17,7 @@ export const search: Messages['search'] = {
     more: 'Meer resultaten',
   },
   municipality: 'Gemeente',
+  unknownHouseNumber: 'nr.\u00A0{{number}} niet gevonden',
   stopsOnly: {
     offline: 'Offline · enkel haltes en stations',
     reconnecting: 'Opnieuw verbinden… Enkel haltes en stations',
@@ -28,7 +29,8 @@ export const search: Messages['search'] = {
   },
   noMatch: {
     title: 'Niets gevonden',
-    message: 'Kijk de spelling na of voeg de gemeente toe.',
+    message:
+      'Kijk de spelling na. Zoek je een winkel, hotel of ziekenhuis? Typ dan de straat of een halte in de buurt.',
     cacheMessage: 'Niets gevonden tussen de haltes op dit toestel. Ga online om alles te doorzoeken.',
     action: 'Opnieuw zoeken',
   },

@@ -5,7 +5,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import type { JourneyForm } from '../../features/planner';
+import type { Journey, JourneyForm } from '../../features/planner';
 import { useServices } from '../../services/servicesContext';
 import type { MapSelection, RootStackParamList, TabParamList } from './paramLists';
 
@@ -16,6 +16,8 @@ interface AppNavigation {
   updatePlanner: (params: JourneyForm) => void;
   /** Like `updatePlanner`, but leaves now unless `params` has a time. */
   planJourney: (params: JourneyForm) => void;
+  /** Opens one itinerary above the planner's results for its journey. */
+  openItinerary: (itineraryId: string, journey: Journey) => void;
   openSearch: (purpose: RootStackParamList['Search']['purpose']) => void;
   openSettings: () => void;
 }
@@ -40,6 +42,13 @@ export function useAppNavigation(): AppNavigation {
       showOnMap: (selection) => openTab({ screen: 'Map', params: { selection } }),
       updatePlanner,
       planJourney: (params) => updatePlanner({ time: undefined, ...params }),
+      openItinerary(itineraryId, journey) {
+        const routes = [
+          { name: 'Planner', params: journey },
+          { name: 'Itinerary', params: { itineraryId, journey } },
+        ];
+        openTab({ screen: 'Plan', params: { state: { index: 1, routes } } });
+      },
       openSearch: (purpose) => navigation.navigate('Search', { purpose }),
       openSettings: () => navigation.navigate('Settings'),
     };

@@ -8,7 +8,7 @@ export function FavouritesScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Favourites'>): ReactElement {
-  const { openSearch, planJourney, showOnMap } = useAppNavigation();
+  const { openItinerary, openSearch, planJourney, showOnMap } = useAppNavigation();
   const openStop = useCallback((stopId: string) => showOnMap({ type: 'stop', stopId }), [showOnMap]);
   const addFavourite = useEffectEvent(useAddFavourite());
   const chosenStop = route.params?.chosenStop;
@@ -23,6 +23,7 @@ export function FavouritesScreen({
     <FavouritesView
       onOpenStop={openStop}
       onPlanJourney={planJourney}
+      onOpenItinerary={openItinerary}
       onAddStop={() => openSearch('favourite')}
     />
   );

@@ -7,7 +7,7 @@ import { capitalizeText } from '../../../i18n/formatters';
 import { truncateLabel } from '../../../storage/label';
 import type { LabelledRecord } from '../../../storage/records';
 import { ActionMenu, IconButton, Row, SPACING, Text, Touchable, type MenuAction } from '../../../ui';
-import { LabelDialog } from '../../planner';
+import { LabelDialog } from './LabelDialog';
 import { SwipeableCard } from './SwipeableCard';
 import { useRecordActions, type StoredRecord } from './useRecordActions';
 

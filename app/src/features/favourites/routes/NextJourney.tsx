@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { useLocation } from '../../../services/useLocation';
 import { useScreenReturn } from '../../../services/useScreenReturn';
 import { ResultsSkeleton, useJourneyPlan, type Journey, type JourneyPlan } from '../../planner';
-import { EmptyCardRow } from '../card/CardNote';
+import { EmptyCardRow } from '../card/EmptyCardRow';
+import { useReportCardStatus } from '../status/cardStatusContext';
 import { NextItinerary } from './NextItinerary';
 
 const PROBLEM_ICONS: Partial<Record<JourneyPlan['outcome'], LucideIcon>> = {
@@ -25,10 +26,16 @@ interface NextJourneyProps {
   journey: Journey;
   isVisible: boolean;
   onPress: () => void;
+  onOpenItinerary: (itineraryId: string) => void;
 }
 
 /** Plans `journey` when its card becomes visible. It leaves the location prompt to the planner. */
-export function NextJourney({ journey, isVisible, onPress }: NextJourneyProps): ReactElement {
+export function NextJourney({
+  journey,
+  isVisible,
+  onPress,
+  onOpenItinerary,
+}: NextJourneyProps): ReactElement {
   const { t } = useTranslation();
   const { permission } = useLocation();
   const usesLocation = [journey.origin, journey.destination].some(({ type }) => type === 'currentLocation');
@@ -36,10 +43,14 @@ export function NextJourney({ journey, isVisible, onPress }: NextJourneyProps): 
   const plan = useJourneyPlan(canPlan ? journey : {}, TRANSIT_MODES, { isEnabled: isVisible });
   useScreenReturn(plan.locateAgain);
 
-  const { data, outcome } = plan;
+  const { data, outcome, status } = plan;
+  useReportCardStatus({ status, response: undefined }, isVisible && outcome !== 'results');
+
   if (data && outcome === 'results')
-    return <NextItinerary plan={data} isVisible={isVisible} onPress={onPress} onPlanAgain={plan.refresh} />;
-  if (plan.status === 'reconnecting')
+    return (
+      <NextItinerary plan={data} isVisible={isVisible} onOpen={onOpenItinerary} onPlanAgain={plan.refresh} />
+    );
+  if (status === 'reconnecting')
     return <EmptyCardRow icon={RefreshCw} text={t('general.liveData.reconnecting')} onPress={onPress} />;
   if (outcome === 'loading' || outcome === 'results') return <ResultsSkeleton cardCount={1} />;
   if (outcome === 'incompleteForm')

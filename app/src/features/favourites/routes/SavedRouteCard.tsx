@@ -14,6 +14,7 @@ interface SavedRouteCardProps {
   route: SavedRoute;
   isVisible: boolean;
   onPress: (journey: Journey) => void;
+  onOpenItinerary: (itineraryId: string, journey: Journey) => void;
 }
 
 /** A default label names the destination, so it follows the destination when the route is reversed. */
@@ -39,6 +40,7 @@ export const SavedRouteCard = memo(function SavedRouteCard({
   route,
   isVisible,
   onPress,
+  onOpenItinerary,
 }: SavedRouteCardProps): ReactElement {
   const { t } = useTranslation();
   const { savedRoutes } = useStorage();
@@ -70,7 +72,12 @@ export const SavedRouteCard = memo(function SavedRouteCard({
       headerButton={reverseButton}
       onPress={openPlanner}
     >
-      <NextJourney journey={journey} isVisible={isVisible} onPress={openPlanner} />
+      <NextJourney
+        journey={journey}
+        isVisible={isVisible}
+        onPress={openPlanner}
+        onOpenItinerary={(itineraryId) => onOpenItinerary(itineraryId, journey)}
+      />
     </RecordCard>
   );
 });

@@ -4,11 +4,12 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDepartures } from '../../../api/hooks/useDepartures';
 import type { DepartureFilter, FavouriteStop } from '../../../storage/records';
 import { useStorage } from '../../../storage/storageContext';
 import { useLanguage } from '../../../storage/storageHooks';
-import { Badge, IconButton } from '../../../ui';
+import { Badge, IconButton, SIZE } from '../../../ui';
 import { hasFilterChoices, listFilterOptions } from '../../departures';
 import { isDefaultLabel } from '../card/defaultLabel';
 import { RecordCard } from '../card/RecordCard';
@@ -57,16 +58,20 @@ export const FavouriteStopCard = memo(function FavouriteStopCard({
   };
   const alertCount = query.data?.alerts.length ?? 0;
 
-  const alertButton = alertCount > 0 && (
-    <IconButton
-      variant="plain"
-      icon={TriangleAlert}
-      color="warning"
-      fill="warningTint"
-      label={t('favourites.stop.alerts', { count: alertCount })}
-      onPress={openStop}
-    />
-  );
+  // The spacer keeps the title from wrapping differently when a refresh brings an alert.
+  const alertButton =
+    alertCount === 0 ? (
+      <View style={styles.buttonSpacer} />
+    ) : (
+      <IconButton
+        variant="plain"
+        icon={TriangleAlert}
+        color="warning"
+        fill="warningTint"
+        label={t('favourites.stop.alerts', { count: alertCount })}
+        onPress={openStop}
+      />
+    );
 
   return (
     <RecordCard
@@ -79,10 +84,12 @@ export const FavouriteStopCard = memo(function FavouriteStopCard({
       headerButton={alertButton}
       onPress={openStop}
     >
-      <NextDepartures query={query} filter={filter} onPress={openStop} />
+      <NextDepartures query={query} filter={filter} isVisible={isVisible} onPress={openStop} />
       {isFilterOpen && query.data && (
         <FilterSheet favourite={favourite} response={query.data} onClose={() => setIsFilterOpen(false)} />
       )}
     </RecordCard>
   );
 });
+
+const styles = StyleSheet.create({ buttonSpacer: { width: SIZE.touchTarget } });

@@ -1,7 +1,6 @@
 import { parseIsoTime, type DeparturesResponse } from '@transit/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Funnel from 'lucide-react-native/icons/funnel';
-import History from 'lucide-react-native/icons/history';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Moon from 'lucide-react-native/icons/moon';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -9,16 +8,17 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../../api/queryState';
 import { useNowSec } from '../../../api/useNowSec';
-import { formatOperatorNames } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { DepartureFilter } from '../../../storage/records';
 import { DepartureDivider, DepartureRow, DepartureSkeleton, useDepartureItems } from '../../departures';
-import { CardFooter, EmptyCardRow, type Note } from '../card/CardNote';
+import { EmptyCardRow, type Note } from '../card/EmptyCardRow';
+import { useReportCardStatus } from '../status/cardStatusContext';
 import { ROW_COUNT, selectDepartures } from './departureSelection';
 
 interface NextDeparturesProps {
   query: QueryState<DeparturesResponse>;
   filter: DepartureFilter | null;
+  isVisible: boolean;
   onPress: () => void;
 }
 
@@ -43,11 +43,13 @@ function useEmptyNote(
   return data && isFiltered ? { icon: Funnel, text: t('departures.none.title') } : undefined;
 }
 
-export function NextDepartures({ query, filter, onPress }: NextDeparturesProps): ReactElement {
-  const { t } = useTranslation();
-  const { items, asOf } = useDepartureItems(query, filter);
+export function NextDepartures({ query, filter, isVisible, onPress }: NextDeparturesProps): ReactElement {
+  const { items } = useDepartureItems(query, filter);
   const emptyNote = useEmptyNote(query, filter !== null);
-  const operators = formatOperatorNames(query.data?.unavailableOperatorIds ?? []);
+  useReportCardStatus(
+    { status: query.status, response: items.length > 0 ? query.data : undefined },
+    isVisible,
+  );
 
   if (items.length === 0 || query.status === 'notFound')
     return emptyNote ? (
@@ -64,10 +66,6 @@ export function NextDepartures({ query, filter, onPress }: NextDeparturesProps):
           <DepartureRow item={item} onPress={onPress} />
         </Fragment>
       ))}
-      {asOf !== undefined && <CardFooter icon={History} text={t('favourites.stop.asOf', { time: asOf })} />}
-      {asOf === undefined && operators !== '' && (
-        <CardFooter icon={CloudOff} text={t('map.operatorDown', { operators })} />
-      )}
     </>
   );
 }

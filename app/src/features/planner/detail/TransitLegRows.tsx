@@ -2,6 +2,7 @@ import { getHeadsign, getOperatorName, getStopName, type TransitLeg } from '@tra
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MapIcon from 'lucide-react-native/icons/map';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,12 +13,14 @@ import {
   formatSpokenDelay,
   getTimeDisplay,
   Icon,
+  IconButton,
   LineBadge,
   Row,
   SPACING,
   Text,
   TextButton,
   Touchable,
+  TYPOGRAPHY,
 } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
 import { getArrivalDisplay, getDepartureDisplay } from '../itinerary/displayedTimes';
@@ -38,6 +41,9 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
   const language = useLanguage();
   const { formatDuration, formatLineName } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
+  const alerts = getLegAlerts(data, leg);
+  // A banner that a refresh adds would move the rows under it, so a later alert first appears as a button.
+  const [isBannerShown, setIsBannerShown] = useState(alerts.length > 0);
   const route = getRoute(data, leg.routeId);
   const departure = getDepartureDisplay(leg);
   const headsign = getHeadsign(leg, language);
@@ -53,10 +59,19 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
     formatSpokenDelay(departure, t),
     ...details,
   ];
+  const newAlertButton = alerts.length > 0 && !isBannerShown && (
+    <IconButton
+      icon={TriangleAlert}
+      tone="warning"
+      label={t('planner.detail.newAlert')}
+      onPress={() => setIsBannerShown(true)}
+      style={styles.newAlert}
+    />
+  );
 
   return (
     <>
-      <TimelineRow {...tracks}>
+      <TimelineRow time={newAlertButton} {...tracks}>
         <Touchable
           aria-label={spokenParts.join(', ')}
           aria-expanded={isExpanded}
@@ -79,7 +94,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="secondary" />
           </Row>
         </Touchable>
-        <AlertsBanner alerts={getLegAlerts(data, leg)} style={styles.alerts} />
+        {isBannerShown && <AlertsBanner alerts={alerts} style={styles.alerts} />}
       </TimelineRow>
       {isExpanded && (
         <>
@@ -108,5 +123,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
 const styles = StyleSheet.create({
   vehicle: { gap: 6, paddingTop: SPACING.md, paddingBottom: SPACING.gutter },
   shrinking: { flexShrink: 1 },
+  // Clears the scheduled time, which extends into this row from the one above.
+  newAlert: { alignSelf: 'flex-start', marginTop: TYPOGRAPHY.detail.lineHeight, marginLeft: -SPACING.xs },
   alerts: { paddingBottom: SPACING.gutter },
 });

@@ -1,5 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEndpointKey } from '../../../storage/endpoints';
 import { truncateLabel } from '../../../storage/label';
@@ -9,16 +9,14 @@ import { useSavedRoutes } from '../../../storage/storageHooks';
 import { IconButton, useShowToast } from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey } from './journeyForm';
-import { LabelDialog } from './LabelDialog';
 
-/** Saves the journey under a label, or removes it with Undo when it is already saved. */
+/** Saves the journey under the name of its destination, or removes it with Undo when it is already saved. */
 export function SaveRouteButton({ origin, destination }: Journey): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const getEndpointName = useGetEndpointName();
   const repository = useStorage().savedRoutes;
   const savedRoutes = useSavedRoutes();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const savedRoute = savedRoutes.find(
     (route) =>
       getEndpointKey(route.origin) === getEndpointKey(origin) &&
@@ -36,34 +34,19 @@ export function SaveRouteButton({ origin, destination }: Journey): ReactElement 
         isError: true,
       });
     } else {
-      setIsDialogOpen(true);
+      const label = truncateLabel(getEndpointName(destination));
+      if (repository.add({ label, origin, destination }) === 'ok')
+        showToast({ message: t('planner.savedRoute.saved') });
     }
   }
 
-  function saveRoute(label: string): void {
-    if (repository.add({ label, origin, destination }) !== 'ok') return;
-    setIsDialogOpen(false);
-    showToast({ message: t('planner.savedRoute.saved') });
-  }
-
   return (
-    <>
-      <IconButton
-        icon={Bookmark}
-        label={t(savedRoute ? 'planner.savedRoute.remove' : 'planner.savedRoute.save')}
-        color={savedRoute && 'action'}
-        fill={savedRoute && 'action'}
-        onPress={toggleSavedRoute}
-      />
-      {isDialogOpen && (
-        <LabelDialog
-          title={t('planner.savedRoute.save')}
-          message={`${getEndpointName(origin)} → ${getEndpointName(destination)}`}
-          initialText={truncateLabel(getEndpointName(destination))}
-          onSubmit={saveRoute}
-          onCancel={() => setIsDialogOpen(false)}
-        />
-      )}
-    </>
+    <IconButton
+      icon={Bookmark}
+      label={t(savedRoute ? 'planner.savedRoute.remove' : 'planner.savedRoute.save')}
+      color={savedRoute && 'action'}
+      fill={savedRoute && 'action'}
+      onPress={toggleSavedRoute}
+    />
   );
 }

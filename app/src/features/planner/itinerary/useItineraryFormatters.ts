@@ -37,9 +37,10 @@ export function useItineraryFormatters(): ItineraryFormatters {
       return count === 0 ? t('planner.summary.direct') : t('planner.summary.transfers', { count });
     },
     formatSlack({ status, slackSec }) {
+      const statusText = t(`planner.transfer.${status}`);
+      if (slackSec === 0) return `${statusText} · ${t('planner.transfer.noSpare')}`;
       const duration = formatDuration(Math.abs(slackSec));
-      const slack = t(slackSec < 0 ? 'planner.transfer.short' : 'planner.transfer.spare', { duration });
-      return `${t(`planner.transfer.${status}`)} · ${slack}`;
+      return `${statusText} · ${t(slackSec < 0 ? 'planner.transfer.short' : 'planner.transfer.spare', { duration })}`;
     },
     formatWalk: (leg) =>
       t('planner.detail.walk', {

@@ -26,7 +26,7 @@ interface ResultCardProps extends CardActions {
   isVisible: boolean;
 }
 
-export const RESULT_CARD_HEIGHT = 120;
+export const RESULT_CARD_HEIGHT = 130;
 
 const ResultCardView = memo(function ResultCardView(props: ResultCardViewProps): ReactElement {
   const { id, isLastConnection, content, lacksFallback, onOpen, onPlanAgain } = props;

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import type { PlanState } from '../../../api/hooks/usePlan';
 import { useNowSec } from '../../../api/useNowSec';
 import { BelgianTimeNote, SPACING, TextButton } from '../../../ui';
-import { OperatorWideAlerts } from './OperatorWideAlerts';
 import type { JourneyTime } from '../form/journeyForm';
 import { LastConnectionCallout } from './LastConnectionCallout';
 import { NightGapCallout } from './NightGapCallout';
+import { OperatorWideAlerts } from './OperatorWideAlerts';
 import { PlanProblemView } from './PlanProblemView';
 import { WalkingCallout } from './WalkingCallout';
 
@@ -32,6 +32,7 @@ export function ResultListHeader({ fields, time, plan, planState, onOpen }: Resu
       {fields}
       <View style={[styles.notices, !hasEarlierPage && styles.lastBlock]}>
         <OperatorWideAlerts alerts={plan.alerts} />
+        <NightGapCallout plan={plan} time={time} />
         {lastConnection ? (
           <LastConnectionCallout
             plan={plan}
@@ -42,7 +43,6 @@ export function ResultListHeader({ fields, time, plan, planState, onOpen }: Resu
         ) : (
           <WalkingCallout plan={plan} />
         )}
-        <NightGapCallout plan={plan} time={time} />
         <BelgianTimeNote nowSec={nowSec} />
         {plan.emptyReason !== null && <PlanProblemView problem={plan.emptyReason} actions={{}} />}
       </View>

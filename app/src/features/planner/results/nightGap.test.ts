@@ -1,5 +1,5 @@
 import { getFixtureSec } from '../../../../dev/fixtures/fixtureTime';
-import { buildItineraryToLeuven } from '../../../../dev/fixtures/plannerItineraries';
+import { buildItineraryToLeuven, PLANNER_ITINERARIES } from '../../../../dev/fixtures/plannerItineraries';
 import { findMorningDepartureSec } from './nightGap';
 
 it.each([
@@ -14,3 +14,9 @@ it.each([
     expect(findMorningDepartureSec(itineraries, getFixtureSec(start))).toBe(expectedSec);
   },
 );
+
+it('ignores a walk that leaves before the first vehicle', () => {
+  const itineraries = [PLANNER_ITINERARIES.walkOnly, buildItineraryToLeuven(29)];
+
+  expect(findMorningDepartureSec(itineraries, getFixtureSec('25:00'))).toBe(getFixtureSec('29:12'));
+});

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { capitalizeText } from '../../../i18n/formatters';
 import {
   Badge,
   DelayBadge,
@@ -11,6 +12,7 @@ import {
   Text,
   TextButton,
   Touchable,
+  TYPOGRAPHY,
   useIsLargeText,
   useIsNarrowScreen,
 } from '../../../ui';
@@ -22,8 +24,6 @@ interface ItinerarySummaryProps {
   onPress: () => void;
   onPlanAgain: () => void;
 }
-
-const NOTE_SEPARATOR = '\u00A0· ';
 
 function TimeRow({ state, timeRange, arrivalDayOffset, delay, duration }: SummaryContent): ReactElement {
   const isStacked = useIsLargeText();
@@ -45,22 +45,36 @@ function TimeRow({ state, timeRange, arrivalDayOffset, delay, duration }: Summar
   );
 }
 
-function NoteRow({ state, departure, transferCount, platform, badge }: SummaryContent): ReactElement {
+function DepartureLine({ departure, boarding }: SummaryContent): ReactElement {
+  const isStacked = useIsLargeText();
+  const separator = isStacked ? '\n' : ' · ';
+  return (
+    <Text
+      variant="detail"
+      color="secondary"
+      numberOfLines={isStacked ? undefined : 1}
+      style={styles.departure}
+    >
+      {departure?.text}
+      {departure?.countdown !== undefined && (
+        <InlineText
+          weight="semibold"
+          color={departure.countdownColor}
+        >{` ${departure.countdown}`}</InlineText>
+      )}
+      {boarding !== undefined && (departure ? separator + boarding : capitalizeText(boarding))}
+    </Text>
+  );
+}
+
+function TransferRow({ state, transferCount, badge }: SummaryContent): ReactElement {
   const isStacked = useIsLargeText();
   const isNarrow = useIsNarrowScreen();
   return (
-    <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.noteRow}>
+    <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.transferRow}>
       {state !== 'cancelled' && (
-        <Text variant="detail" color="secondary" style={isStacked ? styles.stackedNote : styles.note}>
-          {departure?.text}
-          {departure?.countdown !== undefined && (
-            <InlineText
-              weight="semibold"
-              color={departure.countdownColor}
-            >{` ${departure.countdown}`}</InlineText>
-          )}
-          {departure && NOTE_SEPARATOR}
-          {[transferCount, platform].filter(Boolean).join(NOTE_SEPARATOR)}
+        <Text variant="detail" color="secondary" style={styles.transferCount}>
+          {transferCount}
         </Text>
       )}
       {badge && <Badge {...badge} label={(isNarrow && badge.shortLabel) || badge.label} />}
@@ -83,7 +97,10 @@ export function ItinerarySummary({ content, onPress, onPlanAgain }: ItinerarySum
       >
         <TimeRow {...content} />
         <LegBar segments={content.segments} />
-        <NoteRow {...content} />
+        <View style={styles.notes}>
+          <DepartureLine {...content} />
+          <TransferRow {...content} />
+        </View>
       </Touchable>
       {content.state === 'cancelled' && (
         <TextButton
@@ -98,14 +115,15 @@ export function ItinerarySummary({ content, onPress, onPlanAgain }: ItinerarySum
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 10, paddingVertical: SPACING.md },
+  summary: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: 10 },
   timeRange: { flexShrink: 1 },
   duration: { marginLeft: 'auto' },
   dayOffset: { alignSelf: 'flex-start', marginLeft: -SPACING.xs },
-  // Reserves two lines of text, so that a longer badge after a refresh does not change the card's height.
-  noteRow: { justifyContent: 'flex-end', minHeight: 36, marginTop: -SPACING.xs, marginBottom: -6 },
-  note: { flexGrow: 1, flexShrink: 1 },
-  stackedNote: { width: '100%' },
-  // Takes the position of the note, so that a cancellation does not change the card's height.
-  planAgain: { position: 'absolute', left: 0, bottom: 0 },
+  notes: { gap: 2 },
+  // Both lines keep their height without text or badge, so that a refresh does not change the card's height.
+  departure: { minHeight: TYPOGRAPHY.detail.lineHeight },
+  transferRow: { justifyContent: 'flex-end', minHeight: 22 },
+  transferCount: { flexGrow: 1 },
+  // Takes the position of the notes, so that a cancellation does not change the card's height.
+  planAgain: { position: 'absolute', left: 0, bottom: -3 },
 });

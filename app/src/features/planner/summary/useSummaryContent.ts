@@ -1,10 +1,11 @@
-import { findWorstTransfer, formatClockTime } from '@transit/core';
+import { findWorstTransfer, formatClockTime, getStopName } from '@transit/core';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useNowSec } from '../../../api/useNowSec';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useLanguage } from '../../../storage/storageHooks';
 import {
   formatPlatform,
   formatSpokenDelay,
@@ -18,6 +19,7 @@ import {
   findCancelledLeg,
   getBoardingPlatform,
   getRoute,
+  getStop,
   getTransitLegs,
   type ItineraryData,
 } from '../itinerary/itineraryData';
@@ -40,14 +42,15 @@ export interface SummaryContent {
   transferCount: string;
   /** Undefined for a direct itinerary that runs. */
   badge: { label: string; shortLabel?: string; tone: Tone; icon: LucideIcon } | undefined;
-  /** The boarding platform, given where the absence of a badge leaves room for it. */
-  platform: string | undefined;
+  /** "Platform 6" or "from Bourse · Platform B". Undefined for a walk. */
+  boarding: string | undefined;
   /** The whole summary as one sentence for screen readers. */
   spokenText: string;
 }
 
 export function useSummaryContent(data: ItineraryData): SummaryContent {
   const { t } = useTranslation();
+  const language = useLanguage();
   const nowSec = useNowSec();
   const { formatDay, formatLineName } = useFormatters();
   const { formatSlack, formatTimeRange, formatTotalDuration, formatTransferCount } = useItineraryFormatters();
@@ -55,18 +58,28 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
   const { departSec, arriveSec } = getDisplayedTimes(itinerary);
   const transitLegs = getTransitLegs(itinerary);
   const [firstLeg] = transitLegs;
+  const startsWithWalk = itinerary.legs[0]?.mode === 'walk';
   const isCancelled = findCancelledLeg(itinerary) !== undefined;
 
   function findDepartureText(): SummaryContent['departure'] {
     const note = getDepartureNote(departSec, nowSec);
     if (isCancelled || note.type === 'none') return undefined;
     if (note.type === 'otherDay') return { text: capitalizeText(formatDay(departSec, nowSec)) };
+    if (note.type === 'leavesNow' && startsWithWalk) return { text: t('planner.summary.leaveNow') };
     if (note.type !== 'countdown') return { text: t(`planner.summary.${note.type}`) };
     return {
-      text: t(itinerary.legs[0]?.mode === 'walk' ? 'planner.summary.leaveIn' : 'planner.summary.leavesIn'),
+      text: t(startsWithWalk ? 'planner.summary.leaveIn' : 'planner.summary.leavesIn'),
       countdown: t('general.units.minutes', { minutes: note.remainingMin }),
       countdownColor: firstLeg ? getTimeColor(getDepartureDisplay(firstLeg)) : 'text',
     };
+  }
+
+  function findBoardingText(): string | undefined {
+    if (!firstLeg || isCancelled) return undefined;
+    const platform = formatPlatform(getBoardingPlatform(firstLeg), t);
+    if (platform !== undefined && !startsWithWalk) return platform;
+    const name = getStopName(getStop(data, firstLeg.fromStopId), language);
+    return [t('planner.summary.fromStop', { name }), platform].filter(Boolean).join(' · ');
   }
 
   function findBadge(): SummaryContent['badge'] {
@@ -81,7 +94,7 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
   }
 
   function formatSpokenText(content: Omit<SummaryContent, 'spokenText'>): string {
-    const { duration, delay, departure, transferCount, badge, platform } = content;
+    const { duration, delay, departure, transferCount, badge, boarding } = content;
     const parts = [
       t('planner.summary.times', {
         departure: formatClockTime(departSec),
@@ -91,14 +104,14 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
       ...transitLegs.map(({ routeId }) => formatLineName(getRoute(data, routeId))),
       delay && formatSpokenDelay(delay, t),
       [departure?.text, departure?.countdown].filter(Boolean).join(' '),
+      boarding,
       transferCount,
-      badge?.label ?? platform,
+      badge?.label,
       transitLegs.some(({ alertIds }) => alertIds.length > 0) && t('planner.summary.hasAlerts'),
     ];
     return parts.filter(Boolean).join(', ');
   }
 
-  const badge = findBadge();
   const timeState = departSec < nowSec ? 'departed' : 'upcoming';
   const content: Omit<SummaryContent, 'spokenText'> = {
     state: isCancelled ? 'cancelled' : timeState,
@@ -109,8 +122,8 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
     segments: buildLegSegments(data),
     departure: findDepartureText(),
     transferCount: formatTransferCount(itinerary),
-    badge,
-    platform: firstLeg && !badge ? formatPlatform(getBoardingPlatform(firstLeg), t) : undefined,
+    badge: findBadge(),
+    boarding: findBoardingText(),
   };
   return { ...content, spokenText: formatSpokenText(content) };
 }

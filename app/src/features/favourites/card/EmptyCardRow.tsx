@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider, IconDisc, IconNote, Row, SPACING, Text, Touchable } from '../../../ui';
+import { IconDisc, Row, SPACING, Text, Touchable } from '../../../ui';
 
 export interface Note {
   icon: LucideIcon;
@@ -22,18 +22,7 @@ export function EmptyCardRow({ icon, text, onPress }: Note & { onPress: () => vo
   );
 }
 
-/** Says why the times above it are not live. */
-export function CardFooter(note: Note): ReactElement {
-  return (
-    <>
-      <Divider />
-      <IconNote {...note} style={styles.footer} />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   emptyRow: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: 14 },
   text: { flex: 1 },
-  footer: { paddingHorizontal: SPACING.gutter, paddingVertical: 10 },
 });
