@@ -19,6 +19,7 @@ export const notifyKitModule = stubModule('NotifeeApiModule', [
   'getConstants',
   'getInitialNotification',
   'getNotificationSettings',
+  'isChannelBlocked',
   'openAlarmPermissionSettings',
   'requestPermission',
   'stopForegroundService',

@@ -21,6 +21,13 @@ it.each(['granted', 'denied', 'blocked'])('reports the prompt result %s', async 
   expect(await createNotifications().requestPermission()).toBe(status);
 });
 
+it('reports notifications as blocked when the rider has switched off the audible channel', async () => {
+  permissionsModule.check.mockResolvedValueOnce('granted');
+  notifyKitModule.isChannelBlocked.mockResolvedValueOnce(true);
+
+  expect(await createNotifications().getPermission()).toBe('blocked');
+});
+
 it("notifies on an audible, vibrating channel that is named in the rider's language", async () => {
   await createNotifications().show(NOTIFICATION);
 

@@ -5,11 +5,11 @@ import notifyKit, {
   RepeatFrequency,
   TriggerType,
 } from 'react-native-notify-kit';
-import { checkNotifications, requestNotifications } from 'react-native-permissions';
+import { checkNotifications, requestNotifications, type PermissionStatus } from 'react-native-permissions';
 import { createTaskQueue } from '../../services/createTaskQueue';
 import type { LocalNotification, NotificationService } from '../../services/notifications';
 import { createPermissionService } from '../nativePermission';
-import { createAudiblePayload } from './androidPayloads';
+import { AUDIBLE_CHANNEL_ID, createAudiblePayload } from './androidPayloads';
 import { registerForegroundService } from './androidForegroundService';
 import { observeNotificationPresses } from './notificationPresses';
 import { getTriggerEpochMs } from './triggerTime';
@@ -23,6 +23,12 @@ const SKIP_WHEN_MISSED = { repeatFrequency: RepeatFrequency.MONTHLY, repeatInter
 async function show(notification: LocalNotification): Promise<void> {
   await notifyKit.cancelTriggerNotification(notification.id);
   await notifyKit.displayNotification(await createAudiblePayload(notification));
+}
+
+/** A rider can allow the app's notifications and still switch off the channel of the audible ones. */
+async function checkPermission(): Promise<PermissionStatus> {
+  const { status } = await checkNotifications();
+  return status === 'granted' && (await notifyKit.isChannelBlocked(AUDIBLE_CHANNEL_ID)) ? 'blocked' : status;
 }
 
 async function canScheduleExactly(): Promise<boolean> {
@@ -47,7 +53,7 @@ export function createAndroidNotifications(deviceClock: Clock): NotificationServ
   return {
     // notify-kit cannot tell a blocked permission from a denied one.
     ...createPermissionService({
-      check: async () => (await checkNotifications()).status,
+      check: checkPermission,
       request: async () => (await requestNotifications()).status,
     }),
     canRunInBackground: true,

@@ -10,6 +10,7 @@ import notifyKit, {
 } from 'react-native-notify-kit';
 import type { LocalNotification, NotificationContent } from '../../services/notifications';
 
+export const AUDIBLE_CHANNEL_ID = 'audible';
 const ONGOING_NOTIFICATION_ID = 'ongoing';
 const VIBRATION_PATTERN_MS = [100, 500, 200, 500];
 
@@ -43,7 +44,7 @@ export function createAudiblePayload(notification: LocalNotification): Promise<N
   };
   return createPayload(
     notification,
-    { id: 'audible', ...behavior },
+    { id: AUDIBLE_CHANNEL_ID, ...behavior },
     {
       ...behavior,
       category: AndroidCategory.REMINDER,
