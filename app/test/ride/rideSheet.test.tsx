@@ -3,6 +3,7 @@ import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
 import { cancelLeg, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
 import { STOPS } from '../../dev/fixtures/stops';
+import { CONTINUATION_TO_GENK, THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { cancelTrip, skipStops } from '../../dev/fixtures/tripChanges';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { pressByLabel } from '../map/renderMap';
@@ -86,6 +87,15 @@ describe('the ride sheet', () => {
     await pressByLabel(app, 'Plan another route');
 
     expect(getLastPlanQuery(app).to).toBe(STOPS.janson.id);
+  });
+
+  it('offers a plan from the terminus when the continuation is cancelled', async () => {
+    const app = await renderRide(TRIPS.trainToEupen, 'Leuven', { data: { trips: THROUGH_TRAIN_TRIPS } });
+    await updateTrip(app, cancelTrip(CONTINUATION_TO_GENK));
+
+    await pressByLabel(app, 'New plan');
+
+    expect(getLastPlanQuery(app)).toMatchObject({ from: STOPS.central.id, to: STOPS.leuven.id });
   });
 
   it('remembers the reminder that it offers for a long last segment', async () => {
@@ -186,6 +196,16 @@ describe('a followed itinerary', () => {
 
     expect(screen.getByLabelText(/^Get on at Bruxelles-Midi \/ Brussel-Zuid, 18:24/)).toBeOnTheScreen();
     expect(screen.getByText('Feasible · 4 min spare')).toBeOnTheScreen();
+  });
+
+  it('does not say where the next vehicle is while offline', async () => {
+    const app = await renderJourney(ITINERARIES.feasible);
+    await app.setIsOnline(false);
+
+    await updateTrip(app, TRIPS.trainToMidi, '18:19');
+
+    expect(screen.getByLabelText(/^Get on at Bruxelles-Midi/)).toBeOnTheScreen();
+    expect(screen.queryByText('Not on its way yet')).toBeNull();
   });
 
   it('shows no transfer for a train that continues under another number', async () => {

@@ -3,7 +3,7 @@ import type { JourneyEndpoint } from '../../../storage/records';
 import type { JourneyForm } from '../../planner';
 import { getAlightingStop, getBoardingStop, getDepartureSec, type LegStop } from '../model/legStops';
 import { getLeg, type Ride } from '../model/ride';
-import type { RideTransfer } from '../model/rideTransfers';
+import type { TransferLocation } from '../model/rideTransfers';
 
 function getStopGroupEndpoint({ stop }: LegStop): JourneyEndpoint {
   return { type: 'stop', stop: { ...stop, id: stop.parentStationId ?? stop.id } };
@@ -24,7 +24,7 @@ export function getLegReplanForm(ride: Ride, nowSec: number): JourneyForm {
 }
 
 /** Plans from the transfer stop, at the time at which the rider can leave from there. */
-export function getTransferReplanForm(ride: Ride, transfer: RideTransfer, nowSec: number): JourneyForm {
+export function getTransferReplanForm(ride: Ride, transfer: TransferLocation, nowSec: number): JourneyForm {
   const alightingStop = getAlightingStop(getLeg(ride, transfer.legIndex - 1));
   const boardingStop = getBoardingStop(getLeg(ride, transfer.legIndex));
   // A plan from a stop group has no walk inside that group, so it would offer the missed vehicle again.

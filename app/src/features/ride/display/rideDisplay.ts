@@ -60,6 +60,8 @@ export interface RideDisplay {
   missedTransfer: RideTransfer | undefined;
   failingTransfer: FailingTransfer | undefined;
   progressSource: ProgressSource;
+  /** False while progress continues on predicted times. */
+  hasRecentResponse: boolean;
   isLost: boolean;
   isNotified: boolean;
 }
@@ -112,7 +114,8 @@ export function getRideDisplay(snapshot: RideSnapshot, nowSec: number): RideDisp
   const { state, ride } = snapshot;
   const leg = getLeg(ride);
   const alightingLegIndex = getAlightingLegIndex(ride);
-  const atSec = nowSec - leg.respondedAtSec > MAX_RESPONSE_AGE_SEC ? nowSec : leg.respondedAtSec;
+  const hasRecentResponse = nowSec - leg.respondedAtSec <= MAX_RESPONSE_AGE_SEC;
+  const atSec = hasRecentResponse ? leg.respondedAtSec : nowSec;
 
   const boardingStop = getBoardingStop(leg, atSec);
   const alightingStop = getAlightingStop(getLeg(ride, alightingLegIndex));
@@ -141,6 +144,7 @@ export function getRideDisplay(snapshot: RideSnapshot, nowSec: number): RideDisp
     failingTransfer: findFailingTransfer(ride, transferLegIndex),
     missedTransfer: boardingStop.isDeparted && lastTransfer?.status === 'at_risk' ? lastTransfer : undefined,
     progressSource: getProgressSource(leg, atSec),
+    hasRecentResponse,
     isLost: state === 'lost',
     isNotified: isSent(ride, getAlightingNotification(ride)),
   };

@@ -1,5 +1,5 @@
 import type { TransferLeg, TransferStatus, TransitLeg } from '@transit/core';
-import type { Ride } from './ride';
+import { getAlightingLegIndex, type Ride } from './ride';
 
 export interface RideTransfer {
   status: TransferStatus | 'cancelled';
@@ -11,6 +11,8 @@ export interface RideTransfer {
 }
 
 export type FailingTransfer = RideTransfer & { status: 'at_risk' | 'cancelled' };
+
+export type TransferLocation = Pick<RideTransfer, 'legIndex' | 'walk'>;
 
 /** Returns the change of vehicle that leads to the leg at `legIndex`. */
 export function findTransfer({ itineraryResponse }: Ride, legIndex: number): RideTransfer | undefined {
@@ -26,6 +28,12 @@ export function findTransfer({ itineraryResponse }: Ride, legIndex: number): Rid
   if (departingLeg.status === 'cancelled') return { ...transfer, status: 'cancelled' };
   if (!walk) return undefined;
   return { ...transfer, status: departingLeg.status === 'skipped' ? 'cancelled' : walk.transferStatus };
+}
+
+/** Returns the in-seat transfer that the current vehicle no longer makes. */
+export function findCancelledContinuation(ride: Ride): TransferLocation | undefined {
+  const legIndex = getAlightingLegIndex(ride) + 1;
+  return ride.legs[legIndex]?.isInSeatTransfer ? { legIndex, walk: null } : undefined;
 }
 
 /** Returns the first transfer from `firstLegIndex` on that the rider is not expected to make. */

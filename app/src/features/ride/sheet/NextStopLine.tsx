@@ -11,6 +11,8 @@ import { useTranslator } from '../display/useTranslator';
 import { getLastUpdateSec } from '../model/rideRules';
 
 const AGE_STEP_SEC = 10;
+/** A longer text takes the whole line. The age changes width, and would otherwise keep rewrapping it. */
+const MAX_TEXT_LENGTH_BESIDE_AGE = 30;
 
 function UpdateAge({ updatedAtSec }: { updatedAtSec: number }): ReactElement {
   const { t } = useTranslation();
@@ -34,27 +36,25 @@ function formatApproach({ approachStops }: RideDisplay, t: TFunction): string {
   return count === 0 ? t('ride.waiting.approaching') : t('vehicles.stopsBeforeRider', { count });
 }
 
-function VehicleLocation({ display }: { display: RideDisplay }): ReactElement {
+export function NextStopLine({ display }: { display: RideDisplay }): ReactElement | null {
   const { t, language } = useTranslator();
-  if (isBeforeBoarding(display)) return <InlineText>{formatApproach(display, t)}</InlineText>;
-  return (
-    <InlineText>
-      {t('ride.nextStop')}{' '}
-      <InlineText color="text" weight="semibold">
-        {display.nextStop && getStopName(display.nextStop.stop, language)}
-      </InlineText>
-    </InlineText>
-  );
-}
-
-export function NextStopLine({ display }: { display: RideDisplay }): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
-  const hasRoomForAge = !useIsLargeText() && !isNarrowScreen;
+  const isLargeText = useIsLargeText();
+  const isWaiting = isBeforeBoarding(display);
+  // Without a response, the stops before an itinerary's next boarding stop are unknown.
+  if (isWaiting && !display.hasRecentResponse) return null;
+
+  const label = isWaiting ? formatApproach(display, t) : `${t('ride.nextStop')} `;
+  const stopName = !isWaiting && display.nextStop ? getStopName(display.nextStop.stop, language) : '';
+  const hasRoomForAge =
+    !isLargeText && !isNarrowScreen && label.length + stopName.length <= MAX_TEXT_LENGTH_BESIDE_AGE;
   return (
     <Row isSpread style={styles.line}>
-      {/* The age changes width, which would otherwise rewrap this text and resize the sheet. */}
-      <Text color="secondary" numberOfLines={hasRoomForAge ? 1 : undefined} style={styles.location}>
-        <VehicleLocation display={display} />
+      <Text color="secondary" style={styles.location}>
+        {label}
+        <InlineText color="text" weight="semibold">
+          {stopName}
+        </InlineText>
       </Text>
       {hasRoomForAge && <UpdateAge updatedAtSec={getLastUpdateSec(display.leg)} />}
     </Row>

@@ -8,6 +8,7 @@ import { useRideDisplay } from '../display/useRideDisplay';
 import { getAlightingLegIndex, getLeg, type RideSnapshot } from '../model/ride';
 import { hasLongLastSegment } from '../model/rideNotifications';
 import { ChangeStopPicker } from './ChangeStopPicker';
+import { ConnectionBanner } from './ConnectionBanner';
 import { NextStopLine } from './NextStopLine';
 import { NextVehicle } from './NextVehicle';
 import { ReminderSwitch } from './ReminderSwitch';
@@ -45,7 +46,12 @@ export function RideCard({
         <RideHeader display={display} onMinimize={onClose} />
         <TargetStop display={display} onChangeStop={openPicker} />
       </View>
-      {isInProgress(display) && <TransferBanners display={display} onPlan={onPlan} />}
+      {isInProgress(display) && (
+        <>
+          <ConnectionBanner display={display} />
+          <TransferBanners display={display} onPlan={onPlan} />
+        </>
+      )}
       {transfer && phase === 'changing' && <TransferStatus ride={ride} transfer={transfer} />}
       {phase !== 'cancelled' && phase !== 'boardingSkipped' && (
         <View style={styles.progress}>
@@ -61,13 +67,13 @@ export function RideCard({
       />
       {isInProgress(display) && (
         <>
+          <RideNotices display={display} notificationProblem={notificationProblem} />
           {transfer && phase !== 'changing' && (
             <View style={styles.nextTransfer}>
               <NextVehicle ride={ride} transfer={transfer} />
               <TransferStatus ride={ride} transfer={transfer} />
             </View>
           )}
-          <RideNotices display={display} notificationProblem={notificationProblem} />
           {canNotify && hasLongLastSegment(getLeg(ride, getAlightingLegIndex(ride))) && <ReminderSwitch />}
           <RideFootnotes display={display} canNotify={canNotify} />
         </>

@@ -1,7 +1,7 @@
 import { getHeadsign } from '@transit/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   COMPACT_CONTROL_INSET,
@@ -28,29 +28,32 @@ export function RideHeader({
   const isStacked = useIsLargeText();
   const endRide = (): void => controller.end();
 
+  const headsign = (
+    <Text role="heading" variant="destination" style={!isStacked && styles.headsign}>
+      {getHeadsign(display.leg.response.trip, language)}
+    </Text>
+  );
+
   return (
-    <Row isWrapping={isStacked}>
-      <Row gap={10} style={isStacked ? styles.stackedHeading : styles.heading}>
+    <View>
+      <Row isSpread isWrapping={isStacked} gap={10}>
         <LineBadge route={display.route} isCancelled={display.phase === 'cancelled'} />
-        <Text role="heading" variant="destination" style={styles.headsign}>
-          {getHeadsign(display.leg.response.trip, language)}
-        </Text>
+        {!isStacked && headsign}
+        {isInProgress(display) ? (
+          <Row gap={SPACING.sm - COMPACT_CONTROL_INSET} style={styles.actions}>
+            <Button isCompact variant="destructive" label={t('ride.end')} onPress={endRide} />
+            <IconButton icon={ChevronDown} label={t('ride.minimize')} onPress={onMinimize} />
+          </Row>
+        ) : (
+          <Button isCompact variant="neutral" label={t('general.close')} onPress={endRide} />
+        )}
       </Row>
-      {isInProgress(display) ? (
-        <Row gap={SPACING.sm - COMPACT_CONTROL_INSET} style={styles.actions}>
-          <Button isCompact variant="destructive" label={t('ride.end')} onPress={endRide} />
-          <IconButton icon={ChevronDown} label={t('ride.minimize')} onPress={onMinimize} />
-        </Row>
-      ) : (
-        <Button isCompact variant="neutral" label={t('general.close')} onPress={endRide} />
-      )}
-    </Row>
+      {isStacked && headsign}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flex: 1 },
-  stackedHeading: { width: '100%' },
-  headsign: { flexShrink: 1 },
+  headsign: { flex: 1 },
   actions: { marginRight: -COMPACT_CONTROL_INSET },
 });

@@ -1,41 +1,16 @@
-import { useStore } from '@nanostores/react';
-import { formatClockTime, getHeadsign, getStopName } from '@transit/core';
+import { getHeadsign, getStopName } from '@transit/core';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Armchair from 'lucide-react-native/icons/armchair';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../services/useIsOnline';
-import { Banner, LiveDataBanner } from '../../../ui';
+import { Banner } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
-import { useRideController } from '../control/rideContext';
 import type { RideDisplay } from '../display/rideDisplay';
 import { useTranslator } from '../display/useTranslator';
 import { getAlightingStop } from '../model/legStops';
-import { canStayAboard } from '../model/ride';
-import { getLastUpdateSec } from '../model/rideRules';
+import { endsWithInSeatTransfer, getLeg } from '../model/ride';
 import type { NotificationProblem } from './useNotificationProblem';
-
-function ConnectionBanner({ display: { leg, isLost } }: { display: RideDisplay }): ReactElement {
-  const { t } = useTranslation();
-  const { poller } = useRideController();
-  const status = useStore(poller.status);
-  const isOnline = useIsOnline();
-  const time = formatClockTime(getLastUpdateSec(leg));
-
-  if (isLost)
-    return <Banner tone="warning" icon={TriangleAlert} message={t('ride.lost.message', { time })} />;
-  return (
-    <LiveDataBanner
-      status={isOnline ? status : 'offline'}
-      unavailableOperatorIds={leg.response.unavailableOperatorIds}
-      asOf={time}
-      onRetry={() => poller.restart()}
-    />
-  );
-}
 
 function NotificationBanner({ problem }: { problem: NotificationProblem }): ReactElement {
   const { t } = useTranslation();
@@ -49,17 +24,12 @@ function NotificationBanner({ problem }: { problem: NotificationProblem }): Reac
 
 function InSeatTransferBanner({ display: { ride, leg } }: { display: RideDisplay }): ReactElement | null {
   const { t, language } = useTranslator();
-  const nextLeg = ride.legs.at(ride.legIndex + 1);
-  if (!nextLeg?.isInSeatTransfer) return null;
-  const names = {
+  if (!endsWithInSeatTransfer(ride, ride.legIndex)) return null;
+  const message = t('ride.transfer.inSeat', {
     stop: getStopName(getAlightingStop(leg).stop, language),
-    headsign: getHeadsign(nextLeg.response.trip, language),
-  };
-  return canStayAboard(leg, nextLeg) ? (
-    <Banner tone="action" icon={Armchair} message={t('ride.transfer.inSeat', names)} />
-  ) : (
-    <Banner tone="danger" icon={CircleX} message={t('ride.transfer.inSeatCancelled', names)} />
-  );
+    headsign: getHeadsign(getLeg(ride, ride.legIndex + 1).response.trip, language),
+  });
+  return <Banner tone="action" icon={Armchair} message={message} />;
 }
 
 interface RideNoticesProps {
@@ -70,7 +40,6 @@ interface RideNoticesProps {
 export function RideNotices({ display, notificationProblem }: RideNoticesProps): ReactElement {
   return (
     <>
-      <ConnectionBanner display={display} />
       {notificationProblem && <NotificationBanner problem={notificationProblem} />}
       <InSeatTransferBanner display={display} />
       <AlertsBanner alerts={display.leg.response.alerts} />

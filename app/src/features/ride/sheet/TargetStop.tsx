@@ -58,7 +58,7 @@ interface TargetStopProps {
 /** The stop that the rider waits for, with its time and the countdown to it. */
 export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactElement {
   const { t, language } = useTranslator();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
   const { legStop, time, countdown } = getRideTarget(display);
   const caption = t(isBeforeBoarding(display) ? 'ride.boardAt' : 'ride.alightAt');
   const platformCode = time.state === 'cancelled' ? null : legStop.platformCode;
@@ -76,8 +76,8 @@ export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactEle
 
   const content = (
     <>
-      <View style={!isStacked && styles.columns}>
-        <View style={!isStacked && styles.stop}>
+      <Row isSpread isWrapping={isLargeText} gap={isLargeText ? 0 : SPACING.md} style={styles.columns}>
+        <View style={isLargeText ? styles.wrappingStop : styles.stop}>
           <Text variant="detail" color="secondary">
             {caption}
           </Text>
@@ -89,7 +89,7 @@ export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactEle
           </Row>
         </View>
         {countdown && <LargeCountdown countdown={countdown} isEstimate={display.isLost} />}
-      </View>
+      </Row>
       <Row gap={6} isWrapping style={styles.details}>
         <LiveTime time={time} />
         <PlatformLabel {...platform} isBadge />
@@ -109,8 +109,9 @@ export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  columns: { alignItems: 'flex-end' },
   stop: { flex: 1 },
+  wrappingStop: { maxWidth: '100%', paddingRight: SPACING.md },
   name: { flexShrink: 1 },
   details: { marginTop: SPACING.xs },
   // Digits have no descenders, so the space for those can overlap the row below.
