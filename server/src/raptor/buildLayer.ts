@@ -85,14 +85,20 @@ export function buildLayer(trips: TripSet, tripsByPattern: readonly number[][], 
   });
   const slotTrips = new Int32Array(slotStarts[partitions.length]);
   partitions.forEach(({ tripIndexes }, partition) => slotTrips.set(tripIndexes, slotStarts[partition]));
+  const firstDeparturesSec = Int32Array.from(partitions, (partition) =>
+    getFirstDepartureSec(trips, partition),
+  );
+  const lastArrivalsSec = Int32Array.from(partitions, (partition) => getLastArrivalSec(trips, partition));
 
   return {
     trips,
     partitionPatterns: Int32Array.from(partitions, ({ pattern }) => pattern),
     slotStarts,
     slotTrips,
-    firstDeparturesSec: Int32Array.from(partitions, (partition) => getFirstDepartureSec(trips, partition)),
-    lastArrivalsSec: Int32Array.from(partitions, (partition) => getLastArrivalSec(trips, partition)),
+    firstDeparturesSec,
+    lastArrivalsSec,
+    startSec: trips.baseSec + firstDeparturesSec.reduce((minSec, sec) => Math.min(minSec, sec), Infinity),
+    endSec: trips.baseSec + lastArrivalsSec.reduce((maxSec, sec) => Math.max(maxSec, sec), -Infinity),
     visits: buildVisits(trips, partitions, stopCount),
     excludedTripFlags: new Uint8Array(trips.startTimesSec.length),
   };

@@ -14,6 +14,8 @@ export class DirectedLayer {
   readonly boardingFlags: Uint8Array;
   readonly alightingFlags: Uint8Array;
   private readonly baseSec: number;
+  private readonly startSec: number;
+  private readonly endSec: number;
   private readonly slotTrips: Int32Array;
   private readonly startTimesSec: Int32Array;
   private readonly offsetStarts: Int32Array;
@@ -36,6 +38,8 @@ export class DirectedLayer {
     this.boardingFlags = isForward ? trips.boardingFlags : trips.alightingFlags;
     this.alightingFlags = isForward ? trips.alightingFlags : trips.boardingFlags;
     this.baseSec = trips.baseSec - referenceSec;
+    this.startSec = direction * ((isForward ? layer.startSec : layer.endSec) - referenceSec);
+    this.endSec = direction * ((isForward ? layer.endSec : layer.startSec) - referenceSec);
     this.slotTrips = layer.slotTrips;
     this.startTimesSec = trips.startTimesSec;
     this.offsetStarts = trips.offsetStarts;
@@ -48,6 +52,10 @@ export class DirectedLayer {
   /** Converts a position to progress and back. `*` could give −0, which makes V8 use floating point. */
   applyDirection(value: number): number {
     return Math.imul(this.direction, value);
+  }
+
+  isRunningBetween(fromSec: number, toSec: number): boolean {
+    return this.endSec >= fromSec && this.startSec <= toSec;
   }
 
   /** Tests that the partition has a selected mode, and neither ends before `fromSec` nor starts after `toSec`. */

@@ -44,6 +44,9 @@ export interface Layer {
   /** Partition → seconds after `baseSec`. */
   firstDeparturesSec: Int32Array;
   lastArrivalsSec: Int32Array;
+  /** The epoch seconds of the first departure and the last arrival of all partitions. */
+  startSec: number;
+  endSec: number;
   visits: Visits;
   /** Trip → 1 when the router must not use it. */
   excludedTripFlags: Uint8Array;

@@ -20,6 +20,7 @@ export class RoundSearch {
   private readonly queues: PartitionQueue[];
   private round = 0;
   private remainingRideCount = 0;
+  private startSec = 0;
   /** The latest useful time. It decreases whenever the target is reached. */
   endSec = 0;
   private minSlackSec = 0;
@@ -32,6 +33,7 @@ export class RoundSearch {
 
   /** Overwrites `labels`. The results have ascending ride counts and descending times. */
   findTargetArrivals(labels: Labels, limits: SearchLimits): TargetArrival[] {
+    this.startSec = limits.startSec;
     this.endSec = limits.endSec;
     this.minSlackSec = limits.minSlackSec;
     this.oppositeLabels = limits.oppositeLabels;
@@ -62,6 +64,7 @@ export class RoundSearch {
     this.bounds.extendForRound(this.remainingRideCount, labels.readyStopCount - readyStart);
     labels.startRound();
     this.query.layers.forEach((layer, layerIndex) => {
+      if (!layer.isRunningBetween(this.startSec, this.endSec)) return;
       const lastProgress = this.bounds.findLastProgress(this.remainingRideCount, layerIndex);
       this.queuePartitions(labels, readyStart, layerIndex, lastProgress);
       this.queues[layerIndex].drain((partition, startProgress) => {

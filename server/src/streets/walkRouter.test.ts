@@ -92,6 +92,24 @@ describe('findReachableStops', () => {
     ]);
   });
 
+  it('reaches a station at 1.5 km, but no other stop, from beside a busy bus stop', () => {
+    const timetable = `
+      trip  A      X
+      ${Array.from({ length: 2000 }, (_, index) => `B${index}  10:00  10:30`).join('\n')}
+      trip  B      X
+      T1    10:00  10:30
+      trip  P      Y     operator=nmbs
+      T2    10:00  10:30
+      stop  A  ${formatMapPoint(100, 0)}
+      stop  B  ${formatMapPoint(1100, 0)}
+      stop  P  ${formatMapPoint(1500, 0)}`;
+
+    expect(getReachableStops(timetable, buildWayGraph('0,0 2000,0'))).toEqual([
+      'delijn:A 100',
+      'nmbs:P 1500',
+    ]);
+  });
+
   it('passes a bus stop to reach a station when only trains are allowed', () => {
     const timetable = `
       ${createSingleStop(formatMapPoint(100, 0))}

@@ -1,4 +1,4 @@
-import type { Coordinate, TransitMode } from '@transit/core';
+import { TRANSIT_MODES, type Coordinate, type TransitMode } from '@transit/core';
 import type { PatternIndex, StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
 import type { FootpathData } from './footpaths';
@@ -13,9 +13,12 @@ interface ReachableStop {
   distanceMeters: number;
 }
 
-interface AccessRange {
+interface WalkRange {
   maxStraightLineMeters: number;
   maxWalkMeters: number;
+}
+
+interface AccessRange extends WalkRange {
   /** With fewer daily stop times at the stops in this range, the next range applies. */
   minDailyStopTimeCount: number;
 }
@@ -33,6 +36,9 @@ const ACCESS_RANGES: readonly AccessRange[] = [
   { maxStraightLineMeters: 2500, maxWalkMeters: 4000, minDailyStopTimeCount: 0 },
 ];
 
+/** Riders walk to a station from farther than to a bus stop, however many buses run. */
+const STATION_RANGE: WalkRange = { maxStraightLineMeters: 1600, maxWalkMeters: 1600 };
+
 /** Access, egress and walk geometry. Each thread creates its own, because it holds search state. */
 export class WalkRouter {
   private readonly network: WalkNetwork;
@@ -46,13 +52,20 @@ export class WalkRouter {
   }
 
   /** Returns member stops that one of `modes` serves, nearest first. The range widens where service is sparse. */
-  findReachableStops(coordinate: Coordinate, modes?: readonly TransitMode[]): ReachableStop[] {
+  findReachableStops(coordinate: Coordinate, modes: readonly TransitMode[] = TRANSIT_MODES): ReachableStop[] {
     let reachableStops: ReachableStop[] = [];
     for (const range of ACCESS_RANGES) {
       reachableStops = this.findStopsInRange(coordinate, range, modes);
       if (this.countDailyStopTimes(reachableStops) >= range.minDailyStopTimeCount) break;
     }
-    return this.removeRedundantStops(reachableStops);
+    const stopIndexes = new Set(reachableStops.map(({ stopIndex }) => stopIndex));
+    const platforms = modes.includes('rail')
+      ? this.findStopsInRange(coordinate, STATION_RANGE, ['rail'])
+      : [];
+    return this.removeRedundantStops([
+      ...reachableStops,
+      ...platforms.filter(({ stopIndex }) => !stopIndexes.has(stopIndex)),
+    ]);
   }
 
   findWalk(
@@ -66,8 +79,8 @@ export class WalkRouter {
 
   private findStopsInRange(
     coordinate: Coordinate,
-    range: AccessRange,
-    modes?: readonly TransitMode[],
+    range: WalkRange,
+    modes: readonly TransitMode[],
   ): ReachableStop[] {
     const stopIndexes = findNearbyStops(this.timetable.stops, coordinate, range.maxStraightLineMeters, modes);
     return this.network

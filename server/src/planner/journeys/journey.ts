@@ -55,6 +55,10 @@ export function getWalkMeters({ access, transfers, egress }: Journey): number {
   return [access, ...transfers, egress].reduce((sum, { distanceMeters }) => sum + distanceMeters, 0);
 }
 
+export function getWalkDurationSec({ access, transfers, egress }: Journey): number {
+  return [access, ...transfers, egress].reduce((sum, { durationSec }) => sum + durationSec, 0);
+}
+
 /** A direct journey is feasible. */
 export function getWorstTransferStatus({ transfers }: Journey): TransferStatus {
   return getTransferStatus(transfers.reduce((minSec, { slackSec }) => Math.min(minSec, slackSec), Infinity));

@@ -19,7 +19,7 @@ interface StateLayers {
   layersByDay: LRUCache<ServiceDay, TripLayer[]>;
 }
 
-function isRunningIn({ startSec, endSec }: TripLayer, range: TimeRange): boolean {
+function isRunningIn({ layer: { startSec, endSec } }: TripLayer, range: TimeRange): boolean {
   return startSec <= range.endSec && endSec >= range.startSec;
 }
 

@@ -6,7 +6,7 @@ import { isServed, type LiveStopTime, type LiveTrip } from '../../realtime/liveT
 import { getModeMask } from '../../timetable/stopTable';
 import type { Timetable } from '../../timetable/timetable';
 import { canAlightAt, canBoardAt, getRoutingStopIndex } from './routingStop';
-import { createTripLayer, type TripLayer } from './tripLayer';
+import type { TripLayer } from './tripLayer';
 
 /** A through trip is boarded on its first trip and left on its last: shorter rides have their own entries. */
 function joinStopTimes(trips: readonly LiveTrip[]): LiveStopTime[] {
@@ -105,5 +105,5 @@ export function buildLiveLayer(timetable: Timetable, tripReaders: readonly (() =
     builder.addTrip(getModeMask([timetable.routes.getRoute(trips[0].routeIndex).mode]), joinStopTimes(trips));
   }
   const layer = buildLayer(builder.toTripSet(), builder.tripsByPattern, timetable.stops.count);
-  return createTripLayer(layer, (routerTripIndex) => tripReaders[routerTripIndex]());
+  return { layer, readTrips: (routerTripIndex) => tripReaders[routerTripIndex]() };
 }

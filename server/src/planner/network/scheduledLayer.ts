@@ -6,7 +6,7 @@ import type { ServiceDay } from '../../timetable/serviceCalendar';
 import { getModeMask } from '../../timetable/stopTable';
 import type { Timetable } from '../../timetable/timetable';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG } from '../../timetable/timetableData';
-import { createTripLayer, type TripLayer } from './tripLayer';
+import type { TripLayer } from './tripLayer';
 
 /** Describes the timetable's own arrays to the router, without copying stops or times. */
 export function createScheduledTripSet({ data, routes }: Timetable): TripSet {
@@ -51,10 +51,13 @@ export function buildScheduledLayer(
     tripsByPattern,
     timetable.stops.count,
   );
-  return createTripLayer(layer, (tripIndex) => [
-    {
-      ...getScheduledTripSummary(timetable, { tripIndex, serviceDay }),
-      stopTimes: getScheduledStopTimes(timetable, { tripIndex, serviceDay }),
-    },
-  ]);
+  return {
+    layer,
+    readTrips: (tripIndex) => [
+      {
+        ...getScheduledTripSummary(timetable, { tripIndex, serviceDay }),
+        stopTimes: getScheduledStopTimes(timetable, { tripIndex, serviceDay }),
+      },
+    ],
+  };
 }

@@ -27,3 +27,19 @@ describe('a walk of 9 minutes between origin and destination', () => {
     ]);
   });
 });
+
+describe('a walk of 4 km between origin and destination', () => {
+  it.each([
+    ['is offered when the first ride leaves in the morning', '01:00', ['walk 4050 m', 'T1 A 06:00 B 06:10']],
+    ['is omitted when the first ride leaves within 90 minutes', '04:40', ['T1 A 06:00 B 06:10']],
+  ])('%s', async (_name, time, expectedItineraries) => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      B
+        T1    06:00  06:10
+        stop  B      A+3000m`,
+    });
+
+    expect(await planner.describePlan({ from: 'A', to: 'B', time })).toEqual(expectedItineraries);
+  });
+});

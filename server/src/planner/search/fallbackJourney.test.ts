@@ -24,6 +24,21 @@ describe('the fallback departure of a transfer', () => {
     });
   });
 
+  it('leaves in a later minute than the missed trip', async () => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      B         C
+        T1    10:00  10:10     -
+        T2    -      10:15     10:30
+        T3    -      10:15:40  10:31
+        T4    -      10:25     10:40`,
+    });
+
+    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+
+    expect(itineraries[0].legs[1].fallbackDeparture?.tripId).toBe('delijn:T4');
+  });
+
   it('can need several more transfers', async () => {
     const planner = createTestPlanner({
       timetable: `

@@ -1,4 +1,4 @@
-import { getNightEndSec, HOUR_SEC } from '@transit/core';
+import { getNightEndSec, HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import type { StopIndex } from '../../timetable/indexes';
 import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
@@ -76,7 +76,10 @@ export function findFallbackJourney(
   journey: Journey,
   transfer: Transfer,
 ): Journey | undefined {
-  const startSec = getBoarding(transfer.toRide).departureSec + Math.max(1, -transfer.slackSec);
+  const missedSec = getBoarding(transfer.toRide).departureSec;
+  // A departure within the minute of the missed one would be shown with the same time.
+  const nextMinuteSec = (Math.floor(missedSec / MINUTE_SEC) + 1) * MINUTE_SEC;
+  const startSec = Math.max(nextMinuteSec, missedSec - transfer.slackSec);
   const lastArrivalSec = Math.max(getNightEndSec(startSec), journey.arrivalSec + MAX_MORNING_LATENESS_SEC);
   const range = { startSec, endSec: Math.min(startSec + SEARCH_DURATION_SEC, lastArrivalSec) };
   const fallbackContext = { ...context, origin: createMissedStopOrigin(context, transfer.toRide, startSec) };

@@ -2,6 +2,7 @@ import { MIN_FEASIBLE_SLACK_SEC, MINUTE_SEC, type TransferStatus } from '@transi
 import { FORWARD, type Direction } from '../../raptor/query';
 import {
   getDurationSec,
+  getWalkDurationSec,
   getWalkMeters,
   getWorstTransferStatus,
   isAtRisk,
@@ -12,7 +13,7 @@ import {
 export const MIN_TRANSFER_SAVING_SEC = 3 * MINUTE_SEC;
 /** The same for a tight transfer that does not improve the arrival or, in a backward search, the departure. */
 const MIN_UNSAFE_TRANSFER_SAVING_SEC = 15 * MINUTE_SEC;
-/** The most time that avoiding a transfer may cost. */
+/** The most time that avoiding a transfer may cost. Extra walking time counts twice. */
 const MAX_TRANSFER_AVOIDANCE_SEC = 20 * MINUTE_SEC;
 
 const SAFETY_RANK_BY_STATUS: Record<TransferStatus, number> = { at_risk: 0, tight: 1, feasible: 2 };
@@ -56,10 +57,13 @@ function hasRedundantTransfer(journey: Journey, other: Journey, direction: Direc
 
 function isDetourToAvoidTransfer(journey: Journey, other: Journey): boolean {
   const avoidedTransferCount = other.transfers.length - journey.transfers.length;
+  const extraWalkSec = Math.max(0, getWalkDurationSec(journey) - getWalkDurationSec(other));
+  const costSec = getDurationSec(journey) - getDurationSec(other) + extraWalkSec;
   return (
     avoidedTransferCount > 0 &&
+    (isAtRisk(journey) || !isAtRisk(other)) &&
     isWithinTimesOf(other, journey) &&
-    getDurationSec(journey) - getDurationSec(other) > avoidedTransferCount * MAX_TRANSFER_AVOIDANCE_SEC
+    costSec > avoidedTransferCount * MAX_TRANSFER_AVOIDANCE_SEC
   );
 }
 
@@ -74,8 +78,12 @@ export function isOutperformed(journey: Journey, other: Journey, direction: Dire
 
 /** Removes the journeys that no rider would choose over another. Of two equivalent ones, the first stays. */
 export function removeOutperformed(journeys: readonly Journey[], direction: Direction): Journey[] {
-  return journeys.filter((journey, index) =>
-    journeys.every(
+  // Detours go first, or one could remove a journey with a transfer and be removed itself, leaving a gap.
+  const candidates = journeys.filter(
+    (journey) => !journeys.some((other) => isDetourToAvoidTransfer(journey, other)),
+  );
+  return candidates.filter((journey, index) =>
+    candidates.every(
       (other, otherIndex) =>
         !isOutperformed(journey, other, direction) ||
         (index <= otherIndex && isOutperformed(other, journey, direction)),

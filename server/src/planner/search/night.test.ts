@@ -141,7 +141,8 @@ describe('a search across service dates', () => {
       now: '23:00',
       timetable: `
         trip  A      B      dates=2026-03-25
-        T1    06:00  06:20`,
+        T1    06:00  06:20
+        stop  B      A+20000m`,
     });
 
     expect(await planner.describePlan({ from: 'A', to: 'B' })).toEqual(['T1 A 06:00 B 06:20']);

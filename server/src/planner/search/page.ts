@@ -3,7 +3,7 @@ import { getWorstTransferStatus, isAtRisk, type Journey } from '../journeys/jour
 import type { JourneyContext } from '../journeys/journeyContext';
 import { findBrokenJourney } from './brokenJourney';
 import { findJourneys, type JourneySearch, type SearchResult } from './findJourneys';
-import { removeOutperformed } from './journeyComparison';
+import { isOutperformed } from './journeyComparison';
 import { sortInSearchOrder } from './searchOrder';
 
 export const MAX_ITINERARY_COUNT = 5;
@@ -49,8 +49,8 @@ export function createPage(context: JourneyContext, search: PageSearch, candidat
   const feasibleAlternative = findFeasibleAlternative(context, search, journeys);
   if (!feasibleAlternative) return { journeys, consecutiveJourneys: journeys };
 
-  const consecutiveJourneys = removeOutperformed([...journeys, feasibleAlternative], search.direction)
-    .filter((journey) => journey !== feasibleAlternative)
+  const consecutiveJourneys = journeys
+    .filter((journey) => !isOutperformed(journey, feasibleAlternative, search.direction))
     .slice(0, search.journeyCount - 1);
   return { journeys: [...consecutiveJourneys, feasibleAlternative], consecutiveJourneys };
 }

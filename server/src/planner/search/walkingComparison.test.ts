@@ -33,3 +33,37 @@ describe('an itinerary that arrives a minute after another', () => {
     ]);
   });
 });
+
+describe('a direct itinerary that takes 15 minutes longer than one with a transfer', () => {
+  it('is dropped when it also has 9 minutes more walking', async () => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      X      B      Near
+        T1    10:00  -      -      10:26
+        T2    10:05  10:10  -      -
+        T3    -      10:15  10:25  -
+        stop  Near   B+480m`,
+    });
+
+    const { itineraries } = await planner.plan({ from: 'A', to: 'B' });
+
+    expect(itineraries.map(({ transfers }) => transfers)).toEqual([1]);
+  });
+
+  it('does not remove the next itinerary, whose tight transfer saves little on it', async () => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      X      B      Near
+        T1    10:00  -      -      10:26
+        T2    10:05  10:10  -      -
+        T3    -      10:15  10:25  -
+        T4    10:12  10:22  -      -
+        T5    -      10:23  10:34  -
+        stop  Near   B+480m`,
+    });
+
+    const { itineraries } = await planner.plan({ from: 'A', to: 'B' });
+
+    expect(itineraries.map(({ legs }) => legs[0].tripId)).toEqual(['delijn:T2', 'delijn:T4']);
+  });
+});
