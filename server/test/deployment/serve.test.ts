@@ -21,11 +21,6 @@ async function startPollingServer() {
   return { ...deployment, server };
 }
 
-async function getQuotaUsedRatio(url: string) {
-  const metrics = await (await fetch(`${url}/metrics`)).text();
-  return Number(/^feed_quota_used_ratio{api="portal"} (.+)$/m.exec(metrics)?.[1]);
-}
-
 describe('npm run serve', () => {
   it('stops with the name of an invalid variable', async () => {
     const { variables } = await createSampleDeployment();
@@ -123,13 +118,14 @@ describe('npm run serve', () => {
 
   it('reports the quota use of the process before a crash', async () => {
     const { server, variables } = await startPollingServer();
-    const ratioBeforeCrash = await getQuotaUsedRatio(server.url);
+    const series = 'feed_quota_used_ratio{api="portal"}';
+    const ratioBeforeCrash = await server.getMetric(series);
     server.child.kill('SIGKILL');
 
     const restartedServer = await startServerProcess(SERVE, variables);
     await restartedServer.waitForLiveData();
 
-    expect(await getQuotaUsedRatio(restartedServer.url)).toBeGreaterThan(1.5 * ratioBeforeCrash);
+    expect(await restartedServer.getMetric(series)).toBeGreaterThan(1.5 * ratioBeforeCrash);
   });
 
   it('puts no key in its log or metrics when the portal refuses it', async () => {

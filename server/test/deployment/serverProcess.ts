@@ -42,6 +42,12 @@ export async function startServerProcess(command: string, variables: Record<stri
     return [...new Set(feeds.map(({ status }) => status))];
   }
 
+  /** `series` is a metric's name with its labels. */
+  async function getMetric(series: string) {
+    const lines = (await (await fetch(`${url}/metrics`)).text()).split('\n');
+    return Number(lines.find((line) => line.startsWith(`${series} `))?.slice(series.length));
+  }
+
   async function assertFeedsAreUp() {
     const { feeds } = await getJson('/health');
     expect(
@@ -55,6 +61,7 @@ export async function startServerProcess(command: string, variables: Record<stri
     url,
     getJson,
     getFeedStatuses,
+    getMetric,
     waitForLiveData: () => vi.waitFor(assertFeedsAreUp, WAIT_OPTIONS),
   };
 }

@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestPolling } from '../../../test/polling/startTestPolling';
 import { encodeFeedMessage } from '../../../test/realtime/encodeFeedMessage';
 import { summarizeDepartures } from '../../../test/realtime/summarizeLiveData';
@@ -200,6 +201,17 @@ describe('a snapshot switch', () => {
     expect(summarizeDepartures(getDepartures(service.getContext(), 'tec:B'))).toBe(
       'Early 10:20 scheduled, Bus 10:35 +60',
     );
+  });
+
+  it('decodes one feed at a time, so that none times out behind the others', async () => {
+    const polling = await startTestPolling();
+    await polling.pollAllAt('10:00');
+    const processFeed = vi.fn(() => new Promise(() => {}));
+
+    void polling.attachTimetable(nextTimetable, { processFeed });
+    await setImmediate();
+
+    expect(processFeed).toHaveBeenCalledOnce();
   });
 
   it('sends no request', async () => {
