@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { searchPlaces } from '../../src/places/searchPlaces';
 import { Timetable } from '../../src/timetable/timetable';
 import { loadReferenceSnapshot } from './referenceData';
-import { generateSearchQueries, isExpectedPlace, QUERY_KINDS } from './searchQueries';
+import { generateSearchQueries, isExpectedPlace, QUERY_KINDS } from '../../dev/randomQueries/searchQueries';
 
 const snapshot = await loadReferenceSnapshot();
 const timetable = new Timetable(snapshot.timetable);

@@ -4,7 +4,7 @@ import {
   createStopPairQueries,
   getDoorParameters,
   type StopPairQuery,
-} from '../../benchmarks/router/randomQueries';
+} from '../../dev/randomQueries/stopPairQueries';
 import { createSameThreadPlanner } from '../../src/planner/sameThreadPlanner';
 import { createRealtimeState } from '../../src/realtime/realtimeState';
 import { Timetable } from '../../src/timetable/timetable';

@@ -1,6 +1,6 @@
 import { DEFAULT_WALK_SPEED_MPS, HOUR_SEC, parseBelgianTime } from '@transit/core';
 import { describe, expect, it } from 'vitest';
-import { createStopPairQueries, type StopPairQuery } from '../../benchmarks/router/randomQueries';
+import { createStopPairQueries, type StopPairQuery } from '../../dev/randomQueries/stopPairQueries';
 import { createJourneyContext } from '../../src/planner/journeys/journeyContext';
 import { createPlannerResources, MAX_RIDE_COUNT } from '../../src/planner/journeys/plannerResources';
 import { createRouterInput } from '../../src/planner/search/routerInput';

@@ -1,5 +1,5 @@
 import { getDistanceMeters, MINUTE_SEC, type Coordinate } from '@transit/core';
-import { createRandomSource, getRandomInteger } from '../../dev/mockPortal/simulation/seededRandom';
+import { createRandomSource, getRandomInteger } from '../mockPortal/simulation/seededRandom';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import type { StopIndex } from '../../src/timetable/indexes';
 import type { TimeRange } from '../../src/timetable/timeRange';

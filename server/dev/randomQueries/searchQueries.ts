@@ -4,7 +4,7 @@ import {
   createRandomSource,
   getRandomInteger,
   type RandomSource,
-} from '../../dev/mockPortal/simulation/seededRandom';
+} from '../mockPortal/simulation/seededRandom';
 import { getHouseNumber, getLocality, getStreetNames, type AddressData } from '../../src/places/addressData';
 import type { StopTable } from '../../src/timetable/stopTable';
 
