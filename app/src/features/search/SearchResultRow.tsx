@@ -16,7 +16,7 @@ import {
   SPACING,
   Text,
   Touchable,
-  useIsLargeText,
+  listDistinctLines,
   useIsNarrowScreen,
 } from '../../ui';
 import { splitMatchedSpans } from './matchedSpans';
@@ -83,13 +83,13 @@ function getIdentifyingRoutes({ routes = [] }: SearchResult): Route[] {
 export function SearchResultRow({ result, searchText, onPress }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatLineName } = useFormatters();
-  const isStacked = useIsLargeText();
   const name = useGetEndpointName()(result.endpoint);
   const title = result.favouriteLabel ?? name;
   const otherName = title.includes(name) ? (result.place?.matchedAlias ?? '') : name;
   const subtitle = [otherName, ...getDetails(result, otherName !== '', t)].filter(Boolean).join(' · ');
+  const maxLineCount = useIsNarrowScreen() ? MAX_NARROW_LINE_COUNT : MAX_LINE_COUNT;
   const routes = getIdentifyingRoutes(result);
-  const shownRoutes = routes.slice(0, useIsNarrowScreen() ? MAX_NARROW_LINE_COUNT : MAX_LINE_COUNT);
+  const shownRoutes = listDistinctLines(routes.slice(0, maxLineCount));
   const label = [title, subtitle, ...shownRoutes.map(formatLineName)].join(', ');
 
   return (
@@ -100,8 +100,8 @@ export function SearchResultRow({ result, searchText, onPress }: SearchResultRow
           <Text variant="destination" weight="regular">
             <MatchedText text={title} searchText={searchText} />
           </Text>
-          <Row gap={SPACING.xs} isWrapping={isStacked}>
-            <Text variant="detail" color="secondary" style={isStacked ? styles.stackedSubtitle : styles.text}>
+          <Row isWrapping style={routes.length > 0 && styles.detailsWithLines}>
+            <Text variant="detail" color="secondary" style={styles.subtitle}>
               <MatchedText text={otherName} searchText={searchText} />
               {subtitle.slice(otherName.length)}
             </Text>
@@ -118,5 +118,6 @@ export function SearchResultRow({ result, searchText, onPress }: SearchResultRow
 const styles = StyleSheet.create({
   row: { minHeight: 60, paddingHorizontal: SPACING.gutter, paddingVertical: 10 },
   text: { flex: 1 },
-  stackedSubtitle: { width: '100%' },
+  detailsWithLines: { marginTop: 2 },
+  subtitle: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { Route } from '@transit/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { LineBadge, Row, SPACING, Text } from '../../ui';
 
 interface StopLinesProps {
@@ -12,7 +13,7 @@ export function StopLines({ routes, omittedCount }: StopLinesProps): ReactElemen
   return (
     <Row aria-hidden gap={SPACING.xs} isWrapping>
       {routes.map((route) => (
-        <LineBadge key={route.id} route={route} />
+        <LineBadge key={route.id} route={route} style={styles.badge} />
       ))}
       {omittedCount > 0 && (
         <Text variant="detail" weight="medium" color="secondary">{`+${omittedCount}`}</Text>
@@ -20,3 +21,6 @@ export function StopLines({ routes, omittedCount }: StopLinesProps): ReactElemen
     </Row>
   );
 }
+
+// Smaller than in a departure row, where the line is the subject.
+const styles = StyleSheet.create({ badge: { minWidth: 28, minHeight: 0 } });

@@ -6,15 +6,7 @@ import { useNowSec } from '../../../api/useNowSec';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
-import {
-  BelgianTimeNote,
-  Divider,
-  SheetHeader,
-  SheetScrollView,
-  SPACING,
-  Text,
-  useFontScale,
-} from '../../../ui';
+import { BelgianTimeNote, Divider, SheetHeader, SheetScrollView, SPACING, Text } from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey } from '../form/journeyForm';
 import { SaveRouteButton } from '../form/SaveRouteButton';
@@ -32,9 +24,6 @@ export interface ItineraryDetailProps {
   onShowVehicle: (leg: TransitLeg) => void;
 }
 
-/** Lets the last stop scroll clear of the sheet's banner. */
-const BANNER_CLEARANCE = 80;
-
 export function ItineraryDetail({
   data,
   journey,
@@ -42,7 +31,6 @@ export function ItineraryDetail({
   onShowVehicle,
 }: ItineraryDetailProps): ReactElement {
   const { t } = useTranslation();
-  const paddingBottom = BANNER_CLEARANCE * useFontScale();
   const { itinerary } = data;
   const nowSec = useNowSec();
   const getEndpointName = useGetEndpointName();
@@ -81,7 +69,7 @@ export function ItineraryDetail({
         )}
       </SheetHeader>
       <Divider />
-      <SheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <SheetScrollView contentContainerStyle={styles.content}>
         <BelgianTimeNote nowSec={nowSec} style={styles.timeNote} />
         <Timeline data={data} points={points} onShowVehicle={onShowVehicle} />
       </SheetScrollView>

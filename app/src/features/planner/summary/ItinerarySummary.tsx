@@ -67,14 +67,19 @@ function DepartureLine({ departure, boarding }: SummaryContent): ReactElement {
   );
 }
 
-function TransferRow({ state, transferCount, badge }: SummaryContent): ReactElement {
+function TransferRow({ state, transferCount, direction, badge }: SummaryContent): ReactElement {
   const isStacked = useIsLargeText();
   const isNarrow = useIsNarrowScreen();
   return (
     <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.transferRow}>
       {state !== 'cancelled' && (
-        <Text variant="detail" color="secondary" style={styles.transferCount}>
-          {transferCount}
+        <Text
+          variant="detail"
+          color="secondary"
+          numberOfLines={isStacked ? undefined : 1}
+          style={isStacked ? styles.stackedTransferCount : styles.transferCount}
+        >
+          {[transferCount, direction].filter(Boolean).join(' · ')}
         </Text>
       )}
       {badge && <Badge {...badge} label={(isNarrow && badge.shortLabel) || badge.label} />}
@@ -123,7 +128,8 @@ const styles = StyleSheet.create({
   // Both lines keep their height without text or badge, so that a refresh does not change the card's height.
   departure: { minHeight: TYPOGRAPHY.detail.lineHeight },
   transferRow: { justifyContent: 'flex-end', minHeight: 22 },
-  transferCount: { flexGrow: 1 },
+  transferCount: { flex: 1 },
+  stackedTransferCount: { width: '100%' },
   // Takes the position of the notes, so that a cancellation does not change the card's height.
   planAgain: { position: 'absolute', left: 0, bottom: -3 },
 });

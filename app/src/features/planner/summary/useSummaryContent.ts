@@ -1,4 +1,4 @@
-import { findWorstTransfer, formatClockTime, getStopName } from '@transit/core';
+import { findWorstTransfer, formatClockTime, getHeadsign, getStopName } from '@transit/core';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +40,8 @@ export interface SummaryContent {
   /** "Leaves in" and "8 min", or "Tomorrow" alone. Undefined when the clock time says enough. */
   departure: { text: string; countdown?: string; countdownColor?: ColorName } | undefined;
   transferCount: string;
+  /** "towards Eupen", given where the absence of a transfer leaves room for it. */
+  direction: string | undefined;
   /** Undefined for a direct itinerary that runs. */
   badge: { label: string; shortLabel?: string; tone: Tone; icon: LucideIcon } | undefined;
   /** "Platform 6" or "from Bourse · Platform B". Undefined for a walk. */
@@ -94,7 +96,7 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
   }
 
   function formatSpokenText(content: Omit<SummaryContent, 'spokenText'>): string {
-    const { duration, delay, departure, transferCount, badge, boarding } = content;
+    const { duration, delay, departure, transferCount, direction, badge, boarding } = content;
     const parts = [
       t('planner.summary.times', {
         departure: formatClockTime(departSec),
@@ -106,6 +108,7 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
       [departure?.text, departure?.countdown].filter(Boolean).join(' '),
       boarding,
       transferCount,
+      direction,
       badge?.label,
       transitLegs.some(({ alertIds }) => alertIds.length > 0) && t('planner.summary.hasAlerts'),
     ];
@@ -122,6 +125,10 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
     segments: buildLegSegments(data),
     departure: findDepartureText(),
     transferCount: formatTransferCount(itinerary),
+    direction:
+      firstLeg && itinerary.transfers === 0
+        ? t('general.towards', { name: getHeadsign(firstLeg, language) })
+        : undefined,
     badge: findBadge(),
     boarding: findBoardingText(),
   };
