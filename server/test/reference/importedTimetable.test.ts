@@ -76,6 +76,13 @@ describe('the imported timetable', () => {
     expect(monolingualIndexes.map((index) => stops.getId(index))).toEqual([]);
   });
 
+  it('gives Gent-Sint-Pieters, for which NMBS states none, a transfer time of five minutes', () => {
+    const fromStopIndex = stops.getIndex('nmbs:8892007_8');
+    const toStopIndex = stops.getIndex('nmbs:8892007_12');
+
+    expect(timetable.findMinTransferSec(fromStopIndex, toStopIndex)).toBe(300);
+  });
+
   it('has no white line', () => {
     expect(timetable.data.routes.filter(({ color }) => color === '#FFFFFF')).toEqual([]);
   });

@@ -66,3 +66,11 @@ it('does not move a correct clock because of a slow response', async () => {
 
   expect(clock.offsetMs.get()).toBe(0);
 });
+
+it("requests alerts in the rider's language", async () => {
+  const { client, backend } = await createClient();
+
+  await client.getAlerts({}, 'fr');
+
+  expect(backend.requests[0].searchParams.get('lang')).toBe('fr');
+});
