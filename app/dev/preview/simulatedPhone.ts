@@ -35,13 +35,26 @@ export class SimulatedPhone {
     this.returnToApp();
   }
 
+  /** Only Android has a foreground service, which keeps polling on a locked phone. */
+  setPlatform(platform: 'ios' | 'android'): void {
+    this.services.notifications.canRunInBackground = platform === 'android';
+    this.services.notifications.ongoing.set(null);
+    this.restartApp();
+  }
+
+  pressNotification(): void {
+    this.services.isInForeground.set(true);
+    this.services.notifications.pressNotification();
+  }
+
   async advanceOneMinute(): Promise<void> {
     if (this.scenario === null) {
       await fetch(`${apiBaseUrl}/dev/clock/advance?seconds=${MINUTE_SEC}`, { method: 'POST' });
     }
     this.services.deviceClock.advance(MINUTE_SEC * 1000);
     this.services.notifications.deliverDue();
-    this.returnToApp();
+    if (this.services.isInForeground.get()) this.returnToApp();
+    else this.runtime.get().rideController.poller.restart();
   }
 
   /** On its return to the foreground the app reads the permissions again and refreshes at once. */

@@ -18,7 +18,7 @@ export function ControlPanel({ phone, frame }: { phone: SimulatedPhone; frame: H
         <strong>{describeTimetable(phone)}</strong> Delays, positions and disruptions are simulated.
       </p>
       <PhoneControls phone={phone} frame={frame} />
-      <NotificationList notifications={phone.services.notifications} />
+      <NotificationList phone={phone} />
       <ScenarioList currentScenario={phone.scenario} />
     </>
   );

@@ -1,5 +1,5 @@
 import { useStore } from '@nanostores/react';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { resolveLanguage } from '../../../src/i18n/resolveLanguage';
 import { GRAND_PLACE_POSITION } from '../../fakes/fakeLocation';
@@ -48,10 +48,7 @@ export function PhoneControls({ phone, frame }: { phone: SimulatedPhone; frame: 
     location.position.set(POSITIONS[name]);
   }
 
-  function toggleLock(): void {
-    frame.toggleAttribute('inert', isUnlocked);
-    isInForeground.set(!isUnlocked);
-  }
+  useEffect(() => void frame.toggleAttribute('inert', !isUnlocked), [frame, isUnlocked]);
 
   return (
     <section>
@@ -62,8 +59,14 @@ export function PhoneControls({ phone, frame }: { phone: SimulatedPhone; frame: 
       </label>
       <label>
         Screen locked
-        <input type="checkbox" checked={!isUnlocked} onChange={toggleLock} />
+        <input type="checkbox" checked={!isUnlocked} onChange={() => isInForeground.set(!isUnlocked)} />
       </label>
+      <Choice
+        label="Notifications as on"
+        labelsByValue={{ ios: 'iPhone', android: 'Android' }}
+        value={notifications.canRunInBackground ? 'android' : 'ios'}
+        onChange={(platform) => phone.setPlatform(platform)}
+      />
       <Choice
         label="Position"
         labelsByValue={POSITION_LABELS}
