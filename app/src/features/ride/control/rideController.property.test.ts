@@ -9,7 +9,18 @@ const PROPERTY_OPTIONS = { seed: 20260324, numRuns: 20 };
 const STOPS = { A: '10:00', B: '10:02', C: '10:04', D: '10:06', E: '10:08' };
 
 const actionArbitrary = fc.record({
-  type: fc.constantFrom('delay', 'disconnect', 'connect', 'reorder', 'lock', 'unlock', 'restart', 'edit'),
+  type: fc.constantFrom(
+    'delay',
+    'disconnect',
+    'connect',
+    'fail',
+    'recover',
+    'reorder',
+    'lock',
+    'unlock',
+    'restart',
+    'edit',
+  ),
   amount: fc.integer({ min: 0, max: 120 }),
   waitSec: fc.oneof(
     fc.integer({ min: 6, max: 40 }),
@@ -37,7 +48,7 @@ class RideSimulation {
     const { fetch } = phone.services;
     phone.services.fetch = async (url, options) => {
       const response = await fetch(url, options);
-      if (!url.includes('/trips/')) return response;
+      if (!url.includes('/trips/') || !response.ok) return response;
       this.tripBodies.push(await response.text());
       const body = this.nextTripBody ?? this.tripBodies.at(-1);
       this.nextTripBody = undefined;
@@ -55,6 +66,8 @@ class RideSimulation {
       delay: () => phone.updateTrip({ delaySec: (this.delaySec += amount) }),
       disconnect: () => phone.setIsOnline(false),
       connect: () => phone.setIsOnline(true),
+      fail: () => phone.services.backend.setFailure('serverError'),
+      recover: () => phone.services.backend.setFailure(null),
       reorder: () => (this.nextTripBody = this.tripBodies[amount % this.tripBodies.length]),
       lock: () => phone.setIsLocked(true),
       unlock: () => phone.setIsLocked(false),

@@ -1,5 +1,6 @@
 import { getFixtureSec } from '../../../../dev/fixtures/fixtureTime';
 import { followTrip } from '../../../../test/ride/rideTestPhone';
+import { getRideMapContent } from '../display/rideMapContent';
 import { getLeg } from './ride';
 import { listLegsToLastStop } from './rideUpdates';
 
@@ -59,6 +60,16 @@ describe('a followed train that continues under another number', () => {
     await phone.updateTrip({ skippedStops: ['C'] });
 
     expect(phone.getNotifications()).toEqual([expect.stringMatching(/^C is not served/)]);
+  });
+
+  it('is one line on the map, to the stop of its continuation', async () => {
+    const phone = await followTrip({ now: '10:01', trip, continuation, alightAt: 'D' });
+
+    const content = getRideMapContent(phone.controller.snapshot.get());
+
+    expect(content.trip.stopTimes).toContainEqual(
+      expect.objectContaining({ stopId: 'nmbs:D_4', stopSequence: content.riderStopSequence }),
+    );
   });
 
   it('offers no stop of a cancelled continuation', async () => {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../ui';
+import { SPACING, useIsLargeText } from '../../../ui';
 import type { JourneyForm } from '../../planner';
 import { getLegReplanForm } from '../display/replanForms';
-import { isInProgress } from '../display/rideDisplay';
+import { isInProgress, type RidePhase } from '../display/rideDisplay';
 import { useRideDisplay } from '../display/useRideDisplay';
 import { getAlightingLegIndex, getLeg, type RideSnapshot } from '../model/ride';
 import { hasLongLastSegment } from '../model/rideNotifications';
@@ -22,6 +22,8 @@ import { TransferBanners } from './TransferBanners';
 import { TransferStatus } from './TransferStatus';
 import { useNotificationProblem } from './useNotificationProblem';
 
+const URGENT_PHASES: RidePhase[] = ['alighting', 'alightingSkipped', 'boardingSkipped'];
+
 export interface RideActions {
   /** Closes the sheet. The ride continues. */
   onClose: () => void;
@@ -39,6 +41,16 @@ export function RideCard({
   const notificationProblem = useNotificationProblem();
   const canNotify = notificationProblem === null || notificationProblem.type === 'inexact';
   const openPicker = (): void => setIsPickerOpen(true);
+  // Large text would push the callout out of the resting sheet.
+  const isCalloutFirst = useIsLargeText() && URGENT_PHASES.includes(phase);
+  const callout = (
+    <RideCallout
+      display={display}
+      canNotify={canNotify}
+      onChangeStop={openPicker}
+      onPlanAgain={() => onPlan(getLegReplanForm(ride, nowSec))}
+    />
+  );
 
   return (
     <View style={styles.card}>
@@ -46,6 +58,7 @@ export function RideCard({
         <RideHeader display={display} onMinimize={onClose} />
         <TargetStop display={display} onChangeStop={openPicker} />
       </View>
+      {isCalloutFirst && callout}
       {isInProgress(display) && (
         <>
           <ConnectionBanner display={display} />
@@ -59,12 +72,7 @@ export function RideCard({
           {isInProgress(display) && <NextStopLine display={display} />}
         </View>
       )}
-      <RideCallout
-        display={display}
-        canNotify={canNotify}
-        onChangeStop={openPicker}
-        onPlanAgain={() => onPlan(getLegReplanForm(ride, nowSec))}
-      />
+      {!isCalloutFirst && callout}
       {isInProgress(display) && (
         <>
           <RideNotices display={display} notificationProblem={notificationProblem} />

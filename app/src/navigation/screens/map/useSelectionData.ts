@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { StopResponse, TripResponse } from '@transit/core';
 import { useStop } from '../../../api/hooks/useStop';
 import { useTrip } from '../../../api/hooks/useTrip';
@@ -25,11 +26,12 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
   const tripQuery = useTrip(selection?.type === 'vehicle' ? selection : null);
   const affectedStops = useAffectedStops(selection?.type === 'alert' ? selection : null);
   const rideSnapshot = useRideSnapshot();
+  const ride = useMemo(() => rideSnapshot && getRideMapContent(rideSnapshot), [rideSnapshot]);
   return {
     stopQuery,
     filter,
     tripQuery,
     affectedStops,
-    ride: rideSnapshot && getRideMapContent(rideSnapshot),
+    ride,
   };
 }
