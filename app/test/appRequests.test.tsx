@@ -12,7 +12,6 @@ it('neither sends nor stores the exact position during locate, nearby, disruptio
 
   await pressByLabel(app, 'Locate me');
   await pressControl(app, 'Disruptions', 'tab');
-  await pressControl(app, 'Near me', 'radio');
   await pressControl(app, 'Plan', 'tab');
   await pressControl(app, 'Where to?');
   await typeSearchText(app, 'leuven');

@@ -1,4 +1,5 @@
 import { STOPS } from '../fixtures/stops';
+import { THROUGH_TRAIN_TRIPS } from '../fixtures/throughTrain';
 import type { TripFixture } from '../fixtures/tripBuilders';
 import { skipStops } from '../fixtures/tripChanges';
 import { TRIPS } from '../fixtures/trips';
@@ -26,6 +27,7 @@ export const scenarios: Scenario[] = [
   },
   { name: 'no-position', route, data: { vehicles: [] } },
   { name: 'not-started', route: getVehicleRoute(TRIPS.trainToLiege) },
+  { name: 'through-train', route: getVehicleRoute(TRIPS.trainToEupen), data: { trips: THROUGH_TRAIN_TRIPS } },
   { name: 'stops-skipped', route, data: { trips: [skipStops(TRIPS.tram92, [4, 5])] } },
   { name: 'cancelled', route: getVehicleRoute(TRIPS.trainToNivelles) },
   {

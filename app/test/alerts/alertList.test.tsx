@@ -6,7 +6,7 @@ import { STOPS } from '../../dev/fixtures/stops';
 import { getFeatureIds } from '../map/renderMap';
 import { pressControl } from '../planner/renderPlanner';
 import { renderApp } from '../renderApp';
-import type { RenderOptions } from '../renderWithRuntime';
+import type { RenderOptions, TestApp } from '../renderWithRuntime';
 
 function renderAlerts(options: RenderOptions = {}) {
   return renderApp({
@@ -25,6 +25,12 @@ describe('filters', () => {
       stopIds: [STOPS.gentZuid.id],
     }),
   ];
+
+  /** React Native's Jest preset has a font scale of 2, at which the scopes are in a picker. */
+  async function chooseScope(app: TestApp, scopeName: string) {
+    await pressControl(app, 'Everywhere');
+    await pressControl(app, scopeName, 'radio');
+  }
 
   function getListedTitles() {
     return screen.queryAllByText(/^Works in /).map(({ props }) => props.children);
@@ -46,16 +52,23 @@ describe('filters', () => {
   it.each([
     ['Near me', 'Works in Brussels'],
     ['Favourites', 'Works in Gent'],
-    ['De Lijn', 'Works in Gent'],
-  ])('narrow the list to %s', async (filterName, expectedTitle) => {
+  ])('narrow the list to %s', async (scopeName, expectedTitle) => {
     const app = await renderAlerts({
       data: { alerts },
       seedStorage: ({ favourites }) => favourites.add(STOPS.gentZuid),
     });
 
-    await pressControl(app, filterName, 'radio');
+    await chooseScope(app, scopeName);
 
     expect(getListedTitles()).toEqual([expectedTitle]);
+  });
+
+  it('narrow the list to an operator', async () => {
+    const app = await renderAlerts({ data: { alerts } });
+
+    await pressControl(app, 'De Lijn', 'radio');
+
+    expect(getListedTitles()).toEqual(['Works in Gent']);
   });
 
   it('use the new position on return to the app', async () => {
@@ -71,7 +84,7 @@ describe('filters', () => {
   it('offer the system settings when the location is blocked', async () => {
     const app = await renderAlerts({ locationPermission: 'blocked' });
 
-    await pressControl(app, 'Near me', 'radio');
+    await chooseScope(app, 'Near me');
     await pressControl(app, 'Open settings');
 
     expect(app.services.openedUrls).toEqual(['app-settings:']);

@@ -49,7 +49,7 @@ describe('a row', () => {
     await renderStopSheet({ startTime: '2026-03-24T13:20:00Z', deviceUtcOffsetSec: 0, data: { departures } });
 
     expect(screen.getByText('14:25')).toBeOnTheScreen();
-    expect(screen.getByText('All times are Belgian time')).toBeOnTheScreen();
+    expect(screen.getByText('Belgian time · now 14:20')).toBeOnTheScreen();
   });
 
   it('is one sentence for a screen reader', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FIXTURE_NOW_SEC } from '../../dev/fixtures/fixtureTime';
 import { ROUTES } from '../../dev/fixtures/routes';
 import { STOPS } from '../../dev/fixtures/stops';
+import { THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { buildVehicle } from '../../dev/fixtures/tripBuilders';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { THEMES } from '../../src/ui';
@@ -81,6 +82,12 @@ it('names the day of a trip that starts after today', async () => {
   await renderVehicleSheet(TRIPS.trainToLiege, { startTime: '2026-03-23T22:00:00+01:00' });
 
   expect(screen.getByText('This trip runs tomorrow')).toBeOnTheScreen();
+});
+
+it('says where a train continues under another number', async () => {
+  await renderVehicleSheet(TRIPS.trainToEupen, { data: { trips: THROUGH_TRAIN_TRIPS } });
+
+  expect(screen.getByText('Continues to Genk. You can stay aboard.')).toBeOnTheScreen();
 });
 
 it('draws the route in grey behind the vehicle and in its colour ahead', async () => {

@@ -54,7 +54,7 @@ it('notes that times are Belgian on a phone in London', async () => {
   await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [tight] }, deviceUtcOffsetSec: 0 });
 
   expect(screen.getByText('17:54 – 18:42')).toBeOnTheScreen();
-  expect(screen.getByText('All times are Belgian time')).toBeOnTheScreen();
+  expect(screen.getByText(/^Belgian time/)).toBeOnTheScreen();
 });
 
 describe('refresh', () => {

@@ -39,7 +39,7 @@ interface LiveMapProps extends Pick<TransitMapProps, 'focus' | 'onViewportChange
   overlays: MapOverlays;
   /** False while a selection's sheet needs the room. */
   hasControls: boolean;
-  /** The ride sheet has its own status banner, and its map button returns the camera to `focus`. */
+  /** The ride sheet has its own status banner, and after a pan a button that returns the camera to `focus`. */
   isRideShown: boolean;
   onLocate: () => void;
   onSearch: () => void;
@@ -61,6 +61,9 @@ export function LiveMap({
 }: LiveMapProps): ReactElement {
   const { t } = useTranslation();
   const [recenterCount, setRecenterCount] = useState(0);
+  const [leftFocusKey, setLeftFocusKey] = useState<string>();
+  const focusKey = `${focus?.key} ${recenterCount}`;
+  const canRecenter = isRideShown && leftFocusKey === focusKey;
   const bounds = viewport && findLoadingBounds(viewport);
   const vehiclesQuery = useVehicles(viewport && (bounds ? { bounds } : COUNTRY_TRAINS));
   const { data, status } = vehiclesQuery;
@@ -95,12 +98,13 @@ export function LiveMap({
   return (
     <TransitMap
       {...mapProps}
-      focus={focus && { ...focus, key: `${focus.key} ${recenterCount}` }}
+      focus={focus && { ...focus, key: focusKey }}
+      onFocusLeave={() => setLeftFocusKey(focusKey)}
       bottomInset={layout.height}
       sheetPosition={layout.sheetProps.animatedPosition}
       topBar={hasControls && <SearchBar onSearch={onSearch} onOpenSettings={onOpenSettings} />}
       banner={isRideShown ? undefined : hasBanner && <LiveStatusBanner query={vehiclesQuery} />}
-      bottomBar={(hasControls || isRideShown) && bottomBar}
+      bottomBar={(hasControls || canRecenter) && bottomBar}
     >
       <StopsOverlay bounds={bounds} selectedStopId={overlays.selectedStopId} isFaded={isFaded} />
       <PositionOverlay />

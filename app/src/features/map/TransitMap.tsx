@@ -42,6 +42,8 @@ export interface TransitMapProps {
    * a new request, whose status would remove the banner again.
    */
   banner?: ReactNode;
+  /** The rider has moved the camera, which no longer follows `focus`. */
+  onFocusLeave?: () => void;
   onViewportChange?: (viewport: MapViewport) => void;
   onTargetPress?: (target: MapTarget) => void;
   /** Overlays, from bottom to top. */
@@ -70,10 +72,15 @@ export function TransitMap(props: TransitMapProps): ReactElement {
   const reportViewport = useEffectEvent(() => props.onViewportChange?.(getViewport(camera, frame)));
   useEffect(() => reportViewport(), [camera, frame.bottomInset]);
 
+  function leaveFocus(): void {
+    stopFollowingFocus();
+    props.onFocusLeave?.();
+  }
+
   function handlePress(press: MapPress): void {
     const target = findPressedTarget(press, camera.zoom);
     if (target?.type === 'cluster') {
-      stopFollowingFocus();
+      leaveFocus();
       moveTo({ center: press.coordinate, zoom: camera.zoom + CLUSTER_ZOOM_STEP });
     } else if (target) {
       props.onTargetPress?.(target);
@@ -93,7 +100,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
         pressRadiusPoints={PRESS_RADIUS_POINTS}
         accessibilityLabel={t('map.label')}
         onPress={handlePress}
-        onGestureStart={stopFollowingFocus}
+        onGestureStart={leaveFocus}
         onCameraChange={setRestingCamera}
         onStyleError={() => setHasFailed(true)}
       >

@@ -2,6 +2,7 @@ import type { PositionSource, Route, TripResponse } from '@transit/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../storage/storageHooks';
+import { ContinuationNote } from './ContinuationNote';
 import { buildTripStopItems, countEarlierStops, getTripPhase, type TripStopItem } from './tripProgress';
 import { TripStopRow } from './TripStopRow';
 import { VehicleRow } from './VehicleRow';
@@ -64,6 +65,7 @@ export function TripStopList({
         />
       )}
       {upcomingItems.map(renderRow)}
+      <ContinuationNote continuations={response.continuations} />
     </>
   );
 }

@@ -15,6 +15,8 @@ import {
   Text,
   Touchable,
   useFontScale,
+  useIsLargeText,
+  useIsNarrowScreen,
   useTheme,
 } from '../../ui';
 import { StopMarker } from './StopMarker';
@@ -41,24 +43,6 @@ function formatSpokenStop(item: TripStopItem, route: Route, t: TFunction): strin
   return [item.name, formatClockTime(item.time.liveSec), status, platform].filter(Boolean).join(', ');
 }
 
-/** The live time, above the scheduled one when they differ. */
-function StopTimes({ item: { time, isDeparted } }: Pick<TripStopRowProps, 'item'>): ReactElement {
-  const isCancelled = time.state === 'cancelled';
-  const color = isDeparted || isCancelled ? 'secondary' : getTimeColor(time);
-  return (
-    <>
-      <Text weight="semibold" color={color} isTabular isStruck={isCancelled}>
-        {formatClockTime(time.liveSec)}
-      </Text>
-      {time.delayMin !== 0 && !isDeparted && (
-        <Text variant="detail" color="secondary" isTabular isStruck>
-          {formatClockTime(time.scheduledSec)}
-        </Text>
-      )}
-    </>
-  );
-}
-
 export const TripStopRow = memo(function TripStopRow({
   item,
   route,
@@ -69,9 +53,16 @@ export const TripStopRow = memo(function TripStopRow({
   const { t } = useTranslation();
   const { actionTint, muted } = useTheme().colors;
   const fontScale = useFontScale();
+  const isNarrow = useIsNarrowScreen();
+  const hasStackedTimes = useIsLargeText() || isNarrow;
   const isCancelled = item.time.state === 'cancelled';
   const isInactive = item.isDeparted || isCancelled;
   const lineColor = item.isDeparted || (isCancelled && !item.isSkipped) ? muted : route.color;
+  const scheduledTime = item.time.delayMin !== 0 && !item.isDeparted && (
+    <Text variant="detail" color="secondary" isTabular isStruck>
+      {formatClockTime(item.time.scheduledSec)}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -81,7 +72,19 @@ export const TripStopRow = memo(function TripStopRow({
       style={isRiderStop && { backgroundColor: actionTint }}
     >
       <TripRowLayout
-        time={<StopTimes item={item} />}
+        time={
+          <>
+            <Text
+              weight="semibold"
+              color={isInactive ? 'secondary' : getTimeColor(item.time)}
+              isTabular
+              isStruck={isCancelled}
+            >
+              {formatClockTime(item.time.liveSec)}
+            </Text>
+            {hasStackedTimes && scheduledTime}
+          </>
+        }
         marker={<StopMarker route={route} isMuted={isInactive} />}
         upperColor={item.isFirst ? undefined : lineColor}
         lowerColor={item.isLast ? undefined : lineColor}
@@ -107,6 +110,7 @@ export const TripStopRow = memo(function TripStopRow({
           </View>
           {item.isSkipped && <Badge tone="danger" label={t('vehicles.skipped')} />}
           {isNext && <DelayBadge time={item.time} />}
+          {!hasStackedTimes && scheduledTime}
         </Row>
       </TripRowLayout>
     </Touchable>

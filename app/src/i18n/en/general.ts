@@ -30,7 +30,7 @@ export const general = {
     minutesLate_other: '{{count}} minutes late',
     minutesEarly_one: '{{count}} minute early',
     minutesEarly_other: '{{count}} minutes early',
-    belgianTime: 'All times are Belgian time',
+    belgianTime: 'Belgian time · now {{time}}',
   },
   days: { yesterday: 'yesterday', today: 'today', tomorrow: 'tomorrow' },
   liveData: {

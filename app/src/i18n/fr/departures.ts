@@ -17,7 +17,7 @@ export const departures: Messages['departures'] = {
     removed: 'Retiré des favoris',
     limitReached: 'Vous pouvez garder {{limit}} favoris. Supprimez-en un d’abord.',
   },
-  plan: { open: 'Trajet', from: 'Partir d’ici', to: 'S’y rendre' },
+  plan: { open: 'Itinéraire', from: 'Partir d’ici', to: 'S’y rendre' },
   wheelchair: { yes: 'Accessible en chaise roulante', no: 'Pas d’accès PMR' },
   later: { open: 'Départs suivants', until: 'Affichés jusqu’à {{time}}' },
   allCancelled: { message: 'Tous ces départs sont supprimés', action: 'Alternatives' },

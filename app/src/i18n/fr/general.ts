@@ -32,7 +32,7 @@ export const general: Messages['general'] = {
     minutesLate_other: '{{count}} minutes de retard',
     minutesEarly_one: '{{count}} minute d’avance',
     minutesEarly_other: '{{count}} minutes d’avance',
-    belgianTime: 'Horaires en heure belge',
+    belgianTime: 'Heure belge · il est {{time}}',
   },
   days: { yesterday: 'hier', today: 'aujourd’hui', tomorrow: 'demain' },
   liveData: {

@@ -20,6 +20,7 @@ export const vehicles: Messages['vehicles'] = {
   stopsBeforeRider_one: 'Encore {{count}} arrêt avant le vôtre',
   stopsBeforeRider_other: 'Encore {{count}} arrêts avant le vôtre',
   hideEarlierStops: 'Masquer les précédents',
+  continuesTo: 'Continue vers {{headsign}}. Vous pouvez rester à bord.',
   notFound: {
     title: 'Ce trajet n’existe plus',
     message: 'L’opérateur l’a retiré de l’horaire.',

@@ -17,7 +17,7 @@ export const departures: Messages['departures'] = {
     removed: 'Verwijderd uit favorieten',
     limitReached: 'Je kunt {{limit}} favorieten bewaren. Verwijder er eerst een.',
   },
-  plan: { open: 'Route', from: 'Plan vanaf hier', to: 'Plan naar hier' },
+  plan: { open: 'Plannen', from: 'Plan vanaf hier', to: 'Plan naar hier' },
   wheelchair: { yes: 'Toegankelijk met een rolstoel', no: 'Niet rolstoeltoegankelijk' },
   later: { open: 'Latere vertrektijden', until: 'Getoond tot {{time}}' },
   allCancelled: { message: 'Al deze ritten zijn afgeschaft', action: 'Alternatief' },

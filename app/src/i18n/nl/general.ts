@@ -32,7 +32,7 @@ export const general: Messages['general'] = {
     minutesLate_other: '{{count}} minuten vertraging',
     minutesEarly_one: '{{count}} minuut te vroeg',
     minutesEarly_other: '{{count}} minuten te vroeg',
-    belgianTime: 'Alle uren in Belgische tijd',
+    belgianTime: 'Belgische tijd · nu {{time}}',
   },
   days: { yesterday: 'gisteren', today: 'vandaag', tomorrow: 'morgen' },
   liveData: {

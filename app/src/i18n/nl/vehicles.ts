@@ -20,6 +20,7 @@ export const vehicles: Messages['vehicles'] = {
   stopsBeforeRider_one: 'Nog {{count}} halte voor de jouwe',
   stopsBeforeRider_other: 'Nog {{count}} haltes voor de jouwe',
   hideEarlierStops: 'Vorige haltes verbergen',
+  continuesTo: 'Rijdt door naar {{headsign}}. Je kunt blijven zitten.',
   notFound: {
     title: 'Deze rit bestaat niet meer',
     message: 'De vervoerder heeft de rit uit de dienstregeling gehaald.',

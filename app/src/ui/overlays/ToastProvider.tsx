@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,14 +24,34 @@ const ACTION_OR_ERROR_DURATION_MS = 8000;
 const [ShowToastContext, useShowToast] = createRequiredContext<(toast: Toast) => void>('ShowToastContext');
 export { useShowToast };
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {
+const [SetFooterHeightContext, useSetFooterHeight] =
+  createRequiredContext<(height: number) => void>('SetFooterHeightContext');
+
+/** Keeps toasts above a footer of `height` points while the caller's screen is focused. */
+export function useToastClearance(height: number): void {
+  const setFooterHeight = useSetFooterHeight();
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(height);
+      return () => setFooterHeight(0);
+    }, [height, setFooterHeight]),
+  );
+}
+
+interface ToastViewProps {
+  toast: Toast;
+  footerHeight: number;
+  onDismiss: () => void;
+}
+
+function ToastView({ toast, footerHeight, onDismiss }: ToastViewProps): ReactElement {
   const { message, isError, action } = toast;
   const insets = useSafeAreaInsets();
   const animation = useEntryAnimation(SPACING.md);
   // An error can follow typing, when the keyboard hides the bottom of the screen.
   const position = isError
     ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + SIZE.tabBar + SPACING.md };
+    : { bottom: insets.bottom + SIZE.tabBar + footerHeight + SPACING.md };
 
   function runAction(): void {
     onDismiss();
@@ -51,6 +72,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (toast === null) return undefined;
@@ -62,8 +84,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <SetFooterHeightContext value={setFooterHeight}>{children}</SetFooterHeightContext>
+      {toast && <ToastView toast={toast} footerHeight={footerHeight} onDismiss={() => setToast(null)} />}
     </ShowToastContext>
   );
 }

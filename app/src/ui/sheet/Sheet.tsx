@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastClearance } from '../overlays/ToastProvider';
 import { useBackButton } from '../primitives/useBackButton';
 import { SurfaceContext } from '../theme/surfaceContext';
 import { createThemedStyles } from '../theme/themeContext';
@@ -51,7 +52,12 @@ export function Sheet({
   const [restingIndex, setRestingIndex] = useState(sheetProps.index ?? 0);
   const [bannerHeight, setBannerHeight] = useState(0);
   const snapPoint = sheetProps.snapPoints[restingIndex];
-  const { onSheetAreaLayout, onFooterLayout } = useCoveredHeight({ snapPoint, topInset, onHeightChange });
+  const { footerHeight, onSheetAreaLayout, onFooterLayout } = useCoveredHeight({
+    snapPoint,
+    topInset,
+    onHeightChange,
+  });
+  useToastClearance(footerHeight);
   useBackButton(useIsFocused() ? onBack : undefined);
 
   return (

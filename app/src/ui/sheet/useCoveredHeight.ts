@@ -7,7 +7,8 @@ interface CoveredHeightOptions {
   onHeightChange: ((height: number) => void) | undefined;
 }
 
-interface LayoutHandlers {
+interface SheetMeasurement {
+  footerHeight: number;
   onSheetAreaLayout: (event: LayoutChangeEvent) => void;
   onFooterLayout: (event: LayoutChangeEvent) => void;
 }
@@ -23,7 +24,7 @@ export function useCoveredHeight({
   snapPoint,
   topInset,
   onHeightChange,
-}: CoveredHeightOptions): LayoutHandlers {
+}: CoveredHeightOptions): SheetMeasurement {
   const [sheetAreaHeight, setSheetAreaHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -34,6 +35,7 @@ export function useCoveredHeight({
   }, [footerHeight, onHeightChange, sheetAreaHeight, snapPoint, topInset]);
 
   return {
+    footerHeight,
     onSheetAreaLayout: ({ nativeEvent }) => setSheetAreaHeight(nativeEvent.layout.height),
     onFooterLayout: ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height),
   };

@@ -53,14 +53,17 @@ export function Banner({
     <Row style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} size={18} color={foreground} />
       <View style={styles.body}>
-        <Text
-          weight="semibold"
-          color={foreground}
-          numberOfLines={onPress && maxLineCount}
-          style={styles.message}
-        >
-          {message}
-        </Text>
+        {/* Padding on the Text itself would reveal the line after numberOfLines. */}
+        <View style={styles.messageArea}>
+          <Text
+            weight="semibold"
+            color={foreground}
+            numberOfLines={onPress && maxLineCount}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+        </View>
         {isStacked && actionButton}
       </View>
       {note !== undefined && <Text color={foreground}>{note}</Text>}
@@ -82,5 +85,6 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md, borderRadius: RADIUS.control },
   body: { flexGrow: 1, flexShrink: 1 },
-  message: { paddingVertical: SPACING.sm, fontSize: 14, lineHeight: 18 },
+  messageArea: { paddingVertical: SPACING.sm },
+  message: { fontSize: 14, lineHeight: 18 },
 });

@@ -1,4 +1,4 @@
-import { getUtcOffsetSec } from '@transit/core';
+import { formatClockTime, getUtcOffsetSec } from '@transit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
@@ -18,7 +18,7 @@ export function BelgianTimeNote({
   if (getDeviceUtcOffsetSec(nowSec) === getUtcOffsetSec(nowSec)) return null;
   return (
     <Text variant="detail" color="secondary" style={[styles.note, style]}>
-      {t('general.time.belgianTime')}
+      {t('general.time.belgianTime', { time: formatClockTime(nowSec) })}
     </Text>
   );
 }

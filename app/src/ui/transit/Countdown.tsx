@@ -10,6 +10,8 @@ import { TYPOGRAPHY } from '../theme/tokens';
 import { getTimeColor, type TimeDisplay } from './timeDisplay';
 
 const MAX_COUNTDOWN_MIN = 59;
+/** Fits a live "59 min", so that the text beside a countdown does not rewrap as it runs down. */
+const MIN_WIDTH = 66;
 
 /** Returns the difference between the two clock minutes, or undefined when a clock time is shown instead. */
 export function findCountdownMin(timeSec: number, nowSec: number): number | undefined {
@@ -42,11 +44,12 @@ interface CountdownProps {
 /** The dominant number of a row: minutes below an hour, else the clock time, with a marker when it is live. */
 export function Countdown({ time, remainingMin }: CountdownProps): ReactElement | null {
   const { t } = useTranslation();
+  const minWidth = MIN_WIDTH * useFontScale();
   if (time.state === 'cancelled') return null;
 
   const isLive = time.state !== 'scheduled';
   return (
-    <View style={styles.countdown}>
+    <View style={[styles.countdown, { minWidth }]}>
       {isLive && <LiveMarker time={time} />}
       <Text variant="rowTime" color={isLive ? 'text' : 'secondary'}>
         {remainingMin === 0 ? t('general.time.now') : (remainingMin ?? formatClockTime(time.liveSec))}
@@ -59,6 +62,6 @@ export function Countdown({ time, remainingMin }: CountdownProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: 'row', gap: 1 },
+  countdown: { flexDirection: 'row', justifyContent: 'flex-end', gap: 1 },
   unit: { fontSize: TYPOGRAPHY.detail.fontSize, letterSpacing: 0 },
 });

@@ -1,4 +1,4 @@
-import { getDistanceMeters, HOUR_SEC, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
+import { getDistanceMeters, STREET_DETOUR_FACTOR, type Coordinate, type Stop } from '@transit/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import { useLiveDataRefresh } from '../../../api/hooks/useLiveDataRefresh';
@@ -41,7 +41,7 @@ export function NearbySheet({
 }: NearbySheetProps): ReactElement {
   const { refresh, isRefreshing } = useLiveDataRefresh();
   const { walkSpeedMps, lastStaticRefresh } = useSettings();
-  const nowSec = useNowSec(HOUR_SEC);
+  const nowSec = useNowSec();
   const isOnline = useIsOnline();
   const initialHeight = Math.round(useWindowDimensions().height * INITIAL_WINDOW_SHARE);
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, initialHeight, '100%'], [initialHeight]);
@@ -76,7 +76,7 @@ export function NearbySheet({
       {hasHeader && <SheetHeader title={title} onClose={onClose} />}
       <SheetScrollView
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !hasHeader && { minHeight: initialHeight - SPACING.lg }]}
       >
         {children}
         <BelgianTimeNote nowSec={nowSec} />

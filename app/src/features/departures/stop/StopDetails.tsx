@@ -7,7 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PlaceEndpoint } from '../../../storage/records';
 import { useLanguage } from '../../../storage/storageHooks';
-import { ActionMenu, Badge, Row, SPACING, TextButton, useIsLargeText, WheelchairBadge } from '../../../ui';
+import {
+  ActionMenu,
+  Badge,
+  Row,
+  SPACING,
+  TextButton,
+  useIsLargeText,
+  useIsNarrowScreen,
+  WheelchairBadge,
+} from '../../../ui';
 
 export type PlanHandler = (journey: { origin: PlaceEndpoint } | { destination: PlaceEndpoint }) => void;
 
@@ -23,6 +32,7 @@ export function StopDetails({ stop, onPlan, children }: StopDetailsProps): React
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const endpoint: PlaceEndpoint = { type: 'stop', stop };
   const badges = (
@@ -44,7 +54,7 @@ export function StopDetails({ stop, onPlan, children }: StopDetailsProps): React
         </Row>
       )}
       <TextButton
-        icon={RouteIcon}
+        icon={isNarrow ? undefined : RouteIcon}
         label={t('departures.plan.open')}
         onPress={() => setIsMenuOpen(true)}
         style={styles.planButton}
