@@ -5,7 +5,9 @@ import { nativeMapService } from './map/nativeMapService';
 
 jest.mock('react-native-nitro-modules', () => require('../../test/support/mockNitroModules'));
 
-const fetchMock = jest.spyOn(globalThis, 'fetch').mockResolvedValue(Response.json({ places: [], stops: [] }));
+const fetchMock = jest
+  .spyOn(globalThis, 'fetch')
+  .mockResolvedValue(Response.json({ places: [], stops: [], routes: [] }));
 
 async function createServices() {
   localizeModule.getLocales.mockReturnValue([{ languageTag: 'nl-BE' }]);
