@@ -79,3 +79,11 @@ body:not(:has(.app))::before {
     15px system-ui,
     sans-serif;
 }
+
+/*
+ * Chromium's software compositor mirrors the part of a WebGL canvas that it skips under an opaque layer,
+ * which leaves the top of the map blank above a sheet's banner. A blur filter turns that skipping off.
+ */
+.maplibregl-canvas {
+  filter: blur(0.01px);
+}

@@ -29,7 +29,7 @@ export const alerts: Messages['alerts'] = {
     since: { time: 'Sinds {{instant}}', date: 'Sinds {{instant}}' },
     from: { time: 'Vanaf {{instant}}', date: 'Vanaf {{instant}}' },
     until: { time: 'Tot {{instant}}', date: 'T.e.m. {{instant}}' },
-    unspecified: 'Eventuele data in de tekst',
+    unspecified: 'Eventuele datums in de tekst',
     more_one: 'en nog {{count}} periode',
     more_other: 'en nog {{count}} periodes',
   },

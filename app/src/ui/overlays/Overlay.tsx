@@ -8,7 +8,7 @@ import { useBackButton } from '../primitives/useBackButton';
 import { createThemedStyles } from '../theme/themeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useModalAccessibility } from './OverlayProvider';
-import { useEntryAnimation } from './useEntryAnimation';
+import { useEntryAnimation } from '../primitives/useEntryAnimation';
 
 interface OverlayProps {
   label: string;

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ToastProvider } from './ToastProvider';
+import { ToastProvider } from '../toast/ToastProvider';
 
 type RegisterOverlay = () => () => void;
 

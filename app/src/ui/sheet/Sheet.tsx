@@ -4,11 +4,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastClearance } from '../overlays/ToastProvider';
 import { useBackButton } from '../primitives/useBackButton';
 import { SurfaceContext } from '../theme/surfaceContext';
 import { createThemedStyles } from '../theme/themeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useToastClearance } from '../toast/ToastProvider';
 import { useCoveredHeight } from './useCoveredHeight';
 
 interface SheetProps {

@@ -73,7 +73,7 @@ export function NearbyStop({
       >
         <Row gap={SPACING.xs}>
           <Row isWrapping isSpread style={styles.heading}>
-            <Text weight="semibold" style={!isLargeText && styles.name}>
+            <Text weight="semibold" style={isLargeText ? styles.largeName : styles.name}>
               {name}
             </Text>
             {asOfText !== undefined && (
@@ -120,5 +120,6 @@ const styles = StyleSheet.create({
   },
   heading: { flex: 1 },
   name: { flexGrow: 1, flexBasis: '50%' },
+  largeName: { maxWidth: '100%' },
   emptyText: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
 });

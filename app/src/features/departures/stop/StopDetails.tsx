@@ -53,13 +53,14 @@ export function StopDetails({ stop, onPlan, children }: StopDetailsProps): React
           {badges}
         </Row>
       )}
-      <TextButton
-        icon={isNarrow ? undefined : RouteIcon}
-        label={t('departures.plan.open')}
-        onPress={() => setIsMenuOpen(true)}
-        style={styles.planButton}
-      />
-      {children}
+      <Row style={styles.buttons}>
+        <TextButton
+          icon={isNarrow ? undefined : RouteIcon}
+          label={t('departures.plan.open')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+        {children}
+      </Row>
       {isMenuOpen && (
         <ActionMenu
           title={getStopName(stop, language)}
@@ -85,6 +86,6 @@ export function StopDetails({ stop, onPlan, children }: StopDetailsProps): React
 const styles = StyleSheet.create({
   details: { paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
   underTitle: { marginTop: -SPACING.sm },
-  planButton: { marginLeft: 'auto' },
+  buttons: { marginLeft: 'auto' },
   badges: { paddingVertical: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { BELGIUM_BOUNDS, type Coordinate } from '@transit/core';
 import type { MapFocus } from './viewport';
-import { MEMBER_STOP_ZOOM } from './zoomLevels';
+import { MEMBER_STOP_ZOOM, MIN_ZOOM } from './zoomLevels';
 
 const MAX_STOP_FOCUS_ZOOM = 16.5;
 
@@ -10,6 +10,7 @@ export const COUNTRY_FOCUS: MapFocus = {
     { lat: BELGIUM_BOUNDS.south, lon: BELGIUM_BOUNDS.west },
     { lat: BELGIUM_BOUNDS.north, lon: BELGIUM_BOUNDS.east },
   ],
+  minZoom: MIN_ZOOM,
   marginPoints: 8,
 };
 

@@ -48,3 +48,21 @@ export function buildNameLabel(
     paint: { 'text-color': colors.text, 'text-halo-color': LAND_COLORS[name], 'text-halo-width': 1.5 },
   };
 }
+
+/** Labels avoid only other symbols, so transparent dots keep those of lower layers off a line or a circle. */
+export function buildLabelObstacle(placement: 'point' | 'line', sizePoints: number): SymbolLayerStyle {
+  return {
+    type: 'symbol',
+    layout: {
+      'symbol-placement': placement,
+      'symbol-spacing': sizePoints,
+      'text-field': '.',
+      'text-font': MAP_FONTS.regular,
+      'text-size': sizePoints,
+      'text-padding': 0,
+      'text-max-angle': 180,
+      'text-allow-overlap': true,
+    },
+    paint: { 'text-opacity': 0 },
+  };
+}

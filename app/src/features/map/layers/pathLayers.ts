@@ -1,7 +1,7 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
-import { buildNameLabel, MAP_FONTS, type TextAnchors } from './layerTokens';
+import { buildLabelObstacle, buildNameLabel, MAP_FONTS, type TextAnchors } from './layerTokens';
 
 export type PathPart = 'transit' | 'walk' | 'stop';
 
@@ -63,22 +63,6 @@ export function buildPathLayers(theme: Theme, idPrefix: string): MapLayer[] {
       filter: ['==', ['get', 'isEastOfCenter'], true],
       ...buildNameLabel(theme, MAP_FONTS.semibold, 1.1, NAME_ANCHORS.eastern),
     },
-    // Labels avoid only other symbols, so transparent dots along the line keep the names off it.
-    {
-      id: `${idPrefix}-label-obstacles`,
-      type: 'symbol',
-      filter: matchPart('transit'),
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 4,
-        'text-field': '.',
-        'text-font': MAP_FONTS.regular,
-        'text-size': 4,
-        'text-padding': 0,
-        'text-max-angle': 180,
-        'text-allow-overlap': true,
-      },
-      paint: { 'text-opacity': 0 },
-    },
+    { id: `${idPrefix}-label-obstacles`, filter: matchPart('transit'), ...buildLabelObstacle('line', 4) },
   ];
 }

@@ -3,7 +3,14 @@ import { MAP_ANCHOR_LAYER } from '@transit/core';
 import type { MapImageName, MapLayer } from '../../../services/map';
 import type { Theme } from '../../../ui';
 import { ALL_STOPS_ZOOM, MEMBER_STOP_ZOOM, STOP_NAME_ZOOM, STREET_ZOOM } from '../camera/zoomLevels';
-import { buildNameLabel, FADED_OPACITY, getIconSize, MAP_FONTS, setVisibility } from './layerTokens';
+import {
+  buildLabelObstacle,
+  buildNameLabel,
+  FADED_OPACITY,
+  getIconSize,
+  MAP_FONTS,
+  setVisibility,
+} from './layerTokens';
 
 export const STOP_CLUSTERING = { maxZoom: STREET_ZOOM - 1, radiusPoints: 14 };
 export const PRESSABLE_STOP_LAYER_IDS = [
@@ -161,5 +168,6 @@ export function buildHighlightedStopLayers(theme: Theme): MapLayer[] {
       },
     },
     { id: 'highlighted-stop-names', ...buildNameLabel(theme, MAP_FONTS.semibold, 1.5) },
+    { id: 'highlighted-stop-label-obstacles', ...buildLabelObstacle('point', 10) },
   ];
 }

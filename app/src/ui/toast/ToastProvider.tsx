@@ -9,7 +9,7 @@ import { createRequiredContext } from '../../services/createRequiredContext';
 import type { Action } from '../primitives/Touchable';
 import { Banner } from '../status/Banner';
 import { SIZE, SPACING } from '../theme/tokens';
-import { useEntryAnimation } from './useEntryAnimation';
+import { useEntryAnimation } from '../primitives/useEntryAnimation';
 
 interface Toast {
   message: string;
