@@ -1,4 +1,5 @@
 import type { AlertData } from '../realtime/alerts/alertData';
+import type { TripFilter } from '../realtime/alerts/feedAlert';
 import type { RouteIndex, StopIndex } from '../timetable/indexes';
 
 /** Identifies an alert without parsing its record. */
@@ -10,7 +11,11 @@ export interface AlertLocator {
 export type AlertPredicate = (table: AlertData, alertIndex: number) => boolean;
 
 /** Either index is `NO_INDEX` when the selector does not restrict it. */
-export type SelectorPredicate = (routeIndex: RouteIndex, stopIndex: StopIndex) => boolean;
+export type SelectorPredicate = (
+  routeIndex: RouteIndex,
+  stopIndex: StopIndex,
+  tripFilter?: TripFilter,
+) => boolean;
 
 export function isOperatorWide(table: AlertData, alertIndex: number): boolean {
   return alertIndex < table.operatorWideCount;
@@ -19,7 +24,8 @@ export function isOperatorWide(table: AlertData, alertIndex: number): boolean {
 export function hasSelector(table: AlertData, alertIndex: number, isMatch: SelectorPredicate): boolean {
   const { starts, values: routeIndexes } = table.selectorRouteIndexes;
   for (let index = starts[alertIndex]; index < starts[alertIndex + 1]; index++) {
-    if (isMatch(routeIndexes[index], table.selectorStopIndexes[index])) return true;
+    if (isMatch(routeIndexes[index], table.selectorStopIndexes[index], table.selectorTripFilters.get(index)))
+      return true;
   }
   return false;
 }

@@ -1,15 +1,19 @@
 import type { Alert, Language } from '@transit/core';
 import { NO_INDEX } from '../arrays/indexLists';
+import type { TripSummary } from '../realtime/liveTrips/liveTrip';
 import type { QueryContext } from '../realtime/queryContext';
-import type { RouteIndex, StopIndex } from '../timetable/indexes';
+import type { StopIndex } from '../timetable/indexes';
 import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
+import { createTripMatcher, hasDirection, isDirectionServed } from './tripFilters';
 
 export interface AlertScope {
   /** Member stops. */
   stopIndexes: Iterable<StopIndex>;
-  /** The route of a trip or leg. Absent: the scope is the stops themselves, with every route. */
-  routeIndexes?: Iterable<RouteIndex>;
+  /** The trip that serves the stops. Absent: the scope is the stops themselves, with every route. */
+  trip?: TripSummary;
+  /** Without `trip`: the trips that leave from the stops in the time range. */
+  departingTrips?: readonly TripSummary[];
   fromSec: number;
   toSec: number;
 }
@@ -20,15 +24,27 @@ export function findAlerts(
   scope: AlertScope,
   lang?: Language,
 ): Alert[] {
+  const { trip, departingTrips = [] } = scope;
   const stopIndexes = new Set(scope.stopIndexes);
-  const routeIndexes = new Set(scope.routeIndexes ?? timetable.patterns.getRouteIndexesAtStops(stopIndexes));
+  const routeIndexes = trip
+    ? new Set([trip.routeIndex])
+    : timetable.patterns.getRouteIndexesAtStops(stopIndexes);
   const operatorIds = new Set(timetable.routes.getRoutes(routeIndexes).map((route) => route.operatorId));
+  const isNamedTrip = createTripMatcher(timetable, trip ? [trip] : departingTrips);
 
-  const isInScope: SelectorPredicate = (routeIndex, stopIndex) => {
-    if (stopIndex === NO_INDEX) return routeIndexes.has(routeIndex);
+  const isAtRouteAndStop: SelectorPredicate = (routeIndex, stopIndex) => {
+    if (stopIndex === NO_INDEX) return routeIndex === NO_INDEX || routeIndexes.has(routeIndex);
     if (!stopIndexes.has(stopIndex)) return false;
     // A stop keeps the alert of a diverted route, even when the timetable no longer lists that route there.
-    return scope.routeIndexes === undefined || routeIndex === NO_INDEX || routeIndexes.has(routeIndex);
+    return !trip || routeIndex === NO_INDEX || routeIndexes.has(routeIndex);
+  };
+  const isInScope: SelectorPredicate = (routeIndex, stopIndex, tripFilter) => {
+    if (!isAtRouteAndStop(routeIndex, stopIndex)) return false;
+    if (!tripFilter) return true;
+    const { directionId } = tripFilter;
+    if (directionId === undefined) return isNamedTrip(tripFilter);
+    if (trip) return hasDirection(timetable, trip.tripIndex, directionId);
+    return stopIndex !== NO_INDEX || isDirectionServed(timetable, stopIndexes, routeIndex, directionId);
   };
 
   return filterAlerts(realtime.alertTables, scope.fromSec, (table, alertIndex) =>

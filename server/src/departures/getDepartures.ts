@@ -69,7 +69,12 @@ export function getDepartures(
   const nextDeparture = hasService ? undefined : findNextDeparture(context, stopIndex, endSec);
 
   const stopIndexes = timetable.stops.getMemberIndexes(stopIndex);
-  const alerts = findAlerts(context, { stopIndexes, fromSec: startSec, toSec: endSec }, query.lang);
+  const departingTrips = allDepartures.map(({ trip }) => trip);
+  const alerts = findAlerts(
+    context,
+    { stopIndexes, departingTrips, fromSec: startSec, toSec: endSec },
+    query.lang,
+  );
   const alertReferences = getAlertReferences(timetable, alerts);
   const listedDepartures = nextDeparture ? [...departures, nextDeparture] : departures;
   const stops = timetable.stops.getStops([

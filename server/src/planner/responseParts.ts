@@ -23,7 +23,7 @@ function findLegAlerts(context: QueryContext, leg: TransitLeg, lang?: Language):
     .filter(({ stopSequence }) => stopSequence >= leg.fromStopSequence && stopSequence <= leg.toStopSequence)
     .map(({ stopIndex }) => stopIndex);
   const timeRange = { fromSec: parseIsoTime(leg.depart), toSec: parseIsoTime(leg.arrive) };
-  return findAlerts(context, { stopIndexes, routeIndexes: [trip.routeIndex], ...timeRange }, lang);
+  return findAlerts(context, { stopIndexes, trip, ...timeRange }, lang);
 }
 
 /** Sets `alertIds` on each transit leg, and returns each of those alerts once. */

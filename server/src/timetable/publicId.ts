@@ -11,3 +11,8 @@ export function getOperatorId(publicId: string): string {
 export function formatRunId(tripId: string, startTime: string): string {
   return `${tripId}@${startTime}`;
 }
+
+/** Returns the id of the trip that a run belongs to. Any other trip id is returned unchanged. */
+export function stripRunSuffix(tripId: string): string {
+  return tripId.replace(/@\d\d:\d\d:\d\d$/, '');
+}

@@ -1,11 +1,13 @@
+import { groupBy } from '../arrays/groupBy';
 import { getIndexList } from '../arrays/indexLists';
 import type { StopIndex } from './indexes';
 import { PatternTable } from './patternTable';
 import { RouteTable } from './routeTable';
 import { ServiceCalendar } from './serviceCalendar';
 import { StopTable } from './stopTable';
-import type { OperatorDataset, TimetableData } from './timetableData';
+import type { HeadwayPeriod, OperatorDataset, TimetableData } from './timetableData';
 import { TripTable } from './tripTable';
+import { TripTransferRuleTable } from './tripTransferRuleTable';
 
 /** The read API over the timetable's arrays. Each thread creates its own from the shared `TimetableData`. */
 export class Timetable {
@@ -15,6 +17,8 @@ export class Timetable {
   readonly patterns: PatternTable;
   readonly trips: TripTable;
   readonly calendar: ServiceCalendar;
+  readonly tripTransferRules: TripTransferRuleTable;
+  readonly headwayPeriodsByTripId: ReadonlyMap<string, readonly HeadwayPeriod[]>;
 
   constructor(readonly data: TimetableData) {
     this.datasets = data.datasets;
@@ -23,6 +27,8 @@ export class Timetable {
     this.patterns = new PatternTable(data.patterns, data.shapes, this.routes);
     this.trips = new TripTable(data);
     this.calendar = new ServiceCalendar(data.calendar, data.trips.maxTimeSec);
+    this.tripTransferRules = new TripTransferRuleTable(data.tripTransferRules);
+    this.headwayPeriodsByTripId = groupBy(data.headwayPeriods, ({ tripId }) => tripId);
   }
 
   /** Returns the feed's `min_transfer_time` or `FORBIDDEN_TRANSFER_SEC` for two member stops. */

@@ -126,6 +126,30 @@ export interface TransferRuleData {
   minTransferTimesSec: Int32Array;
 }
 
+/** The trip that one end of a transfer rule is limited to, else the route. Neither: every trip. */
+export interface TransferEnd {
+  stopIndexes: number[];
+  tripId?: string;
+  routeId?: string;
+}
+
+/** A row of `transfers.txt` for particular trips or routes. */
+export interface TripTransferRule {
+  from: TransferEnd;
+  to: TransferEnd;
+  /** `min_transfer_time` or `FORBIDDEN_TRANSFER_SEC`. */
+  minTransferSec: number;
+}
+
+/** A row of `frequencies.txt` without `exact_times`. Times are seconds from the start of the service date. */
+export interface HeadwayPeriod {
+  tripId: string;
+  startSec: number;
+  /** Exclusive. */
+  endSec: number;
+  headwaySec: number;
+}
+
 export interface TimetableData {
   datasets: OperatorDataset[];
   /** RouteIndex → route. */
@@ -138,4 +162,7 @@ export interface TimetableData {
   calendar: CalendarData;
   shapes: ShapeData;
   transferRules: TransferRuleData;
+  /** Each operator's rules are ordered from the most to the least specific. */
+  tripTransferRules: TripTransferRule[];
+  headwayPeriods: HeadwayPeriod[];
 }

@@ -76,7 +76,7 @@ export function getTrip(context: QueryContext, tripId: string, query: TripQuery 
   const stopIndexes = listStopIndexes(trip);
   const fromSec = stopTimes.at(0)?.scheduledDepartureSec ?? nowSec;
   const toSec = stopTimes.at(-1)?.arrivalSec ?? nowSec;
-  const alerts = findAlerts(context, { stopIndexes, routeIndexes: [routeIndex], fromSec, toSec }, query.lang);
+  const alerts = findAlerts(context, { stopIndexes, trip, fromSec, toSec }, query.lang);
   const alertReferences = getAlertReferences(timetable, alerts);
   const continuations = listContinuations(context, trip);
   const trips = [trip, ...continuations];

@@ -35,7 +35,8 @@ function findMunicipality({ stops }: TextTimetable, coordinate: Coordinate): str
  * Its options: `name`, `locality` (the prefix of `name`), `aliases` (`fr:Courtrai,de:Kortrijk`), `municipality`,
  * `station`, `platform`, `wheelchair`, and `operator` for a stop that no trip serves.
  *
- * A `transfer` line names two stops or stations, and seconds or `forbidden`.
+ * A `transfer` line names two stops or stations, and seconds or `forbidden`. The options `fromTrip`, `toTrip`,
+ * `fromRoute` and `toRoute` limit it; such lines go from the most to the least specific.
  *
  * Ids are `delijn:A`, `delijn:T1` and `delijn:R1`; the group of stop A is `delijn:A~group`, that of a rail station `nmbs:C`.
  */

@@ -17,9 +17,10 @@ import {
   CAN_ALIGHT_FLAG,
   CAN_BOARD_FLAG,
   FORBIDDEN_TRANSFER_SEC,
+  type TripTransferRule,
 } from '../../src/timetable/timetableData';
 import { TEST_SERVICE_DATE } from '../testTime';
-import type { TextStop, TextTimetable, TextTrip } from './parseTimetableText';
+import type { TextStop, TextTimetable, TextTransfer, TextTrip } from './parseTimetableText';
 
 const FLAGS_BY_CELL_SUFFIX: Record<string, number> = { ')': 0, b: CAN_BOARD_FLAG, a: CAN_ALIGHT_FLAG };
 
@@ -94,16 +95,40 @@ function createStopTimes({ stopTimes, options }: TextTrip, stops: FeedStop[]): S
   });
 }
 
-function createTransfers(timetable: TextTimetable, stops: FeedStop[], stations: FeedStop[]): StopTransfer[] {
+function createTransfer(
+  { fromId, toId, rule }: TextTransfer,
+  stops: FeedStop[],
+  stations: FeedStop[],
+): StopTransfer {
   const findStopIndexes = (id: string) =>
     [...stops.keys()].filter(
       (index) => stops[index].id === id || stations[stops[index].stationIndex]?.id === id,
     );
-  return timetable.transfers.map(({ fromId, toId, rule }) => ({
+  return {
     fromStopIndexes: findStopIndexes(fromId),
     toStopIndexes: findStopIndexes(toId),
     minTransferSec: rule === 'forbidden' ? FORBIDDEN_TRANSFER_SEC : Number(rule),
-  }));
+  };
+}
+
+function isTripRule({ options }: TextTransfer): boolean {
+  return Object.keys(options).length > 0;
+}
+
+function createTripTransferRules(
+  timetable: TextTimetable,
+  stops: FeedStop[],
+  stations: FeedStop[],
+): TripTransferRule[] {
+  return timetable.transfers.filter(isTripRule).map((transfer) => {
+    const { fromStopIndexes, toStopIndexes, minTransferSec } = createTransfer(transfer, stops, stations);
+    const { fromTrip, fromRoute, toTrip, toRoute } = transfer.options;
+    return {
+      from: { stopIndexes: fromStopIndexes, tripId: fromTrip, routeId: fromRoute },
+      to: { stopIndexes: toStopIndexes, tripId: toTrip, routeId: toRoute },
+      minTransferSec,
+    };
+  });
 }
 
 /** A stop belongs to every operator that serves it. An unserved one belongs to the first, unless it names one. */
@@ -153,8 +178,12 @@ function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTri
     headsigns: headsigns.values,
     headsignNames: headsigns.values.map(parseNames),
     shapes: shapes.values.map((shapeKey) => createFeedShape(JSON.parse(shapeKey))),
-    stopTransfers: createTransfers(timetable, stops, stations),
+    stopTransfers: timetable.transfers
+      .filter((transfer) => !isTripRule(transfer))
+      .map((transfer) => createTransfer(transfer, stops, stations)),
+    tripTransferRules: createTripTransferRules(timetable, stops, stations),
     inSeatTransfers: [],
+    headwayPeriods: [],
     translations: new Map(),
   };
 }

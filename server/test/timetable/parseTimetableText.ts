@@ -12,10 +12,17 @@ export interface TextTrip {
   stopTimes: { stopId: string; cell: string }[];
 }
 
+export interface TextTransfer {
+  fromId: string;
+  toId: string;
+  rule: string;
+  options: Options;
+}
+
 export interface TextTimetable {
   stops: Map<string, TextStop>;
   trips: TextTrip[];
-  transfers: { fromId: string; toId: string; rule: string }[];
+  transfers: TextTransfer[];
   shapes: Map<string, Coordinate[]>;
 }
 
@@ -105,7 +112,12 @@ export function parseTimetableText(text: string): TextTimetable {
   return {
     stops: new Map(stopIds.map((stopId) => [stopId, getStop(stopId)])),
     trips: parseTrips(lines),
-    transfers: getLines('transfer').map(({ values: [fromId, toId, rule] }) => ({ fromId, toId, rule })),
+    transfers: getLines('transfer').map(({ values: [fromId, toId, rule], options }) => ({
+      fromId,
+      toId,
+      rule,
+      options,
+    })),
     shapes: new Map(
       getLines('shape').map(({ values: [shapeId, ...positions] }) => [
         shapeId,

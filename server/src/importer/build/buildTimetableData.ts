@@ -1,6 +1,6 @@
 import { getReadableTextColor, type Route } from '@transit/core';
 import { formatPublicId } from '../../timetable/publicId';
-import type { OperatorDataset, TimetableData } from '../../timetable/timetableData';
+import type { HeadwayPeriod, OperatorDataset, TimetableData } from '../../timetable/timetableData';
 import { getServicePeriod } from '../gtfs/feedStatistics';
 import { applyBilingualLabel, createHeadsignNamer, findBilingualLabels } from '../stopGroups/bilingualNames';
 import { groupStops } from '../stopGroups/groupStops';
@@ -8,7 +8,7 @@ import { buildCalendarData } from './buildCalendarData';
 import { buildPatternData } from './buildPatternData';
 import { buildShapeData } from './buildShapeData';
 import { buildStopData } from './buildStopData';
-import { buildTransferRuleData } from './buildTransferRuleData';
+import { buildTransferRuleData, buildTripTransferRules } from './buildTransferRuleData';
 import { buildTripData } from './buildTripData';
 import { HeadsignCollector } from './headsignCollector';
 import { createMemberStops, type MunicipalityFinder } from './memberStops';
@@ -29,6 +29,10 @@ function createRoutes({ operatorId, routes }: OperatorFeed): Route[] {
     const textColor = route.textColor ?? getReadableTextColor(color);
     return { ...route, id: formatPublicId(operatorId, route.id), operatorId, color, textColor };
   });
+}
+
+function createHeadwayPeriods({ operatorId, headwayPeriods }: OperatorFeed): HeadwayPeriod[] {
+  return headwayPeriods.map((period) => ({ ...period, tripId: formatPublicId(operatorId, period.tripId) }));
 }
 
 /** Merges the operators' feeds, each of which has at least one trip, into the arrays that the server reads. */
@@ -57,5 +61,7 @@ export function buildTimetableData(
     calendar: buildCalendarData(feeds, datasets),
     shapes,
     transferRules: buildTransferRuleData(feeds, stops.lats.length),
+    tripTransferRules: feeds.flatMap(buildTripTransferRules),
+    headwayPeriods: feeds.flatMap(createHeadwayPeriods),
   };
 }

@@ -1,6 +1,7 @@
 import { getOrInsert } from '../../arrays/getOrInsert';
 import { createIndexLists } from '../../arrays/indexLists';
-import type { TransferRuleData } from '../../timetable/timetableData';
+import { formatPublicId } from '../../timetable/publicId';
+import type { TransferEnd, TransferRuleData, TripTransferRule } from '../../timetable/timetableData';
 import type { MergedFeed } from './operatorFeed';
 
 /** Of several rules for one pair of stops, the last applies. */
@@ -25,4 +26,18 @@ export function buildTransferRuleData(feeds: readonly MergedFeed[], stopCount: n
     toStopIndexes: createIndexLists(ruleLists.map((rules) => rules.map(([toStopIndex]) => toStopIndex))),
     minTransferTimesSec: Int32Array.from(ruleLists.flat(), ([, minTransferSec]) => minTransferSec),
   };
+}
+
+/** Converts a feed's rules to public ids and the stop indexes of the timetable. */
+export function buildTripTransferRules({
+  operatorId,
+  firstStopIndex,
+  tripTransferRules,
+}: MergedFeed): TripTransferRule[] {
+  const convertEnd = ({ stopIndexes, tripId, routeId }: TransferEnd): TransferEnd => ({
+    stopIndexes: stopIndexes.map((stopIndex) => firstStopIndex + stopIndex),
+    tripId: tripId && formatPublicId(operatorId, tripId),
+    routeId: routeId && formatPublicId(operatorId, routeId),
+  });
+  return tripTransferRules.map((rule) => ({ ...rule, from: convertEnd(rule.from), to: convertEnd(rule.to) }));
 }

@@ -49,6 +49,11 @@ export function findContinuations(feed: GtfsFeed): Map<FeedTrip, Set<FeedTrip>> 
   const tripsById = new Map(
     findTrips(feed, ({ id }) => linkedTripIds.has(id)).map(({ trip }) => [trip.id, trip]),
   );
+  // The links from a trip name all its continuations.
+  for (const { fromTripId, isAllowed } of feed.inSeatTransfers) {
+    const fromTrip = tripsById.get(fromTripId);
+    if (fromTrip && isAllowed) continuations.delete(fromTrip);
+  }
   for (const { fromTripId, toTripId, isAllowed } of feed.inSeatTransfers) {
     const fromTrip = tripsById.get(fromTripId);
     const toTrip = tripsById.get(toTripId);

@@ -1,6 +1,7 @@
 /** One validated GTFS archive. Ids have no operator prefix, and indexes refer to the arrays of the same feed. */
 import type { Coordinate, Route } from '@transit/core';
 import type { IndexLists } from '../../arrays/indexLists';
+import type { HeadwayPeriod, TripTransferRule } from '../../timetable/timetableData';
 
 export interface FeedStop extends Coordinate {
   id: string;
@@ -9,6 +10,8 @@ export interface FeedStop extends Coordinate {
   stationIndex: number;
   platformCode: string;
   wheelchairCode: number;
+  /** From the rows of `translations.txt` whose `record_id` is this stop. */
+  translations?: Translations;
 }
 
 export interface FeedRoute extends Pick<Route, 'id' | 'shortName' | 'longName' | 'mode'> {
@@ -88,7 +91,10 @@ export interface GtfsFeed {
   shapes: FeedShape[];
   /** Ordered from the least to the most specific. */
   stopTransfers: StopTransfer[];
+  /** Ordered from the most to the least specific. */
+  tripTransferRules: TripTransferRule[];
   inSeatTransfers: InSeatTransfer[];
+  headwayPeriods: HeadwayPeriod[];
   /** Stop name or headsign → its translations. */
   translations: Map<string, Translations>;
 }

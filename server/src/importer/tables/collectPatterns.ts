@@ -21,7 +21,11 @@ function validateStopTimes(
   problemLog: ProblemLog,
 ): boolean {
   if (stopTimes.length < 2) {
-    problemLog.addBadRow('trips.txt', tripRow.lineNumber, 'the trip has fewer than 2 rows in stop_times.txt');
+    problemLog.addBadRow(
+      'trips.txt',
+      tripRow.lineNumber,
+      'the trip has fewer than 2 scheduled rows in stop_times.txt',
+    );
     return false;
   }
   const fault = findStopTimeFault(stopTimes);
@@ -45,8 +49,9 @@ export function collectPatterns(
     const startTimesSec = startTimesByTrip.get(tripRow);
     if (!startTimesSec) collector.addTrip(trip, stopTimes);
     for (const startTimeSec of startTimesSec ?? []) {
+      // Several vehicles share the runs, so `block_id` does not tell which one continues.
       collector.addTrip(
-        { ...trip, id: formatRunId(trip.id, formatGtfsTime(startTimeSec)) },
+        { ...trip, id: formatRunId(trip.id, formatGtfsTime(startTimeSec)), blockId: '' },
         stopTimes,
         startTimeSec,
       );

@@ -21,4 +21,21 @@ describe('frequencies.txt', () => {
 
     expect(inspectTrip(timetable, 'tec:T1@06:30:00').departureTimes).toEqual(['06:30:00', '06:35:00']);
   });
+
+  it('does not continue a run as another run of its block', async () => {
+    const timetable = await importGtfs({
+      nmbs: {
+        'routes.txt': 'route_id,route_type\nR1,2',
+        'trips.txt': 'trip_id,route_id,service_id,block_id\nT1,R1,S1,7',
+        'stop_times.txt': `
+          trip_id,stop_id,stop_sequence,arrival_time
+          T1,A,1,10:00:00
+          T1,B,2,10:10:00
+          T1,A,3,10:20:00`,
+        'frequencies.txt': frequencies,
+      },
+    });
+
+    expect(inspectTrip(timetable, 'nmbs:T1@06:00:00').continuationIds).toEqual([]);
+  });
 });

@@ -1,4 +1,5 @@
 import { getOrInsert } from '../../arrays/getOrInsert';
+import type { HeadwayPeriod } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import { InputError } from '../files/inputError';
 import { getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
@@ -8,12 +9,18 @@ import { dropTrip, type TripRow } from './readTrips';
 const REQUIRED_COLUMNS = ['trip_id', 'start_time', 'end_time', 'headway_secs'];
 const MAX_RUN_COUNT = 1_000_000;
 
-/** Returns the start times of the runs of each trip in `frequencies.txt`.  */
+interface FrequenciesTable {
+  /** The start times of the runs of each trip. */
+  startTimesByTrip: Map<TripRow, Set<number>>;
+  headwayPeriods: HeadwayPeriod[];
+}
+
 export async function readFrequencies(
   tables: GtfsTables,
   tripRowsById: ReadonlyMap<string, TripRow>,
-): Promise<Map<TripRow, Set<number>>> {
+): Promise<FrequenciesTable> {
   const startTimesByTrip = new Map<TripRow, Set<number>>();
+  const headwayPeriods: HeadwayPeriod[] = [];
   let runCount = 0;
 
   function addRow(row: CsvRow): void {
@@ -29,10 +36,12 @@ export async function readFrequencies(
 
     const startTimesSec = getOrInsert(startTimesByTrip, tripRow, () => new Set<number>());
     for (let timeSec = startSec; timeSec < endSec; timeSec += headwaySec) startTimesSec.add(timeSec);
+    if (tripRow.trip && Number(row.get('exact_times')) !== 1)
+      headwayPeriods.push({ tripId: tripRow.trip.id, startSec, endSec, headwaySec });
   }
 
   await tables.readTable('frequencies.txt', REQUIRED_COLUMNS, addRow, (badRow) =>
     dropTrip(tripRowsById, badRow),
   );
-  return startTimesByTrip;
+  return { startTimesByTrip, headwayPeriods };
 }

@@ -66,7 +66,7 @@ export async function readGtfsFeed(tables: GtfsTables, maxServiceDate: string): 
   const { stops, stations, routes, serviceDates, shapes } = referenced;
   const tripRowsById = await readTrips(tables, referenced);
   const stopTimeStore = await readStopTimes(tables, { ...referenced, tripRowsById });
-  const startTimesByTrip = await readFrequencies(tables, tripRowsById);
+  const { startTimesByTrip, headwayPeriods } = await readFrequencies(tables, tripRowsById);
   const feed: GtfsFeed = {
     datasetDate: await readDatasetDate(tables),
     stops,
@@ -77,10 +77,13 @@ export async function readGtfsFeed(tables: GtfsTables, maxServiceDate: string): 
     headsigns: headsigns.values.map(normalizeName),
     ...collectPatterns({ stops, tripRowsById, stopTimeStore, startTimesByTrip }, tables.problemLog),
     ...(await readTransfers(tables, stopsTable)),
-    translations: await readTranslations(tables, (fieldName, recordId) => {
-      if (fieldName === 'stop_name') return stopsTable.namesById.get(recordId);
-      const trip = fieldName === 'trip_headsign' ? tripRowsById.get(recordId)?.trip : undefined;
-      return trip ? headsigns.values[trip.headsignIndex] : undefined;
+    headwayPeriods,
+    translations: await readTranslations(tables, {
+      findStop: (stopId) => stopsTable.locationsById.get(stopId),
+      findTripHeadsign: (tripId) => {
+        const trip = tripRowsById.get(tripId)?.trip;
+        return trip ? headsigns.values[trip.headsignIndex] : undefined;
+      },
     }),
   };
   await checkTimeZone(tables);

@@ -65,6 +65,28 @@ describe('stop_times.txt', () => {
     expect(trip.departureTimes[1]).toBe('10:05:00');
   });
 
+  it('needs no departure_time column', async () => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time
+      T1,A,1,10:00:00
+      T1,B,2,10:05:00`);
+
+    expect(trip.departureTimes).toEqual(['10:00:00', '10:05:00']);
+  });
+
+  it.each([
+    ['zone', ',Z1'],
+    ['stop', 'B,'],
+  ])('keeps the scheduled stops of a trip with an on-demand %s', async (_, location) => {
+    const trip = await importTrip(`
+      trip_id,stop_id,location_id,stop_sequence,arrival_time,departure_time,start_pickup_drop_off_window,end_pickup_drop_off_window
+      T1,A,,1,10:00:00,10:00:00,,
+      T1,${location},2,,,10:00:00,10:20:00
+      T1,C,,3,10:20:00,10:20:00,,`);
+
+    expect(trip.departureTimes).toEqual(['10:00:00', '10:20:00']);
+  });
+
   it.each([
     ['', true],
     ['0', true],

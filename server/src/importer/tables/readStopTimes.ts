@@ -8,7 +8,7 @@ import { dropTrip, getHeadsignIndex, type TripRow } from './readTrips';
 import { BLANK_TIME_SEC, StopTimeStore, type StopTimeRow } from './stopTimeStore';
 
 const FILE_NAME = 'stop_times.txt';
-const REQUIRED_COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
+const REQUIRED_COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time'];
 
 interface ReferencedTables {
   tripRowsById: ReadonlyMap<string, TripRow>;
@@ -20,6 +20,11 @@ function isAvailable(row: CsvRow, column: string): boolean {
   return (
     IS_AVAILABLE_BY_PICKUP_TYPE[Number(row.get(column))] ?? rejectField(row, column, 'is not 0, 1, 2 or 3')
   );
+}
+
+/** A GTFS-Flex row has a window instead of times, and needs a booking. */
+function isOnDemand(row: CsvRow): boolean {
+  return row.get('start_pickup_drop_off_window') !== '';
 }
 
 function findTimeSec(row: CsvRow, column: string): number | undefined {
@@ -63,7 +68,7 @@ export async function readStopTimes(
         row.lineNumber,
         `${describeField(row, 'trip_id')} is not in trips.txt`,
       );
-    } else if (tripRow.trip) {
+    } else if (tripRow.trip && !isOnDemand(row)) {
       store.add(tripRow, parseStopTime(row, referenced));
     }
   }

@@ -18,8 +18,8 @@ export interface StopsTable {
   stations: FeedStop[];
   stopIndexesById: Map<string, number>;
   stationIndexesById: Map<string, number>;
-  /** Of stops and stations. */
-  namesById: Map<string, string>;
+  /** Stops and stations. */
+  locationsById: Map<string, FeedStop>;
 }
 
 /** Entrances, pathway nodes and boarding areas are ignored. */
@@ -29,14 +29,14 @@ export async function readStops(tables: GtfsTables): Promise<StopsTable> {
     stations: [],
     stopIndexesById: new Map(),
     stationIndexesById: new Map(),
-    namesById: new Map(),
+    locationsById: new Map(),
   };
   const parentIds: string[] = [];
   await tables.readTable('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], (row) => {
     const locationType = row.get('location_type') ? getInteger(row, 'location_type') : STOP_LOCATION_TYPE;
     if (locationType > STATION_LOCATION_TYPE) return;
 
-    const feedId = getNewId(row, 'stop_id', table.namesById);
+    const feedId = getNewId(row, 'stop_id', table.locationsById);
     const stop: FeedStop = {
       id: tables.getLocalId(feedId),
       name: normalizeName(getText(row, 'stop_name')),
@@ -45,7 +45,7 @@ export async function readStops(tables: GtfsTables): Promise<StopsTable> {
       platformCode: row.get('platform_code'),
       wheelchairCode: getWheelchairCode(row, 'wheelchair_boarding'),
     };
-    table.namesById.set(feedId, stop.name);
+    table.locationsById.set(feedId, stop);
     if (locationType === STATION_LOCATION_TYPE) {
       table.stationIndexesById.set(feedId, table.stations.push(stop) - 1);
     } else {

@@ -1,6 +1,9 @@
-import { MINUTE_SEC } from '@transit/core';
 import { groupBy } from '../../arrays/groupBy';
-import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
+import {
+  FORBIDDEN_TRANSFER_SEC,
+  type TransferEnd,
+  type TripTransferRule,
+} from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import type { GtfsFeed, InSeatTransfer, StopTransfer } from '../gtfs/gtfsFeed';
 import { getInteger, getReference, getText, rejectField } from './fieldValues';
@@ -8,14 +11,15 @@ import type { GtfsTables } from './gtfsTables';
 import type { StopsTable } from './readStops';
 
 const TRANSFER_TYPES = { recommended: 0, timed: 1, minimumTime: 2, forbidden: 3, inSeat: 4, notInSeat: 5 };
-const TRIP_AND_ROUTE_COLUMNS = ['from_trip_id', 'to_trip_id', 'from_route_id', 'to_route_id'];
 
-/** NMBS's usual time for a change. Its rows for particular trips allow less, so ignoring those is safe. */
-const USUAL_TRANSFER_SEC = 5 * MINUTE_SEC;
+/** One trip is more specific than two routes. */
+const TRIP_SPECIFICITY = 3;
+const ROUTE_SPECIFICITY = 1;
 
 function getMinTransferSec(row: CsvRow, type: number): number {
   switch (type) {
     case TRANSFER_TYPES.recommended:
+      return row.get('min_transfer_time') === '' ? 0 : getInteger(row, 'min_transfer_time');
     case TRANSFER_TYPES.timed:
       return 0;
     case TRANSFER_TYPES.minimumTime:
@@ -31,11 +35,24 @@ function countStopPairs({ fromStopIndexes, toStopIndexes }: StopTransfer): numbe
   return fromStopIndexes.length * toStopIndexes.length;
 }
 
-/** A rule for particular trips or routes is not applied. It is logged when the planner could break it. */
+function countStops({ from, to }: TripTransferRule): number {
+  return from.stopIndexes.length + to.stopIndexes.length;
+}
+
+function getEndSpecificity({ tripId, routeId }: TransferEnd): number {
+  if (tripId !== undefined) return TRIP_SPECIFICITY;
+  return routeId === undefined ? 0 : ROUTE_SPECIFICITY;
+}
+
+/** Follows the ranking of the GTFS reference, and is 0 for a rule that names only stops. */
+function getSpecificity({ from, to }: TripTransferRule): number {
+  return getEndSpecificity(from) + getEndSpecificity(to);
+}
+
 export async function readTransfers(
   tables: GtfsTables,
   { stops, stopIndexesById, stationIndexesById }: StopsTable,
-): Promise<Pick<GtfsFeed, 'stopTransfers' | 'inSeatTransfers'>> {
+): Promise<Pick<GtfsFeed, 'stopTransfers' | 'tripTransferRules' | 'inSeatTransfers'>> {
   const platformsByStation = groupBy(stops.keys(), (stopIndex) => stops[stopIndex].stationIndex);
   function getStopIndexes(row: CsvRow, column: string): number[] {
     const stationIndex = stationIndexesById.get(row.get(column));
@@ -43,7 +60,19 @@ export async function readTransfers(
     return platformsByStation.get(stationIndex) ?? [];
   }
 
+  function findLocalId(row: CsvRow, column: string): string | undefined {
+    return row.get(column) === '' ? undefined : tables.getLocalId(row.get(column));
+  }
+  function readEnd(row: CsvRow, prefix: 'from' | 'to'): TransferEnd {
+    return {
+      stopIndexes: getStopIndexes(row, `${prefix}_stop_id`),
+      tripId: findLocalId(row, `${prefix}_trip_id`),
+      routeId: findLocalId(row, `${prefix}_route_id`),
+    };
+  }
+
   const stopTransfers: StopTransfer[] = [];
+  const tripTransferRules: TripTransferRule[] = [];
   const inSeatTransfers: InSeatTransfer[] = [];
   await tables.readTable('transfers.txt', ['transfer_type'], (row) => {
     const type = Number(row.get('transfer_type'));
@@ -56,22 +85,23 @@ export async function readTransfers(
       return;
     }
 
+    // The stops are optional for a recommendation, which then restricts nothing.
+    if (type === TRANSFER_TYPES.recommended && !(row.get('from_stop_id') && row.get('to_stop_id'))) return;
+
     const minTransferSec = getMinTransferSec(row, type);
-    const restrictingColumn = TRIP_AND_ROUTE_COLUMNS.find((column) => row.get(column) !== '');
-    if (!restrictingColumn) {
+    const rule = { from: readEnd(row, 'from'), to: readEnd(row, 'to'), minTransferSec };
+    if (getSpecificity(rule) > 0) tripTransferRules.push(rule);
+    else
       stopTransfers.push({
-        fromStopIndexes: getStopIndexes(row, 'from_stop_id'),
-        toStopIndexes: getStopIndexes(row, 'to_stop_id'),
+        fromStopIndexes: rule.from.stopIndexes,
+        toStopIndexes: rule.to.stopIndexes,
         minTransferSec,
       });
-    } else if (minTransferSec === FORBIDDEN_TRANSFER_SEC || minTransferSec > USUAL_TRANSFER_SEC) {
-      rejectField(
-        row,
-        restrictingColumn,
-        'limits the rule to some trips, which the planner does not support',
-      );
-    }
   });
   stopTransfers.sort((first, second) => countStopPairs(second) - countStopPairs(first));
-  return { stopTransfers, inSeatTransfers };
+  tripTransferRules.sort(
+    (first, second) =>
+      getSpecificity(second) - getSpecificity(first) || countStops(first) - countStops(second),
+  );
+  return { stopTransfers, tripTransferRules, inSeatTransfers };
 }

@@ -18,4 +18,21 @@ describe('translations.txt', () => {
 
     expect(getStopById(timetable, 'tec:A').aliases).toEqual([{ language: 'de', name: 'Bahnhof' }]);
   });
+
+  it.each([
+    ['tec:A', 'Bahnhof'],
+    ['tec:B', 'Haltestelle'],
+  ])('applies record_id before field_value, so that %s is %s', async (stopId, name) => {
+    const timetable = await importGtfs({
+      tec: {
+        'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nA,Gare,51,4\nB,Gare,51,4.1',
+        'translations.txt': `
+          table_name,field_name,language,translation,record_id,field_value
+          stops,stop_name,de,Bahnhof,A,
+          stops,stop_name,de,Haltestelle,,Gare`,
+      },
+    });
+
+    expect(getStopById(timetable, stopId).aliases).toEqual([{ language: 'de', name }]);
+  });
 });

@@ -1,24 +1,38 @@
-import type { Translations } from '../gtfs/gtfsFeed';
+import type { FeedStop, Translations } from '../gtfs/gtfsFeed';
 import { normalizeName } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 
 const TRANSLATED_FIELDS = ['stop_name', 'trip_headsign', 'stop_headsign'];
 
-/** Returns the translations by original text. `findText` resolves a row that has a `record_id` for a `field_value`. */
+/** Each resolves a `record_id`. */
+interface RecordLookup {
+  findStop: (stopId: string) => FeedStop | undefined;
+  findTripHeadsign: (tripId: string) => string | undefined;
+}
+
+/**
+ * Returns the translations by original text, and sets those of the stops that a `record_id` names.
+ * A row with a `record_id` also translates other occurrences of its text, unless a row with a `field_value` does.
+ */
 export async function readTranslations(
   tables: GtfsTables,
-  findText: (fieldName: string, recordId: string) => string | undefined,
+  { findStop, findTripHeadsign }: RecordLookup,
 ): Promise<Map<string, Translations>> {
   const translationsByText = new Map<string, Translations>();
   await tables.readTable('translations.txt', ['translation'], (row) => {
     const fieldName = row.get('field_name');
-    if (!TRANSLATED_FIELDS.includes(fieldName)) return;
-
-    const text = normalizeName(findText(fieldName, row.get('record_id')) ?? row.get('field_value'));
     const translation = normalizeName(row.get('translation'));
+    if (!TRANSLATED_FIELDS.includes(fieldName) || !translation) return;
+
     const [language] = row.get('language').toLowerCase().split('-');
-    if (text && translation)
-      translationsByText.set(text, { ...translationsByText.get(text), [language]: translation });
+    const entry = { [language]: translation };
+    const stop = fieldName === 'stop_name' ? findStop(row.get('record_id')) : undefined;
+    if (stop) stop.translations = { ...stop.translations, ...entry };
+
+    const recordText = fieldName === 'trip_headsign' ? findTripHeadsign(row.get('record_id')) : stop?.name;
+    const text = normalizeName(recordText ?? row.get('field_value'));
+    const known = translationsByText.get(text);
+    if (text) translationsByText.set(text, recordText ? { ...entry, ...known } : { ...known, ...entry });
   });
   return translationsByText;
 }

@@ -1,6 +1,6 @@
 import type { FeedRoute, FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
 import { indexCityTranslations } from '../../importer/names/cityAliases';
-import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
+import { getStopTranslations, labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import {
   createAliases,
@@ -30,14 +30,14 @@ function createLocalityNamer({ railStations, findLocality }: NamingContext): Loc
   };
 }
 
-function getStopLabel({ translations }: GtfsFeed, stop: FeedStop, getLocalityName: LocalityNamer): StopLabel {
+function getStopLabel(feed: GtfsFeed, stop: FeedStop, getLocalityName: LocalityNamer): StopLabel {
   const { name, platformCode } = splitPlatformCode(stop.name, stop.platformCode);
   const prefix = LOCALITY_PATTERN.exec(name)?.[0] ?? '';
   const locality = prefix && getLocalityName(stop, prefix);
   const names = createMonolingualNames(locality + name.slice(prefix.length));
   return {
     ...names,
-    aliases: createAliases(names, translations.get(stop.name)),
+    aliases: createAliases(names, getStopTranslations(feed, stop)),
     locality,
     platformCode,
   };

@@ -1,6 +1,11 @@
 import { groupBy } from '../../arrays/groupBy';
 import type { FeedStop, GtfsFeed, StopTransfer } from '../../importer/gtfs/gtfsFeed';
-import { labelFeed, localizeRouteNames, type LabelledFeed } from '../../importer/names/labelFeed';
+import {
+  getStopTranslations,
+  labelFeed,
+  localizeRouteNames,
+  type LabelledFeed,
+} from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import type { RailStation } from '../../importer/names/railStations';
@@ -16,7 +21,7 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, railStation: RailStation |
   const frenchName = toNormalCase(stop.name.replace(/ \([A-Z]{2}\)$/, ''));
   const names = railStation?.names ?? createMonolingualNames(frenchName);
   // The feed's English and German entries join the French and Dutch names, so they add nothing.
-  const feedTranslations = railStation ? undefined : { nl: feed.translations.get(stop.name)?.nl };
+  const feedTranslations = railStation ? undefined : { nl: getStopTranslations(feed, stop).nl };
   return {
     ...names,
     aliases: createAliases(names, railStation?.translations, { fr: frenchName }, feedTranslations),
@@ -43,8 +48,9 @@ function createDefaultTransfers({ stops, stations, stopTransfers }: GtfsFeed): S
   });
 }
 
-/** NMBS states a station's transfer time only on its stop without a platform. */
-function extendTransfersToPlatforms({ stops, stopTransfers }: GtfsFeed): StopTransfer[] {
+/** NMBS states a station's transfer rules only on its stop without a platform. */
+function extendTransfersToPlatforms(feed: GtfsFeed): Pick<GtfsFeed, 'stopTransfers' | 'tripTransferRules'> {
+  const { stops, stopTransfers, tripTransferRules } = feed;
   const stopIndexesByCode = groupBy(stops.keys(), (stopIndex) => findStationCode(stops[stopIndex]));
   const getPlatforms = (stopIndex: number): number[] =>
     stopIndexesByCode.get(stops[stopIndex].id) ?? [stopIndex];
@@ -53,7 +59,14 @@ function extendTransfersToPlatforms({ stops, stopTransfers }: GtfsFeed): StopTra
     fromStopIndexes: transfer.fromStopIndexes.flatMap(getPlatforms),
     toStopIndexes: transfer.toStopIndexes.flatMap(getPlatforms),
   }));
-  return [...stationTransfers, ...stopTransfers];
+  return {
+    stopTransfers: [...stationTransfers, ...stopTransfers],
+    tripTransferRules: tripTransferRules.map(({ from, to, minTransferSec }) => ({
+      from: { ...from, stopIndexes: from.stopIndexes.flatMap(getPlatforms) },
+      to: { ...to, stopIndexes: to.stopIndexes.flatMap(getPlatforms) },
+      minTransferSec,
+    })),
+  };
 }
 
 /** Every name in NMBS's feed is French, so the local names come from iRail's station list. */
@@ -64,9 +77,11 @@ export function adaptNmbsFeed(feed: GtfsFeed, { railStations }: NamingContext): 
     const stationCode = findStationCode(platformsByStation.get(stop) ?? stop);
     return getStopLabel(feed, stop, railStations.get(stationCode ?? ''));
   });
+  const { stopTransfers, tripTransferRules } = extendTransfersToPlatforms(feed);
   return {
     ...labelledFeed,
     routes: localizeRouteNames(labelledFeed),
-    stopTransfers: [...createDefaultTransfers(feed), ...extendTransfersToPlatforms(feed)],
+    stopTransfers: [...createDefaultTransfers(feed), ...stopTransfers],
+    tripTransferRules,
   };
 }

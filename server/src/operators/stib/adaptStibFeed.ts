@@ -1,5 +1,10 @@
-import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
-import { labelFeed, localizeRouteNames, type LabelledFeed } from '../../importer/names/labelFeed';
+import type { FeedStop, GtfsFeed, Translations } from '../../importer/gtfs/gtfsFeed';
+import {
+  getStopTranslations,
+  labelFeed,
+  localizeRouteNames,
+  type LabelledFeed,
+} from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import {
@@ -13,19 +18,19 @@ import type { NamingContext } from '../../importer/timetableAdapter';
 
 const BRUSSELS_POSTCODE_PATTERN = /^1[0-2]\d\d$/;
 
-function findBilingualNames({ translations }: GtfsFeed, feedName: string): OfficialNames | null {
-  const { fr = toNormalCase(feedName), nl } = translations.get(feedName) ?? {};
+function findBilingualNames(feedName: string, translations: Translations = {}): OfficialNames | null {
+  const { fr = toNormalCase(feedName), nl } = translations;
   return nl ? createBilingualNames(fr, nl) : null;
 }
 
 function getStopLabel(feed: GtfsFeed, stop: FeedStop, { findLocality }: NamingContext): StopLabel {
-  const translations = feed.translations.get(stop.name);
+  const translations = getStopTranslations(feed, stop);
   const postcode = findLocality(stop)?.postcode;
   // Flanders surrounds Brussels, so only the Dutch name is official at a stop outside the region.
   const isInFlanders = postcode !== undefined && !BRUSSELS_POSTCODE_PATTERN.test(postcode);
   const names =
-    (isInFlanders ? null : findBilingualNames(feed, stop.name)) ??
-    createMonolingualNames(translations?.nl ?? translations?.fr ?? toNormalCase(stop.name));
+    (isInFlanders ? null : findBilingualNames(stop.name, translations)) ??
+    createMonolingualNames(translations.nl ?? translations.fr ?? toNormalCase(stop.name));
   return {
     ...names,
     aliases: createAliases(names, translations),
@@ -42,7 +47,7 @@ export function adaptStibFeed(feed: GtfsFeed, context: NamingContext): LabelledF
   const labelledFeed = labelFeed(
     feed,
     (stop) => getStopLabel(feed, stop, context),
-    (headsign) => findBilingualNames(feed, headsign),
+    (headsign) => findBilingualNames(headsign, feed.translations.get(headsign)),
   );
   return { ...labelledFeed, routes: localizeRouteNames(labelledFeed) };
 }

@@ -1,5 +1,5 @@
 import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
-import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
+import { getStopTranslations, labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
@@ -29,7 +29,7 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<str
   );
   return {
     ...names,
-    aliases: createAliases(names, feed.translations.get(stop.name)),
+    aliases: createAliases(names, getStopTranslations(feed, stop)),
     locality,
     platformCode,
   };

@@ -2,12 +2,12 @@
 import { formatClockTime, getBelgianDate, type ActivePeriod, type TranslatedText } from '@transit/core';
 import bindings from 'gtfs-realtime-bindings';
 import {
-  findSelectorRouteId,
   readActivePeriods,
   readGtfsAlert,
   type AlertEntity,
   type AlertSource,
 } from '../../realtime/alertDecoding/readGtfsAlert';
+import { findSelectorRouteId, readInformedEntities } from '../../realtime/alertDecoding/readInformedEntities';
 import type { FeedAlert } from '../../realtime/alerts/feedAlert';
 import { matchTripInstance } from '../../realtime/apply/matchTrip';
 import { readTripDescriptor } from '../../realtime/gtfs/readTripDescriptor';
@@ -107,13 +107,16 @@ export function mergeCancellations(
   if (cancellations.length === 0) return undefined;
 
   const { header } = readGtfsAlert(entities[0], source);
+  const activePeriods = mergeActivePeriods(cancellations);
   return {
     id: `${routeId}:cancellations`,
-    informedEntities: [{ routeId }],
+    informedEntities: cancellations
+      .flatMap(({ entity }) => entity.alert.informedEntity ?? [])
+      .flatMap((selector) => readInformedEntities(selector, activePeriods.length > 0, source)),
     header,
     description: listCancelledTrips(cancellations, Object.keys(header), source),
     // The route's other trips still run, so TEC's NO_SERVICE would overstate it.
     effect: 'REDUCED_SERVICE',
-    activePeriods: mergeActivePeriods(cancellations),
+    activePeriods,
   };
 }

@@ -2,7 +2,7 @@
 import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import type { StopIndex } from '../../timetable/indexes';
 import { canAlightAt, canBoardAt, getRoutingStopIndex } from '../network/routingStop';
-import { createTransfer } from './createJourney';
+import { createTransfer, isTransferPossible } from './createJourney';
 import { isDoublingBack } from './doublingBack';
 import type { Ride, Transfer } from './journey';
 import type { JourneyContext } from './journeyContext';
@@ -49,7 +49,7 @@ function chooseTransfer(
 ): Transfer {
   const routerTransfer = createTransfer(context, fromRide, toRide);
   const bestTransfer = [routerTransfer, ...findTransferOptions(context, fromRide, toRide)]
-    .filter(({ slackSec }) => slackSec >= minSlackSec)
+    .filter((transfer) => isTransferPossible(transfer, minSlackSec))
     .sort(
       (first, second) => getTransferCost(first) - getTransferCost(second) || second.slackSec - first.slackSec,
     )

@@ -36,7 +36,7 @@ export function getStationChangeSec({ stops }: Timetable, from: StopIndex, to: S
 }
 
 /** A change of exactly `min_transfer_time` is the operator's official connection, so it must be feasible. */
-function getMinDurationSec(minTransferSec: number): number {
+export function getMinDurationSec(minTransferSec: number): number {
   return Math.max(0, Math.min(minTransferSec, MAX_MIN_TRANSFER_SEC) - MIN_FEASIBLE_SLACK_SEC);
 }
 

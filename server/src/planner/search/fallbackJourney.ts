@@ -1,19 +1,20 @@
 import { getNightEndSec, HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import type { StopIndex } from '../../timetable/indexes';
 import type { TimeRange } from '../../timetable/timeRange';
-import { createJourney } from '../journeys/createJourney';
+import { createJourney, isTransferPossible } from '../journeys/createJourney';
 import type { Endpoint } from '../journeys/endpoint';
 import { getBoarding, type EndpointWalk, type Journey, type Ride, type Transfer } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { canBoardAt, getRoutingStopIndex } from '../network/routingStop';
-import { SEARCH_DURATION_SEC } from './findJourneys';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
 import { hasOvernightWait, isOvernightWait } from './night';
-import { createRouterInput } from './routerInput';
+import { createRouterInput, SEARCH_DURATION_SEC } from './routerInput';
 
 /** A fallback that arrives after the end of the night can be this much later than the plan. */
 const MAX_MORNING_LATENESS_SEC = 3 * HOUR_SEC;
+/** Bounds the searches for one journey when a rule forbids every departure of a route. */
+const MAX_REPLACEMENT_COUNT = 6;
 
 /** Starts at the boarding stop at `startSec`. Walks are lengthened so that none reaches the missed trip in time. */
 function createMissedStopOrigin(context: JourneyContext, missedRide: Ride, startSec: number): Endpoint {
@@ -70,8 +71,8 @@ function findNextJourney(
     .at(0);
 }
 
-/** Returns the next journey for a rider who misses `transfer`, or undefined when there is none tonight. */
-export function findFallbackJourney(
+/** Returns the router's next journey from the stop at which `transfer` ends. */
+function findLaterJourney(
   context: JourneyContext,
   journey: Journey,
   transfer: Transfer,
@@ -88,5 +89,47 @@ export function findFallbackJourney(
   return (
     findNextJourney(fallbackContext, range, Math.min(plannedRideCount + 1, MAX_RIDE_COUNT)) ??
     findNextJourney(fallbackContext, range, MAX_RIDE_COUNT)
+  );
+}
+
+/**
+ * The router knows only the transfer rules between stops. Where one for trips or routes rules out a transfer,
+ * this continues on later rides. Returns undefined when those do not arrive by `latestArrivalSec`.
+ */
+export function applyTransferRules(
+  context: JourneyContext,
+  routerJourney: Journey,
+  minSlackSec: number,
+  latestArrivalSec: number,
+): Journey | undefined {
+  if (routerJourney.transfers.every(({ restriction }) => !restriction)) return routerJourney;
+
+  let journey = routerJourney;
+  for (let replacementCount = 0; replacementCount <= MAX_REPLACEMENT_COUNT; replacementCount++) {
+    const transfer = journey.transfers.find((candidate) => !isTransferPossible(candidate, minSlackSec));
+    if (!transfer) return journey;
+    const laterJourney = findLaterJourney(context, journey, transfer);
+    if (!laterJourney || laterJourney.arrivalSec > latestArrivalSec) return undefined;
+    const earlierRides = journey.rides.slice(0, journey.rides.indexOf(transfer.toRide));
+    journey = createJourney(context, [...earlierRides, ...laterJourney.rides]);
+  }
+  return undefined;
+}
+
+export type FallbackJourney = Pick<Journey, 'rides' | 'arrivalSec'>;
+
+/** Returns the next journey for a rider who misses `transfer`, or undefined when there is none tonight. */
+export function findFallbackJourney(
+  context: JourneyContext,
+  journey: Journey,
+  transfer: Transfer,
+): FallbackJourney | undefined {
+  const laterJourney = findLaterJourney(context, journey, transfer);
+  if (!laterJourney) return undefined;
+  // The rules depend on the ride that the rider arrives on.
+  const continuedJourney = createJourney(context, [transfer.fromRide, ...laterJourney.rides]);
+  const permittedJourney = applyTransferRules(context, continuedJourney, 0, Infinity);
+  return (
+    permittedJourney && { rides: permittedJourney.rides.slice(1), arrivalSec: permittedJourney.arrivalSec }
   );
 }

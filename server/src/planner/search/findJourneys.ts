@@ -1,4 +1,4 @@
-import { HOUR_SEC, MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
+import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import type { Direction } from '../../raptor/query';
 import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
@@ -7,11 +7,11 @@ import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT, MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { chooseTransferStops } from '../journeys/transferStops';
+import { applyTransferRules } from './fallbackJourney';
 import { removeOutperformed } from './journeyComparison';
 import { createRouterInput } from './routerInput';
 import { getSearchOrderSec, sortInSearchOrder } from './searchOrder';
 
-export const SEARCH_DURATION_SEC = 12 * HOUR_SEC;
 /** Ends a search whose results are all rejected, as between two stops that are quicker to walk. */
 const MAX_STEP_COUNT = 30;
 
@@ -56,8 +56,13 @@ export function searchRange(
   for (const { paths, searchedUntilSec } of steps) {
     for (const path of paths) {
       const rides = chooseTransferStops(context, readRides(path.rides), minSlackSec);
-      if (isDoublingBack(context.timetable, rides)) continue;
-      const journey = createJourney(context, rides);
+      const journey = applyTransferRules(
+        context,
+        createJourney(context, rides),
+        minSlackSec,
+        search.range.endSec,
+      );
+      if (!journey || isDoublingBack(context.timetable, journey.rides)) continue;
       (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
     }
     const requestedJourneys = removeOutperformed(acceptedJourneys, direction).filter(search.isRequested);

@@ -3,7 +3,7 @@ import { getMaxPenaltySec } from '../../raptor/searchLimits';
 import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import type { DirectWalk } from './directWalk';
-import { SEARCH_DURATION_SEC } from './findJourneys';
+import { SEARCH_DURATION_SEC } from './routerInput';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
 import { hasOvernightWait } from './night';
 import { MAX_ITINERARY_COUNT, type Page, type PageSearch } from './page';

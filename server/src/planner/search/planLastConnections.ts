@@ -6,7 +6,8 @@ import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { DirectWalk } from './directWalk';
 import { searchRange } from './findJourneys';
 import { removeOutperformed } from './journeyComparison';
-import { findFirstMorningJourney, isConnectionTonight, NIGHT_DURATION_SEC } from './night';
+import { findFirstMorningJourney } from './firstMorningJourney';
+import { isConnectionTonight, NIGHT_DURATION_SEC } from './night';
 import {
   createPage,
   findCandidates,

@@ -1,4 +1,4 @@
-import { TRANSIT_MODES } from '@transit/core';
+import { HOUR_SEC, TRANSIT_MODES } from '@transit/core';
 import type { PathRide, RouterQuery, StopWalk } from '../../raptor/query';
 import { getModeMask } from '../../timetable/stopTable';
 import type { TimeRange } from '../../timetable/timeRange';
@@ -6,6 +6,8 @@ import type { Endpoint } from '../journeys/endpoint';
 import type { Ride } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { excludeLaterTrips, type TripLayer } from '../network/tripLayer';
+
+export const SEARCH_DURATION_SEC = 12 * HOUR_SEC;
 
 /** A longer walk at either end must gain this fraction of its extra duration to be preferred. */
 export const WALK_PENALTY_FACTOR = 0.5;

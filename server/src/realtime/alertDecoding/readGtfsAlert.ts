@@ -1,14 +1,10 @@
 import { alertEffectSchema, type ActivePeriod, type Language, type TranslatedText } from '@transit/core';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
-import { listIndexes } from '../../arrays/listIndexes';
-import { findRouteTypeMode } from '../../timetable/routeType';
-import type { Timetable } from '../../timetable/timetable';
-import type { FeedAlert, InformedEntity } from '../alerts/feedAlert';
-import { matchTripIndex } from '../apply/matchTrip';
-import { findEpochSec, findNumber } from '../gtfs/feedMessage';
-import { findPublicId, readTripDescriptor, type IdMapper } from '../gtfs/readTripDescriptor';
+import type { FeedAlert } from '../alerts/feedAlert';
+import { findEpochSec } from '../gtfs/feedMessage';
 import { hashAlertContent } from './alertIds';
 import { convertToPlainText, deriveHeader, mapTranslations } from './alertText';
+import { readInformedEntities, type SelectorSource } from './readInformedEntities';
 
 export interface AlertEntity {
   /** Empty when the feed gives none. */
@@ -16,18 +12,10 @@ export interface AlertEntity {
   alert: transit_realtime.IAlert;
 }
 
-export interface AlertSource {
-  timetable: Timetable;
-  operatorId: string;
-  nowSec: number;
+export interface AlertSource extends SelectorSource {
   /** The language of a text without a language tag. */
   defaultLanguage: Language;
-  /** Converts any id of the feed. */
-  getPublicId: IdMapper;
 }
-
-/** Every response with an alert includes its routes, so an alert on all buses counts as operator-wide. */
-const MAX_ROUTE_COUNT_OF_TYPE = 100;
 
 const effectSchema = alertEffectSchema.catch('UNKNOWN_EFFECT');
 
@@ -43,35 +31,6 @@ function readTranslatedString(
     else translatedText[defaultLanguage] ??= text;
   }
   return mapTranslations(translatedText, convertToPlainText);
-}
-
-/** An alert on a trip is shown for the trip's route. */
-export function findSelectorRouteId(
-  { routeId, trip }: transit_realtime.IEntitySelector,
-  { timetable, getPublicId }: AlertSource,
-): string | undefined {
-  const { patterns, trips } = timetable;
-  const tripIndex = trip ? matchTripIndex(timetable, readTripDescriptor(trip, getPublicId)) : undefined;
-  if (tripIndex !== undefined) return patterns.getRoute(trips.getPatternIndex(tripIndex)).id;
-  return findPublicId(routeId || trip?.routeId, getPublicId);
-}
-
-function listRouteIdsOfType(routeType: number, { timetable: { routes }, operatorId }: AlertSource): string[] {
-  const mode = findRouteTypeMode(routeType);
-  return routes
-    .getRoutes(listIndexes(routes.count))
-    .filter((route) => route.operatorId === operatorId && route.mode === mode)
-    .map(({ id }) => id);
-}
-
-/** Returns nothing for an operator-wide selector. */
-function readSelector(selector: transit_realtime.IEntitySelector, source: AlertSource): InformedEntity[] {
-  const stopId = findPublicId(selector.stopId, source.getPublicId);
-  if (selector.routeId || selector.trip) return [{ routeId: findSelectorRouteId(selector, source), stopId }];
-  if (stopId) return [{ stopId }];
-  const routeType = findNumber(selector, 'routeType');
-  const routeIds = routeType === undefined ? [] : listRouteIdsOfType(routeType, source);
-  return routeIds.length > MAX_ROUTE_COUNT_OF_TYPE ? [] : routeIds.map((routeId) => ({ routeId }));
 }
 
 /** `impact_period` and `communication_period` supersede the deprecated `active_period`. */
@@ -98,7 +57,9 @@ export function readGtfsAlert({ id, alert }: AlertEntity, source: AlertSource): 
   };
   return {
     id: source.getPublicId(id || hashAlertContent(content)),
-    informedEntities: (alert.informedEntity ?? []).flatMap((selector) => readSelector(selector, source)),
+    informedEntities: (alert.informedEntity ?? []).flatMap((selector) =>
+      readInformedEntities(selector, content.activePeriods.length > 0, source),
+    ),
     ...content,
   };
 }

@@ -5,7 +5,7 @@ import type { RouteIndex, StopIndex } from '../../timetable/indexes';
 import { getOperatorId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import { getAlertSortKey } from './alertOrder';
-import type { FeedAlert, InformedEntity } from './feedAlert';
+import type { FeedAlert, InformedEntity, TripFilter } from './feedAlert';
 
 /** A stop or route that the timetable lacks. It selects none, whereas `NO_INDEX` selects all. */
 const UNKNOWN_INDEX = -2;
@@ -29,11 +29,14 @@ export interface AlertData {
   selectorRouteIndexes: IndexLists;
   /** Parallel to `selectorRouteIndexes.values`: a member stop; `NO_INDEX` selects every stop. */
   selectorStopIndexes: Int32Array;
+  /** Index in `selectorStopIndexes` → the filter of a selector that names a trip or a direction. */
+  selectorTripFilters: Map<number, TripFilter>;
 }
 
 interface Selector {
   routeIndex: RouteIndex;
   stopIndex: StopIndex;
+  tripFilter?: TripFilter;
 }
 
 interface ResolvedAlert {
@@ -42,8 +45,12 @@ interface ResolvedAlert {
   selectors: Selector[];
 }
 
-function resolveEntity({ routes, stops }: Timetable, { routeId, stopId }: InformedEntity): Selector {
+function resolveEntity(
+  { routes, stops }: Timetable,
+  { routeId, stopId, tripFilter }: InformedEntity,
+): Selector {
   return {
+    tripFilter,
     routeIndex: routeId === undefined ? NO_INDEX : (routes.findIndex(routeId) ?? UNKNOWN_INDEX),
     stopIndex: stopId === undefined ? NO_INDEX : (stops.findIndex(stopId) ?? UNKNOWN_INDEX),
   };
@@ -51,11 +58,12 @@ function resolveEntity({ routes, stops }: Timetable, { routeId, stopId }: Inform
 
 /** An alert on a station applies to its platforms, and not to other operators' stops in the same group. */
 function expandStopGroup({ stops }: Timetable, selector: Selector, operatorId: string): Selector[] {
-  if (selector.stopIndex < 0) return selector.routeIndex === NO_INDEX ? [] : [selector];
+  if (selector.stopIndex < 0)
+    return selector.routeIndex === NO_INDEX && !selector.tripFilter ? [] : [selector];
   return stops
     .getMemberIndexes(selector.stopIndex)
     .filter((stopIndex) => stops.getOperatorId(stopIndex) === operatorId)
-    .map((stopIndex) => ({ routeIndex: selector.routeIndex, stopIndex }));
+    .map((stopIndex) => ({ ...selector, stopIndex }));
 }
 
 function getKnownIndexes(indexes: number[]): number[] {
@@ -110,5 +118,8 @@ export function buildAlertData(timetable: Timetable, feedAlerts: readonly FeedAl
       selectorLists.map((list) => list.map(({ routeIndex }) => routeIndex)),
     ),
     selectorStopIndexes: Int32Array.from(selectorLists.flat(), ({ stopIndex }) => stopIndex),
+    selectorTripFilters: new Map(
+      selectorLists.flat().flatMap(({ tripFilter }, index) => (tripFilter ? [[index, tripFilter]] : [])),
+    ),
   };
 }

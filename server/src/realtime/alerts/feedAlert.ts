@@ -1,9 +1,19 @@
 import type { ActivePeriod, AlertEffect, TranslatedText } from '@transit/core';
 
+/** Limits an informed entity to some of its trips. */
+export interface TripFilter {
+  /** null: a trip that could not be identified, so none. The id of a trip in `frequencies.txt` selects all its runs. */
+  tripId?: string | null;
+  /** Applies with `tripId`. Absent: every service date. */
+  serviceDate?: string;
+  directionId?: number;
+}
+
 /** A route, a stop, or with both ids that route at that stop only. The ids are public ids. */
 export interface InformedEntity {
   routeId?: string;
   stopId?: string;
+  tripFilter?: TripFilter;
 }
 
 /** What an alert adapter produces, whatever the wire format. */

@@ -5,6 +5,7 @@ import { LiveTripTableBuilder } from '../liveTrips/liveTripTableBuilder';
 import type { LiveTripTable } from '../liveTrips/liveTripTable';
 import { applyTripUpdate } from './applyTripUpdate';
 import { findCancellation } from './findCancellation';
+import { assignUpdatesToRuns } from './headwayRuns';
 import { matchVehicleReports, type VehicleTable } from './matchVehicleReports';
 
 /** One feed's content, resolved against one timetable. A table is absent when it would be empty. */
@@ -31,7 +32,7 @@ function applyTripUpdates(
   const cancellations = new LiveTripTableBuilder(timetable);
   let updateCount = 0;
   let matchedCount = 0;
-  for (const update of tripUpdates) {
+  for (const update of assignUpdatesToRuns(timetable, tripUpdates, timestampSec)) {
     updateCount++;
     const trip = applyTripUpdate(timetable, update, timestampSec);
     if (!trip) continue;

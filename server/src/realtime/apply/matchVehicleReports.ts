@@ -2,6 +2,7 @@ import { BELGIUM_BOUNDS, getBelgianDate, isInBounds, type BoundingBox } from '@t
 import type { Timetable } from '../../timetable/timetable';
 import type { TripDescriptor, VehicleReport } from '../feedContent';
 import { getTripKey, type TripIdentity, type TripKey } from '../liveTrips/tripKey';
+import { assignReportsToRuns } from './headwayRuns';
 import { matchTripInstance } from './matchTrip';
 
 export type MatchedReport = Omit<VehicleReport, 'trip'> & { trip: TripIdentity; timestampSec: number };
@@ -37,7 +38,7 @@ export function matchVehicleReports(
   receivedAtSec: number,
 ): VehicleTable {
   const table: VehicleTable = new Map();
-  for (const report of reports) {
+  for (const report of assignReportsToRuns(timetable, reports, feedTimestampSec)) {
     const identity = findTripIdentity(timetable, report.trip, feedTimestampSec);
     if (!identity || (report.coordinate && !isInBounds(report.coordinate, PLAUSIBLE_BOUNDS))) continue;
     const key = getTripKey(timetable, identity);

@@ -1,0 +1,87 @@
+import type { transit_realtime } from 'gtfs-realtime-bindings';
+import { listIndexes } from '../../arrays/listIndexes';
+import type { TripIndex } from '../../timetable/indexes';
+import { findRouteTypeMode } from '../../timetable/routeType';
+import type { Timetable } from '../../timetable/timetable';
+import type { InformedEntity, TripFilter } from '../alerts/feedAlert';
+import { findNearestRun } from '../apply/headwayRuns';
+import { matchTripIndex } from '../apply/matchTrip';
+import type { TripDescriptor } from '../feedContent';
+import { findNumber } from '../gtfs/feedMessage';
+import { findPublicId, readTripDescriptor, type IdMapper } from '../gtfs/readTripDescriptor';
+import { findTripInstance } from '../liveTrips/findTripInstance';
+
+export interface SelectorSource {
+  timetable: Timetable;
+  operatorId: string;
+  nowSec: number;
+  /** Converts any id of the feed. */
+  getPublicId: IdMapper;
+}
+
+/** Every response with an alert includes its routes, so an alert on all buses counts as operator-wide. */
+const MAX_ROUTE_COUNT_OF_TYPE = 100;
+
+function findTripIndex(timetable: Timetable, descriptor: TripDescriptor): TripIndex | undefined {
+  return matchTripIndex(timetable, findNearestRun(timetable, descriptor)?.descriptor ?? descriptor);
+}
+
+/** Returns the route that a selector names, or that of its trip. */
+export function findSelectorRouteId(
+  { routeId, trip }: transit_realtime.IEntitySelector,
+  { timetable, getPublicId }: SelectorSource,
+): string | undefined {
+  const { patterns, trips } = timetable;
+  const tripIndex = trip ? findTripIndex(timetable, readTripDescriptor(trip, getPublicId)) : undefined;
+  if (tripIndex !== undefined) return patterns.getRoute(trips.getPatternIndex(tripIndex)).id;
+  return findPublicId(routeId || trip?.routeId, getPublicId);
+}
+
+/** Without a service date, the alert's periods select the trip instances. Without those too, it is the nearest one. */
+function findTripFilter(
+  selector: transit_realtime.IEntitySelector,
+  hasPeriods: boolean,
+  { timetable, nowSec, getPublicId }: SelectorSource,
+): TripFilter | undefined {
+  const descriptor = readTripDescriptor(selector.trip ?? {}, getPublicId);
+  if (descriptor.tripId === undefined && descriptor.startTime === undefined) {
+    const directionId = findNumber(selector, 'directionId') ?? descriptor.directionId;
+    return directionId === undefined ? undefined : { directionId };
+  }
+
+  const { serviceDate } = descriptor;
+  const tripIndex = findTripIndex(timetable, descriptor);
+  if (tripIndex === undefined) return { tripId: descriptor.tripId ?? null, serviceDate };
+  const tripId = timetable.trips.getId(tripIndex);
+  if (serviceDate !== undefined || hasPeriods) return { tripId, serviceDate };
+  const nearestInstance = findTripInstance(timetable, tripIndex, undefined, nowSec);
+  return { tripId, serviceDate: nearestInstance?.serviceDay.serviceDate };
+}
+
+function listRouteIdsOfType(
+  routeType: number,
+  { timetable: { routes }, operatorId }: SelectorSource,
+): string[] {
+  const mode = findRouteTypeMode(routeType);
+  return routes
+    .getRoutes(listIndexes(routes.count))
+    .filter((route) => route.operatorId === operatorId && route.mode === mode)
+    .map(({ id }) => id);
+}
+
+/** Returns nothing for an operator-wide selector. */
+export function readInformedEntities(
+  selector: transit_realtime.IEntitySelector,
+  hasPeriods: boolean,
+  source: SelectorSource,
+): InformedEntity[] {
+  const stopId = findPublicId(selector.stopId, source.getPublicId);
+  if (selector.routeId || selector.trip) {
+    const tripFilter = findTripFilter(selector, hasPeriods, source);
+    return [{ routeId: findSelectorRouteId(selector, source), stopId, tripFilter }];
+  }
+  if (stopId) return [{ stopId }];
+  const routeType = findNumber(selector, 'routeType');
+  const routeIds = routeType === undefined ? [] : listRouteIdsOfType(routeType, source);
+  return routeIds.length > MAX_ROUTE_COUNT_OF_TYPE ? [] : routeIds.map((routeId) => ({ routeId }));
+}

@@ -1,0 +1,95 @@
+import { describe, expect, it } from 'vitest';
+import { importGtfs } from '../../../test/import/importInMemory';
+import type { TestLiveData } from '../../../test/realtime/buildFeedContent';
+import { buildRealtimeState } from '../../../test/realtime/buildQueryContext';
+import { summarizeDepartures } from '../../../test/realtime/summarizeLiveData';
+import { parseTestTime } from '../../../test/testTime';
+import { getDepartures } from '../../departures/getDepartures';
+import { getTrip } from '../../trips/getTrip';
+
+/** Trip T1 has runs at 10:00 and 10:10, which take 5 minutes from A to B. */
+async function buildContext(liveData: TestLiveData, exactTimes = 0) {
+  const frequencies = `
+    trip_id,start_time,end_time,headway_secs,exact_times
+    T1,10:00:00,10:20:00,600,${exactTimes}`;
+  const timetable = await importGtfs({ tec: { 'frequencies.txt': frequencies } });
+  const nowSec = parseTestTime('09:55');
+  return { timetable, nowSec, realtime: buildRealtimeState(timetable, liveData, nowSec) };
+}
+
+async function describeDepartures(tripUpdates: TestLiveData['tripUpdates'], exactTimes?: number) {
+  return summarizeDepartures(getDepartures(await buildContext({ tripUpdates }, exactTimes), 'tec:A'));
+}
+
+describe('a vehicle on a trip without exact_times', () => {
+  it('takes over the nearest run', async () => {
+    const departures = await describeDepartures([
+      { tripId: 'T1', startTime: '10:08:00', stops: { A: { time: '10:09' } } },
+    ]);
+
+    expect(departures).toBe('T1@10:00:00 10:00 scheduled, T1@10:10:00 10:10 -60');
+  });
+
+  it('leaves at its start time until a stop time update says otherwise', async () => {
+    const departures = await describeDepartures([{ tripId: 'T1', startTime: '10:02:00' }]);
+
+    expect(departures).toBe('T1@10:00:00 10:00 +120, T1@10:10:00 10:10 scheduled');
+  });
+
+  it('has delays that count from its start time', async () => {
+    const departures = await describeDepartures([
+      { tripId: 'T1', startTime: '10:02:00', stops: { A: { delaySec: 60 } } },
+    ]);
+
+    expect(departures).toBe('T1@10:00:00 10:00 +180, T1@10:10:00 10:10 scheduled');
+  });
+
+  it('cancels the nearest run', async () => {
+    const departures = await describeDepartures([
+      { tripId: 'T1', startTime: '10:02:00', relationship: 'cancelled' },
+    ]);
+
+    expect(departures).toBe('T1@10:00:00 10:00 cancelled, T1@10:10:00 10:10 scheduled');
+  });
+
+  it('is an extra trip when another vehicle is nearer to the run', async () => {
+    const departures = await describeDepartures([
+      { tripId: 'T1', startTime: '10:04:00', stops: { A: { time: '10:04' } } },
+      { tripId: 'T1', startTime: '10:01:00', stops: { A: { time: '10:01' } } },
+    ]);
+
+    expect(departures).toBe('T1@10:00:00 10:00 +60, T1@10:04:00 10:04 +0, T1@10:10:00 10:10 scheduled');
+  });
+
+  it('is an extra trip more than a headway from every run', async () => {
+    const departures = await describeDepartures([
+      { tripId: 'T1', startTime: '10:45:00', stops: { A: { time: '10:45' } } },
+    ]);
+
+    expect(departures).toBe('T1@10:00:00 10:00 scheduled, T1@10:10:00 10:10 scheduled, T1@10:45:00 10:45 +0');
+  });
+
+  it.each([
+    ['T1@10:00:00', 4.01],
+    ['T1@10:04:00', 4.04],
+  ])('has its own position as %s', async (tripId, expectedLon) => {
+    const context = await buildContext({
+      tripUpdates: [
+        { tripId: 'T1', startTime: '10:01:00', delaySec: 0 },
+        { tripId: 'T1', startTime: '10:04:00', delaySec: 0 },
+      ],
+      vehicles: [
+        { tripId: 'T1', startTime: '10:04:00', lat: 51, lon: 4.04 },
+        { tripId: 'T1', startTime: '10:01:00', lat: 51, lon: 4.01 },
+      ],
+    });
+
+    expect(getTrip(context, `tec:${tripId}`).vehicle).toMatchObject({ lon: expectedLon });
+  });
+});
+
+it('ignores a start time between the runs of a trip with exact_times', async () => {
+  const departures = await describeDepartures([{ tripId: 'T1', startTime: '10:02:00', delaySec: 60 }], 1);
+
+  expect(departures).toBe('T1@10:00:00 10:00 scheduled, T1@10:10:00 10:10 scheduled');
+});
