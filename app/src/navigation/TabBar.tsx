@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, Icon, SIZE, Text, Touchable } from '../ui';
+import { createThemedStyles, Icon, SIZE, Text, Touchable, useIsNarrowScreen } from '../ui';
 
 /** In the order of the tab navigator's screens. */
 const TABS = [
@@ -26,6 +26,7 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, navigation, insets, accessory }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   // On the focused tab, the tabPress event returns its stack to the first screen.
   function pressTab(name: string, index: number): void {
@@ -56,7 +57,7 @@ export function TabBar({ state, navigation, insets, accessory }: TabBarProps): R
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(labelKey)}
               onPress={() => pressTab(name, index)}
-              style={styles.tab}
+              style={[styles.tab, !isNarrow && styles.equalWidth]}
             >
               <Icon icon={icon} size={24} color={color} />
               <Text
@@ -79,5 +80,7 @@ export function TabBar({ state, navigation, insets, accessory }: TabBarProps): R
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card },
   tabs: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.hairline },
-  tab: { flex: 1, minHeight: SIZE.tabBar, alignItems: 'center', gap: 2, paddingTop: 4 },
+  // On a narrow screen a long label, such as "Perturbations", needs more than a quarter of the width.
+  equalWidth: { flexBasis: 0 },
+  tab: { flexGrow: 1, minHeight: SIZE.tabBar, alignItems: 'center', gap: 2, paddingTop: 4 },
 }));

@@ -17,12 +17,20 @@ import {
 
 interface SearchFieldProps {
   placeholder: string;
+  /** For large text. Default: `placeholder`. */
+  shortPlaceholder?: string;
   text: string;
   onChangeText: (text: string) => void;
   onCancel: () => void;
 }
 
-export function SearchField({ placeholder, text, onChangeText, onCancel }: SearchFieldProps): ReactElement {
+export function SearchField({
+  placeholder,
+  shortPlaceholder = placeholder,
+  text,
+  onChangeText,
+  onCancel,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsLargeText();
@@ -41,7 +49,7 @@ export function SearchField({ placeholder, text, onChangeText, onCancel }: Searc
           ref={inputRef}
           role="searchbox"
           aria-label={placeholder}
-          placeholder={placeholder}
+          placeholder={isStacked ? shortPlaceholder : placeholder}
           value={text}
           onChangeText={onChangeText}
           autoFocus

@@ -51,6 +51,7 @@ export function SearchView({ purpose, onChoose, onCancel }: SearchViewProps): Re
     <Screen surface="card">
       <SearchField
         placeholder={t(`search.placeholders.${purpose}`)}
+        shortPlaceholder={purpose === 'map' ? t('search.shortPlaceholder') : undefined}
         text={text}
         onChangeText={changeText}
         onCancel={onCancel}

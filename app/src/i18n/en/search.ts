@@ -5,6 +5,7 @@ export const search = {
     destination: 'Where to?',
     favourite: 'Stop or station',
   },
+  shortPlaceholder: 'Stop or address',
   clearText: 'Clear the search text',
   clearRecent: 'Clear recent searches',
   sections: {

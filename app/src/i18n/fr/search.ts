@@ -7,6 +7,7 @@ export const search: Messages['search'] = {
     destination: 'Où allez-vous\u00A0?',
     favourite: 'Arrêt ou gare',
   },
+  shortPlaceholder: 'Arrêt ou adresse',
   clearText: 'Effacer le texte',
   clearRecent: 'Effacer les recherches récentes',
   sections: {

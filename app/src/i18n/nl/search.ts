@@ -7,6 +7,7 @@ export const search: Messages['search'] = {
     destination: 'Waar naartoe?',
     favourite: 'Halte of station',
   },
+  shortPlaceholder: 'Halte of adres',
   clearText: 'Zoektekst wissen',
   clearRecent: 'Recente zoekopdrachten wissen',
   sections: {

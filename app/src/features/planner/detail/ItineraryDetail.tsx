@@ -6,7 +6,15 @@ import { useNowSec } from '../../../api/useNowSec';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
-import { BelgianTimeNote, Divider, SheetHeader, SheetScrollView, SPACING, Text } from '../../../ui';
+import {
+  BelgianTimeNote,
+  Divider,
+  SheetHeader,
+  SheetScrollView,
+  SPACING,
+  Text,
+  useIsLargeText,
+} from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey } from '../form/journeyForm';
 import { SaveRouteButton } from '../form/SaveRouteButton';
@@ -31,6 +39,8 @@ export function ItineraryDetail({
   onShowVehicle,
 }: ItineraryDetailProps): ReactElement {
   const { t } = useTranslation();
+  // The three buttons leave the header too little width for a subtitle in large text.
+  const isLargeText = useIsLargeText();
   const { itinerary } = data;
   const nowSec = useNowSec();
   const getEndpointName = useGetEndpointName();
@@ -48,6 +58,15 @@ export function ItineraryDetail({
     formatTotalDuration(itinerary),
     formatTransferCount(itinerary),
   ];
+  const subtitle = findCancelledLeg(itinerary) ? (
+    <Text variant="detail" weight="semibold" color="danger">
+      {t('planner.detail.cancelledTitle')}
+    </Text>
+  ) : (
+    <Text variant="detail" color="secondary">
+      {details.filter(Boolean).join(' · ')}
+    </Text>
+  );
   const actions = (
     <>
       <ShareButton data={data} points={points} />
@@ -58,18 +77,11 @@ export function ItineraryDetail({
   return (
     <>
       <SheetHeader title={formatTimeRange(itinerary)} actions={actions} onClose={onClose}>
-        {findCancelledLeg(itinerary) ? (
-          <Text variant="detail" weight="semibold" color="danger">
-            {t('planner.detail.cancelledTitle')}
-          </Text>
-        ) : (
-          <Text variant="detail" color="secondary">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-        )}
+        {!isLargeText && subtitle}
       </SheetHeader>
       <Divider />
       <SheetScrollView contentContainerStyle={styles.content}>
+        {isLargeText && subtitle}
         <BelgianTimeNote nowSec={nowSec} style={styles.timeNote} />
         <Timeline data={data} points={points} onShowVehicle={onShowVehicle} />
       </SheetScrollView>

@@ -21,6 +21,8 @@ import {
   TextButton,
   Touchable,
   TYPOGRAPHY,
+  useIsLargeText,
+  useIsNarrowScreen,
 } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
 import { getArrivalDisplay, getDepartureDisplay } from '../itinerary/displayedTimes';
@@ -49,14 +51,19 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
   const headsign = getHeadsign(leg, language);
   const stopTimes = leg.intermediateStopTimes ?? [];
   const tracks = { trackAbove: track, trackBelow: track };
+  const isLargeText = useIsLargeText();
+  const detailSeparator = useIsNarrowScreen() || isLargeText ? '\n' : ' · ';
+  const service = [getOperatorName(route.operatorId), leg.mode === 'rail' && leg.tripShortName]
+    .filter(Boolean)
+    .join(' ');
   const details = [
-    [getOperatorName(route.operatorId), leg.mode === 'rail' && leg.tripShortName].filter(Boolean).join(' '),
     t('planner.detail.stops', { count: stopTimes.filter(({ status }) => status !== 'skipped').length + 1 }),
     formatDuration(getArrivalDisplay(leg).liveSec - departure.liveSec),
   ];
   const spokenParts = [
     `${formatLineName(route)} ${t('general.towards', { name: headsign })}`,
     formatSpokenDelay(departure, t),
+    service,
     ...details,
   ];
   const newAlertButton = alerts.length > 0 && !isBannerShown && (
@@ -89,7 +96,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
           </Row>
           <Row gap={SPACING.xs}>
             <Text variant="detail" color="secondary" style={styles.shrinking}>
-              {details.join(' · ')}
+              {service + detailSeparator + details.join(' · ')}
             </Text>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="secondary" />
           </Row>

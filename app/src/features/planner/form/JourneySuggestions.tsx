@@ -58,6 +58,7 @@ export function JourneySuggestions({
     .map(({ endpoint, favouriteLabel }) => ({
       icon: favouriteLabel === undefined ? History : Star,
       title: favouriteLabel ?? getEndpointName(endpoint),
+      subtitle: (endpoint.type === 'stop' ? endpoint.stop : endpoint).municipality ?? undefined,
       onPress: () => onChange({ destination: endpoint }),
     }));
 
@@ -74,8 +75,8 @@ export function JourneySuggestions({
   }
   return (
     <View>
-      <SuggestionGroup title={t('planner.start.destinations')} rows={destinationRows} />
       <SuggestionGroup title={t('planner.start.savedRoutes')} rows={routeRows} />
+      <SuggestionGroup title={t('planner.start.destinations')} rows={destinationRows} />
     </View>
   );
 }

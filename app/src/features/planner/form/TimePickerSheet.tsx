@@ -83,7 +83,7 @@ export function TimePickerSheet({ time, onConfirm, onClose }: TimePickerSheetPro
             onChange={(hour) => updatePickedTime({ hour })}
             style={styles.digitWheel}
           />
-          <Text aria-hidden variant="destination" weight="bold" style={styles.colon}>
+          <Text aria-hidden allowFontScaling={false} variant="destination" weight="bold" style={styles.colon}>
             :
           </Text>
           <WheelPicker

@@ -3,10 +3,12 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNowSec } from '../../../api/useNowSec';
 import { Callout } from '../../../ui';
 import { getDisplayedTimes } from '../itinerary/displayedTimes';
 import { findCancelledLeg } from '../itinerary/itineraryData';
 import { useLiveItinerary } from '../itinerary/useLiveItinerary';
+import { getLeaveBySec } from './leaveByTime';
 
 interface LastConnectionCalloutProps {
   plan: PlanResponse;
@@ -27,6 +29,7 @@ export function LastConnectionCallout({
   onPlanAgain,
 }: LastConnectionCalloutProps): ReactElement {
   const { t } = useTranslation();
+  const nowSec = useNowSec();
   const { itinerary } = useLiveItinerary(plan, lastConnection, true);
 
   if (findCancelledLeg(itinerary)) {
@@ -53,7 +56,7 @@ export function LastConnectionCallout({
     <Callout
       tone="action"
       icon={MoonStar}
-      title={t('planner.results.leaveBy', { time: formatDepartureTime(itinerary) })}
+      title={t('planner.results.leaveBy', { time: formatClockTime(getLeaveBySec(itinerary, nowSec)) })}
       message={getMessage()}
       onPress={() => onOpen(lastConnection.id)}
     />

@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../ui';
 import type { JourneyForm } from '../form/journeyForm';
+import { getDisplayedTimes } from '../itinerary/displayedTimes';
 import { findMorningDepartureSec } from './nightGap';
+
+function findFirstDepartureSec(plan: PlanResponse, time: JourneyForm['time']): number | undefined {
+  const { itineraries, firstMorningItinerary, serverTime } = plan;
+  if (itineraries.length === 0 && firstMorningItinerary)
+    return getDisplayedTimes(firstMorningItinerary).departSec;
+  if (time && time.type !== 'departAt') return undefined;
+  return findMorningDepartureSec(itineraries, time?.timeSec ?? parseIsoTime(serverTime));
+}
 
 /** Says that the results of a search at night are those of the morning. */
 export function NightGapCallout({
@@ -12,8 +21,7 @@ export function NightGapCallout({
   time,
 }: { plan: PlanResponse } & Pick<JourneyForm, 'time'>): ReactElement | null {
   const { t } = useTranslation();
-  if (time && time.type !== 'departAt') return null;
-  const departSec = findMorningDepartureSec(plan.itineraries, time?.timeSec ?? parseIsoTime(plan.serverTime));
+  const departSec = findFirstDepartureSec(plan, time);
   if (departSec === undefined) return null;
   return (
     <Callout

@@ -10,7 +10,6 @@ import type { JourneyTime } from '../form/journeyForm';
 import { LastConnectionCallout } from './LastConnectionCallout';
 import { NightGapCallout } from './NightGapCallout';
 import { OperatorWideAlerts } from './OperatorWideAlerts';
-import { PlanProblemView } from './PlanProblemView';
 import { WalkingCallout } from './WalkingCallout';
 
 export interface ResultListProps {
@@ -44,7 +43,6 @@ export function ResultListHeader({ fields, time, plan, planState, onOpen }: Resu
           <WalkingCallout plan={plan} />
         )}
         <BelgianTimeNote nowSec={nowSec} />
-        {plan.emptyReason !== null && <PlanProblemView problem={plan.emptyReason} actions={{}} />}
       </View>
       {hasEarlierPage && (
         <TextButton
