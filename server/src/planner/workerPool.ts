@@ -4,6 +4,9 @@ import type { QueryContext } from '../realtime/queryContext';
 import { OverloadError } from '../timetable/queryErrors';
 import type { WorkerReply, WorkerTask } from './workerTask';
 
+/** With fewer cores than threads, the main thread's short requests go first. */
+const WORKER_NICE_INCREMENT = 10;
+
 export interface WorkerPoolOptions {
   workerCount: number;
   /** Running and waiting tasks together. */
@@ -31,6 +34,7 @@ export class WorkerPool<Input> {
       minThreads: options.workerCount,
       maxThreads: options.workerCount,
       stricterFIFO: true,
+      niceIncrement: WORKER_NICE_INCREMENT,
     });
     this.piscina.on('error', options.onWorkerError);
   }
