@@ -62,6 +62,9 @@ const transitLegSchema = baseLegSchema.extend({
 });
 export type TransitLeg = z.infer<typeof transitLegSchema>;
 
+/** Accepts an omitted key, because a ride that the phone has saved can lack it. */
+const absentSchema = z.null().default(null);
+
 const walkLegSchema = baseLegSchema.extend({
   mode: z.literal('walk'),
   fromStopId: z.string().nullable(),
@@ -80,8 +83,43 @@ const walkLegSchema = baseLegSchema.extend({
   toStopSequence: z.null(),
   status: z.null(),
   isInSeatTransfer: z.literal(false),
+  tripShortName: absentSchema,
+  headsign: absentSchema,
+  headsignNl: absentSchema,
+  headsignFr: absentSchema,
+  departureDelaySec: absentSchema,
+  arrivalDelaySec: absentSchema,
+  fromPlatformCode: absentSchema,
+  toPlatformCode: absentSchema,
+  scheduledFromPlatformCode: absentSchema,
+  scheduledToPlatformCode: absentSchema,
+  intermediateStopTimes: absentSchema,
+  alertIds: absentSchema,
 });
 export type WalkLeg = z.infer<typeof walkLegSchema>;
+
+/** The values that a walk leg has for the fields of a transit leg. */
+export const ABSENT_TRANSIT_FIELDS = {
+  tripId: null,
+  routeId: null,
+  serviceDate: null,
+  fromStopSequence: null,
+  toStopSequence: null,
+  status: null,
+  isInSeatTransfer: false,
+  tripShortName: null,
+  headsign: null,
+  headsignNl: null,
+  headsignFr: null,
+  departureDelaySec: null,
+  arrivalDelaySec: null,
+  fromPlatformCode: null,
+  toPlatformCode: null,
+  scheduledFromPlatformCode: null,
+  scheduledToPlatformCode: null,
+  intermediateStopTimes: null,
+  alertIds: null,
+} satisfies Partial<WalkLeg>;
 
 export type Leg = TransitLeg | WalkLeg;
 

@@ -1,4 +1,4 @@
-import { encodePolyline, type WalkLeg } from '@transit/core';
+import { ABSENT_TRANSIT_FIELDS, encodePolyline, type WalkLeg } from '@transit/core';
 import { getEndpointCoordinate, StraightLineNetwork, type WalkEndpoint } from '../../streets/walkNetwork';
 import type { JourneyContext } from '../journeys/journeyContext';
 import type { WalkLength } from '../network/walkLength';
@@ -41,13 +41,7 @@ export function createWalkLeg(context: ItineraryContext, walk: Walk): WalkLeg {
     transferStatus: null,
     slackSec: null,
     fallbackDeparture: null,
-    tripId: null,
-    routeId: null,
-    serviceDate: null,
-    fromStopSequence: null,
-    toStopSequence: null,
-    status: null,
-    isInSeatTransfer: false,
+    ...ABSENT_TRANSIT_FIELDS,
     ...formatLegTimes(departure, addSeconds(departure, length.durationSec)),
   };
 }

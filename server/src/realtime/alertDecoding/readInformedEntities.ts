@@ -1,9 +1,9 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { listIndexes } from '../../arrays/listIndexes';
-import type { TripIndex } from '../../timetable/indexes';
+import type { RouteIndex, TripIndex } from '../../timetable/indexes';
 import { findRouteTypeMode } from '../../timetable/routeType';
 import type { Timetable } from '../../timetable/timetable';
-import type { InformedEntity, TripFilter } from '../alerts/feedAlert';
+import { UNMATCHED_ENTITY, type InformedEntity, type TripFilter } from '../alerts/feedAlert';
 import { findNearestRun } from '../apply/headwayRuns';
 import { matchTripIndex } from '../apply/matchTrip';
 import type { TripDescriptor } from '../feedContent';
@@ -58,15 +58,42 @@ function findTripFilter(
   return { tripId, serviceDate: nearestInstance?.serviceDay.serviceDate };
 }
 
-function listRouteIdsOfType(
+function filterRouteIdsByType(
+  routeIndexes: Iterable<RouteIndex>,
   routeType: number,
-  { timetable: { routes }, operatorId }: SelectorSource,
+  { timetable, operatorId }: SelectorSource,
 ): string[] {
   const mode = findRouteTypeMode(routeType);
-  return routes
-    .getRoutes(listIndexes(routes.count))
+  return timetable.routes
+    .getRoutes(routeIndexes)
     .filter((route) => route.operatorId === operatorId && route.mode === mode)
     .map(({ id }) => id);
+}
+
+function selectRoutesOfType(routeType: number, source: SelectorSource): InformedEntity[] {
+  const routeIds = filterRouteIdsByType(listIndexes(source.timetable.routes.count), routeType, source);
+  if (routeIds.length === 0) return [UNMATCHED_ENTITY];
+  return routeIds.length > MAX_ROUTE_COUNT_OF_TYPE ? [] : routeIds.map((routeId) => ({ routeId }));
+}
+
+/** Selects member stops, so that an alert on the trains of a station omits its bus platforms. */
+function selectRoutesOfTypeAtStop(
+  routeType: number,
+  stopId: string,
+  source: SelectorSource,
+): InformedEntity[] {
+  const { patterns, stops } = source.timetable;
+  const stopIndex = stops.findIndex(stopId);
+  const memberIndexes = stopIndex === undefined ? [] : stops.getMemberIndexes(stopIndex);
+  const entities = memberIndexes.flatMap((memberIndex) =>
+    filterRouteIdsByType(patterns.getRouteIndexesAtStops([memberIndex]), routeType, source).map(
+      (routeId) => ({
+        routeId,
+        stopId: stops.getId(memberIndex),
+      }),
+    ),
+  );
+  return entities.length > 0 ? entities : [UNMATCHED_ENTITY];
 }
 
 /** Returns nothing for an operator-wide selector. */
@@ -80,8 +107,7 @@ export function readInformedEntities(
     const tripFilter = findTripFilter(selector, hasPeriods, source);
     return [{ routeId: findSelectorRouteId(selector, source), stopId, tripFilter }];
   }
-  if (stopId) return [{ stopId }];
   const routeType = findNumber(selector, 'routeType');
-  const routeIds = routeType === undefined ? [] : listRouteIdsOfType(routeType, source);
-  return routeIds.length > MAX_ROUTE_COUNT_OF_TYPE ? [] : routeIds.map((routeId) => ({ routeId }));
+  if (routeType === undefined) return stopId ? [{ stopId }] : [];
+  return stopId ? selectRoutesOfTypeAtStop(routeType, stopId, source) : selectRoutesOfType(routeType, source);
 }

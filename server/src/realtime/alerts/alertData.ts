@@ -56,10 +56,14 @@ function resolveEntity(
   };
 }
 
+/** A direction does not count: without a route, it would select half the trips of every operator. */
+function hasRouteOrTrip({ routeIndex, tripFilter }: Selector): boolean {
+  return routeIndex !== NO_INDEX || tripFilter?.tripId !== undefined;
+}
+
 /** An alert on a station applies to its platforms, and not to other operators' stops in the same group. */
 function expandStopGroup({ stops }: Timetable, selector: Selector, operatorId: string): Selector[] {
-  if (selector.stopIndex < 0)
-    return selector.routeIndex === NO_INDEX && !selector.tripFilter ? [] : [selector];
+  if (selector.stopIndex < 0) return hasRouteOrTrip(selector) ? [selector] : [];
   return stops
     .getMemberIndexes(selector.stopIndex)
     .filter((stopIndex) => stops.getOperatorId(stopIndex) === operatorId)

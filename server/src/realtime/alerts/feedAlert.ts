@@ -16,6 +16,9 @@ export interface InformedEntity {
   tripFilter?: TripFilter;
 }
 
+/** Selects nothing. It keeps an alert whose selector has no match in the timetable from being operator-wide. */
+export const UNMATCHED_ENTITY: InformedEntity = {};
+
 /** What an alert adapter produces, whatever the wire format. */
 export interface FeedAlert {
   /** A public id that is stable from poll to poll. */

@@ -1,0 +1,59 @@
+import { describe, expect, it } from 'vitest';
+import { buildQueryContext } from '../../../test/realtime/buildQueryContext';
+import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { getDepartures } from '../../departures/getDepartures';
+import { NMBS_ALERT_FEED } from '../../operators/nmbs/alertFeed';
+import { getTrip } from '../../trips/getTrip';
+
+const ROUTE_TYPES = { metro: 1, rail: 2, ferry: 4 };
+
+const timetable = `
+  trip    A1     A2     B      operator=nmbs
+  Train   10:00  -      10:05  route=R1
+  Bus1    10:00  -      10:05  route=R2 mode=bus
+  Bus2    -      10:00  10:05  route=R3 mode=bus
+  stop    A1     station=A
+  stop    A2     station=A`;
+
+function buildContext(selector: object) {
+  const message = encodeAlertMessage([{ id: '1', alert: { informedEntity: [selector] } }]);
+  const alerts = decodeAlertFeed(NMBS_ALERT_FEED, buildTimetable(timetable), message);
+  return buildQueryContext({ timetable, alerts });
+}
+
+describe.each([
+  ['an unknown route', { routeId: 'Unknown' }],
+  ['a route type that the operator lacks', { routeType: ROUTE_TYPES.metro }],
+  ['an unsupported route type', { routeType: ROUTE_TYPES.ferry }],
+  ['a route type that does not serve its stop', { routeType: ROUTE_TYPES.metro, stopId: 'A' }],
+  ['a route type at an unknown stop', { routeType: ROUTE_TYPES.rail, stopId: 'Unknown' }],
+  ['a direction without a route', { trip: { directionId: 0 } }],
+])('an alert on %s', (_, selector) => {
+  it('is not on a stop', () => {
+    expect(getDepartures(buildContext(selector), 'nmbs:A1').alerts).toEqual([]);
+  });
+
+  it('is not on a trip', () => {
+    expect(getTrip(buildContext(selector), 'nmbs:Train').alerts).toEqual([]);
+  });
+});
+
+describe('an alert on the trains of a station', () => {
+  const context = buildContext({ routeType: ROUTE_TYPES.rail, stopId: 'A' });
+
+  it.each([
+    ['Train', 1],
+    ['Bus1', 0],
+  ])('gives trip %s an alert count of %i', (tripId, expectedCount) => {
+    expect(getTrip(context, `nmbs:${tripId}`).alerts).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['A1', 1],
+    ['A2', 0],
+    ['B', 0],
+  ])('gives stop %s an alert count of %i', (stopId, expectedCount) => {
+    expect(getDepartures(context, `nmbs:${stopId}`).alerts).toHaveLength(expectedCount);
+  });
+});
