@@ -25,6 +25,7 @@ const PRESS_RADIUS_POINTS = 18;
 const CLUSTER_ZOOM_STEP = 2;
 /** A sheet that covers more of the map no longer moves the camera. */
 const MAX_COVERED_SHARE = 0.75;
+const ATTRIBUTION_HEIGHT_POINTS = 18;
 const BAR_HEIGHT_POINTS = SIZE.touchTarget + SPACING.sm;
 
 export interface TransitMapProps {
@@ -61,7 +62,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
     width,
     height,
     topInset: safeAreaTop + (props.topBar || props.banner !== undefined ? BAR_HEIGHT_POINTS : 0),
-    bottomInset: Math.min(props.bottomInset, height * MAX_COVERED_SHARE),
+    bottomInset: Math.min(props.bottomInset + ATTRIBUTION_HEIGHT_POINTS, height * MAX_COVERED_SHARE),
   };
   const { camera, transition, moveTo, stopFollowingFocus, setRestingCamera } = useMapCamera(
     props.focus,
