@@ -20,7 +20,7 @@ export function registerDevRoutes(server: ApiServer, clock: DevClock, poller: Fe
   const querystring = z.object({ seconds: z.coerce.number().int().min(0).max(DAY_SEC) });
   server.post('/dev/clock/advance', { schema: { hide: true, querystring } }, async ({ query }) => {
     clock.advanceTime(query.seconds);
-    await poller.pollAll();
+    await poller.pollAllTargets();
     return { serverTime: formatIsoTime(getEpochSec(clock)) };
   });
 }

@@ -65,7 +65,7 @@ await runCommand(async (configuration) => {
     logger: pino({ level: 'warn' }),
     async beforeListen(httpServer, poller) {
       registerDevRoutes(httpServer, clock, poller);
-      await poller.pollAll();
+      await poller.pollAllTargets();
     },
   });
   closeOnSignal(() => server.close().then(() => portal.close()));

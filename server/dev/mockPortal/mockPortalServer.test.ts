@@ -79,8 +79,8 @@ async function pollPortal(
     processor: createSameThreadFeedProcessor(timetable),
   });
   const poller = new FeedPoller({ apis, clock, logger: pino({ enabled: false }) });
-  await poller.attach(service);
-  await poller.pollAll();
+  await poller.attachService(service);
+  await poller.pollAllTargets();
   return service.getContext();
 }
 

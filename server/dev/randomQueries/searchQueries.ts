@@ -1,10 +1,6 @@
 /** Generates search queries from a snapshot's own names, each with the result that its author means. */
 import type { Place } from '@transit/core';
-import {
-  createRandomSource,
-  getRandomInteger,
-  type RandomSource,
-} from '../mockPortal/simulation/seededRandom';
+import { createRandomSource, getRandomInteger, type RandomSource } from '../seededRandom';
 import { getHouseNumber, getLocality, getStreetNames, type AddressData } from '../../src/places/addressData';
 import type { StopTable } from '../../src/timetable/stopTable';
 

@@ -1,5 +1,5 @@
 import { getDistanceMeters, MINUTE_SEC, type Coordinate } from '@transit/core';
-import { createRandomSource, getRandomInteger } from '../mockPortal/simulation/seededRandom';
+import { createRandomSource, getRandomInteger } from '../seededRandom';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import type { StopIndex } from '../../src/timetable/indexes';
 import type { TimeRange } from '../../src/timetable/timeRange';
@@ -52,7 +52,7 @@ function formatNearbyCoordinate({ lat, lon }: Coordinate): string {
 }
 
 /** Returns the `from` and `to` parameters of `/plan` for coordinates near the two stops. */
-export function getDoorParameters(
+export function getCoordinateParameters(
   { stops }: Timetable,
   { from, to }: StopPairQuery,
 ): { from: string; to: string } {

@@ -55,7 +55,7 @@ describe('an alert on one trip', () => {
   it('is only on the leg of that trip', async () => {
     const planner = createTestPlanner({ timetable, alerts: decodeAlerts(selector) });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'B' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'B' });
 
     expect(itineraries.slice(0, 2)).toMatchObject([
       { legs: [{ tripId: 'delijn:Out', alertIds: ['delijn:1'] }] },

@@ -8,9 +8,9 @@ interface SortedStrings {
 
 export function sortDistinctStrings(
   strings: DistinctStrings,
-  compare?: (first: string, second: string) => number,
+  compareStrings?: (first: string, second: string) => number,
 ): SortedStrings {
-  const sortedValues = strings.values.toSorted(compare);
+  const sortedValues = strings.values.toSorted(compareStrings);
   const sortedIndexes = new Int32Array(sortedValues.length);
   for (const [sortedIndex, value] of sortedValues.entries()) sortedIndexes[strings.add(value)] = sortedIndex;
   return { sortedValues, sortedIndexes };

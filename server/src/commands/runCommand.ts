@@ -12,10 +12,12 @@ function ignoreClosedPipe(error: NodeJS.ErrnoException): void {
 }
 
 /** Runs a command with the process's configuration. A failure ends the process at once. */
-export async function runCommand(command: (configuration: Configuration) => Promise<void>): Promise<void> {
+export async function runCommand(
+  executeCommand: (configuration: Configuration) => Promise<void>,
+): Promise<void> {
   for (const stream of [process.stdout, process.stderr]) stream.on('error', ignoreClosedPipe);
   try {
-    await command(readConfiguration(process.env));
+    await executeCommand(readConfiguration(process.env));
   } catch (error) {
     printFailure(error);
     process.exit();

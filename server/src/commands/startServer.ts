@@ -53,7 +53,7 @@ export async function startServer({
 
   async function openSnapshotWithLiveData(snapshotPath: string): Promise<LoadedSnapshot> {
     const snapshot = await openSnapshot(snapshotPath, { feedApis, plannerWorkerCount, clock, logger });
-    await poller.attach(snapshot.realtimeService);
+    await poller.attachService(snapshot.realtimeService);
     return snapshot;
   }
 

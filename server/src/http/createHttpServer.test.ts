@@ -110,7 +110,7 @@ describe('limits', () => {
   });
 
   it('answers 503 with Retry-After when the planner is overloaded', async () => {
-    const planner = { plan: () => Promise.reject(new OverloadError('The planner queue is full')) };
+    const planner = { getPlan: () => Promise.reject(new OverloadError('The planner queue is full')) };
     const server = await createTestServer({ services: { planner } });
 
     const response = await server.inject('/plan?from=delijn:A&to=delijn:B');

@@ -14,7 +14,9 @@ const REQUEST_URLS = [
   '/Wetstraat',
 ];
 
-const FAILING_PLANNER = { plan: () => Promise.reject(new TypeError('No transfer at delijn:A\nfrom 50.847')) };
+const FAILING_PLANNER = {
+  getPlan: () => Promise.reject(new TypeError('No transfer at delijn:A\nfrom 50.847')),
+};
 
 describe.each(REQUEST_URLS)('the request %s', (url) => {
   it('is not logged', async () => {

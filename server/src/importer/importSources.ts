@@ -93,7 +93,7 @@ export async function importSources(options: ImportOptions): Promise<ImportRepor
   const snapshotPath = isNewSnapshot ? await createSnapshot(sources, manifest, options) : previousPath;
 
   await pruneSnapshots(snapshotDirectory);
-  await cache.prune([...Object.values(selector.sourceHashes), ...selector.presentHashes]);
+  await cache.pruneEntries([...Object.values(selector.sourceHashes), ...selector.presentHashes]);
   return {
     snapshotPath,
     isNewSnapshot,

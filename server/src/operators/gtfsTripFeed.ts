@@ -28,6 +28,6 @@ export function createGtfsTripFeed(operatorId: OperatorId, endpoint: FeedEndpoin
     id: endpoint.id,
     operatorId,
     endpoints: [endpoint],
-    decode: ({ bodies }) => ({ content: decodeTripFeed(bodies, createIdMapper(operatorId)) }),
+    decodeBodies: ({ bodies }) => ({ content: decodeTripFeed(bodies, createIdMapper(operatorId)) }),
   };
 }

@@ -27,7 +27,7 @@ export function createPortalAlertFeed({
     id,
     operatorId,
     endpoints: [{ id, path, kinds: ['alerts'], preferredIntervalSec: ALERT_INTERVAL_SEC }],
-    decode: ({ bodies, timetable, nowSec }) => {
+    decodeBodies: ({ bodies, timetable, nowSec }) => {
       const { timestampSec, entities } = decodeFeedMessage(bodies);
       const alertEntities = entities.flatMap((entity) => {
         const alert = decodeEntityPart(bindings.transit_realtime.Alert, entity.alert);

@@ -14,7 +14,7 @@ describe('a plan', () => {
       tripUpdates: [{ tripId: 'T1', stops: { A10: { delaySec: 0, assignedStopId: 'A11' } } }],
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'B' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'B' });
 
     expect(itineraries[0].legs).toMatchObject([{ fromPlatformCode: '11', scheduledFromPlatformCode: '10' }]);
   });
@@ -22,6 +22,6 @@ describe('a plan', () => {
   it('names the operator of a leg whose feed is down', async () => {
     const planner = createTestPlanner({ timetable, feedAgeSec: 301 });
 
-    expect((await planner.plan({ from: 'A', to: 'B' })).unavailableOperatorIds).toEqual(['nmbs']);
+    expect((await planner.getPlan({ from: 'A', to: 'B' })).unavailableOperatorIds).toEqual(['nmbs']);
   });
 });

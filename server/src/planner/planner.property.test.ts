@@ -24,7 +24,7 @@ async function planScenario(scenario: RandomScenario, { arriveBy = false, lastCo
     lastConnections,
   };
   const planner = createSameThreadPlanner(snapshot);
-  return { planner, context, query, response: await planner.plan(context, query) };
+  return { planner, context, query, response: await planner.getPlan(context, query) };
 }
 
 function removeDetails(itinerary: Itinerary) {

@@ -98,7 +98,7 @@ describe('a plan', () => {
   it('includes the routes and stops of its legs', async () => {
     const planner = createTestPlanner({ timetable: ONE_TRIP });
 
-    const { routes, stops } = await planner.plan({ from: 'A', to: 'C' });
+    const { routes, stops } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect([...routes, ...stops].map(({ id }) => id)).toEqual([
       'delijn:R1',
@@ -113,7 +113,7 @@ describe('a plan', () => {
     const alert = buildFeedAlert({ id: 'delijn:1', informedEntities: [{ routeId: 'delijn:R1' }] });
     const planner = createTestPlanner({ timetable: ONE_TRIP, alerts: [alert] });
 
-    expect(await planner.plan({ from: 'A', to: 'B' })).toMatchObject({
+    expect(await planner.getPlan({ from: 'A', to: 'B' })).toMatchObject({
       itineraries: [{ legs: [{ alertIds: [alert.id] }] }],
       alerts: [{ id: alert.id }],
     });
@@ -126,7 +126,7 @@ describe('a plan', () => {
       alerts: [buildFeedAlert({ id: 'delijn:strike' })],
     });
 
-    expect(await planner.plan({ from: 'A', to: 'B' })).toMatchObject({
+    expect(await planner.getPlan({ from: 'A', to: 'B' })).toMatchObject({
       itineraries: [],
       alerts: [{ id: 'delijn:strike' }],
     });
@@ -138,13 +138,13 @@ describe('a plan', () => {
       alerts: [buildFeedAlert({ id: 'delijn:1', informedEntities: [{ stopId: 'delijn:C' }] })],
     });
 
-    expect((await planner.plan({ from: 'A', to: 'B' })).alerts).toEqual([]);
+    expect((await planner.getPlan({ from: 'A', to: 'B' })).alerts).toEqual([]);
   });
 
   it('refuses an unknown stop', async () => {
     const planner = createTestPlanner({ timetable: ONE_TRIP });
 
-    await expect(planner.plan({ from: 'A', to: 'delijn:Z' })).rejects.toEqual(
+    await expect(planner.getPlan({ from: 'A', to: 'delijn:Z' })).rejects.toEqual(
       new UnknownIdError('stop', 'delijn:Z'),
     );
   });
@@ -162,14 +162,14 @@ describe('an empty plan', () => {
   ])('has the reason %s for %j', async (emptyReason, query) => {
     const planner = createTestPlanner({ timetable: ONE_TRIP });
 
-    expect(await planner.plan(query)).toMatchObject({ itineraries: [], emptyReason });
+    expect(await planner.getPlan(query)).toMatchObject({ itineraries: [], emptyReason });
   });
 });
 
 describe('a cursor', () => {
   it('continues with later itineraries', async () => {
     const planner = createTestPlanner({ timetable: EVERY_TEN_MINUTES });
-    const { laterCursor } = await planner.plan({ from: 'A', to: 'B', time: '10:00' });
+    const { laterCursor } = await planner.getPlan({ from: 'A', to: 'B', time: '10:00' });
 
     expect(await planner.describePlan({ from: 'A', to: 'B', cursor: laterCursor })).toEqual([
       'T6 A 10:50 B 11:05',
@@ -179,7 +179,7 @@ describe('a cursor', () => {
 
   it('continues with earlier itineraries', async () => {
     const planner = createTestPlanner({ timetable: EVERY_TEN_MINUTES });
-    const { earlierCursor } = await planner.plan({ from: 'A', to: 'B', time: '10:20' });
+    const { earlierCursor } = await planner.getPlan({ from: 'A', to: 'B', time: '10:20' });
 
     expect(await planner.describePlan({ from: 'A', to: 'B', cursor: earlierCursor })).toEqual([
       'T1 A 10:00 B 10:15',
@@ -190,6 +190,8 @@ describe('a cursor', () => {
   it('is refused when malformed', async () => {
     const planner = createTestPlanner({ timetable: ONE_TRIP });
 
-    await expect(planner.plan({ from: 'A', to: 'B', cursor: 'next' })).rejects.toThrow(InvalidParameterError);
+    await expect(planner.getPlan({ from: 'A', to: 'B', cursor: 'next' })).rejects.toThrow(
+      InvalidParameterError,
+    );
   });
 });

@@ -25,7 +25,7 @@ function assertStopsExist({ timetable }: QueryContext, { from, to }: JourneyRequ
 export class Planner {
   constructor(private readonly executor: PlannerExecutor) {}
 
-  async plan(context: QueryContext, query: PlanQuery): Promise<PlanResponse> {
+  async getPlan(context: QueryContext, query: PlanQuery): Promise<PlanResponse> {
     assertStopsExist(context, query);
     const cursor = query.cursor === undefined ? undefined : decodeCursor(query.cursor);
     const result = await this.executor.planItineraries(context, { ...query, cursor });

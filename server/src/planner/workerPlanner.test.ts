@@ -18,13 +18,13 @@ describe('a planner on a worker thread', () => {
   afterAll(() => planner.close());
 
   it('returns the itineraries of a query', async () => {
-    const { itineraries } = await planner.plan(context, query);
+    const { itineraries } = await planner.getPlan(context, query);
 
     expect(itineraries.map(describeItinerary)).toEqual(['T1 A 10:00 B 10:10']);
   });
 
   it('uses the realtime state of each request', async () => {
-    const { itineraries } = await planner.plan(context, query);
+    const { itineraries } = await planner.getPlan(context, query);
     const tripUpdates = [{ tripId: 'T1', stops: { A: { delaySec: 300 } } }];
     const realtime = buildRealtimeState(context.timetable, { tripUpdates }, context.nowSec, context.realtime);
 

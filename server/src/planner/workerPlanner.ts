@@ -22,8 +22,8 @@ export function createWorkerPlanner(
     },
   );
   return new Planner({
-    planItineraries: (context, request) => pool.run(context, { request }),
-    findItinerary: (context, reference) => pool.run(context, { reference }),
+    planItineraries: (context, request) => pool.runTask(context, { request }),
+    findItinerary: (context, reference) => pool.runTask(context, { reference }),
     close: () => pool.close(),
   });
 }

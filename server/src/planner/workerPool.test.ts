@@ -17,10 +17,10 @@ function createPool() {
 describe('WorkerPool', () => {
   it('refuses a task beyond the queue limit', async () => {
     const pool = createPool();
-    void pool.run(context, 'reply');
-    void pool.run(context, 'reply');
+    void pool.runTask(context, 'reply');
+    void pool.runTask(context, 'reply');
 
-    await expect(pool.run(context, 'reply')).rejects.toEqual(
+    await expect(pool.runTask(context, 'reply')).rejects.toEqual(
       new OverloadError('The planner queue is at its limit of 2 requests'),
     );
   });
@@ -29,27 +29,27 @@ describe('WorkerPool', () => {
     const pool = createPool();
     const timeout = new AbortController();
     vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
-    const blockedTask = pool.run(context, 'block');
+    const blockedTask = pool.runTask(context, 'block');
 
     timeout.abort();
 
     await expect(blockedTask).rejects.toEqual(
       new OverloadError('The planner exceeded its time limit of 50000 ms'),
     );
-    expect(await pool.run(context, 'reply')).toBe('done');
+    expect(await pool.runTask(context, 'reply')).toBe('done');
   });
 
   it('replaces a worker that crashes', async () => {
     const pool = createPool();
 
-    await expect(pool.run(context, 'exit')).rejects.toThrow('worker exited with code: 1');
+    await expect(pool.runTask(context, 'exit')).rejects.toThrow('worker exited with code: 1');
 
-    expect(await pool.run(context, 'reply')).toBe('done');
+    expect(await pool.runTask(context, 'reply')).toBe('done');
   });
 
   it('completes waiting tasks before it closes', async () => {
     const pool = createPool();
-    const tasks = [pool.run(context, 'reply'), pool.run(context, 'reply')];
+    const tasks = [pool.runTask(context, 'reply'), pool.runTask(context, 'reply')];
 
     await pool.close();
 

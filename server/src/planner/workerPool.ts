@@ -39,7 +39,7 @@ export class WorkerPool<Input> {
     this.piscina.on('error', options.onWorkerError);
   }
 
-  async run<Output>(context: QueryContext, input: Input): Promise<Output> {
+  async runTask<Output>(context: QueryContext, input: Input): Promise<Output> {
     const { maxPendingTaskCount, timeoutMs } = this.options;
     // Piscina's own maxQueue does not count tasks that have an abort signal.
     if (this.pendingTasks.size >= maxPendingTaskCount) {

@@ -19,7 +19,7 @@ export class PartitionQueue {
     if (progress < this.startProgress[partition]) this.startProgress[partition] = progress;
   }
 
-  drain(scanPartition: (partition: number, startProgress: number) => void): void {
+  drainPartitions(scanPartition: (partition: number, startProgress: number) => void): void {
     for (const partition of this.partitions) {
       scanPartition(partition, this.startProgress[partition]);
       this.startProgress[partition] = NOT_QUEUED;

@@ -67,7 +67,7 @@ export class RoundSearch {
       if (!layer.isRunningBetween(this.startSec, this.endSec)) return;
       const lastProgress = this.bounds.findLastProgress(this.remainingRideCount, layerIndex);
       this.queuePartitions(labels, readyStart, layerIndex, lastProgress);
-      this.queues[layerIndex].drain((partition, startProgress) => {
+      this.queues[layerIndex].drainPartitions((partition, startProgress) => {
         const endProgress = lastProgress?.[partition] ?? layer.getLastProgress(partition);
         this.scanPartition(labels, layerIndex, partition, startProgress, endProgress);
       });

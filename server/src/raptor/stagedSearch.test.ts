@@ -14,7 +14,7 @@ describe('a staged search', () => {
         T5    -      -      -      -      11:20  11:35`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'F', time: '10:00' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'F', time: '10:00' });
 
     expect(itineraries.map(({ transfers }) => transfers)).toEqual([4, 0]);
   });

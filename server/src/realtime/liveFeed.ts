@@ -53,7 +53,7 @@ export interface LiveFeed<State = unknown> {
   operatorId: string;
   endpoints: FeedEndpoint[];
   /** Runs in the realtime worker whenever a body changes. When it throws, the previous content stays. */
-  decode(input: FeedInput<State>): FeedOutput<State>;
+  decodeBodies(input: FeedInput<State>): FeedOutput<State>;
 }
 
 /** A host whose feeds share a key and a quota. */

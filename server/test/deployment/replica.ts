@@ -8,7 +8,7 @@ let nowSec = Number(process.env.START_SEC);
 async function registerClockRoute(httpServer, poller) {
   httpServer.put('/clock/:epochSec', async ({ params }) => {
     nowSec = Number(params.epochSec);
-    await poller.pollDue();
+    await poller.pollDueTargets();
     return {};
   });
 }

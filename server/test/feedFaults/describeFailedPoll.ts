@@ -17,7 +17,7 @@ export function describeFailedPoll(name: string, { responder, expectedFault, ...
   async function pollWithFaultAt(time: string) {
     const polling = await startTestPolling(options);
     await polling.pollAllAt('10:00');
-    polling.respond(TEC_TRIP_FEED, responder);
+    polling.setResponder(TEC_TRIP_FEED, responder);
     await polling.pollAllAt(time);
     return polling;
   }

@@ -6,7 +6,7 @@ import { parseTestTime } from '../testTime';
 
 async function startFrozenFeed(timestampSec: number) {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeDelay(timestampSec, 'Bus', 60)));
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.end(encodeDelay(timestampSec, 'Bus', 60)));
   await polling.pollAllAt('10:00');
   return polling;
 }
@@ -27,7 +27,7 @@ it('recovers when a body with a zero timestamp changes', async () => {
   const polling = await startFrozenFeed(0);
   await polling.pollAllAt('10:06');
 
-  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeDelay(0, 'Bus', 90)));
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.end(encodeDelay(0, 'Bus', 90)));
   await polling.pollAllAt('10:07');
 
   expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +90');
@@ -35,7 +35,7 @@ it('recovers when a body with a zero timestamp changes', async () => {
 
 it('does not count an unchanged empty body without a timestamp as frozen while no trip runs', async () => {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeFeedMessage(0, [])));
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.end(encodeFeedMessage(0, [])));
   await polling.pollAllAt('10:00');
 
   await polling.pollAllAt('23:00');

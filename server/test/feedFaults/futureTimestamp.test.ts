@@ -8,7 +8,7 @@ const futureSec = parseTestTime('12:00');
 
 async function pollFutureFeed() {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeDelay(futureSec, 'Bus', 600)));
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.end(encodeDelay(futureSec, 'Bus', 600)));
   await polling.pollAllAt('10:00');
   return polling;
 }
@@ -43,7 +43,9 @@ it('dates a position from the future at the time at which it was received', asyn
     position: { latitude: 50.85, longitude: 4.01 },
     timestamp: futureSec,
   };
-  polling.respond(TEC_POSITION_FEED, (response) => response.end(encodeFeedMessage(futureSec, [{ vehicle }])));
+  polling.setResponder(TEC_POSITION_FEED, (response) =>
+    response.end(encodeFeedMessage(futureSec, [{ vehicle }])),
+  );
 
   await polling.pollAllAt('10:00');
 

@@ -10,7 +10,7 @@ async function pollStopTimeUpdates(stopTimeUpdate: transit_realtime.TripUpdate.I
   const body = encodeFeedMessage(parseTestTime('10:00'), [
     { tripUpdate: { trip: { tripId: 'Bus' }, stopTimeUpdate } },
   ]);
-  polling.respond(TEC_TRIP_FEED, (response) => response.end(body));
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.end(body));
   await polling.pollAllAt('10:00');
   return polling;
 }

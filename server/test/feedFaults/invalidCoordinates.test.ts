@@ -10,7 +10,7 @@ async function pollPosition(position: transit_realtime.IPosition) {
   const body = encodeFeedMessage(parseTestTime('10:00'), [
     { vehicle: { trip: { tripId: 'Bus' }, position } },
   ]);
-  polling.respond(TEC_POSITION_FEED, (response) => response.end(body));
+  polling.setResponder(TEC_POSITION_FEED, (response) => response.end(body));
   await polling.pollAllAt('10:00');
   return polling;
 }

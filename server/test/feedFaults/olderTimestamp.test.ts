@@ -10,7 +10,9 @@ it('ignores a body that is older than the previous one', async () => {
   const polling = await startTestPolling();
   await polling.pollAllAt('10:00');
 
-  polling.respond(TEC_TRIP_FEED, (response) => response.end(encodeDelay(parseTestTime('09:59'), 'Bus', 600)));
+  polling.setResponder(TEC_TRIP_FEED, (response) =>
+    response.end(encodeDelay(parseTestTime('09:59'), 'Bus', 600)),
+  );
   await polling.pollAllAt('10:01');
 
   expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +60');
@@ -25,12 +27,12 @@ describe('a cancellation from 10:00 that a later feed omits', () => {
     const cancellation = {
       tripUpdate: { trip: { tripId: 'Bus', scheduleRelationship: TripRelationship.CANCELED } },
     };
-    polling.respond(TEC_TRIP_FEED, (response) =>
+    polling.setResponder(TEC_TRIP_FEED, (response) =>
       response.end(encodeFeedMessage(parseTestTime('10:00'), [cancellation])),
     );
     await polling.pollAllAt('10:00');
 
-    polling.respond(TEC_TRIP_FEED, (response) =>
+    polling.setResponder(TEC_TRIP_FEED, (response) =>
       response.end(encodeFeedMessage(parseTestTime(feedTime), [])),
     );
     await polling.pollAllAt('10:10');
@@ -46,12 +48,12 @@ describe('an alert from 08:00 that a later feed omits', () => {
   ])('%s', async (_, feedTime, expectedAlertCount) => {
     const polling = await startTestPolling();
     const alert = { headerText: { translation: [{ text: 'Grève', language: 'fr' }] } };
-    polling.respond(TEC_ALERT_FEED, (response) =>
+    polling.setResponder(TEC_ALERT_FEED, (response) =>
       response.end(encodeFeedMessage(parseTestTime('08:00'), [{ alert }])),
     );
     await polling.pollAllAt('08:00');
 
-    polling.respond(TEC_ALERT_FEED, (response) =>
+    polling.setResponder(TEC_ALERT_FEED, (response) =>
       response.end(encodeFeedMessage(parseTestTime(feedTime), [])),
     );
     await polling.pollAllAt('10:00');

@@ -17,7 +17,7 @@ it.each([
   ['an HTTP date', 'Tue, 24 Mar 2026 09:02:00 GMT'],
 ])('sends no request before a Retry-After in %s', async (_, retryAfter) => {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, createRateLimitResponder(retryAfter));
+  polling.setResponder(TEC_TRIP_FEED, createRateLimitResponder(retryAfter));
 
   await polling.pollFor(120);
 
@@ -26,7 +26,7 @@ it.each([
 
 it('keeps its interval when Retry-After is malformed', async () => {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, createRateLimitResponder('soon'));
+  polling.setResponder(TEC_TRIP_FEED, createRateLimitResponder('soon'));
 
   await polling.pollFor(120);
 
@@ -35,7 +35,7 @@ it('keeps its interval when Retry-After is malformed', async () => {
 
 it("keeps polling other operators during one operator's pause", async () => {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, createRateLimitResponder('3600'));
+  polling.setResponder(TEC_TRIP_FEED, createRateLimitResponder('3600'));
 
   await polling.pollAllAt('10:00');
   await polling.pollAllAt('10:10');
@@ -45,8 +45,8 @@ it("keeps polling other operators during one operator's pause", async () => {
 
 it('pauses every feed of the key when two operators are limited', async () => {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, createRateLimitResponder('120'));
-  polling.respond(NMBS_TRIP_FEED, createRateLimitResponder('120'));
+  polling.setResponder(TEC_TRIP_FEED, createRateLimitResponder('120'));
+  polling.setResponder(NMBS_TRIP_FEED, createRateLimitResponder('120'));
 
   await polling.pollFor(120);
 

@@ -6,7 +6,7 @@ import { startTestPolling } from '../polling/startTestPolling';
 it('does not send the key to the target of a redirect', async () => {
   const polling = await startTestPolling();
   const otherServer = await startFeedServer((response) => response.end());
-  polling.respond(TEC_TRIP_FEED, (response) =>
+  polling.setResponder(TEC_TRIP_FEED, (response) =>
     response.writeHead(302, { location: otherServer.baseUrl }).end(),
   );
 

@@ -13,7 +13,7 @@ describeFailedPoll('status 500', {
 
 it('retries a slowly polled feed at growing intervals', async () => {
   const polling = await startTestPolling({ dailyQuota: 1000 });
-  polling.respond(TEC_ALERT_FEED, (response) => response.writeHead(500).end());
+  polling.setResponder(TEC_ALERT_FEED, (response) => response.writeHead(500).end());
 
   await polling.pollFor(300);
 
@@ -23,8 +23,10 @@ it('retries a slowly polled feed at growing intervals', async () => {
 
 it('keeps polling the others while two operators answer 503 with Retry-After', async () => {
   const polling = await startTestPolling();
-  polling.respond(TEC_TRIP_FEED, (response) => response.writeHead(503, { 'retry-after': '3600' }).end());
-  polling.respond(NMBS_TRIP_FEED, (response) => response.writeHead(503, { 'retry-after': '3600' }).end());
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.writeHead(503, { 'retry-after': '3600' }).end());
+  polling.setResponder(NMBS_TRIP_FEED, (response) =>
+    response.writeHead(503, { 'retry-after': '3600' }).end(),
+  );
 
   await polling.pollAllAt('10:00');
   await polling.pollAllAt('10:10');

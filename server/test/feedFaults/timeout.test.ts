@@ -9,7 +9,7 @@ describeFailedPoll('a response that never starts', { limits, responder: () => {}
 
 it('also times out on a body that never ends', async () => {
   const polling = await startTestPolling({ limits });
-  polling.respond(TEC_TRIP_FEED, (response) => response.write('first chunk'));
+  polling.setResponder(TEC_TRIP_FEED, (response) => response.write('first chunk'));
 
   await polling.pollAllAt('10:00');
 

@@ -41,20 +41,20 @@ export function createTestPlanner({
     realtime: buildRealtimeState(timetable, liveData, nowSec),
   };
 
-  async function plan({ from, to, time, ...parameters }: TestPlanQuery) {
+  async function getPlan({ from, to, time, ...parameters }: TestPlanQuery) {
     const query = planQuerySchema.parse({
       ...parameters,
       from: addOperator(timetable, from),
       to: addOperator(timetable, to),
       time: time ? formatIsoTime(parseTestTime(time)) : undefined,
     });
-    return planResponseSchema.parse(await planner.plan(context, query));
+    return planResponseSchema.parse(await planner.getPlan(context, query));
   }
 
   return {
-    plan,
+    getPlan,
     async describePlan(query: TestPlanQuery) {
-      return (await plan(query)).itineraries.map(describeItinerary);
+      return (await getPlan(query)).itineraries.map(describeItinerary);
     },
     async getItinerary(id: string) {
       return itineraryResponseSchema.parse(await planner.getItinerary(context, { id }));

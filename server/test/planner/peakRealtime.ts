@@ -1,5 +1,5 @@
 import { MINUTE_SEC } from '@transit/core';
-import { createRandomSource, getRandomInteger } from '../../dev/mockPortal/simulation/seededRandom';
+import { createRandomSource, getRandomInteger } from '../../dev/seededRandom';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import { applyFeedContent } from '../../src/realtime/apply/applyFeedContent';
 import type { TripUpdate } from '../../src/realtime/feedContent';

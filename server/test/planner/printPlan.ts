@@ -5,4 +5,4 @@
 import { createTestPlanner } from './createTestPlanner';
 
 const [options, query] = process.argv.slice(2).map((json) => JSON.parse(json));
-console.log(JSON.stringify(await createTestPlanner(options).plan(query)));
+console.log(JSON.stringify(await createTestPlanner(options).getPlan(query)));

@@ -31,14 +31,14 @@ export function createTestPoller(baseUrl: string, startSec: number, options: Tes
 
   async function attachTimetable(timetable: Timetable, processor = createSameThreadFeedProcessor(timetable)) {
     const service = new RealtimeService({ timetable, apis, clock, processor });
-    await poller.attach(service);
+    await poller.attachService(service);
     return service;
   }
 
   /** Advances the clock in steps, and polls what is due at each. */
   async function pollFor(durationSec: number, stepSec: number = 1) {
     const endSec = clock.nowSec + durationSec;
-    for (; clock.nowSec < endSec; clock.nowSec += stepSec) await poller.pollDue();
+    for (; clock.nowSec < endSec; clock.nowSec += stepSec) await poller.pollDueTargets();
   }
 
   return { poller, clock, logLines, attachTimetable, pollFor };

@@ -7,7 +7,7 @@ export type Responder = (response: ServerResponse) => void;
 export interface FeedServer {
   baseUrl: string;
   /** Sets how the feed's first endpoint is answered from now on. */
-  respond(feed: LiveFeed, responder: Responder): void;
+  setResponder(feed: LiveFeed, responder: Responder): void;
   /** Returns the requests for the feed's first endpoint, or all requests. */
   getRequests(feed?: LiveFeed): IncomingMessage[];
 }
@@ -20,7 +20,7 @@ export async function startFeedServer(defaultResponder: Responder): Promise<Feed
   );
   return {
     baseUrl,
-    respond: (feed, responder) => respondersByPath.set(feed.endpoints[0].path, responder),
+    setResponder: (feed, responder) => respondersByPath.set(feed.endpoints[0].path, responder),
     getRequests: (feed) => requests.filter(({ url }) => !feed || url === feed.endpoints[0].path),
   };
 }

@@ -31,18 +31,18 @@ export async function startTestPolling(options?: TestPollerOptions) {
   const service = await testPoller.attachTimetable(buildTimetable(TIMETABLE));
 
   function respondWithBusDelay(delaySec: number) {
-    server.respond(TEC_TRIP_FEED, (response) =>
+    server.setResponder(TEC_TRIP_FEED, (response) =>
       response.end(encodeDelay(clock.nowSec, 'gt:tec:Bus', delaySec)),
     );
   }
 
   async function pollAllAt(time: string) {
     clock.nowSec = parseTestTime(time);
-    await poller.pollAll();
+    await poller.pollAllTargets();
   }
 
   respondWithBusDelay(60);
-  server.respond(NMBS_TRIP_FEED, (response) =>
+  server.setResponder(NMBS_TRIP_FEED, (response) =>
     response.end(encodeDelay(clock.nowSec, 'gt:nmbssncb:Train', 120)),
   );
   return {

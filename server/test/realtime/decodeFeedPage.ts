@@ -10,6 +10,6 @@ export function decodeFeedPage(
   nowSec: number,
 ): FeedContent & { tripUpdates: TripUpdate[] } {
   const bodies = new Map([[feed.endpoints[0].id, { pages: [page], changedAtSec: nowSec }]]);
-  const { content } = feed.decode({ bodies, timetable, nowSec });
+  const { content } = feed.decodeBodies({ bodies, timetable, nowSec });
   return { ...content, tripUpdates: [...content.tripUpdates] };
 }

@@ -2,7 +2,7 @@ import { DAY_SEC, formatIsoTime, HOUR_SEC, parseBelgianTime, planQuerySchema } f
 import { describe, expect, it } from 'vitest';
 import {
   createStopPairQueries,
-  getDoorParameters,
+  getCoordinateParameters,
   type StopPairQuery,
 } from '../../dev/randomQueries/stopPairQueries';
 import { createSameThreadPlanner } from '../../src/planner/sameThreadPlanner';
@@ -27,7 +27,7 @@ describe('a plan on timetable times', () => {
     ['the coast tram', 'delijn:506343', '08:07:00', 'delijn:506021', '08:45:00'],
     ['tram T1', 'tec:L1Tguil1', '08:04:49', 'tec:L2Tlamb2', '08:15:09'],
   ])("has %s at the operator's times", async (_name, from, departure, to, arrival) => {
-    const { itineraries } = await planner.plan(context, planQuerySchema.parse({ from, to }));
+    const { itineraries } = await planner.getPlan(context, planQuerySchema.parse({ from, to }));
 
     expect(itineraries.map(({ legs }) => legs)).toContainEqual([
       expect.objectContaining({
@@ -52,7 +52,7 @@ describe('with every running trip delayed, no rule is broken by', () => {
 
   async function findViolations(parameters: Record<string, string>) {
     const query = planQuerySchema.parse(parameters);
-    const violations = findPlanViolations(context, query, await planner.plan(context, query));
+    const violations = findPlanViolations(context, query, await planner.getPlan(context, query));
     return violations.map((violation) => `${violation}: ${new URLSearchParams(parameters)}`);
   }
 
@@ -90,7 +90,7 @@ describe('with every running trip delayed, no rule is broken by', () => {
     },
   ])(
     '$queryCount random $name queries',
-    async ({ getEndpoints = getDoorParameters, options, ...distribution }) => {
+    async ({ getEndpoints = getCoordinateParameters, options, ...distribution }) => {
       const queries = createStopPairQueries(timetable, { ...distribution, seed: 2 })
         .sort((first, second) => first.timeSec - second.timeSec)
         .map((query) => ({

@@ -1,7 +1,7 @@
 /** Simulates a morning of STIB's timetable, and scores how well positions alone identify each vehicle's trip. */
 import { HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import { buildPositionRows } from '../../dev/mockPortal/formats/stibRows';
-import { createRandomSource } from '../../dev/mockPortal/simulation/seededRandom';
+import { createRandomSource } from '../../dev/seededRandom';
 import { findSegmentProgress, type SimulatedTrip } from '../../dev/mockPortal/simulation/simulatedTrip';
 import { buildDelayedStopTimes } from '../../dev/mockPortal/simulation/tripDelays';
 import { groupBy } from '../../src/arrays/groupBy';

@@ -4,7 +4,7 @@ import { groupBy } from '../../../src/arrays/groupBy';
 import type { StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
 import { getDisruptionText } from '../simulation/disruptionTexts';
-import { createRandomSource } from '../simulation/seededRandom';
+import { createRandomSource } from '../../seededRandom';
 import { simulateDisruptions } from '../simulation/simulateDisruptions';
 import { findSegmentProgress, type SimulatedStopTime, type SimulatedTrip } from '../simulation/simulatedTrip';
 import type { Simulation } from '../simulation/simulation';

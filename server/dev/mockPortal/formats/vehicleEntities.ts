@@ -2,7 +2,7 @@ import type { Coordinate } from '@transit/core';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import { getShapeLocation } from '../../../src/timetable/shape';
 import type { Timetable } from '../../../src/timetable/timetable';
-import { createRandomSource, getRandomInteger } from '../simulation/seededRandom';
+import { createRandomSource, getRandomInteger } from '../../seededRandom';
 import { findSegmentProgress, type SimulatedTrip, type SegmentProgress } from '../simulation/simulatedTrip';
 import type { Simulation } from '../simulation/simulation';
 import { buildTripDescriptor, type FeedIdFormatter } from './feedIds';

@@ -3,7 +3,7 @@ import { listIndexes } from '../../../src/arrays/listIndexes';
 import type { OperatorId } from '../../../src/operators/portal';
 import type { PatternIndex, RouteIndex, StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
-import { createRandomSource, getRandomInteger } from './seededRandom';
+import { createRandomSource, getRandomInteger } from '../../seededRandom';
 import type { Simulation } from './simulation';
 
 const DISRUPTION_KINDS = ['detour', 'plannedWorks', 'movedStop'] as const;

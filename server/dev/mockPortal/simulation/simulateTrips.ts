@@ -2,7 +2,7 @@ import { DAY_SEC, getBelgianDate, getServiceDateStartSec, HOUR_SEC, MINUTE_SEC }
 import type { OperatorId } from '../../../src/operators/portal';
 import { findRunningTrips } from '../../../src/realtime/runningTrips';
 import type { TripInstance } from '../../../src/timetable/tripTable';
-import { createRandomSource, type RandomSource } from './seededRandom';
+import { createRandomSource, type RandomSource } from '../../seededRandom';
 import type { SimulatedTrip } from './simulatedTrip';
 import type { Simulation } from './simulation';
 import { applyTrainIncidents } from './trainIncidents';

@@ -1,6 +1,6 @@
 import type { StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
-import { getRandomInteger, type RandomSource } from './seededRandom';
+import { getRandomInteger, type RandomSource } from '../../seededRandom';
 import type { SimulatedStopTime } from './simulatedTrip';
 
 const PARTIAL_CANCELLATION_PROBABILITY = 0.03;

@@ -1,7 +1,7 @@
 import type { TransitMode } from '@transit/core';
 import type { Timetable } from '../../../src/timetable/timetable';
 import type { TripInstance } from '../../../src/timetable/tripTable';
-import type { RandomSource } from './seededRandom';
+import type { RandomSource } from '../../seededRandom';
 import type { SimulatedStopTime } from './simulatedTrip';
 
 const ON_TIME_PROBABILITY = 0.35;

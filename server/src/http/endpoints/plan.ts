@@ -10,6 +10,6 @@ const schema = {
 export function registerPlanEndpoint(server: ApiServer, getServices: GetServices): void {
   server.get('/plan', { schema }, ({ query }) => {
     const { planner, getContext } = getServices();
-    return planner.plan(getContext(), query);
+    return planner.getPlan(getContext(), query);
   });
 }

@@ -12,8 +12,8 @@ async function createArchive(files: Record<string, string>, options = {}) {
   return archivePath;
 }
 
-async function editBytes(filePath: string, edit: (bytes: string) => string) {
-  await writeFile(filePath, edit(await readFile(filePath, 'latin1')), 'latin1');
+async function editBytes(filePath: string, replaceBytes: (bytes: string) => string) {
+  await writeFile(filePath, replaceBytes(await readFile(filePath, 'latin1')), 'latin1');
 }
 
 /** Sets the uncompressed size, 20 bytes after the signature, of every central directory header. */

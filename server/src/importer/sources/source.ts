@@ -5,7 +5,7 @@ export interface Source<Data> {
   /** What riders lack when the source has no usable data. */
   degradation: string;
   /** Throws when the files are unusable. The result must support structured cloning. */
-  parse(filePaths: string[]): Promise<Data>;
+  parseFiles(filePaths: string[]): Promise<Data>;
   /** Returns why `data` must not replace `lastGoodData`. */
   findRegression?(data: Data, lastGoodData: Data): string | undefined;
 }

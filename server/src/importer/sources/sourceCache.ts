@@ -82,7 +82,7 @@ export class SourceCache {
     await writeFileAtomically(path.join(this.directory, hash, REJECTION_FILE_NAME), cause);
   }
 
-  async prune(retainedHashes: readonly string[]): Promise<void> {
+  async pruneEntries(retainedHashes: readonly string[]): Promise<void> {
     const names = await listDirectory(this.directory);
     await removeDirectoriesAtomically(
       this.directory,

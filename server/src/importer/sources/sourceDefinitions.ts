@@ -21,7 +21,7 @@ export function createGtfsSource(
   return {
     name: `gtfs/${operatorId}.zip`,
     degradation: `the timetable lacks ${getOperatorName(operatorId)}`,
-    async parse([archivePath]) {
+    async parseFiles([archivePath]) {
       const tables = new GtfsTables(await listZipFiles(archivePath), getLocalId);
       return readGtfsFeed(tables, addDays(today, MAX_FUTURE_DAY_COUNT));
     },
@@ -32,27 +32,27 @@ export function createGtfsSource(
 export const RAIL_STATIONS_SOURCE: Source<RailStations> = {
   name: 'rail-stations.csv',
   degradation: 'all stations have their French names, and cities have no aliases',
-  parse: ([filePath]) => readRailStations(createDiskFile(filePath)),
+  parseFiles: ([filePath]) => readRailStations(createDiskFile(filePath)),
 };
 
 export const OSM_SOURCE: Source<OsmData> = {
   name: 'streets.osm.pbf',
   degradation:
     'walks are estimated from straight lines, and a train without a shape in its feed has no position',
-  parse: ([filePath]) => readOsmFile(filePath),
+  parseFiles: ([filePath]) => readOsmFile(filePath),
 };
 
 export const ADDRESSES_SOURCE: Source<AddressData> = {
   name: 'addresses/',
   degradation: 'search finds no streets or addresses, and stops have no municipality',
-  parse: readAddresses,
+  parseFiles: readAddresses,
 };
 
 /** The snapshot holds the file itself, so parsing only validates it. */
 export const BASEMAP_SOURCE: Source<void> = {
   name: 'basemap.pmtiles',
   degradation: 'the map has no base map tiles',
-  async parse([archivePath]) {
+  async parseFiles([archivePath]) {
     const archive = await openTileArchive(archivePath);
     await archive.close();
   },

@@ -9,18 +9,18 @@ import { SourceSelector } from './sourceSelector';
 async function selectTwice(error: Error) {
   const directory = await createTemporaryDirectory();
   await writeFile(path.join(directory, 'feed.zip'), 'content');
-  const source = { name: 'feed.zip', degradation: '', parse: vi.fn().mockRejectedValue(error) };
+  const source = { name: 'feed.zip', degradation: '', parseFiles: vi.fn().mockRejectedValue(error) };
   const cache = new SourceCache(path.join(directory, 'cache'));
   await new SourceSelector(directory, cache, {}).selectData(source);
   const selector = new SourceSelector(directory, cache, {});
   await selector.selectData(source);
-  return { parse: source.parse, rejections: selector.rejections };
+  return { parseFiles: source.parseFiles, rejections: selector.rejections };
 }
 
 it('parses an unusable source only once', async () => {
-  const { parse } = await selectTwice(new Error('stops.txt is missing'));
+  const { parseFiles } = await selectTwice(new Error('stops.txt is missing'));
 
-  expect(parse).toHaveBeenCalledOnce();
+  expect(parseFiles).toHaveBeenCalledOnce();
 });
 
 it('names the cause again in the next import', async () => {
@@ -30,7 +30,7 @@ it('names the cause again in the next import', async () => {
 });
 
 it('parses a source again after a disk error', async () => {
-  const { parse } = await selectTwice(Object.assign(new Error('EIO'), { syscall: 'read' }));
+  const { parseFiles } = await selectTwice(Object.assign(new Error('EIO'), { syscall: 'read' }));
 
-  expect(parse).toHaveBeenCalledTimes(2);
+  expect(parseFiles).toHaveBeenCalledTimes(2);
 });

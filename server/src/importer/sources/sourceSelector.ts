@@ -11,9 +11,9 @@ interface SourceVersion<Data> {
 }
 
 /** A failed system call or allocation says nothing about the file, so the next import parses it again. */
-function isMachineFault(error: unknown): boolean {
+function isSystemError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  return 'syscall' in error || error.message.includes('allocation failed') || isMachineFault(error.cause);
+  return 'syscall' in error || error.message.includes('allocation failed') || isSystemError(error.cause);
 }
 
 /** Chooses, for each source, between its present files and its last good ones. */
@@ -118,10 +118,12 @@ export class SourceSelector {
 
     this.onProgress?.(`Reading ${source.name}`);
     // The parsers of third-party libraries report unusable input with errors of any class.
-    const data = await source.parse(await this.cache.getFilePaths(hash)).catch(async (error: unknown) => {
-      if (!isMachineFault(error)) await this.cache.writeRejection(hash, getErrorMessage(error));
-      throw new InputError(getErrorMessage(error), { cause: error });
-    });
+    const data = await source
+      .parseFiles(await this.cache.getFilePaths(hash))
+      .catch(async (error: unknown) => {
+        if (!isSystemError(error)) await this.cache.writeRejection(hash, getErrorMessage(error));
+        throw new InputError(getErrorMessage(error), { cause: error });
+      });
     await this.cache.writeData(hash, data);
     return data;
   }

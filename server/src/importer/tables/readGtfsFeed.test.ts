@@ -6,9 +6,9 @@ function editLines(editFields: (fields: string[]) => string[]) {
   return (text: string) => text.replace(/.+/g, (line) => editFields(line.split(',')).join(','));
 }
 
-function parseEditedFiles(edit: (name: string, text: string) => [string, string]) {
+function parseEditedFiles(editFile: (name: string, text: string) => [string, string]) {
   return parseGtfsFiles(
-    Object.fromEntries(Object.entries(createGtfsFiles()).map(([name, text]) => edit(name, text))),
+    Object.fromEntries(Object.entries(createGtfsFiles()).map(([name, text]) => editFile(name, text))),
   );
 }
 

@@ -35,8 +35,8 @@ function* adaptTripUpdates(stops: StopTable, updates: Iterable<TripUpdate>): Gen
 
 export const NMBS_TRIP_FEED: LiveFeed = {
   ...GTFS_TRIP_FEED,
-  decode: (input) => {
-    const { content } = GTFS_TRIP_FEED.decode(input);
+  decodeBodies: (input) => {
+    const { content } = GTFS_TRIP_FEED.decodeBodies(input);
     return {
       content: { ...content, tripUpdates: adaptTripUpdates(input.timetable.stops, content.tripUpdates) },
     };

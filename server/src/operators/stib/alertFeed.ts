@@ -14,7 +14,7 @@ export const STIB_ALERT_FEED: LiveFeed = {
       ...describeDataset({ name: 'TravellersInformation', expectedPageCount: 1 }),
     },
   ],
-  decode: ({ bodies, timetable }) => {
+  decodeBodies: ({ bodies, timetable }) => {
     const [body] = bodies.values();
     return { content: { tripUpdates: [], vehicleReports: [], alerts: parseNotices(body.pages, timetable) } };
   },

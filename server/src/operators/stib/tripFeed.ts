@@ -58,7 +58,7 @@ export const STIB_TRIP_FEED: LiveFeed<StibState> = {
   id: 'stib.trips',
   operatorId: 'stib',
   endpoints: [POSITIONS_ENDPOINT, WAITING_TIMES_ENDPOINT],
-  decode: (input) => {
+  decodeBodies: (input) => {
     const { timetable, nowSec } = input;
     const positions = updatePositions(input);
     const assignments: Assignments = positions?.assignments ?? new Map();

@@ -11,7 +11,7 @@ const TIMETABLE = `
 
 async function planItinerary(parameters = {}) {
   const planner = createTestPlanner({ timetable: TIMETABLE });
-  const { itineraries } = await planner.plan({ from: 'A', to: 'D', ...parameters });
+  const { itineraries } = await planner.getPlan({ from: 'A', to: 'D', ...parameters });
   return { planner, id: itineraries[0].id };
 }
 

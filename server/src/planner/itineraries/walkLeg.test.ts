@@ -9,7 +9,7 @@ async function getTransferItinerary() {
       T1    10:00  10:10  -
       T2    -      10:15  10:30`,
   });
-  return (await planner.plan({ from: 'A', to: 'C' })).itineraries[0];
+  return (await planner.getPlan({ from: 'A', to: 'C' })).itineraries[0];
 }
 
 it('gives a walk leg every key of a transit leg', async () => {

@@ -10,7 +10,7 @@ describe('an origin or a destination', () => {
   it('at a coordinate has a walk leg without a stop id', async () => {
     const planner = createTestPlanner({ timetable });
 
-    const { itineraries } = await planner.plan({ from: '50.852,4', to: '50.851,4.05' });
+    const { itineraries } = await planner.getPlan({ from: '50.852,4', to: '50.851,4.05' });
 
     expect(itineraries[0].legs).toMatchObject([
       {

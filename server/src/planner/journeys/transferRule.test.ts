@@ -46,7 +46,7 @@ describe('a transfer rule for trips or routes', () => {
   });
 
   it('applies to the fallback departure', async () => {
-    const { itineraries } = await createPlanner('transfer B B forbidden toTrip=T3').plan({
+    const { itineraries } = await createPlanner('transfer B B forbidden toTrip=T3').getPlan({
       from: 'A',
       to: 'C',
     });
@@ -60,7 +60,7 @@ it.each([
   ['forbidden', 'at_risk'],
   ['300 toRoute=R2', 'tight'],
 ])('refreshes an itinerary under the new rule "%s" as %s', async (rule, expectedStatus) => {
-  const { itineraries } = await createPlanner().plan({ from: 'A', to: 'C' });
+  const { itineraries } = await createPlanner().getPlan({ from: 'A', to: 'C' });
 
   const { itinerary } = await createPlanner(`transfer B B ${rule}`).getItinerary(itineraries[0].id);
 

@@ -18,7 +18,7 @@ describe('the walking time of a transfer', () => {
   ])('is $walkSec s inside a station with the rule $rule', async ({ rule, ...expectedLeg }) => {
     const planner = createTestPlanner({ timetable: `${railTimetable} \n ${rule}` });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1]).toMatchObject(expectedLeg);
   });
@@ -31,7 +31,7 @@ describe('the walking time of a transfer', () => {
         T2    -      10:15  10:30  operator=stib`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1]).toMatchObject({ walkMeters: 0, walkSec: 120, slackSec: 180 });
   });

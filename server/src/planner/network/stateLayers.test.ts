@@ -92,7 +92,7 @@ describe('with live data, a plan', () => {
       tripUpdates: [{ tripId: 'T1', stops: { B1: { delaySec: 0, assignedStopId: 'B9' } } }],
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs).toMatchObject([
       { toPlatformCode: '9', scheduledToPlatformCode: '1' },
@@ -112,7 +112,7 @@ describe('a train that continues under another number', () => {
   it('needs no transfer', async () => {
     const planner = createTestPlanner({ timetable });
 
-    expect((await planner.plan({ from: 'A', to: 'C' })).itineraries).toMatchObject([
+    expect((await planner.getPlan({ from: 'A', to: 'C' })).itineraries).toMatchObject([
       { transfers: 0, legs: [{ isInSeatTransfer: false }, { isInSeatTransfer: true }] },
     ]);
   });

@@ -8,7 +8,7 @@ import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { findRides, getRideReference } from '../journeys/rideReference';
 import { SCHEDULED_STATE } from '../network/layerCache';
-import { searchRange, type JourneySearch } from './findJourneys';
+import { findJourneysWithRideLimit, type JourneySearch } from './findJourneys';
 import { isOutperformed } from './journeyComparison';
 
 /** The delay of a first vehicle that is allowed for when no working journey shows the actual one. */
@@ -56,7 +56,7 @@ function getRideCountLimit(workingJourneys: Journey[]): number {
  * Returns, on live times, the first journey that the timetable allows and a delay has put at risk.
  * One is enough: on a frequent line every small delay breaks a connection, and they would fill the page.
  */
-export function findBrokenJourney(
+export function findAtRiskJourney(
   context: JourneyContext,
   search: JourneySearch,
   workingJourneys: Journey[],
@@ -72,7 +72,7 @@ export function findBrokenJourney(
   }
   const scheduledSearch = { ...search, range, journeyCount: 1, isRequested };
   const scheduledContext = { ...context, realtime: SCHEDULED_STATE };
-  const scheduledJourney = searchRange(
+  const scheduledJourney = findJourneysWithRideLimit(
     scheduledContext,
     scheduledSearch,
     getRideCountLimit(workingJourneys),

@@ -20,7 +20,7 @@ describe('a walk of 9 minutes between origin and destination', () => {
   it('ends at the requested arrival time', async () => {
     const planner = createTestPlanner({ timetable: createTimetable('12:00 12:02') });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'B', time: '11:00', arriveBy: 'true' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'B', time: '11:00', arriveBy: 'true' });
 
     expect(itineraries).toMatchObject([
       { departAt: '2026-03-24T10:51:00+01:00', arriveAt: '2026-03-24T11:00:00+01:00' },

@@ -13,7 +13,7 @@ describe('the fallback departure of a transfer', () => {
         T5    -      10:45  11:00  -`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1].fallbackDeparture).toEqual({
       tripId: 'delijn:T4',
@@ -34,7 +34,7 @@ describe('the fallback departure of a transfer', () => {
         T4    -      10:25     10:40`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1].fallbackDeparture?.tripId).toBe('delijn:T4');
   });
@@ -50,7 +50,7 @@ describe('the fallback departure of a transfer', () => {
         T5    -      -      -      10:50  11:00`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1].fallbackDeparture?.tripId).toBe('delijn:T3');
   });
@@ -65,7 +65,7 @@ describe('the fallback departure of a transfer', () => {
         stop  B2     B+200m`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1].fallbackDeparture?.tripId).toBe('delijn:T3');
   });
@@ -80,7 +80,7 @@ describe('the fallback departure of a transfer', () => {
         stop  B2     B+200m`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1].fallbackDeparture?.stopId).toBe('delijn:B');
   });
@@ -95,7 +95,7 @@ describe('the fallback departure of a transfer', () => {
         T3    -      05:15  05:30  dates=2026-03-25`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
     expect(itineraries[0].legs[1]).toMatchObject({ transferStatus: 'feasible', fallbackDeparture: null });
   });

@@ -36,7 +36,7 @@ export interface SearchResult {
   isExhaustive: boolean;
 }
 
-export function searchRange(
+export function findJourneysWithRideLimit(
   context: JourneyContext,
   search: JourneySearch,
   maxRideCount: number,
@@ -79,7 +79,7 @@ export function searchRange(
 }
 
 export function findJourneys(context: JourneyContext, search: JourneySearch): SearchResult {
-  const result = searchRange(context, search, DEFAULT_MAX_RIDE_COUNT);
+  const result = findJourneysWithRideLimit(context, search, DEFAULT_MAX_RIDE_COUNT);
   const needsMoreRides = result.journeys.length === 0 && result.isExhaustive;
-  return needsMoreRides ? searchRange(context, search, MAX_RIDE_COUNT) : result;
+  return needsMoreRides ? findJourneysWithRideLimit(context, search, MAX_RIDE_COUNT) : result;
 }

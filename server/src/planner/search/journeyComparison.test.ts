@@ -18,7 +18,7 @@ describe('beside a direct trip from 10:00 to 10:30, a journey with a transfer', 
         T3    -      10:06  ${arrival}`,
       });
 
-      const { itineraries } = await planner.plan({ from: 'A', to: 'C' });
+      const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
 
       expect(itineraries.map(({ transfers }) => transfers)).toEqual(expectedTransferCounts);
     },

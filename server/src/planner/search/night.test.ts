@@ -34,7 +34,7 @@ describe('last connections', () => {
   it('come with the first itinerary of the morning', async () => {
     const planner = createTestPlanner({ timetable, now: '22:00' });
 
-    expect((await planner.plan(query)).firstMorningItinerary?.departAt).toBe('2026-03-25T04:00:00+01:00');
+    expect((await planner.getPlan(query)).firstMorningItinerary?.departAt).toBe('2026-03-25T04:00:00+01:00');
   });
 
   it('include a night bus that the first morning train overtakes', async () => {
@@ -61,7 +61,7 @@ describe('last connections', () => {
       tripUpdates: [{ tripId: 'T2', stops: { A: { delaySec: 420 } } }],
     });
 
-    expect((await planner.plan(query)).itineraries).toMatchObject([
+    expect((await planner.getPlan(query)).itineraries).toMatchObject([
       { departAt: '2026-03-24T22:00:00+01:00', isLastConnection: true },
       { departAt: '2026-03-24T23:07:00+01:00', isLastConnection: false },
     ]);
@@ -101,7 +101,7 @@ describe('a journey that waits 4.5 hours at night', () => {
         timetable: `${timetable} \n T3 05:10 06:00 06:30 dates=2026-03-25`,
       });
 
-      expect(await planner.plan({ from: 'A', to: 'B', lastConnections })).toMatchObject({
+      expect(await planner.getPlan({ from: 'A', to: 'B', lastConnections })).toMatchObject({
         itineraries: [],
         emptyReason: 'no_connection_tonight',
         firstMorningItinerary: { departAt: '2026-03-25T05:10:00+01:00' },
@@ -112,7 +112,7 @@ describe('a journey that waits 4.5 hours at night', () => {
   it('is offered apart when the morning has no other', async () => {
     const planner = createTestPlanner({ now: '23:00', timetable });
 
-    expect(await planner.plan({ from: 'A', to: 'B' })).toMatchObject({
+    expect(await planner.getPlan({ from: 'A', to: 'B' })).toMatchObject({
       itineraries: [],
       emptyReason: 'no_connection_tonight',
       firstMorningItinerary: { arriveAt: '2026-03-25T05:00:00+01:00' },
@@ -129,7 +129,7 @@ describe('a search across service dates', () => {
         T1    23:37  24:37  24:55`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'B', to: 'C' });
+    const { itineraries } = await planner.getPlan({ from: 'B', to: 'C' });
 
     expect(itineraries[0].legs).toMatchObject([
       { serviceDate: '2026-03-24', depart: '2026-03-25T00:37:00+01:00' },

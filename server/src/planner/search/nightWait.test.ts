@@ -15,6 +15,6 @@ describe.each(['true', 'false'])('with lastConnections %s, a wait from 23:30', (
         stop  B      51.2,3.2`,
     });
 
-    expect((await planner.plan({ from: 'A', to: 'B', lastConnections })).emptyReason).toBe(expectedReason);
+    expect((await planner.getPlan({ from: 'A', to: 'B', lastConnections })).emptyReason).toBe(expectedReason);
   });
 });

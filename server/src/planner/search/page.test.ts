@@ -15,7 +15,7 @@ describe('Transfer at risk', () => {
         stop  C      B+222m`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'D' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'D' });
 
     expect(itineraries[0].legs[1]).toMatchObject(expectedTransfer);
   });
@@ -33,7 +33,7 @@ describe('Transfer at risk', () => {
       tripUpdates: [{ tripId: 'T1', stops: { B: { delaySec: 600 } } }],
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'D' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'D' });
 
     expect(itineraries[0].legs[1]).toMatchObject(expectedTransfer);
   });

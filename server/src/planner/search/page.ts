@@ -1,7 +1,7 @@
 import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import { getWorstTransferStatus, isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
-import { findBrokenJourney } from './brokenJourney';
+import { findAtRiskJourney } from './brokenJourney';
 import { findJourneys, type JourneySearch, type SearchResult } from './findJourneys';
 import { isOutperformed } from './journeyComparison';
 import { sortInSearchOrder } from './searchOrder';
@@ -24,7 +24,7 @@ export function findCandidates(context: JourneyContext, pageSearch: PageSearch):
   const result = findJourneys(context, search);
   if (result.journeys.length === 0 && !result.isExhaustive) return result;
 
-  const brokenJourney = findBrokenJourney(context, search, result.journeys);
+  const brokenJourney = findAtRiskJourney(context, search, result.journeys);
   const journeys = sortInSearchOrder(result.journeys.concat(brokenJourney ?? []), search.direction);
   if (journeys.length > 0) return { ...result, journeys };
 

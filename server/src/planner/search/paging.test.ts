@@ -9,7 +9,7 @@ describe('a further page', () => {
         T1    10:00  10:05  10:20
         stop  A2     A+200m`,
     });
-    const { laterCursor } = await planner.plan({ from: 'A', to: 'B' });
+    const { laterCursor } = await planner.getPlan({ from: 'A', to: 'B' });
 
     expect(await planner.describePlan({ from: 'A', to: 'B', cursor: laterCursor })).toEqual([]);
   });
@@ -27,7 +27,7 @@ describe('a further page', () => {
         T2    ${departure}  10:10  -
         T3    -             10:15  ${arrival}`,
       });
-      const firstPage = await planner.plan({ from: 'A', to: 'C' });
+      const firstPage = await planner.getPlan({ from: 'A', to: 'C' });
 
       expect(await planner.describePlan({ from: 'A', to: 'C', cursor: firstPage[cursorName] })).toEqual([]);
     },

@@ -4,7 +4,7 @@ import { isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { DirectWalk } from './directWalk';
-import { searchRange } from './findJourneys';
+import { findJourneysWithRideLimit } from './findJourneys';
 import { removeOutperformed } from './journeyComparison';
 import { findFirstMorningJourney } from './firstMorningJourney';
 import { isConnectionTonight, NIGHT_DURATION_SEC } from './night';
@@ -39,8 +39,11 @@ function findOvertakenJourneys(context: JourneyContext, search: PageSearch, jour
     minSlackSec: 0,
     isRequested: ({ arrivalSec }: Journey): boolean => arrivalSec > search.range.endSec,
   };
-  return searchRange({ ...context, tripStartLimitSec: nightEndSec }, nightSearch, DEFAULT_MAX_RIDE_COUNT)
-    .journeys;
+  return findJourneysWithRideLimit(
+    { ...context, tripStartLimitSec: nightEndSec },
+    nightSearch,
+    DEFAULT_MAX_RIDE_COUNT,
+  ).journeys;
 }
 
 /** A rider who misses a transfer of the last connection is stranded, so the last safe departure matters too. */

@@ -45,7 +45,7 @@ describe('a direct itinerary that takes 15 minutes longer than one with a transf
         stop  Near   B+480m`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'B' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'B' });
 
     expect(itineraries.map(({ transfers }) => transfers)).toEqual([1]);
   });
@@ -62,7 +62,7 @@ describe('a direct itinerary that takes 15 minutes longer than one with a transf
         stop  Near   B+480m`,
     });
 
-    const { itineraries } = await planner.plan({ from: 'A', to: 'B' });
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'B' });
 
     expect(itineraries.map(({ legs }) => legs[0].tripId)).toEqual(['delijn:T2', 'delijn:T4']);
   });

@@ -25,10 +25,10 @@ const convertHtml = compile({
 /** Omits a language whose result is empty. */
 export function mapTranslations(
   translatedText: TranslatedText,
-  transform: (text: string) => string,
+  convertText: (text: string) => string,
 ): TranslatedText {
   const entries = Object.entries(translatedText).map(
-    ([language, text]) => [language, transform(text)] as const,
+    ([language, text]) => [language, convertText(text)] as const,
   );
   return Object.fromEntries(entries.filter(([, text]) => text !== ''));
 }

@@ -43,8 +43,8 @@ function applyTripUpdates(
     if (cancellation) cancellations.addTrip(cancellation);
   }
   return {
-    tripTable: trips.build(timestampSec),
-    cancellationTable: cancellations.build(null),
+    tripTable: trips.buildTable(timestampSec),
+    cancellationTable: cancellations.buildTable(null),
     matchCounts: { matchedCount, unmatchedCount: updateCount - matchedCount },
   };
 }

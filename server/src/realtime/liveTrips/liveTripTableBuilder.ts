@@ -103,7 +103,7 @@ export class LiveTripTableBuilder {
   }
 
   /** Returns nothing when no trip was added. */
-  build(feedTimestampSec: number | null): LiveTripTable | undefined {
+  buildTable(feedTimestampSec: number | null): LiveTripTable | undefined {
     if (this.trips.length === 0) return undefined;
     const { stops } = this.timetable;
     const stopTimes = resizeStopTimeColumns(this.stopTimes, this.stopTimeRowCount);

@@ -48,7 +48,7 @@ describe("with De Lijn's key", () => {
       },
       { vehicle: { trip: { tripId: 'Tram' }, position: { latitude: 50.85, longitude: 4.31 } } },
     ]);
-    polling.respond(DELIJN_OWN_TRIP_FEED, (response) => response.end(gzipSync(body)));
+    polling.setResponder(DELIJN_OWN_TRIP_FEED, (response) => response.end(gzipSync(body)));
     await polling.pollAllAt('10:00');
     return polling;
   }
@@ -99,7 +99,7 @@ describe('starting and stopping', () => {
 
   it('abandons a request that is unanswered on stopping', async () => {
     const polling = await startTestPolling();
-    polling.respond(TEC_TRIP_FEED, () => {});
+    polling.setResponder(TEC_TRIP_FEED, () => {});
     polling.poller.start();
 
     await polling.poller.stop();
@@ -126,7 +126,7 @@ describe('the poll slot header', () => {
 
   it('differs for a retry, which must not be answered with the cached failure', async () => {
     const polling = await startTestPolling({ dailyQuota: 1000 });
-    polling.respond(TEC_TRIP_FEED, (response) => response.writeHead(500).end());
+    polling.setResponder(TEC_TRIP_FEED, (response) => response.writeHead(500).end());
 
     await polling.pollFor(41);
 
@@ -154,7 +154,7 @@ describe('status and counters', () => {
   it('counts the requests of an endpoint by outcome', async () => {
     const polling = await startTestPolling();
     await polling.pollAllAt('10:00');
-    polling.respond(TEC_TRIP_FEED, (response) => response.writeHead(500).end());
+    polling.setResponder(TEC_TRIP_FEED, (response) => response.writeHead(500).end());
     await polling.pollAllAt('10:01');
     await polling.pollAllAt('10:02');
 
@@ -219,7 +219,7 @@ describe('a snapshot switch', () => {
     await polling.pollAllAt('10:00');
 
     await polling.attachTimetable(nextTimetable);
-    await polling.poller.pollDue();
+    await polling.poller.pollDueTargets();
 
     expect(polling.getRequests(TEC_TRIP_FEED)).toHaveLength(1);
   });

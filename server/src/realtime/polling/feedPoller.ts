@@ -43,7 +43,7 @@ export class FeedPoller {
   }
 
   /** Resolves once `service` has the live data of the previously attached service. It sends no request. */
-  async attach(service: RealtimeService): Promise<void> {
+  async attachService(service: RealtimeService): Promise<void> {
     const previousService = this.service;
     this.service = service;
     if (previousService) await service.rebuildFrom(previousService);
@@ -51,23 +51,24 @@ export class FeedPoller {
 
   /** Polls every feed at once, then each on its interval. */
   start(): void {
-    this.timer = setInterval(() => void this.pollDue(), TICK_INTERVAL_MS);
-    void this.pollDue();
+    this.timer = setInterval(() => void this.pollDueTargets(), TICK_INTERVAL_MS);
+    void this.pollDueTargets();
   }
 
   /** Does not wait for a feed that is slow to answer. */
   async stop(): Promise<void> {
     clearInterval(this.timer);
-    for (const fetcher of this.activeFetchers) fetcher.abort(new PollError('aborted', 'Polling was stopped'));
+    for (const fetcher of this.activeFetchers)
+      fetcher.abortRequests(new PollError('aborted', 'Polling was stopped'));
     await Promise.all(this.runningPolls.values());
   }
 
-  pollDue(): Promise<void> {
+  pollDueTargets(): Promise<void> {
     return this.pollTargetsDueBy(this.getNowSec());
   }
 
   /** Polls regardless of the intervals, but within the quota and any `Retry-After`. */
-  async pollAll(): Promise<void> {
+  async pollAllTargets(): Promise<void> {
     await Promise.all(this.runningPolls.values());
     await this.pollTargetsDueBy(Infinity);
     await Promise.all(this.runningPolls.values());

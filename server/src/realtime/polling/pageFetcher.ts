@@ -87,13 +87,13 @@ export class PageFetcher {
   fetchPages(endpoint: FeedEndpoint, slotSec: number): Promise<Uint8Array[]> {
     const { timeoutMs } = this.limits;
     const timer = setTimeout(
-      () => this.abort(new PollError('timeout', `No complete body within ${timeoutMs} ms`)),
+      () => this.abortRequests(new PollError('timeout', `No complete body within ${timeoutMs} ms`)),
       timeoutMs,
     );
     return this.readPages(endpoint, slotSec).finally(() => clearTimeout(timer));
   }
 
-  abort(reason: PollError): void {
+  abortRequests(reason: PollError): void {
     this.controller.abort(reason);
   }
 

@@ -31,7 +31,12 @@ export interface FeedProcessor {
 export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask): ProcessedFeed {
   const nowSec = Math.max(...[...task.bodies.values()].map(({ changedAtSec }) => changedAtSec));
   const bodies = new Map([...task.bodies].filter(([, body]) => !isStale(body.changedAtSec, nowSec)));
-  const { content, state } = feed.decode({ bodies, timetable, nowSec, previousState: task.previousState });
+  const { content, state } = feed.decodeBodies({
+    bodies,
+    timetable,
+    nowSec,
+    previousState: task.previousState,
+  });
   return { applied: applyFeedContent(timetable, content, nowSec), adapterState: state };
 }
 

@@ -57,7 +57,7 @@ export class RealtimeService {
   /** Rejects when the body cannot be decoded, and then keeps the feed's previous content. */
   applyBody(feed: LiveFeed, endpoint: FeedEndpoint, pages: Uint8Array[]): Promise<BodyOutcome> {
     const nowSec = getEpochSec(this.options.clock);
-    return this.enqueue(async () => {
+    return this.enqueueTask(async () => {
       const accepted = this.acceptedFeeds.get(feed);
       const body = accepted?.bodies.get(endpoint.id);
       if (body && hasSamePages(body, pages) && this.isChangeExpected(feed, endpoint, body, nowSec))
@@ -73,7 +73,7 @@ export class RealtimeService {
 
   /** Applies the bodies of `previous` to this snapshot. A feed that fails on it stays down until its next poll. */
   rebuildFrom(previous: RealtimeService): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueTask(async () => {
       await previous.lastTask;
       // One at a time, because the processor's timeout includes the wait for its worker.
       for (const [feed, { bodies }] of previous.acceptedFeeds) {
@@ -125,7 +125,7 @@ export class RealtimeService {
     return { timetable, realtime: createRealtimeState(records, nowSec, previous?.realtime), nowSec };
   }
 
-  private enqueue<Result>(runTask: () => Promise<Result>): Promise<Result> {
+  private enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
     const task = this.lastTask.then(runTask);
     this.lastTask = Promise.allSettled([task]);
     return task;
