@@ -22,5 +22,9 @@ export const stopSchema = z.object({
   nextStopName: z.string().nullable().describe('Local name of the stop that most trips serve next'),
   nextStopNameNl: z.string().nullable(),
   nextStopNameFr: z.string().nullable(),
+  importance: z
+    .number()
+    .optional()
+    .describe('Only for a station in /stops. Search ranks a higher value first'),
 });
 export type Stop = z.infer<typeof stopSchema>;

@@ -1,31 +1,14 @@
 import { splitSearchWords } from '@transit/core';
 import { listIndexes } from '../arrays/listIndexes';
+import { getStopImportance } from '../stops/stopImportance';
 import type { StopIndex } from '../timetable/indexes';
 import type { StopTable } from '../timetable/stopTable';
 import type { LocalityFinder } from './localityFinder';
 import { getDistinctWords, getLocalityTexts, listOfficialNames, type SearchDocument } from './searchDocument';
 
-const IMPORTANCE_PER_TENFOLD_STOP_TIMES = 15;
-/** A train carries far more riders than a bus, and riders name a station by its town. */
-const RAIL_IMPORTANCE = 22;
-/** A city's main station has the most platforms, even where a junction has as many trains. */
-const IMPORTANCE_PER_RAIL_PLATFORM = 0.7;
-
 function getServedGroupIndexes(stops: StopTable): StopIndex[] {
   return listIndexes(stops.count).filter(
     (stopIndex) => stops.isGroup(stopIndex) && stops.isServed(stopIndex),
-  );
-}
-
-function getImportance(stops: StopTable, groupIndex: StopIndex): number {
-  const platformCount = stops
-    .getMemberIndexes(groupIndex)
-    .filter((index) => stops.isServed(index, ['rail'])).length;
-  const railImportance =
-    platformCount > 0 ? RAIL_IMPORTANCE + platformCount * IMPORTANCE_PER_RAIL_PLATFORM : 0;
-  return (
-    IMPORTANCE_PER_TENFOLD_STOP_TIMES * Math.log10(1 + stops.getDailyStopTimeCount(groupIndex)) +
-    railImportance
   );
 }
 
@@ -51,7 +34,7 @@ function createStopDocument(
     townWords: getDistinctWords([names.municipality ?? '', ...(locality ? getLocalityTexts(locality) : [])]),
     // The words of its other names let a query mix languages, as in "brussel midi".
     extraWords: getDistinctWords([...officialNames, ...aliases, ...modeTexts]),
-    importance: getImportance(stops, groupIndex),
+    importance: getStopImportance(stops, groupIndex),
   };
 }
 

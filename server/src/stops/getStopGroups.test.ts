@@ -29,4 +29,18 @@ describe('getStopGroups', () => {
   it('filters by mode', () => {
     expect(getGroupNames({ bbox: BELGIUM_BOUNDS, modes: ['bus'] })).toEqual(['B', 'C']);
   });
+
+  it('gives a busier station a higher importance', () => {
+    const railTimetable = buildTimetable(`
+      trip  Main   Halt   mode=rail
+      T1    10:00  10:10
+      trip  Main   Town   mode=rail
+      T2    11:00  11:10
+      T3    12:00  12:10`);
+
+    const { stops } = getStopGroups(railTimetable, { bbox: BELGIUM_BOUNDS });
+
+    const importances = Object.fromEntries(stops.map((stop) => [stop.localName, stop.importance]));
+    expect(importances.Main).toBeGreaterThan(importances.Halt);
+  });
 });

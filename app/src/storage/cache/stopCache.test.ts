@@ -50,6 +50,14 @@ it('ranks stations first, then short names', async () => {
   expect(await cache.search('Ath')).toEqual([ath, athus, busStop]);
 });
 
+it('ranks a busier station above one with a shorter name', async () => {
+  const dampoort = { ...STOPS.gentDampoort, importance: 55 };
+  const sintPieters = { ...STOPS.gentSintPieters, importance: 75 };
+  const cache = await createStopCache([dampoort, sintPieters]);
+
+  expect(await cache.search('gent')).toEqual([sintPieters, dampoort]);
+});
+
 it.each(['*', "' OR 1=1 --", 'ieters', 'a b '.repeat(50) + 'q'])('finds nothing for "%s"', async (text) => {
   const cache = await createStopCache();
 

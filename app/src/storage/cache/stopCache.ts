@@ -12,6 +12,8 @@ import { getBoundsParameters, IN_BOUNDS_CONDITION, markWordStart } from './stopR
 
 export const NEARBY_RADIUS_METERS = 1500;
 const MAX_SEARCH_RESULT_COUNT = 20;
+/** The order of the index `stops_by_search_rank`. */
+const SEARCH_ORDER = 'is_station DESC, importance DESC, name_length';
 
 /** Reads the cached stop groups. StopPortionRepository writes them. */
 export class StopCache {
@@ -41,14 +43,14 @@ export class StopCache {
       .map(({ stop }) => stop);
   }
 
-  /** Each word of `text` must start a word of a name or alias. Stations come first, then short names. */
+  /** Each word of `text` must start a word of a name or alias. Stations come first, the busiest leading, then short names. */
   async search(text: string): Promise<Stop[]> {
     const words = splitSearchWords(text);
     if (words.length === 0) return [];
 
     const conditions = words.map(() => 'search_text GLOB ?');
     return this.selectStops(
-      `${conditions.join(' AND ')} ORDER BY is_station DESC, name_length LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
+      `${conditions.join(' AND ')} ORDER BY ${SEARCH_ORDER} LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
       // A search word has only letters and digits, so it holds no GLOB wildcard.
       words.map((word) => `*${markWordStart(word)}*`),
     );

@@ -24,6 +24,7 @@ export function formatStopRow(stop: Stop, snapshotVersion: string): SqlRow {
     lat: stop.lat,
     lon: stop.lon,
     is_station: Number(stop.modes.includes('rail')),
+    importance: stop.importance ?? 0,
     // A bilingual localName would rank every Brussels stop last.
     name_length: (stop.nameFr ?? stop.localName).length,
     search_text: getSearchText(stop),

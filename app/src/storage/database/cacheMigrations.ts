@@ -21,4 +21,14 @@ export const CACHE_MIGRATIONS: readonly Migration[] = [
       'CREATE TABLE responses (cache_key TEXT PRIMARY KEY, body_json TEXT NOT NULL)',
     ],
   },
+  {
+    version: 2,
+    statements: [
+      'ALTER TABLE stops ADD importance REAL NOT NULL DEFAULT 0',
+      'DROP INDEX stops_by_search_rank',
+      'CREATE INDEX stops_by_search_rank ON stops (is_station DESC, importance DESC, name_length, search_text)',
+      // The stations stay, and the next sync downloads them again with their importance.
+      "DELETE FROM stop_portions WHERE id = 'stations'",
+    ],
+  },
 ];
