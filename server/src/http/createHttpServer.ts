@@ -36,8 +36,8 @@ export interface HttpServerOptions {
 }
 
 const MAX_HEADER_BYTES = 16_384;
-/** Below this size a zlib stream costs more than the compression itself. */
-const MAX_SYNC_COMPRESSION_BYTES = 32_768;
+/** About 5 ms of work. Below this size a zlib stream and its garbage cost more than the compression itself. */
+const MAX_SYNC_COMPRESSION_BYTES = 400_000;
 
 const LIVE_ENDPOINTS = [
   registerDeparturesEndpoint,

@@ -65,19 +65,24 @@ function listReportedCandidates(timetable: Timetable, table: VehicleTable): Cand
   });
 }
 
+/** A skipped stop keeps its scheduled time, so the first and last times need not be the extremes. */
+function getUpdatedTimeRange({ trips, stopTimes }: LiveTripTable, tripRow: number): TimeRange {
+  let startSec = Infinity;
+  let endSec = -Infinity;
+  for (let row = trips.stopTimeStarts[tripRow]; row < trips.stopTimeStarts[tripRow + 1]; row++) {
+    startSec = Math.min(startSec, stopTimes.arrivalsSec[row]);
+    endSec = Math.max(endSec, stopTimes.arrivalsSec[row]);
+  }
+  return { startSec, endSec };
+}
+
 /** On a strike day a feed lists tens of thousands of cancelled trips. */
 function listUpdatedCandidates(timetable: Timetable, table: LiveTripTable): CandidateTrip[] {
-  const { stopTimeStarts } = table.trips;
   const candidates: CandidateTrip[] = [];
   for (let tripRow = 0; tripRow < countTripRows(table); tripRow++) {
     const trip = readTripSummary(timetable, table, tripRow);
-    if (trip.status === 'cancelled') continue;
-    const timesSec = table.stopTimes.arrivalsSec.subarray(
-      stopTimeStarts[tripRow],
-      stopTimeStarts[tripRow + 1],
-    );
-    const range = { startSec: Math.min(...timesSec), endSec: Math.max(...timesSec) };
-    candidates.push(createCandidate(timetable, trip, range));
+    if (trip.status !== 'cancelled')
+      candidates.push(createCandidate(timetable, trip, getUpdatedTimeRange(table, tripRow)));
   }
   return candidates;
 }
