@@ -8,11 +8,11 @@ import { createFeedApis } from '../../src/operators/feedApis';
 import { OPERATOR_IDS, PORTAL_KEY_HEADER } from '../../src/operators/portal';
 import { listUpdatedTrips } from '../../src/realtime/liveTrips/tripLookup';
 import { FeedPoller } from '../../src/realtime/polling/feedPoller';
-import { createSameThreadFeedProcessor } from '../../src/realtime/service/feedProcessor';
 import { RealtimeService } from '../../src/realtime/service/realtimeService';
 import { getTrip } from '../../src/trips/getTrip';
 import { getVehicles } from '../../src/vehicles/getVehicles';
 import { createTemporaryDirectory } from '../../test/createTemporaryDirectory';
+import { createSameThreadFeedProcessor } from '../../test/polling/sameThreadFeedProcessor';
 import { parseTestTime } from '../../test/testTime';
 import { buildTimetable } from '../../test/timetable/buildTimetable';
 import {

@@ -1,8 +1,9 @@
 /** Generates search queries from a snapshot's own names, each with the result that its author means. */
+import { isDeepStrictEqual } from 'node:util';
 import type { Place } from '@transit/core';
-import { createRandomSource, getRandomInteger, type RandomSource } from '../seededRandom';
 import { getHouseNumber, getLocality, getStreetNames, type AddressData } from '../../src/places/addressData';
 import type { StopTable } from '../../src/timetable/stopTable';
+import { createRandomSource, getRandomInteger, type RandomSource } from '../seededRandom';
 
 export const QUERY_KINDS = ['last word cut', 'other language', 'one typo', 'address'] as const;
 type QueryKind = (typeof QUERY_KINDS)[number];
@@ -99,5 +100,5 @@ export function generateSearchQueries(
 }
 
 export function isExpectedPlace(place: Place, expectedPlace: Partial<Place>): boolean {
-  return Object.entries(expectedPlace).every(([field, value]) => place[field as keyof Place] === value);
+  return isDeepStrictEqual(place, { ...place, ...expectedPlace });
 }

@@ -5,7 +5,7 @@ import type { QueryContext } from '../realtime/queryContext';
 import type { StopIndex } from '../timetable/indexes';
 import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
-import { createTripMatcher, hasDirection, isDirectionServed } from './tripFilters';
+import { createTripMatcher, isDirectionServed } from './tripFilters';
 
 export interface AlertScope {
   /** Member stops. */
@@ -43,7 +43,7 @@ export function findAlerts(
     if (!tripFilter) return true;
     const { directionId } = tripFilter;
     if (directionId === undefined) return isNamedTrip(tripFilter);
-    if (trip) return hasDirection(timetable, trip.tripIndex, directionId);
+    if (trip) return trip.tripIndex === null || timetable.trips.hasDirection(trip.tripIndex, directionId);
     return stopIndex !== NO_INDEX || isDirectionServed(timetable, stopIndexes, routeIndex, directionId);
   };
 

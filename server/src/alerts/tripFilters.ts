@@ -1,35 +1,24 @@
 /** Applies the selectors that name a trip or a direction. */
 import type { TripFilter } from '../realtime/alerts/feedAlert';
 import { getTripId, type TripSummary } from '../realtime/liveTrips/liveTrip';
-import type { RouteIndex, StopIndex, TripIndex } from '../timetable/indexes';
+import type { RouteIndex, StopIndex } from '../timetable/indexes';
 import { stripRunSuffix } from '../timetable/publicId';
 import type { Timetable } from '../timetable/timetable';
-import { NO_DIRECTION_ID } from '../timetable/timetableData';
-
-/** A trip whose direction is unknown can run in either. */
-export function hasDirection(
-  { trips }: Timetable,
-  tripIndex: TripIndex | null,
-  directionId: number,
-): boolean {
-  return tripIndex === null || [directionId, NO_DIRECTION_ID].includes(trips.getDirectionId(tripIndex));
-}
 
 /** Tests whether any trip of the route serves one of the member stops in that direction. */
 export function isDirectionServed(
-  timetable: Timetable,
+  { patterns, trips }: Timetable,
   stopIndexes: Iterable<StopIndex>,
   routeIndex: RouteIndex,
   directionId: number,
 ): boolean {
-  const { patterns } = timetable;
   return [...stopIndexes]
     .flatMap((stopIndex) => [...patterns.getIndexesAtStop(stopIndex)])
     .filter((patternIndex) => patterns.getRouteIndex(patternIndex) === routeIndex)
     .some((patternIndex) => {
       const { start, end } = patterns.getTripRange(patternIndex);
       for (let tripIndex = start; tripIndex < end; tripIndex++) {
-        if (hasDirection(timetable, tripIndex, directionId)) return true;
+        if (trips.hasDirection(tripIndex, directionId)) return true;
       }
       return false;
     });

@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { z } from 'zod';
 import { writeFileAtomically } from '../files/atomicFile';
 
 /** Stored beside each downloaded file, for conditional requests. */
-export interface DownloadRecord {
-  checkedAtSec: number;
-  etag: string | null;
-  lastModified: string | null;
-}
+const downloadRecordSchema = z.object({
+  checkedAtSec: z.number(),
+  etag: z.string().nullable(),
+  lastModified: z.string().nullable(),
+});
+export type DownloadRecord = z.infer<typeof downloadRecordSchema>;
 
 function getRecordPath(filePath: string): string {
   return `${filePath}.download.json`;
@@ -17,7 +19,7 @@ function getRecordPath(filePath: string): string {
 export async function findDownloadRecord(filePath: string): Promise<DownloadRecord | undefined> {
   const recordPath = getRecordPath(filePath);
   if (!existsSync(filePath) || !existsSync(recordPath)) return undefined;
-  return JSON.parse(await readFile(recordPath, 'utf8')) as DownloadRecord;
+  return downloadRecordSchema.parse(JSON.parse(await readFile(recordPath, 'utf8')));
 }
 
 export async function writeDownloadRecord(filePath: string, record: DownloadRecord): Promise<void> {

@@ -1,5 +1,5 @@
-import { getEpochSec, type Clock } from '@transit/core';
 import path from 'node:path';
+import { getEpochSec, type Clock } from '@transit/core';
 import { writeFileAtomically } from '../files/atomicFile';
 import { findDownloadRecord, writeDownloadRecord } from './downloadRecord';
 import { fetchSource } from './fetchSource';
@@ -26,7 +26,8 @@ async function* readBody(
 
   const totalBytes = Number(response.headers.get('content-length'));
   let receivedBytes = 0;
-  for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+  const chunks: AsyncIterable<Uint8Array> = response.body;
+  for await (const chunk of chunks) {
     receivedBytes += chunk.length;
     if (Math.max(receivedBytes, totalBytes) > source.maxBytes) {
       throw new Error(`the file exceeds the download limit of ${source.maxBytes} bytes`);

@@ -6,12 +6,16 @@ export const PORTAL_ORIGIN_WITH_KEY = 'https://api-management-opendata-productio
 export const PORTAL_ORIGIN_WITHOUT_KEY = 'https://api-management-discovery-production.azure-api.net';
 export const PORTAL_KEY_HEADER = 'bmc-partner-key';
 
+export const OPERATOR_IDS = ['nmbs', 'stib', 'delijn', 'tec'] as const;
+export type OperatorId = (typeof OPERATOR_IDS)[number];
+
 /** Operator id → its name in the portal's paths and id prefixes. */
-export const PORTAL_SLUGS = { nmbs: 'nmbssncb', stib: 'stibmivb', delijn: 'delijn', tec: 'tec' } as const;
-
-export type OperatorId = keyof typeof PORTAL_SLUGS;
-
-export const OPERATOR_IDS = Object.keys(PORTAL_SLUGS) as OperatorId[];
+export const PORTAL_SLUGS: Record<OperatorId, string> = {
+  nmbs: 'nmbssncb',
+  stib: 'stibmivb',
+  delijn: 'delijn',
+  tec: 'tec',
+};
 
 /** Stops, trips, routes, services, shapes and alerts. */
 const ID_PREFIX_PATTERN = new RegExp(`^(gs|gt|gr|gc|gw|rs):(${Object.values(PORTAL_SLUGS).join('|')}):`);

@@ -3,9 +3,10 @@ import type { PatternIndex, RouteIndex, StopIndex } from '../timetable/indexes';
 import type { Timetable } from '../timetable/timetable';
 
 function countTrips({ patterns }: Timetable, patternIndexes: readonly PatternIndex[]): number {
-  return patternIndexes
-    .map((patternIndex) => patterns.getTripRange(patternIndex))
-    .reduce((tripCount, { start, end }) => tripCount + end - start, 0);
+  return patternIndexes.reduce(
+    (tripCount, patternIndex) => tripCount + patterns.getTripCount(patternIndex),
+    0,
+  );
 }
 
 /** Returns one route for each line at a stop, by descending trip count. De Lijn and NMBS have several routes per line. */

@@ -16,7 +16,7 @@ export function findOperatorWideAlerts(
   const stopIndexes = [from, to]
     .map((endpoint) => getEndpointCoordinate(stops, resolveEndpoint(timetable, endpoint)))
     .flatMap((coordinate) => stops.findIndexesInBounds(getBoundsAround(coordinate, ENDPOINT_RADIUS_METERS)))
-    .filter((stopIndex) => !stops.isGroup(stopIndex) && stops.isServed(stopIndex, modes));
+    .filter((stopIndex) => stops.isServedMember(stopIndex, modes));
   const timeSec = time ?? context.nowSec;
   return findAlerts(context, { stopIndexes, fromSec: timeSec, toSec: timeSec }, lang).filter(
     ({ isOperatorWide }) => isOperatorWide,

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findPlanViolations } from '../../test/planner/planViolations';
 import { scenarioArbitrary, type RandomScenario } from '../../test/planner/randomScenario';
+import { createSameThreadPlanner } from '../../test/planner/sameThreadPlanner';
 import { buildRealtimeState } from '../../test/realtime/buildQueryContext';
 import { buildTestSnapshot } from '../../test/timetable/buildTestSnapshot';
 import { Timetable } from '../timetable/timetable';
-import { createSameThreadPlanner } from './sameThreadPlanner';
 
 const RUN_COUNT = 60;
 

@@ -51,6 +51,17 @@ export class PatternTable {
     return { start: this.data.tripStarts[patternIndex], end: this.data.tripStarts[patternIndex + 1] };
   }
 
+  getTripCount(patternIndex: PatternIndex): number {
+    return this.data.tripStarts[patternIndex + 1] - this.data.tripStarts[patternIndex];
+  }
+
+  /** Returns the member stops in the order of travel, without passing points. */
+  getServedStopIndexes(patternIndex: PatternIndex): StopIndex[] {
+    return listIndexes(this.getStopCount(patternIndex))
+      .filter((position) => this.canBoard(patternIndex, position) || this.canAlight(patternIndex, position))
+      .map((position) => this.getStopIndex(patternIndex, position));
+  }
+
   /** Includes passing points. */
   getStopCount(patternIndex: PatternIndex): number {
     return this.data.stopStarts[patternIndex + 1] - this.data.stopStarts[patternIndex];

@@ -5,7 +5,12 @@ import { getIndexList, NO_INDEX } from '../arrays/indexLists';
 import { getString } from '../arrays/stringTable';
 import type { PatternIndex, StopPosition, TripIndex } from './indexes';
 import type { ServiceDay } from './serviceCalendar';
-import { WHEELCHAIR_ACCESS_BY_CODE, type TimetableData, type TripData } from './timetableData';
+import {
+  NO_DIRECTION_ID,
+  WHEELCHAIR_ACCESS_BY_CODE,
+  type TimetableData,
+  type TripData,
+} from './timetableData';
 
 export interface TripInstance {
   tripIndex: TripIndex;
@@ -72,6 +77,11 @@ export class TripTable {
   /** Returns 0, 1 or `NO_DIRECTION_ID`. */
   getDirectionId(tripIndex: TripIndex): number {
     return this.data.directionIds[tripIndex];
+  }
+
+  /** A trip whose direction is unknown can run in either. */
+  hasDirection(tripIndex: TripIndex, directionId: number | undefined): boolean {
+    return [directionId, NO_DIRECTION_ID].includes(this.getDirectionId(tripIndex));
   }
 
   getWheelchairAccess(tripIndex: TripIndex): boolean | null {

@@ -1,5 +1,6 @@
-import { inheritDelay, isContinuous, MAX_THROUGH_TRIP_LENGTH } from '../planner/network/throughTrips';
 import { getTripStatus, type LiveTrip } from '../realtime/liveTrips/liveTrip';
+import { inheritDelayIfContinuous, MAX_THROUGH_TRIP_LENGTH } from '../realtime/liveTrips/throughTrip';
+import { isTimetableTrip } from '../realtime/liveTrips/tripKey';
 import { getLiveTrip, type TripContext } from '../realtime/liveTrips/tripLookup';
 import type { Timetable } from '../timetable/timetable';
 
@@ -12,7 +13,7 @@ function isReturnTrip({ stops }: Timetable, previousTrip: LiveTrip, trip: LiveTr
 
 /** An inherited delay is live data, and comes from the feed of `previousTrip`. */
 function applyPreviousDelay(previousTrip: LiveTrip, trip: LiveTrip): LiveTrip {
-  const delayedTrip = isContinuous([previousTrip, trip]) ? inheritDelay(previousTrip, trip) : trip;
+  const delayedTrip = inheritDelayIfContinuous(previousTrip, trip);
   if (delayedTrip === trip) return trip;
   return {
     ...delayedTrip,
@@ -24,12 +25,11 @@ function applyPreviousDelay(previousTrip: LiveTrip, trip: LiveTrip): LiveTrip {
 /** Returns nothing for a train that splits, because the rider's carriage is unknown. */
 function findContinuation(context: TripContext, trip: LiveTrip): LiveTrip | undefined {
   const { timetable } = context;
-  const { tripIndex, serviceDay, overrides } = trip;
-  if (tripIndex === null || overrides?.addedTripId !== undefined) return undefined;
+  if (!isTimetableTrip(trip)) return undefined;
 
   const candidates = timetable.trips
-    .getContinuationIndexes({ tripIndex, serviceDay })
-    .map((nextTripIndex) => getLiveTrip(context, { tripIndex: nextTripIndex, serviceDay }))
+    .getContinuationIndexes(trip)
+    .map((tripIndex) => getLiveTrip(context, { tripIndex, serviceDay: trip.serviceDay }))
     .filter((nextTrip) => !isReturnTrip(timetable, trip, nextTrip));
   return candidates.length === 1 ? applyPreviousDelay(trip, candidates[0]) : undefined;
 }

@@ -19,7 +19,7 @@ async function findFailure(url: string) {
 
 /** Repeats each kind of request on its own connection until `runAction` resolves. */
 export async function sendRequestsDuring(origin: string, runAction: () => Promise<unknown>) {
-  const result = { requestCount: 0, failures: [] as string[] };
+  const result: { requestCount: number; failures: string[] } = { requestCount: 0, failures: [] };
   let isRunning = true;
   const loops = REQUEST_PATHS.map(async (path) => {
     while (isRunning && result.requestCount++ < MAX_REQUEST_COUNT) {

@@ -1,5 +1,4 @@
 import { formatIsoTime, itineraryResponseSchema, planQuerySchema, planResponseSchema } from '@transit/core';
-import { createSameThreadPlanner } from '../../src/planner/sameThreadPlanner';
 import type { QueryContext } from '../../src/realtime/queryContext';
 import type { StreetData } from '../../src/streets/streetGraph';
 import { formatPublicId } from '../../src/timetable/publicId';
@@ -9,6 +8,7 @@ import { buildRealtimeState, type TestContextOptions } from '../realtime/buildQu
 import { parseTestTime } from '../testTime';
 import { buildTestSnapshot } from '../timetable/buildTestSnapshot';
 import { describeItinerary } from './describeItinerary';
+import { createSameThreadPlanner } from './sameThreadPlanner';
 
 interface TestPlannerOptions extends TestContextOptions {
   streets?: StreetData | null;

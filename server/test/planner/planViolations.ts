@@ -101,11 +101,11 @@ function findListViolations(
   { emptyReason }: PlanResponse,
   summaries: ItinerarySummary[],
 ): string[] {
-  const workingRides = summaries.filter(
+  const viableSummaries = summaries.filter(
     ({ safety, transitLegs }) => safety !== AT_RISK && transitLegs.length > 0,
   );
   const expectedLastDepartures = query.lastConnections
-    ? workingRides.slice(-1).map(({ departAt }) => departAt)
+    ? viableSummaries.slice(-1).map(({ departAt }) => departAt)
     : [];
   const lastDepartures = summaries
     .filter(({ isLastConnection }) => isLastConnection)

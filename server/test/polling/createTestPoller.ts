@@ -3,9 +3,9 @@ import { createFeedApis } from '../../src/operators/feedApis';
 import { FeedPoller } from '../../src/realtime/polling/feedPoller';
 import type { FetchLimits } from '../../src/realtime/polling/pageFetcher';
 import type { CountStoreFactory } from '../../src/realtime/polling/pollSchedule';
-import { createSameThreadFeedProcessor } from '../../src/realtime/service/feedProcessor';
 import { RealtimeService } from '../../src/realtime/service/realtimeService';
 import type { Timetable } from '../../src/timetable/timetable';
+import { createSameThreadFeedProcessor } from './sameThreadFeedProcessor';
 
 export interface TestPollerOptions {
   /** Default: a portal key only. */

@@ -5,11 +5,11 @@ import {
   getCoordinateParameters,
   type StopPairQuery,
 } from '../../dev/randomQueries/stopPairQueries';
-import { createSameThreadPlanner } from '../../src/planner/sameThreadPlanner';
 import { createRealtimeState } from '../../src/realtime/realtimeState';
 import { Timetable } from '../../src/timetable/timetable';
 import { buildPeakRealtimeState } from '../planner/peakRealtime';
 import { findPlanViolations } from '../planner/planViolations';
+import { createSameThreadPlanner } from '../planner/sameThreadPlanner';
 import { loadReferenceSnapshot } from './referenceData';
 
 const snapshot = await loadReferenceSnapshot();

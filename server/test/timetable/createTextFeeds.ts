@@ -1,4 +1,4 @@
-import type { TransitMode } from '@transit/core';
+import { transitModeSchema } from '@transit/core';
 import { DistinctStrings } from '../../src/arrays/distinctStrings';
 import { groupBy } from '../../src/arrays/groupBy';
 import { NO_INDEX } from '../../src/arrays/indexLists';
@@ -72,7 +72,7 @@ function createRoute({ options }: TextTrip): FeedRoute {
     id: options.route,
     shortName: options.line ?? options.route,
     longName: '',
-    mode: (options.mode ?? (options.operator === 'nmbs' ? 'rail' : 'bus')) as TransitMode,
+    mode: transitModeSchema.parse(options.mode ?? (options.operator === 'nmbs' ? 'rail' : 'bus')),
     color: options.color ?? null,
     textColor: null,
   };

@@ -1,5 +1,4 @@
 import { addDays, getBelgianDate, parseBelgianTime, type Route } from '@transit/core';
-import { listIndexes } from '../../../src/arrays/listIndexes';
 import type { OperatorId } from '../../../src/operators/portal';
 import type { PatternIndex, RouteIndex, StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
@@ -36,18 +35,13 @@ export function getDayRange(nowSec: number, firstDayOffset: number, lastDayOffse
   };
 }
 
-function countTrips({ patterns }: Timetable, patternIndex: PatternIndex): number {
-  const { start, end } = patterns.getTripRange(patternIndex);
-  return end - start;
-}
-
 /** Returns the pattern with the most trips of each route. */
-function getMainPatternIndexes(timetable: Timetable, operatorId: OperatorId): PatternIndex[] {
+function getMainPatternIndexes({ patterns }: Timetable, operatorId: OperatorId): PatternIndex[] {
   const patternIndexByRoute = new Map<RouteIndex, PatternIndex>(
-    timetable.patterns
+    patterns
       .getIndexesOfOperator(operatorId)
-      .sort((first, second) => countTrips(timetable, first) - countTrips(timetable, second))
-      .map((patternIndex) => [timetable.patterns.getRouteIndex(patternIndex), patternIndex]),
+      .sort((first, second) => patterns.getTripCount(first) - patterns.getTripCount(second))
+      .map((patternIndex) => [patterns.getRouteIndex(patternIndex), patternIndex]),
   );
   return [...patternIndexByRoute.values()];
 }
@@ -58,11 +52,7 @@ function getRandomSection(
   stopCount: number,
   fraction: number,
 ): StopIndex[] {
-  const servedStopIndexes = listIndexes(patterns.getStopCount(patternIndex))
-    .filter(
-      (position) => patterns.canBoard(patternIndex, position) || patterns.canAlight(patternIndex, position),
-    )
-    .map((position) => patterns.getStopIndex(patternIndex, position));
+  const servedStopIndexes = patterns.getServedStopIndexes(patternIndex);
   const start = getRandomInteger(fraction, 0, Math.max(1, servedStopIndexes.length - stopCount + 1));
   return servedStopIndexes.slice(start, start + stopCount);
 }

@@ -13,6 +13,11 @@ export interface TextBlock {
   lineCount: number;
 }
 
+export interface TextLine {
+  text: string;
+  lineNumber: number;
+}
+
 const textDecoder = new TextDecoder();
 
 function createLineLengthError(file: InputFile, lineNumber: number): InputError {
@@ -48,4 +53,10 @@ export async function* readTextBlocks(file: InputFile): AsyncGenerator<TextBlock
       throw createLineLengthError(file, lineNumber);
   }
   yield createBlock(file, Buffer.concat([remainder, Buffer.from('\n')]), lineNumber);
+}
+
+export function splitLines({ text, firstLineNumber, lineCount }: TextBlock): TextLine[] {
+  return text
+    .split('\n', lineCount)
+    .map((line, index) => ({ text: line, lineNumber: firstLineNumber + index }));
 }

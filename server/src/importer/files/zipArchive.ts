@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { pipeline, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry } from 'yauzl';
 import { getErrorMessage, InputError } from './inputError';
@@ -11,7 +11,7 @@ const MAX_DECOMPRESSED_GIGABYTES = 8;
 const CHUNK_BYTES = 64 * 1024;
 
 /** Unlike yauzl's own entry stream, this one inflates large chunks ahead of its reader, on another thread. */
-function openEntryStream(archivePath: string, entry: Entry, dataStart: number): Readable {
+function openEntryStream(archivePath: string, entry: Entry, dataStart: number): AsyncIterable<Buffer> {
   const options = { highWaterMark: 16 * CHUNK_BYTES, chunkSize: CHUNK_BYTES };
   const end = dataStart + entry.compressedSize - 1;
   const fileStream = createReadStream(archivePath, { start: dataStart, end, highWaterMark: CHUNK_BYTES });
@@ -25,7 +25,7 @@ async function* readEntry(archivePath: string, entry: Entry, dataStart: number):
   let checksum = 0;
   try {
     if (!entry.canDecodeFileData()) throw new Error('it is encrypted or not compressed with Deflate');
-    for await (const chunk of openEntryStream(archivePath, entry, dataStart) as AsyncIterable<Buffer>) {
+    for await (const chunk of openEntryStream(archivePath, entry, dataStart)) {
       byteCount += chunk.length;
       if (byteCount > entry.uncompressedSize) throw new Error('it is larger than its declared size');
       checksum = crc32(chunk, checksum);

@@ -27,8 +27,8 @@ export function hashText(text: string): string {
 export async function hashSourceFiles(sourceName: string, filePaths: readonly string[]): Promise<string> {
   const hash = createHash('sha256').update(sourceName);
   for (const filePath of filePaths) {
-    for await (const chunk of createReadStream(filePath, { highWaterMark: CHUNK_BYTES }))
-      hash.update(chunk as Buffer);
+    const chunks: AsyncIterable<Buffer> = createReadStream(filePath, { highWaterMark: CHUNK_BYTES });
+    for await (const chunk of chunks) hash.update(chunk);
   }
   return formatHash(hash);
 }

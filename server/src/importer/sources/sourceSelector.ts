@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { SnapshotManifest } from '../../snapshot/manifest';
-import { getErrorMessage, InputError } from '../files/inputError';
+import { InputError } from '../files/inputError';
+import { loadSourceData } from './loadSourceData';
 import type { Source } from './source';
 import type { SourceCache } from './sourceCache';
 import { findSourceFiles, hashSourceFiles } from './sourceFiles';
@@ -8,12 +9,6 @@ import { findSourceFiles, hashSourceFiles } from './sourceFiles';
 interface SourceVersion<Data> {
   hash: string;
   data: Data;
-}
-
-/** A failed system call or allocation says nothing about the file, so the next import parses it again. */
-function isSystemError(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  return 'syscall' in error || error.message.includes('allocation failed') || isSystemError(error.cause);
 }
 
 /** Chooses, for each source, between its present files and its last good ones. */
@@ -84,7 +79,7 @@ export class SourceSelector {
     const hash = await hashSourceFiles(source.name, filePaths);
     this.presentHashes.push(hash);
     await this.cache.addFiles(hash, filePaths);
-    const data = await this.loadData(source, hash);
+    const data = await loadSourceData(this.cache, source, hash, this.onProgress);
     if (source.findRegression && hash !== this.lastGoodHashes[source.name]) {
       const lastGood = await this.findLastGood(source);
       const regression = lastGood && source.findRegression(data, lastGood.data);
@@ -103,28 +98,11 @@ export class SourceSelector {
   ): Promise<SourceVersion<Data> | undefined> {
     if (!hash || !this.cache.hasFiles(hash)) return undefined;
     try {
-      return { hash, data: await this.loadData(source, hash) };
+      return { hash, data: await loadSourceData(this.cache, source, hash, this.onProgress) };
     } catch (error) {
       // A new format version can refuse files that an earlier one accepted.
       if (error instanceof InputError) return undefined;
       throw error;
     }
-  }
-
-  private async loadData<Data>(source: Source<Data>, hash: string): Promise<Data> {
-    if (this.cache.hasData(hash)) return (await this.cache.readData(hash)) as Data;
-    const rejection = await this.cache.findRejection(hash);
-    if (rejection !== undefined) throw new InputError(rejection);
-
-    this.onProgress?.(`Reading ${source.name}`);
-    // The parsers of third-party libraries report unusable input with errors of any class.
-    const data = await source
-      .parseFiles(await this.cache.getFilePaths(hash))
-      .catch(async (error: unknown) => {
-        if (!isSystemError(error)) await this.cache.writeRejection(hash, getErrorMessage(error));
-        throw new InputError(getErrorMessage(error), { cause: error });
-      });
-    await this.cache.writeData(hash, data);
-    return data;
   }
 }

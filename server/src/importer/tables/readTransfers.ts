@@ -9,12 +9,9 @@ import type { GtfsFeed, InSeatTransfer, StopTransfer } from '../gtfs/gtfsFeed';
 import { getInteger, getReference, getText, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 import type { StopsTable } from './readStops';
+import { hasTripOrRoute, compareStopTransfers, compareTripTransferRules } from './transferSpecificity';
 
 const TRANSFER_TYPES = { recommended: 0, timed: 1, minimumTime: 2, forbidden: 3, inSeat: 4, notInSeat: 5 };
-
-/** One trip is more specific than two routes. */
-const TRIP_SPECIFICITY = 3;
-const ROUTE_SPECIFICITY = 1;
 
 function getMinTransferSec(row: CsvRow, type: number): number {
   switch (type) {
@@ -29,24 +26,6 @@ function getMinTransferSec(row: CsvRow, type: number): number {
     default:
       return rejectField(row, 'transfer_type', 'is not 0, 1, 2, 3, 4 or 5');
   }
-}
-
-function countStopPairs({ fromStopIndexes, toStopIndexes }: StopTransfer): number {
-  return fromStopIndexes.length * toStopIndexes.length;
-}
-
-function countStops({ from, to }: TripTransferRule): number {
-  return from.stopIndexes.length + to.stopIndexes.length;
-}
-
-function getEndSpecificity({ tripId, routeId }: TransferEnd): number {
-  if (tripId !== undefined) return TRIP_SPECIFICITY;
-  return routeId === undefined ? 0 : ROUTE_SPECIFICITY;
-}
-
-/** Follows the ranking of the GTFS reference, and is 0 for a rule that names only stops. */
-function getSpecificity({ from, to }: TripTransferRule): number {
-  return getEndSpecificity(from) + getEndSpecificity(to);
 }
 
 export async function readTransfers(
@@ -90,7 +69,7 @@ export async function readTransfers(
 
     const minTransferSec = getMinTransferSec(row, type);
     const rule = { from: readEnd(row, 'from'), to: readEnd(row, 'to'), minTransferSec };
-    if (getSpecificity(rule) > 0) tripTransferRules.push(rule);
+    if (hasTripOrRoute(rule)) tripTransferRules.push(rule);
     else
       stopTransfers.push({
         fromStopIndexes: rule.from.stopIndexes,
@@ -98,10 +77,7 @@ export async function readTransfers(
         minTransferSec,
       });
   });
-  stopTransfers.sort((first, second) => countStopPairs(second) - countStopPairs(first));
-  tripTransferRules.sort(
-    (first, second) =>
-      getSpecificity(second) - getSpecificity(first) || countStops(first) - countStops(second),
-  );
+  stopTransfers.sort(compareStopTransfers);
+  tripTransferRules.sort(compareTripTransferRules);
   return { stopTransfers, tripTransferRules, inSeatTransfers };
 }

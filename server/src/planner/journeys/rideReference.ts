@@ -2,10 +2,10 @@
 import { idParameterSchema, serviceDateSchema } from '@transit/core';
 import { z } from 'zod';
 import { getTripId, type LiveStopTime, type LiveTrip } from '../../realtime/liveTrips/liveTrip';
+import { inheritDelay } from '../../realtime/liveTrips/throughTrip';
 import { findLiveTrip } from '../../realtime/liveTrips/tripLookup';
 import type { Timetable } from '../../timetable/timetable';
 import { SCHEDULED_STATE } from '../network/layerCache';
-import { inheritDelay } from '../network/throughTrips';
 import { getAlighting, getBoarding, type Ride } from './journey';
 import type { PlannerContext } from './journeyContext';
 

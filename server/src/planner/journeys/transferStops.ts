@@ -2,7 +2,7 @@
 import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import type { StopIndex } from '../../timetable/indexes';
 import { canAlightAt, canBoardAt, getRoutingStopIndex } from '../network/routingStop';
-import { createTransfer, isTransferPossible } from './createJourney';
+import { createTransfer, isTransferPossible } from './createTransfer';
 import { isDoublingBack } from './doublingBack';
 import type { Ride, Transfer } from './journey';
 import type { JourneyContext } from './journeyContext';

@@ -1,9 +1,11 @@
 import { listIndexes } from '../../arrays/listIndexes';
 import { countTripRows, readLiveTrip, readTripSummary } from '../../realtime/liveTrips/liveTripTable';
+import { isContinuous, readThroughTrip } from '../../realtime/liveTrips/throughTrip';
+import { isTimetableTrip } from '../../realtime/liveTrips/tripKey';
 import type { TripContext } from '../../realtime/liveTrips/tripLookup';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
 import { buildLiveLayer } from './liveLayer';
-import { findThroughTrips, isContinuous, readThroughTrip } from './throughTrips';
+import { findThroughTrips } from './throughTrips';
 import type { TripLayer } from './tripLayer';
 
 /** Builds the layer of updated, added and duplicated trips. */
@@ -33,9 +35,9 @@ export function excludeUpdatedTrips(
   const excludedTripFlags = new Uint8Array(timetable.trips.count);
   for (const table of realtime.tripTables) {
     for (let tripRow = 0; tripRow < countTripRows(table); tripRow++) {
-      const { tripIndex, serviceDay, overrides } = readTripSummary(timetable, table, tripRow);
-      const isReplacement = tripIndex !== null && overrides?.addedTripId === undefined;
-      if (isReplacement && serviceDay.dayIndex === dayIndex) excludedTripFlags[tripIndex] = 1;
+      const trip = readTripSummary(timetable, table, tripRow);
+      if (isTimetableTrip(trip) && trip.serviceDay.dayIndex === dayIndex)
+        excludedTripFlags[trip.tripIndex] = 1;
     }
   }
   return { ...scheduledLayer, layer: { ...scheduledLayer.layer, excludedTripFlags } };

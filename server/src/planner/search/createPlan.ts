@@ -1,3 +1,9 @@
+/**
+ * The entry point of this directory. A plan is one page of journeys, built in three steps:
+ * 1. `findJourneys` runs the router, and removes the journeys that others outperform.
+ * 2. `findCandidates` adds a journey that a delay has put at risk.
+ * 3. `createPage` takes the first candidates, and adds a feasible journey when they include none.
+ */
 import { getBelgianDate, getDistanceMeters, type EmptyReason, type PlanQuery } from '@transit/core';
 import { BACKWARD, FORWARD } from '../../raptor/query';
 import { getEndpointCoordinate } from '../../streets/walkNetwork';

@@ -1,14 +1,10 @@
 import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import { getWorstTransferStatus, isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
-import { findAtRiskJourney } from './brokenJourney';
-import { findJourneys, type JourneySearch, type SearchResult } from './findJourneys';
+import { findJourneys, type JourneySearch } from './findJourneys';
 import { isOutperformed } from './journeyComparison';
-import { sortInSearchOrder } from './searchOrder';
 
 export const MAX_ITINERARY_COUNT = 5;
-
-const MIN_RELAXED_SLACK_SEC = -300;
 
 export type PageSearch = Omit<JourneySearch, 'minSlackSec'>;
 
@@ -16,20 +12,6 @@ export interface Page {
   journeys: Journey[];
   /** `journeys` in the order of the search, without a feasible alternative, which can lie far beyond them. */
   consecutiveJourneys: Journey[];
-}
-
-/** Returns working journeys beside one that a delay has broken or, when there are none, ones with negative slack. */
-export function findCandidates(context: JourneyContext, pageSearch: PageSearch): SearchResult {
-  const search = { ...pageSearch, minSlackSec: 0 };
-  const result = findJourneys(context, search);
-  if (result.journeys.length === 0 && !result.isExhaustive) return result;
-
-  const brokenJourney = findAtRiskJourney(context, search, result.journeys);
-  const journeys = sortInSearchOrder(result.journeys.concat(brokenJourney ?? []), search.direction);
-  if (journeys.length > 0) return { ...result, journeys };
-
-  const relaxedResult = findJourneys(context, { ...search, minSlackSec: MIN_RELAXED_SLACK_SEC });
-  return { ...result, journeys: relaxedResult.journeys };
 }
 
 /** Returns the first feasible journey of the search, unless `journeys` holds one already. */

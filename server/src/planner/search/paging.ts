@@ -3,11 +3,10 @@ import { getMaxPenaltySec } from '../../raptor/searchLimits';
 import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import type { DirectWalk } from './directWalk';
-import { SEARCH_DURATION_SEC } from './routerInput';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
 import { hasOvernightWait } from './night';
 import { MAX_ITINERARY_COUNT, type Page, type PageSearch } from './page';
-import { getStopWalks } from './routerInput';
+import { getStopWalks, SEARCH_DURATION_SEC } from './routerInput';
 import { getSearchOrderSec } from './searchOrder';
 
 /** Selects the journeys that depart from `timeSec` on or, backwards, those that arrive by it. */

@@ -1,49 +1,16 @@
 import { getNightEndSec } from '@transit/core';
 import { BACKWARD, FORWARD } from '../../raptor/query';
-import { getDurationSec, type Journey } from '../journeys/journey';
+import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
+import { findBestWalk } from './bestWalk';
+import { findCandidates } from './candidates';
 import { DirectWalk } from './directWalk';
 import type { SearchResult } from './findJourneys';
 import { findFirstMorningJourney } from './firstMorningJourney';
-import { hasOvernightWait, isOvernightWait, isStartingTonight } from './night';
-import { createPage, findCandidates, MAX_ITINERARY_COUNT, type PageSearch } from './page';
+import { hasOvernightWait, isStartingTonight } from './night';
+import { createPage, MAX_ITINERARY_COUNT, type PageSearch } from './page';
 import { createPageSearch, getNextCursor, getOverlapSec, type Cursor } from './paging';
-import type { Plan, TimedWalk } from './plan';
-import { WALK_PENALTY_FACTOR } from './routerInput';
-
-/** A longer walk is offered only in place of a slower ride, and with the walk penalty. */
-const MAX_SHORT_WALK_METERS = 3000;
-/** Applies instead when the first ride is an overnight wait away. */
-const MAX_NIGHT_WALK_METERS = 6000;
-
-function getMaxWalkMeters({ direction, timeSec }: Cursor, journeys: readonly Journey[]): number {
-  const departureSec = direction === FORWARD ? journeys.at(0)?.departureSec : undefined;
-  const isNight = departureSec !== undefined && isOvernightWait(departureSec - timeSec, departureSec);
-  return isNight ? MAX_NIGHT_WALK_METERS : MAX_SHORT_WALK_METERS;
-}
-
-/** Returns the walk when it arrives before every journey or, for an arrival time, leaves after every one. */
-function findBestWalk(
-  { request }: JourneyContext,
-  cursor: Cursor,
-  directWalk: DirectWalk,
-  { journeys, rejectedJourneys }: SearchResult,
-): TimedWalk | undefined {
-  const { direction, timeSec } = cursor;
-  const bestJourneySec = Math.min(
-    ...journeys.map(({ departureSec, arrivalSec }) =>
-      direction === FORWARD ? arrivalSec - timeSec : timeSec - departureSec,
-    ),
-  );
-  const slowestRideSec = Math.max(
-    ...rejectedJourneys.filter((journey) => !hasOvernightWait(journey)).map(getDurationSec),
-  );
-  const maxShortWalkSec = Math.min(bestJourneySec, getMaxWalkMeters(cursor, journeys) / request.walkSpeedMps);
-  const maxLongWalkSec = Math.min(bestJourneySec / (1 + WALK_PENALTY_FACTOR), slowestRideSec);
-  const walkLength = directWalk.findWithin(Math.max(maxShortWalkSec, maxLongWalkSec));
-  if (!walkLength) return undefined;
-  return { ...walkLength, departureSec: direction === FORWARD ? timeSec : timeSec - walkLength.durationSec };
-}
+import type { Plan } from './plan';
 
 /** Tests whether a rider could still set out tonight, but only to wait for the morning on the way. */
 function hasOnlyOvernightJourneys({ journeys, rejectedJourneys }: SearchResult, timeSec: number): boolean {

@@ -3,18 +3,13 @@ import { BACKWARD, FORWARD } from '../../raptor/query';
 import { isAtRisk, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
+import { findCandidates } from './candidates';
 import { DirectWalk } from './directWalk';
 import { findJourneysWithRideLimit } from './findJourneys';
-import { removeOutperformed } from './journeyComparison';
 import { findFirstMorningJourney } from './firstMorningJourney';
+import { removeOutperformed } from './journeyComparison';
 import { isConnectionTonight, NIGHT_DURATION_SEC } from './night';
-import {
-  createPage,
-  findCandidates,
-  findFeasibleAlternative,
-  MAX_ITINERARY_COUNT,
-  type PageSearch,
-} from './page';
+import { createPage, findFeasibleAlternative, MAX_ITINERARY_COUNT, type PageSearch } from './page';
 import type { Plan } from './plan';
 import { sortInSearchOrder } from './searchOrder';
 
@@ -48,8 +43,8 @@ function findOvertakenJourneys(context: JourneyContext, search: PageSearch, jour
 
 /** A rider who misses a transfer of the last connection is stranded, so the last safe departure matters too. */
 function addLastFeasibleJourney(context: JourneyContext, search: PageSearch, journeys: Journey[]): Journey[] {
-  const lastWorkingJourneys = journeys.filter((journey) => !isAtRisk(journey)).slice(0, 1);
-  const feasibleJourney = findFeasibleAlternative(context, search, lastWorkingJourneys);
+  const lastViableJourneys = journeys.filter((journey) => !isAtRisk(journey)).slice(0, 1);
+  const feasibleJourney = findFeasibleAlternative(context, search, lastViableJourneys);
   return feasibleJourney ? mergeJourneys(journeys, [feasibleJourney]) : journeys;
 }
 

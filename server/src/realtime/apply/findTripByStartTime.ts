@@ -4,7 +4,6 @@ import { listIndexes } from '../../arrays/listIndexes';
 import { parseGtfsTime } from '../../timetable/gtfsTime';
 import type { PatternIndex, RouteIndex, TripIndex } from '../../timetable/indexes';
 import type { Timetable } from '../../timetable/timetable';
-import { NO_DIRECTION_ID } from '../../timetable/timetableData';
 import type { TripDescriptor } from '../feedContent';
 import { findRunningTrips } from '../runningTrips';
 
@@ -34,6 +33,6 @@ export function findTripByStartTime(
     .filter((instance) => instance.serviceDay === serviceDay)
     .map(({ tripIndex }) => tripIndex)
     .filter((tripIndex) => trips.getDepartureTimeSec(tripIndex, 0) === startTimeSec)
-    .filter((tripIndex) => [directionId, NO_DIRECTION_ID].includes(trips.getDirectionId(tripIndex)));
+    .filter((tripIndex) => trips.hasDirection(tripIndex, directionId));
   return tripIndexes.length === 1 ? tripIndexes[0] : undefined;
 }

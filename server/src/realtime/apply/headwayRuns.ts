@@ -3,54 +3,12 @@
  * timetable, so that riders do not see both. Further vehicles near that run are extra trips.
  */
 import { groupBy } from '../../arrays/groupBy';
-import { formatGtfsTime, parseGtfsTime } from '../../timetable/gtfsTime';
-import { formatRunId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
-import type { HeadwayPeriod } from '../../timetable/timetableData';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { StopTimeEvent, TripDescriptor, TripUpdate, VehicleReport } from '../feedContent';
 import { getTripKey } from '../liveTrips/tripKey';
 import { matchTripInstance } from './matchTrip';
-
-interface NearestRun {
-  /** Selects the run in the timetable. */
-  descriptor: TripDescriptor;
-  /** The id that the vehicle has as an extra trip. */
-  extraTripId: string;
-  /** The vehicle's start time minus the run's. */
-  offsetSec: number;
-  isWithinHeadway: boolean;
-}
-
-function getNearestStartSec({ startSec, endSec, headwaySec }: HeadwayPeriod, timeSec: number): number {
-  const lastRunIndex = Math.ceil((endSec - startSec) / headwaySec) - 1;
-  const runIndex = Math.round((timeSec - startSec) / headwaySec);
-  return startSec + Math.min(Math.max(runIndex, 0), lastRunIndex) * headwaySec;
-}
-
-/** Returns nothing unless the descriptor names a trip without `exact_times`, and a start time. */
-export function findNearestRun(timetable: Timetable, descriptor: TripDescriptor): NearestRun | undefined {
-  const { tripId = '', startTime = '' } = descriptor;
-  const periods = timetable.headwayPeriodsByTripId.get(tripId);
-  const timeSec = parseGtfsTime(startTime);
-  if (!periods || timeSec === undefined) return undefined;
-
-  return periods
-    .map((period) => {
-      const runStartSec = getNearestStartSec(period, timeSec);
-      return {
-        descriptor: { ...descriptor, startTime: formatGtfsTime(runStartSec) },
-        extraTripId: formatRunId(tripId, startTime),
-        offsetSec: timeSec - runStartSec,
-        isWithinHeadway: Math.abs(timeSec - runStartSec) <= period.headwaySec,
-      };
-    })
-    .sort(compareRuns)[0];
-}
-
-function compareRuns(first: NearestRun, second: NearestRun): number {
-  return Math.abs(first.offsetSec) - Math.abs(second.offsetSec) || first.offsetSec - second.offsetSec;
-}
+import { compareRuns, findNearestRun, type NearestRun } from './nearestRun';
 
 /** Yields each entity of a feed, those on headway-based trips last and converted. */
 function* assignRuns<Entity extends { trip: TripDescriptor }>(

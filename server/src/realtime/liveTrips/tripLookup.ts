@@ -5,7 +5,7 @@ import { findTripInstance } from './findTripInstance';
 import type { LiveTrip } from './liveTrip';
 import { countTripRows, readLiveTrip, type LiveTripTable } from './liveTripTable';
 import { getScheduledStopTimes, createLiveTrip, isPassengerStop } from './scheduledTrip';
-import { getTripKey, type TripIdentity } from './tripKey';
+import { getTripKey, isTimetableTrip, type TripIdentity } from './tripKey';
 
 /** The part of a realtime state that planner workers receive. */
 export interface TripState {
@@ -44,10 +44,7 @@ export function getLiveTrip(context: TripContext, instance: TripInstance): LiveT
 }
 
 export function findTripByIdentity(context: TripContext, identity: TripIdentity): LiveTrip | undefined {
-  const { tripIndex, serviceDay, overrides } = identity;
-  return tripIndex === null || overrides?.addedTripId !== undefined
-    ? findUpdatedTrip(context, identity)
-    : getLiveTrip(context, { tripIndex, serviceDay });
+  return isTimetableTrip(identity) ? getLiveTrip(context, identity) : findUpdatedTrip(context, identity);
 }
 
 function findAddedTrip(

@@ -40,13 +40,6 @@ export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask
   return { applied: applyFeedContent(timetable, content, nowSec), adapterState: state };
 }
 
-export function createSameThreadFeedProcessor(timetable: Timetable): FeedProcessor {
-  return {
-    processFeed: (feed, task) => Promise.resolve().then(() => processFeed(timetable, feed, task)),
-    close: () => Promise.resolve(),
-  };
-}
-
 /** The worker holds no state, so nothing is lost when Piscina replaces one that crashed or timed out. */
 export function createWorkerFeedProcessor(
   workerUrl: URL,

@@ -21,9 +21,9 @@ const pageSchema = z.object({
 export const idSchema = z.union([z.string().trim(), z.number().transform(String)]);
 
 /** Parses the JSON in a string, and leaves any other value to the schema that follows. */
-const nestedJsonSchema = z.unknown().transform((value, context) => {
+const nestedJsonSchema = z.unknown().transform((value, context): unknown => {
   try {
-    return typeof value === 'string' ? (JSON.parse(value) as unknown) : value;
+    return typeof value === 'string' ? JSON.parse(value) : value;
   } catch {
     context.addIssue('expected JSON');
     return z.NEVER;

@@ -1,7 +1,7 @@
-import { findItinerary } from './itineraries/findItinerary';
-import { planItineraries } from './itineraries/planItineraries';
-import { createPlannerResources, type PlannerData } from './journeys/plannerResources';
-import { Planner } from './planner';
+import { findItinerary } from '../../src/planner/itineraries/findItinerary';
+import { planItineraries } from '../../src/planner/itineraries/planItineraries';
+import { createPlannerResources, type PlannerData } from '../../src/planner/journeys/plannerResources';
+import { Planner } from '../../src/planner/planner';
 
 /** Starts at once, but blocks the event loop during a search. */
 export function createSameThreadPlanner(data: PlannerData): Planner {

@@ -11,9 +11,9 @@ import { SCHEDULED_STATE } from '../network/layerCache';
 import { findJourneysWithRideLimit, type JourneySearch } from './findJourneys';
 import { isOutperformed } from './journeyComparison';
 
-/** The delay of a first vehicle that is allowed for when no working journey shows the actual one. */
+/** The delay of a first vehicle that is allowed for when no viable journey shows the actual one. */
 const ASSUMED_FIRST_DELAY_SEC = HOUR_SEC;
-/** A journey at risk is not worth more rides than the working ones have, or than this. */
+/** A journey at risk is not worth more rides than the viable ones have, or than this. */
 const MIN_RIDE_COUNT_LIMIT = 3;
 
 function isRunning(ride: Ride): boolean {
@@ -38,36 +38,37 @@ function getCoveredRange({ range, direction, journeyCount }: JourneySearch, jour
 }
 
 /** Starts earlier than the live search, because a late vehicle can be boarded after its scheduled time. */
-function getScheduledRange(search: JourneySearch, workingJourneys: Journey[]): TimeRange {
-  const { startSec, endSec } = getCoveredRange(search, workingJourneys);
-  if (workingJourneys.length === 0) return { startSec: startSec - ASSUMED_FIRST_DELAY_SEC, endSec };
-  const scheduledDeparturesSec = workingJourneys.map(
+function getScheduledRange(search: JourneySearch, viableJourneys: Journey[]): TimeRange {
+  const { startSec, endSec } = getCoveredRange(search, viableJourneys);
+  if (viableJourneys.length === 0) return { startSec: startSec - ASSUMED_FIRST_DELAY_SEC, endSec };
+  const scheduledDeparturesSec = viableJourneys.map(
     ({ rides, access }) => getBoarding(rides[0]).scheduledDepartureSec - access.durationSec,
   );
   return { startSec: Math.min(startSec, ...scheduledDeparturesSec), endSec };
 }
 
-function getRideCountLimit(workingJourneys: Journey[]): number {
-  if (workingJourneys.length === 0) return DEFAULT_MAX_RIDE_COUNT;
-  return Math.max(MIN_RIDE_COUNT_LIMIT, ...workingJourneys.map(({ transfers }) => transfers.length + 1));
+function getRideCountLimit(viableJourneys: Journey[]): number {
+  if (viableJourneys.length === 0) return DEFAULT_MAX_RIDE_COUNT;
+  return Math.max(MIN_RIDE_COUNT_LIMIT, ...viableJourneys.map(({ transfers }) => transfers.length + 1));
 }
 
 /**
  * Returns, on live times, the first journey that the timetable allows and a delay has put at risk.
- * One is enough: on a frequent line every small delay breaks a connection, and they would fill the page.
+ * One is enough: on a frequent line every small delay puts a transfer at risk, and such journeys would fill the page.
+ * `viableJourneys` are the results of `search` on live times, none of which is at risk.
  */
 export function findAtRiskJourney(
   context: JourneyContext,
   search: JourneySearch,
-  workingJourneys: Journey[],
+  viableJourneys: Journey[],
 ): Journey | undefined {
-  const range = getScheduledRange(search, workingJourneys);
+  const range = getScheduledRange(search, viableJourneys);
   if (!context.layerCache.hasUpdatedTrips(context.realtime, range)) return undefined;
 
   function isRequested(scheduledJourney: Journey): boolean {
     const journey = findLiveJourney(context, scheduledJourney, search.range);
     if (!journey || !isAtRisk(journey)) return false;
-    if (workingJourneys.some((other) => isOutperformed(journey, other, search.direction))) return false;
+    if (viableJourneys.some((other) => isOutperformed(journey, other, search.direction))) return false;
     return search.isAcceptable(journey) && search.isRequested(journey);
   }
   const scheduledSearch = { ...search, range, journeyCount: 1, isRequested };
@@ -75,7 +76,7 @@ export function findAtRiskJourney(
   const scheduledJourney = findJourneysWithRideLimit(
     scheduledContext,
     scheduledSearch,
-    getRideCountLimit(workingJourneys),
+    getRideCountLimit(viableJourneys),
   ).journeys.at(0);
   return scheduledJourney && findLiveJourney(context, scheduledJourney, search.range);
 }
