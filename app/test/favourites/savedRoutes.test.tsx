@@ -43,6 +43,15 @@ describe('the next journey', () => {
     expect(getResultLabels()).toHaveLength(1);
     expect(screen.getByText('Offline · as of 17:36')).toBeOnTheScreen();
   });
+
+  it('is not shown as live when the server no longer finds it', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE);
+
+    app.backend.setFailure('notFound', 'itinerary');
+    await app.advanceTime(20_000);
+
+    expect(screen.getByText('Live data unavailable · as of 17:36')).toBeOnTheScreen();
+  });
 });
 
 describe('when the 17:44 of the plan is due', () => {
@@ -116,6 +125,17 @@ it('opens the itinerary that the card shows', async () => {
   await pressControl(app, /^From 17:54/);
 
   expect(screen.getByRole('heading', { name: '17:54 – 18:42' })).toBeOnTheScreen();
+});
+
+it('does not reopen a closed itinerary on return to the Plan tab', async () => {
+  const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
+  await pressControl(app, /^From 17:54/);
+  await pressControl(app, 'Close');
+
+  await pressControl(app, 'Map', 'tab');
+  await pressControl(app, 'Plan', 'tab');
+
+  expect(screen.queryByRole('heading', { name: '17:54 – 18:42' })).not.toBeOnTheScreen();
 });
 
 it('runs the planner when it is pressed', async () => {

@@ -1,3 +1,4 @@
+import { useIsFetching, type Query } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../services/servicesContext';
 import { useApi } from '../apiContext';
@@ -5,19 +6,28 @@ import type { QueryState } from '../queryState';
 
 const LIVE_QUERY_NAMES: unknown[] = ['departures', 'plan', 'itinerary'];
 
+function isActiveLiveQuery(query: Query): boolean {
+  return query.isActive() && LIVE_QUERY_NAMES.includes(query.queryKey[0]);
+}
+
 /** Refreshes all enabled departure and journey queries, for a list in which each row has its own. */
 export function useLiveDataRefresh(): Pick<QueryState<never>, 'refresh' | 'isRefreshing'> {
   const { queryClient } = useApi();
   const { connectivity } = useServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isRefreshRequested, setIsRefreshRequested] = useState(false);
+  // The count stays 0 during polls, so that they do not render the list.
+  const firstAttemptCount = useIsFetching({
+    predicate: (query) =>
+      isRefreshRequested && isActiveLiveQuery(query) && query.state.fetchFailureCount === 0,
+  });
 
   function refresh(): void {
-    setIsRefreshing(true);
+    setIsRefreshRequested(true);
     void connectivity.refresh();
     void queryClient
-      .refetchQueries({ type: 'active', predicate: ({ queryKey }) => LIVE_QUERY_NAMES.includes(queryKey[0]) })
-      .then(() => setIsRefreshing(false));
+      .refetchQueries({ predicate: isActiveLiveQuery })
+      .then(() => setIsRefreshRequested(false));
   }
 
-  return { refresh, isRefreshing };
+  return { refresh, isRefreshing: firstAttemptCount > 0 };
 }

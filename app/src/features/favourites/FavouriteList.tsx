@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLiveDataRefresh } from '../../api/hooks/useLiveDataRefresh';
 import { useNowSec } from '../../api/useNowSec';
-import { useIsOnline } from '../../services/useIsOnline';
 import { useFavourites, useSavedRoutes } from '../../storage/storageHooks';
 import { BelgianTimeNote, Card, ListRow, SectionHeader, SPACING, useVisibleKeys } from '../../ui';
 import type { Journey } from '../planner';
@@ -59,7 +58,6 @@ export function FavouriteList({
   const { visibleKeys, viewabilityProps } = useVisibleKeys<ListItem>();
   const { refresh, isRefreshing } = useLiveDataRefresh();
   const [cardStatusStore] = useState<CardStatusStore>(() => map({}));
-  const isOnline = useIsOnline();
 
   function renderCard(item: Exclude<ListItem, { type: 'header' }>): ReactElement {
     const isVisible = visibleKeys.includes(item.key);
@@ -105,7 +103,7 @@ export function FavouriteList({
           estimatedItemSize={ESTIMATED_CARD_HEIGHT}
           recycleItems={false}
           ListFooterComponent={<BelgianTimeNote nowSec={nowSec} />}
-          refreshing={isRefreshing && isOnline}
+          refreshing={isRefreshing}
           onRefresh={refresh}
           style={styles.list}
           contentContainerStyle={styles.content}

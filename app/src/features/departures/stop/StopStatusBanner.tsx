@@ -5,7 +5,8 @@ import { useDepartureAge } from '../row/useDepartureAge';
 
 /** Says why the departures are not live. The map's own banner reports a short reconnection. */
 export function StopStatusBanner({ stopId }: { stopId: string }): ReactElement | null {
-  const query = useDepartures(stopId);
+  // Observes the query that DepartureList polls.
+  const query = useDepartures(stopId, { isEnabled: false });
   const { asOf } = useDepartureAge(query);
   if (query.status !== 'live' && asOf === undefined) return null;
   return (

@@ -27,7 +27,8 @@ export function NextItinerary({ plan, isVisible, onOpen, onPlanAgain }: NextItin
 
   // Observes the query that ResultCard polls.
   const { data: response = plan, status } = useItinerary(itinerary.id, { isEnabled: false });
-  useReportCardStatus({ status, response }, isVisible);
+  // An itinerary that the server no longer finds stays on the card, with times that are no longer live.
+  useReportCardStatus({ status: status === 'notFound' ? 'unavailable' : status, response }, isVisible);
 
   const selectNext = useEffectEvent(() => {
     setSelectionTimeSec(nowSec);
