@@ -1,13 +1,13 @@
 import { countDaysBetween, getBelgianDate } from '@transit/core';
 import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 import type { FeedPoller } from '../realtime/polling/feedPoller';
-import type { LoadedSnapshot } from './openSnapshot';
+import type { RealtimeService } from '../realtime/service/realtimeService';
 import { getUnmatchedShares } from './unmatchedShares';
 
 type Sample = [labels: Record<string, string>, value: number];
 
 /** Every label value comes from a fixed set, never from a request. */
-export function createMetricsRegistry(getSnapshot: () => LoadedSnapshot, poller: FeedPoller): Registry {
+export function createMetricsRegistry(getService: () => RealtimeService, poller: FeedPoller): Registry {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
 
@@ -29,7 +29,7 @@ export function createMetricsRegistry(getSnapshot: () => LoadedSnapshot, poller:
     'Age of a live feed; +Inf before its first response',
     ['operator', 'kind'],
     () =>
-      getSnapshot()
+      getService()
         .getContext()
         .realtime.feedStatuses.filter(({ status }) => status !== 'disabled')
         .map(({ operatorId, kind, ageSec }) => [{ operator: operatorId, kind }, ageSec ?? Infinity]),
@@ -39,7 +39,7 @@ export function createMetricsRegistry(getSnapshot: () => LoadedSnapshot, poller:
     'Share of the latest trip updates, or STIB vehicles, that match a trip',
     ['operator'],
     () =>
-      [...getUnmatchedShares(getSnapshot())].map(([operator, unmatchedShare]) => [
+      [...getUnmatchedShares(getService())].map(([operator, unmatchedShare]) => [
         { operator },
         1 - unmatchedShare,
       ]),
@@ -50,7 +50,7 @@ export function createMetricsRegistry(getSnapshot: () => LoadedSnapshot, poller:
       .quotas.map(({ apiId, usedCount, dailyQuota }) => [{ api: apiId }, usedCount / dailyQuota]),
   );
   registerGauge('timetable_days_left', 'Days from today to the last service date', ['operator'], () => {
-    const { timetable, nowSec } = getSnapshot().getContext();
+    const { timetable, nowSec } = getService().getContext();
     return timetable.datasets.map(({ operatorId, lastServiceDate }) => [
       { operator: operatorId },
       countDaysBetween(getBelgianDate(nowSec), lastServiceDate),

@@ -26,7 +26,7 @@ await runCommand(async (configuration) => {
 
   const server = await startServer(options);
   const refreshTask = startRepeatingTask(
-    (signal) => refresher.refreshData(signal, getUnmatchedShares(server.getSnapshot())),
+    (signal) => refresher.refreshData(signal, getUnmatchedShares(server.getSnapshot().realtimeService)),
     REFRESH_CHECK_INTERVAL_MS,
     (error) => logger.error(error, 'Data refresh failed'),
   );

@@ -60,7 +60,7 @@ export async function startServer({
   const switcher = await startSnapshotSwitcher(snapshotDirectory, openSnapshotWithLiveData, logger);
   const httpServer = await createHttpServer({
     getServices: switcher.getCurrent,
-    metricsRegistry: createMetricsRegistry(switcher.getCurrent, poller),
+    metricsRegistry: createMetricsRegistry(() => switcher.getCurrent().realtimeService, poller),
     logger,
     rateLimitPerMinute,
     trustedProxies,

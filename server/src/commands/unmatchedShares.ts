@@ -1,7 +1,7 @@
-import type { LoadedSnapshot } from './openSnapshot';
+import type { RealtimeService } from '../realtime/service/realtimeService';
 
 /** Returns operator id → share of its latest trip updates that name an unknown trip. */
-export function getUnmatchedShares({ realtimeService }: LoadedSnapshot): Map<string, number> {
+export function getUnmatchedShares(realtimeService: RealtimeService): Map<string, number> {
   return new Map(
     realtimeService
       .getTripUpdateCounts()

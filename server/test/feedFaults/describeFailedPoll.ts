@@ -33,7 +33,17 @@ export function describeFailedPoll(name: string, { responder, expectedFault, ...
       const polling = await pollWithFaultAt('10:06');
 
       expect(polling.getDownOperatorIds()).toEqual(['tec']);
+    });
+
+    it('shows scheduled times in place of stale delays', async () => {
+      const polling = await pollWithFaultAt('10:06');
+
       expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 scheduled');
+    });
+
+    it('keeps the delays of other operators', async () => {
+      const polling = await pollWithFaultAt('10:06');
+
       expect(polling.listDepartures('nmbs:E')).toBe('Train 10:30 +120');
     });
 

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { startTestPolling } from '../polling/startTestPolling';
 import { encodeDelay, encodeFeedMessage } from '../realtime/encodeFeedMessage';
@@ -11,16 +11,25 @@ async function startFrozenFeed(timestampSec: number) {
   return polling;
 }
 
-it.each([
-  ['its timestamp', parseTestTime('10:00')],
-  ['its body, with a zero timestamp,', 0],
-])('takes only its own operator down when %s stays the same for over 5 minutes', async (_, timestampSec) => {
-  const polling = await startFrozenFeed(timestampSec);
+describe.each([
+  ['timestamp', parseTestTime('10:00')],
+  ['body, with a zero timestamp,', 0],
+])('a feed whose %s stays the same for over 5 minutes', (_, timestampSec) => {
+  it('takes only its own operator down', async () => {
+    const polling = await startFrozenFeed(timestampSec);
 
-  await polling.pollAllAt('10:05:01');
+    await polling.pollAllAt('10:05:01');
 
-  expect(polling.getDownOperatorIds()).toEqual(['tec']);
-  expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 scheduled');
+    expect(polling.getDownOperatorIds()).toEqual(['tec']);
+  });
+
+  it('is replaced by scheduled times', async () => {
+    const polling = await startFrozenFeed(timestampSec);
+
+    await polling.pollAllAt('10:05:01');
+
+    expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 scheduled');
+  });
 });
 
 it('recovers when a body with a zero timestamp changes', async () => {

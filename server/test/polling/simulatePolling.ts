@@ -1,4 +1,4 @@
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 import { encodeDelay } from '../realtime/encodeFeedMessage';
 import { parseTestTime } from '../testTime';
 import { buildTimetable } from '../timetable/buildTimetable';
@@ -35,8 +35,8 @@ function createBody(url: string, nowSec: number): string | Uint8Array {
 }
 
 /**
- * Creates a poller for four operators that run from 05:00 to 01:00. `fetch` is replaced until the test ends,
- * because a day of requests over sockets takes too long.
+ * Creates a poller for four operators that run from 05:00 to 01:00. It stubs `fetch`, because a day of requests
+ * over sockets takes too long. The caller restores it with `vi.unstubAllGlobals`.
  */
 export async function simulatePolling({ start, failurePeriod = Infinity, ...options }: SimulationOptions) {
   const testPoller = createTestPoller(BASE_URL, parseTestTime(start), options);
@@ -51,7 +51,6 @@ export async function simulatePolling({ start, failurePeriod = Infinity, ...opti
       status: ++requestCount % failurePeriod === 0 ? 500 : 200,
     });
   });
-  onTestFinished(() => void vi.unstubAllGlobals());
   await testPoller.attachTimetable(timetable);
 
   /** Returns the times of the requests whose URL contains `text`. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { cp, readdir } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import packageJson from '../../../package.json';
 import { startServerProcess } from '../deployment/serverProcess';
 import { createTestImporter } from '../import/createTestImporter';
@@ -34,25 +34,42 @@ async function getServerStatus(snapshotDirectory: string) {
   return (await server.getJson('/health')).status;
 }
 
-it.each(interruptions)(
-  'recovers from an import killed $delayMs ms after $step',
-  async ({ step, delayMs }) => {
+describe.each(interruptions)('an import killed $delayMs ms after $step', ({ step, delayMs }) => {
+  async function createKilledImport() {
     const importer = await createTestImporter({ tec: 'old' });
     // Copying the base map makes the snapshot slow enough to write for the signal to interrupt it.
     await cp(getReferencePath('belgium/basemap.pmtiles'), importer.getSourcePath('basemap.pmtiles'));
     await importer.runImport();
     await importer.writeArchives({ tec: 'new' });
-
     await killImport(importer.sourceDirectory, importer.snapshotDirectory, step, delayMs);
-    const statusAfterKill = await getServerStatus(importer.snapshotDirectory);
-    const routeNamesAfterKill = await importer.loadRouteNames();
+    return importer;
+  }
+
+  it('leaves a snapshot that the server loads', async () => {
+    const importer = await createKilledImport();
+
+    expect(await getServerStatus(importer.snapshotDirectory)).toBe('ok');
+  });
+
+  it('leaves either the old or the new timetable', async () => {
+    const importer = await createKilledImport();
+
+    expect(await importer.loadRouteNames()).toEqual({ tec: expect.stringMatching(/old|new/) });
+  });
+
+  it('is completed by the next import', async () => {
+    const importer = await createKilledImport();
+
     await importer.runImport();
 
-    expect(statusAfterKill).toBe('ok');
-    expect(routeNamesAfterKill).toEqual({ tec: expect.stringMatching(/old|new/) });
     expect(await importer.loadRouteNames()).toEqual({ tec: 'new' });
-    expect(await readdir(importer.snapshotDirectory)).not.toContainEqual(
-      expect.stringContaining('incomplete'),
-    );
-  },
-);
+  });
+
+  it('leaves no temporary directory after the next import', async () => {
+    const importer = await createKilledImport();
+
+    await importer.runImport();
+
+    expect((await readdir(importer.snapshotDirectory)).join()).not.toContain('incomplete');
+  });
+});

@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '@transit/core';
-import { describe, expect, it } from 'vitest';
+import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { simulatePolling } from '../../../test/polling/simulatePolling';
 import { formatGtfsTime } from '../../timetable/gtfsTime';
 import type { CountStoreFactory } from './pollSchedule';
@@ -14,19 +14,33 @@ function measureRetainedBytes(): number {
   return heapUsed + arrayBuffers;
 }
 
+afterEach(() => {
+  vi.unstubAllGlobals();
+});
+
 describe('a day of polling in which every seventh request fails', () => {
-  it.each([
+  describe.each([
     ['with', { portal: 'portal-key', delijn: 'delijn-key' }],
     ['without', { portal: 'portal-key' }],
-  ])('spends nearly all of the portal quota, and never runs out, %s the De Lijn key', async (_, keys) => {
-    const polling = await simulatePolling({ start: '00:00', dailyQuota: 12_000, failurePeriod: 7, keys });
+  ])('%s the De Lijn key', (_, keys) => {
+    let polling: Awaited<ReturnType<typeof simulatePolling>>;
 
-    await polling.pollFor(DAY_SEC);
+    beforeAll(async () => {
+      polling = await simulatePolling({ start: '00:00', dailyQuota: 12_000, failurePeriod: 7, keys });
+      await polling.pollFor(DAY_SEC);
+    });
 
-    const portalRequestCount = polling.getRequestTimesSec('/api/').length;
-    expect(portalRequestCount).toBeGreaterThan(11_000);
-    expect(portalRequestCount).toBeLessThan(12_000 - 48);
-    expect(polling.logLines.join()).not.toContain('quotaExhausted');
+    it('spends nearly all of the portal quota', () => {
+      expect(polling.getRequestTimesSec('/api/').length).toBeGreaterThan(11_000);
+    });
+
+    it('leaves 48 requests for timetable downloads', () => {
+      expect(polling.getRequestTimesSec('/api/').length).toBeLessThan(12_000 - 48);
+    });
+
+    it('omits no poll for lack of quota', () => {
+      expect(polling.logLines.join()).not.toContain('quotaExhausted');
+    });
   });
 
   it('retains no more memory at its end than after 4 hours', async () => {
