@@ -23,7 +23,7 @@ const IGNORED_TEST_PATHS_BY_PLATFORM = {
   android: [
     '/ios\\w+\\.test',
     '<rootDir>/src/(api|services|storage|features/(alerts|departures|map|ride))/',
-    '<rootDir>/test/(alerts|favourites|map|ride|settings|upgrade)/(?!android)',
+    '<rootDir>/test/(alerts|favourites|map|ride|settings|upgrade)/(?!android|pullToRefresh)',
   ],
 };
 

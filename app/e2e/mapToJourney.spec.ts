@@ -41,7 +41,7 @@ test('a rider zooms from Belgium to a Brussels stop, opens a delayed vehicle and
   });
 
   await test.step('the stop lists a delayed departure', async () => {
-    await map.press(stop);
+    await map.pressCoordinate(stop);
     await expect(phone.getByRole('heading', { name: stop.localName })).toBeVisible();
     await expect(delayedDeparture).toContainText(/\+\d+ min/);
     await saveScreenshot('3-stop');

@@ -4,7 +4,7 @@ import { createTestServices } from '../test/support/createTestServices';
 it('passes the appearance setting to the system', async () => {
   const services = await createTestServices({});
 
-  createTestRuntime(services).storage.settings.update({ appearance: 'dark' });
+  createTestRuntime(services).storage.settings.updateValues({ appearance: 'dark' });
 
   expect(services.appearance.get()).toBe('dark');
 });

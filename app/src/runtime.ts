@@ -18,7 +18,7 @@ export interface AppRuntime {
   locationTracker: LocationTracker;
   rideController: RideController;
   /** Stops every timer, request and subscription. */
-  dispose: () => void;
+  stopRuntime: () => void;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
@@ -38,7 +38,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     startOfflineSync(api, storage),
     rideController.start(),
   ];
-  const dispose = (): void => stopFunctions.reverse().forEach((stop) => stop());
+  const stopRuntime = (): void => stopFunctions.reverse().forEach((stop) => stop());
 
-  return { services, storage, api, i18n, locationTracker, rideController, dispose };
+  return { services, storage, api, i18n, locationTracker, rideController, stopRuntime };
 }

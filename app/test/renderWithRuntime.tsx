@@ -26,7 +26,7 @@ export interface TestApp {
   backend: FakeBackend;
   runtime: AppRuntime;
   /** Unmounts, then starts a new runtime on the same databases and services. */
-  restart(): Promise<void>;
+  restartApp(): Promise<void>;
   /** Runs the timers of `durationMs`, then lets pending requests and renders finish. */
   advanceTime(durationMs?: number): Promise<void>;
   setIsOnline(isOnline: boolean): Promise<void>;
@@ -59,7 +59,7 @@ export async function renderRoot(
     services,
     backend: services.backend,
     runtime: createTestRuntime(services),
-    async restart() {
+    async restartApp() {
       await screen.unmount();
       app.runtime = createTestRuntime(services);
       await mountApp();

@@ -77,7 +77,7 @@ export function createFakeServices<Map extends MapService>(
     map: options.map,
     location: new FakeLocation(options.locationPermission),
     notifications: new FakeNotifications(deviceClock, options.notificationPermission),
-    connectivity: { isOnline, refresh: () => Promise.resolve() },
+    connectivity: { isOnline, refreshStatus: () => Promise.resolve() },
     isInForeground: atom(true),
     systemLanguageTag: atom(options.systemLanguage ?? 'en'),
     deviceClock,

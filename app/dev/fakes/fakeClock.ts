@@ -13,7 +13,7 @@ export class FakeClock implements Clock {
   }
 
   /** Moves the time without running timers, as a suspended app experiences it. */
-  advance(durationMs: number): void {
+  advanceTime(durationMs: number): void {
     this.offsetMs += durationMs;
   }
 }

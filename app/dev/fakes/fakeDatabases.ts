@@ -22,8 +22,8 @@ export class FakeDatabases {
   readonly openDatabase = (fileName: string): SqlDatabase => {
     const file = this.getFile(fileName);
     return {
-      query: (statement) => selectRows(file, statement),
-      queryAsync: (statement) => Promise.resolve().then(() => selectRows(file, statement)),
+      queryRows: (statement) => selectRows(file, statement),
+      queryRowsAsync: (statement) => Promise.resolve().then(() => selectRows(file, statement)),
       runTransaction: (statements) => this.runTransaction(file, statements),
       runTransactionAsync: (statements) =>
         Promise.resolve().then(() => this.runTransaction(file, statements)),

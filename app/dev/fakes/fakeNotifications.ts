@@ -28,12 +28,12 @@ export class FakeNotifications extends FakePermission implements NotificationSer
     super(permission);
   }
 
-  show(notification: LocalNotification): Promise<void> {
+  showNotification(notification: LocalNotification): Promise<void> {
     if (this.permission === 'granted') this.delivered.set([...this.delivered.get(), notification]);
     return this.cancelScheduled(notification.id);
   }
 
-  schedule(notification: LocalNotification, delayMs: number): Promise<void> {
+  scheduleNotification(notification: LocalNotification, delayMs: number): Promise<void> {
     const dueEpochMs = this.clock.getEpochMs() + delayMs;
     this.scheduled.set([...this.getScheduledExcept(notification.id), { ...notification, dueEpochMs }]);
     setTimeout(() => this.deliverDue(), delayMs);
@@ -77,10 +77,10 @@ export class FakeNotifications extends FakePermission implements NotificationSer
     this.pressCount.set(this.pressCount.get() + 1);
   }
 
-  /** Call this after `FakeClock.advance`, which runs no timers. */
+  /** Call this after `FakeClock.advanceTime`, which runs no timers. */
   deliverDue(): void {
     for (const { dueEpochMs, ...notification } of this.scheduled.get()) {
-      if (dueEpochMs <= this.clock.getEpochMs()) void this.show(notification);
+      if (dueEpochMs <= this.clock.getEpochMs()) void this.showNotification(notification);
     }
   }
 

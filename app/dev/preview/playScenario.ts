@@ -47,11 +47,11 @@ async function dragElement(name: ElementName, offset: { x: number; y: number }):
 }
 
 const user: ScenarioUser = {
-  waitFor: waitForElement,
-  press: async (name) => userEvent.click(await waitForElement(name), { pointerEventsCheck: 0 }),
-  type: async (name, text) => userEvent.type(await waitForElement(name), text, { pointerEventsCheck: 0 }),
-  drag: dragElement,
-  scrollTo: async (name) => (await waitForElement(name)).scrollIntoView({ block: 'center' }),
+  waitForElement: waitForElement,
+  pressElement: async (name) => userEvent.click(await waitForElement(name), { pointerEventsCheck: 0 }),
+  typeText: async (name, text) => userEvent.type(await waitForElement(name), text, { pointerEventsCheck: 0 }),
+  dragElement: dragElement,
+  scrollToElement: async (name) => (await waitForElement(name)).scrollIntoView({ block: 'center' }),
 };
 
 async function waitUntilIdle(): Promise<void> {
@@ -68,7 +68,7 @@ async function waitUntilIdle(): Promise<void> {
 export async function playScenario(scenario: Scenario, phone: SimulatedPhone): Promise<void> {
   const runtime = phone.runtime.get();
   try {
-    await scenario.play?.({ services: phone.services, runtime, user, t: runtime.i18n.t });
+    await scenario.runSteps?.({ services: phone.services, runtime, user, t: runtime.i18n.t });
     // A phone draws no focus ring around a pressed control.
     document.querySelector<HTMLElement>(':focus:not(input)')?.blur();
     await waitUntilIdle();

@@ -25,7 +25,7 @@ export class SimulatedPhone {
   }
 
   restartApp(): void {
-    this.runtime.get().dispose();
+    this.runtime.get().stopRuntime();
     this.runtime.set(createAppRuntime(this.services));
   }
 
@@ -51,10 +51,10 @@ export class SimulatedPhone {
     if (this.scenario === null) {
       await fetch(`${apiBaseUrl}/dev/clock/advance?seconds=${MINUTE_SEC}`, { method: 'POST' });
     }
-    this.services.deviceClock.advance(MINUTE_SEC * 1000);
+    this.services.deviceClock.advanceTime(MINUTE_SEC * 1000);
     this.services.notifications.deliverDue();
     if (this.services.isInForeground.get()) this.returnToApp();
-    else this.runtime.get().rideController.poller.restart();
+    else this.runtime.get().rideController.poller.restartPolling();
   }
 
   /** On its return to the foreground the app reads the permissions again and refreshes at once. */

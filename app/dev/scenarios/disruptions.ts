@@ -9,7 +9,7 @@ const { strike, manyLines, withoutPeriod, germanWithoutHeader, dutchOnly, linesO
 
 async function chooseScope({ user, t }: ScenarioContext, scope: 'nearMe' | 'favourites'): Promise<void> {
   // With large text this opens the picker, and otherwise it is the selected segment.
-  await user.press(t('alerts.scopes.everywhere'));
+  await user.pressElement(t('alerts.scopes.everywhere'));
   // The Favourites tab would take a press by name.
   (await screen.findByRole('radio', { name: t(`alerts.scopes.${scope}`) })).click();
 }
@@ -27,68 +27,68 @@ export const scenarios: Scenario[] = [
     name: 'on-the-map',
     route,
     data: { alerts: [ALERTS.detour] },
-    play: ({ user, t }) => user.press(t('alerts.showOnMap')),
+    runSteps: ({ user, t }) => user.pressElement(t('alerts.showOnMap')),
   },
   {
     name: 'detail-with-lines-and-stops',
     route,
     data: { alerts: [manyLines] },
-    async play({ user, t }) {
-      await user.press(t('alerts.showOnMap'));
-      await user.drag(t('alerts.detail.title'), { x: 0, y: -360 });
+    async runSteps({ user, t }) {
+      await user.pressElement(t('alerts.showOnMap'));
+      await user.dragElement(t('alerts.detail.title'), { x: 0, y: -360 });
     },
   },
   {
     name: 'whole-line-on-the-map',
     route,
     data: { alerts: [linesOnly] },
-    play: ({ user, t }) => user.press(t('alerts.showOnMap')),
+    runSteps: ({ user, t }) => user.pressElement(t('alerts.showOnMap')),
   },
   {
     name: 'detail-of-a-whole-network',
     route,
     data: { alerts: [strike] },
-    play: ({ user, t }) => user.press(t('alerts.showDetail')),
+    runSteps: ({ user, t }) => user.pressElement(t('alerts.showDetail')),
   },
   { name: 'none', route, data: { alerts: [] } },
   {
     name: 'none-for-filter',
     route,
     data: { alerts: [ALERTS.detour] },
-    play: ({ user }) => user.press('NMBS/SNCB'),
+    runSteps: ({ user }) => user.pressElement('NMBS/SNCB'),
   },
   {
     name: 'no-favourites',
     route,
-    play: (context) => chooseScope(context, 'favourites'),
+    runSteps: (context) => chooseScope(context, 'favourites'),
   },
   {
     name: 'location-blocked',
     route,
     locationPermission: 'blocked',
-    play: (context) => chooseScope(context, 'nearMe'),
+    runSteps: (context) => chooseScope(context, 'nearMe'),
   },
   { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'alerts') },
   {
     name: 'reconnecting',
     route,
-    async play({ user, services, t }) {
-      await user.waitFor(t('alerts.showOnMap'));
+    async runSteps({ user, services, t }) {
+      await user.waitForElement(t('alerts.showOnMap'));
       failNextRefresh(services);
-      await user.waitFor(t('general.liveData.reconnecting'));
+      await user.waitForElement(t('general.liveData.reconnecting'));
     },
   },
   {
     name: 'failed',
     route,
     setUpServices: ({ backend }) => backend.setFailure('serverError', 'alerts'),
-    play: ({ user, t }) => user.waitFor(t('general.tryAgain')),
+    runSteps: ({ user, t }) => user.waitForElement(t('general.tryAgain')),
   },
   {
     name: 'offline',
     route,
-    async play({ user, services, t }) {
-      await user.waitFor(t('alerts.showOnMap'));
+    async runSteps({ user, services, t }) {
+      await user.waitForElement(t('alerts.showOnMap'));
       services.connectivity.isOnline.set(false);
     },
   },

@@ -12,50 +12,54 @@ const route: RootRoute = { name: 'Tabs', params: { screen: 'Favourites' } };
 const savedList = { route, seedStorage: saveFavourites };
 
 async function chooseMenuAction({ user, t }: ScenarioContext, action: 'rename' | 'delete'): Promise<void> {
-  await user.press(t('favourites.actions.menu', { label: 'Pool' }));
-  await user.waitFor(t('favourites.actions.rename'));
-  await user.press(t(`favourites.actions.${action}`));
+  await user.pressElement(t('favourites.actions.menu', { label: 'Pool' }));
+  await user.waitForElement(t('favourites.actions.rename'));
+  await user.pressElement(t(`favourites.actions.${action}`));
 }
 
 export const scenarios: Scenario[] = [
   { name: 'list', ...savedList },
   { name: 'empty', route },
-  { name: 'one-stop', route, seedStorage: ({ favourites }) => favourites.add(STOPS.poelaert) },
+  { name: 'one-stop', route, seedStorage: ({ favourites }) => favourites.addItem(STOPS.poelaert) },
   {
     name: 'swipe',
     ...savedList,
-    play: ({ user, t }) => user.drag(t('favourites.actions.menu', { label: 'Pool' }), { x: -150, y: 0 }),
+    runSteps: ({ user, t }) =>
+      user.dragElement(t('favourites.actions.menu', { label: 'Pool' }), { x: -150, y: 0 }),
   },
   {
     name: 'menu',
     route,
     seedStorage: saveMaxFavourites,
-    play: ({ user }) => user.press(/(for|voor|pour) (Bourse|Beurs)/),
+    runSteps: ({ user }) => user.pressElement(/(for|voor|pour) (Bourse|Beurs)/),
   },
   {
     name: 'filter',
     ...savedList,
-    async play({ user, t }) {
-      await user.press(t('favourites.actions.menu', { label: 'Work' }));
-      await user.press(t('favourites.stop.filter'));
-      await user.press(t('general.modes.rail'));
+    async runSteps({ user, t }) {
+      await user.pressElement(t('favourites.actions.menu', { label: 'Work' }));
+      await user.pressElement(t('favourites.stop.filter'));
+      await user.pressElement(t('general.modes.rail'));
     },
   },
-  { name: 'rename', ...savedList, play: (context) => chooseMenuAction(context, 'rename') },
+  { name: 'rename', ...savedList, runSteps: (context) => chooseMenuAction(context, 'rename') },
   {
     name: 'invalid-label',
     ...savedList,
-    async play(context) {
+    async runSteps(context) {
       await chooseMenuAction(context, 'rename');
-      await context.user.type(context.t('general.label.name'), ' on Saturday mornings, with the children');
+      await context.user.typeText(
+        context.t('general.label.name'),
+        ' on Saturday mornings, with the children',
+      );
     },
   },
-  { name: 'undo', ...savedList, play: (context) => chooseMenuAction(context, 'delete') },
+  { name: 'undo', ...savedList, runSteps: (context) => chooseMenuAction(context, 'delete') },
   {
     name: 'limit-reached',
     route,
     seedStorage: saveMaxFavourites,
-    play: ({ user, t }) => user.press(t('favourites.actions.add')),
+    runSteps: ({ user, t }) => user.pressElement(t('favourites.actions.add')),
   },
   {
     name: 'nothing-to-show',
@@ -63,9 +67,9 @@ export const scenarios: Scenario[] = [
     startTime: getFixtureTime('23:58'),
     data: { departures: [buildDeparture({ scheduledTime: getFixtureTime('29:12') })] },
     seedStorage({ favourites, savedRoutes }) {
-      favourites.add(STOPS.central, 'Work');
-      favourites.add(buildStop({ id: 'tec:removed', localName: 'Spa Casino', lat: 50.492, lon: 5.864 }));
-      savedRoutes.add({ ...LOCATION_TO_LEUVEN, label: 'Campus' });
+      favourites.addItem(STOPS.central, 'Work');
+      favourites.addItem(buildStop({ id: 'tec:removed', localName: 'Spa Casino', lat: 50.492, lon: 5.864 }));
+      savedRoutes.addItem({ ...LOCATION_TO_LEUVEN, label: 'Campus' });
     },
   },
   {
@@ -85,23 +89,23 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     ...savedList,
-    async play({ user, services, t }) {
-      await user.waitFor(t('planner.transfer.feasible'));
+    async runSteps({ user, services, t }) {
+      await user.waitForElement(t('planner.transfer.feasible'));
       failNextRefresh(services);
-      await user.waitFor(t('general.liveData.reconnecting'));
+      await user.waitForElement(t('general.liveData.reconnecting'));
     },
   },
   {
     name: 'unavailable',
     ...savedList,
     setUpServices: ({ backend }) => backend.setFailure('serverError'),
-    play: ({ user, t }) => user.waitFor(t('general.retry')),
+    runSteps: ({ user, t }) => user.waitForElement(t('general.retry')),
   },
   {
     name: 'offline',
     ...savedList,
-    async play({ user, services, t }) {
-      await user.waitFor(t('planner.transfer.feasible'));
+    async runSteps({ user, services, t }) {
+      await user.waitForElement(t('planner.transfer.feasible'));
       services.connectivity.isOnline.set(false);
     },
   },
@@ -110,6 +114,6 @@ export const scenarios: Scenario[] = [
     name: 'operator-down',
     route,
     data: { unavailableOperatorIds: ['nmbs'], departures: [buildDeparture({ delaySec: null })] },
-    seedStorage: ({ favourites }) => favourites.add(STOPS.central, 'Work'),
+    seedStorage: ({ favourites }) => favourites.addItem(STOPS.central, 'Work'),
   },
 ];

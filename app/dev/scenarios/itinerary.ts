@@ -28,18 +28,18 @@ export const scenarios: Scenario[] = [
   {
     name: 'intermediate-stops',
     ...showItinerary(ITINERARIES.tight),
-    play: ({ user }) => user.press('Eupen'),
+    runSteps: ({ user }) => user.pressElement('Eupen'),
   },
   { name: 'platform-change-and-alert', ...showItinerary(PLANNER_ITINERARIES.threeVehicles) },
   {
     name: 'new-alert',
     ...showItinerary(ITINERARIES.atRisk),
-    async play({ user, t, services: { backend, isInForeground } }) {
-      await user.waitFor(t('planner.detail.share'));
+    async runSteps({ user, t, services: { backend, isInForeground } }) {
+      await user.waitForElement(t('planner.detail.share'));
       backend.data.itineraries = [addDetourAlert(ITINERARIES.atRisk)];
       isInForeground.set(false);
       isInForeground.set(true);
-      await user.waitFor(t('planner.detail.newAlert'));
+      await user.waitForElement(t('planner.detail.newAlert'));
     },
   },
   { name: 'last-connection', ...showItinerary(buildItineraryToLeuven(24, true), LOCATION_TO_LEUVEN) },
@@ -53,8 +53,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline-with-cache',
     ...showItinerary(ITINERARIES.tight),
-    async play({ user, services }) {
-      await user.waitFor('Eupen');
+    async runSteps({ user, services }) {
+      await user.waitForElement('Eupen');
       services.connectivity.isOnline.set(false);
     },
   },

@@ -35,13 +35,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'dimming-off',
     locationPermission: 'granted',
-    seedStorage: ({ settings }) => settings.update({ dimEstimated: false }),
+    seedStorage: ({ settings }) => settings.updateValues({ dimEstimated: false }),
   },
   {
     name: 'address',
     route: getMapRoute({
-      type: 'place',
-      place: {
+      type: 'address',
+      address: {
         type: 'address',
         name: 'Rue de la Régence 30',
         municipality: 'Bruxelles',
@@ -58,26 +58,26 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     locationPermission: 'granted',
-    async play({ user, services, t }) {
-      await user.waitFor(NEARBY_HEADSIGN);
+    async runSteps({ user, services, t }) {
+      await user.waitForElement(NEARBY_HEADSIGN);
       failNextRefresh(services);
-      await user.waitFor(t('general.liveData.reconnecting'));
+      await user.waitForElement(t('general.liveData.reconnecting'));
     },
   },
   {
     name: 'unavailable',
     locationPermission: 'granted',
-    async play({ user, services, t }) {
-      await user.waitFor(NEARBY_HEADSIGN);
+    async runSteps({ user, services, t }) {
+      await user.waitForElement(NEARBY_HEADSIGN);
       failNextRefresh(services);
-      await user.waitFor(t('general.liveData.unavailable'));
+      await user.waitForElement(t('general.liveData.unavailable'));
     },
   },
   {
     name: 'offline',
     locationPermission: 'granted',
-    async play({ user, services }) {
-      await user.waitFor(NEARBY_HEADSIGN);
+    async runSteps({ user, services }) {
+      await user.waitForElement(NEARBY_HEADSIGN);
       services.connectivity.isOnline.set(false);
     },
   },

@@ -55,19 +55,19 @@ export const scenarios: Scenario[] = [
     route: openPlanner(),
     seedStorage(storage) {
       seedPlaces(storage);
-      storage.savedRoutes.add({ label: 'To the office', ...GENT_TO_LOUISE });
+      storage.savedRoutes.addItem({ label: 'To the office', ...GENT_TO_LOUISE });
     },
   },
-  { name: 'time-picker', route, play: ({ user, t }) => user.press(t('planner.form.leaveNow')) },
+  { name: 'time-picker', route, runSteps: ({ user, t }) => user.pressElement(t('planner.form.leaveNow')) },
   {
     name: 'options',
     route,
-    async play({ user, t }) {
-      await user.press(t('planner.options.title'));
-      await user.press(t('general.modes.bus'));
+    async runSteps({ user, t }) {
+      await user.pressElement(t('planner.options.title'));
+      await user.pressElement(t('general.modes.bus'));
     },
   },
-  { name: 'save-route', route, play: ({ user, t }) => user.press(t('planner.savedRoute.save')) },
+  { name: 'save-route', route, runSteps: ({ user, t }) => user.pressElement(t('planner.savedRoute.save')) },
   {
     name: 'walking-is-quicker',
     route: openPlanner(buildJourney(null, STOPS.deBrouckere)),
@@ -108,13 +108,13 @@ export const scenarios: Scenario[] = [
     name: 'live-data-unavailable',
     route,
     setUpServices: ({ backend }) => backend.setFailure('serverError', 'plan'),
-    play: ({ user, t }) => user.waitFor(t('planner.states.unavailable.title')),
+    runSteps: ({ user, t }) => user.waitForElement(t('planner.states.unavailable.title')),
   },
   {
     name: 'offline-with-results',
     route,
-    async play({ user, t, services }) {
-      await user.waitFor(t('planner.results.earlier'));
+    async runSteps({ user, t, services }) {
+      await user.waitForElement(t('planner.results.earlier'));
       services.connectivity.isOnline.set(false);
     },
   },

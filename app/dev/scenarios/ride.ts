@@ -23,10 +23,10 @@ const FAIDER_STOP_SEQUENCE = 6;
 const JANSON_STOP_SEQUENCE = 7;
 
 function defineScenario(name: string, steps: Step[], options: Partial<Scenario> = {}): Scenario {
-  async function play(context: ScenarioContext): Promise<void> {
+  async function runSteps(context: ScenarioContext): Promise<void> {
     for (const step of steps) await step(context);
   }
-  return { name, notificationPermission: 'granted', ...options, play };
+  return { name, notificationPermission: 'granted', ...options, runSteps };
 }
 
 function followTrip({ trip }: TripFixture, alightStopSequence: number, boardStopSequence?: number): Step {
@@ -36,14 +36,14 @@ function followTrip({ trip }: TripFixture, alightStopSequence: number, boardStop
       await api.client.getTrip(request, storage.language.get()),
       boardStopSequence,
     );
-    rideController.follow(createVehiclePlan(leg, alightStopSequence));
+    rideController.followRide(createVehiclePlan(leg, alightStopSequence));
   };
 }
 
 function followItinerary({ id }: Itinerary): Step {
   return async ({ runtime: { api, rideController, storage } }) => {
     const response = await api.client.getItinerary(id, storage.language.get());
-    rideController.follow(createItineraryPlan(response, GENT_TO_LOUISE.destination));
+    rideController.followRide(createItineraryPlan(response, GENT_TO_LOUISE.destination));
   };
 }
 
@@ -52,22 +52,22 @@ function advanceTo(clockTime: string, fixture: TripFixture, vehicle?: Partial<Ve
   return ({ services: { backend, deviceClock }, runtime }) => {
     const timestamp = getFixtureSec(clockTime);
     const { id: tripId, routeId } = fixture.trip;
-    deviceClock.advance(timestamp * 1000 - deviceClock.getEpochMs());
+    deviceClock.advanceTime(timestamp * 1000 - deviceClock.getEpochMs());
     backend.data.trips = [fixture, ...backend.data.trips];
     backend.data.vehicles = vehicle ? [buildVehicle({ tripId, routeId, timestamp, ...vehicle })] : [];
-    runtime.rideController.poller.restart();
+    runtime.rideController.poller.restartPolling();
   };
 }
 
 const openSheet: Step = async ({ user, t }) => {
-  await user.press(RIDE_BAR_LABEL);
-  await user.waitFor(t('ride.end'));
+  await user.pressElement(RIDE_BAR_LABEL);
+  await user.waitForElement(t('ride.end'));
 };
-const openFavourites: Step = ({ user, t }) => user.press(t('general.tabs.favourites'));
+const openFavourites: Step = ({ user, t }) => user.pressElement(t('general.tabs.favourites'));
 const goOffline: Step = ({ services }) => services.connectivity.isOnline.set(false);
 const failRequests: Step = ({ services }) => failNextRefresh(services);
-const pressFollow: Step = ({ user, t }) => user.press(t('ride.followRide'));
-const chooseJanson: Step = ({ user }) => user.press('Janson, 17:49');
+const pressFollow: Step = ({ user, t }) => user.pressElement(t('ride.followRide'));
+const chooseJanson: Step = ({ user }) => user.pressElement('Janson, 17:49');
 
 const followTram = followTrip(TRIPS.tram92, JANSON_STOP_SEQUENCE);
 const showTramRide = [followTram, openSheet];
@@ -102,7 +102,7 @@ export const scenarios: Scenario[] = [
     notificationPermission: 'undetermined',
   }),
   defineScenario('replacing-a-ride', [followTrip(TRIPS.gentTramT1, 3), pressFollow, chooseJanson], { route }),
-  defineScenario('editing-the-stop', [...showTramRide, ({ user }) => user.press('Janson')]),
+  defineScenario('editing-the-stop', [...showTramRide, ({ user }) => user.pressElement('Janson')]),
   defineScenario('waiting-to-board', [followTrip(TRIPS.trainToOostende, 4, 2), openSheet]),
   defineScenario('transfer-feasible', [followItinerary(ITINERARIES.feasible), openSheet, departGent]),
   defineScenario('transfer-at-risk', [followItinerary(ITINERARIES.atRisk), openSheet, departGent]),
@@ -124,8 +124,8 @@ export const scenarios: Scenario[] = [
     'continuation-cancelled',
     [
       pressFollow,
-      ({ user }) => user.press('Leuven, 18:54'),
-      ({ user, t }) => user.waitFor(t('ride.end')),
+      ({ user }) => user.pressElement('Leuven, 18:54'),
+      ({ user, t }) => user.waitForElement(t('ride.end')),
       advanceTo('17:40', cancelTrip(CONTINUATION_TO_GENK)),
     ],
     throughTrain,
@@ -162,7 +162,7 @@ export const scenarios: Scenario[] = [
   defineScenario('unavailable', [
     ...showTramRide,
     failRequests,
-    ({ user, t }) => user.waitFor(t('general.retry')),
+    ({ user, t }) => user.waitForElement(t('general.retry')),
   ]),
   defineScenario('offline', [...showTramRide, goOffline]),
   defineScenario('bar', [followTram, openFavourites], { seedStorage: saveFavourites }),

@@ -9,11 +9,11 @@ export type ElementName = string | RegExp;
 
 /** Each step waits for its element, and takes the last one when several match. */
 export interface ScenarioUser {
-  waitFor: (name: ElementName) => Promise<HTMLElement>;
-  press: (name: ElementName) => Promise<void>;
-  type: (name: ElementName, text: string) => Promise<void>;
-  drag: (name: ElementName, offset: { x: number; y: number }) => Promise<void>;
-  scrollTo: (name: ElementName) => Promise<void>;
+  waitForElement: (name: ElementName) => Promise<HTMLElement>;
+  pressElement: (name: ElementName) => Promise<void>;
+  typeText: (name: ElementName, text: string) => Promise<void>;
+  dragElement: (name: ElementName, offset: { x: number; y: number }) => Promise<void>;
+  scrollToElement: (name: ElementName) => Promise<void>;
 }
 
 export interface ScenarioContext {
@@ -35,5 +35,5 @@ export interface Scenario extends Omit<FakeServiceOptions, 'connection'> {
   route?: RootRoute;
   setUpServices?: (services: FakeServices) => void;
   seedStorage?: (storage: AppStorage) => unknown;
-  play?: (context: ScenarioContext) => Promise<unknown>;
+  runSteps?: (context: ScenarioContext) => Promise<unknown>;
 }

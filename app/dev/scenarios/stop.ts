@@ -18,7 +18,7 @@ function buildTrain(headsign: string, clockTime: string, fields: Partial<Departu
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'departures', route, seedStorage: ({ favourites }) => favourites.add(STOPS.central) },
+  { name: 'departures', route, seedStorage: ({ favourites }) => favourites.addItem(STOPS.central) },
   {
     name: 'delays',
     route,
@@ -50,9 +50,9 @@ export const scenarios: Scenario[] = [
     name: 'alerts',
     route,
     data: { alerts: [ALERTS.detour, ALERTS.interruption] },
-    play: ({ user }) => user.press('+1'),
+    runSteps: ({ user }) => user.pressElement('+1'),
   },
-  { name: 'line-picker', route, play: ({ user, t }) => user.press(t('departures.filters.line')) },
+  { name: 'line-picker', route, runSteps: ({ user, t }) => user.pressElement(t('departures.filters.line')) },
   {
     name: 'side-of-the-road',
     route: getMapRoute({
@@ -80,7 +80,7 @@ export const scenarios: Scenario[] = [
         buildTrain('Namur', '29:31'),
       ],
     },
-    play: ({ user, t }) => user.press(t('departures.later.open')),
+    runSteps: ({ user, t }) => user.pressElement(t('departures.later.open')),
   },
   {
     name: 'all-cancelled',
@@ -97,25 +97,25 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     route,
-    async play({ user, services, t }) {
-      await user.waitFor('Herrmann-Debroux');
+    async runSteps({ user, services, t }) {
+      await user.waitForElement('Herrmann-Debroux');
       failNextRefresh(services);
-      await user.waitFor(t('general.liveData.reconnecting'));
+      await user.waitForElement(t('general.liveData.reconnecting'));
     },
   },
   {
     name: 'unavailable',
     route,
     setUpServices: ({ backend }) => backend.setFailure('serverError', 'departures', 'vehicles'),
-    play: ({ user, t }) => user.waitFor(t('general.tryAgain')),
+    runSteps: ({ user, t }) => user.waitForElement(t('general.tryAgain')),
   },
   {
     name: 'offline',
     route,
     data: { alerts: [] },
-    seedStorage: ({ favourites }) => favourites.add(STOPS.central),
-    async play({ user, services }) {
-      await user.waitFor('Herrmann-Debroux');
+    seedStorage: ({ favourites }) => favourites.addItem(STOPS.central),
+    async runSteps({ user, services }) {
+      await user.waitForElement('Herrmann-Debroux');
       services.connectivity.isOnline.set(false);
     },
   },

@@ -18,12 +18,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'from-a-stop',
     route: getMapRoute({ type: 'stop', stopId: STOPS.central.id, filter: { type: 'mode', mode: 'rail' } }),
-    play: ({ user }) => user.press('Oostende'),
+    runSteps: ({ user }) => user.pressElement('Oostende'),
   },
   {
     name: 'several-stops-away',
     route: getMapRoute({ type: 'stop', stopId: STOPS.faider.id }),
-    play: ({ user }) => user.press(/Fort-Jaco.*17:46/),
+    runSteps: ({ user }) => user.pressElement(/Fort-Jaco.*17:46/),
   },
   { name: 'no-position', route, data: { vehicles: [] } },
   { name: 'not-started', route: getVehicleRoute(TRIPS.trainToLiege) },
@@ -39,30 +39,30 @@ export const scenarios: Scenario[] = [
   {
     name: 'earlier-stops',
     route,
-    play: ({ user, t }) => user.press(t('vehicles.earlierStops', { count: 2 })),
+    runSteps: ({ user, t }) => user.pressElement(t('vehicles.earlierStops', { count: 2 })),
   },
   { name: 'no-longer-listed', route, data: { trips: [] } },
   { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'trip') },
   {
     name: 'reconnecting',
     route,
-    async play({ user, services, t }) {
-      await user.waitFor('Poelaert');
+    async runSteps({ user, services, t }) {
+      await user.waitForElement('Poelaert');
       failNextRefresh(services);
-      await user.waitFor(t('general.liveData.reconnecting'));
+      await user.waitForElement(t('general.liveData.reconnecting'));
     },
   },
   {
     name: 'unavailable',
     route,
     setUpServices: ({ backend }) => backend.setFailure('serverError', 'trip', 'vehicles'),
-    play: ({ user, t }) => user.waitFor(t('general.tryAgain')),
+    runSteps: ({ user, t }) => user.waitForElement(t('general.tryAgain')),
   },
   {
     name: 'offline',
     route,
-    async play({ user, services }) {
-      await user.waitFor('Poelaert');
+    async runSteps({ user, services }) {
+      await user.waitForElement('Poelaert');
       services.connectivity.isOnline.set(false);
     },
   },

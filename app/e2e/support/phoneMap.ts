@@ -39,24 +39,24 @@ export class PhoneMap {
   async zoomIn(coordinate: Coordinate, zoom: number): Promise<void> {
     await this.dragIntoView(coordinate);
     for (let currentZoom = await this.getZoom(); currentZoom < zoom; currentZoom = await this.getZoom()) {
-      await this.canvas.hover({ position: await this.project(coordinate) });
+      await this.canvas.hover({ position: await this.projectCoordinate(coordinate) });
       await this.page.mouse.wheel(0, -WHEEL_STEP_PIXELS);
       await expect.poll(() => this.getZoom()).toBeGreaterThan(currentZoom);
     }
   }
 
-  async press(coordinate: Coordinate): Promise<void> {
-    await this.canvas.click({ position: await this.project(coordinate) });
+  async pressCoordinate(coordinate: Coordinate): Promise<void> {
+    await this.canvas.click({ position: await this.projectCoordinate(coordinate) });
   }
 
   private async dragIntoView(coordinate: Coordinate): Promise<void> {
-    await this.canvas.hover({ position: await this.project(coordinate) });
+    await this.canvas.hover({ position: await this.projectCoordinate(coordinate) });
     await this.page.mouse.down();
     await this.canvas.hover({ position: UNCOVERED_POINT });
     await this.page.mouse.up();
   }
 
-  private async project({ lat, lon }: Coordinate): Promise<{ x: number; y: number }> {
+  private async projectCoordinate({ lat, lon }: Coordinate): Promise<{ x: number; y: number }> {
     await expect.poll(() => this.canvas.evaluate(() => [...mountedMaps][0].isMoving())).toBe(false);
     return this.canvas.evaluate((_canvas, position) => ({ ...[...mountedMaps][0].project(position) }), {
       lat,

@@ -13,9 +13,9 @@ async function refreshStopsIfDue(api: Api, storage: AppStorage, signal: AbortSig
   // The age is negative after the phone's clock was set back.
   if (Math.abs(ageMs) < STOP_CHECK_INTERVAL_MS && (await api.stopDownloader.hasAllPortions())) return;
 
-  const { snapshotVersion } = await api.resources.getOperators().request(signal);
+  const { snapshotVersion } = await api.resources.getOperators().fetchResponse(signal);
   await api.stopDownloader.downloadSnapshot(snapshotVersion, signal);
-  storage.settings.update({ lastStaticRefresh: api.clock.getEpochMs() });
+  storage.settings.updateValues({ lastStaticRefresh: api.clock.getEpochMs() });
 }
 
 /** Requests one stop at a time, so that the requests of the visible screen do not wait. */
@@ -26,10 +26,10 @@ async function prefetchFavouriteDepartures(
 ): Promise<void> {
   for (const { stop } of storage.favourites.items.get()) {
     const departures = api.resources.getDepartures(stop.id, storage.language.get());
-    const saved = await departures.findSaved();
+    const saved = await departures.findSavedResponse();
     if (saved && api.clock.getEpochMs() - Date.parse(saved.serverTime) < SYNC_INTERVAL_MS) continue;
     try {
-      await departures.request(signal);
+      await departures.fetchResponse(signal);
     } catch (error) {
       if (!isNotFoundError(error)) throw error;
     }

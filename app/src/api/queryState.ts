@@ -12,8 +12,8 @@ export interface QueryState<Data> {
   /** The latest response, which stays under every status. */
   data: Data | undefined;
   status: QueryStatus;
-  refresh: () => void;
-  /** True from a call of `refresh` to its first response or failure. Polls do not set it. */
+  refreshData: () => void;
+  /** True from a call of `refreshData` to its first response or failure. Polls do not set it. */
   isRefreshing: boolean;
 }
 
@@ -52,16 +52,16 @@ export function useQueryState<Data>(query: QueryResult & { data: Data | undefine
   const [isRefreshRequested, setIsRefreshRequested] = useState(false);
   const { refetch } = query;
 
-  const refresh = useCallback(() => {
+  const refreshData = useCallback(() => {
     setIsRefreshRequested(true);
-    void connectivity.refresh();
+    void connectivity.refreshStatus();
     void refetch().then(() => setIsRefreshRequested(false));
   }, [connectivity, refetch]);
 
   return {
     data: query.data,
     status: getQueryStatus(query, isOnline),
-    refresh,
+    refreshData,
     isRefreshing: isRefreshRequested && query.fetchStatus === 'fetching' && query.failureCount === 0,
   };
 }

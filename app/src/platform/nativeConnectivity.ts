@@ -10,14 +10,14 @@ export function createNativeConnectivity(isInForeground: ReadableAtom<boolean>):
   // isConnected is null while the state is unknown.
   NetInfo.addEventListener(({ isConnected }) => isOnline.set(isConnected !== false));
 
-  async function refresh(): Promise<void> {
+  async function refreshStatus(): Promise<void> {
     await NetInfo.refresh();
   }
 
   // iOS sends no network changes to a suspended app.
   isInForeground.listen((isActive) => {
-    if (isActive) void refresh();
+    if (isActive) void refreshStatus();
   });
 
-  return { isOnline, refresh };
+  return { isOnline, refreshStatus };
 }

@@ -16,14 +16,17 @@ const TIMESTAMP_UNIT_MS = Platform.OS === 'ios' ? 1000 : 1;
 function createLocationPermission(): PermissionService {
   if (Platform.OS === 'ios') {
     const permission = PERMISSIONS.IOS.LOCATION_WHEN_IN_USE;
-    return createPermissionService({ check: () => check(permission), request: () => request(permission) });
+    return createPermissionService({
+      checkStatus: () => check(permission),
+      showPrompt: () => request(permission),
+    });
   }
 
   // Android grants the coarse permission for both "Precise" and "Approximate".
   const { ACCESS_COARSE_LOCATION: coarse, ACCESS_FINE_LOCATION: fine } = PERMISSIONS.ANDROID;
   return createPermissionService({
-    check: () => check(coarse),
-    request: async () => (await requestMultiple([fine, coarse]))[coarse],
+    checkStatus: () => check(coarse),
+    showPrompt: async () => (await requestMultiple([fine, coarse]))[coarse],
   });
 }
 

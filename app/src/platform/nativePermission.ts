@@ -2,8 +2,8 @@ import type { PermissionStatus as NativeStatus } from 'react-native-permissions'
 import type { PermissionService, PermissionStatus } from '../services/permission';
 
 interface NativePermission {
-  check: () => Promise<NativeStatus>;
-  request: () => Promise<NativeStatus>;
+  checkStatus: () => Promise<NativeStatus>;
+  showPrompt: () => Promise<NativeStatus>;
 }
 
 const STATUS_BY_NATIVE_STATUS: Record<NativeStatus, PermissionStatus> = {
@@ -14,19 +14,19 @@ const STATUS_BY_NATIVE_STATUS: Record<NativeStatus, PermissionStatus> = {
   unavailable: 'blocked',
 };
 
-export function createPermissionService({ check, request }: NativePermission): PermissionService {
-  // `check` gives "denied" also before the first prompt, and on Android also when blocked.
+export function createPermissionService({ checkStatus, showPrompt }: NativePermission): PermissionService {
+  // `checkStatus` gives "denied" also before the first prompt, and on Android also when blocked.
   let statusWhenDenied: PermissionStatus = 'undetermined';
 
   async function getPermission(): Promise<PermissionStatus> {
-    const status = STATUS_BY_NATIVE_STATUS[await check()];
+    const status = STATUS_BY_NATIVE_STATUS[await checkStatus()];
     return status === 'denied' ? statusWhenDenied : status;
   }
 
   async function requestPermission(): Promise<PermissionStatus> {
     // Android would otherwise ask each time to replace an approximate position by a precise one.
     if ((await getPermission()) === 'granted') return 'granted';
-    const status = STATUS_BY_NATIVE_STATUS[await request()];
+    const status = STATUS_BY_NATIVE_STATUS[await showPrompt()];
     if (status !== 'granted') statusWhenDenied = status;
     return status;
   }

@@ -24,13 +24,13 @@ afterEach(() => database.deleteFile());
 it('reads what a transaction wrote', () => {
   database.runTransaction([INSERT_ATH]);
 
-  expect(database.query(SELECT_NAMES)).toEqual([{ name: 'Ath' }]);
+  expect(database.queryRows(SELECT_NAMES)).toEqual([{ name: 'Ath' }]);
 });
 
 it('reads and writes asynchronously', async () => {
   await database.runTransactionAsync([INSERT_ATH]);
 
-  expect(await database.queryAsync(SELECT_NAMES)).toEqual([{ name: 'Ath' }]);
+  expect(await database.queryRowsAsync(SELECT_NAMES)).toEqual([{ name: 'Ath' }]);
 });
 
 it("rejects a failed transaction with SQLite's message", async () => {
@@ -43,17 +43,17 @@ it('opens an empty file after deleting it directly after an asynchronous call', 
   database.deleteFile();
   database = openNitroDatabase('test.sqlite');
 
-  expect(() => database.query(SELECT_NAMES)).toThrow('no such table');
+  expect(() => database.queryRows(SELECT_NAMES)).toThrow('no such table');
 });
 
 it('keeps temporary data in memory', () => {
   const MEMORY_TEMP_STORE = 2;
 
-  expect(database.query({ sql: 'PRAGMA temp_store' })).toEqual([{ temp_store: MEMORY_TEMP_STORE }]);
+  expect(database.queryRows({ sql: 'PRAGMA temp_store' })).toEqual([{ temp_store: MEMORY_TEMP_STORE }]);
 });
 
 it('opens a file that the previous JavaScript bundle left open', () => {
   NitroSQLite.native.open('reloaded.sqlite');
 
-  expect(openNitroDatabase('reloaded.sqlite').query({ sql: 'SELECT 1 AS one' })).toEqual([{ one: 1 }]);
+  expect(openNitroDatabase('reloaded.sqlite').queryRows({ sql: 'SELECT 1 AS one' })).toEqual([{ one: 1 }]);
 });

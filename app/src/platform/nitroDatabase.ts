@@ -27,9 +27,9 @@ export function openNitroDatabase(fileName: string): SqlDatabase {
   connection.execute('PRAGMA temp_store = MEMORY');
 
   return {
-    query: <Row extends SqlRow>({ sql, parameters }: SqlStatement) =>
+    queryRows: <Row extends SqlRow>({ sql, parameters }: SqlStatement) =>
       connection.execute<Row>(sql, parameters).rows._array,
-    queryAsync: async <Row extends SqlRow>({ sql, parameters }: SqlStatement) =>
+    queryRowsAsync: async <Row extends SqlRow>({ sql, parameters }: SqlStatement) =>
       (await connection.executeAsync<Row>(sql, parameters)).rows._array,
     // The library runs a batch in one transaction.
     runTransaction(statements) {

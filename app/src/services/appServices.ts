@@ -23,7 +23,7 @@ export interface PlaceSearch {
 export interface ConnectivityService {
   /** True while the phone has a network, whether or not the backend answers. */
   isOnline: ReadableAtom<boolean>;
-  refresh(): Promise<void>;
+  refreshStatus(): Promise<void>;
 }
 
 /** Everything outside the JavaScript bundle. Each entry point chooses the implementations. */

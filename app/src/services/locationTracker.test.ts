@@ -33,7 +33,7 @@ it.each([
   const { location, tracker } = await startTracker('undetermined');
   location.promptResult = promptResult;
 
-  expect(await tracker.locate()).toEqual(expectedPosition);
+  expect(await tracker.requestPosition()).toEqual(expectedPosition);
 });
 
 it.each([
@@ -43,7 +43,7 @@ it.each([
   const { location, tracker } = await startTracker('undetermined');
   location.position.set(null);
 
-  const position = tracker.locate();
+  const position = tracker.requestPosition();
   await jest.advanceTimersByTimeAsync(fixDelayMs);
   location.position.set(GENT_POSITION);
 

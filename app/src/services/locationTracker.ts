@@ -30,7 +30,7 @@ export class LocationTracker {
   }
 
   /** Asks for the permission if needed. Gives null after a refusal or when no position arrives in time. */
-  readonly locate = async (): Promise<Position | null> => {
+  readonly requestPosition = async (): Promise<Position | null> => {
     this.applyPermission(await this.location.requestPermission());
     if (this.permission.get() !== 'granted') return null;
     return this.isPositionCurrent ? this.position.get() : this.waitForPosition();

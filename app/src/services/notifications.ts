@@ -16,13 +16,13 @@ export interface NotificationService extends PermissionService {
   /** True where `showOngoing` keeps JavaScript running on a locked phone (Android). */
   canRunInBackground: boolean;
   /** Notifies now, with sound and vibration, and cancels a scheduled notification of the same id. */
-  show(notification: LocalNotification): Promise<void>;
+  showNotification(notification: LocalNotification): Promise<void>;
   /**
    * Has the operating system notify after `delayMs`, also if the app is suspended or killed by then.
    * Replaces a scheduled notification of the same id.
    */
-  schedule(notification: LocalNotification, delayMs: number): Promise<void>;
-  /** False while Android lacks the "Alarms and reminders" permission, so that `schedule` can be minutes late. */
+  scheduleNotification(notification: LocalNotification, delayMs: number): Promise<void>;
+  /** False while Android lacks the "Alarms and reminders" permission, so that `scheduleNotification` can be minutes late. */
   canScheduleExactly(): Promise<boolean>;
   openExactAlarmSettings(): Promise<void>;
   /** Leaves a notification that was already delivered. */

@@ -9,8 +9,8 @@ export interface SqlStatement {
 
 /** A SQLite connection. A synchronous method throws while an asynchronous call is pending. */
 export interface SqlDatabase {
-  query<Row extends SqlRow>(statement: SqlStatement): Row[];
-  queryAsync<Row extends SqlRow>(statement: SqlStatement): Promise<Row[]>;
+  queryRows<Row extends SqlRow>(statement: SqlStatement): Row[];
+  queryRowsAsync<Row extends SqlRow>(statement: SqlStatement): Promise<Row[]>;
   /** Applies all `statements` or none. */
   runTransaction(statements: SqlStatement[]): void;
   runTransactionAsync(statements: SqlStatement[]): Promise<void>;

@@ -7,7 +7,7 @@ export interface LocationState {
   permission: PermissionStatus;
   position: Position | null;
   isApproximate: boolean;
-  locate: () => Promise<Position | null>;
+  requestPosition: () => Promise<Position | null>;
 }
 
 export function useLocation(): LocationState {
@@ -15,5 +15,5 @@ export function useLocation(): LocationState {
   const permission = useStore(tracker.permission);
   const position = useStore(tracker.position);
   const isApproximate = position !== null && isApproximatePosition(position);
-  return { permission, position, isApproximate, locate: tracker.locate };
+  return { permission, position, isApproximate, requestPosition: tracker.requestPosition };
 }

@@ -14,7 +14,7 @@ interface RoundedPosition {
  * A null key asks for nothing, not even the permission.
  */
 export function useRoundedPosition(requestKey: string | null): RoundedPosition {
-  const { locate, permission } = useLocation();
+  const { requestPosition, permission } = useLocation();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<{ requestKey: string; coordinate: Coordinate | null }>();
   const isGranted = permission === 'granted';
@@ -23,13 +23,13 @@ export function useRoundedPosition(requestKey: string | null): RoundedPosition {
   useEffect(() => {
     if (requestKey === null) return undefined;
     let isCurrent = true;
-    void locate().then((position) => {
+    void requestPosition().then((position) => {
       if (isCurrent) setResult({ requestKey, coordinate: position && roundCoordinate(position) });
     });
     return () => {
       isCurrent = false;
     };
-  }, [attemptCount, isGranted, locate, requestKey]);
+  }, [attemptCount, isGranted, requestPosition, requestKey]);
 
   function locateAgain(): void {
     if (!result?.coordinate) setResult(undefined);

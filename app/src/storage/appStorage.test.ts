@@ -29,27 +29,27 @@ function buildAddresses(count: number): PlaceEndpoint[] {
 
 describe('saved routes', () => {
   it('stores a reversed route', async () => {
-    const { savedRoutes, reopen } = await createTestStorage();
-    savedRoutes.add(ROUTE);
+    const { savedRoutes, reopenStorage } = await createTestStorage();
+    savedRoutes.addItem(ROUTE);
 
-    savedRoutes.reverse(savedRoutes.items.get()[0].id);
+    savedRoutes.reverseRoute(savedRoutes.items.get()[0].id);
 
-    expect(reopen().savedRoutes.items.get()).toMatchObject([
+    expect(reopenStorage().savedRoutes.items.get()).toMatchObject([
       { origin: LEUVEN, destination: CURRENT_LOCATION },
     ]);
   });
 
   it('rejects the same origin and destination twice', async () => {
     const { savedRoutes } = await createTestStorage();
-    savedRoutes.add(ROUTE);
+    savedRoutes.addItem(ROUTE);
 
-    expect(savedRoutes.add({ ...ROUTE, label: 'Other' })).toBe('duplicate');
+    expect(savedRoutes.addItem({ ...ROUTE, label: 'Other' })).toBe('duplicate');
   });
 
   it('accepts 30 routes and no more', async () => {
     const { savedRoutes } = await createTestStorage();
 
-    const results = buildAddresses(31).map((origin) => savedRoutes.add({ ...ROUTE, origin }));
+    const results = buildAddresses(31).map((origin) => savedRoutes.addItem({ ...ROUTE, origin }));
 
     expect(results.slice(-2)).toEqual(['ok', 'limitReached']);
   });
@@ -57,19 +57,19 @@ describe('saved routes', () => {
 
 describe('recent searches', () => {
   it('moves a repeated search to the top', async () => {
-    const { recentSearches, reopen } = await createTestStorage();
+    const { recentSearches, reopenStorage } = await createTestStorage();
     const [address] = buildAddresses(1);
 
-    [LEUVEN, address, LEUVEN].forEach(recentSearches.add);
+    [LEUVEN, address, LEUVEN].forEach(recentSearches.addItem);
 
-    expect(reopen().recentSearches.items.get()).toEqual([LEUVEN, address]);
+    expect(reopenStorage().recentSearches.items.get()).toEqual([LEUVEN, address]);
   });
 
   it('keeps the latest ten', async () => {
     const { recentSearches } = await createTestStorage();
     const addresses = buildAddresses(11);
 
-    addresses.forEach(recentSearches.add);
+    addresses.forEach(recentSearches.addItem);
 
     expect(recentSearches.items.get()).toEqual(addresses.slice(1).reverse());
   });
@@ -77,40 +77,47 @@ describe('recent searches', () => {
 
 describe('settings', () => {
   it('keeps a change after a restart', async () => {
-    const { settings, reopen } = await createTestStorage();
+    const { settings, reopenStorage } = await createTestStorage();
 
-    settings.update({ dimEstimated: false });
+    settings.updateValues({ dimEstimated: false });
 
-    expect(reopen().settings.values.get()).toMatchObject({ dimEstimated: false, language: 'system' });
+    expect(reopenStorage().settings.values.get()).toMatchObject({ dimEstimated: false, language: 'system' });
   });
 
-  it('follows the system language until the rider chooses one', async () => {
-    const { settings, language, services } = await createTestStorage();
+  it('follows the system language', async () => {
+    const { language, services } = await createTestStorage();
 
     services.systemLanguageTag.set('nl-BE');
-    expect(language.get()).toBe('nl');
 
-    settings.update({ language: 'fr' });
+    expect(language.get()).toBe('nl');
+  });
+
+  it("prefers the rider's language to that of the system", async () => {
+    const { settings, language, services } = await createTestStorage();
+    services.systemLanguageTag.set('nl-BE');
+
+    settings.updateValues({ language: 'fr' });
+
     expect(language.get()).toBe('fr');
   });
 });
 
 it('keeps the followed ride after a restart', async () => {
-  const { ride, reopen } = await createTestStorage();
+  const { ride, reopenStorage } = await createTestStorage();
 
-  ride.save(RIDE);
+  ride.saveValue(RIDE);
 
-  expect(reopen().ride.value.get()).toEqual(RIDE);
+  expect(reopenStorage().ride.value.get()).toEqual(RIDE);
 });
 
 describe('deleting all local data', () => {
   it("empties the rider's data", async () => {
     const storage = await createTestStorage();
-    storage.favourites.add(STOPS.central);
-    storage.savedRoutes.add(ROUTE);
-    storage.recentSearches.add(LEUVEN);
-    storage.settings.update({ language: 'fr' });
-    storage.ride.save(RIDE);
+    storage.favourites.addItem(STOPS.central);
+    storage.savedRoutes.addItem(ROUTE);
+    storage.recentSearches.addItem(LEUVEN);
+    storage.settings.updateValues({ language: 'fr' });
+    storage.ride.saveValue(RIDE);
 
     await storage.deleteAll();
 
@@ -121,19 +128,29 @@ describe('deleting all local data', () => {
     expect(storage.ride.value.get()).toBeNull();
   });
 
-  it("empties the stop cache and the map's cache", async () => {
-    const { deleteAll, stopPortions, stops, services } = await createTestStorage();
+  it('empties the stop cache', async () => {
+    const { deleteAll, stopPortions, stops } = await createTestStorage();
     await stopPortions.saveStops([STOPS.central], 'snapshot-1');
 
     await deleteAll();
 
     expect(await stops.findStations()).toEqual([]);
+  });
+
+  it("empties the map's cache", async () => {
+    const { deleteAll, services } = await createTestStorage();
+
+    await deleteAll();
+
     expect(services.map.getClearCacheCount()).toBe(1);
   });
 
   it('cancels the scheduled notification', async () => {
     const { deleteAll, services } = await createTestStorage();
-    await services.notifications.schedule({ id: 'alighting', title: '', body: '', channelName: '' }, 60_000);
+    await services.notifications.scheduleNotification(
+      { id: 'alighting', title: '', body: '', channelName: '' },
+      60_000,
+    );
 
     await deleteAll();
 

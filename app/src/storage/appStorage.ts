@@ -40,10 +40,10 @@ export function createAppStorage(services: AppServices): AppStorage {
   const settings = createSettingsRepository(userDatabase);
 
   async function deleteAll(): Promise<WriteResult> {
-    const result = userDatabase.reset();
+    const result = userDatabase.resetFile();
     try {
       await Promise.all([
-        cacheDatabase.reset(),
+        cacheDatabase.resetFile(),
         services.map.clearCache(),
         services.notifications.removeAll(),
       ]);

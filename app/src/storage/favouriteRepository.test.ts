@@ -4,28 +4,28 @@ import type { FavouriteRepository } from './favouriteRepository';
 
 async function createStorageWithFavourites(labels: string[]) {
   const storage = await createTestStorage();
-  for (const label of labels) storage.favourites.add(buildStop({ id: `tec:${label}`, localName: label }));
+  for (const label of labels) storage.favourites.addItem(buildStop({ id: `tec:${label}`, localName: label }));
   return { ...storage, items: storage.favourites.items.get() };
 }
 
 const getLabels = (favourites: FavouriteRepository) => favourites.items.get().map(({ label }) => label);
 
 it('keeps the stop, trimmed label and filter of a favourite after a restart', async () => {
-  const { favourites, reopen } = await createTestStorage();
+  const { favourites, reopenStorage } = await createTestStorage();
 
-  favourites.add(STOPS.central, " Werk '); DROP TABLE settings; ");
+  favourites.addItem(STOPS.central, " Werk '); DROP TABLE settings; ");
   favourites.setFilter(favourites.items.get()[0].id, { type: 'mode', mode: 'metro' });
 
-  expect(reopen().favourites.items.get()).toMatchObject([
+  expect(reopenStorage().favourites.items.get()).toMatchObject([
     { stop: STOPS.central, label: "Werk '); DROP TABLE settings;", filter: { type: 'mode', mode: 'metro' } },
   ]);
 });
 
 it('rejects a stop that is already a favourite', async () => {
   const { favourites } = await createTestStorage();
-  favourites.add(STOPS.central);
+  favourites.addItem(STOPS.central);
 
-  expect(favourites.add(STOPS.central, 'Work')).toBe('duplicate');
+  expect(favourites.addItem(STOPS.central, 'Work')).toBe('duplicate');
 });
 
 it('accepts 50 favourites and no more', async () => {
@@ -33,7 +33,10 @@ it('accepts 50 favourites and no more', async () => {
     Array.from({ length: 49 }, (_, index) => `${index}`),
   );
 
-  expect([favourites.add(STOPS.central), favourites.add(STOPS.louise)]).toEqual(['ok', 'limitReached']);
+  expect([favourites.addItem(STOPS.central), favourites.addItem(STOPS.louise)]).toEqual([
+    'ok',
+    'limitReached',
+  ]);
 });
 
 it('accepts a stop whose name is longer than a label', async () => {
@@ -45,7 +48,7 @@ it('accepts a stop whose name is longer than a label', async () => {
 it('keeps the position of a renamed favourite', async () => {
   const { favourites, items } = await createStorageWithFavourites(['A', 'B', 'C']);
 
-  favourites.rename(items[1].id, 'Home');
+  favourites.renameItem(items[1].id, 'Home');
 
   expect(getLabels(favourites)).toEqual(['A', 'Home', 'C']);
 });
@@ -53,7 +56,7 @@ it('keeps the position of a renamed favourite', async () => {
 it('refuses an empty new label', async () => {
   const { favourites, items } = await createStorageWithFavourites(['A']);
 
-  expect(favourites.rename(items[0].id, '  ')).toBe('invalidLabel');
+  expect(favourites.renameItem(items[0].id, '  ')).toBe('invalidLabel');
 });
 
 it.each([
@@ -61,34 +64,34 @@ it.each([
   [2, ['A', 'C', 'B']],
   [9, ['A', 'C', 'B']],
 ])('stores the order after moving the second favourite to index %d', async (targetIndex, expectedLabels) => {
-  const { favourites, items, reopen } = await createStorageWithFavourites(['A', 'B', 'C']);
+  const { favourites, items, reopenStorage } = await createStorageWithFavourites(['A', 'B', 'C']);
 
-  favourites.move(items[1].id, targetIndex);
+  favourites.moveItem(items[1].id, targetIndex);
 
-  expect(getLabels(reopen().favourites)).toEqual(expectedLabels);
+  expect(getLabels(reopenStorage().favourites)).toEqual(expectedLabels);
 });
 
 it('has no removed favourite after a restart', async () => {
-  const { favourites, items, reopen } = await createStorageWithFavourites(['A', 'B']);
+  const { favourites, items, reopenStorage } = await createStorageWithFavourites(['A', 'B']);
 
-  favourites.remove(items[0].id);
+  favourites.removeItem(items[0].id);
 
-  expect(getLabels(reopen().favourites)).toEqual(['B']);
+  expect(getLabels(reopenStorage().favourites)).toEqual(['B']);
 });
 
 it('restores a removed favourite at its position', async () => {
   const { favourites, items } = await createStorageWithFavourites(['A', 'B', 'C']);
-  favourites.remove(items[1].id);
+  favourites.removeItem(items[1].id);
 
-  favourites.restore(items[1]);
+  favourites.restoreItem(items[1]);
 
   expect(favourites.items.get()).toEqual(items);
 });
 
 it('does not restore a favourite whose stop was starred again', async () => {
   const { favourites, items } = await createStorageWithFavourites(['A']);
-  favourites.remove(items[0].id);
-  favourites.add(items[0].stop);
+  favourites.removeItem(items[0].id);
+  favourites.addItem(items[0].stop);
 
-  expect(favourites.restore(items[0])).toBe('duplicate');
+  expect(favourites.restoreItem(items[0])).toBe('duplicate');
 });

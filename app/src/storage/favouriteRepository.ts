@@ -29,9 +29,12 @@ const FAVOURITE_LIST: LabelledListDefinition<FavouriteContent, FavouriteRow> = {
   }),
 };
 
-export interface FavouriteRepository extends Omit<LabelledList<FavouriteContent>, 'insert' | 'update'> {
+export interface FavouriteRepository extends Omit<
+  LabelledList<FavouriteContent>,
+  'insertItem' | 'updateItem'
+> {
   /** `label` defaults to the stop's local name. */
-  add: (stop: StopSummary, label?: string, filter?: DepartureFilter | null) => AddResult;
+  addItem: (stop: StopSummary, label?: string, filter?: DepartureFilter | null) => AddResult;
   setFilter: (id: string, filter: DepartureFilter | null) => WriteResult | 'duplicate';
   /** Leaves the favourite unchanged if `stop` is already another favourite. */
   replaceStop: (previousStopId: string, stop: StopSummary) => void;
@@ -41,17 +44,21 @@ export function createFavouriteRepository(
   database: UserDatabase,
   services: RecordServices,
 ): FavouriteRepository {
-  const { insert, update, ...list } = createLabelledList(database, services, FAVOURITE_LIST);
+  const { insertItem, updateItem, ...list } = createLabelledList(database, services, FAVOURITE_LIST);
 
   return {
     ...list,
-    add: (stop, label = truncateLabel(stop.localName), filter = null) => insert({ stop, filter }, label),
-    setFilter: (id, filter) => update(id, () => ({ filter })),
+    addItem: (stop, label = truncateLabel(stop.localName), filter = null) =>
+      insertItem({ stop, filter }, label),
+    setFilter: (id, filter) => updateItem(id, () => ({ filter })),
     replaceStop(previousStopId, stop) {
       const favourite = list.items.get().find((item) => item.stop.id === previousStopId);
       if (!favourite) return;
       // The member stop ids change together with the id of their group.
-      update(favourite.id, ({ filter }) => ({ stop, filter: filter?.type === 'memberStop' ? null : filter }));
+      updateItem(favourite.id, ({ filter }) => ({
+        stop,
+        filter: filter?.type === 'memberStop' ? null : filter,
+      }));
     },
   };
 }

@@ -24,13 +24,13 @@ export interface LabelledListDefinition<Content, Row extends SqlRow> {
 
 export interface LabelledList<Content, Item = Content & LabelledRecord> {
   items: ReadableAtom<Item[]>;
-  insert: (content: Content, label: string) => AddResult;
-  update: (id: string, getChanges: (item: Item) => Partial<Content>) => WriteResult | 'duplicate';
-  rename: (id: string, label: string) => RenameResult;
-  move: (id: string, targetIndex: number) => WriteResult;
-  remove: (id: string) => WriteResult;
-  /** Undoes `remove`: puts `item` back at its `sortIndex`. */
-  restore: (item: Item) => AddResult;
+  insertItem: (content: Content, label: string) => AddResult;
+  updateItem: (id: string, getChanges: (item: Item) => Partial<Content>) => WriteResult | 'duplicate';
+  renameItem: (id: string, label: string) => RenameResult;
+  moveItem: (id: string, targetIndex: number) => WriteResult;
+  removeItem: (id: string) => WriteResult;
+  /** Undoes `removeItem`: puts `item` back at its `sortIndex`. */
+  restoreItem: (item: Item) => AddResult;
 }
 
 function insertAt<Item>(items: Item[], index: number, item: Item): Item[] {
@@ -46,7 +46,7 @@ export function createLabelledList<Content, Row extends SqlRow>(
 ): LabelledList<Content> {
   type Item = Content & LabelledRecord;
 
-  const { value: items, save } = createStoredTable<Item[], Row & LabelledRow>(database, {
+  const { value: items, saveValue } = createStoredTable<Item[], Row & LabelledRow>(database, {
     tableName,
     parseRows: (rows) =>
       rows.map((row) => {
@@ -66,7 +66,7 @@ export function createLabelledList<Content, Row extends SqlRow>(
     getOtherItems(item.id).some((otherItem) => getKey(otherItem) === getKey(item));
 
   function saveInOrder(orderedItems: Item[]): WriteResult {
-    return save(
+    return saveValue(
       orderedItems.map((item, index) => (item.sortIndex === index ? item : { ...item, sortIndex: index })),
     );
   }
@@ -75,7 +75,7 @@ export function createLabelledList<Content, Row extends SqlRow>(
     return saveInOrder(insertAt(getOtherItems(item.id), item.sortIndex, item));
   }
 
-  function addItem(item: Item): AddResult {
+  function saveNewItem(item: Item): AddResult {
     if (!isValidLabel(item.label)) return 'invalidLabel';
     if (isDuplicate(item)) return 'duplicate';
     return getOtherItems(item.id).length >= maxItemCount ? 'limitReached' : saveItem(item);
@@ -88,24 +88,24 @@ export function createLabelledList<Content, Row extends SqlRow>(
 
   return {
     items,
-    insert: (content, label) =>
-      addItem({
+    insertItem: (content, label) =>
+      saveNewItem({
         ...content,
         id: createId(),
         label: normalizeLabel(label),
         createdAt: deviceClock.getEpochMs(),
         sortIndex: items.get().length,
       }),
-    update(id, getChanges) {
+    updateItem(id, getChanges) {
       const item = findItem(id);
       if (!item) return 'ok';
       const updatedItem = { ...item, ...getChanges(item) };
       return isDuplicate(updatedItem) ? 'duplicate' : saveItem(updatedItem);
     },
-    rename: (id, label) =>
+    renameItem: (id, label) =>
       isValidLabel(label) ? updateRecord(id, { label: normalizeLabel(label) }) : 'invalidLabel',
-    move: (id, targetIndex) => updateRecord(id, { sortIndex: targetIndex }),
-    remove: (id) => saveInOrder(getOtherItems(id)),
-    restore: addItem,
+    moveItem: (id, targetIndex) => updateRecord(id, { sortIndex: targetIndex }),
+    removeItem: (id) => saveInOrder(getOtherItems(id)),
+    restoreItem: saveNewItem,
   };
 }

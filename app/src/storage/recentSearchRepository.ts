@@ -16,26 +16,28 @@ export interface RecentSearchRepository {
   /** Newest first. */
   items: ReadableAtom<PlaceEndpoint[]>;
   /** Ignores `currentLocation`. */
-  add: (endpoint: JourneyEndpoint) => WriteResult;
+  addItem: (endpoint: JourneyEndpoint) => WriteResult;
   clear: () => WriteResult;
   replaceStop: (previousStopId: string, stop: StopSummary) => void;
 }
 
 export function createRecentSearchRepository(database: UserDatabase): RecentSearchRepository {
-  const { value: items, save } = createStoredTable(database, RECENT_SEARCH_TABLE);
+  const { value: items, saveValue } = createStoredTable(database, RECENT_SEARCH_TABLE);
   const getItemsWithout = (key: string): PlaceEndpoint[] =>
     items.get().filter((item) => getEndpointKey(item) !== key);
 
   return {
     items,
-    add(endpoint) {
+    addItem(endpoint) {
       if (endpoint.type === 'currentLocation') return 'ok';
-      return save([endpoint, ...getItemsWithout(getEndpointKey(endpoint))].slice(0, MAX_RECENT_SEARCH_COUNT));
+      return saveValue(
+        [endpoint, ...getItemsWithout(getEndpointKey(endpoint))].slice(0, MAX_RECENT_SEARCH_COUNT),
+      );
     },
-    clear: () => save([]),
+    clear: () => saveValue([]),
     replaceStop(previousStopId, stop) {
       if (!items.get().map(getEndpointKey).includes(previousStopId)) return;
-      save(getItemsWithout(stop.id).map((item) => replaceEndpointStop(item, previousStopId, stop)));
+      saveValue(getItemsWithout(stop.id).map((item) => replaceEndpointStop(item, previousStopId, stop)));
     },
   };
 }

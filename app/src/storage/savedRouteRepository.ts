@@ -28,10 +28,10 @@ const SAVED_ROUTE_LIST: LabelledListDefinition<RouteContent, RouteRow> = {
   }),
 };
 
-export interface SavedRouteRepository extends Omit<LabelledList<RouteContent>, 'insert' | 'update'> {
-  add: (route: RouteContent & { label: string }) => AddResult;
+export interface SavedRouteRepository extends Omit<LabelledList<RouteContent>, 'insertItem' | 'updateItem'> {
+  addItem: (route: RouteContent & { label: string }) => AddResult;
   /** Swaps origin and destination. */
-  reverse: (id: string) => WriteResult | 'duplicate';
+  reverseRoute: (id: string) => WriteResult | 'duplicate';
   replaceStop: (previousStopId: string, stop: StopSummary) => void;
 }
 
@@ -39,16 +39,17 @@ export function createSavedRouteRepository(
   database: UserDatabase,
   services: RecordServices,
 ): SavedRouteRepository {
-  const { insert, update, ...list } = createLabelledList(database, services, SAVED_ROUTE_LIST);
+  const { insertItem, updateItem, ...list } = createLabelledList(database, services, SAVED_ROUTE_LIST);
 
   return {
     ...list,
-    add: ({ origin, destination, label }) => insert({ origin, destination }, label),
-    reverse: (id) => update(id, ({ origin, destination }) => ({ origin: destination, destination: origin })),
+    addItem: ({ origin, destination, label }) => insertItem({ origin, destination }, label),
+    reverseRoute: (id) =>
+      updateItem(id, ({ origin, destination }) => ({ origin: destination, destination: origin })),
     replaceStop(previousStopId, stop) {
       for (const { id, origin, destination } of list.items.get()) {
         if (![origin, destination].map(getEndpointKey).includes(previousStopId)) continue;
-        update(id, () => ({
+        updateItem(id, () => ({
           origin: replaceEndpointStop(origin, previousStopId, stop),
           destination: replaceEndpointStop(destination, previousStopId, stop),
         }));

@@ -25,10 +25,10 @@ const SETTINGS_TABLE: TableMapping<Settings, { name: string; value_json: string 
 
 export interface SettingsRepository {
   values: ReadableAtom<Settings>;
-  update: (changes: Partial<Settings>) => WriteResult;
+  updateValues: (changes: Partial<Settings>) => WriteResult;
 }
 
 export function createSettingsRepository(database: UserDatabase): SettingsRepository {
-  const { value: values, save } = createStoredTable(database, SETTINGS_TABLE);
-  return { values, update: (changes) => save({ ...values.get(), ...changes }) };
+  const { value: values, saveValue } = createStoredTable(database, SETTINGS_TABLE);
+  return { values, updateValues: (changes) => saveValue({ ...values.get(), ...changes }) };
 }

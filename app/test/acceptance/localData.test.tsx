@@ -4,8 +4,8 @@ import { saveFavourites } from '../../dev/fixtures/savedData';
 import { STOPS } from '../../dev/fixtures/stops';
 import { getCardTitles, runAccessibilityAction } from '../favourites/renderFavourites';
 import { renderSelection } from '../map/renderMap';
-import { pressControl } from '../planner/renderPlanner';
 import { chooseSetting, deleteAllData, renderSettings } from '../settings/renderSettings';
+import { pressControl } from '../userActions';
 
 it('Add and delete a favourite', async () => {
   const app = await renderSelection({ type: 'stop', stopId: STOPS.poelaert.id });
@@ -14,7 +14,7 @@ it('Add and delete a favourite', async () => {
   expect(getCardTitles()).toEqual(['Poelaert']);
 
   await runAccessibilityAction(app, 'Poelaert', 'Delete');
-  await app.restart();
+  await app.restartApp();
   await pressControl(app, 'Favourites', 'tab');
 
   expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ it('Delete all local data', async () => {
   const app = await renderSettings({ seedStorage: saveFavourites });
 
   await deleteAllData(app);
-  await app.restart();
+  await app.restartApp();
   await pressControl(app, 'Back');
   await pressControl(app, 'Favourites', 'tab');
 

@@ -5,8 +5,9 @@ import { FIXTURE_NOW_SEC, getFixtureTime } from '../../dev/fixtures/fixtureTime'
 import { STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture, buildVehicle } from '../../dev/fixtures/tripBuilders';
 import { getViewport } from '../../src/features/map/camera/viewport';
-import { getFeatureProperties, pressByLabel, renderStopSheet, renderStreetMap } from '../map/renderMap';
+import { getFeatureProperties, renderStopSheet, renderStreetMap } from '../map/renderMap';
 import { renderApp } from '../renderApp';
+import { pressByLabel } from '../userActions';
 
 it('Fresh install, first open', async () => {
   const app = await renderApp();
@@ -58,9 +59,9 @@ it('Stale position downgraded', async () => {
 });
 
 it('Offline mode', async () => {
-  const app = await renderApp({ seedStorage: ({ favourites }) => favourites.add(STOPS.central, 'Work') });
+  const app = await renderApp({ seedStorage: ({ favourites }) => favourites.addItem(STOPS.central, 'Work') });
   await app.setIsOnline(false);
-  await app.restart();
+  await app.restartApp();
 
   await pressByLabel(app, 'Favourites');
   await pressByLabel(app, /^Work/);

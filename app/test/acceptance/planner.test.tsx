@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { buildJourney } from '../../dev/fixtures/journeys';
-import { pressControl, renderPlanner } from '../planner/renderPlanner';
+import { renderPlanner } from '../planner/renderPlanner';
+import { pressControl } from '../userActions';
 
 const PRINT_PLAN_PATH = path.join(__dirname, '../../../server/test/planner/printPlan.ts');
 

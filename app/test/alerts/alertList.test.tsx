@@ -4,9 +4,9 @@ import { LONG_ALERTS } from '../../dev/fixtures/longAlerts';
 import { ROUTES } from '../../dev/fixtures/routes';
 import { STOPS } from '../../dev/fixtures/stops';
 import { getFeatureIds } from '../map/renderMap';
-import { pressControl } from '../planner/renderPlanner';
 import { renderApp } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
+import { pressControl } from '../userActions';
 
 function renderAlerts(options: RenderOptions = {}) {
   return renderApp({
@@ -55,7 +55,7 @@ describe('filters', () => {
   ])('narrow the list to %s', async (scopeName, expectedTitle) => {
     const app = await renderAlerts({
       data: { alerts },
-      seedStorage: ({ favourites }) => favourites.add(STOPS.gentZuid),
+      seedStorage: ({ favourites }) => favourites.addItem(STOPS.gentZuid),
     });
 
     await chooseScope(app, scopeName);

@@ -3,12 +3,12 @@ import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { saveMaxFavourites } from '../../dev/fixtures/savedData';
 import { buildStop, STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture } from '../../dev/fixtures/tripBuilders';
-import { pressControl, typeSearchText } from '../planner/renderPlanner';
 import type { TestApp } from '../renderWithRuntime';
+import { pressControl, typeSearchText } from '../userActions';
 import { chooseMenuAction, getCardTitles, renderFavourites } from './renderFavourites';
 
 function renderOneStop() {
-  return renderFavourites({ seedStorage: ({ favourites }) => favourites.add(STOPS.central, 'Work') });
+  return renderFavourites({ seedStorage: ({ favourites }) => favourites.addItem(STOPS.central, 'Work') });
 }
 
 function getStoredLabels(app: TestApp) {
@@ -82,7 +82,8 @@ describe('departures', () => {
 describe('after a new timetable', () => {
   it('opens a favourite whose stop id has changed', async () => {
     const app = await renderFavourites({
-      seedStorage: ({ favourites }) => favourites.add({ ...STOPS.poelaert, id: 'stib:previous-id' }, 'Court'),
+      seedStorage: ({ favourites }) =>
+        favourites.addItem({ ...STOPS.poelaert, id: 'stib:previous-id' }, 'Court'),
     });
 
     await pressControl(app, 'Court, Poelaert');
@@ -95,7 +96,7 @@ describe('after a new timetable', () => {
   it('says that a stop without a successor no longer exists', async () => {
     const removedStop = buildStop({ id: 'tec:removed', localName: 'Spa Casino', lat: 50.492, lon: 5.864 });
 
-    await renderFavourites({ seedStorage: ({ favourites }) => favourites.add(removedStop) });
+    await renderFavourites({ seedStorage: ({ favourites }) => favourites.addItem(removedStop) });
 
     expect(screen.getByText('This stop no longer exists')).toBeOnTheScreen();
   });
@@ -106,7 +107,7 @@ describe('labels', () => {
     const app = await renderOneStop();
 
     await renameCard(app, 'Work', '  Office ');
-    await app.restart();
+    await app.restartApp();
 
     expect(getCardTitles()).toContain('Office');
   });
@@ -136,7 +137,7 @@ describe('labels', () => {
   it('follow the language until the rider chooses one', async () => {
     await renderFavourites({
       systemLanguage: 'nl',
-      seedStorage: ({ favourites }) => favourites.add(STOPS.central, 'Bruxelles-Central'),
+      seedStorage: ({ favourites }) => favourites.addItem(STOPS.central, 'Bruxelles-Central'),
     });
 
     expect(screen.getByRole('button', { name: 'Brussel-Centraal' })).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { saveFavourites } from '../../dev/fixtures/savedData';
-import { pressControl } from '../planner/renderPlanner';
 import { renderApp } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
+import { pressControl } from '../userActions';
 
 const MENU_LABEL_PREFIX = 'Options for ';
 

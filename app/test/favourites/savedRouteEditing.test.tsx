@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { GENT_TO_LOUISE } from '../../dev/fixtures/journeys';
 import type { AppStorage } from '../../src/storage/appStorage';
-import { pressControl, renderPlanner } from '../planner/renderPlanner';
+import { renderPlanner } from '../planner/renderPlanner';
+import { pressControl } from '../userActions';
 import { chooseMenuAction, getCardTitles, renderFavourites } from './renderFavourites';
 
 function saveRoute({ savedRoutes }: AppStorage) {
-  savedRoutes.add({ ...GENT_TO_LOUISE, label: 'Home' });
+  savedRoutes.addItem({ ...GENT_TO_LOUISE, label: 'Home' });
 }
 
 function saveThirtyRoutes({ savedRoutes }: AppStorage) {
@@ -17,7 +18,7 @@ function saveThirtyRoutes({ savedRoutes }: AppStorage) {
       lat: 51,
       lon: index,
     } as const;
-    savedRoutes.add({ origin, destination: GENT_TO_LOUISE.destination, label: `Route ${index}` });
+    savedRoutes.addItem({ origin, destination: GENT_TO_LOUISE.destination, label: `Route ${index}` });
   }
 }
 

@@ -6,14 +6,15 @@ import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixt
 import { STOPS } from '../../dev/fixtures/stops';
 import { TRIPS } from '../../dev/fixtures/trips';
 import type { Journey } from '../../src/features/planner';
-import { getLastPlanQuery, getResultLabels, pressControl } from '../planner/renderPlanner';
+import { getLastPlanQuery, getResultLabels } from '../planner/renderPlanner';
 import type { RenderOptions } from '../renderWithRuntime';
+import { pressControl } from '../userActions';
 import { renderFavourites } from './renderFavourites';
 
 function renderSavedRoute(journey: Journey, options: RenderOptions = {}) {
   return renderFavourites({
     ...options,
-    seedStorage: ({ savedRoutes }) => savedRoutes.add({ ...journey, label: 'Home' }),
+    seedStorage: ({ savedRoutes }) => savedRoutes.addItem({ ...journey, label: 'Home' }),
   });
 }
 
@@ -158,7 +159,7 @@ it('plans the return journey after it is reversed', async () => {
 it('is not reversed when the return route is already saved', async () => {
   const app = await renderSavedRoute(GENT_TO_LOUISE);
   const returnRoute = { ...buildJourney(STOPS.louise, STOPS.gentSintPieters), label: 'Work' };
-  await act(() => app.runtime.storage.savedRoutes.add(returnRoute));
+  await act(() => app.runtime.storage.savedRoutes.addItem(returnRoute));
 
   await pressControl(app, 'Reverse Home');
 

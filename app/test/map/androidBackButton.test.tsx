@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { STOPS } from '../../dev/fixtures/stops';
-import { pressByLabel, renderStopSheet } from './renderMap';
+import { pressByLabel } from '../userActions';
+import { renderStopSheet } from './renderMap';
 
 const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 const queryStopTitle = () => screen.queryByRole('heading', { name: STOPS.central.localName });

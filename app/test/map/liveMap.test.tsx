@@ -5,7 +5,8 @@ import { FIXTURE_NOW_SEC } from '../../dev/fixtures/fixtureTime';
 import { STOPS } from '../../dev/fixtures/stops';
 import { buildVehicle } from '../../dev/fixtures/tripBuilders';
 import { renderApp } from '../renderApp';
-import { getFeatureIds, getFeatureProperties, pressByLabel, renderStreetMap } from './renderMap';
+import { pressByLabel } from '../userActions';
+import { getFeatureIds, getFeatureProperties, renderStreetMap } from './renderMap';
 
 describe('layers', () => {
   it('are valid for MapLibre', async () => {
@@ -32,7 +33,7 @@ describe('layers', () => {
     const app = await renderApp();
     app.backend.setFailure('noResponse');
 
-    await app.restart();
+    await app.restartApp();
 
     expect(getFeatureIds(app, 'stations')).toContain(STOPS.namur.id);
   });
@@ -50,18 +51,22 @@ describe('layers', () => {
 });
 
 describe('vehicles', () => {
-  it('ease to a new position', async () => {
-    const app = await renderStreetMap({ data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
-    const getDrawnLat = () => app.services.map.getSource('vehicles').data.features[0].geometry.coordinates[1];
+  it.each([
+    { elapsedMs: 400, expectedLat: 50.8385, precisionDigits: 3.5 },
+    { elapsedMs: 800, expectedLat: 50.838, precisionDigits: 10 },
+  ])(
+    'ease from 50.839 to $expectedLat in $elapsedMs ms',
+    async ({ elapsedMs, expectedLat, precisionDigits }) => {
+      const app = await renderStreetMap({ data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
+      app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
+      await app.advanceTime(20_000);
 
-    app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
-    await app.advanceTime(20_000);
-    await app.advanceTime(400);
-    expect(getDrawnLat()).toBeCloseTo(50.8385, 3.5);
+      await app.advanceTime(elapsedMs);
 
-    await app.advanceTime(400);
-    expect(getDrawnLat()).toBe(50.838);
-  });
+      const [, drawnLat] = app.services.map.getSource('vehicles').data.features[0].geometry.coordinates;
+      expect(drawnLat).toBeCloseTo(expectedLat, precisionDigits);
+    },
+  );
 
   it('disappear once their position is more than 10 minutes old', async () => {
     const app = await renderStreetMap({
@@ -76,7 +81,7 @@ describe('vehicles', () => {
   it('keep an outline when estimated and dimming is off', async () => {
     const app = await renderStreetMap({
       data: { vehicles: [buildVehicle({ positionSource: 'estimated' })] },
-      seedStorage: ({ settings }) => settings.update({ dimEstimated: false }),
+      seedStorage: ({ settings }) => settings.updateValues({ dimEstimated: false }),
     });
 
     expect(getFeatureProperties(app, 'vehicles')).toMatchObject([{ appearance: 'outlined' }]);
@@ -126,12 +131,19 @@ describe('a style that fails to load', () => {
 });
 
 describe('locate me', () => {
-  it('centres on the rider and lists what leaves nearby', async () => {
+  it('centres on the rider', async () => {
     const app = await renderApp();
 
     await pressByLabel(app, 'Locate me');
 
     expect(app.services.map.getCamera().center.lon).toBeCloseTo(GRAND_PLACE_POSITION.lon, 5);
+  });
+
+  it('lists the departures near the rider', async () => {
+    const app = await renderApp();
+
+    await pressByLabel(app, 'Locate me');
+
     expect(await screen.findByLabelText(/^Bus 95 to Wiener, in 8 minutes/)).toBeOnTheScreen();
   });
 

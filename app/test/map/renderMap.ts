@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { STOPS } from '../../dev/fixtures/stops';
 import { TRIPS } from '../../dev/fixtures/trips';
 import type { MapSelection } from '../../src/navigation/routes/paramLists';
@@ -25,11 +24,6 @@ export async function renderStreetMap(options: RenderOptions = {}) {
   await app.services.map.moveCamera({ center: STOPS.poelaert, zoom: 15 });
   await app.advanceTime();
   return app;
-}
-
-export async function pressByLabel(app: TestApp, label: string | RegExp) {
-  await fireEvent.press(screen.getByLabelText(label));
-  await app.advanceTime();
 }
 
 export function getFeatureProperties(app: TestApp, sourceId: string) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderRide } from '../ride/renderRide';
-import { pressByLabel } from './renderMap';
+import { pressByLabel } from '../userActions';
 
 it('has no button over the map while the camera follows the ride', async () => {
   await renderRide();

@@ -4,7 +4,8 @@ import { buildStop, STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture } from '../../dev/fixtures/tripBuilders';
 import { skipStops } from '../../dev/fixtures/tripChanges';
 import { TRIPS } from '../../dev/fixtures/trips';
-import { pressByLabel, renderSelection, renderStopSheet, renderVehicleSheet } from './renderMap';
+import { pressByLabel } from '../userActions';
+import { renderSelection, renderStopSheet, renderVehicleSheet } from './renderMap';
 
 describe('the Stop sheet', () => {
   it.each([
@@ -29,7 +30,7 @@ describe('the Stop sheet', () => {
   it("gives a Brussels headsign in the rider's language", async () => {
     await renderStopSheet({
       data: { departures: [buildDeparture({ headsign: 'Bruxelles-Midi / Brussel-Zuid' })] },
-      seedStorage: ({ settings }) => settings.update({ language: 'nl' }),
+      seedStorage: ({ settings }) => settings.updateValues({ language: 'nl' }),
     });
 
     expect(screen.getByText('Brussel-Zuid')).toBeOnTheScreen();

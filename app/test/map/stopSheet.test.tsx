@@ -4,7 +4,8 @@ import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { getMemberStop, STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture } from '../../dev/fixtures/tripBuilders';
 import * as departureText from '../../src/features/departures/row/departureText';
-import { pressByLabel, renderSelection, renderStopSheet, renderStreetMap } from './renderMap';
+import { pressByLabel } from '../userActions';
+import { renderSelection, renderStopSheet, renderStreetMap } from './renderMap';
 
 function getListedLines() {
   return screen
@@ -121,7 +122,7 @@ describe('filters', () => {
     await pressByLabel(app, 'Bus');
     await pressByLabel(app, 'Add to favourites');
 
-    await app.restart();
+    await app.restartApp();
 
     expect(getListedLines()).toEqual(['Bus 38', 'Bus 71']);
   });
@@ -129,7 +130,7 @@ describe('filters', () => {
 
 it('restores a removed favourite with Undo', async () => {
   const app = await renderStopSheet({
-    seedStorage: ({ favourites }) => favourites.add(STOPS.central, 'Work'),
+    seedStorage: ({ favourites }) => favourites.addItem(STOPS.central, 'Work'),
   });
 
   await pressByLabel(app, 'Remove from favourites');

@@ -7,13 +7,8 @@ import { buildVehicle } from '../../dev/fixtures/tripBuilders';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { THEMES } from '../../src/ui';
 import * as timeDisplay from '../../src/ui/transit/timeDisplay';
-import {
-  getFeatureProperties,
-  pressByLabel,
-  renderSelection,
-  renderStopSheet,
-  renderVehicleSheet,
-} from './renderMap';
+import { pressByLabel } from '../userActions';
+import { getFeatureProperties, renderSelection, renderStopSheet, renderVehicleSheet } from './renderMap';
 
 it('opens from a departure', async () => {
   const app = await renderStopSheet();
@@ -50,9 +45,14 @@ it('lists upcoming stops at their live time', async () => {
   expect(screen.getByLabelText('Poelaert, 17:41, 2 minutes late')).toBeOnTheScreen();
 });
 
-it('shows the departed stops only on request', async () => {
+it('hides the departed stops', async () => {
   await renderVehicleSheet(TRIPS.tram92);
+
   expect(screen.queryByText('Royale / Koning')).toBeNull();
+});
+
+it('shows the departed stops on request', async () => {
+  await renderVehicleSheet(TRIPS.tram92);
 
   await fireEvent.press(screen.getByText('2 earlier stops'));
 

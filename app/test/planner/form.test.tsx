@@ -2,7 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixtures/journeys';
 import { STOPS } from '../../dev/fixtures/stops';
-import { getLastPlanQuery, pressControl, renderPlanner, typeSearchText } from './renderPlanner';
+import { pressControl, typeSearchText } from '../userActions';
+import { getLastPlanQuery, renderPlanner } from './renderPlanner';
 
 describe('endpoints', () => {
   it('keeps the origin when Search chooses an address as the destination', async () => {
@@ -163,7 +164,7 @@ describe('saving a route', () => {
 
   it('undoes a removal', async () => {
     const app = await renderPlanner(GENT_TO_LOUISE, {
-      seedStorage: ({ savedRoutes }) => savedRoutes.add({ label: 'Office', ...GENT_TO_LOUISE }),
+      seedStorage: ({ savedRoutes }) => savedRoutes.addItem({ label: 'Office', ...GENT_TO_LOUISE }),
     });
 
     await pressControl(app, 'Remove from saved routes');

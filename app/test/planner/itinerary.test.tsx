@@ -7,13 +7,16 @@ import {
   cancelLeg,
   PLANNER_ITINERARIES,
 } from '../../dev/fixtures/plannerItineraries';
-import { getResultLabels, pressControl, renderItinerary } from './renderPlanner';
+import { pressControl } from '../userActions';
+import { getResultLabels, renderItinerary } from './renderPlanner';
 
-it('gives the arithmetic of a transfer and the next departure if it is missed', async () => {
+it.each([
+  ['its arithmetic', '10 min to change, 8 to walk (430 m)'],
+  ['the next departure if it is missed', 'If you miss it: Tram 93 at 18:42, arriving 18:47'],
+])('gives for a transfer %s', async (_, expectedText) => {
   await renderItinerary(ITINERARIES.tight);
 
-  expect(screen.getByText('10 min to change, 8 to walk (430 m)')).toBeOnTheScreen();
-  expect(screen.getByText('If you miss it: Tram 93 at 18:42, arriving 18:47')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('says when a missed transfer has no later connection', async () => {

@@ -1,12 +1,12 @@
-import { fireEvent, getDefaultNormalizer, screen } from '@testing-library/react-native';
+import { getDefaultNormalizer, screen } from '@testing-library/react-native';
 import type { Itinerary } from '@transit/core';
 import { GENT_TO_LOUISE } from '../../dev/fixtures/journeys';
 import type { JourneyForm } from '../../src/features/planner';
 import { renderApp } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
+import { pressControl } from '../userActions';
 
 export const REFRESH_INTERVAL_MS = 20_000;
-const SEARCH_DEBOUNCE_MS = 200;
 const RESULT_CARD_LABEL = /^From \d\d:\d\d to /;
 
 export function renderPlanner(form: JourneyForm = GENT_TO_LOUISE, options: RenderOptions = {}) {
@@ -25,16 +25,6 @@ export async function renderItinerary(itinerary: Itinerary, form: JourneyForm = 
 export function refreshItinerary(app: TestApp, itinerary: Itinerary) {
   app.backend.data.itineraries = [itinerary];
   return app.advanceTime(REFRESH_INTERVAL_MS);
-}
-
-export async function pressControl(app: TestApp, name: string | RegExp, role = 'button') {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await app.advanceTime();
-}
-
-export async function typeSearchText(app: TestApp, text: string) {
-  await fireEvent.changeText(screen.getByRole('searchbox'), text);
-  await app.advanceTime(SEARCH_DEBOUNCE_MS);
 }
 
 export function getResultLabels(): string[] {

@@ -9,10 +9,10 @@ import {
   PLANNER_ITINERARIES,
 } from '../../dev/fixtures/plannerItineraries';
 import * as summaryModule from '../../src/features/planner/summary/ItinerarySummary';
+import { pressControl } from '../userActions';
 import {
   getLastPlanQuery,
   getResultLabels,
-  pressControl,
   REFRESH_INTERVAL_MS,
   refreshItinerary,
   renderPlanner,
@@ -109,18 +109,29 @@ describe('refresh', () => {
 describe('last connections', () => {
   const firstMorningItinerary = buildItineraryToLeuven(29);
 
-  it('gives the time to leave by and the first departure of the morning', async () => {
+  async function renderLastConnections() {
     const app = await renderPlanner(LOCATION_TO_LEUVEN, { startTime: getFixtureTime('22:48') });
     Object.assign(app.backend.data, {
       itineraries: [buildItineraryToLeuven(24, true)],
       firstMorningItinerary,
     });
-
     await pressControl(app, 'Last connections', 'checkbox');
+    return app;
+  }
+
+  it('are requested by their chip', async () => {
+    const app = await renderLastConnections();
 
     expect(getLastPlanQuery(app).lastConnections).toBe('true');
-    expect(screen.getByText('Leave by 00:12')).toBeOnTheScreen();
-    expect(screen.getByText('After that, nothing until 05:12')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['the time to leave by', 'Leave by 00:12'],
+    ['the first departure of the morning', 'After that, nothing until 05:12'],
+  ])('give %s', async (_, expectedText) => {
+    await renderLastConnections();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('says when the last one becomes cancelled', async () => {

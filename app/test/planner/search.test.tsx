@@ -4,7 +4,7 @@ import { STOPS } from '../../dev/fixtures/stops';
 import type { SearchPurpose } from '../../src/features/search';
 import { renderApp } from '../renderApp';
 import type { RenderOptions } from '../renderWithRuntime';
-import { pressControl, typeSearchText } from './renderPlanner';
+import { pressControl, typeSearchText } from '../userActions';
 
 function renderSearch(purpose: SearchPurpose, options: RenderOptions = {}) {
   return renderApp({ ...options, initialState: { routes: [{ name: 'Search', params: { purpose } }] } });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { TripResponse } from '@transit/core';
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { pressByLabel } from '../map/renderMap';
+import { pressByLabel } from '../userActions';
 import { renderRide } from './renderRide';
 
 const PRINT_TRIP_PATH = path.join(__dirname, '../../../server/test/printTrip.ts');

@@ -2,9 +2,10 @@ import type { Itinerary } from '@transit/core';
 import { getFixtureSec } from '../../dev/fixtures/fixtureTime';
 import type { TripFixture } from '../../dev/fixtures/tripBuilders';
 import { TRIPS } from '../../dev/fixtures/trips';
-import { pressByLabel, renderVehicleSheet } from '../map/renderMap';
+import { renderVehicleSheet } from '../map/renderMap';
 import { renderItinerary } from '../planner/renderPlanner';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
+import { pressByLabel } from '../userActions';
 
 const POLL_INTERVAL_MS = 20_000;
 
@@ -30,7 +31,7 @@ export async function renderJourney(itinerary: Itinerary) {
 /** Serves `fixture` to the next poll, which with `clockTime` takes place after that time. */
 export async function updateTrip(app: TestApp, fixture: TripFixture, clockTime?: string) {
   const { deviceClock } = app.services;
-  if (clockTime) deviceClock.advance(getFixtureSec(clockTime) * 1000 - deviceClock.getEpochMs());
+  if (clockTime) deviceClock.advanceTime(getFixtureSec(clockTime) * 1000 - deviceClock.getEpochMs());
   app.backend.data.trips = [fixture, ...app.backend.data.trips];
   await app.advanceTime(POLL_INTERVAL_MS);
 }

@@ -6,18 +6,25 @@ import { STOPS } from '../../dev/fixtures/stops';
 import { CONTINUATION_TO_GENK, THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { cancelTrip, skipStops } from '../../dev/fixtures/tripChanges';
 import { TRIPS } from '../../dev/fixtures/trips';
-import { pressByLabel } from '../map/renderMap';
-import { getLastPlanQuery, pressControl } from '../planner/renderPlanner';
+import { getLastPlanQuery } from '../planner/renderPlanner';
+import { pressByLabel, pressControl } from '../userActions';
 import { renderJourney, renderRide, updateTrip } from './renderRide';
 
 describe('the ride sheet', () => {
-  it('shows the vehicle, the next stop, the minutes and the source of progress', async () => {
+  it.each([
+    ['the headsign', 'Fort-Jaco'],
+    ['the next stop', 'Next stop Poelaert'],
+    ['the source of progress', 'Progress is calculated from live times.'],
+  ])('shows %s', async (_, expectedText) => {
     await renderRide();
 
-    expect(screen.getByText('Fort-Jaco')).toBeOnTheScreen();
-    expect(screen.getByText('Next stop Poelaert')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('counts down to the alighting stop', async () => {
+    await renderRide();
+
     expect(screen.getByLabelText(/^Get off at Janson, 17:49, 2 minutes late, 13 min/)).toBeOnTheScreen();
-    expect(screen.getByText('Progress is calculated from live times.')).toBeOnTheScreen();
   });
 
   it.each([
@@ -108,7 +115,9 @@ describe('the ride sheet', () => {
 
   it('says so when the system rejects the scheduled notification', async () => {
     const app = await renderRide();
-    jest.spyOn(app.services.notifications, 'schedule').mockRejectedValue(new Error('Too many alarms'));
+    jest
+      .spyOn(app.services.notifications, 'scheduleNotification')
+      .mockRejectedValue(new Error('Too many alarms'));
 
     await updateTrip(app, TRIPS.tram92);
 
@@ -129,7 +138,7 @@ describe('the ride sheet', () => {
 describe('the way back to the sheet', () => {
   it('is the ride bar on another tab, also after a restart', async () => {
     const app = await renderRide();
-    await app.restart();
+    await app.restartApp();
     await pressControl(app, 'Plan', 'tab');
 
     await pressByLabel(app, 'Get off at Janson, 5 stops to go, 13 min');
@@ -158,7 +167,7 @@ describe('the way back to the sheet', () => {
       return () => undefined;
     });
 
-    await app.restart();
+    await app.restartApp();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -189,13 +198,23 @@ describe('a followed itinerary', () => {
     expect(screen.getByLabelText('New plan')).toBeOnTheScreen();
   });
 
-  it('shows the next departure and the transfer status while the rider changes', async () => {
-    const app = await renderJourney(ITINERARIES.feasible);
+  describe('during a transfer', () => {
+    async function renderTransfer() {
+      const app = await renderJourney(ITINERARIES.feasible);
+      await updateTrip(app, { ...TRIPS.trainToMidi, lastDepartedStopSequence: 3 }, '18:16');
+    }
 
-    await updateTrip(app, { ...TRIPS.trainToMidi, lastDepartedStopSequence: 3 }, '18:16');
+    it('shows the next departure', async () => {
+      await renderTransfer();
 
-    expect(screen.getByLabelText(/^Get on at Bruxelles-Midi \/ Brussel-Zuid, 18:24/)).toBeOnTheScreen();
-    expect(screen.getByText('Feasible · 4 min spare')).toBeOnTheScreen();
+      expect(screen.getByLabelText(/^Get on at Bruxelles-Midi \/ Brussel-Zuid, 18:24/)).toBeOnTheScreen();
+    });
+
+    it('shows the transfer status', async () => {
+      await renderTransfer();
+
+      expect(screen.getByText('Feasible · 4 min spare')).toBeOnTheScreen();
+    });
   });
 
   it('does not say where the next vehicle is while offline', async () => {

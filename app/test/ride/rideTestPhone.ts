@@ -95,7 +95,7 @@ export class RideTestPhone {
   }
 
   killApp() {
-    this.runtime.dispose();
+    this.runtime.stopRuntime();
   }
 
   powerOff() {
@@ -151,7 +151,7 @@ export async function followTrip({
   const legs = listVehicleLegs(createVehicleLeg(response));
   const legIndex = trips.findIndex(({ stops }) => alightAt in stops);
   const stopSequence = getStopSequence(trips[legIndex], alightAt);
-  phone.controller.follow(createVehiclePlan(legs[legIndex], stopSequence, legs.slice(0, legIndex)));
+  phone.controller.followRide(createVehiclePlan(legs[legIndex], stopSequence, legs.slice(0, legIndex)));
   await jest.advanceTimersByTimeAsync(0);
   return phone;
 }
@@ -164,7 +164,7 @@ export async function followItinerary({
   const phone = await createPhone([...trips], options);
   phone.isInSeatTransfer = isInSeatTransfer;
   const response = await phone.runtime.api.client.getItinerary('itinerary', 'en');
-  phone.controller.follow(createItineraryPlan(response, { type: 'currentLocation' }));
+  phone.controller.followRide(createItineraryPlan(response, { type: 'currentLocation' }));
   await jest.advanceTimersByTimeAsync(0);
   return phone;
 }

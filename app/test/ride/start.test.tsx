@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { skipStops } from '../../dev/fixtures/tripChanges';
-import { pressByLabel, renderVehicleSheet } from '../map/renderMap';
-import { pressControl, renderPlanner } from '../planner/renderPlanner';
+import { renderVehicleSheet } from '../map/renderMap';
+import { renderPlanner } from '../planner/renderPlanner';
+import { pressByLabel, pressControl } from '../userActions';
 import { followFromVehicleSheet } from './renderRide';
 
 it('offers only the served stops ahead of the vehicle', async () => {

@@ -1,6 +1,6 @@
-import { pressControl } from '../planner/renderPlanner';
 import { renderApp } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
+import { pressControl } from '../userActions';
 
 /** Opens Settings above the map. */
 export function renderSettings(options: RenderOptions = {}) {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { GENT_TO_LOUISE } from '../../dev/fixtures/journeys';
 import { saveFavourites } from '../../dev/fixtures/savedData';
 import { THEMES } from '../../src/ui';
-import { pressControl, renderPlanner } from '../planner/renderPlanner';
+import { renderPlanner } from '../planner/renderPlanner';
+import { pressControl } from '../userActions';
 import { chooseSetting, deleteAllData, renderSettings } from './renderSettings';
 
 describe('preferences', () => {
@@ -10,7 +11,7 @@ describe('preferences', () => {
     const app = await renderSettings();
 
     await chooseSetting(app, 'Appearance', 'Dark');
-    await app.restart();
+    await app.restartApp();
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: THEMES.dark.colors.text });
   });

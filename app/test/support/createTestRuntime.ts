@@ -4,7 +4,7 @@ import type { AppServices } from '../../src/services/appServices';
 let activeRuntime: AppRuntime | null = null;
 
 function disposeActiveRuntime() {
-  activeRuntime?.dispose();
+  activeRuntime?.stopRuntime();
   activeRuntime = null;
 }
 

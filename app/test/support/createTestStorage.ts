@@ -3,5 +3,5 @@ import { createTestServices } from './createTestServices';
 
 export async function createTestStorage() {
   const services = await createTestServices();
-  return { ...createAppStorage(services), services, reopen: () => createAppStorage(services) };
+  return { ...createAppStorage(services), services, reopenStorage: () => createAppStorage(services) };
 }

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { createElement } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
 
 const SCREEN_WIDTH_POINTS = 390;
 const ROW_HEIGHT_POINTS = 60;
@@ -12,3 +13,8 @@ jest.mocked(View.prototype.measure).mockImplementation(function (this: unknown, 
 
 // A scroll view inside a bottom sheet logs a warning when it has no native view tag.
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
+// On Android a sheet's RefreshControl wraps the scroll view, and the preset's mock drops its children and props.
+jest.spyOn(RefreshControl.prototype, 'render').mockImplementation(function (this: RefreshControl) {
+  return createElement('RCTRefreshControl', this.props);
+});

@@ -10,7 +10,7 @@ export function setNitroDatabases(fakeDatabases: FakeDatabases) {
 }
 
 function execute(name: string, sql: string, parameters?: SqlValue[]) {
-  return { results: connectionsByName[name].query({ sql, parameters }) };
+  return { results: connectionsByName[name].queryRows({ sql, parameters }) };
 }
 
 function executeBatch(name: string, commands: BatchQueryCommand[]) {

@@ -75,7 +75,7 @@ describe('the cache', () => {
   it('keeps the departures of a favourite', async () => {
     const { api } = await startUpgradedApp();
 
-    const response = await api.resources.getDepartures(STOPS.gentSintPieters.id, 'fr').findSaved();
+    const response = await api.resources.getDepartures(STOPS.gentSintPieters.id, 'fr').findSavedResponse();
 
     expect(response?.departures).toMatchObject([{ headsign: 'Oostende' }]);
   });
@@ -83,7 +83,7 @@ describe('the cache', () => {
   it('keeps the lines of a stop', async () => {
     const { api } = await startUpgradedApp();
 
-    const response = await api.resources.getStop(STOPS.gentSintPieters.id).findSaved();
+    const response = await api.resources.getStop(STOPS.gentSintPieters.id).findSavedResponse();
 
     expect(response?.routes).toMatchObject([{ shortName: 'IC' }]);
   });
@@ -91,13 +91,13 @@ describe('the cache', () => {
   it('keeps the operators', async () => {
     const { api } = await startUpgradedApp();
 
-    expect((await api.resources.getOperators().findSaved())?.operators).toHaveLength(4);
+    expect((await api.resources.getOperators().findSavedResponse())?.operators).toHaveLength(4);
   });
 
   it('keeps the stops searchable', async () => {
     const { storage } = await startUpgradedApp();
 
-    expect(await storage.stops.search('dampoort')).toMatchObject([{ localName: 'Gent-Dampoort' }]);
+    expect(await storage.stops.searchStops('dampoort')).toMatchObject([{ localName: 'Gent-Dampoort' }]);
   });
 
   it('ranks the stations by importance after the first connection', async () => {
@@ -108,7 +108,7 @@ describe('the cache', () => {
 
     const { storage } = await startUpgradedApp({ data: { stops, trips: [] } });
 
-    expect(await storage.stops.search('gent')).toMatchObject([
+    expect(await storage.stops.searchStops('gent')).toMatchObject([
       { localName: 'Gent-Sint-Pieters' },
       { localName: 'Gent-Dampoort' },
     ]);

@@ -62,7 +62,7 @@ it('does not move a correct clock because of a slow response', async () => {
     setTimeout(() => resolve({ serverTime: '2026-03-24T17:36:01+01:00' }), 7000);
   });
 
-  await Promise.all([clock.correctFrom(response), jest.advanceTimersByTimeAsync(7000)]);
+  await Promise.all([clock.correctOffset(response), jest.advanceTimersByTimeAsync(7000)]);
 
   expect(clock.offsetMs.get()).toBe(0);
 });

@@ -93,15 +93,19 @@ export class ApiClient {
   ) {}
 
   getStops(request: AreaRequest, signal?: AbortSignal): Promise<StopsResponse> {
-    return this.get(stopsResponseSchema, { path: '/stops', parameters: getAreaParameters(request), signal });
+    return this.getJson(stopsResponseSchema, {
+      path: '/stops',
+      parameters: getAreaParameters(request),
+      signal,
+    });
   }
 
   getStop(stopId: string, signal?: AbortSignal): Promise<StopResponse> {
-    return this.get(stopResponseSchema, { path: `/stops/${encodeURIComponent(stopId)}`, signal });
+    return this.getJson(stopResponseSchema, { path: `/stops/${encodeURIComponent(stopId)}`, signal });
   }
 
   getRouteStops(routeIds: readonly string[], signal?: AbortSignal): Promise<StopsResponse> {
-    return this.get(stopsResponseSchema, { path: '/routes/stops', parameters: { routeIds }, signal });
+    return this.getJson(stopsResponseSchema, { path: '/routes/stops', parameters: { routeIds }, signal });
   }
 
   getDepartures(
@@ -111,46 +115,50 @@ export class ApiClient {
   ): Promise<DeparturesResponse> {
     const path = `/stops/${encodeURIComponent(request.stopId)}/departures`;
     const parameters = { time: formatTimeParameter(request.timeSec), lang };
-    return this.getLive(departuresResponseSchema, { path, parameters, signal });
+    return this.getLiveJson(departuresResponseSchema, { path, parameters, signal });
   }
 
   getTrip({ tripId, serviceDate }: TripRequest, lang: Language, signal?: AbortSignal): Promise<TripResponse> {
     const path = `/trips/${encodeURIComponent(tripId)}`;
-    return this.getLive(tripResponseSchema, { path, parameters: { serviceDate, lang }, signal });
+    return this.getLiveJson(tripResponseSchema, { path, parameters: { serviceDate, lang }, signal });
   }
 
   getVehicles(request: AreaRequest, signal?: AbortSignal): Promise<VehiclesResponse> {
     const parameters = getAreaParameters(request);
-    return this.getLive(vehiclesResponseSchema, { path: '/vehicles', parameters, signal });
+    return this.getLiveJson(vehiclesResponseSchema, { path: '/vehicles', parameters, signal });
   }
 
   getAlerts(request: AlertsRequest, lang: Language, signal?: AbortSignal): Promise<AlertsResponse> {
     const parameters = { ...getAlertsParameters(request), lang };
-    return this.getLive(alertsResponseSchema, { path: '/alerts', parameters, signal });
+    return this.getLiveJson(alertsResponseSchema, { path: '/alerts', parameters, signal });
   }
 
   getPlan(request: PlanRequest, lang: Language, signal?: AbortSignal): Promise<PlanResponse> {
     const parameters = { ...getPlanParameters(request), lang };
-    return this.getLive(planResponseSchema, { path: '/plan', parameters, signal });
+    return this.getLiveJson(planResponseSchema, { path: '/plan', parameters, signal });
   }
 
   getItinerary(id: string, lang: Language, signal?: AbortSignal): Promise<ItineraryResponse> {
-    return this.getLive(itineraryResponseSchema, { path: '/itinerary', parameters: { id, lang }, signal });
+    return this.getLiveJson(itineraryResponseSchema, {
+      path: '/itinerary',
+      parameters: { id, lang },
+      signal,
+    });
   }
 
   getOperators(signal?: AbortSignal): Promise<OperatorsResponse> {
-    return this.getLive(operatorsResponseSchema, { path: '/operators', signal });
+    return this.getLiveJson(operatorsResponseSchema, { path: '/operators', signal });
   }
 
-  private async get<Body>(schema: ZodType<Body>, request: JsonRequest): Promise<Body> {
+  private async getJson<Body>(schema: ZodType<Body>, request: JsonRequest): Promise<Body> {
     const { body } = await requestJson(this.connection, request);
     return schema.parse(body);
   }
 
-  private getLive<Body extends { serverTime: string }>(
+  private getLiveJson<Body extends { serverTime: string }>(
     schema: ZodType<Body>,
     request: JsonRequest,
   ): Promise<Body> {
-    return this.clock.correctFrom(this.get(schema, request));
+    return this.clock.correctOffset(this.getJson(schema, request));
   }
 }

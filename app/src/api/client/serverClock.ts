@@ -15,7 +15,7 @@ export class ServerClock implements Clock {
   }
 
   /** Corrects the clock only if `serverTime` lies outside the request's duration, so latency moves nothing. */
-  async correctFrom<Body extends { serverTime: string }>(response: Promise<Body>): Promise<Body> {
+  async correctOffset<Body extends { serverTime: string }>(response: Promise<Body>): Promise<Body> {
     const deviceStartMs = this.deviceClock.getEpochMs();
     const body = await response;
     const serverTimeMs = Date.parse(body.serverTime);

@@ -81,7 +81,7 @@ describe('the map view', () => {
     const app = await renderHookWithRuntime(useStations);
     app.backend.setFailure('noResponse');
 
-    await app.restart();
+    await app.restartApp();
 
     expect(app.getResult()).toContainEqual(STOPS.namur);
   });
@@ -96,14 +96,18 @@ it('names a stop offline that was never opened', async () => {
   expect(app.getResult().data?.stop).toEqual(STOPS.namur);
 });
 
-it('re-renders for the time only when the minute changes', async () => {
-  const useCountedNowSec = jest.fn(useNowSec);
-  const app = await renderHookWithRuntime(useCountedNowSec, { startTime: '2026-03-24T17:36:00+01:00' });
-  useCountedNowSec.mockClear();
+it.each([
+  [59_000, 0],
+  [60_000, 1],
+])(
+  're-renders for the time, %d ms after a whole minute, %d times',
+  async (elapsedMs, expectedRenderCount) => {
+    const useCountedNowSec = jest.fn(useNowSec);
+    const app = await renderHookWithRuntime(useCountedNowSec, { startTime: '2026-03-24T17:36:00+01:00' });
+    useCountedNowSec.mockClear();
 
-  await app.advanceTime(59_000);
-  expect(useCountedNowSec).toHaveBeenCalledTimes(0);
+    await app.advanceTime(elapsedMs);
 
-  await app.advanceTime(1000);
-  expect(useCountedNowSec).toHaveBeenCalledTimes(1);
-});
+    expect(useCountedNowSec).toHaveBeenCalledTimes(expectedRenderCount);
+  },
+);

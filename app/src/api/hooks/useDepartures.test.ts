@@ -68,14 +68,15 @@ describe('polling', () => {
 });
 
 describe('failures', () => {
-  it('gives up on a request after 8 s', async () => {
+  it.each([
+    [7900, 'loading'],
+    [8000, 'reconnecting'],
+  ])('has, %d ms into a request without a response, the status %s', async (elapsedMs, expectedStatus) => {
     const app = await renderDepartures({ failure: 'noResponse' });
 
-    await app.advanceTime(7900);
-    expect(app.getResult().status).toBe('loading');
+    await app.advanceTime(elapsedMs);
 
-    await app.advanceTime(100);
-    expect(app.getResult().status).toBe('reconnecting');
+    expect(app.getResult().status).toBe(expectedStatus);
   });
 
   it.each([
@@ -122,9 +123,9 @@ describe('the saved copy', () => {
   it('shows offline after a restart, with the time of its response', async () => {
     const app = await renderDepartures();
     await app.setIsOnline(false);
-    app.services.deviceClock.advance(600_000);
+    app.services.deviceClock.advanceTime(600_000);
 
-    await app.restart();
+    await app.restartApp();
 
     expect(app.getResult()).toMatchObject({
       status: 'offline',
@@ -132,14 +133,22 @@ describe('the saved copy', () => {
     });
   });
 
-  it('shows only after the first request has failed', async () => {
+  it('is not shown while the first request is pending', async () => {
     const app = await renderDepartures();
     app.backend.setFailure('noResponse');
 
-    await app.restart();
+    await app.restartApp();
+
     expect(app.getResult().data).toBeUndefined();
+  });
+
+  it('is shown after the first request has timed out', async () => {
+    const app = await renderDepartures();
+    app.backend.setFailure('noResponse');
+    await app.restartApp();
 
     await app.advanceTime(8000);
+
     expect(app.getResult().data).toBeDefined();
   });
 
@@ -160,7 +169,7 @@ it('shows no refresh indicator for a refresh while offline', async () => {
   const app = await renderDepartures();
   await app.setIsOnline(false);
 
-  await act(() => app.getResult().refresh());
+  await act(() => app.getResult().refreshData());
 
   expect(app.getResult().isRefreshing).toBe(false);
 });

@@ -10,6 +10,6 @@ export function useItinerary(id: string | null, options?: QueryOptions): QuerySt
   return usePolledQuery({
     ...options,
     queryKey: ['itinerary', id, language],
-    request: id === null ? null : (signal) => client.getItinerary(id, language, signal),
+    fetchResponse: id === null ? null : (signal) => client.getItinerary(id, language, signal),
   });
 }

@@ -19,7 +19,7 @@ it.each([
     const app = await renderHookWithRuntime(useRefreshedDepartures);
     app.backend.setFailure(failure);
 
-    await act(() => app.getResult().refresh());
+    await act(() => app.getResult().refreshData());
     await app.advanceTime(1000);
 
     expect(app.getResult().isRefreshing).toBe(expectedIsRefreshing);
@@ -29,7 +29,7 @@ it.each([
 it('stops refreshing when the connection drops during the request', async () => {
   const app = await renderHookWithRuntime(useRefreshedDepartures);
   app.backend.setFailure('noResponse');
-  await act(() => app.getResult().refresh());
+  await act(() => app.getResult().refreshData());
 
   await app.setIsOnline(false);
   await app.advanceTime(60_000);

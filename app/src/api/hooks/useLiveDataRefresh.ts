@@ -11,7 +11,7 @@ function isActiveLiveQuery(query: Query): boolean {
 }
 
 /** Refreshes all enabled departure and journey queries, for a list in which each row has its own. */
-export function useLiveDataRefresh(): Pick<QueryState<never>, 'refresh' | 'isRefreshing'> {
+export function useLiveDataRefresh(): Pick<QueryState<never>, 'refreshData' | 'isRefreshing'> {
   const { queryClient } = useApi();
   const { connectivity } = useServices();
   const [isRefreshRequested, setIsRefreshRequested] = useState(false);
@@ -21,13 +21,13 @@ export function useLiveDataRefresh(): Pick<QueryState<never>, 'refresh' | 'isRef
       isRefreshRequested && isActiveLiveQuery(query) && query.state.fetchFailureCount === 0,
   });
 
-  function refresh(): void {
+  function refreshData(): void {
     setIsRefreshRequested(true);
-    void connectivity.refresh();
+    void connectivity.refreshStatus();
     void queryClient
       .refetchQueries({ predicate: isActiveLiveQuery })
       .then(() => setIsRefreshRequested(false));
   }
 
-  return { refresh, isRefreshing: firstAttemptCount > 0 };
+  return { refreshData, isRefreshing: firstAttemptCount > 0 };
 }

@@ -8,7 +8,7 @@ export function useNearbyStops(center: Coordinate | null, limit: number): Stop[]
     center && {
       scope: getBoundsAround(center, NEARBY_RADIUS_METERS),
       key: ['nearby', limit],
-      read: (stops) => stops.findNearby(center, limit),
+      readStops: (stops) => stops.findNearby(center, limit),
     },
   );
 }

@@ -16,7 +16,7 @@ export function useOfflineResource<Body>(
   const state = usePolledQuery({
     ...options,
     queryKey: resource?.queryKey ?? [],
-    request: resource?.request ?? null,
+    fetchResponse: resource?.fetchResponse ?? null,
     pollIntervalMs: kind === 'live' ? LIVE_REFRESH_INTERVAL_MS : STATIC_REFRESH_INTERVAL_MS,
   });
 
@@ -26,7 +26,7 @@ export function useOfflineResource<Body>(
   const savedCopy = useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: ['savedResponse', resource?.queryKey],
-    queryFn: resource?.findSaved ?? skipToken,
+    queryFn: resource?.findSavedResponse ?? skipToken,
     enabled: needsSavedCopy,
   });
 

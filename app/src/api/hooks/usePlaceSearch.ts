@@ -46,7 +46,9 @@ export function usePlaceSearch(typedText: string): QueryState<PlacesResponse> {
 
   const isLocalSearch = isSearchable && isConnectionFailure(state.status);
   const stops = useStopCacheQuery(
-    isLocalSearch ? { scope: 'all', key: ['search', text], read: (cache) => cache.search(text) } : null,
+    isLocalSearch
+      ? { scope: 'all', key: ['search', text], readStops: (cache) => cache.searchStops(text) }
+      : null,
   );
   const localResults = useMemo(
     () =>

@@ -11,7 +11,7 @@ async function renderPlan() {
     () => usePlan({ from: { stopId: STOPS.gentSintPieters.id }, to: { stopId: STOPS.louise.id } }),
     { data: { earlierItineraries: [earlier], itineraries: [initial], laterItineraries: [initial, later] } },
   );
-  async function callAction(name: 'loadEarlier' | 'loadLater' | 'refresh') {
+  async function callAction(name: 'loadEarlier' | 'loadLater' | 'refreshData') {
     await act(() => app.getResult()[name]());
     await app.advanceTime();
   }
@@ -39,7 +39,7 @@ it('drops the earlier page on a refresh', async () => {
   const app = await renderPlan();
   await app.callAction('loadEarlier');
 
-  await app.callAction('refresh');
+  await app.callAction('refreshData');
 
   expect(app.getResult().data?.itineraries).toEqual([initial]);
 });

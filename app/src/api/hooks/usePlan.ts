@@ -81,9 +81,9 @@ export function usePlan(request: PlanRequest | null, options?: QueryOptions): Pl
 
   return {
     ...state,
-    refresh() {
+    refreshData() {
       api.queryClient.setQueryData<PlanPages>(queryKey, (pages) => pages && keepInitialPage(pages));
-      state.refresh();
+      state.refreshData();
     },
     isStale: query.isStale,
     loadEarlier: () => void query.fetchPreviousPage({ cancelRefetch: false }),

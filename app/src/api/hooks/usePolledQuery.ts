@@ -6,7 +6,7 @@ import { useIsQueryEnabled, useQueryState, type QueryOptions, type QueryState } 
 interface PolledQuery<Body> extends QueryOptions {
   queryKey: QueryKey;
   /** null disables the query. */
-  request: ((signal: AbortSignal) => Promise<Body>) | null;
+  fetchResponse: ((signal: AbortSignal) => Promise<Body>) | null;
   pollIntervalMs?: number;
   /** Keeps the response of the previous `queryKey` until the new one arrives. */
   keepsPreviousData?: boolean;
@@ -14,7 +14,7 @@ interface PolledQuery<Body> extends QueryOptions {
 
 export function usePolledQuery<Body>({
   queryKey,
-  request,
+  fetchResponse,
   pollIntervalMs = LIVE_REFRESH_INTERVAL_MS,
   keepsPreviousData = false,
   ...options
@@ -22,7 +22,7 @@ export function usePolledQuery<Body>({
   return useQueryState<Body>(
     useQuery<Body>({
       queryKey,
-      queryFn: request ? ({ signal }) => request(signal) : skipToken,
+      queryFn: fetchResponse ? ({ signal }) => fetchResponse(signal) : skipToken,
       enabled: useIsQueryEnabled(options),
       refetchInterval: (query) => (isNotFoundError(query.state.error) ? false : pollIntervalMs),
       placeholderData: keepsPreviousData ? keepPreviousData : undefined,

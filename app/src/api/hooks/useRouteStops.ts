@@ -8,7 +8,7 @@ export function useRouteStops(routeIds: readonly string[] | null): QueryState<St
   const { client } = useApi();
   return usePolledQuery({
     queryKey: ['routeStops', routeIds],
-    request: routeIds && ((signal) => client.getRouteStops(routeIds, signal)),
+    fetchResponse: routeIds && ((signal) => client.getRouteStops(routeIds, signal)),
     pollIntervalMs: STATIC_REFRESH_INTERVAL_MS,
   });
 }

@@ -2,5 +2,5 @@ import type { Stop } from '@transit/core';
 import { useStopCacheQuery } from './useStopCacheQuery';
 
 export function useStations(): Stop[] | undefined {
-  return useStopCacheQuery({ scope: 'stations', key: [], read: (stops) => stops.findStations() });
+  return useStopCacheQuery({ scope: 'stations', key: [], readStops: (stops) => stops.findStations() });
 }

@@ -10,7 +10,7 @@ interface StopCacheQuery<Result> {
   scope: StopCacheScope;
   /** Distinguishes queries of one scope. */
   key: unknown[];
-  read: (stops: StopCache) => Promise<Result>;
+  readStops: (stops: StopCache) => Promise<Result>;
 }
 
 /** Has the area that the rider looks at downloaded next. */
@@ -29,7 +29,7 @@ export function useStopCacheQuery<Result>(query: StopCacheQuery<Result> | null):
   const { data } = useQuery<Result>({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: query ? [STOP_CACHE_QUERY_KEY, query.scope, ...query.key] : [],
-    queryFn: query ? () => query.read(stops) : skipToken,
+    queryFn: query ? () => query.readStops(stops) : skipToken,
     placeholderData: keepPreviousData,
   });
   return query ? data : undefined;

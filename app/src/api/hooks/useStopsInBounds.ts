@@ -4,5 +4,5 @@ import { useStopCacheQuery } from './useStopCacheQuery';
 /** Also gives stops just outside `bounds`, so that a small pan keeps the same array. */
 export function useStopsInBounds(bounds: BoundingBox | null): Stop[] | undefined {
   const scope = bounds && widenBoundsToGrid(bounds);
-  return useStopCacheQuery(scope && { scope, key: [], read: (stops) => stops.findInBounds(scope) });
+  return useStopCacheQuery(scope && { scope, key: [], readStops: (stops) => stops.findInBounds(scope) });
 }

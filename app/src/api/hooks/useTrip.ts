@@ -11,6 +11,6 @@ export function useTrip(trip: TripRequest | null, options?: QueryOptions): Query
   return usePolledQuery({
     ...options,
     queryKey: ['trip', trip?.tripId, trip?.serviceDate, language],
-    request: trip && ((signal) => client.getTrip(trip, language, signal)),
+    fetchResponse: trip && ((signal) => client.getTrip(trip, language, signal)),
   });
 }

@@ -9,7 +9,7 @@ export function useVehicles(area: AreaRequest | null, options?: QueryOptions): Q
   return usePolledQuery({
     ...options,
     queryKey: ['vehicles', area && getAreaParameters(area)],
-    request: area && ((signal) => client.getVehicles(area, signal)),
+    fetchResponse: area && ((signal) => client.getVehicles(area, signal)),
     keepsPreviousData: true,
   });
 }

@@ -8,8 +8,8 @@ import type { StopIdResolver } from './stopIdResolver';
 export interface OfflineResource<Body> {
   queryKey: QueryKey;
   /** Also saves the response. */
-  request: (signal: AbortSignal) => Promise<Body>;
-  findSaved: () => Promise<Body | null>;
+  fetchResponse: (signal: AbortSignal) => Promise<Body>;
+  findSavedResponse: () => Promise<Body | null>;
 }
 
 const OPERATORS_CACHE_KEY = 'operators';
@@ -25,22 +25,22 @@ export class OfflineResources {
   getDepartures(stopId: string, language: Language): OfflineResource<DeparturesResponse> {
     return {
       queryKey: ['departures', stopId, language],
-      request: (signal) =>
+      fetchResponse: (signal) =>
         this.requestForStop('departures', stopId, (currentId) =>
           this.client.getDepartures({ stopId: currentId }, language, signal),
         ),
-      findSaved: () =>
-        this.storage.responses.find(this.getCacheKey('departures', stopId), departuresResponseSchema),
+      findSavedResponse: () =>
+        this.storage.responses.findResponse(this.getCacheKey('departures', stopId), departuresResponseSchema),
     };
   }
 
   getStop(stopId: string): OfflineResource<StopResponse> {
     return {
       queryKey: ['stop', stopId],
-      request: (signal) =>
+      fetchResponse: (signal) =>
         this.requestForStop('stop', stopId, (currentId) => this.client.getStop(currentId, signal)),
-      findSaved: async () => {
-        const response = await this.storage.responses.find(
+      findSavedResponse: async () => {
+        const response = await this.storage.responses.findResponse(
           this.getCacheKey('stop', stopId),
           stopResponseSchema,
         );
@@ -54,8 +54,10 @@ export class OfflineResources {
   getOperators(): OfflineResource<OperatorsResponse> {
     return {
       queryKey: ['operators'],
-      request: async (signal) => this.save(OPERATORS_CACHE_KEY, await this.client.getOperators(signal)),
-      findSaved: () => this.storage.responses.find(OPERATORS_CACHE_KEY, operatorsResponseSchema),
+      fetchResponse: async (signal) =>
+        this.saveResponse(OPERATORS_CACHE_KEY, await this.client.getOperators(signal)),
+      findSavedResponse: () =>
+        this.storage.responses.findResponse(OPERATORS_CACHE_KEY, operatorsResponseSchema),
     };
   }
 
@@ -71,12 +73,12 @@ export class OfflineResources {
     const body = await this.stopIds.requestWithCurrentIds([stopId], () =>
       sendRequest(this.stopIds.getCurrentId(stopId)),
     );
-    return this.save(this.getCacheKey(resourceName, stopId), body);
+    return this.saveResponse(this.getCacheKey(resourceName, stopId), body);
   }
 
-  private save<Body>(cacheKey: string, body: Body): Body {
+  private saveResponse<Body>(cacheKey: string, body: Body): Body {
     // A full disk must not hide live data, and the next response is saved again.
-    this.storage.responses.save(cacheKey, body).catch(() => undefined);
+    this.storage.responses.saveResponse(cacheKey, body).catch(() => undefined);
     return body;
   }
 }

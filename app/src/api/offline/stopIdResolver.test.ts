@@ -11,7 +11,7 @@ const LATITUDE_DEGREES_PER_METER = 1 / 111_200;
 function openPreviousFavourite() {
   return renderHookWithRuntime(
     () => ({ stop: useStop(PREVIOUS_LOUISE.id), departures: useDepartures(PREVIOUS_LOUISE.id) }),
-    { seedStorage: ({ favourites }) => favourites.add(PREVIOUS_LOUISE, 'Work') },
+    { seedStorage: ({ favourites }) => favourites.addItem(PREVIOUS_LOUISE, 'Work') },
   );
 }
 
@@ -35,7 +35,7 @@ it('plans a saved route whose stop id has changed', async () => {
     () => usePlan({ from: STOPS.leuven, to: { stopId: PREVIOUS_LOUISE.id } }),
     {
       seedStorage: ({ savedRoutes }) =>
-        savedRoutes.add({
+        savedRoutes.addItem({
           label: 'Work',
           origin: { type: 'currentLocation' },
           destination: { type: 'stop', stop: PREVIOUS_LOUISE },

@@ -53,7 +53,7 @@ export function AlertSheet({
   const banner = routeStopsQuery && count === 0 && (
     <LiveDataBanner
       status={routeStopsQuery.status}
-      onRetry={routeStopsQuery.refresh}
+      onRetry={routeStopsQuery.refreshData}
       style={BOTTOM_BANNER_PROPS.style}
     />
   );

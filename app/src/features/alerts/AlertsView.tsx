@@ -43,7 +43,7 @@ export function AlertsView({ onShowOnMap, onAddFavourite }: AlertsViewProps): Re
         />
       ) : (
         <ScrollView
-          refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.refresh} />}
+          refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={query.refreshData} />}
           contentContainerStyle={styles.emptyContent}
         >
           <EmptyAlerts

@@ -56,7 +56,7 @@ export function FavouriteList({
   const routes = useSavedRoutes();
   const items = useMemo(() => buildListItems(favourites, routes), [favourites, routes]);
   const { visibleKeys, viewabilityProps } = useVisibleKeys<ListItem>();
-  const { refresh, isRefreshing } = useLiveDataRefresh();
+  const { refreshData, isRefreshing } = useLiveDataRefresh();
   const [cardStatusStore] = useState<CardStatusStore>(() => map({}));
 
   function renderCard(item: Exclude<ListItem, { type: 'header' }>): ReactElement {
@@ -104,11 +104,11 @@ export function FavouriteList({
           recycleItems={false}
           ListFooterComponent={<BelgianTimeNote nowSec={nowSec} />}
           refreshing={isRefreshing}
-          onRefresh={refresh}
+          onRefresh={refreshData}
           style={styles.list}
           contentContainerStyle={styles.content}
         />
-        <ListStatusBanner onRetry={refresh} />
+        <ListStatusBanner onRetry={refreshData} />
       </SwipeableCardGroup>
     </CardStatusContext>
   );

@@ -61,9 +61,9 @@ export function LiveMap({
 }: LiveMapProps): ReactElement {
   const { t } = useTranslation();
   const [recenterCount, setRecenterCount] = useState(0);
-  const [leftFocusKey, setLeftFocusKey] = useState<string>();
+  const [interruptedFocusKey, setInterruptedFocusKey] = useState<string>();
   const focusKey = `${focus?.key} ${recenterCount}`;
-  const canRecenter = isRideShown && leftFocusKey === focusKey;
+  const canRecenter = isRideShown && interruptedFocusKey === focusKey;
   const bounds = viewport && findLoadingBounds(viewport);
   const vehiclesQuery = useVehicles(viewport && (bounds ? { bounds } : COUNTRY_TRAINS));
   const { data, status } = vehiclesQuery;
@@ -99,7 +99,7 @@ export function LiveMap({
     <TransitMap
       {...mapProps}
       focus={focus && { ...focus, key: focusKey }}
-      onFocusLeave={() => setLeftFocusKey(focusKey)}
+      onFocusLeave={() => setInterruptedFocusKey(focusKey)}
       bottomInset={layout.height}
       sheetPosition={layout.sheetProps.animatedPosition}
       topBar={hasControls && <SearchBar onSearch={onSearch} onOpenSettings={onOpenSettings} />}

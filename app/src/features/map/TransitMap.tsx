@@ -64,7 +64,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
     topInset: safeAreaTop + (props.topBar || props.banner !== undefined ? BAR_HEIGHT_POINTS : 0),
     bottomInset: Math.min(props.bottomInset + ATTRIBUTION_HEIGHT_POINTS, height * MAX_COVERED_SHARE),
   };
-  const { camera, transition, moveTo, stopFollowingFocus, setRestingCamera } = useMapCamera(
+  const { camera, transition, moveCamera, stopFollowingFocus, setRestingCamera } = useMapCamera(
     props.focus,
     frame,
     styleKey,
@@ -82,7 +82,7 @@ export function TransitMap(props: TransitMapProps): ReactElement {
     const target = findPressedTarget(press, camera.zoom);
     if (target?.type === 'cluster') {
       leaveFocus();
-      moveTo({ center: press.coordinate, zoom: camera.zoom + CLUSTER_ZOOM_STEP });
+      moveCamera({ center: press.coordinate, zoom: camera.zoom + CLUSTER_ZOOM_STEP });
     } else if (target) {
       props.onTargetPress?.(target);
     }

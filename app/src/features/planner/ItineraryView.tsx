@@ -38,7 +38,7 @@ export function ItineraryView({
   ...detailProps
 }: ItineraryViewProps): ReactElement {
   const { t } = useTranslation();
-  const { data, status, refresh } = useItinerary(itineraryId);
+  const { data, status, refreshData } = useItinerary(itineraryId);
   const { height: sheetHeight, sheetProps } = useSheetLayout();
   const isLargeText = useIsLargeText();
   const { journey } = detailProps;
@@ -53,7 +53,7 @@ export function ItineraryView({
   function renderBanner(): ReactNode {
     if (!data) return null;
     if (cancelledLeg) return <CancellationBanner data={data} leg={cancelledLeg} />;
-    return <PlanStatusBanner status={status} response={data} onRetry={refresh} />;
+    return <PlanStatusBanner status={status} response={data} onRetry={refreshData} />;
   }
 
   function renderFooter(): ReactNode {
@@ -81,7 +81,7 @@ export function ItineraryView({
             <SheetHeader title={t('planner.detail.title')} onClose={detailProps.onClose} />
             <SheetScrollView>
               {hasFailed ? (
-                <PlanProblemView problem={status} actions={{ tryAgain: refresh }} />
+                <PlanProblemView problem={status} actions={{ tryAgain: refreshData }} />
               ) : (
                 <TimelineSkeleton />
               )}

@@ -47,10 +47,11 @@ export function PlannerView({
   });
 
   const actions: PlannerActions = {
-    tryAgain: plan.refresh,
+    tryAgain: plan.refreshData,
     chooseOrigin: () => onEditEndpoint('origin'),
     chooseDestination: () => onEditEndpoint('destination'),
-    choosePlace: () => onEditEndpoint(origin?.type === 'currentLocation' ? 'origin' : 'destination'),
+    replaceCurrentLocation: () =>
+      onEditEndpoint(origin?.type === 'currentLocation' ? 'origin' : 'destination'),
     chooseTime: () => setOpenSheet('time'),
     chooseDate: () => setOpenSheet('time'),
     changeOptions: () => setOpenSheet('options'),
@@ -58,7 +59,7 @@ export function PlannerView({
 
   function confirmTime(newTime: JourneyForm['time']): void {
     setOpenSheet(null);
-    if (newTime === undefined && time === undefined) plan.refresh();
+    if (newTime === undefined && time === undefined) plan.refreshData();
     else onChange({ time: newTime });
   }
 

@@ -68,10 +68,10 @@ function getDetails(
   const postcode = place?.postcode ?? null;
   const isVillage = endpoint.name !== endpoint.municipality;
   if (place?.isMunicipality && !isVillage) return [t('search.municipality'), postcode];
-  const number = place?.unknownHouseNumber ?? null;
+  const houseNumber = place?.unknownHouseNumber ?? null;
   return [
     [postcode, endpoint.municipality].filter(Boolean).join(' '),
-    number && t('search.unknownHouseNumber', { number }),
+    houseNumber && t('search.unknownHouseNumber', { number: houseNumber }),
   ];
 }
 

@@ -30,7 +30,7 @@ export function SearchView({ purpose, onChoose, onCancel }: SearchViewProps): Re
   const recentSearches = useRecentSearches();
   const [text, setText] = useState('');
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { data, status, refresh } = usePlaceSearch(text);
+  const { data, status, refreshData } = usePlaceSearch(text);
 
   const sections = filterSections(
     data ? buildResultSections(text, favourites, data) : buildSuggestionSections(favourites, recentSearches),
@@ -43,7 +43,7 @@ export function SearchView({ purpose, onChoose, onCancel }: SearchViewProps): Re
   }
 
   function chooseEndpoint(endpoint: JourneyEndpoint): void {
-    storage.recentSearches.add(endpoint);
+    storage.recentSearches.addItem(endpoint);
     onChoose(endpoint);
   }
 
@@ -63,7 +63,7 @@ export function SearchView({ purpose, onChoose, onCancel }: SearchViewProps): Re
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + SPACING.gutter }}
         >
-          <StopsOnlyBanner status={status} onRetry={refresh} />
+          <StopsOnlyBanner status={status} onRetry={refreshData} />
           {(purpose === 'origin' || purpose === 'destination') && !data && (
             <ListRow
               icon={LocateFixed}

@@ -1,5 +1,9 @@
 import { splitMatchedSpans } from './matchedSpans';
 
+function bracketMatches(spans: ReturnType<typeof splitMatchedSpans>) {
+  return spans.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
+}
+
 it.each([
   { text: 'Liège-Guillemins', searchText: 'GUIL liege', expected: '[Liège]-[Guil]lemins' },
   { text: 'Chaussée de Gand', searchText: 'and', expected: 'Chaussée de Gand' },
@@ -7,5 +11,5 @@ it.each([
 ])('marks "$searchText" in "$text" as $expected', ({ text, searchText, expected }) => {
   const spans = splitMatchedSpans(text, searchText);
 
-  expect(spans.map((span) => (span.isMatch ? `[${span.text}]` : span.text)).join('')).toBe(expected);
+  expect(bracketMatches(spans)).toBe(expected);
 });

@@ -36,7 +36,7 @@ export function LanguageRow(): ReactElement {
         ...LANGUAGES.map((language) => ({ value: language, title: LANGUAGE_NAMES[language] })),
       ]}
       value={useSettings().language}
-      onChange={(language) => settings.update({ language })}
+      onChange={(language) => settings.updateValues({ language })}
     />
   );
 }
@@ -59,7 +59,7 @@ export function AppearanceRow(): ReactElement {
         { value: 'dark', icon: Moon, title: t('settings.appearance.dark') },
       ]}
       value={useSettings().appearance}
-      onChange={(appearance) => settings.update({ appearance })}
+      onChange={(appearance) => settings.updateValues({ appearance })}
     />
   );
 }
@@ -80,7 +80,7 @@ export function WalkingPaceRow(): ReactElement {
         subtitle: t('settings.walkSpeed', { distance: formatDistance(walkSpeedMps * HOUR_SEC) }),
       }))}
       value={useSettings().walkSpeedMps}
-      onChange={(walkSpeedMps) => settings.update({ walkSpeedMps })}
+      onChange={(walkSpeedMps) => settings.updateValues({ walkSpeedMps })}
     />
   );
 }

@@ -40,7 +40,7 @@ export function SettingsView({
           title={t('settings.dimEstimated.title')}
           subtitle={t('settings.dimEstimated.subtitle')}
           isOn={dimEstimated}
-          onChange={(isOn) => settings.update({ dimEstimated: isOn })}
+          onChange={(isOn) => settings.updateValues({ dimEstimated: isOn })}
         />
       </RowGroup>
       <RowGroup title={t('settings.sections.journeys')}>

@@ -42,13 +42,17 @@ interface VehicleSheetProps {
 
 /** Says why there is no trip to show. */
 function MissingTrip({
-  tripQuery: { status, refresh },
+  tripQuery: { status, refreshData },
   onClose,
 }: Pick<VehicleSheetProps, 'tripQuery' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   if (status === 'offline' || status === 'unavailable') {
     return (
-      <ConnectionStateView status={status} offlineMessage={t('vehicles.offlineMessage')} onRetry={refresh} />
+      <ConnectionStateView
+        status={status}
+        offlineMessage={t('vehicles.offlineMessage')}
+        onRetry={refreshData}
+      />
     );
   }
   if (status === 'notFound') {
@@ -74,7 +78,7 @@ export function VehicleSheet({
 }: VehicleSheetProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { status, refresh, isRefreshing } = tripQuery;
+  const { status, refreshData, isRefreshing } = tripQuery;
   const response = status === 'notFound' ? undefined : tripQuery.data;
   const route = response?.routes.find(({ id }) => id === response.trip.routeId);
   const vehicle = response?.vehicle;
@@ -107,7 +111,7 @@ export function VehicleSheet({
       <Divider />
       <SheetScrollView
         key={response?.trip.id}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshData} />}
         contentContainerStyle={styles.content}
       >
         {response && route ? (

@@ -102,7 +102,7 @@ export const planner = {
   actions: {
     chooseOrigin: 'Choose a starting point',
     chooseDestination: 'Choose a destination',
-    choosePlace: 'Choose a stop or address',
+    replaceCurrentLocation: 'Choose a stop or address',
     chooseTime: 'Choose another time',
     chooseDate: 'Choose another date',
     changeOptions: 'Change options',

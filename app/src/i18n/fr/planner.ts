@@ -104,7 +104,7 @@ export const planner: Messages['planner'] = {
   actions: {
     chooseOrigin: 'Choisir un départ',
     chooseDestination: 'Choisir une destination',
-    choosePlace: 'Choisir un lieu',
+    replaceCurrentLocation: 'Choisir un lieu',
     chooseTime: 'Choisir une autre heure',
     chooseDate: 'Choisir une autre date',
     changeOptions: 'Modifier les options',

@@ -104,7 +104,7 @@ export const planner: Messages['planner'] = {
   actions: {
     chooseOrigin: 'Kies een vertrekpunt',
     chooseDestination: 'Kies een bestemming',
-    choosePlace: 'Kies een halte of adres',
+    replaceCurrentLocation: 'Kies een halte of adres',
     chooseTime: 'Kies een ander uur',
     chooseDate: 'Kies een andere datum',
     changeOptions: 'Opties aanpassen',

@@ -17,7 +17,7 @@ export type MapSelection =
       previous?: StopSelection;
       riderStopSequence?: number;
     }
-  | { type: 'place'; place: Extract<PlaceEndpoint, { type: 'address' }> }
+  | { type: 'address'; address: Extract<PlaceEndpoint, { type: 'address' }> }
   | { type: 'alert'; alert: Alert; stops: Stop[]; routes: Route[] }
   | { type: 'ride' };
 

@@ -12,7 +12,7 @@ import { useSelectionData } from './map/useSelectionData';
 export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>): ReactElement {
   const selection = route.params?.selection;
   const { openSearch, openSettings } = useAppNavigation();
-  const { filterStop, select, selectStop } = useSelectionActions();
+  const { filterStop, setSelection, selectStop } = useSelectionActions();
   const layout = useSheetLayout();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const selectionData = useSelectionData(selection);
@@ -23,7 +23,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParamList, 'Map'>):
     if (target.type === 'stop') {
       selectStop(target.id);
     } else if (target.type === 'vehicle') {
-      select({ type: 'vehicle', tripId: target.tripId, serviceDate: target.serviceDate });
+      setSelection({ type: 'vehicle', tripId: target.tripId, serviceDate: target.serviceDate });
     } else if (overlays.selectedStopId !== undefined) {
       filterStop(overlays.selectedStopId, { type: 'memberStop', stopId: target.id });
     }

@@ -16,7 +16,7 @@ export function SearchScreen({
     if (purpose === 'origin' || purpose === 'destination') {
       updatePlanner({ [purpose]: endpoint });
     } else if (endpoint.type === 'address') {
-      showOnMap({ type: 'place', place: endpoint });
+      showOnMap({ type: 'address', address: endpoint });
     } else if (endpoint.type === 'stop' && purpose === 'favourite') {
       openTab({ screen: 'Favourites', params: { chosenStop: endpoint.stop } });
     } else if (endpoint.type === 'stop') {

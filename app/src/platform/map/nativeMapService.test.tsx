@@ -80,15 +80,25 @@ it('eases to a new camera', async () => {
   });
 });
 
-it('applies a move made while the style loads once it has loaded', async () => {
-  await renderLoadingMap();
+describe('a camera transition while the style loads', () => {
   const cameraTransition = { center: { lat: 50.85, lon: 4.35 }, zoom: 15, durationMs: 600 };
-  await screen.rerender(<MapView {...viewProps} cameraTransition={cameraTransition} />);
-  expect(setStop).not.toHaveBeenCalled();
 
-  await emitMapEvent('didFinishLoadingStyle', null);
+  it('is not sent to the map yet', async () => {
+    await renderLoadingMap();
 
-  expect(setStop.mock.lastCall[1]).toMatchObject({ center: [4.35, 50.85], zoom: 15 });
+    await screen.rerender(<MapView {...viewProps} cameraTransition={cameraTransition} />);
+
+    expect(setStop).not.toHaveBeenCalled();
+  });
+
+  it('is applied once the style has loaded', async () => {
+    await renderLoadingMap();
+    await screen.rerender(<MapView {...viewProps} cameraTransition={cameraTransition} />);
+
+    await emitMapEvent('didFinishLoadingStyle', null);
+
+    expect(setStop.mock.lastCall[1]).toMatchObject({ center: [4.35, 50.85], zoom: 15 });
+  });
 });
 
 it('does not report the camera while the style loads', async () => {

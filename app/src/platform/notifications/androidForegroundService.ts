@@ -9,7 +9,7 @@ type ForegroundService = Pick<NotificationService, 'showOngoing' | 'hideOngoing'
  * The service runs one headless task. While that task is pending, React Native runs timers in the background
  * and HeadlessTaskWakeLock.kt keeps the processor awake, so it must end with the service.
  */
-export function registerForegroundService(enqueue: TaskQueue): ForegroundService {
+export function registerForegroundService(enqueueTask: TaskQueue): ForegroundService {
   let isRequested = false;
   let isStarted = false;
   let finishTask: (() => void) | undefined;
@@ -40,11 +40,11 @@ export function registerForegroundService(enqueue: TaskQueue): ForegroundService
   return {
     showOngoing(content) {
       isRequested = true;
-      return enqueue(() => startOrUpdateService(content));
+      return enqueueTask(() => startOrUpdateService(content));
     },
     hideOngoing() {
       isRequested = false;
-      return enqueue(stopService);
+      return enqueueTask(stopService);
     },
   };
 }

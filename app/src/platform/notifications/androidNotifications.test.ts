@@ -29,7 +29,7 @@ it('reports notifications as blocked when the rider has switched off the audible
 });
 
 it("notifies on an audible, vibrating channel that is named in the rider's language", async () => {
-  await createNotifications().show(NOTIFICATION);
+  await createNotifications().showNotification(NOTIFICATION);
 
   expect(notifyKitModule.createChannel.mock.lastCall[0]).toMatchObject({
     id: getDisplayedPayload().android.channelId,
@@ -41,13 +41,13 @@ it("notifies on an audible, vibrating channel that is named in the rider's langu
 });
 
 it('keeps markup in a stop name as text', async () => {
-  await createNotifications().show({ ...NOTIFICATION, title: 'Tour & Taxis <b>' });
+  await createNotifications().showNotification({ ...NOTIFICATION, title: 'Tour & Taxis <b>' });
 
   expect(getDisplayedPayload().title).toBe('Tour &amp; Taxis &lt;b>');
 });
 
 it('shows the whole body in the expanded notification', async () => {
-  await createNotifications().show({ ...NOTIFICATION, body: 'Tour & Taxis' });
+  await createNotifications().showNotification({ ...NOTIFICATION, body: 'Tour & Taxis' });
 
   expect(getDisplayedPayload().android.style).toEqual({
     type: AndroidStyle.BIGTEXT,
@@ -56,13 +56,13 @@ it('shows the whole body in the expanded notification', async () => {
 });
 
 it('cancels the scheduled notification that it shows directly', async () => {
-  await createNotifications().show(NOTIFICATION);
+  await createNotifications().showNotification(NOTIFICATION);
 
   expect(notifyKitModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['alighting']);
 });
 
 it('schedules an exact alarm that also fires in Doze', async () => {
-  await createNotifications().schedule(NOTIFICATION, 90_000);
+  await createNotifications().scheduleNotification(NOTIFICATION, 90_000);
 
   expect(notifyKitModule.createTriggerNotification.mock.lastCall[1]).toMatchObject({
     timestamp: Date.now() + 90_000,
@@ -71,7 +71,7 @@ it('schedules an exact alarm that also fires in Doze', async () => {
 });
 
 it('schedules a trigger that notify-kit skips for a century if the phone is off at its time', async () => {
-  await createNotifications().schedule(NOTIFICATION, 90_000);
+  await createNotifications().scheduleNotification(NOTIFICATION, 90_000);
 
   expect(notifyKitModule.createTriggerNotification.mock.lastCall[1]).toMatchObject({
     repeatFrequency: RepeatFrequency.MONTHLY,
@@ -80,14 +80,14 @@ it('schedules a trigger that notify-kit skips for a century if the phone is off 
 });
 
 it('accepts a delay that has already passed', async () => {
-  await expect(createNotifications().schedule(NOTIFICATION, -1)).resolves.toBeUndefined();
+  await expect(createNotifications().scheduleNotification(NOTIFICATION, -1)).resolves.toBeUndefined();
 });
 
 it('does not let a cancellation overtake the scheduling before it', async () => {
   const notifications = createNotifications();
 
   await Promise.all([
-    notifications.schedule(NOTIFICATION, 90_000),
+    notifications.scheduleNotification(NOTIFICATION, 90_000),
     notifications.cancelScheduled('alighting'),
   ]);
 
@@ -121,7 +121,7 @@ it('still notifies after Android has refused the foreground service', async () =
   );
 
   await expect(notifications.showOngoing(NOTIFICATION)).rejects.toThrow('NotAllowed');
-  await expect(notifications.show(NOTIFICATION)).resolves.toBeUndefined();
+  await expect(notifications.showNotification(NOTIFICATION)).resolves.toBeUndefined();
 });
 
 it('does not stop a foreground service that never started', async () => {

@@ -20,7 +20,7 @@ import { getTriggerEpochMs } from './triggerTime';
  */
 const SKIP_WHEN_MISSED = { repeatFrequency: RepeatFrequency.MONTHLY, repeatInterval: 100 * 12 };
 
-async function show(notification: LocalNotification): Promise<void> {
+async function showNotification(notification: LocalNotification): Promise<void> {
   await notifyKit.cancelTriggerNotification(notification.id);
   await notifyKit.displayNotification(await createAudiblePayload(notification));
 }
@@ -38,10 +38,10 @@ async function canScheduleExactly(): Promise<boolean> {
 
 export function createAndroidNotifications(deviceClock: Clock): NotificationService {
   // Each operation is several native calls, and a cancellation must not overtake the scheduling before it.
-  const enqueue = createTaskQueue();
-  const foregroundService = registerForegroundService(enqueue);
+  const enqueueTask = createTaskQueue();
+  const foregroundService = registerForegroundService(enqueueTask);
 
-  async function schedule(notification: LocalNotification, delayMs: number): Promise<void> {
+  async function scheduleNotification(notification: LocalNotification, delayMs: number): Promise<void> {
     await notifyKit.createTriggerNotification(await createAudiblePayload(notification), {
       type: TriggerType.TIMESTAMP,
       timestamp: getTriggerEpochMs(deviceClock, delayMs),
@@ -53,18 +53,22 @@ export function createAndroidNotifications(deviceClock: Clock): NotificationServ
   return {
     // notify-kit cannot tell a blocked permission from a denied one.
     ...createPermissionService({
-      check: checkPermission,
-      request: async () => (await requestNotifications()).status,
+      checkStatus: checkPermission,
+      showPrompt: async () => (await requestNotifications()).status,
     }),
     canRunInBackground: true,
-    show: (notification) => enqueue(() => show(notification)),
-    schedule: (notification, delayMs) => enqueue(() => schedule(notification, delayMs)),
+    showNotification: (notification) => enqueueTask(() => showNotification(notification)),
+    scheduleNotification: (notification, delayMs) =>
+      enqueueTask(() => scheduleNotification(notification, delayMs)),
     canScheduleExactly,
     openExactAlarmSettings: () => notifyKit.openAlarmPermissionSettings(),
-    cancelScheduled: (id) => enqueue(() => notifyKit.cancelTriggerNotification(id)),
+    cancelScheduled: (id) => enqueueTask(() => notifyKit.cancelTriggerNotification(id)),
     ...foregroundService,
     async removeAll() {
-      await Promise.all([foregroundService.hideOngoing(), enqueue(() => notifyKit.cancelAllNotifications())]);
+      await Promise.all([
+        foregroundService.hideOngoing(),
+        enqueueTask(() => notifyKit.cancelAllNotifications()),
+      ]);
     },
     addPressListener: observeNotificationPresses(),
   };

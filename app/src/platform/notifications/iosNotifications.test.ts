@@ -23,7 +23,7 @@ it('prompts without registering for remote push', async () => {
 });
 
 it('shows a time-sensitive notification at once', async () => {
-  await notifications.show(NOTIFICATION);
+  await notifications.showNotification(NOTIFICATION);
 
   expect(pushNotificationModule.addNotificationRequest).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -35,7 +35,7 @@ it('shows a time-sensitive notification at once', async () => {
 });
 
 it('cancels the scheduled notification that it shows directly', async () => {
-  await notifications.show(NOTIFICATION);
+  await notifications.showNotification(NOTIFICATION);
 
   expect(pushNotificationModule.removePendingNotificationRequests).toHaveBeenCalledWith(['alighting']);
 });
@@ -44,7 +44,7 @@ it.each([
   [90_000, '2026-03-24T16:37:30.000Z'],
   [-5000, '2026-03-24T16:36:02.000Z'],
 ])("schedules delayMs %d for %s on the phone's clock", async (delayMs, fireDate) => {
-  await notifications.schedule(NOTIFICATION, delayMs);
+  await notifications.scheduleNotification(NOTIFICATION, delayMs);
 
   expect(pushNotificationModule.addNotificationRequest).toHaveBeenCalledWith(
     expect.objectContaining({ id: 'alighting', fireDate }),

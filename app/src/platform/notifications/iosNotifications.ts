@@ -26,7 +26,7 @@ function addRequest({ id, title, body }: LocalNotification, fireDate?: Date): vo
 }
 
 export function createIosNotifications(deviceClock: Clock): NotificationService {
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
 
   return {
     canRunInBackground: false,
@@ -36,16 +36,16 @@ export function createIosNotifications(deviceClock: Clock): NotificationService 
       getPermissionStatus(
         await notifyKit.requestPermission({ alert: true, sound: true, badge: false, carPlay: false }),
       ),
-    show: (notification) =>
-      enqueue(() => {
+    showNotification: (notification) =>
+      enqueueTask(() => {
         PushNotificationIOS.removePendingNotificationRequests([notification.id]);
         addRequest(notification);
       }),
-    schedule: (notification, delayMs) =>
-      enqueue(() => addRequest(notification, new Date(getTriggerEpochMs(deviceClock, delayMs)))),
-    cancelScheduled: (id) => enqueue(() => PushNotificationIOS.removePendingNotificationRequests([id])),
+    scheduleNotification: (notification, delayMs) =>
+      enqueueTask(() => addRequest(notification, new Date(getTriggerEpochMs(deviceClock, delayMs)))),
+    cancelScheduled: (id) => enqueueTask(() => PushNotificationIOS.removePendingNotificationRequests([id])),
     removeAll: () =>
-      enqueue(() => {
+      enqueueTask(() => {
         PushNotificationIOS.removeAllPendingNotificationRequests();
         PushNotificationIOS.removeAllDeliveredNotifications();
       }),

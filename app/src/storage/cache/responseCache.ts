@@ -9,15 +9,15 @@ export class ResponseCache {
   constructor(private readonly database: CacheDatabase) {}
 
   /** Gives null also for a body that an older version of the app saved in another shape. */
-  find<Body>(cacheKey: string, schema: ZodType<Body>): Promise<Body | null> {
-    return this.database.read<{ body_json: string }, Body | null>(
+  findResponse<Body>(cacheKey: string, schema: ZodType<Body>): Promise<Body | null> {
+    return this.database.readValue<{ body_json: string }, Body | null>(
       { sql: 'SELECT body_json FROM responses WHERE cache_key = ?', parameters: [cacheKey] },
       ([row]) => (row && schema.safeParse(JSON.parse(row.body_json)).data) ?? null,
     );
   }
 
-  save(cacheKey: string, body: unknown): Promise<void> {
-    return this.database.write([
+  saveResponse(cacheKey: string, body: unknown): Promise<void> {
+    return this.database.runTransaction([
       // REPLACE assigns a new rowid, so rowid order is saving order.
       { sql: 'REPLACE INTO responses VALUES (?, ?)', parameters: [cacheKey, JSON.stringify(body)] },
       {

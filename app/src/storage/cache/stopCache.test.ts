@@ -38,7 +38,7 @@ it.each([
 ])('finds a stop for "%s"', async (text, expectedStop) => {
   const cache = await createStopCache();
 
-  expect(await cache.search(text)).toEqual([expectedStop]);
+  expect(await cache.searchStops(text)).toEqual([expectedStop]);
 });
 
 it('ranks stations first, then short names', async () => {
@@ -47,7 +47,7 @@ it('ranks stations first, then short names', async () => {
   const ath = buildStop({ id: 'nmbs:2', localName: 'Ath', modes: ['rail'] });
   const cache = await createStopCache([busStop, athus, ath]);
 
-  expect(await cache.search('Ath')).toEqual([ath, athus, busStop]);
+  expect(await cache.searchStops('Ath')).toEqual([ath, athus, busStop]);
 });
 
 it('ranks a busier station above one with a shorter name', async () => {
@@ -55,11 +55,11 @@ it('ranks a busier station above one with a shorter name', async () => {
   const sintPieters = { ...STOPS.gentSintPieters, importance: 75 };
   const cache = await createStopCache([dampoort, sintPieters]);
 
-  expect(await cache.search('gent')).toEqual([sintPieters, dampoort]);
+  expect(await cache.searchStops('gent')).toEqual([sintPieters, dampoort]);
 });
 
 it.each(['*', "' OR 1=1 --", 'ieters', 'a b '.repeat(50) + 'q'])('finds nothing for "%s"', async (text) => {
   const cache = await createStopCache();
 
-  expect(await cache.search(text)).toEqual([]);
+  expect(await cache.searchStops(text)).toEqual([]);
 });

@@ -44,7 +44,7 @@ export class StopCache {
   }
 
   /** Each word of `text` must start a word of a name or alias. Stations come first, the busiest leading, then short names. */
-  async search(text: string): Promise<Stop[]> {
+  async searchStops(text: string): Promise<Stop[]> {
     const words = splitSearchWords(text);
     if (words.length === 0) return [];
 
@@ -59,7 +59,7 @@ export class StopCache {
   /** One concatenated string crosses into JavaScript faster than one object per row. */
   private selectStops(whereClause: string, parameters: SqlValue[]): Promise<Stop[]> {
     const sql = `SELECT group_concat(stop_json) AS stops_json FROM (SELECT stop_json FROM stops WHERE ${whereClause})`;
-    return this.database.read<{ stops_json: string | null }, Stop[]>(
+    return this.database.readValue<{ stops_json: string | null }, Stop[]>(
       { sql, parameters },
       ([row]) => JSON.parse(`[${row?.stops_json ?? ''}]`) as Stop[],
     );

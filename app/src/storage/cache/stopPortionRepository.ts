@@ -22,7 +22,7 @@ export class StopPortionRepository {
   constructor(private readonly database: CacheDatabase) {}
 
   getVersionsByPortionId(): Promise<Map<string, PortionVersion>> {
-    return this.database.read(
+    return this.database.readValue(
       { sql: 'SELECT * FROM stop_portions' },
       (rows: PortionRow[]) =>
         new Map(rows.map((row) => [row.id, { snapshotVersion: row.snapshot_version, etag: row.etag }])),
@@ -31,12 +31,12 @@ export class StopPortionRepository {
 
   saveStops(stops: readonly Stop[], snapshotVersion: string): Promise<void> {
     const rows = stops.map((stop) => formatStopRow(stop, snapshotVersion));
-    return this.database.write(buildInsertStatements('REPLACE INTO stops', rows));
+    return this.database.runTransaction(buildInsertStatements('REPLACE INTO stops', rows));
   }
 
   /** Removes the stops of `portion` that were not saved for `snapshotVersion`. */
   removeOutdatedStops({ bounds, isStationsOnly }: StopPortion, snapshotVersion: string): Promise<void> {
-    return this.database.write([
+    return this.database.runTransaction([
       {
         sql: `DELETE FROM stops WHERE ${IN_BOUNDS_CONDITION} AND is_station >= ? AND snapshot_version != ?`,
         parameters: [...getBoundsParameters(bounds), Number(isStationsOnly), snapshotVersion],
@@ -45,7 +45,7 @@ export class StopPortionRepository {
   }
 
   saveVersion(portion: StopPortion, { snapshotVersion, etag }: PortionVersion): Promise<void> {
-    return this.database.write([
+    return this.database.runTransaction([
       { sql: 'REPLACE INTO stop_portions VALUES (?, ?, ?)', parameters: [portion.id, snapshotVersion, etag] },
     ]);
   }

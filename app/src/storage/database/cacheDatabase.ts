@@ -22,32 +22,34 @@ export class CacheDatabase {
   readonly generation = atom(0);
   private connection: SqlDatabase | null = null;
   // The file can be deleted only while no statement is pending.
-  private readonly enqueue = createTaskQueue();
+  private readonly enqueueTask = createTaskQueue();
 
   constructor(private readonly openDatabase: OpenDatabase) {}
 
   /** Gives the result of `parseRows([])` when the cache cannot be read. */
-  read<Row extends SqlRow, Value>(
+  readValue<Row extends SqlRow, Value>(
     statement: SqlStatement,
     parseRows: (rows: Row[]) => Value,
   ): Promise<Value> {
-    return this.run(async (connection) => parseRows(await connection.queryAsync<Row>(statement))).catch(() =>
-      parseRows([]),
-    );
+    return this.runOperation(async (connection) =>
+      parseRows(await connection.queryRowsAsync<Row>(statement)),
+    ).catch(() => parseRows([]));
   }
 
-  write(statements: SqlStatement[]): Promise<void> {
-    return this.run((connection) => connection.runTransactionAsync(statements));
+  runTransaction(statements: SqlStatement[]): Promise<void> {
+    return this.runOperation((connection) => connection.runTransactionAsync(statements));
   }
 
-  reset(): Promise<void> {
-    return this.run(() => this.deleteFile());
+  resetFile(): Promise<void> {
+    return this.runOperation(() => this.deleteFile());
   }
 
-  private run<Result>(operation: (connection: SqlDatabase) => Result | Promise<Result>): Promise<Result> {
-    return this.enqueue(async () => {
+  private runOperation<Result>(
+    operation: (connection: SqlDatabase) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.enqueueTask(async () => {
       try {
-        return await operation(this.connection ?? this.open());
+        return await operation(this.connection ?? this.openConnection());
       } catch (error) {
         if (isCorruptionError(error)) this.deleteFile();
         throw error;
@@ -55,7 +57,7 @@ export class CacheDatabase {
     });
   }
 
-  private open(): SqlDatabase {
+  private openConnection(): SqlDatabase {
     const connection = this.openDatabase(CACHE_DATABASE_FILE_NAME);
     this.connection = connection;
     try {

@@ -8,7 +8,7 @@ const PAGE_SIZE_BYTES = 4096;
 
 async function createFilledStorage() {
   const storage = await createTestStorage();
-  storage.favourites.add(STOPS.central, 'Work');
+  storage.favourites.addItem(STOPS.central, 'Work');
   await storage.stopPortions.saveStops([STOPS.central], 'snapshot-1');
   return { ...storage, databases: storage.services.databases };
 }
@@ -26,7 +26,7 @@ describe('migrations', () => {
 
     migrateDatabase(database, [FIRST, { version: 2, statements: ['ALTER TABLE notes ADD color'] }]);
 
-    expect(database.query(SELECT_NOTES)).toEqual([{ text: 'kept', color: null }]);
+    expect(database.queryRows(SELECT_NOTES)).toEqual([{ text: 'kept', color: null }]);
   });
 
   it('undoes a migration that fails halfway', async () => {
@@ -34,8 +34,8 @@ describe('migrations', () => {
     const failing = { version: 2, statements: ['DELETE FROM notes', 'NOT SQL'] };
 
     expect(() => migrateDatabase(database, [FIRST, failing])).toThrow('syntax error');
-    expect(database.query(SELECT_NOTES)).toEqual([{ text: 'kept' }]);
-    expect(database.query({ sql: 'PRAGMA user_version' })).toEqual([{ user_version: 1 }]);
+    expect(database.queryRows(SELECT_NOTES)).toEqual([{ text: 'kept' }]);
+    expect(database.queryRows({ sql: 'PRAGMA user_version' })).toEqual([{ user_version: 1 }]);
   });
 });
 
@@ -44,18 +44,18 @@ describe('a full disk', () => {
     const { favourites, error, databases } = await createFilledStorage();
     databases.isDiskFull = true;
 
-    expect(favourites.add(STOPS.louise)).toBe('writeFailed');
+    expect(favourites.addItem(STOPS.louise)).toBe('writeFailed');
     expect(error.get()).toBe('writeFailed');
   });
 
   it('changes neither the visible nor the stored favourites', async () => {
-    const { favourites, reopen, databases } = await createFilledStorage();
+    const { favourites, reopenStorage, databases } = await createFilledStorage();
     databases.isDiskFull = true;
 
-    favourites.add(STOPS.louise);
+    favourites.addItem(STOPS.louise);
 
     expect(favourites.items.get()).toMatchObject([{ label: 'Work' }]);
-    expect(reopen().favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+    expect(reopenStorage().favourites.items.get()).toMatchObject([{ label: 'Work' }]);
   });
 
   it('keeps the cached stops', async () => {
@@ -72,56 +72,64 @@ describe.each([
   ['header', 0],
   ['tables', PAGE_SIZE_BYTES],
 ])('a cache file with damaged %s', (_description, startOffset) => {
-  it('reads as empty and accepts stops again', async () => {
-    const { reopen, databases } = await createFilledStorage();
+  it('reads as empty', async () => {
+    const { reopenStorage, databases } = await createFilledStorage();
     databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
-    const { stops, stopPortions } = reopen();
 
-    expect(await stops.findStations()).toEqual([]);
+    expect(await reopenStorage().stops.findStations()).toEqual([]);
+  });
+
+  it('accepts stops again after a read has found the damage', async () => {
+    const { reopenStorage, databases } = await createFilledStorage();
+    databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
+    const { stops, stopPortions } = reopenStorage();
+    await stops.findStations();
+
     await stopPortions.saveStops([STOPS.leuven], 'snapshot-1');
+
     expect(await stops.findStations()).toEqual([STOPS.leuven]);
   });
 
   it('is rebuilt without losing a favourite', async () => {
-    const { reopen, databases } = await createFilledStorage();
+    const { reopenStorage, databases } = await createFilledStorage();
     databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
 
-    await reopen().stops.findStations();
+    await reopenStorage().stops.findStations();
 
-    expect(reopen().favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+    expect(reopenStorage().favourites.items.get()).toMatchObject([{ label: 'Work' }]);
   });
 });
 
 describe("the rider's database", () => {
   it('stays byte for byte the same when a newer app wrote it', async () => {
-    const { reopen, databases } = await createFilledStorage();
+    const { reopenStorage, databases } = await createFilledStorage();
     const file = databases.getFile(USER_DATABASE_FILE_NAME).run('PRAGMA user_version = 99');
     const expectedBytes = Buffer.from(file.export());
 
-    const { favourites, error } = reopen();
-    favourites.add(STOPS.louise);
+    const { favourites, error } = reopenStorage();
+    favourites.addItem(STOPS.louise);
 
     expect(error.get()).toBe('newerVersion');
     expect(expectedBytes.equals(file.export())).toBe(true);
   });
 
   it('is not overwritten after one row could not be read', async () => {
-    const { reopen, databases } = await createFilledStorage();
+    const { reopenStorage, databases } = await createFilledStorage();
     databases.getFile(USER_DATABASE_FILE_NAME).run("UPDATE favourite_stops SET stop_json = '{'");
 
-    const { favourites, error } = reopen();
+    const { favourites, error } = reopenStorage();
 
-    expect(favourites.add(STOPS.louise)).toBe('writeFailed');
+    expect(favourites.addItem(STOPS.louise)).toBe('writeFailed');
     expect(error.get()).toBe('unreadable');
   });
 
   it('works again after damage once the rider deletes all local data', async () => {
-    const { reopen, databases } = await createFilledStorage();
+    const { reopenStorage, databases } = await createFilledStorage();
     databases.corruptFile(USER_DATABASE_FILE_NAME);
-    const { favourites, deleteAll } = reopen();
+    const { favourites, deleteAll } = reopenStorage();
 
     await deleteAll();
 
-    expect(favourites.add(STOPS.louise)).toBe('ok');
+    expect(favourites.addItem(STOPS.louise)).toBe('ok');
   });
 });

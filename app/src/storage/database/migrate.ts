@@ -10,7 +10,7 @@ export class NewerDatabaseError extends Error {}
 
 /** Applies each pending migration in its own transaction. Writes nothing to a newer database. */
 export function migrateDatabase(database: SqlDatabase, migrations: readonly Migration[]): void {
-  const [row] = database.query<{ user_version: number }>({ sql: 'PRAGMA user_version' });
+  const [row] = database.queryRows<{ user_version: number }>({ sql: 'PRAGMA user_version' });
   const storedVersion = row?.user_version ?? 0;
   const latestVersion = Math.max(...migrations.map(({ version }) => version));
   if (storedVersion > latestVersion) {

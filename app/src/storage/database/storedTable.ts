@@ -12,7 +12,7 @@ export interface TableMapping<Value, Row extends SqlRow> {
 export interface StoredTable<Value> {
   value: ReadableAtom<Value>;
   /** Replaces all rows in one transaction. `value` changes only if that succeeds. */
-  save: (value: Value) => WriteResult;
+  saveValue: (value: Value) => WriteResult;
 }
 
 /** Keeps a small table in memory as one observable value. */
@@ -21,12 +21,12 @@ export function createStoredTable<Value, Row extends SqlRow>(
   { tableName, parseRows, formatRows }: TableMapping<Value, Row>,
 ): StoredTable<Value> {
   const loadValue = (): Value =>
-    database.read({ sql: `SELECT * FROM ${tableName} ORDER BY rowid` }, parseRows);
+    database.readValue({ sql: `SELECT * FROM ${tableName} ORDER BY rowid` }, parseRows);
   const value = atom<Value>(loadValue());
   database.generation.listen(() => value.set(loadValue()));
 
-  function save(nextValue: Value): WriteResult {
-    const result = database.write([
+  function saveValue(nextValue: Value): WriteResult {
+    const result = database.runTransaction([
       { sql: `DELETE FROM ${tableName}` },
       ...buildInsertStatements(`INSERT INTO ${tableName}`, formatRows(nextValue)),
     ]);
@@ -34,5 +34,5 @@ export function createStoredTable<Value, Row extends SqlRow>(
     return result;
   }
 
-  return { value, save };
+  return { value, saveValue };
 }

@@ -22,21 +22,21 @@ export class UserDatabase {
   private blockingError: StorageError | null = null;
 
   constructor(private readonly openDatabase: OpenDatabase) {
-    this.open();
+    this.openConnection();
   }
 
   /** Gives the result of `parseRows([])` when the database cannot be read. */
-  read<Row extends SqlRow, Value>(statement: SqlStatement, parseRows: (rows: Row[]) => Value): Value {
+  readValue<Row extends SqlRow, Value>(statement: SqlStatement, parseRows: (rows: Row[]) => Value): Value {
     if (this.connection === null || this.blockingError !== null) return parseRows([]);
     try {
-      return parseRows(this.connection.query<Row>(statement));
+      return parseRows(this.connection.queryRows<Row>(statement));
     } catch {
       this.setBlockingError('unreadable');
       return parseRows([]);
     }
   }
 
-  write(statements: SqlStatement[]): WriteResult {
+  runTransaction(statements: SqlStatement[]): WriteResult {
     if (this.connection === null || this.blockingError !== null) return this.reportWriteFailure();
     try {
       this.connection.runTransaction(statements);
@@ -47,19 +47,19 @@ export class UserDatabase {
   }
 
   /** Deletes the file, because deleted rows stay readable in SQLite's free pages. */
-  reset(): WriteResult {
+  resetFile(): WriteResult {
     try {
       this.connection?.deleteFile();
     } catch {
       return this.reportWriteFailure();
     }
     this.connection = null;
-    this.open();
+    this.openConnection();
     this.generation.set(this.generation.get() + 1);
     return 'ok';
   }
 
-  private open(): void {
+  private openConnection(): void {
     try {
       this.connection = this.openDatabase(USER_DATABASE_FILE_NAME);
       migrateDatabase(this.connection, USER_MIGRATIONS);

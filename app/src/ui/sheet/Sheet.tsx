@@ -11,6 +11,9 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { useToastClearance } from '../toast/ToastProvider';
 import { useCoveredHeight } from './useCoveredHeight';
 
+const HANDLE_BAR_HEIGHT = 5;
+export const SHEET_HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * SPACING.sm;
+
 interface SheetProps {
   /** Ascending heights above the footer, in points or as percentages such as `'50%'`. */
   snapPoints: (number | string)[];
@@ -107,7 +110,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   handle: {
     alignSelf: 'center',
     width: 36,
-    height: 5,
+    height: HANDLE_BAR_HEIGHT,
     marginVertical: SPACING.sm,
     borderRadius: RADIUS.capsule,
     backgroundColor: colors.muted,

@@ -16,7 +16,7 @@ export function SheetScrollView({
   children,
   ...props
 }: SheetScrollViewProps): ReactElement {
-  // The library reads these to release the pull gesture, and on Android to build its own control.
+  // The library reads these to release the pull gesture, and on Android to build its own control. Its types omit them.
   const { refreshing, onRefresh } = props.refreshControl?.props ?? {};
   return (
     <BottomSheetScrollView

@@ -54,7 +54,7 @@ export function AlertList({ response, query, onAlertPress }: AlertListProps): Re
       ListFooterComponent={footer}
       onEndReached={query.hasMore ? query.loadMore : undefined}
       refreshing={query.isRefreshing}
-      onRefresh={query.refresh}
+      onRefresh={query.refreshData}
       style={styles.list}
       contentContainerStyle={styles.content}
     />

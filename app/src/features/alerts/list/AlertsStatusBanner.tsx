@@ -1,22 +1,19 @@
-import { parseIsoTime } from '@transit/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AlertsState } from '../../../api/hooks/useAlerts';
-import { useNowSec } from '../../../api/useNowSec';
+import { useResponseTime } from '../../../api/useResponseTime';
 import { formatOperatorNames } from '../../../i18n/formatters';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { Banner, BOTTOM_BANNER_PROPS, LiveDataBanner } from '../../../ui';
 
 /** Says why the list can be outdated or incomplete. For an empty list, a state view does so instead. */
 export function AlertsStatusBanner({
-  query: { data, status, refresh },
+  query: { data, status, refreshData },
 }: {
   query: AlertsState;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
-  const nowSec = useNowSec();
+  const asOf = useResponseTime(data);
   if (status !== 'reconnecting' && !data?.alerts.length) return null;
 
   const operators = formatOperatorNames(data?.unavailableOperatorIds ?? []);
@@ -25,6 +22,5 @@ export function AlertsStatusBanner({
       <Banner {...BOTTOM_BANNER_PROPS} icon={CloudOff} message={t('alerts.incomplete', { operators })} />
     );
 
-  const asOf = data && formatDayAndTime(parseIsoTime(data.serverTime), nowSec);
-  return <LiveDataBanner {...BOTTOM_BANNER_PROPS} status={status} asOf={asOf} onRetry={refresh} />;
+  return <LiveDataBanner {...BOTTOM_BANNER_PROPS} status={status} asOf={asOf} onRetry={refreshData} />;
 }

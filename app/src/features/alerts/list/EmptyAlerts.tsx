@@ -35,17 +35,17 @@ export function EmptyAlerts({
   const state = getEmptyState(query, filter);
   if (state === 'loading') return <AlertSkeleton />;
 
-  const tryAgain = { label: t('general.tryAgain'), onPress: query.refresh };
+  const tryAgain = { label: t('general.tryAgain'), onPress: query.refreshData };
   const showAll = { label: t('alerts.actions.showAll'), onPress: onClearFilter };
   const allowLocation =
     permission === 'blocked'
       ? { label: t('general.openSettings'), onPress: () => void openSystemSettings() }
-      : { label: t('alerts.actions.allowLocation'), onPress: query.refresh };
+      : { label: t('alerts.actions.allowLocation'), onPress: query.refreshData };
   const propsByState: Record<typeof state, StateProps> = {
     none: {
       icon: Check,
       tone: 'positive',
-      action: { label: t('alerts.actions.refresh'), onPress: query.refresh },
+      action: { label: t('alerts.actions.refresh'), onPress: query.refreshData },
     },
     noneForFilter: { icon: Check, tone: 'positive', action: showAll },
     noFavourites: { icon: Star, action: { label: t('favourites.empty.action'), onPress: onAddFavourite } },

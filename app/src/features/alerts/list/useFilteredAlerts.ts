@@ -52,10 +52,10 @@ export function useFilteredAlerts({ scope, operatorId }: AlertFilter): FilteredA
     if (position !== 'locationRefused') locateAgain();
   });
 
-  function refresh(): void {
+  function refreshData(): void {
     locateAgain();
-    if (!isProblem) query.refresh();
+    if (!isProblem) query.refreshData();
   }
 
-  return { ...query, refresh, problem: isProblem ? request : undefined };
+  return { ...query, refreshData, problem: isProblem ? request : undefined };
 }

@@ -39,7 +39,7 @@ export function NearbySheet({
   children,
   ...handlers
 }: NearbySheetProps): ReactElement {
-  const { refresh, isRefreshing } = useLiveDataRefresh();
+  const { refreshData, isRefreshing } = useLiveDataRefresh();
   const { walkSpeedMps, lastStaticRefresh } = useSettings();
   const nowSec = useNowSec();
   const isOnline = useIsOnline();
@@ -75,7 +75,7 @@ export function NearbySheet({
     >
       {hasHeader && <SheetHeader title={title} onClose={onClose} />}
       <SheetScrollView
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshData} />}
         contentContainerStyle={[styles.content, !hasHeader && { minHeight: initialHeight - SPACING.lg }]}
       >
         {children}

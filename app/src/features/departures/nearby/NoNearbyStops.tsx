@@ -28,7 +28,7 @@ export function NoNearbyStops({ hasStopCache, onSearch }: NoNearbyStopsProps): R
       icon={WifiOff}
       title={t('departures.nearby.notDownloaded.title')}
       message={t('departures.nearby.notDownloaded.message')}
-      action={{ label: t('general.tryAgain'), onPress: () => void connectivity.refresh() }}
+      action={{ label: t('general.tryAgain'), onPress: () => void connectivity.refreshStatus() }}
     />
   );
 }

@@ -44,7 +44,7 @@ export function DepartureList({
       maintainVisibleContentPosition={{ size: true, data: isScrolled }}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > MIN_ANCHORED_SCROLL_OFFSET)}
       refreshing={query.isRefreshing}
-      onRefresh={query.refresh}
+      onRefresh={query.refreshData}
       extraData={onDeparturePress}
       renderItem={({ item, index, data }) => (
         <>

@@ -50,13 +50,13 @@ function NoDepartures({ response: { nextDeparture, routes }, onLoadMore }: NoDep
 /** Says why the list has no rows. */
 export function EmptyDepartures({ query, isFiltered, onClearFilter }: EmptyDeparturesProps): ReactElement {
   const { t } = useTranslation();
-  const { data, status, refresh, isLoadingMore, loadMore } = query;
+  const { data, status, refreshData, isLoadingMore, loadMore } = query;
   if (status === 'offline' || status === 'unavailable') {
     return (
       <ConnectionStateView
         status={status}
         offlineMessage={t('departures.offlineMessage')}
-        onRetry={refresh}
+        onRetry={refreshData}
       />
     );
   }

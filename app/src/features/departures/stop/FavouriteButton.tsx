@@ -23,7 +23,8 @@ export function FavouriteButton({
   const showToast = useShowToast();
 
   function addFavourite(): void {
-    if (favourites.add(stop, truncateLabel(getStopName(stop, language)), filter) !== 'limitReached') return;
+    if (favourites.addItem(stop, truncateLabel(getStopName(stop, language)), filter) !== 'limitReached')
+      return;
     showToast({
       message: t('departures.favourite.limitReached', { limit: MAX_FAVOURITE_COUNT }),
       isError: true,
@@ -31,10 +32,10 @@ export function FavouriteButton({
   }
 
   function removeFavourite(): void {
-    if (!favourite || favourites.remove(favourite.id) !== 'ok') return;
+    if (!favourite || favourites.removeItem(favourite.id) !== 'ok') return;
     showToast({
       message: t('departures.favourite.removed'),
-      action: { label: t('general.undo'), onPress: () => favourites.restore(favourite) },
+      action: { label: t('general.undo'), onPress: () => favourites.restoreItem(favourite) },
     });
   }
 

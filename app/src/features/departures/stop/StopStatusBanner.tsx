@@ -14,7 +14,7 @@ export function StopStatusBanner({ stopId }: { stopId: string }): ReactElement |
       status={query.status}
       unavailableOperatorIds={query.data?.unavailableOperatorIds}
       asOf={asOf}
-      onRetry={query.refresh}
+      onRetry={query.refreshData}
       style={BOTTOM_BANNER_PROPS.style}
     />
   );

@@ -50,7 +50,7 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
   }
 
   function renameRecord(label: string): void {
-    if (repository.rename(record.id, label) === 'ok') setOverlay(null);
+    if (repository.renameItem(record.id, label) === 'ok') setOverlay(null);
   }
 
   return (

@@ -11,7 +11,7 @@ import { useShowAddResult } from './useShowAddResult';
 
 export interface StoredRecord<Item extends LabelledRecord> {
   record: Item;
-  repository: Omit<LabelledList<unknown, Item>, 'insert' | 'update'>;
+  repository: Omit<LabelledList<unknown, Item>, 'insertItem' | 'updateItem'>;
   /** The name on screen, which for a default label follows the rider's language. */
   title: string;
 }
@@ -28,12 +28,12 @@ export function useRecordActions<Item extends LabelledRecord>({
   const { id, sortIndex } = record;
 
   function restoreRecord(): void {
-    const result = repository.restore(record);
+    const result = repository.restoreItem(record);
     if (result !== 'ok') showAddResult(result, title);
   }
 
   function deleteRecord(): void {
-    if (repository.remove(id) !== 'ok') return;
+    if (repository.removeItem(id) !== 'ok') return;
     showToast({
       message: t('favourites.deleted', { label: title }),
       action: { label: t('general.undo'), onPress: restoreRecord },
@@ -52,7 +52,7 @@ export function useRecordActions<Item extends LabelledRecord>({
       .map(({ name, icon, targetIndex }) => ({
         icon,
         label: t(`favourites.actions.${name}`),
-        onPress: () => repository.move(id, targetIndex),
+        onPress: () => repository.moveItem(id, targetIndex),
       })),
     deleteAction: {
       icon: Trash2,

@@ -48,7 +48,12 @@ export function NextJourney({
 
   if (data && outcome === 'results')
     return (
-      <NextItinerary plan={data} isVisible={isVisible} onOpen={onOpenItinerary} onPlanAgain={plan.refresh} />
+      <NextItinerary
+        plan={data}
+        isVisible={isVisible}
+        onOpen={onOpenItinerary}
+        onPlanAgain={plan.refreshData}
+      />
     );
   if (status === 'reconnecting')
     return <EmptyCardRow icon={RefreshCw} text={t('general.liveData.reconnecting')} onPress={onPress} />;

@@ -50,7 +50,7 @@ export const SavedRouteCard = memo(function SavedRouteCard({
   const openPlanner = (): void => onPress(journey);
 
   function reverseRoute(): void {
-    if (savedRoutes.reverse(route.id) === 'duplicate')
+    if (savedRoutes.reverseRoute(route.id) === 'duplicate')
       showToast({ message: t('favourites.route.reverseExists'), isError: true });
   }
 

@@ -11,6 +11,6 @@ export function useAddFavourite(): (stop: StopSummary) => void {
   const showAddResult = useShowAddResult();
   return (stop) => {
     const label = truncateLabel(getStopName(stop, language));
-    showAddResult(favourites.add(stop, label), label);
+    showAddResult(favourites.addItem(stop, label), label);
   };
 }

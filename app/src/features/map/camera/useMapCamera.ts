@@ -10,7 +10,7 @@ export interface MapCameraState {
   /** Where the camera last came to rest. */
   camera: MapCamera;
   transition: CameraTransition;
-  moveTo: (camera: MapCamera, durationMs?: number) => void;
+  moveCamera: (camera: MapCamera, durationMs?: number) => void;
   stopFollowingFocus: () => void;
   setRestingCamera: (camera: MapCamera) => void;
 }
@@ -23,7 +23,7 @@ export function useMapCamera(focus: MapFocus | null, frame: MapFrame, styleKey: 
   const [transition, setTransition] = useState<CameraTransition>({ ...camera, durationMs: 0 });
   const isFollowingFocusRef = useRef(true);
 
-  function moveTo(targetCamera: MapCamera, durationMs: number = TRANSITION_DURATION_MS): void {
+  function moveCamera(targetCamera: MapCamera, durationMs: number = TRANSITION_DURATION_MS): void {
     setTransition({ ...targetCamera, durationMs: isReducedMotion ? 0 : durationMs });
   }
 
@@ -32,11 +32,11 @@ export function useMapCamera(focus: MapFocus | null, frame: MapFrame, styleKey: 
   }
 
   const followFocus = useEffectEvent(() => {
-    if (focusCamera !== null && isFollowingFocusRef.current) moveTo(focusCamera);
+    if (focusCamera !== null && isFollowingFocusRef.current) moveCamera(focusCamera);
   });
 
   // Each style mounts a new map view, which must start where the rider left the previous one.
-  const restoreCamera = useEffectEvent(() => moveTo(camera, 0));
+  const restoreCamera = useEffectEvent(() => moveCamera(camera, 0));
   useEffect(() => restoreCamera(), [styleKey]);
 
   useEffect(() => {
@@ -48,5 +48,5 @@ export function useMapCamera(focus: MapFocus | null, frame: MapFrame, styleKey: 
     [focus?.key, focusCamera?.center.lat, focusCamera?.center.lon, focusCamera?.zoom],
   );
 
-  return { camera, transition, moveTo, stopFollowingFocus, setRestingCamera };
+  return { camera, transition, moveCamera, stopFollowingFocus, setRestingCamera };
 }

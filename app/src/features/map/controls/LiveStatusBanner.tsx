@@ -10,7 +10,7 @@ import { MapBanner } from './MapBanner';
 
 /** Says why vehicles are grey or missing. */
 export function LiveStatusBanner({
-  query: { data, status, refresh },
+  query: { data, status, refreshData },
 }: {
   query: QueryState<LiveResponse>;
 }): ReactElement | null {
@@ -19,7 +19,7 @@ export function LiveStatusBanner({
   if (status === 'reconnecting')
     return <MapBanner icon={RefreshCw} message={t('general.liveData.reconnecting')} />;
   if (status === 'unavailable') {
-    const action = { label: t('general.retry'), onPress: refresh };
+    const action = { label: t('general.retry'), onPress: refreshData };
     return <MapBanner icon={CloudOff} message={t('general.liveData.unavailable')} action={action} />;
   }
   const operators = formatOperatorNames(data?.unavailableOperatorIds ?? []);

@@ -49,7 +49,7 @@ export function buildNameLabel(
   };
 }
 
-/** Labels avoid only other symbols, so transparent dots keep those of lower layers off a line or a circle. */
+/** Labels avoid only other symbols, so transparent glyphs keep those of lower layers off a line or a circle. */
 export function buildLabelObstacle(placement: 'point' | 'line', sizePoints: number): SymbolLayerStyle {
   return {
     type: 'symbol',

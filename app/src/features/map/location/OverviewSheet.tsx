@@ -1,10 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, IconDisc, Row, Sheet, SPACING, Text, useIsLargeText } from '../../../ui';
+import {
+  Button,
+  IconDisc,
+  Row,
+  Sheet,
+  SHEET_HANDLE_HEIGHT,
+  SPACING,
+  Text,
+  useIsLargeText,
+} from '../../../ui';
 import type { SheetLayout } from '../camera/useSheetLayout';
 import { useLocationNotice, type LocationNoticeHandlers } from './useLocationNotice';
 
-const HANDLE_HEIGHT = 21;
 const ESTIMATED_CONTENT_HEIGHT = 86;
 const MIN_WIDTH_WITH_ICON = 360;
 
@@ -18,7 +26,7 @@ export function OverviewSheet({
   const isLargeText = useIsLargeText();
   const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON && !isLargeText;
   return (
-    <Sheet {...layout.sheetProps} snapPoints={[HANDLE_HEIGHT + contentHeight]}>
+    <Sheet {...layout.sheetProps} snapPoints={[SHEET_HANDLE_HEIGHT + contentHeight]}>
       <Row
         gap={SPACING.md}
         style={[styles.content, isLargeText && styles.stacked]}

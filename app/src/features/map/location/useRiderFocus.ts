@@ -28,7 +28,7 @@ function getPositionFocus(position: Position | null, key: string): MapFocus {
 export function useRiderFocus(hasSelection: boolean): RiderFocus {
   const { t } = useTranslation();
   const { location } = useServices();
-  const { position, isApproximate, locate } = useLocation();
+  const { position, isApproximate, requestPosition } = useLocation();
   const showToast = useShowToast();
   const [focus, setFocus] = useState<MapFocus | null>(COUNTRY_FOCUS);
   const locateCountRef = useRef(0);
@@ -39,7 +39,7 @@ export function useRiderFocus(hasSelection: boolean): RiderFocus {
   }, [hasSelection, position, focus]);
 
   async function focusOnPosition(): Promise<void> {
-    const currentPosition = await locate();
+    const currentPosition = await requestPosition();
     if (currentPosition === null && (await location.getPermission()) === 'granted') {
       showToast({ message: t('map.location.notFound'), isError: true });
       return;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useLanguage } from '../../../storage/storageHooks';
 import { useTheme } from '../../../ui';
-import { buildHighlightedStopLayers } from '../layers/stopLayers';
+import { buildHighlightedStopLayers } from '../layers/selectionLayers';
 import { buildStopFeatures, type MapStop } from './features';
 import { FeatureSource } from './FeatureSource';
 

@@ -2,7 +2,7 @@ import { getDistanceMeters, type Coordinate, type Stop } from '@transit/core';
 import type { Feature } from 'geojson';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from '../../../ui';
-import { buildMemberStopLayers, buildSelectionLayers } from '../layers/stopLayers';
+import { buildMemberStopLayers, buildSelectionLayers } from '../layers/selectionLayers';
 import { buildPointFeature, type MapTarget } from './features';
 import { FeatureSource } from './FeatureSource';
 

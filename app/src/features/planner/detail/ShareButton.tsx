@@ -4,6 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { getRoute } from '../../../api/references';
 import { useNowSec } from '../../../api/useNowSec';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -11,7 +12,7 @@ import { useServices } from '../../../services/servicesContext';
 import { useLanguage } from '../../../storage/storageHooks';
 import { formatDelay, formatPlatform, IconButton, useShowToast } from '../../../ui';
 import { getDisplayedTimes } from '../itinerary/displayedTimes';
-import { getRoute, type ItineraryData } from '../itinerary/itineraryData';
+import type { ItineraryData } from '../itinerary/itineraryData';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';
 import type { TimelinePoint } from './timelinePoints';
 

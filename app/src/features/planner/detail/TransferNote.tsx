@@ -2,9 +2,10 @@ import { formatClockTime, MINUTE_SEC, parseIsoTime, type TransferLeg } from '@tr
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getRoute } from '../../../api/references';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { InlineIcon, MODE_ICONS, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
-import { getRoute, type ItineraryData } from '../itinerary/itineraryData';
+import type { ItineraryData } from '../itinerary/itineraryData';
 import { getTransferArithmetic } from '../itinerary/transferArithmetic';
 import { TRANSFER_STYLES } from '../itinerary/transferStyles';
 import { useItineraryFormatters } from '../itinerary/useItineraryFormatters';

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getRoute, getStop } from '../../../api/references';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
@@ -26,7 +27,7 @@ import {
 } from '../../../ui';
 import { AlertsBanner } from '../../alerts';
 import { getArrivalDisplay, getDepartureDisplay } from '../itinerary/displayedTimes';
-import { getLegAlerts, getRoute, getStop, type ItineraryData } from '../itinerary/itineraryData';
+import { getLegAlerts, type ItineraryData } from '../itinerary/itineraryData';
 import { StopRow } from './StopRow';
 import { TimelineRow, type Track } from './TimelineRow';
 
@@ -53,7 +54,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
   const tracks = { trackAbove: track, trackBelow: track };
   const isLargeText = useIsLargeText();
   const detailSeparator = useIsNarrowScreen() || isLargeText ? '\n' : ' · ';
-  const service = [getOperatorName(route.operatorId), leg.mode === 'rail' && leg.tripShortName]
+  const serviceName = [getOperatorName(route.operatorId), leg.mode === 'rail' && leg.tripShortName]
     .filter(Boolean)
     .join(' ');
   const details = [
@@ -63,7 +64,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
   const spokenParts = [
     `${formatLineName(route)} ${t('general.towards', { name: headsign })}`,
     formatSpokenDelay(departure, t),
-    service,
+    serviceName,
     ...details,
   ];
   const newAlertButton = alerts.length > 0 && !isBannerShown && (
@@ -96,7 +97,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
           </Row>
           <Row gap={SPACING.xs}>
             <Text variant="detail" color="secondary" style={styles.shrinking}>
-              {service + detailSeparator + details.join(' · ')}
+              {serviceName + detailSeparator + details.join(' · ')}
             </Text>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="secondary" />
           </Row>

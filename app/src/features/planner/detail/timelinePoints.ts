@@ -1,7 +1,8 @@
 import { findNextStopName, getStopName, type Language, type Leg, type TransitLeg } from '@transit/core';
+import { getStop } from '../../../api/references';
 import type { PlatformAssignment, TimeDisplay } from '../../../ui';
 import { getArrivalDisplay, getDepartureDisplay, getDisplayedTimes } from '../itinerary/displayedTimes';
-import { getBoardingPlatform, getStop, type ItineraryData } from '../itinerary/itineraryData';
+import { getBoardingPlatform, type ItineraryData } from '../itinerary/itineraryData';
 
 /** Where one leg ends and the next begins. */
 export interface TimelinePoint {

@@ -25,8 +25,8 @@ export function SaveRouteButton({ origin, destination }: Journey): ReactElement 
 
   function toggleSavedRoute(): void {
     if (savedRoute) {
-      if (repository.remove(savedRoute.id) !== 'ok') return;
-      const action = { label: t('general.undo'), onPress: () => repository.restore(savedRoute) };
+      if (repository.removeItem(savedRoute.id) !== 'ok') return;
+      const action = { label: t('general.undo'), onPress: () => repository.restoreItem(savedRoute) };
       showToast({ message: t('planner.savedRoute.removed'), action });
     } else if (savedRoutes.length >= MAX_SAVED_ROUTE_COUNT) {
       showToast({
@@ -35,7 +35,7 @@ export function SaveRouteButton({ origin, destination }: Journey): ReactElement 
       });
     } else {
       const label = truncateLabel(getEndpointName(destination));
-      if (repository.add({ label, origin, destination }) === 'ok')
+      if (repository.addItem({ label, origin, destination }) === 'ok')
         showToast({ message: t('planner.savedRoute.saved') });
     }
   }

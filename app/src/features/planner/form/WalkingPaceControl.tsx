@@ -24,7 +24,7 @@ export function WalkingPaceControl(): ReactElement {
           label: t(`planner.options.paces.${name}`),
         }))}
         value={useSettings().walkSpeedMps}
-        onChange={(walkSpeedMps) => settings.update({ walkSpeedMps })}
+        onChange={(walkSpeedMps) => settings.updateValues({ walkSpeedMps })}
       />
       <Text variant="detail" color="secondary">
         {t('planner.options.walkingPaceNote')}

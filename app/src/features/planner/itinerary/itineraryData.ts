@@ -1,29 +1,8 @@
-import type {
-  Alert,
-  Itinerary,
-  ItineraryResponse,
-  Leg,
-  Route,
-  Stop,
-  TransferLeg,
-  TransitLeg,
-} from '@transit/core';
+import type { Alert, Itinerary, ItineraryResponse, Leg, TransferLeg, TransitLeg } from '@transit/core';
 import type { PlatformAssignment } from '../../../ui';
 
 /** An itinerary with the routes, stops and alerts to which it refers. */
 export type ItineraryData = Pick<ItineraryResponse, 'itinerary' | 'routes' | 'stops' | 'alerts'>;
-
-export function getRoute({ routes }: ItineraryData, routeId: string): Route {
-  const route = routes.find(({ id }) => id === routeId);
-  if (!route) throw new Error(`routeId ${routeId} is not in the routes of the response`);
-  return route;
-}
-
-export function getStop({ stops }: ItineraryData, stopId: string): Stop {
-  const stop = stops.find(({ id }) => id === stopId);
-  if (!stop) throw new Error(`stopId ${stopId} is not in the stops of the response`);
-  return stop;
-}
 
 export function getLegAlerts({ alerts }: ItineraryData, leg: TransitLeg): Alert[] {
   return alerts.filter(({ id }) => leg.alertIds.includes(id));

@@ -19,7 +19,7 @@ type ActionName =
   | 'tryAgain'
   | 'chooseOrigin'
   | 'chooseDestination'
-  | 'choosePlace'
+  | 'replaceCurrentLocation'
   | 'chooseTime'
   | 'chooseDate'
   | 'changeOptions';
@@ -29,7 +29,7 @@ const PROBLEM_VIEWS: Record<PlanProblem, { icon: LucideIcon; actionName: ActionN
   offline: { icon: WifiOff, actionName: 'tryAgain' },
   unavailable: { icon: CloudOff, actionName: 'tryAgain' },
   notFound: { icon: MapPinOff, actionName: 'chooseDestination' },
-  locationRefused: { icon: LocateOff, actionName: 'choosePlace' },
+  locationRefused: { icon: LocateOff, actionName: 'replaceCurrentLocation' },
   locationFailed: { icon: LocateOff, actionName: 'tryAgain' },
   same_origin_and_destination: { icon: MapPinCheck, actionName: 'chooseDestination' },
   outside_timetable: { icon: CalendarX, actionName: 'chooseDate' },

@@ -1,10 +1,9 @@
-import { parseIsoTime, type LiveResponse } from '@transit/core';
+import type { LiveResponse } from '@transit/core';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryStatus } from '../../../api/queryState';
-import { useNowSec } from '../../../api/useNowSec';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { useResponseTime } from '../../../api/useResponseTime';
 import { Banner, BOTTOM_BANNER_PROPS, LiveDataBanner } from '../../../ui';
 
 interface PlanStatusBannerProps {
@@ -16,7 +15,7 @@ interface PlanStatusBannerProps {
 
 export function PlanStatusBanner({ status, response, onRetry }: PlanStatusBannerProps): ReactElement {
   const { t } = useTranslation();
-  const asOf = useFormatters().formatDayAndTime(parseIsoTime(response.serverTime), useNowSec());
+  const asOf = useResponseTime(response);
   if (status === 'offline')
     return (
       <Banner

@@ -25,7 +25,7 @@ export function ResultList(props: ResultListProps): ReactElement {
 
   // Observes the query that the first visible card polls; the banner reports its state for all of them.
   const refreshState = useItinerary(visibleIds[0] ?? null, { isEnabled: false });
-  const { status, refresh } = planState.status === 'live' ? refreshState : planState;
+  const { status, refreshData } = planState.status === 'live' ? refreshState : planState;
 
   const footer =
     plan.laterCursor === null ? null : (
@@ -46,7 +46,7 @@ export function ResultList(props: ResultListProps): ReactElement {
           itinerary={item}
           isVisible={visibleIds.includes(item.id)}
           onOpen={onOpen}
-          onPlanAgain={planState.refresh}
+          onPlanAgain={planState.refreshData}
         />
       </View>
     );
@@ -66,11 +66,11 @@ export function ResultList(props: ResultListProps): ReactElement {
         ListHeaderComponent={<ResultListHeader {...props} />}
         ListFooterComponent={footer}
         refreshing={planState.isRefreshing}
-        onRefresh={planState.refresh}
+        onRefresh={planState.refreshData}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
-      <PlanStatusBanner status={status} response={refreshState.data ?? plan} onRetry={refresh} />
+      <PlanStatusBanner status={status} response={refreshState.data ?? plan} onRetry={refreshData} />
     </>
   );
 }

@@ -37,7 +37,7 @@ export function ResultListHeader({ fields, time, plan, planState, onOpen }: Resu
             plan={plan}
             lastConnection={lastConnection}
             onOpen={onOpen}
-            onPlanAgain={planState.refresh}
+            onPlanAgain={planState.refreshData}
           />
         ) : (
           <WalkingCallout plan={plan} />

@@ -4,7 +4,7 @@ import { isWalkOnly } from '../itinerary/itineraryData';
 
 const MIN_GAP_SEC = HOUR_SEC;
 
-/** Returns the first departure of `itineraries` with a vehicle, if a rider who is ready at `startSec` must wait for it until the morning. */
+/** Returns the first departure with a vehicle, if a rider who is ready at `startSec` must wait until the morning. */
 export function findMorningDepartureSec(
   itineraries: readonly Itinerary[],
   startSec: number,

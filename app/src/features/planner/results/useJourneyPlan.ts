@@ -79,14 +79,14 @@ export function useJourneyPlan(
   const request = buildRequest();
   const plan = usePlan(typeof request === 'string' ? null : request, options);
 
-  function refresh(): void {
+  function refreshData(): void {
     locateAgain();
-    if (typeof request === 'string') void connectivity.refresh();
-    else plan.refresh();
+    if (typeof request === 'string') void connectivity.refreshStatus();
+    else plan.refreshData();
   }
 
-  const refreshShownPlan = useEffectEvent(() => plan.data && plan.refresh());
+  const refreshShownPlan = useEffectEvent(() => plan.data && plan.refreshData());
   useEffect(() => refreshShownPlan(), [requestId]);
 
-  return { ...plan, refresh, locateAgain, outcome: getOutcome(request, plan) };
+  return { ...plan, refreshData, locateAgain, outcome: getOutcome(request, plan) };
 }

@@ -1,6 +1,7 @@
 import { MINUTE_SEC, type Leg, type Route } from '@transit/core';
+import { getRoute } from '../../../api/references';
 import { getArrivalDisplay, getDepartureDisplay, getDisplayedWalkSec } from '../itinerary/displayedTimes';
-import { getRoute, getTransitLegs, isTransferLeg, type ItineraryData } from '../itinerary/itineraryData';
+import { getTransitLegs, isTransferLeg, type ItineraryData } from '../itinerary/itineraryData';
 import { getTransferArithmetic } from '../itinerary/transferArithmetic';
 
 /** With more vehicles than this, the walks between them do not fit on one line of a small phone. */

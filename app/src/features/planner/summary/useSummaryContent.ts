@@ -2,6 +2,7 @@ import { findWorstTransfer, formatClockTime, getHeadsign, getStopName } from '@t
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { getRoute, getStop } from '../../../api/references';
 import { useNowSec } from '../../../api/useNowSec';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -18,8 +19,6 @@ import { findLargestDelay, getDepartureDisplay, getDisplayedTimes } from '../iti
 import {
   findCancelledLeg,
   getBoardingPlatform,
-  getRoute,
-  getStop,
   getTransitLegs,
   type ItineraryData,
 } from '../itinerary/itineraryData';

@@ -57,10 +57,10 @@ class RideSimulation {
   }
 
   async applyAll(actions: Action[]) {
-    for (const action of actions) await this.apply(action);
+    for (const action of actions) await this.applyAction(action);
   }
 
-  private async apply({ type, amount, waitSec }: Action) {
+  private async applyAction({ type, amount, waitSec }: Action) {
     const { phone } = this;
     const operations = {
       delay: () => phone.updateTrip({ delaySec: (this.delaySec += amount) }),
@@ -131,7 +131,7 @@ it('sends nothing after the rider ends the ride', async () => {
     const { phone } = simulation;
     const previousNotifications = phone.getNotifications();
 
-    phone.controller.end();
+    phone.controller.endRide();
     await simulation.applyAll(ride.actions.slice(actionCount));
     await simulation.runToTerminus();
 

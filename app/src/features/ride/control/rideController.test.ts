@@ -38,7 +38,7 @@ describe('storage', () => {
 
   it('discards a ride that it cannot read, with its scheduled notification', async () => {
     const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
-    phone.runtime.storage.ride.save({ ...phone.getStoredRide(), context: { legs: 'unknown' } });
+    phone.runtime.storage.ride.saveValue({ ...phone.getStoredRide(), context: { legs: 'unknown' } });
 
     await phone.restartApp();
 
@@ -56,7 +56,7 @@ describe('storage', () => {
   });
 });
 
-it('ends the ride and cancels its notification when all local data is deleted', async () => {
+it('ends the ride when all local data is deleted', async () => {
   const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
 
   void phone.runtime.storage.deleteAll();
@@ -64,6 +64,14 @@ it('ends the ride and cancels its notification when all local data is deleted', 
 
   expect(phone.getStoredRide()).toBeNull();
   expect(phone.getState()).toBeNull();
+});
+
+it('sends no notification after all local data is deleted', async () => {
+  const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
+
+  void phone.runtime.storage.deleteAll();
+  await phone.runUntil('10:14');
+
   expect(phone.getNotifications()).toEqual([]);
 });
 
@@ -111,7 +119,7 @@ describe('polling', () => {
     const phone = await followTrip({ now: '10:01', trip: { stops }, alightAt: 'C' });
     const previousCount = phone.services.backend.getRequests('trip').length;
 
-    phone.controller.end();
+    phone.controller.endRide();
     await phone.runUntil('10:05');
 
     expect(phone.services.backend.getRequests('trip')).toHaveLength(previousCount);

@@ -42,7 +42,7 @@ export class RideController {
       api,
       storage.language,
       () => this.findRideToPoll(),
-      (result) => this.update({ type: 'pollSettled', ...result }),
+      (result) => this.updateRide({ type: 'pollSettled', ...result }),
     );
   }
 
@@ -51,14 +51,14 @@ export class RideController {
     const { isInForeground, connectivity } = this.services;
     const stopFunctions = [
       isInForeground.listen(() => {
-        this.update();
-        this.poller.restart();
+        this.updateRide();
+        this.poller.restartPolling();
       }),
-      connectivity.isOnline.listen(() => this.poller.restart()),
+      connectivity.isOnline.listen(() => this.poller.restartPolling()),
       this.storage.settings.values.listen(({ isArrivalReminderEnabled }) =>
-        this.update({ type: 'reminderChanged', isReminderEnabled: isArrivalReminderEnabled }),
+        this.updateRide({ type: 'reminderChanged', isReminderEnabled: isArrivalReminderEnabled }),
       ),
-      this.storage.deletionCount.listen(() => this.end()),
+      this.storage.deletionCount.listen(() => this.endRide()),
       () => this.poller.stop(),
     ];
     if (this.store.hasRecord()) this.resumeStoredRide();
@@ -66,8 +66,8 @@ export class RideController {
   }
 
   /** Replaces the current ride, if there is one. */
-  follow(plan: RidePlan): void {
-    this.end();
+  followRide(plan: RidePlan): void {
+    this.endRide();
     const nowSec = getEpochSec(this.api.clock);
     this.runRide({
       ...plan,
@@ -82,10 +82,10 @@ export class RideController {
   }
 
   changeStop({ legIndex, stopSequence }: StopChoice): void {
-    this.update({ type: 'stopChanged', legIndex, stopSequence });
+    this.updateRide({ type: 'stopChanged', legIndex, stopSequence });
   }
 
-  end(): void {
+  endRide(): void {
     if (!this.actor) return;
     this.actor.send({ type: 'end' });
     this.removeRide();
@@ -101,9 +101,11 @@ export class RideController {
 
   private runRide(input: Ride): void {
     this.actor = createActor(rideMachine, { input }).start();
-    this.actor.on('notificationDue', ({ ride, notification }) => this.notifier.show(ride, notification));
-    this.update({ type: 'start' });
-    this.poller.restart();
+    this.actor.on('notificationDue', ({ ride, notification }) =>
+      this.notifier.showNotification(ride, notification),
+    );
+    this.updateRide({ type: 'start' });
+    this.poller.restartPolling();
   }
 
   private removeRide(): void {
@@ -111,12 +113,12 @@ export class RideController {
     this.actor = null;
     this.poller.stop();
     this.notifier.removeAll();
-    this.store.remove();
+    this.store.removeRecord();
     this.snapshot.set(null);
   }
 
   /** Counts the elapsed scheduled notifications as sent first, so that `event` cannot repeat one. */
-  private update(event?: RideEvent): void {
+  private updateRide(event?: RideEvent): void {
     if (!this.actor) return;
     const previousLegIndex = this.actor.getSnapshot().context.legIndex;
     for (const { id, dueSec } of this.notifier.takeElapsed()) {
@@ -127,7 +129,7 @@ export class RideController {
     const { value: state, context: ride } = this.actor.getSnapshot();
     if (state === 'ended' && !isShownAfterEnd(ride, getEpochSec(this.api.clock))) return this.removeRide();
     this.publishSnapshot({ state, ride });
-    if (ride.legIndex !== previousLegIndex) this.poller.restart();
+    if (ride.legIndex !== previousLegIndex) this.poller.restartPolling();
   }
 
   private publishSnapshot(snapshot: RideSnapshot): void {
@@ -140,7 +142,7 @@ export class RideController {
     else this.notifier.showOngoing(snapshot);
 
     const clockOffsetMs = this.api.clock.offsetMs.get();
-    this.store.save(state, { ride, scheduledNotifications: this.notifier.scheduled, clockOffsetMs });
+    this.store.saveRecord(state, { ride, scheduledNotifications: this.notifier.scheduled, clockOffsetMs });
     this.snapshot.set(snapshot);
   }
 

@@ -33,11 +33,11 @@ export class RideNotifier {
     private readonly getTranslator: () => Translator,
   ) {}
 
-  show(ride: Ride, notification: RideNotification): void {
+  showNotification(ride: Ride, notification: RideNotification): void {
     const content = createNotification(ride, notification, 'direct', this.getTranslator());
-    // `show` cancels the scheduled one. Cancelling that id again could remove this one before iOS delivers it.
+    // `showNotification` cancels the scheduled one. Cancelling that id again could remove this one before iOS delivers it.
     this.scheduled = this.scheduled.filter(({ id }) => id !== content.id);
-    this.reportFailure(this.services.notifications.show(content));
+    this.reportFailure(this.services.notifications.showNotification(content));
   }
 
   /** Returns the scheduled notifications whose time has passed, and stops tracking them. */
@@ -55,7 +55,7 @@ export class RideNotifier {
       const { dueSec } = notification;
       const content = createNotification(ride, notification, 'scheduled', this.getTranslator());
       const delayMs = Math.max(MIN_DELAY_MS, dueSec * 1000 - this.serverClock.getEpochMs());
-      requests.push(this.services.notifications.schedule(content, delayMs));
+      requests.push(this.services.notifications.scheduleNotification(content, delayMs));
       const deviceDueMs = this.services.deviceClock.getEpochMs() + delayMs;
       return { id: content.id, dueSec, deviceDueMs };
     });

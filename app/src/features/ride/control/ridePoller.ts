@@ -36,10 +36,10 @@ export class RidePoller {
   ) {}
 
   /** Polls now, and discards the result of a poll that is under way. */
-  restart(): void {
+  restartPolling(): void {
     this.stop();
     this.abortController = new AbortController();
-    void this.poll(this.abortController.signal);
+    void this.pollRide(this.abortController.signal);
   }
 
   stop(): void {
@@ -47,7 +47,7 @@ export class RidePoller {
     clearTimeout(this.timeoutId);
   }
 
-  private async poll(signal: AbortSignal): Promise<void> {
+  private async pollRide(signal: AbortSignal): Promise<void> {
     const ride = this.findRide();
     if (!ride) return;
     const result = await this.requestUpdates(ride, signal);
@@ -57,7 +57,7 @@ export class RidePoller {
     this.failureCount.set(failureCount);
     const isRetrying = this.status.get() === 'reconnecting';
     const delayMs = isRetrying ? getRetryDelayMs(failureCount - 1) : LIVE_REFRESH_INTERVAL_MS;
-    this.timeoutId = setTimeout(() => this.restart(), delayMs);
+    this.timeoutId = setTimeout(() => this.restartPolling(), delayMs);
     this.onResult(result);
   }
 

@@ -44,13 +44,13 @@ export class RideStore {
     return storedContextSchema.safeParse(this.repository.value.get()?.context).data;
   }
 
-  save(state: RideFollow['state'], context: StoredContext): void {
+  saveRecord(state: RideFollow['state'], context: StoredContext): void {
     if (state === this.failedState) return;
-    this.failedState = this.repository.save(createRecord(state, context)) === 'ok' ? null : state;
+    this.failedState = this.repository.saveValue(createRecord(state, context)) === 'ok' ? null : state;
   }
 
-  remove(): void {
+  removeRecord(): void {
     this.failedState = null;
-    if (this.hasRecord()) this.repository.save(null);
+    if (this.hasRecord()) this.repository.saveValue(null);
   }
 }

@@ -1,5 +1,6 @@
 /** Turns a ride and the current time into what the sheet, the bar and the ongoing notification show. */
 import { parseIsoTime, type ProgressSource, type Route } from '@transit/core';
+import { getRoute } from '../../../api/references';
 import {
   getAlightingStop,
   getBoardingStop,
@@ -12,7 +13,7 @@ import {
   getAlightingLegIndex,
   getLeg,
   isLegCancelled,
-  startsAboard,
+  startsWithInSeatTransfer,
   type Ride,
   type RideLeg,
   type RideSnapshot,
@@ -66,10 +67,8 @@ export interface RideDisplay {
   isNotified: boolean;
 }
 
-export function getLegRoute({ response: { routes, trip } }: RideLeg): Route {
-  const route = routes.find(({ id }) => id === trip.routeId);
-  if (!route) throw new Error(`routeId ${trip.routeId} is not in the routes of the trip response`);
-  return route;
+export function getLegRoute({ response }: RideLeg): Route {
+  return getRoute(response, response.trip.routeId);
 }
 
 /** The stop of an in-seat transfer is listed once, as the first stop of the later leg. */
@@ -98,7 +97,7 @@ function getPhase(
   if (isLegCancelled(leg)) return 'cancelled';
   if (!isServed(stops.alightingStop)) return 'alightingSkipped';
 
-  const isAboard = startsAboard(leg) || stops.boardingStop.isDeparted;
+  const isAboard = startsWithInSeatTransfer(leg) || stops.boardingStop.isDeparted;
   if (isAboard) return stops.remainingStops.length > 1 ? 'riding' : 'alighting';
   if (!isServed(stops.boardingStop)) return 'boardingSkipped';
   return ride.legIndex === 0 ? 'waiting' : 'changing';

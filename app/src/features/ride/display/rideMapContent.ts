@@ -1,6 +1,12 @@
 import { decodePolyline, encodePolyline, type Stop, type TripResponse } from '@transit/core';
 import { getAlightingStop, getBoardingStop } from '../model/legStops';
-import { getAlightingLegIndex, getLeg, startsAboard, type RideLeg, type RideSnapshot } from '../model/ride';
+import {
+  getAlightingLegIndex,
+  getLeg,
+  startsWithInSeatTransfer,
+  type RideLeg,
+  type RideSnapshot,
+} from '../model/ride';
 
 export interface RideMapContent {
   /** The current trip, extended by the trips for which the rider stays aboard. */
@@ -34,7 +40,7 @@ function joinLegs(leg: RideLeg, nextLeg: RideLeg): RideLeg {
 export function getRideMapContent({ state, ride }: RideSnapshot): RideMapContent {
   const continuationLegs = ride.legs.slice(ride.legIndex + 1, getAlightingLegIndex(ride) + 1);
   const leg = continuationLegs.reduce(joinLegs, getLeg(ride));
-  const isAboard = startsAboard(leg) || getBoardingStop(leg).isDeparted;
+  const isAboard = startsWithInSeatTransfer(leg) || getBoardingStop(leg).isDeparted;
   return {
     trip: leg.response,
     riderStopSequence: isAboard ? leg.alightStopSequence : leg.boardStopSequence,

@@ -1,4 +1,5 @@
 import { parseIsoTime, type Stop, type StopTime, type TripResponse } from '@transit/core';
+import { getStop } from '../../../api/references';
 import type { RideLeg } from './ride';
 
 export interface LegStop extends StopTime {
@@ -28,12 +29,6 @@ function isUpcoming({ lastDepartedStopSequence }: TripResponse, { stopSequence }
 function getOverdueSec(response: TripResponse): number {
   const nextStopTime = response.stopTimes.filter(isServed).find((stopTime) => isUpcoming(response, stopTime));
   return nextStopTime ? Math.max(0, parseIsoTime(response.serverTime) - getDepartureSec(nextStopTime)) : 0;
-}
-
-function getStop({ stops }: TripResponse, stopId: string): Stop {
-  const stop = stops.find(({ id }) => id === stopId);
-  if (!stop) throw new Error(`stopId ${stopId} is not in the stops of the trip response`);
-  return stop;
 }
 
 /**

@@ -63,17 +63,17 @@ function isStopSkipped({ response }: RideLeg, stopSequence: number): boolean {
 }
 
 /** False where live data shows that the vehicle of the previous leg does not continue as planned. */
-export function startsAboard(leg: RideLeg): boolean {
+export function startsWithInSeatTransfer(leg: RideLeg): boolean {
   return leg.isInSeatTransfer && !isLegCancelled(leg) && !isStopSkipped(leg, leg.boardStopSequence);
 }
 
-export function canStayAboard(leg: RideLeg, nextLeg: RideLeg): boolean {
-  return startsAboard(nextLeg) && !isStopSkipped(leg, leg.alightStopSequence);
+export function hasInSeatTransfer(leg: RideLeg, nextLeg: RideLeg): boolean {
+  return startsWithInSeatTransfer(nextLeg) && !isStopSkipped(leg, leg.alightStopSequence);
 }
 
 export function endsWithInSeatTransfer(ride: Ride, legIndex: number): boolean {
   const nextLeg = ride.legs[legIndex + 1];
-  return nextLeg !== undefined && canStayAboard(getLeg(ride, legIndex), nextLeg);
+  return nextLeg !== undefined && hasInSeatTransfer(getLeg(ride, legIndex), nextLeg);
 }
 
 /** Returns the leg at whose end the rider leaves the current vehicle. */

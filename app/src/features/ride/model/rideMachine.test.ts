@@ -88,7 +88,7 @@ describe('the alighting notification', () => {
   it('is in the language of the rider', async () => {
     const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
 
-    phone.runtime.storage.settings.update({ language: 'nl' });
+    phone.runtime.storage.settings.updateValues({ language: 'nl' });
     await phone.runUntil('10:12');
 
     expect(phone.getNotifications()).toEqual([
@@ -239,7 +239,7 @@ describe('a lost ride', () => {
     const phone = await followTrip({ now: '10:14', trip: { stops }, alightAt: 'C' });
     await phone.setIsOnline(false);
 
-    phone.services.deviceClock.advance(3_600_000);
+    phone.services.deviceClock.advanceTime(3_600_000);
     await phone.runUntil(time);
 
     expect(phone.getState()).toBe(expectedState);

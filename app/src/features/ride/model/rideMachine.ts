@@ -27,7 +27,10 @@ interface NotificationEvent {
 
 /** Checked first, in this order, in every state in which the rider is travelling. */
 const TRAVELLING_TRANSITIONS = [
-  { guard: 'hasDueNotice', actions: { type: 'notify', params: { findNotification: findDueNotice } } },
+  {
+    guard: 'hasDueNotice',
+    actions: { type: 'sendNotification', params: { findNotification: findDueNotice } },
+  },
   { guard: 'isCancelled', target: 'ended' },
   { guard: 'isNextLegDue', target: 'following', actions: 'advanceLeg' },
   { guard: 'hasPassedAlightingStop', target: 'arrived' },
@@ -35,7 +38,10 @@ const TRAVELLING_TRANSITIONS = [
   { guard: 'hasTripFinished', target: 'ended' },
 ] as const;
 
-const NOTIFY_ALIGHTING = { type: 'notify', params: { findNotification: getAlightingNotification } } as const;
+const NOTIFY_ALIGHTING = {
+  type: 'sendNotification',
+  params: { findNotification: getAlightingNotification },
+} as const;
 
 /**
  * One actor follows one ride. Every state follows from the context, so a stored ride resumes by starting
@@ -64,7 +70,7 @@ export const rideMachine = setup({
     advanceLeg: assign({ legIndex: ({ context }) => context.legIndex + 1 }),
     recordArrival: assign({ arrivedAtSec: ({ context }) => context.arrivedAtSec ?? context.polledAtSec }),
     clearArrival: assign({ arrivedAtSec: null }),
-    notify: enqueueActions(
+    sendNotification: enqueueActions(
       ({ context: ride, enqueue }, params: { findNotification: typeof findDueNotice }) => {
         const notification = params.findNotification(ride);
         if (!notification) return;

@@ -77,22 +77,31 @@ describe('the scheduled notification', () => {
   it('is cancelled when the rider ends the ride', async () => {
     const phone = await followTrip({ now: '10:00', trip: { stops }, alightAt: 'C' });
 
-    phone.controller.end();
+    phone.controller.endRide();
 
     expect(phone.getScheduledTimes()).toEqual([]);
   });
 
-  it('arrives without signal, and counts as sent', async () => {
+  it('arrives without signal', async () => {
     const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
     await phone.setIsOnline(false);
 
     await phone.runUntil('10:14');
-    await phone.setIsOnline(true);
 
-    expect(phone.getState()).toBe('alerted');
     expect(phone.getNotifications()).toEqual([
       'Your stop should be next: C · expected at 10:15 · Platform 4',
     ]);
+  });
+
+  it('counts as sent when the signal returns', async () => {
+    const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
+    await phone.setIsOnline(false);
+    await phone.runUntil('10:14');
+
+    await phone.setIsOnline(true);
+
+    expect(phone.getState()).toBe('alerted');
+    expect(phone.getNotifications()).toHaveLength(1);
   });
 
   it('is not lost when the rider leaves its stop and returns to it just before it is due', async () => {
@@ -182,7 +191,7 @@ describe('the arrival reminder', () => {
   it('follows the alighting notification once, 3 minutes before arrival', async () => {
     const phone = await followTrip({ now: '10:26', trip: { stops }, alightAt: 'D' });
 
-    phone.runtime.storage.settings.update({ isArrivalReminderEnabled: true });
+    phone.runtime.storage.settings.updateValues({ isArrivalReminderEnabled: true });
     await phone.runUntil('10:27');
 
     expect(phone.getNotifications()).toEqual([expect.stringMatching(/^Get off/), REMINDER]);
@@ -192,7 +201,7 @@ describe('the arrival reminder', () => {
   it('is scheduled for a locked iPhone', async () => {
     const phone = await followTrip({ now: '10:16', trip: { stops }, alightAt: 'D' });
 
-    phone.runtime.storage.settings.update({ isArrivalReminderEnabled: true });
+    phone.runtime.storage.settings.updateValues({ isArrivalReminderEnabled: true });
     await phone.setIsLocked(true);
 
     expect(phone.getScheduledTimes()).toEqual([getFixtureSec('10:27')]);
@@ -205,7 +214,7 @@ describe('the arrival reminder', () => {
       alightAt: 'B',
     });
 
-    phone.runtime.storage.settings.update({ isArrivalReminderEnabled: true });
+    phone.runtime.storage.settings.updateValues({ isArrivalReminderEnabled: true });
     await phone.runUntil('10:09');
 
     expect(phone.getNotifications()).toHaveLength(1);

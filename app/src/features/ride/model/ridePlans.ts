@@ -7,7 +7,7 @@ import {
 } from '@transit/core';
 import type { JourneyEndpoint } from '../../../storage/records';
 import { getDepartureSec } from './legStops';
-import { canStayAboard, type RideLeg, type RidePlan } from './ride';
+import { hasInSeatTransfer, type RideLeg, type RidePlan } from './ride';
 
 function createLeg(response: TripResponse, boardStopSequence: number, alightStopSequence: number): RideLeg {
   const respondedAtSec = parseIsoTime(response.serverTime);
@@ -52,7 +52,7 @@ export function createContinuationLegs(response: TripResponse): RideLeg[] {
 export function listVehicleLegs(leg: RideLeg): RideLeg[] {
   const extendedLeg = { ...leg, alightStopSequence: Math.max(...listStopSequences(leg.response)) };
   const [nextLeg] = createContinuationLegs(leg.response);
-  if (!nextLeg || !canStayAboard(extendedLeg, nextLeg)) return [extendedLeg];
+  if (!nextLeg || !hasInSeatTransfer(extendedLeg, nextLeg)) return [extendedLeg];
   return [extendedLeg, ...listVehicleLegs(nextLeg)];
 }
 

@@ -23,7 +23,7 @@ export function ConnectionBanner({ display: { leg, isLost } }: { display: RideDi
       status={isOnline ? status : 'offline'}
       unavailableOperatorIds={leg.response.unavailableOperatorIds}
       asOf={time}
-      onRetry={() => poller.restart()}
+      onRetry={() => poller.restartPolling()}
     />
   );
 }

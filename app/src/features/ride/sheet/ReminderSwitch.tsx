@@ -14,7 +14,7 @@ export function ReminderSwitch(): ReactElement {
         title={t('ride.reminder.title')}
         subtitle={t('ride.reminder.subtitle')}
         isOn={useSettings().isArrivalReminderEnabled}
-        onChange={(isArrivalReminderEnabled) => settings.update({ isArrivalReminderEnabled })}
+        onChange={(isArrivalReminderEnabled) => settings.updateValues({ isArrivalReminderEnabled })}
       />
     </View>
   );

@@ -26,7 +26,7 @@ export function RideHeader({
   const { t, language } = useTranslator();
   const controller = useRideController();
   const isStacked = useIsLargeText();
-  const endRide = (): void => controller.end();
+  const endRide = (): void => controller.endRide();
 
   const headsign = (
     <Text role="heading" variant="destination" style={!isStacked && styles.headsign}>

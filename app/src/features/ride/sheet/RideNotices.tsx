@@ -17,7 +17,7 @@ function NotificationBanner({ problem }: { problem: NotificationProblem }): Reac
   const message = t(`ride.notices.${problem.type}`);
   if (problem.type === 'failed') return <Banner tone="warning" icon={BellOff} message={message} />;
 
-  const action = { label: t(`ride.notices.${problem.type}Action`), onPress: problem.resolve };
+  const action = { label: t(`ride.notices.${problem.type}Action`), onPress: problem.resolveProblem };
   if (problem.type === 'inexact') return <Banner icon={AlarmClock} message={message} action={action} />;
   return <Banner tone="warning" icon={BellOff} message={message} action={action} />;
 }

@@ -2,12 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../../services/servicesContext';
-import { Sheet, SheetScrollView } from '../../../ui';
+import { Sheet, SHEET_HANDLE_HEIGHT, SheetScrollView } from '../../../ui';
 import type { SheetLayout } from '../../map';
 import { useRideSnapshot } from '../control/rideContext';
 import { RideCard, type RideActions } from './RideCard';
 
-const HANDLE_HEIGHT = 21;
 /** Shows the line, the stop and the countdown. */
 const COLLAPSED_HEIGHT = 164;
 const INITIAL_CARD_HEIGHT = 336;
@@ -30,7 +29,7 @@ export function RideSheet({ layout, ...actions }: RideActions & { layout: SheetL
   const snapshot = useRideSnapshot();
   const [cardHeight, setCardHeight] = useState(INITIAL_CARD_HEIGHT);
   const maxRestingHeight = useWindowDimensions().height * MAX_RESTING_WINDOW_FRACTION;
-  const restingHeight = Math.min(cardHeight + HANDLE_HEIGHT, maxRestingHeight);
+  const restingHeight = Math.min(cardHeight + SHEET_HANDLE_HEIGHT, maxRestingHeight);
   useKeepAwake();
 
   useEffect(() => {

@@ -4,7 +4,8 @@ import { LOCAL_QUERY_OPTIONS } from '../../../api/queryClient';
 import { useServices } from '../../../services/servicesContext';
 import { useRideController } from '../control/rideContext';
 
-export type NotificationProblem = { type: 'failed' } | { type: 'refused' | 'inexact'; resolve: () => void };
+export type NotificationProblem =
+  { type: 'failed' } | { type: 'refused' | 'inexact'; resolveProblem: () => void };
 
 /** Returns why the rider may not get the notification. The settings are read on each return to the app. */
 export function useNotificationProblem(): NotificationProblem | null {
@@ -25,13 +26,14 @@ export function useNotificationProblem(): NotificationProblem | null {
     if (access?.permission === 'blocked') return openSystemSettings();
     await notifications.requestPermission();
     // iOS drops what was scheduled without the permission, and each poll schedules it again.
-    poller.restart();
+    poller.restartPolling();
     await refetch();
   }
 
   if (!access) return null;
-  if (access.permission !== 'granted') return { type: 'refused', resolve: () => void requestPermission() };
+  if (access.permission !== 'granted')
+    return { type: 'refused', resolveProblem: () => void requestPermission() };
   if (hasFailed) return { type: 'failed' };
   if (access.canScheduleExactly) return null;
-  return { type: 'inexact', resolve: () => void notifications.openExactAlarmSettings() };
+  return { type: 'inexact', resolveProblem: () => void notifications.openExactAlarmSettings() };
 }

@@ -26,7 +26,7 @@ export function useRideStart(onStarted: () => void): RideStart {
 
   function startRide(plan: RidePlan): void {
     setPrompt(null);
-    controller.follow(plan);
+    controller.followRide(plan);
     onStarted();
   }
 

@@ -47,7 +47,7 @@ export function SelectionSheet({
   layout,
 }: SheetProps & { selection: MapSelection }): ReactElement | null {
   const { openSearch, openTab, planJourney } = useAppNavigation();
-  const { clearSelection, select, selectDeparture, selectStop } = useSelectionActions();
+  const { clearSelection, setSelection, selectDeparture, selectStop } = useSelectionActions();
 
   function returnToAlerts(): void {
     clearSelection();
@@ -63,7 +63,7 @@ export function SelectionSheet({
         <FollowRideButton
           response={data.tripQuery.data}
           boardStopSequence={riderStopSequence}
-          onShowRide={() => select({ type: 'ride' })}
+          onShowRide={() => setSelection({ type: 'ride' })}
         />
       );
       return (
@@ -73,7 +73,7 @@ export function SelectionSheet({
           layout={layout}
           footer={footer}
           onStopPress={selectStop}
-          onBack={previous && (() => select(previous))}
+          onBack={previous && (() => setSelection(previous))}
           onClose={clearSelection}
         />
       );
@@ -91,10 +91,10 @@ export function SelectionSheet({
           onClose={clearSelection}
         />
       );
-    case 'place':
+    case 'address':
       return (
         <AddressSheet
-          address={selection.place}
+          address={selection.address}
           layout={layout}
           onPlan={planJourney}
           onStopPress={selectStop}

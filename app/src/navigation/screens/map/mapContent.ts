@@ -43,10 +43,10 @@ export function getMapContent(
       return tripQuery.data ? getTripContent(tripQuery.data, selection.riderStopSequence) : NO_CONTENT;
     case 'ride':
       return ride ? getRideContent(ride) : NO_CONTENT;
-    case 'place':
+    case 'address':
       return {
-        focus: { key: selection.place.name, coordinates: [selection.place] },
-        overlays: { selectedCoordinate: selection.place },
+        focus: { key: selection.address.name, coordinates: [selection.address] },
+        overlays: { selectedCoordinate: selection.address },
       };
     case 'alert':
       return {

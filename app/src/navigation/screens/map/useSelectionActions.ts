@@ -7,7 +7,7 @@ import type { MapSelection, StopSelection, TabParamList } from '../../routes/par
 
 /** Every function keeps its identity between renders. */
 interface SelectionActions {
-  select: (selection: MapSelection) => void;
+  setSelection: (selection: MapSelection) => void;
   clearSelection: () => void;
   selectStop: (stopId: string) => void;
   selectDeparture: (item: DepartureItem, stopId: string, filter?: StopSelection['filter']) => void;
@@ -20,13 +20,13 @@ export function useSelectionActions(): SelectionActions {
   const { favourites } = useStorage();
 
   return useMemo((): SelectionActions => {
-    const select = (selection: MapSelection | undefined): void => navigation.setParams({ selection });
+    const setSelection = (selection: MapSelection | undefined): void => navigation.setParams({ selection });
     return {
-      select,
-      clearSelection: () => select(undefined),
-      selectStop: (stopId) => select({ type: 'stop', stopId }),
+      setSelection,
+      clearSelection: () => setSelection(undefined),
+      selectStop: (stopId) => setSelection({ type: 'stop', stopId }),
       selectDeparture: ({ tripId, serviceDate, stopSequence }, stopId, filter) =>
-        select({
+        setSelection({
           type: 'vehicle',
           tripId,
           serviceDate,
@@ -34,7 +34,7 @@ export function useSelectionActions(): SelectionActions {
           previous: { type: 'stop', stopId, filter },
         }),
       filterStop(stopId, filter) {
-        select({ type: 'stop', stopId, filter });
+        setSelection({ type: 'stop', stopId, filter });
         const favourite = favourites.items.get().find(({ stop }) => stop.id === stopId);
         if (favourite) favourites.setFilter(favourite.id, filter);
       },

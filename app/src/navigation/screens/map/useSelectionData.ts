@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
 import type { StopResponse, TripResponse } from '@transit/core';
+import { useMemo } from 'react';
 import { useStop } from '../../../api/hooks/useStop';
 import { useTrip } from '../../../api/hooks/useTrip';
 import type { QueryState } from '../../../api/queryState';
@@ -27,11 +27,5 @@ export function useSelectionData(selection: MapSelection | undefined): Selection
   const affectedStops = useAffectedStops(selection?.type === 'alert' ? selection : null);
   const rideSnapshot = useRideSnapshot();
   const ride = useMemo(() => rideSnapshot && getRideMapContent(rideSnapshot), [rideSnapshot]);
-  return {
-    stopQuery,
-    filter,
-    tripQuery,
-    affectedStops,
-    ride,
-  };
+  return { stopQuery, filter, tripQuery, affectedStops, ride };
 }
