@@ -15,11 +15,14 @@ function getRecordPath(filePath: string): string {
   return `${filePath}.download.json`;
 }
 
-/** A record whose file was deleted counts as absent, so that the file is downloaded again. */
+/** A record that is corrupt, or whose file was deleted, counts as absent, so that the file is downloaded again. */
 export async function findDownloadRecord(filePath: string): Promise<DownloadRecord | undefined> {
-  const recordPath = getRecordPath(filePath);
-  if (!existsSync(filePath) || !existsSync(recordPath)) return undefined;
-  return downloadRecordSchema.parse(JSON.parse(await readFile(recordPath, 'utf8')));
+  if (!existsSync(filePath)) return undefined;
+  try {
+    return downloadRecordSchema.parse(JSON.parse(await readFile(getRecordPath(filePath), 'utf8')));
+  } catch {
+    return undefined;
+  }
 }
 
 export async function writeDownloadRecord(filePath: string, record: DownloadRecord): Promise<void> {

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { HOUR_SEC, parseBelgianTime } from '@transit/core';
 import { pino } from 'pino';
 import { describe, expect, it } from 'vitest';
@@ -27,7 +29,7 @@ async function setUpUpdater({ failingPath = '' } = {}) {
   return {
     updater,
     createUpdater,
-    clock: options.clock,
+    ...options,
     firstPaths,
     getLaterPaths: () => server.requests.map(({ url }) => url),
   };
@@ -73,6 +75,16 @@ describe('SourceUpdater', () => {
     await createUpdater().downloadDueSources({ unmatchedShares: new Map([['tec', 0.3]]) });
 
     expect(getLaterPaths()).toEqual([]);
+  });
+
+  it.each(['{"checkedAt', '{}'])('replaces the corrupt record %j with one download', async (recordText) => {
+    const { createUpdater, sourceDirectory, getLaterPaths } = await setUpUpdater();
+    await writeFile(path.join(sourceDirectory, 'tec.download.json'), recordText);
+
+    await createUpdater().downloadDueSources();
+    await createUpdater().downloadDueSources();
+
+    expect(getLaterPaths()).toEqual(['/tec']);
   });
 
   it('continues with the other sources after a failure', async () => {
