@@ -214,6 +214,17 @@ describe('a snapshot switch', () => {
     expect(processFeed).toHaveBeenCalledOnce();
   });
 
+  it('logs a feed that fails on the new timetable', async () => {
+    const polling = await startTestPolling();
+    await polling.pollAllAt('10:00');
+
+    await polling.attachTimetable(nextTimetable, { processFeed: () => Promise.reject(new RangeError()) });
+
+    expect(polling.logLines.map((line) => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({ feedId: TEC_TRIP_FEED.id, reason: 'RangeError' }),
+    );
+  });
+
   it('sends no request', async () => {
     const polling = await startTestPolling();
     await polling.pollAllAt('10:00');

@@ -46,7 +46,13 @@ export class FeedPoller {
   async attachService(service: RealtimeService): Promise<void> {
     const previousService = this.service;
     this.service = service;
-    if (previousService) await service.rebuildFrom(previousService);
+    if (!previousService) return;
+    await service.rebuildFrom(previousService, (feed, error) =>
+      this.options.logger.warn(
+        { feedId: feed.id, reason: getErrorCode(error) },
+        'Live feed could not be applied to the new snapshot',
+      ),
+    );
   }
 
   /** Polls every feed at once, then each on its interval. */

@@ -1,4 +1,4 @@
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { encodeDelay } from '../../../test/realtime/encodeFeedMessage';
 import { parseTestTime } from '../../../test/testTime';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
@@ -40,6 +40,21 @@ it('does not time out while the worker is starting', async () => {
   onTestFinished(() => slowProcessor.close());
 
   const { applied } = await slowProcessor.processFeed(TEC_TRIP_FEED, delayTask);
+
+  expect(applied.matchCounts.matchedCount).toBe(1);
+});
+
+it('replaces a worker that hangs while starting', async () => {
+  vi.stubEnv('WORKER_HANGS', 'true');
+  const hangingWorkerUrl = new URL('../../../test/polling/hangingRealtimeWorker.ts', import.meta.url);
+  const hangingProcessor = createWorkerFeedProcessor(hangingWorkerUrl, timetable);
+  onTestFinished(() => hangingProcessor.close());
+  const shortTimeoutSignal = AbortSignal.timeout(100);
+  vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(shortTimeoutSignal);
+  await expect(hangingProcessor.processFeed(TEC_TRIP_FEED, delayTask)).rejects.toThrow('aborted');
+  vi.unstubAllEnvs();
+
+  const { applied } = await hangingProcessor.processFeed(TEC_TRIP_FEED, delayTask);
 
   expect(applied.matchCounts.matchedCount).toBe(1);
 });

@@ -7,6 +7,7 @@ import { isStale } from '../feedAge';
 import type { FeedBodies, LiveFeed } from '../liveFeed';
 
 const WORKER_TIMEOUT_MS = 30_000;
+const WORKER_START_TIMEOUT_MS = 120_000;
 const WORKER_MAX_HEAP_MB = 512;
 
 interface FeedTask {
@@ -28,6 +29,8 @@ export interface FeedProcessor {
   close(): Promise<void>;
 }
 
+type WorkerPool = Piscina<WorkerFeedTask | undefined, ProcessedFeed>;
+
 export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask): ProcessedFeed {
   const nowSec = Math.max(...[...task.bodies.values()].map(({ changedAtSec }) => changedAtSec));
   const bodies = new Map([...task.bodies].filter(([, body]) => !isStale(body.changedAtSec, nowSec)));
@@ -40,13 +43,8 @@ export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask
   return { applied: applyFeedContent(timetable, content, nowSec), adapterState: state };
 }
 
-/** The worker holds no state, so nothing is lost when Piscina replaces one that crashed or timed out. */
-export function createWorkerFeedProcessor(
-  workerUrl: URL,
-  timetable: Timetable,
-  timeoutMs: number = WORKER_TIMEOUT_MS,
-): FeedProcessor {
-  const pool = new Piscina<WorkerFeedTask | undefined, ProcessedFeed>({
+function createWorkerPool(workerUrl: URL, timetable: Timetable): WorkerPool {
+  return new Piscina({
     filename: workerUrl.href,
     execArgv: getLoaderOptions(workerUrl),
     workerData: timetable.data,
@@ -54,12 +52,40 @@ export function createWorkerFeedProcessor(
     maxThreads: 1,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_MAX_HEAP_MB },
   });
+}
+
+/** The worker holds no state, so nothing is lost when one that crashed or timed out is replaced. */
+export function createWorkerFeedProcessor(
+  workerUrl: URL,
+  timetable: Timetable,
+  timeoutMs: number = WORKER_TIMEOUT_MS,
+): FeedProcessor {
+  let pool: WorkerPool | undefined = createWorkerPool(workerUrl, timetable);
+
+  async function destroyPool(): Promise<void> {
+    await pool?.destroy();
+    pool = undefined;
+  }
+
+  async function getStartedPool(): Promise<WorkerPool> {
+    pool ??= createWorkerPool(workerUrl, timetable);
+    try {
+      const signal = AbortSignal.timeout(WORKER_START_TIMEOUT_MS);
+      await pool.run(undefined, { name: 'confirmStarted', signal });
+      return pool;
+    } catch (error) {
+      // Piscina ends only a worker that runs the aborted task, and a replacement gets no task until it has started.
+      await destroyPool();
+      throw error;
+    }
+  }
+
   return {
     async processFeed(feed, task) {
-      // The timeout excludes start-up. On a loaded machine it would otherwise end each worker before its first task.
-      await pool.run(undefined, { name: 'confirmStarted' });
-      return pool.run({ ...task, feedId: feed.id }, { signal: AbortSignal.timeout(timeoutMs) });
+      // `timeoutMs` excludes start-up. On a loaded machine it would otherwise end each worker before its first task.
+      const startedPool = await getStartedPool();
+      return startedPool.run({ ...task, feedId: feed.id }, { signal: AbortSignal.timeout(timeoutMs) });
     },
-    close: () => pool.destroy(),
+    close: destroyPool,
   };
 }

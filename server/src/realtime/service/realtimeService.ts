@@ -72,14 +72,20 @@ export class RealtimeService {
   }
 
   /** Applies the bodies of `previous` to this snapshot. A feed that fails on it stays down until its next poll. */
-  rebuildFrom(previous: RealtimeService): Promise<void> {
+  rebuildFrom(
+    previous: RealtimeService,
+    onFeedError: (feed: LiveFeed, error: unknown) => void,
+  ): Promise<void> {
     return this.enqueueTask(async () => {
       await previous.lastTask;
       // One at a time, because the processor's timeout includes the wait for its worker.
       for (const [feed, { bodies }] of previous.acceptedFeeds) {
         if (!this.hasOperator(feed.operatorId)) continue;
-        const accepted = await this.processBodies(feed, bodies).catch(() => undefined);
-        if (accepted) this.acceptFeed(feed, accepted);
+        try {
+          this.acceptFeed(feed, await this.processBodies(feed, bodies));
+        } catch (error) {
+          onFeedError(feed, error);
+        }
       }
     });
   }
