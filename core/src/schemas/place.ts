@@ -8,10 +8,14 @@ export const placeSchema = z.object({
   postcode: z.string().nullable(),
   ...coordinateSchema.shape,
   stopId: z.string().nullable(),
-  routeIds: z.array(z.string()).describe('One route for each line that serves the stop, busiest first'),
+  routeIds: z
+    .array(z.string())
+    .default([])
+    .describe('One route for each line that serves the stop, busiest first'),
   unknownHouseNumber: z
     .string()
     .nullable()
+    .default(null)
     .describe('The house number of the query, if the address data of this street lacks it'),
   matchedAlias: z
     .string()

@@ -103,7 +103,11 @@ export const itineraryResponseSchema = liveResponseSchema.extend({
 });
 export type ItineraryResponse = z.infer<typeof itineraryResponseSchema>;
 
-export const placesResponseSchema = z.object({ places: z.array(placeSchema), routes, stops });
+export const placesResponseSchema = z.object({
+  places: z.array(placeSchema),
+  routes: routes.default([]),
+  stops,
+});
 export type PlacesResponse = z.infer<typeof placesResponseSchema>;
 
 export const operatorsResponseSchema = z.object({
