@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { importSources } from '../../src/importer/importSources';
 import { TIMETABLE_ADAPTERS } from '../../src/operators/timetableAdapters';
@@ -9,10 +10,14 @@ import { createGtfsFiles, writeTextArchive } from './gtfsFiles';
 /** Operator id → the name of the one route in its archive, by which a test tells versions of the archive apart. */
 type RouteNames = Record<string, string>;
 
-/** Imports from and into temporary directories. */
-export async function createTestImporter(routeNames: RouteNames) {
-  const sourceDirectory = await createTemporaryDirectory();
-  const snapshotDirectory = path.join(await createTemporaryDirectory(), 'snapshots');
+export type TestImporter = Awaited<ReturnType<typeof createTestImporter>>;
+
+/** Imports from and into subdirectories of `directory`, which by default is removed when the running test ends. */
+export async function createTestImporter(routeNames: RouteNames, directory?: string) {
+  directory ??= await createTemporaryDirectory();
+  const sourceDirectory = path.join(directory, 'sources');
+  const snapshotDirectory = path.join(directory, 'snapshots');
+  await mkdir(sourceDirectory);
   const getSourcePath = (name: string) => path.join(sourceDirectory, name);
 
   async function writeArchives(newRouteNames: RouteNames) {

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
-import { cp, readdir } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import packageJson from '../../../package.json';
 import { startServerProcess } from '../deployment/serverProcess';
-import { createTestImporter } from '../import/createTestImporter';
+import { createTestImporter, type TestImporter } from '../import/createTestImporter';
 import { startImportCommand } from '../import/runImportCommand';
 import { getReferencePath } from './referenceData';
 
@@ -35,41 +37,38 @@ async function getServerStatus(snapshotDirectory: string) {
 }
 
 describe.each(interruptions)('an import killed $delayMs ms after $step', ({ step, delayMs }) => {
-  async function createKilledImport() {
-    const importer = await createTestImporter({ tec: 'old' });
+  let importer: TestImporter;
+
+  beforeAll(async () => {
+    const directory = await mkdtemp(path.join(tmpdir(), 'transit-test-'));
+    importer = await createTestImporter({ tec: 'old' }, directory);
     // Copying the base map makes the snapshot slow enough to write for the signal to interrupt it.
     await cp(getReferencePath('belgium/basemap.pmtiles'), importer.getSourcePath('basemap.pmtiles'));
     await importer.runImport();
     await importer.writeArchives({ tec: 'new' });
     await killImport(importer.sourceDirectory, importer.snapshotDirectory, step, delayMs);
-    return importer;
-  }
+    return () => rm(directory, { recursive: true });
+  });
 
   it('leaves a snapshot that the server loads', async () => {
-    const importer = await createKilledImport();
-
     expect(await getServerStatus(importer.snapshotDirectory)).toBe('ok');
   });
 
   it('leaves either the old or the new timetable', async () => {
-    const importer = await createKilledImport();
-
     expect(await importer.loadRouteNames()).toEqual({ tec: expect.stringMatching(/old|new/) });
   });
 
-  it('is completed by the next import', async () => {
-    const importer = await createKilledImport();
+  describe('and followed by another import', () => {
+    beforeAll(async () => {
+      await importer.runImport();
+    });
 
-    await importer.runImport();
+    it('gives the new timetable', async () => {
+      expect(await importer.loadRouteNames()).toEqual({ tec: 'new' });
+    });
 
-    expect(await importer.loadRouteNames()).toEqual({ tec: 'new' });
-  });
-
-  it('leaves no temporary directory after the next import', async () => {
-    const importer = await createKilledImport();
-
-    await importer.runImport();
-
-    expect((await readdir(importer.snapshotDirectory)).join()).not.toContain('incomplete');
+    it('leaves no temporary directory', async () => {
+      expect((await readdir(importer.snapshotDirectory)).join()).not.toContain('incomplete');
+    });
   });
 });
