@@ -122,3 +122,25 @@ describe('the alerts of a trip', () => {
     expect(getTrip(context, 'delijn:T1').alerts).toEqual([]);
   });
 });
+
+describe('an alert on a metro station', () => {
+  const context = buildQueryContext({
+    timetable: `
+      trip   M1     M2     Pole   End    operator=stib mode=metro
+      East   10:00  -      -      10:10
+      West   -      10:00  -      10:10
+      Bus    -      -      10:00  10:10  route=R2 mode=bus
+      stop   M1     station=Albert
+      stop   M2     station=Albert
+      stop   Pole   M1+20m name=Albert`,
+    alerts: [buildFeedAlert({ id: 'stib:1', informedEntities: [{ stopId: 'stib:Albert' }] })],
+  });
+
+  it.each(['stib:M1', 'stib:M2'])('is on its platform %s', (stopId) => {
+    expect(getDepartures(context, stopId).alerts).toHaveLength(1);
+  });
+
+  it('is not on a bus stop in its stop group', () => {
+    expect(getDepartures(context, 'stib:Pole').alerts).toEqual([]);
+  });
+});

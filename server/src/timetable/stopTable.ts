@@ -47,6 +47,15 @@ export class StopTable {
     return stopIndex;
   }
 
+  /** Returns the stop with that id, or the platforms of the non-rail parent station with that id. */
+  findStopOrPlatformIndexes(stopId: string): StopIndex[] {
+    const stopIndex = this.findIndex(stopId);
+    if (stopIndex !== undefined) return [stopIndex];
+    const { ids, platformIndexes } = this.data.nonRailStations;
+    const stationIndex = findIdIndex(ids, stopId);
+    return stationIndex === undefined ? [] : [...getIndexList(platformIndexes, stationIndex)];
+  }
+
   /** Returns stop groups and member stops, served or not. */
   findIndexesInBounds({ west, south, east, north }: BoundingBox): StopIndex[] {
     return this.spatialIndex.search(west, south, east, north);

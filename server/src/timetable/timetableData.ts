@@ -48,6 +48,14 @@ export interface StopData {
   nextStopIndexes: Int32Array;
   /** A Flatbush index whose item numbers are StopIndexes. */
   spatialIndex: Uint8Array;
+  nonRailStations: StationData;
+}
+
+/** Parent stations that are not stop groups, such as metro stations. Only alerts refer to them. */
+export interface StationData {
+  ids: IdTable;
+  /** Index in `ids` → the StopIndexes of the station's platforms. */
+  platformIndexes: IndexLists;
 }
 
 /** The trips of one pattern share route, shape, stops, stop sequences, flags and stop headsigns. */

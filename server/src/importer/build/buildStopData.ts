@@ -1,9 +1,10 @@
 import { DistinctStrings } from '../../arrays/distinctStrings';
+import { groupBy } from '../../arrays/groupBy';
 import { createIdTable } from '../../arrays/idTable';
 import { createIndexLists, NO_INDEX } from '../../arrays/indexLists';
 import { createStringTable } from '../../arrays/stringTable';
 import type { StopNameRecord } from '../../timetable/stopTable';
-import type { StopData } from '../../timetable/timetableData';
+import type { StationData, StopData } from '../../timetable/timetableData';
 import { getRepresentativeMembers } from '../stopGroups/describeGroup';
 import type { MemberStop, StopGroup } from '../stopGroups/memberStop';
 import { createPointIndex } from '../stopGroups/pointIndex';
@@ -42,6 +43,18 @@ function createNameRecord({ label, municipality }: StopEntry): StopNameRecord {
   return { localName, nameNl, nameFr, nameEn: null, aliases, municipality };
 }
 
+function buildNonRailStationData(memberStops: readonly MemberStop[]): StationData {
+  const stations = [...groupBy(memberStops, ({ station }) => station)].flatMap(([station, platforms]) =>
+    station && !station.isRail ? { id: station.id, platforms } : [],
+  );
+  return {
+    ids: createIdTable(stations.map(({ id }) => id)),
+    platformIndexes: createIndexLists(
+      stations.map(({ platforms }) => platforms.map(({ stopIndex }) => stopIndex)),
+    ),
+  };
+}
+
 /** The member stops of all feeds come first, in feed order, and the stop groups follow them. */
 export function buildStopData(
   feeds: readonly MergedFeed[],
@@ -74,5 +87,6 @@ export function buildStopData(
     platformCodes: createStringTable(entries.map(({ label }) => label.platformCode)),
     nextStopIndexes,
     spatialIndex: new Uint8Array(createPointIndex(entries).data),
+    nonRailStations: buildNonRailStationData(memberStops),
   };
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildTranslatedString } from '../../../dev/mockPortal/formats/translatedString';
 import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { UNMATCHED_ENTITY } from '../../realtime/alerts/feedAlert';
 import { NMBS_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`
@@ -20,7 +21,7 @@ function decodeEntity(entity: object) {
 
 function findStationIds(header: Record<string, string>) {
   const alert = { informedEntity: [{ agencyId: 'nmbssncb' }], headerText: buildTranslatedString(header) };
-  return decodeEntity({ id: 'rs:nmbssncb:1', alert }).informedEntities.map(({ stopId }) => stopId);
+  return decodeEntity({ id: 'rs:nmbssncb:1', alert }).informedEntities.flatMap(({ stopId }) => stopId ?? []);
 }
 
 describe('the NMBS alert feed', () => {
@@ -55,6 +56,19 @@ describe('the NMBS alert feed', () => {
 
   it('links a station that is named without its municipality', () => {
     expect(findStationIds({ nl: 'Sint-Gillis: bushalte verplaatst' })).toEqual(['nmbs:Gillis']);
+  });
+
+  it('does not make an alert on an unknown station operator-wide', () => {
+    const alert = { headerText: buildTranslatedString({ nl: 'Roosendaal (NL): geen treinen' }) };
+
+    expect(decodeEntity({ id: '1', alert }).informedEntities).toEqual([UNMATCHED_ENTITY]);
+  });
+
+  it.each([
+    { headerText: buildTranslatedString({ nl: 'Nationale staking' }) },
+    { headerText: buildTranslatedString({ nl: 'Alternatieve treindienst' }), cause: 'STRIKE' },
+  ])('keeps the strike notice %j operator-wide', (alert) => {
+    expect(decodeEntity({ id: '1', alert }).informedEntities).toEqual([]);
   });
 
   it.each<Record<string, string>>([

@@ -1,3 +1,5 @@
+import bindings from 'gtfs-realtime-bindings';
+import { restrictUnlocatedAlert } from '../../realtime/alertDecoding/alertScope';
 import { readGtfsAlert, type AlertEntity } from '../../realtime/alertDecoding/readGtfsAlert';
 import { createPortalAlertFeed } from '../portalAlertFeed';
 import { buildStationNameIndex, findNamedStationIds } from './alertStations';
@@ -15,7 +17,9 @@ export const NMBS_ALERT_FEED = createPortalAlertFeed({
     return entities.map((entity) => {
       const alert = readGtfsAlert({ ...entity, id: getMessageId(entity) }, source);
       const stations = findNamedStationIds(stationNameIndex, alert.header).map((stopId) => ({ stopId }));
-      return { ...alert, informedEntities: [...alert.informedEntities, ...stations] };
+      const stationAlert = { ...alert, informedEntities: [...alert.informedEntities, ...stations] };
+      const isStrike = entity.alert.cause === bindings.transit_realtime.Alert.Cause.STRIKE;
+      return isStrike ? stationAlert : restrictUnlocatedAlert(stationAlert);
     });
   },
 });

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { decodeAlertFeed } from '../../../test/realtime/decodeAlertFeed';
 import { encodeStibPage } from '../../../test/realtime/stibFeed';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { UNMATCHED_ENTITY } from '../../realtime/alerts/feedAlert';
 import { STIB_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`
@@ -37,6 +38,18 @@ describe('the STIB alert feed', () => {
     const [alert] = decodeNotices(buildNotice({ en: 'Works.' }, { lines: ['97'], points: [] }));
 
     expect(alert.informedEntities).toHaveLength(1);
+  });
+
+  it('does not make a local notice without lines or stops operator-wide', () => {
+    const [alert] = decodeNotices(buildNotice({ en: 'Works. Stop moved.' }, { lines: [], points: [] }));
+
+    expect(alert.informedEntities).toEqual([UNMATCHED_ENTITY]);
+  });
+
+  it('keeps a strike notice without lines or stops operator-wide', () => {
+    const [alert] = decodeNotices(buildNotice({ fr: 'Grève le 12/3.' }, { lines: [], points: [] }));
+
+    expect(alert.informedEntities).toEqual([]);
   });
 
   it('merges notices that repeat one text at several stops', () => {

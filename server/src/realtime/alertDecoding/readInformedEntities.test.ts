@@ -6,9 +6,9 @@ import { getDepartures } from '../../departures/getDepartures';
 import { NMBS_ALERT_FEED } from '../../operators/nmbs/alertFeed';
 import { getTrip } from '../../trips/getTrip';
 
-const ROUTE_TYPES = { metro: 1, rail: 2, ferry: 4 };
+const ROUTE_TYPES = { metro: 1, rail: 2, bus: 3, ferry: 4 };
 
-const timetable = `
+const railTimetable = `
   trip    A1     A2     B      operator=nmbs
   Train   10:00  -      10:05  route=R1
   Bus1    10:00  -      10:05  route=R2 mode=bus
@@ -16,7 +16,7 @@ const timetable = `
   stop    A1     station=A
   stop    A2     station=A`;
 
-function buildContext(selector: object) {
+function buildContext(selector: object, timetable: string = railTimetable) {
   const message = encodeAlertMessage([{ id: '1', alert: { informedEntity: [selector] } }]);
   const alerts = decodeAlertFeed(NMBS_ALERT_FEED, buildTimetable(timetable), message);
   return buildQueryContext({ timetable, alerts });
@@ -55,5 +55,24 @@ describe('an alert on the trains of a station', () => {
     ['B', 0],
   ])('gives stop %s an alert count of %i', (stopId, expectedCount) => {
     expect(getDepartures(context, `nmbs:${stopId}`).alerts).toHaveLength(expectedCount);
+  });
+});
+
+describe('an alert on a route type with 101 routes', () => {
+  const busLines = Array.from(
+    { length: 101 },
+    (_, index) => `Bus${index} 10:00 10:05 route=B${index} mode=bus`,
+  );
+  const context = buildContext(
+    { routeType: ROUTE_TYPES.bus },
+    ['trip A B operator=nmbs', 'Train 10:00 10:05', ...busLines].join('\n'),
+  );
+
+  it('is on a trip of that type, without a list of routes', () => {
+    expect(getTrip(context, 'nmbs:Bus100').alerts).toMatchObject([{ routeIds: [] }]);
+  });
+
+  it('is not on a trip of another type', () => {
+    expect(getTrip(context, 'nmbs:Train').alerts).toEqual([]);
   });
 });

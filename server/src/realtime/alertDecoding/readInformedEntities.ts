@@ -19,8 +19,8 @@ export interface SelectorSource {
   getPublicId: IdMapper;
 }
 
-/** Every response with an alert includes its routes, so an alert on all buses counts as operator-wide. */
-const MAX_ROUTE_COUNT_OF_TYPE = 100;
+/** Every response with an alert includes the routes that it lists, so an alert on all buses lists none. */
+const MAX_LISTED_ROUTE_COUNT = 100;
 
 function findTripIndex(timetable: Timetable, descriptor: TripDescriptor): TripIndex | undefined {
   return matchTripIndex(timetable, findNearestRun(timetable, descriptor)?.descriptor ?? descriptor);
@@ -73,7 +73,8 @@ function filterRouteIdsByType(
 function selectRoutesOfType(routeType: number, source: SelectorSource): InformedEntity[] {
   const routeIds = filterRouteIdsByType(listIndexes(source.timetable.routes.count), routeType, source);
   if (routeIds.length === 0) return [UNMATCHED_ENTITY];
-  return routeIds.length > MAX_ROUTE_COUNT_OF_TYPE ? [] : routeIds.map((routeId) => ({ routeId }));
+  if (routeIds.length <= MAX_LISTED_ROUTE_COUNT) return routeIds.map((routeId) => ({ routeId }));
+  return routeIds.map((routeId) => ({ routeId, isUnlisted: true }));
 }
 
 /** Selects member stops, so that an alert on the trains of a station omits its bus platforms. */
@@ -83,8 +84,9 @@ function selectRoutesOfTypeAtStop(
   source: SelectorSource,
 ): InformedEntity[] {
   const { patterns, stops } = source.timetable;
-  const stopIndex = stops.findIndex(stopId);
-  const memberIndexes = stopIndex === undefined ? [] : stops.getMemberIndexes(stopIndex);
+  const memberIndexes = stops
+    .findStopOrPlatformIndexes(stopId)
+    .flatMap((stopIndex) => stops.getMemberIndexes(stopIndex));
   const entities = memberIndexes.flatMap((memberIndex) =>
     filterRouteIdsByType(patterns.getRouteIndexesAtStops([memberIndex]), routeType, source).map(
       (routeId) => ({

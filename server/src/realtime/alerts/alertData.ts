@@ -33,10 +33,9 @@ export interface AlertData {
   selectorTripFilters: Map<number, TripFilter>;
 }
 
-interface Selector {
+interface Selector extends Omit<InformedEntity, 'routeId' | 'stopId'> {
   routeIndex: RouteIndex;
   stopIndex: StopIndex;
-  tripFilter?: TripFilter;
 }
 
 interface ResolvedAlert {
@@ -45,15 +44,16 @@ interface ResolvedAlert {
   selectors: Selector[];
 }
 
-function resolveEntity(
-  { routes, stops }: Timetable,
-  { routeId, stopId, tripFilter }: InformedEntity,
-): Selector {
-  return {
-    tripFilter,
-    routeIndex: routeId === undefined ? NO_INDEX : (routes.findIndex(routeId) ?? UNKNOWN_INDEX),
-    stopIndex: stopId === undefined ? NO_INDEX : (stops.findIndex(stopId) ?? UNKNOWN_INDEX),
-  };
+function resolveStopId({ stops }: Timetable, stopId: string | undefined): StopIndex[] {
+  if (stopId === undefined) return [NO_INDEX];
+  const stopIndexes = stops.findStopOrPlatformIndexes(stopId);
+  return stopIndexes.length > 0 ? stopIndexes : [UNKNOWN_INDEX];
+}
+
+function resolveEntity(timetable: Timetable, { routeId, stopId, ...options }: InformedEntity): Selector[] {
+  const routeIndex =
+    routeId === undefined ? NO_INDEX : (timetable.routes.findIndex(routeId) ?? UNKNOWN_INDEX);
+  return resolveStopId(timetable, stopId).map((stopIndex) => ({ ...options, routeIndex, stopIndex }));
 }
 
 /** A direction does not count: without a route, it would select half the trips of every operator. */
@@ -77,9 +77,12 @@ function getKnownIndexes(indexes: number[]): number[] {
 function resolveAlert(timetable: Timetable, alert: FeedAlert): ResolvedAlert {
   const { informedEntities, activePeriods, ...content } = alert;
   const operatorId = getOperatorId(alert.id);
-  const selectors = informedEntities.map((entity) => resolveEntity(timetable, entity));
-  const routes = timetable.routes.getRoutes(getKnownIndexes(selectors.map(({ routeIndex }) => routeIndex)));
-  const stopIndexes = getKnownIndexes(selectors.map(({ stopIndex }) => stopIndex));
+  const selectors = informedEntities.flatMap((entity) => resolveEntity(timetable, entity));
+  const listedSelectors = selectors.filter(({ isUnlisted }) => !isUnlisted);
+  const routes = timetable.routes.getRoutes(
+    getKnownIndexes(listedSelectors.map(({ routeIndex }) => routeIndex)),
+  );
+  const stopIndexes = getKnownIndexes(listedSelectors.map(({ stopIndex }) => stopIndex));
   return {
     record: {
       ...content,

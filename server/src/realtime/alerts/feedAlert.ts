@@ -14,6 +14,8 @@ export interface InformedEntity {
   routeId?: string;
   stopId?: string;
   tripFilter?: TripFilter;
+  /** The alert applies to the entity, but omits it from `routeIds` and `stopIds`. */
+  isUnlisted?: boolean;
 }
 
 /** Selects nothing. It keeps an alert whose selector has no match in the timetable from being operator-wide. */

@@ -2,6 +2,7 @@ import type { TranslatedText } from '@transit/core';
 import { z } from 'zod';
 import { groupBy } from '../../../arrays/groupBy';
 import { hashAlertContent, resolveDuplicateIds } from '../../../realtime/alertDecoding/alertIds';
+import { restrictUnlocatedAlert } from '../../../realtime/alertDecoding/alertScope';
 import { convertToPlainText, mapTranslations } from '../../../realtime/alertDecoding/alertText';
 import type { FeedAlert, InformedEntity } from '../../../realtime/alerts/feedAlert';
 import { formatPublicId } from '../../../timetable/publicId';
@@ -68,5 +69,5 @@ function isDisruption({ description }: FeedAlert): boolean {
 
 export function parseNotices(pages: readonly Uint8Array[], timetable: Timetable): FeedAlert[] {
   const alerts = parseRows(pages, noticeSchema).map((notice) => readNotice(timetable, notice));
-  return resolveDuplicateIds(alerts.filter(isDisruption));
+  return resolveDuplicateIds(alerts.filter(isDisruption)).map(restrictUnlocatedAlert);
 }
