@@ -1,6 +1,5 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { act } from '@testing-library/react-native';
-import type { Feature, Point } from 'geojson';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import type { MapCamera, MapService, MapSourceProps, MapViewProps } from '../src/services/map';
@@ -82,8 +81,9 @@ export function createFakeMapService(): FakeMapService {
       const feature = getSource(sourceId).data.features.find(
         ({ properties }) => properties?.id === featureId,
       );
-      if (!feature) throw new Error(`Source "${sourceId}" has no feature "${featureId}"`);
-      const [lon, lat] = (feature as Feature<Point>).geometry.coordinates as [number, number];
+      if (feature?.geometry.type !== 'Point')
+        throw new Error(`Source "${sourceId}" has no point feature "${featureId}"`);
+      const [lon, lat] = feature.geometry.coordinates;
       await act(() => viewProps.onPress({ coordinate: { lat, lon }, features: [feature] }));
     },
     failStyle: () => act(() => viewProps.onStyleError()),

@@ -7,7 +7,7 @@ import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../fixtures/jo
 import { buildItineraryToLeuven, cancelLeg, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
 import { STOPS } from '../fixtures/stops';
 import type { RootRoute, Scenario } from './scenario';
-import { seedPlaces } from './search';
+import { seedSearchSuggestions } from './search';
 
 function openPlanner(form?: JourneyForm): RootRoute {
   return { name: 'Tabs', params: { screen: 'Plan', params: { screen: 'Planner', params: form } } };
@@ -54,7 +54,7 @@ export const scenarios: Scenario[] = [
     name: 'suggestions',
     route: openPlanner(),
     seedStorage(storage) {
-      seedPlaces(storage);
+      seedSearchSuggestions(storage);
       storage.savedRoutes.addItem({ label: 'To the office', ...GENT_TO_LOUISE });
     },
   },

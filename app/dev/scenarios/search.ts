@@ -7,7 +7,7 @@ function openSearch(purpose: SearchPurpose): RootRoute {
   return { name: 'Search', params: { purpose } };
 }
 
-export function seedPlaces({ favourites, recentSearches }: AppStorage): void {
+export function seedSearchSuggestions({ favourites, recentSearches }: AppStorage): void {
   favourites.addItem(STOPS.gentKorenmarkt, 'Home');
   favourites.addItem(STOPS.central, 'Work');
   recentSearches.addItem({ type: 'stop', stop: STOPS.flagey });
@@ -29,8 +29,13 @@ const route = openSearch('map');
 
 export const scenarios: Scenario[] = [
   { name: 'first-use', route },
-  { name: 'before-typing', route, seedStorage: seedPlaces },
-  { name: 'results', route, seedStorage: seedPlaces, runSteps: (context) => typeText(context, 'gand') },
+  { name: 'before-typing', route, seedStorage: seedSearchSuggestions },
+  {
+    name: 'results',
+    route,
+    seedStorage: seedSearchSuggestions,
+    runSteps: (context) => typeText(context, 'gand'),
+  },
   { name: 'no-match', route, runSteps: (context) => typeText(context, 'gxnd') },
   {
     name: 'loading',
@@ -58,5 +63,5 @@ export const scenarios: Scenario[] = [
       await context.user.waitForElement(context.t('search.stopsOnly.unavailable'));
     },
   },
-  { name: 'for-the-planner', route: openSearch('origin'), seedStorage: seedPlaces },
+  { name: 'for-the-planner', route: openSearch('origin'), seedStorage: seedSearchSuggestions },
 ];

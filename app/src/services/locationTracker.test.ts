@@ -59,7 +59,7 @@ it('receives no position in the background', async () => {
   expect(tracker.position.get()).toEqual(GRAND_PLACE_POSITION);
 });
 
-it('forgets the position when the permission was revoked in the system settings', async () => {
+it('clears the position when the permission was revoked in the system settings', async () => {
   const { location, tracker, setIsInForeground } = await startTracker('granted');
   await setIsInForeground(false);
   location.permission = 'blocked';

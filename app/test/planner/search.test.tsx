@@ -67,16 +67,26 @@ it('says when nothing matches', async () => {
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
 });
 
-it('finds cached stops, and no addresses, while offline', async () => {
-  const app = await renderSearch('map');
-  await app.advanceTime(1000);
-  await app.setIsOnline(false);
+describe('while offline', () => {
+  async function searchOffline(text: string) {
+    const app = await renderSearch('map');
+    await app.advanceTime(1000);
+    await app.setIsOnline(false);
+    await typeSearchText(app, text);
+  }
 
-  await typeSearchText(app, 'gand');
+  it('finds cached stops', async () => {
+    await searchOffline('gand');
 
-  expect(screen.getByText('Offline · stops and stations only')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Gent-Dampoort/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^Chaussée de Gand/)).not.toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Gent-Dampoort/)).toBeOnTheScreen();
+  });
+
+  it('says that it finds no addresses', async () => {
+    await searchOffline('gand');
+
+    expect(screen.getByText('Offline · stops and stations only')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Chaussée de Gand/)).not.toBeOnTheScreen();
+  });
 });
 
 it('offers no address as a favourite', async () => {

@@ -1,12 +1,11 @@
 import { ROUTES } from '../../../../dev/fixtures/routes';
-import type { DepartureItem } from '../row/departureItems';
 import { selectNearbyItems } from './selectNearbyItems';
 
 const NOW_SEC = 0;
 
 function buildBus(headsign: string, remainingMin: number, state = 'countdown') {
   const time = { liveSec: NOW_SEC + remainingMin * 60 };
-  return { route: ROUTES.bus95, headsign, display: { state, time } } as DepartureItem;
+  return { route: ROUTES.bus95, headsign, display: { state, time } };
 }
 
 it('shows the other direction rather than the same one twice', () => {

@@ -1,9 +1,8 @@
 import { buildPointFeature } from '../overlays/features';
 import { countEasingSteps, easeVehicles } from './easeVehicles';
-import type { VehicleFeature } from './vehicleFeatures';
 
 function buildMarker({ lon = 4, bearing = 0 }): VehicleFeature {
-  return buildPointFeature({ lat: 50, lon }, { id: 'tram', bearing }) as VehicleFeature;
+  return buildPointFeature({ lat: 50, lon }, { id: 'tram', bearing });
 }
 
 it.each([
