@@ -19,11 +19,12 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 
 const IGNORED_TEST_PATHS_BY_PLATFORM = {
   ios: ['/android\\w+\\.test'],
-  // These directories have no platform-specific code.
+  // These have no platform-specific code. The acceptance tests still render their screens as Android.
   android: [
     '/ios\\w+\\.test',
-    '<rootDir>/src/(api|services|storage|features/(alerts|departures|map|ride))/',
-    '<rootDir>/test/(alerts|favourites|map|ride|settings|upgrade)/(?!android|pullToRefresh)',
+    '<rootDir>/src/(api|features|i18n|services|storage)/',
+    '<rootDir>/test/(alerts|favourites|map|planner|ride|settings|upgrade)/(?!android|itinerary|pullToRefresh)',
+    '<rootDir>/test/appRequests',
   ],
 };
 
