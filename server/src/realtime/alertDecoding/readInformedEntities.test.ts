@@ -28,7 +28,8 @@ describe.each([
   ['an unsupported route type', { routeType: ROUTE_TYPES.ferry }],
   ['a route type that does not serve its stop', { routeType: ROUTE_TYPES.metro, stopId: 'A' }],
   ['a route type at an unknown stop', { routeType: ROUTE_TYPES.rail, stopId: 'Unknown' }],
-  ['a direction without a route', { trip: { directionId: 0 } }],
+  ['a trip direction without a route', { trip: { directionId: 0 } }],
+  ['a direction without a route', { directionId: 0 }],
 ])('an alert on %s', (_, selector) => {
   it('is not on a stop', () => {
     expect(getDepartures(buildContext(selector), 'nmbs:A1').alerts).toEqual([]);

@@ -110,6 +110,10 @@ export function readInformedEntities(
     return [{ routeId: findSelectorRouteId(selector, source), stopId, tripFilter }];
   }
   const routeType = findNumber(selector, 'routeType');
-  if (routeType === undefined) return stopId ? [{ stopId }] : [];
-  return stopId ? selectRoutesOfTypeAtStop(routeType, stopId, source) : selectRoutesOfType(routeType, source);
+  if (routeType !== undefined)
+    return stopId
+      ? selectRoutesOfTypeAtStop(routeType, stopId, source)
+      : selectRoutesOfType(routeType, source);
+  if (stopId) return [{ stopId }];
+  return findNumber(selector, 'directionId') === undefined ? [] : [UNMATCHED_ENTITY];
 }
