@@ -12,10 +12,15 @@ export interface DataDirectories {
   snapshotDirectory: string;
 }
 
+const scratchDirectories: string[] = [];
+process.once('exit', () => {
+  for (const directory of scratchDirectories) rmSync(directory, { recursive: true, force: true });
+});
+
 /** The directory is removed when the process exits. */
 export async function createScratchDirectory(): Promise<string> {
   const directory = await mkdtemp(path.join(tmpdir(), 'transit-'));
-  process.once('exit', () => rmSync(directory, { recursive: true, force: true }));
+  scratchDirectories.push(directory);
   return directory;
 }
 
