@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { writeFileAtomically } from '../files/atomicFile';
+import { findJsonFile } from '../files/jsonFile';
 
 /** Stored beside each downloaded file, for conditional requests. */
 const downloadRecordSchema = z.object({
@@ -17,12 +17,7 @@ function getRecordPath(filePath: string): string {
 
 /** A record that is corrupt, or whose file was deleted, counts as absent, so that the file is downloaded again. */
 export async function findDownloadRecord(filePath: string): Promise<DownloadRecord | undefined> {
-  if (!existsSync(filePath)) return undefined;
-  try {
-    return downloadRecordSchema.parse(JSON.parse(await readFile(getRecordPath(filePath), 'utf8')));
-  } catch {
-    return undefined;
-  }
+  return existsSync(filePath) ? findJsonFile(getRecordPath(filePath), downloadRecordSchema) : undefined;
 }
 
 export async function writeDownloadRecord(filePath: string, record: DownloadRecord): Promise<void> {

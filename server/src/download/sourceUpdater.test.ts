@@ -104,4 +104,25 @@ describe('SourceUpdater', () => {
 
     expect(getLaterPaths()).toEqual(expectedPaths);
   });
+
+  it('retries a failed download at only two of three restarts', async () => {
+    const { createUpdater, getLaterPaths } = await setUpUpdater({ failingPath: '/tec' });
+
+    await createUpdater().downloadDueSources();
+    await createUpdater().downloadDueSources();
+    await createUpdater().downloadDueSources();
+
+    expect(getLaterPaths()).toEqual(['/tec', '/tec']);
+  });
+
+  it('retries 6 hours after restarts have reached the attempt limit', async () => {
+    const { createUpdater, clock, getLaterPaths } = await setUpUpdater({ failingPath: '/tec' });
+    await createUpdater().downloadDueSources();
+    await createUpdater().downloadDueSources();
+    clock.advanceTime(6 * HOUR_SEC);
+
+    await createUpdater().downloadDueSources();
+
+    expect(getLaterPaths()).toEqual(['/tec', '/tec', '/tec']);
+  });
 });

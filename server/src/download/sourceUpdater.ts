@@ -1,6 +1,7 @@
 import { DAY_SEC, getEpochSec, getNightEndSec, HOUR_SEC } from '@transit/core';
 import path from 'node:path';
 import type { Logger } from 'pino';
+import { recordAttempt } from './attemptLimit';
 import { findDownloadRecord } from './downloadRecord';
 import { downloadSource, type DownloadOptions } from './downloadSource';
 import type { RemoteSource } from './remoteSource';
@@ -36,7 +37,9 @@ export class SourceUpdater {
     for (const source of this.sources) {
       try {
         if (!(await this.isDue(source, unmatchedShares))) continue;
-        this.lastAttemptSecBySource.set(source, getEpochSec(this.options.clock));
+        const nowSec = getEpochSec(this.options.clock);
+        this.lastAttemptSecBySource.set(source, nowSec);
+        await recordAttempt(this.getFilePath(source), nowSec);
         this.logger.info(`Checking ${source.fileName}`);
         const outcome = await downloadSource(source, {
           ...this.options,
@@ -53,12 +56,16 @@ export class SourceUpdater {
     return hasChanges;
   }
 
+  private getFilePath({ fileName }: RemoteSource): string {
+    return path.join(this.options.sourceDirectory, fileName);
+  }
+
   private async isDue(source: RemoteSource, unmatchedShares: UnmatchedShares): Promise<boolean> {
     const nowSec = getEpochSec(this.options.clock);
     const lastAttemptSec = this.lastAttemptSecBySource.get(source) ?? -Infinity;
     if (nowSec - lastAttemptSec < MIN_ATTEMPT_INTERVAL_SEC) return false;
 
-    const record = await findDownloadRecord(path.join(this.options.sourceDirectory, source.fileName));
+    const record = await findDownloadRecord(this.getFilePath(source));
     if (!record) return true;
     const isOutdated = (unmatchedShares.get(source.operatorId ?? '') ?? 0) > MAX_UNMATCHED_SHARE;
     if (isOutdated && nowSec - record.checkedAtSec >= MIN_ATTEMPT_INTERVAL_SEC) return true;
