@@ -50,11 +50,11 @@ function formatOperatorSummary(summary: OperatorSummary): string[] {
     formatCount(summary.stopTimeCount, 'stop time'),
   ];
   const title = `${getOperatorName(summary.operatorId)}: ${counts.join(', ')}, ${summary.firstServiceDate} to ${summary.lastServiceDate}`;
-  if (summary.badRowCount === 0) return [title];
+  if (summary.badRowCount === 0 && summary.omittedRoutes.length === 0) return [title];
   return [
     title,
     `  ${formatCount(summary.badRowCount, 'bad row')}, ${formatCount(summary.droppedTripCount, 'dropped trip')}:`,
-    ...summary.examples.map((example) => `    ${example}`),
+    ...[...summary.examples, ...summary.omittedRoutes].map((message) => `    ${message}`),
   ];
 }
 

@@ -8,7 +8,7 @@ import type { TimetableData } from '../timetable/timetableData';
  * Increase this when a section's layout, a parsed source's layout or a rule of the importer changes.
  * The next import then processes every source again.
  */
-export const SNAPSHOT_FORMAT_VERSION = 2;
+export const SNAPSHOT_FORMAT_VERSION = 3;
 
 /** Each section consists of plain objects, arrays, typed arrays and JSON values. */
 export interface SnapshotSections {

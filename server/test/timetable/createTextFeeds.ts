@@ -4,7 +4,12 @@ import { groupBy } from '../../src/arrays/groupBy';
 import { NO_INDEX } from '../../src/arrays/indexLists';
 import type { OperatorFeed } from '../../src/importer/build/operatorFeed';
 import { createFeedShape } from '../../src/importer/gtfs/feedShape';
-import type { FeedRoute, FeedStop, StopTransfer } from '../../src/importer/gtfs/gtfsFeed';
+import {
+  NO_TRAVELED_DISTANCE,
+  type FeedRoute,
+  type FeedStop,
+  type StopTransfer,
+} from '../../src/importer/gtfs/gtfsFeed';
 import { PatternCollector, type StopTimeRecord } from '../../src/importer/gtfs/patternCollector';
 import {
   createBilingualNames,
@@ -47,6 +52,7 @@ function createStops(
   const stops = textStops.map(([id, { lat, lon, options }]) => ({
     id,
     name: id,
+    translations: {},
     lat,
     lon,
     stationIndex: stationIds.indexOf(options.station ?? ''),
@@ -91,6 +97,7 @@ function createStopTimes({ stopTimes, options }: TextTrip, stops: FeedStop[]): S
       headsignIndex: NO_INDEX,
       arrivalSec,
       departureSec,
+      traveledDistance: NO_TRAVELED_DISTANCE,
     };
   });
 }
@@ -175,7 +182,7 @@ function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTri
     routes,
     serviceDates: services.values.map((dates) => dates.split(',').sort()),
     ...patternCollector.getResult(),
-    headsigns: headsigns.values,
+    headsigns: headsigns.values.map((text) => ({ text, translations: {} })),
     headsignNames: headsigns.values.map(parseNames),
     shapes: shapes.values.map((shapeKey) => createFeedShape(JSON.parse(shapeKey))),
     stopTransfers: timetable.transfers
@@ -184,7 +191,6 @@ function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTri
     tripTransferRules: createTripTransferRules(timetable, stops, stations),
     inSeatTransfers: [],
     headwayPeriods: [],
-    translations: new Map(),
   };
 }
 

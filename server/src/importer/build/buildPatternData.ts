@@ -1,7 +1,8 @@
+import { findLowerBound } from '../../arrays/binarySearch';
 import { createIndexLists, createStarts, NO_INDEX, type IndexLists } from '../../arrays/indexLists';
 import { getShape, type Shape } from '../../timetable/shape';
 import type { PatternData, ShapeData } from '../../timetable/timetableData';
-import type { FeedPattern } from '../gtfs/gtfsFeed';
+import { NO_TRAVELED_DISTANCE, type FeedPattern, type FeedShape } from '../gtfs/gtfsFeed';
 import type { HeadsignCollector } from './headsignCollector';
 import type { MergedFeed } from './operatorFeed';
 import { projectStops } from './projectStops';
@@ -24,9 +25,16 @@ function indexPatternsByStop(entries: readonly PatternEntry[], stopCount: number
   return createIndexLists(patternIndexesByStop);
 }
 
+/** Returns the segment of the shape on which `shape_dist_traveled` puts a stop. */
+function findStatedSegment({ traveledDistances }: FeedShape, traveledDistance: number): number | undefined {
+  if (!traveledDistances || traveledDistance === NO_TRAVELED_DISTANCE) return undefined;
+  return findLowerBound(traveledDistances, traveledDistance, 1, traveledDistances.length - 1) - 1;
+}
+
 /** Returns each stop's metres along the pattern's shape. */
 function measureStops({ feed, pattern }: PatternEntry, shape: Shape): number[] {
-  const { stopPointIndexes } = feed.shapes[pattern.shapeIndex];
+  const feedShape = feed.shapes[pattern.shapeIndex];
+  const { stopPointIndexes } = feedShape;
   if (stopPointIndexes)
     return stopPointIndexes.map((pointIndex) =>
       pointIndex === NO_INDEX ? NaN : shape.distancesMeters[pointIndex],
@@ -34,6 +42,7 @@ function measureStops({ feed, pattern }: PatternEntry, shape: Shape): number[] {
   return projectStops(
     shape,
     pattern.stopIndexes.map((stopIndex) => feed.stops[stopIndex]),
+    pattern.traveledDistances.map((distance) => findStatedSegment(feedShape, distance)),
   );
 }
 

@@ -2,6 +2,9 @@ import type { Coordinate } from '@transit/core';
 import { getVectorLength } from '../../streets/planarPoint';
 import type { Shape } from '../../timetable/shape';
 
+/** About 100 m. A stated segment that is this much farther from its stop than the best one is a fault of the feed. */
+const MAX_STATED_DEVIATION_DEGREES = 0.001;
+
 /** The best projections of the stops so far, by the segment on which the latest stop lies. */
 interface Projections {
   /** The sum of the distances between those stops and the shape, in degrees of latitude. */
@@ -51,6 +54,16 @@ function projectStop(
   }
 }
 
+function findCheapestSegment(costs: Float64Array): number {
+  return costs.indexOf(costs.reduce((least, cost) => Math.min(least, cost)));
+}
+
+/** Excludes every other segment for the latest stop. */
+function requireSegment(costs: Float64Array, segment: number): void {
+  if (costs[segment] - costs[findCheapestSegment(costs)] > MAX_STATED_DEVIATION_DEGREES) return;
+  costs.fill(Infinity, 0, segment).fill(Infinity, segment + 1);
+}
+
 function allocateProjections(count: number, segmentCount: number): Projections[] {
   const costs = new Float64Array(segmentCount);
   const fractions = new Float32Array(count * segmentCount);
@@ -65,15 +78,22 @@ function allocateProjections(count: number, segmentCount: number): Projections[]
 /**
  * Returns each stop's metres along `shape`, never decreasing, with the least total distance to the shape.
  * The nearest point alone is wrong where a route passes one street twice, so this is a dynamic program.
+ * `statedSegments` is parallel to `stops`, and holds the segments that the feed states.
  */
-export function projectStops(shape: Shape, stops: readonly Coordinate[]): number[] {
+export function projectStops(
+  shape: Shape,
+  stops: readonly Coordinate[],
+  statedSegments: readonly (number | undefined)[],
+): number[] {
   const [start, ...projections] = allocateProjections(stops.length + 1, shape.lats.length - 1);
-  stops.forEach((stop, position) =>
-    projectStop(shape, stop, projections[position - 1] ?? start, projections[position]),
-  );
+  stops.forEach((stop, position) => {
+    projectStop(shape, stop, projections[position - 1] ?? start, projections[position]);
+    const statedSegment = statedSegments[position];
+    if (statedSegment !== undefined) requireSegment(start.costs, statedSegment);
+  });
 
   const distancesMeters: number[] = [];
-  let segment = start.costs.indexOf(start.costs.reduce((least, cost) => Math.min(least, cost)));
+  let segment = findCheapestSegment(start.costs);
   for (const { fractions, previousSegments } of projections.reverse()) {
     const startMeters = shape.distancesMeters[segment];
     distancesMeters.push(

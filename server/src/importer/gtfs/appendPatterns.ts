@@ -64,6 +64,5 @@ export function appendPatterns(
     serviceDates: [...feed.serviceDates, [serviceDate]],
     patterns: [...feed.patterns, ...patterns],
     timeOffsetsSec: createIndexLists(offsetLists),
-    translations: new Map([...sourceFeed.translations, ...feed.translations]),
   };
 }

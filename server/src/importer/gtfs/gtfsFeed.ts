@@ -3,15 +3,22 @@ import type { Coordinate, Route } from '@transit/core';
 import type { IndexLists } from '../../arrays/indexLists';
 import type { HeadwayPeriod, TripTransferRule } from '../../timetable/timetableData';
 
+/** Marks a row without a usable `shape_dist_traveled`. */
+export const NO_TRAVELED_DISTANCE = -1;
+
 export interface FeedStop extends Coordinate {
   id: string;
   name: string;
+  translations: Translations;
   /** Index of the `parent_station` in `GtfsFeed.stations`, or `NO_INDEX`. */
   stationIndex: number;
   platformCode: string;
   wheelchairCode: number;
-  /** From the rows of `translations.txt` whose `record_id` is this stop. */
-  translations?: Translations;
+}
+
+export interface FeedHeadsign {
+  text: string;
+  translations: Translations;
 }
 
 export interface FeedRoute extends Pick<Route, 'id' | 'shortName' | 'longName' | 'mode'> {
@@ -29,6 +36,8 @@ export interface FeedPattern {
   stopFlags: number[];
   /** Index into `GtfsFeed.headsigns`, or `NO_INDEX`. */
   stopHeadsignIndexes: number[];
+  /** `shape_dist_traveled` in thousandths of the feed's unit, or `NO_TRAVELED_DISTANCE`. */
+  traveledDistances: number[];
   trips: FeedTrip[];
 }
 
@@ -53,6 +62,8 @@ export interface FeedTrip {
 export interface FeedShape {
   lats: Float32Array;
   lons: Float32Array;
+  /** Point → `shape_dist_traveled` in the unit of `FeedPattern.traveledDistances`, when every point has one. */
+  traveledDistances?: Int32Array;
   /** Stop position → point or `NO_INDEX`, for a shape that was routed through its stops. */
   stopPointIndexes?: number[];
 }
@@ -87,7 +98,7 @@ export interface GtfsFeed {
   patterns: FeedPattern[];
   /** Each list alternates arrival and departure, in seconds after the trip's start time. */
   timeOffsetsSec: IndexLists;
-  headsigns: string[];
+  headsigns: FeedHeadsign[];
   shapes: FeedShape[];
   /** Ordered from the least to the most specific. */
   stopTransfers: StopTransfer[];
@@ -95,6 +106,4 @@ export interface GtfsFeed {
   tripTransferRules: TripTransferRule[];
   inSeatTransfers: InSeatTransfer[];
   headwayPeriods: HeadwayPeriod[];
-  /** Stop name or headsign → its translations. */
-  translations: Map<string, Translations>;
 }

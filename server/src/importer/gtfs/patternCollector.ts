@@ -13,6 +13,7 @@ export interface StopTimeRecord {
   headsignIndex: number;
   arrivalSec: number;
   departureSec: number;
+  traveledDistance: number;
 }
 
 /** Reduces trips to shared patterns and shared time offsets. */
@@ -58,8 +59,8 @@ export class PatternCollector {
     stopTimes: readonly StopTimeRecord[],
   ): FeedPattern {
     const key = [routeIndex, shapeIndex];
-    for (const { stopIndex, stopSequence, flags, headsignIndex } of stopTimes) {
-      key.push(stopIndex, stopSequence, flags, headsignIndex);
+    for (const { stopIndex, stopSequence, flags, headsignIndex, traveledDistance } of stopTimes) {
+      key.push(stopIndex, stopSequence, flags, headsignIndex, traveledDistance);
     }
     return (this.patterns[this.patternKeys.add(key)] ??= {
       routeIndex,
@@ -68,6 +69,7 @@ export class PatternCollector {
       stopSequences: stopTimes.map(({ stopSequence }) => stopSequence),
       stopFlags: stopTimes.map(({ flags }) => flags),
       stopHeadsignIndexes: stopTimes.map(({ headsignIndex }) => headsignIndex),
+      traveledDistances: stopTimes.map(({ traveledDistance }) => traveledDistance),
       trips: [],
     });
   }

@@ -1,4 +1,4 @@
-import type { FeedRoute, FeedStop, GtfsFeed, Translations } from '../gtfs/gtfsFeed';
+import type { FeedRoute, FeedStop, GtfsFeed } from '../gtfs/gtfsFeed';
 import { toNormalCase } from './normalCase';
 import { createMonolingualNames, type OfficialNames, type StopLabel } from './stopLabel';
 
@@ -9,11 +9,6 @@ export interface LabelledFeed extends GtfsFeed {
   stationLabels: StopLabel[];
   /** Parallel to `headsigns`. Where an entry is null, the trip's last stop is shown. */
   headsignNames: (OfficialNames | null)[];
-}
-
-/** A translation for the stop itself takes precedence over one for its name. */
-export function getStopTranslations({ translations }: GtfsFeed, stop: FeedStop): Translations {
-  return { ...translations.get(stop.name), ...stop.translations };
 }
 
 function indexLabelsByFeedName(
@@ -39,9 +34,7 @@ export function labelFeed(
     ...feed,
     stopLabels,
     stationLabels: feed.stations.map(getStopLabel),
-    headsignNames: feed.headsigns.map(
-      (headsign) => labelsByFeedName.get(headsign) ?? getHeadsignNames(headsign),
-    ),
+    headsignNames: feed.headsigns.map(({ text }) => labelsByFeedName.get(text) ?? getHeadsignNames(text)),
   };
 }
 

@@ -24,10 +24,7 @@ describe('splitPlatformCode', () => {
     expect(splitPlatformCode('Station perron 3', '4').platformCode).toBe('4');
   });
 
-  it.each(['????????', 'TE BEPAL', 'A DETERM', 'VARIA', 'DSP 485', '508'])(
-    'discards platform_code "%s"',
-    (code) => {
-      expect(splitPlatformCode('Namur', code).platformCode).toBe('');
-    },
-  );
+  it.each(['101', '3bis', 'Nord'])('keeps platform_code "%s"', (platformCode) => {
+    expect(splitPlatformCode('Namur', platformCode).platformCode).toBe(platformCode);
+  });
 });

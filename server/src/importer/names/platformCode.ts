@@ -5,9 +5,6 @@ const PLATFORM_SUFFIX_PATTERNS = [
   / perron (\p{Lu}.*)$/u,
 ];
 
-/** Excludes placeholders (`TE BEPAL`, `????????`) and the three-digit numbers of yard tracks. */
-const PLATFORM_CODE_PATTERN = /^([a-z]?\d{1,2}[a-z]?|[a-z])$/i;
-
 function removeLeadingZeros(platformCode: string): string {
   return platformCode.replace(/^0+(?=\d)/, '');
 }
@@ -20,6 +17,6 @@ export function splitPlatformCode(
   const suffix = PLATFORM_SUFFIX_PATTERNS.map((pattern) => pattern.exec(name)).find(
     (match) => match !== null,
   );
-  const platformCode = PLATFORM_CODE_PATTERN.test(feedPlatformCode) ? feedPlatformCode : (suffix?.[1] ?? '');
+  const platformCode = feedPlatformCode || (suffix?.[1] ?? '');
   return { name: name.slice(0, suffix?.index), platformCode: removeLeadingZeros(platformCode) };
 }

@@ -36,6 +36,7 @@ describe('a bad row', () => {
       badRowCount: 1,
       droppedTripCount: 1,
       examples: [`stop_times.txt line 5: ${expectedCause}`],
+      omittedRoutes: [],
     });
   });
 

@@ -2,10 +2,13 @@
 import { HOUR_SEC, type Coordinate } from '@transit/core';
 import { parseGtfsDate, parseGtfsTime } from '../../timetable/gtfsTime';
 import type { CsvRow } from '../files/csvRow';
+import { NO_TRAVELED_DISTANCE } from '../gtfs/gtfsFeed';
 
 /** NMBS's night trains reach 34 hours; its faulty trips reach 87. */
 const MAX_TIME_HOURS = 48;
 const MAX_INT32 = 2 ** 31 - 1;
+/** `shape_dist_traveled` has no fixed unit. Its thousandths are precise enough for kilometres. */
+const TRAVELED_DISTANCE_SCALE = 1000;
 
 export class BadRowError extends Error {}
 
@@ -48,6 +51,14 @@ function getDegrees(row: CsvRow, column: string, maxDegrees: number): number {
 
 export function getCoordinate(row: CsvRow, latColumn: string, lonColumn: string): Coordinate {
   return { lat: getDegrees(row, latColumn, 90), lon: getDegrees(row, lonColumn, 180) };
+}
+
+/** An invalid value counts as absent, because coordinates can replace it. */
+export function getTraveledDistance(row: CsvRow): number {
+  const text = row.get('shape_dist_traveled');
+  if (text === '') return NO_TRAVELED_DISTANCE;
+  const distance = Math.round(Number(text) * TRAVELED_DISTANCE_SCALE);
+  return distance >= 0 && distance <= MAX_INT32 ? distance : NO_TRAVELED_DISTANCE;
 }
 
 /** Any value but 1 (accessible) and 2 (not accessible) is 0 (unknown). */

@@ -51,10 +51,10 @@ describe('readGtfsFeed', () => {
   it('refuses an archive without a valid trip and names the first bad row', async () => {
     const routes = `
       route_id,route_type
-      R1,4`;
+      R1,bus`;
 
     await expect(parseGtfs({ 'routes.txt': routes })).rejects.toThrow(
-      'no valid trip runs on any date; routes.txt line 2: route_type "4" is not a train, metro, tram or bus',
+      'no valid trip runs on any date; routes.txt line 2: route_type "bus" is not an integer',
     );
   });
 });
@@ -69,5 +69,15 @@ describe('feed_info.txt', () => {
     });
 
     expect(timetable.datasets[0].datasetDate).toBe(expectedDate);
+  });
+});
+
+describe('agency.txt', () => {
+  it('is reported when its time zone is not Belgian', async () => {
+    const { problems } = await parseGtfs({ 'agency.txt': 'agency_timezone\nUTC' });
+
+    expect(problems.examples).toEqual([
+      'agency.txt line 2: agency_timezone "UTC" is not Europe/Brussels; times are read as Belgian time',
+    ]);
   });
 });

@@ -1,12 +1,12 @@
 import { BELGIAN_TIME_ZONE } from '@transit/core';
-import { DistinctStrings } from '../../arrays/distinctStrings';
 import { parseGtfsDate } from '../../timetable/gtfsTime';
 import { InputError } from '../files/inputError';
 import type { GtfsFeed } from '../gtfs/gtfsFeed';
 import { countTripsByDate } from '../gtfs/feedStatistics';
 import { collectPatterns } from './collectPatterns';
-import { getDate, normalizeName, rejectField } from './fieldValues';
+import { getDate, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
+import { HeadsignList } from './headsignList';
 import type { FeedProblems } from './problemLog';
 import { readFrequencies } from './readFrequencies';
 import { readRoutes } from './readRoutes';
@@ -54,8 +54,9 @@ export async function readGtfsFeed(tables: GtfsTables, maxServiceDate: string): 
   const missingNames = REQUIRED_TABLES.find((fileNames) => !fileNames.some((name) => tables.hasTable(name)));
   if (missingNames) throw new InputError(`${missingNames.join(' or ')} is missing`);
 
-  const headsigns = new DistinctStrings();
-  const stopsTable = await readStops(tables);
+  const translationsTable = await readTranslations(tables);
+  const headsigns = new HeadsignList(translationsTable);
+  const stopsTable = await readStops(tables, translationsTable.stop_name);
   const referenced = {
     ...stopsTable,
     ...(await readRoutes(tables)),
@@ -74,23 +75,18 @@ export async function readGtfsFeed(tables: GtfsTables, maxServiceDate: string): 
     routes,
     serviceDates,
     shapes,
-    headsigns: headsigns.values.map(normalizeName),
+    headsigns: headsigns.values,
     ...collectPatterns({ stops, tripRowsById, stopTimeStore, startTimesByTrip }, tables.problemLog),
     ...(await readTransfers(tables, stopsTable)),
     headwayPeriods,
-    translations: await readTranslations(tables, {
-      findStop: (stopId) => stopsTable.locationsById.get(stopId),
-      findTripHeadsign: (tripId) => {
-        const trip = tripRowsById.get(tripId)?.trip;
-        return trip ? headsigns.values[trip.headsignIndex] : undefined;
-      },
-    }),
   };
   await checkTimeZone(tables);
 
   const { problems } = tables.problemLog;
   if (countTripsByDate(feed).size === 0) {
-    throw new InputError(['no valid trip runs on any date', ...problems.examples].join('; '));
+    throw new InputError(
+      ['no valid trip runs on any date', ...problems.examples, ...problems.omittedRoutes].join('; '),
+    );
   }
   return { feed, problems };
 }

@@ -56,6 +56,30 @@ describe('stop_times.txt', () => {
     expect(trip.departureTimes[1]).toBe('10:05:00');
   });
 
+  it.each([
+    ['by shape_dist_traveled', '15', '10:15:00'],
+    ['by straight lines when shape_dist_traveled is blank', '', '10:05:00'],
+    ['by straight lines when shape_dist_traveled decreases', '30', '10:05:00'],
+  ])('has blank times interpolated %s', async (_, distance, expectedTime) => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,shape_dist_traveled
+      T1,A,1,10:00:00,0
+      T1,B,2,,${distance}
+      T1,C,3,10:20:00,20`);
+
+    expect(trip.departureTimes[1]).toBe(expectedTime);
+  });
+
+  it('keeps an approximate time', async () => {
+    const trip = await importTrip(`
+      trip_id,stop_id,stop_sequence,arrival_time,timepoint
+      T1,A,1,10:00:00,1
+      T1,B,2,10:12:00,0
+      T1,C,3,10:20:00,1`);
+
+    expect(trip.departureTimes[1]).toBe('10:12:00');
+  });
+
   it('uses the arrival time where only the departure time is blank', async () => {
     const trip = await importTrip(`
       trip_id,stop_id,stop_sequence,arrival_time,departure_time

@@ -1,10 +1,17 @@
-import type { DistinctStrings } from '../../arrays/distinctStrings';
 import { IS_AVAILABLE_BY_PICKUP_TYPE } from '../../timetable/pickupType';
 import { CAN_ALIGHT_FLAG, CAN_BOARD_FLAG } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
-import { describeField, getInteger, getReference, getTimeSec, rejectField } from './fieldValues';
+import {
+  describeField,
+  getInteger,
+  getReference,
+  getTimeSec,
+  getTraveledDistance,
+  rejectField,
+} from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
-import { dropTrip, getHeadsignIndex, type TripRow } from './readTrips';
+import type { HeadsignList } from './headsignList';
+import { dropTrip, type TripRow } from './readTrips';
 import { BLANK_TIME_SEC, StopTimeStore, type StopTimeRow } from './stopTimeStore';
 
 const FILE_NAME = 'stop_times.txt';
@@ -13,7 +20,7 @@ const REQUIRED_COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time']
 interface ReferencedTables {
   tripRowsById: ReadonlyMap<string, TripRow>;
   stopIndexesById: ReadonlyMap<string, number>;
-  headsigns: DistinctStrings;
+  headsigns: HeadsignList;
 }
 
 function isAvailable(row: CsvRow, column: string): boolean {
@@ -40,9 +47,10 @@ function parseStopTime(row: CsvRow, { stopIndexesById, headsigns }: ReferencedTa
     flags:
       (isAvailable(row, 'pickup_type') ? CAN_BOARD_FLAG : 0) |
       (isAvailable(row, 'drop_off_type') ? CAN_ALIGHT_FLAG : 0),
-    headsignIndex: getHeadsignIndex(row, 'stop_headsign', headsigns),
+    headsignIndex: headsigns.add(row, 'stop_headsign'),
     arrivalSec: arrivalSec ?? departureSec ?? BLANK_TIME_SEC,
     departureSec: departureSec ?? arrivalSec ?? BLANK_TIME_SEC,
+    traveledDistance: getTraveledDistance(row),
     lineNumber: row.lineNumber,
   };
 }

@@ -9,6 +9,7 @@ import {
   normalizeName,
 } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
+import type { FieldTranslations } from './readTranslations';
 
 const STOP_LOCATION_TYPE = 0;
 const STATION_LOCATION_TYPE = 1;
@@ -23,7 +24,10 @@ export interface StopsTable {
 }
 
 /** Entrances, pathway nodes and boarding areas are ignored. */
-export async function readStops(tables: GtfsTables): Promise<StopsTable> {
+export async function readStops(
+  tables: GtfsTables,
+  nameTranslations: FieldTranslations,
+): Promise<StopsTable> {
   const table: StopsTable = {
     stops: [],
     stations: [],
@@ -37,10 +41,14 @@ export async function readStops(tables: GtfsTables): Promise<StopsTable> {
     if (locationType > STATION_LOCATION_TYPE) return;
 
     const feedId = getNewId(row, 'stop_id', table.locationsById);
+    const name = normalizeName(getText(row, 'stop_name'));
+    const { lat, lon } = getCoordinate(row, 'stop_lat', 'stop_lon');
     const stop: FeedStop = {
       id: tables.getLocalId(feedId),
-      name: normalizeName(getText(row, 'stop_name')),
-      ...getCoordinate(row, 'stop_lat', 'stop_lon'),
+      name,
+      translations: nameTranslations.getTranslations(name, nameTranslations.findRecordTranslations(feedId)),
+      lat,
+      lon,
       stationIndex: NO_INDEX,
       platformCode: row.get('platform_code'),
       wheelchairCode: getWheelchairCode(row, 'wheelchair_boarding'),

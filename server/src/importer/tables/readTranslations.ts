@@ -1,38 +1,64 @@
-import type { FeedStop, Translations } from '../gtfs/gtfsFeed';
+import type { Translations } from '../gtfs/gtfsFeed';
 import { normalizeName } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 
-const TRANSLATED_FIELDS = ['stop_name', 'trip_headsign', 'stop_headsign'];
+/** Each of these occurs in one table only, so `table_name` adds nothing. */
+const TRANSLATED_FIELDS = ['stop_name', 'trip_headsign', 'stop_headsign'] as const;
 
-/** Each resolves a `record_id`. */
-interface RecordLookup {
-  findStop: (stopId: string) => FeedStop | undefined;
-  findTripHeadsign: (tripId: string) => string | undefined;
+/** The rows of `translations.txt` for one `field_name`. */
+export class FieldTranslations {
+  private readonly translationsByValue = new Map<string, Translations>();
+  private readonly translationsByRecord = new Map<string, Translations>();
+
+  addValueTranslations(fieldValue: string, translations: Translations): void {
+    addTranslations(this.translationsByValue, normalizeName(fieldValue), translations);
+  }
+
+  addRecordTranslations(recordId: string, recordSubId: string, translations: Translations): void {
+    addTranslations(this.translationsByRecord, getRecordKey(recordId, recordSubId), translations);
+  }
+
+  findRecordTranslations(recordId: string, recordSubId: string = ''): Translations | undefined {
+    return this.translationsByRecord.get(getRecordKey(recordId, recordSubId));
+  }
+
+  /** `name` is normalized. In each language, the record's own translation takes precedence. */
+  getTranslations(name: string, recordTranslations: Translations | undefined): Translations {
+    return { ...this.translationsByValue.get(name), ...recordTranslations };
+  }
 }
 
-/**
- * Returns the translations by original text, and sets those of the stops that a `record_id` names.
- * A row with a `record_id` also translates other occurrences of its text, unless a row with a `field_value` does.
- */
-export async function readTranslations(
-  tables: GtfsTables,
-  { findStop, findTripHeadsign }: RecordLookup,
-): Promise<Map<string, Translations>> {
-  const translationsByText = new Map<string, Translations>();
+export type TranslationsTable = Record<(typeof TRANSLATED_FIELDS)[number], FieldTranslations>;
+
+/** `record_sub_id` is a `stop_sequence`, so "01" equals "1". */
+function getRecordKey(recordId: string, recordSubId: string): string {
+  return `${Number(recordSubId)} ${recordId}`;
+}
+
+function addTranslations(
+  translationsByKey: Map<string, Translations>,
+  key: string,
+  translations: Translations,
+): void {
+  translationsByKey.set(key, { ...translationsByKey.get(key), ...translations });
+}
+
+export async function readTranslations(tables: GtfsTables): Promise<TranslationsTable> {
+  const table: TranslationsTable = {
+    stop_name: new FieldTranslations(),
+    trip_headsign: new FieldTranslations(),
+    stop_headsign: new FieldTranslations(),
+  };
   await tables.readTable('translations.txt', ['translation'], (row) => {
-    const fieldName = row.get('field_name');
+    const fieldName = TRANSLATED_FIELDS.find((name) => name === row.get('field_name'));
     const translation = normalizeName(row.get('translation'));
-    if (!TRANSLATED_FIELDS.includes(fieldName) || !translation) return;
+    if (!fieldName || !translation) return;
 
     const [language] = row.get('language').toLowerCase().split('-');
-    const entry = { [language]: translation };
-    const stop = fieldName === 'stop_name' ? findStop(row.get('record_id')) : undefined;
-    if (stop) stop.translations = { ...stop.translations, ...entry };
-
-    const recordText = fieldName === 'trip_headsign' ? findTripHeadsign(row.get('record_id')) : stop?.name;
-    const text = normalizeName(recordText ?? row.get('field_value'));
-    const known = translationsByText.get(text);
-    if (text) translationsByText.set(text, recordText ? { ...entry, ...known } : { ...known, ...entry });
+    const translations = { [language]: translation };
+    const recordId = row.get('record_id');
+    if (recordId) table[fieldName].addRecordTranslations(recordId, row.get('record_sub_id'), translations);
+    else table[fieldName].addValueTranslations(row.get('field_value'), translations);
   });
-  return translationsByText;
+  return table;
 }

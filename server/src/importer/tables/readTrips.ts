@@ -1,28 +1,23 @@
-import type { DistinctStrings } from '../../arrays/distinctStrings';
 import { NO_INDEX } from '../../arrays/indexLists';
 import { NO_DIRECTION_ID } from '../../timetable/timetableData';
 import type { CsvRow } from '../files/csvRow';
 import type { TripRecord } from '../gtfs/patternCollector';
 import { describeField, getNewId, getReference, getWheelchairCode } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
+import type { HeadsignList } from './headsignList';
 import type { RoutesTable } from './readRoutes';
 import type { ServicesTable } from './readServices';
 import type { ShapesTable } from './readShapes';
 
 export interface TripRow {
   lineNumber: number;
-  /** null once a bad row has dropped the trip. */
+  /** null when the trip is dropped, for a bad row or an omitted route. */
   trip: TripRecord | null;
   /** The trip's latest entry in `StopTimeStore`, or `NO_INDEX`. */
   lastStopTimeIndex: number;
 }
 
-type ReferencedTables = RoutesTable & ServicesTable & ShapesTable & { headsigns: DistinctStrings };
-
-export function getHeadsignIndex(row: CsvRow, column: string, headsigns: DistinctStrings): number {
-  const headsign = row.get(column);
-  return headsign === '' ? NO_INDEX : headsigns.add(headsign);
-}
+type ReferencedTables = RoutesTable & ServicesTable & ShapesTable & { headsigns: HeadsignList };
 
 function getDirectionId(row: CsvRow): number {
   const directionId = parseFloat(row.get('direction_id'));
@@ -37,7 +32,7 @@ function parseTrip(row: CsvRow, id: string, referenced: ReferencedTables): TripR
     routeIndex,
     serviceIndex: getReference(row, 'service_id', referenced.serviceIndexesById),
     shapeIndex: referenced.shapeIndexesById.get(row.get('shape_id')) ?? NO_INDEX,
-    headsignIndex: getHeadsignIndex(row, 'trip_headsign', referenced.headsigns),
+    headsignIndex: referenced.headsigns.add(row, 'trip_headsign'),
     trainNumber: isTrain ? row.get('trip_short_name') : '',
     blockId: isTrain ? row.get('block_id') : '',
     directionId: getDirectionId(row),
@@ -56,6 +51,8 @@ export async function readTrips(
     // The entry also exists for a bad row, so that its stop times are not reported again.
     const tripRow: TripRow = { lineNumber: row.lineNumber, trip: null, lastStopTimeIndex: NO_INDEX };
     tripRowsById.set(feedId, tripRow);
+    if (referenced.omittedRouteIds.has(row.get('route_id'))) return;
+
     tripRow.trip = parseTrip(row, tables.getLocalId(feedId), referenced);
     if (tripRow.trip.shapeIndex === NO_INDEX && row.get('shape_id') !== '') {
       const cause = `${describeField(row, 'shape_id')} refers to no valid shape; the trip is kept without one`;

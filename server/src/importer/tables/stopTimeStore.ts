@@ -6,6 +6,10 @@ import type { TripRow } from './readTrips';
 /** The value of a blank `arrival_time` or `departure_time`. */
 export const BLANK_TIME_SEC = -1;
 
+/** The flags share a field with the stop index, which saves 80 MB on De Lijn's archive. */
+const FLAG_BIT_COUNT = 2;
+const FLAGS_MASK = (1 << FLAG_BIT_COUNT) - 1;
+
 export interface StopTimeRow extends StopTimeRecord {
   lineNumber: number;
 }
@@ -18,9 +22,9 @@ export class StopTimeStore {
     const { fields } = this;
     const index = fields.length;
     fields.push(tripRow.lastStopTimeIndex);
-    fields.push(stopTime.stopIndex);
+    fields.push((stopTime.stopIndex << FLAG_BIT_COUNT) | stopTime.flags);
     fields.push(stopTime.stopSequence);
-    fields.push(stopTime.flags);
+    fields.push(stopTime.traveledDistance);
     fields.push(stopTime.headsignIndex);
     fields.push(stopTime.arrivalSec);
     fields.push(stopTime.departureSec);
@@ -34,9 +38,10 @@ export class StopTimeStore {
     const stopTimes: StopTimeRow[] = [];
     for (let index = tripRow.lastStopTimeIndex; index !== NO_INDEX; index = fields.get(index)) {
       stopTimes.push({
-        stopIndex: fields.get(index + 1),
+        stopIndex: fields.get(index + 1) >> FLAG_BIT_COUNT,
+        flags: fields.get(index + 1) & FLAGS_MASK,
         stopSequence: fields.get(index + 2),
-        flags: fields.get(index + 3),
+        traveledDistance: fields.get(index + 3),
         headsignIndex: fields.get(index + 4),
         arrivalSec: fields.get(index + 5),
         departureSec: fields.get(index + 6),

@@ -1,5 +1,6 @@
 import { getDistanceMeters, type Coordinate } from '@transit/core';
 import { formatGtfsTime } from '../../timetable/gtfsTime';
+import { NO_TRAVELED_DISTANCE } from '../gtfs/gtfsFeed';
 import { BLANK_TIME_SEC, type StopTimeRow } from './stopTimeStore';
 
 interface StopTimeFault {
@@ -33,8 +34,18 @@ export function findStopTimeFault(stopTimes: readonly StopTimeRow[]): StopTimeFa
   return undefined;
 }
 
-/** Only the first and the last of `stopTimes` have times. */
-function interpolateRange(stopTimes: readonly StopTimeRow[], stops: readonly Coordinate[]): void {
+function hasIncreasingDistances(stopTimes: readonly StopTimeRow[]): boolean {
+  return stopTimes.every(
+    ({ traveledDistance }, position) =>
+      traveledDistance > (stopTimes[position - 1]?.traveledDistance ?? NO_TRAVELED_DISTANCE),
+  );
+}
+
+/** Returns each stop's distance from the first, by `shape_dist_traveled` or else along straight lines. */
+function measureDistances(stopTimes: readonly StopTimeRow[], stops: readonly Coordinate[]): number[] {
+  if (hasIncreasingDistances(stopTimes))
+    return stopTimes.map(({ traveledDistance }) => traveledDistance - stopTimes[0].traveledDistance);
+
   const coordinates = stopTimes.map(({ stopIndex }) => stops[stopIndex]);
   const distancesMeters = [0];
   for (let position = 1; position < stopTimes.length; position++) {
@@ -42,11 +53,17 @@ function interpolateRange(stopTimes: readonly StopTimeRow[], stops: readonly Coo
       distancesMeters[position - 1] + getDistanceMeters(coordinates[position - 1], coordinates[position]),
     );
   }
+  return distancesMeters;
+}
+
+/** Only the first and the last of `stopTimes` have times. */
+function interpolateRange(stopTimes: readonly StopTimeRow[], stops: readonly Coordinate[]): void {
+  const distances = measureDistances(stopTimes, stops);
   const lastPosition = stopTimes.length - 1;
   const startSec = stopTimes[0].departureSec;
-  const secPerMeter = (stopTimes[lastPosition].arrivalSec - startSec) / (distancesMeters[lastPosition] || 1);
+  const secPerDistanceUnit = (stopTimes[lastPosition].arrivalSec - startSec) / (distances[lastPosition] || 1);
   for (let position = 1; position < lastPosition; position++) {
-    const timeSec = startSec + Math.round(distancesMeters[position] * secPerMeter);
+    const timeSec = startSec + Math.round(distances[position] * secPerDistanceUnit);
     stopTimes[position].arrivalSec = timeSec;
     stopTimes[position].departureSec = timeSec;
   }

@@ -1,6 +1,6 @@
 import type { FeedRoute, FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
 import { indexCityTranslations } from '../../importer/names/cityAliases';
-import { getStopTranslations, labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
+import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import {
   createAliases,
@@ -30,14 +30,14 @@ function createLocalityNamer({ railStations, findLocality }: NamingContext): Loc
   };
 }
 
-function getStopLabel(feed: GtfsFeed, stop: FeedStop, getLocalityName: LocalityNamer): StopLabel {
+function getStopLabel(stop: FeedStop, getLocalityName: LocalityNamer): StopLabel {
   const { name, platformCode } = splitPlatformCode(stop.name, stop.platformCode);
   const prefix = LOCALITY_PATTERN.exec(name)?.[0] ?? '';
   const locality = prefix && getLocalityName(stop, prefix);
   const names = createMonolingualNames(locality + name.slice(prefix.length));
   return {
     ...names,
-    aliases: createAliases(names, getStopTranslations(feed, stop)),
+    aliases: createAliases(names, stop.translations),
     locality,
     platformCode,
   };
@@ -52,10 +52,6 @@ function restoreRouteColor(route: FeedRoute): FeedRoute {
 
 export function adaptDeLijnFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
   const getLocalityName = createLocalityNamer(context);
-  const labelledFeed = labelFeed(
-    feed,
-    (stop) => getStopLabel(feed, stop, getLocalityName),
-    createMonolingualNames,
-  );
+  const labelledFeed = labelFeed(feed, (stop) => getStopLabel(stop, getLocalityName), createMonolingualNames);
   return { ...labelledFeed, routes: feed.routes.map(restoreRouteColor) };
 }

@@ -98,4 +98,18 @@ describe('the transfer time of an NMBS station', () => {
 
     expect(stationsTimetable.findMinTransferSec(stopIndex, stopIndex)).toBe(expectedSec);
   });
+
+  it.each(['????????', 'TE BEPAL', 'A DETERM', 'VARIA', 'DSP 485', '508'])(
+    'discards platform_code "%s"',
+    async (platformCode) => {
+      const stops = `
+        stop_id,stop_name,stop_lat,stop_lon,platform_code
+        A,A,51,4.0,${platformCode}
+        B,B,51,4.1,`;
+
+      const timetable = await importGtfs({ nmbs: { 'stops.txt': stops } });
+
+      expect(getStopById(timetable, 'nmbs:A').platformCode).toBeNull();
+    },
+  );
 });

@@ -1,10 +1,5 @@
 import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
-import {
-  getStopTranslations,
-  labelFeed,
-  localizeRouteNames,
-  type LabelledFeed,
-} from '../../importer/names/labelFeed';
+import { labelFeed, localizeRouteNames, type LabelledFeed } from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import type { RailStation } from '../../importer/names/railStations';
@@ -13,16 +8,20 @@ import type { NamingContext } from '../../importer/timetableAdapter';
 import { findStationCode } from './stationCode';
 import { completeTransfers } from './stationTransfers';
 
-function getStopLabel(feed: GtfsFeed, stop: FeedStop, railStation: RailStation | undefined): StopLabel {
+/** Excludes placeholders (`TE BEPAL`, `????????`) and the three-digit numbers of yard tracks. */
+const PLATFORM_CODE_PATTERN = /^([a-z]?\d{1,2}[a-z]?|[a-z])$/i;
+
+function getStopLabel(stop: FeedStop, railStation: RailStation | undefined): StopLabel {
   const frenchName = toNormalCase(stop.name.replace(/ \([A-Z]{2}\)$/, ''));
   const names = railStation?.names ?? createMonolingualNames(frenchName);
   // The feed's English and German entries join the French and Dutch names, so they add nothing.
-  const feedTranslations = railStation ? undefined : { nl: getStopTranslations(feed, stop).nl };
+  const feedTranslations = railStation ? undefined : { nl: stop.translations.nl };
+  const feedPlatformCode = PLATFORM_CODE_PATTERN.test(stop.platformCode) ? stop.platformCode : '';
   return {
     ...names,
     aliases: createAliases(names, railStation?.translations, { fr: frenchName }, feedTranslations),
     locality: '',
-    platformCode: splitPlatformCode(stop.name, stop.platformCode).platformCode,
+    platformCode: splitPlatformCode(stop.name, feedPlatformCode).platformCode,
   };
 }
 
@@ -32,7 +31,7 @@ export function adaptNmbsFeed(feed: GtfsFeed, { railStations }: NamingContext): 
   const platformsByStation = new Map(feed.stops.map((stop) => [feed.stations[stop.stationIndex], stop]));
   const labelledFeed = labelFeed(feed, (stop) => {
     const stationCode = findStationCode(platformsByStation.get(stop) ?? stop);
-    return getStopLabel(feed, stop, railStations.get(stationCode ?? ''));
+    return getStopLabel(stop, railStations.get(stationCode ?? ''));
   });
   return { ...labelledFeed, ...completeTransfers(feed), routes: localizeRouteNames(labelledFeed) };
 }

@@ -1,10 +1,5 @@
 import type { FeedStop, GtfsFeed, Translations } from '../../importer/gtfs/gtfsFeed';
-import {
-  getStopTranslations,
-  labelFeed,
-  localizeRouteNames,
-  type LabelledFeed,
-} from '../../importer/names/labelFeed';
+import { labelFeed, localizeRouteNames, type LabelledFeed } from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import {
@@ -18,13 +13,13 @@ import type { NamingContext } from '../../importer/timetableAdapter';
 
 const BRUSSELS_POSTCODE_PATTERN = /^1[0-2]\d\d$/;
 
-function findBilingualNames(feedName: string, translations: Translations = {}): OfficialNames | null {
+function findBilingualNames(feedName: string, translations: Translations): OfficialNames | null {
   const { fr = toNormalCase(feedName), nl } = translations;
   return nl ? createBilingualNames(fr, nl) : null;
 }
 
-function getStopLabel(feed: GtfsFeed, stop: FeedStop, { findLocality }: NamingContext): StopLabel {
-  const translations = getStopTranslations(feed, stop);
+function getStopLabel(stop: FeedStop, { findLocality }: NamingContext): StopLabel {
+  const { translations } = stop;
   const postcode = findLocality(stop)?.postcode;
   // Flanders surrounds Brussels, so only the Dutch name is official at a stop outside the region.
   const isInFlanders = postcode !== undefined && !BRUSSELS_POSTCODE_PATTERN.test(postcode);
@@ -40,14 +35,18 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, { findLocality }: NamingCo
 }
 
 /**
- * STIB's names are abbreviated French capitals, and `translations.txt` has their full forms. A headsign without a
- * translation ("HEROS DEVIE FERMETURE BOIS") gives way to the trip's last stop.
+ * STIB's names are abbreviated French capitals, and `translations.txt` has their full forms. The trip's last stop
+ * replaces a headsign that has no translation and names no stop ("HEROS DEVIE FERMETURE BOIS").
  */
 export function adaptStibFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
   const labelledFeed = labelFeed(
     feed,
-    (stop) => getStopLabel(feed, stop, context),
-    (headsign) => findBilingualNames(headsign, feed.translations.get(headsign)),
+    (stop) => getStopLabel(stop, context),
+    () => null,
   );
-  return { ...labelledFeed, routes: localizeRouteNames(labelledFeed) };
+  const headsignNames = feed.headsigns.map(
+    ({ text, translations }, index) =>
+      findBilingualNames(text, translations) ?? labelledFeed.headsignNames[index],
+  );
+  return { ...labelledFeed, headsignNames, routes: localizeRouteNames(labelledFeed) };
 }

@@ -1,5 +1,5 @@
 import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
-import { getStopTranslations, labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
+import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
@@ -20,7 +20,7 @@ function listReferenceNames({ routes }: GtfsFeed, { railStations, localities }: 
   ];
 }
 
-function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<string, string>): StopLabel {
+function getStopLabel(stop: FeedStop, spellings: ReadonlyMap<string, string>): StopLabel {
   const { name, platformCode } = splitPlatformCode(stop.name, stop.platformCode);
   const prefix = getLocalityPrefix(name);
   const locality = formatLocality(prefix, spellings);
@@ -29,7 +29,7 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<str
   );
   return {
     ...names,
-    aliases: createAliases(names, getStopTranslations(feed, stop)),
+    aliases: createAliases(names, stop.translations),
     locality,
     platformCode,
   };
@@ -38,7 +38,7 @@ function getStopLabel(feed: GtfsFeed, stop: FeedStop, spellings: ReadonlyMap<str
 export function adaptTecFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
   const spellings = indexSpellings(listReferenceNames(feed, context));
   return {
-    ...labelFeed(feed, (stop) => getStopLabel(feed, stop, spellings)),
+    ...labelFeed(feed, (stop) => getStopLabel(stop, spellings)),
     routes: feed.routes.map((route) => ({ ...route, color: route.color ?? TEC_YELLOW })),
   };
 }
