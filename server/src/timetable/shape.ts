@@ -21,6 +21,17 @@ export function getShape(shapes: ShapeData, shapeIndex: number): Shape {
   };
 }
 
+/** Returns each point's metres from the first. */
+export function measureShape({ lats, lons }: Pick<Shape, 'lats' | 'lons'>): number[] {
+  const ruler = new CheapRuler(lats[lats.length >> 1], 'meters');
+  const distancesMeters = [0];
+  for (let point = 1; point < lats.length; point++) {
+    const segmentMeters = ruler.distance([lons[point - 1], lats[point - 1]], [lons[point], lats[point]]);
+    distancesMeters.push(distancesMeters[point - 1] + segmentMeters);
+  }
+  return distancesMeters;
+}
+
 function getPoint({ lons, lats }: Shape, pointIndex: number): LonLat {
   return [lons[pointIndex], lats[pointIndex]];
 }

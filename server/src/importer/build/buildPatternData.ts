@@ -1,11 +1,11 @@
 import { findLowerBound } from '../../arrays/binarySearch';
 import { createIndexLists, createStarts, NO_INDEX, type IndexLists } from '../../arrays/indexLists';
+import { projectStops } from '../../streets/projectStops';
 import { getShape, type Shape } from '../../timetable/shape';
 import type { PatternData, ShapeData } from '../../timetable/timetableData';
 import { NO_TRAVELED_DISTANCE, type FeedPattern, type FeedShape } from '../gtfs/gtfsFeed';
 import type { HeadsignCollector } from './headsignCollector';
 import type { MergedFeed } from './operatorFeed';
-import { projectStops } from './projectStops';
 
 interface PatternEntry {
   feed: MergedFeed;

@@ -1,17 +1,7 @@
-import CheapRuler from 'cheap-ruler';
 import { createStarts } from '../../arrays/indexLists';
+import { measureShape } from '../../timetable/shape';
 import type { ShapeData } from '../../timetable/timetableData';
 import type { FeedShape } from '../gtfs/gtfsFeed';
-
-function measureShape({ lats, lons }: FeedShape): number[] {
-  const ruler = new CheapRuler(lats[lats.length >> 1], 'meters');
-  const distancesMeters = [0];
-  for (let point = 1; point < lats.length; point++) {
-    const segmentMeters = ruler.distance([lons[point - 1], lats[point - 1]], [lons[point], lats[point]]);
-    distancesMeters.push(distancesMeters[point - 1] + segmentMeters);
-  }
-  return distancesMeters;
-}
 
 export function buildShapeData(shapes: readonly FeedShape[]): ShapeData {
   const pointStarts = createStarts(shapes.map(({ lats }) => lats.length));

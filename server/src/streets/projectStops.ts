@@ -1,6 +1,6 @@
 import type { Coordinate } from '@transit/core';
-import { getVectorLength } from '../../streets/planarPoint';
-import type { Shape } from '../../timetable/shape';
+import type { Shape } from '../timetable/shape';
+import { getVectorLength } from './planarPoint';
 
 /** About 100 m. A stated segment that is this much farther from its stop than the best one is a fault of the feed. */
 const MAX_STATED_DEVIATION_DEGREES = 0.001;
