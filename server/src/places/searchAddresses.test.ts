@@ -39,6 +39,7 @@ describe('address search', () => {
     'rue de la loi 16 bruxelles',
     '16, rue de la Loi',
     'Wetstraat 16, 1000 Brussel',
+    'Rue de la Loi 16, 1000 Bruxelles, Belgique',
     'wetstraat 16 bus 2',
     'wetstraat 16/2',
     'wetstr. 16',
@@ -67,19 +68,13 @@ describe('address search', () => {
     expect(place.name).toBe('Wetstraat 16A');
   });
 
-  it('tells a number in a street name from the house number', async () => {
+  it('distinguishes a number in a street name from the house number', async () => {
     const [place] = await searchAddresses(
       [{ streetname_nl: '11 Novemberlaan', house_number: '4' }],
       '11 novemberlaan 4',
     );
 
     expect(place.name).toBe('11 Novemberlaan 4');
-  });
-
-  it('finds a house by the alias of its city', async () => {
-    const [place] = await searchAddresses([{ ...VELDSTRAAT, house_number: '7' }], 'veldstraat 7 ghent');
-
-    expect(place.name).toBe('Veldstraat 7');
   });
 
   it('reports a house number that the street lacks', async () => {
@@ -117,6 +112,12 @@ describe('address search', () => {
     expect(await searchAddresses([row], 'rue de la loi bruxelles')).toMatchObject([
       { municipality: 'Elsene' },
     ]);
+  });
+
+  it('finds a house by the alias of its city', async () => {
+    const [place] = await searchAddresses([{ ...VELDSTRAAT, house_number: '7' }], 'veldstraat 7 ghent');
+
+    expect(place.name).toBe('Veldstraat 7');
   });
 
   it.each(['veldstraat gand', 'veldstraat ghent'])('accepts the translated municipality in %j', async (q) => {

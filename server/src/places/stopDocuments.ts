@@ -6,6 +6,18 @@ import type { StopTable } from '../timetable/stopTable';
 import type { LocalityFinder } from './localityFinder';
 import { getDistinctWords, getLocalityTexts, listOfficialNames, type SearchDocument } from './searchDocument';
 
+/** Three or more words joined by hyphens or periods, as in "Louvain-la-Neuve" and "O.L.V.". */
+const JOINED_WORDS_PATTERN = /(?<!\p{L})\p{L}+([.-]\p{L}+){2,}/gu;
+
+/** Returns "lln" for "Louvain-la-Neuve". */
+function listAcronyms(name: string): string[] {
+  return (name.match(JOINED_WORDS_PATTERN) ?? []).map((joinedWords) =>
+    splitSearchWords(joinedWords)
+      .map((word) => word[0])
+      .join(''),
+  );
+}
+
 function getServedGroupIndexes(stops: StopTable): StopIndex[] {
   return listIndexes(stops.count).filter(
     (stopIndex) => stops.isGroup(stopIndex) && stops.isServed(stopIndex),
@@ -33,7 +45,12 @@ function createStopDocument(
     aliases,
     townWords: getDistinctWords([names.municipality ?? '', ...(locality ? getLocalityTexts(locality) : [])]),
     // The words of its other names let a query mix languages, as in "brussel midi".
-    extraWords: getDistinctWords([...officialNames, ...aliases, ...modeTexts]),
+    extraWords: getDistinctWords([
+      ...officialNames,
+      ...aliases,
+      ...officialNames.flatMap(listAcronyms),
+      ...modeTexts,
+    ]),
     importance: getStopImportance(stops, groupIndex),
   };
 }

@@ -1,9 +1,9 @@
 import type { Place } from '@transit/core';
 import { describe, expect, it } from 'vitest';
+import { generateSearchQueries, isExpectedPlace, QUERY_KINDS } from '../../dev/randomQueries/searchQueries';
 import { searchPlaces } from '../../src/places/searchPlaces';
 import { Timetable } from '../../src/timetable/timetable';
 import { loadReferenceSnapshot } from './referenceData';
-import { generateSearchQueries, isExpectedPlace, QUERY_KINDS } from '../../dev/randomQueries/searchQueries';
 
 const snapshot = await loadReferenceSnapshot();
 const timetable = new Timetable(snapshot.timetable);
@@ -25,8 +25,26 @@ describe('place search on the reference data', () => {
     ['airport', 'Brussels Airport - Zaventem'],
     ['antwerpen', 'Antwerpen-Centraal'],
     ["gare d'anvers", 'Antwerpen-Centraal'],
+    ['antwerpen cs', 'Antwerpen-Centraal'],
+    ['aeroport de bruxelles', 'Brussels Airport - Zaventem'],
+    ['lln', 'Louvain-la-Neuve'],
+    ['train namur', 'Namur'],
+    ['train station bruges', 'Brugge'],
   ])('answers %j with the station %s', (q, expectedName) => {
     expect(findPlaces(q)[0]).toMatchObject({ name: expectedName, stopId: expect.stringMatching(/^nmbs:/) });
+  });
+
+  it.each([
+    ['uz leuven', 'Leuven Gasthuisberg Kliniek'],
+    ['uz gent', 'Gent UZ'],
+    ['ziekenhuis gent', 'Gent UZ'],
+    ['hopital erasme', 'Erasme / Erasmus'],
+    ['zoo planckendael', 'Muizen Planckendael'],
+    ['halte korenmarkt', 'Gent Korenmarkt'],
+    ['gent zuid', 'Gent Zuid'],
+    ['ulb', 'ULB'],
+  ])('answers %j with the stop %s', (q, expectedName) => {
+    expect(findPlaces(q)[0]).toMatchObject({ type: 'stop', name: expectedName });
   });
 
   it.each(['wetstraat 16', 'rue de la loi 16 bruxelles'])('answers %j with the address', (q) => {

@@ -1,5 +1,6 @@
 import { getSynonyms } from '@transit/core';
 import { countStrings } from '../../arrays/stringTable';
+import { getRelatedWords } from './relatedWords';
 import type { SearchIndex } from './searchIndex';
 import { getNextLetters, getPrefixRange, getWordLength, hasPrefix, type Vocabulary } from './vocabulary';
 
@@ -8,6 +9,7 @@ export const NO_MATCH = 255;
 /** Penalties are in the points of `SearchEntry.importance`. */
 const SYNONYM_PENALTY = 2;
 const PREFIX_PENALTY = 10;
+const RELATED_WORD_PENALTY = 30;
 const TYPO_PENALTY = 50;
 
 const MIN_TYPO_WORD_LENGTH = 2;
@@ -21,7 +23,7 @@ export interface QueryTerm {
   wordIndexes: number[];
   /** Word index → penalty or `NO_MATCH`. */
   penalties: Uint8Array;
-  /** Word index → 1 when the query word is the whole word or its synonym. */
+  /** Word index → 1 when the query word is the whole word, its synonym or a related word. */
   isWholeWord: Uint8Array;
   /** The summed length of the words' lists in `entriesByWord`. */
   postingCount: number;
@@ -74,6 +76,7 @@ export function createQueryTerm({ vocabulary, entriesByWord }: SearchIndex, word
 
   addMatches(word, 0, true);
   for (const synonym of getSynonyms(word)) addMatches(synonym, SYNONYM_PENALTY, false);
+  for (const relatedWord of getRelatedWords(word)) addMatches(relatedWord, RELATED_WORD_PENALTY, false);
   for (const edit of allowsTypo(word) ? getSingleEdits(vocabulary, word) : []) {
     addMatches(edit, TYPO_PENALTY, word.length >= MIN_TYPO_PREFIX_LENGTH);
   }
