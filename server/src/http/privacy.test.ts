@@ -14,10 +14,6 @@ const REQUEST_URLS = [
   '/Wetstraat',
 ];
 
-const FAILING_PLANNER = {
-  getPlan: () => Promise.reject(new TypeError('No transfer at delijn:A\nfrom 50.847')),
-};
-
 describe.each(REQUEST_URLS)('the request %s', (url) => {
   it('is not logged', async () => {
     const server = await createTestServer();
@@ -38,10 +34,11 @@ describe.each(REQUEST_URLS)('the request %s', (url) => {
 });
 
 describe('an unexpected error', () => {
+  const plannerError = new TypeError('No transfer at delijn:A\nfrom 50.847');
   const request = { url: '/plan?from=50.847,4.352&to=delijn:B', remoteAddress: CLIENT_ADDRESS };
 
   it('is logged with its route and stack', async () => {
-    const server = await createTestServer({ services: { planner: FAILING_PLANNER } });
+    const server = await createTestServer({ plannerError });
 
     await server.inject(request);
 
@@ -53,7 +50,7 @@ describe('an unexpected error', () => {
   });
 
   it('is logged without the values of the request or of its message', async () => {
-    const server = await createTestServer({ services: { planner: FAILING_PLANNER } });
+    const server = await createTestServer({ plannerError });
 
     await server.inject(request);
 
@@ -61,7 +58,7 @@ describe('an unexpected error', () => {
   });
 
   it('is not disclosed to the client', async () => {
-    const server = await createTestServer({ services: { planner: FAILING_PLANNER } });
+    const server = await createTestServer({ plannerError });
 
     const response = await server.inject(request);
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestPlanner } from '../../test/planner/createTestPlanner';
 
 describe('a staged search', () => {
-  it('finds five rides that beat a direct one, with a transfer before the part searched from the target', async () => {
+  it('finds five rides that arrive before a direct one, with a transfer before the part searched from the target', async () => {
     const planner = createTestPlanner({
       timetable: `
         trip  A      B      C      D      E      F

@@ -65,7 +65,7 @@ describe('an itinerary by its id', () => {
     expect(describeItinerary(itinerary)).toBe('walk 300 m');
   });
 
-  it('survives an import that changes indexes, stop sequences and times', async () => {
+  it('is found after an import that changes indexes, stop sequences and times', async () => {
     const { id } = await planItinerary();
     const nextPlanner = createTestPlanner({
       timetable: `
@@ -80,7 +80,7 @@ describe('an itinerary by its id', () => {
     expect(describeItinerary(itinerary)).toBe('T1 A 10:00 C 10:10, feasible, T2 C 10:16 D 10:31');
   });
 
-  it('is unknown once a trip has left the timetable', async () => {
+  it('is unknown after an import that removes one of its trips', async () => {
     const { id } = await planItinerary();
     const nextPlanner = createTestPlanner({ timetable: TIMETABLE.replace('T2', 'T9') });
 

@@ -8,13 +8,25 @@ describe('a walk of 9 minutes between origin and destination', () => {
     stop  B      A+480m`;
 
   it.each([
-    ['stands beside a ride that arrives later', '10:20 10:22', ['walk 648 m', 'T1 A 10:20 B 10:22']],
+    [
+      'is listed together with a ride that arrives later',
+      '10:20 10:22',
+      ['walk 648 m', 'T1 A 10:20 B 10:22'],
+    ],
     ['replaces a ride that takes longer', '10:00 10:12', ['walk 648 m']],
     ['is omitted when a ride arrives first', '10:01 10:03', ['T1 A 10:01 B 10:03']],
   ])('%s', async (_name, times, expectedItineraries) => {
     const planner = createTestPlanner({ timetable: createTimetable(times) });
 
     expect(await planner.describePlan({ from: 'A', to: 'B', time: '10:00' })).toEqual(expectedItineraries);
+  });
+
+  it('replaces a last connection that takes longer', async () => {
+    const planner = createTestPlanner({ timetable: createTimetable('23:00 23:12'), now: '22:00' });
+
+    expect(await planner.describePlan({ from: 'A', to: 'B', lastConnections: 'true' })).toEqual([
+      'walk 648 m',
+    ]);
   });
 
   it('ends at the requested arrival time', async () => {
