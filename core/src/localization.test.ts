@@ -6,7 +6,7 @@ describe('getStopName', () => {
     ['nl', 'Louiza'],
     ['fr', 'Louise'],
     ['en', 'Louise / Louiza'],
-  ])('names a Brussels stop in %s %s', (language, expected) => {
+  ])('names a Brussels stop in %s as %s', (language, expected) => {
     const stop = { localName: 'Louise / Louiza', nameNl: 'Louiza', nameFr: 'Louise', nameEn: null };
 
     expect(getStopName(stop, language)).toBe(expected);
@@ -18,7 +18,7 @@ describe('findNextStopName', () => {
     ['nl', 'Louiza'],
     ['fr', 'Louise'],
     ['en', 'Louise / Louiza'],
-  ])('names a Brussels stop in %s %s', (language, expected) => {
+  ])('names a Brussels stop in %s as %s', (language, expected) => {
     const stop = { nextStopName: 'Louise / Louiza', nextStopNameNl: 'Louiza', nextStopNameFr: 'Louise' };
 
     expect(findNextStopName(stop, language)).toBe(expected);

@@ -7,11 +7,11 @@ describe('findAgedPositionSource', () => {
     [120, 'estimated'],
     [600, 'estimated'],
     [601, null],
-  ])('makes a report that is %i s old %s', (ageSec, expected) => {
+  ])('gives a report that is %i s old the source %s', (ageSec, expected) => {
     expect(findAgedPositionSource('reported', ageSec)).toBe(expected);
   });
 
-  it('never upgrades an estimate', () => {
+  it('keeps a new estimate estimated', () => {
     expect(findAgedPositionSource('estimated', 0)).toBe('estimated');
   });
 });

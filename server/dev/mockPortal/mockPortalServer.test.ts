@@ -134,15 +134,20 @@ describe('the mock portal, read by the real adapters', () => {
 });
 
 describe('the mock portal', () => {
-  it('gives the same answer for the same seed and time', async () => {
-    const firstResponse = await (await startPortal({ seed: 7 })).fetchPath(TRIP_UPDATES_PATH);
-    const secondResponse = await (await startPortal({ seed: 7 })).fetchPath(TRIP_UPDATES_PATH);
+  it('gives the same response for the same seed and time', async () => {
+    const firstPortal = await startPortal({ seed: 7 });
+    const secondPortal = await startPortal({ seed: 7 });
+
+    const firstResponse = await firstPortal.fetchPath(TRIP_UPDATES_PATH);
+    const secondResponse = await secondPortal.fetchPath(TRIP_UPDATES_PATH);
 
     expect(await secondResponse.json()).toEqual(await firstResponse.json());
   });
 
   it('serves an archive without a key', async () => {
-    const response = await (await startPortal()).fetchPath(ARCHIVE_PATH, {});
+    const portal = await startPortal();
+
+    const response = await portal.fetchPath(ARCHIVE_PATH, {});
 
     expect(await response.text()).toBe('archive content');
   });
@@ -157,13 +162,17 @@ describe('the mock portal', () => {
   });
 
   it('refuses a live feed without a key', async () => {
-    expect((await (await startPortal()).fetchPath(TRIP_UPDATES_PATH, {})).status).toBe(401);
+    const portal = await startPortal();
+
+    const response = await portal.fetchPath(TRIP_UPDATES_PATH, {});
+
+    expect(response.status).toBe(401);
   });
 
   it('pages a STIB dataset', async () => {
-    const response = await (
-      await startPortal()
-    ).fetchPath('/api/datasets/stibmivb/rt/WaitingTimes?limit=1&offset=1');
+    const portal = await startPortal();
+
+    const response = await portal.fetchPath('/api/datasets/stibmivb/rt/WaitingTimes?limit=1&offset=1');
 
     expect(await response.json()).toMatchObject({ results: [{ pointid: '1003' }], total_count: 2 });
   });
@@ -177,7 +186,8 @@ describe('the mock portal', () => {
   });
 
   it('counts refused requests too', async () => {
-    const portal = await startPortal({ errorStatus: 503 });
+    const portal = await startPortal();
+    portal.setErrorStatus(503);
 
     await portal.fetchPath(TRIP_UPDATES_PATH);
 

@@ -16,18 +16,15 @@ export interface MockPortalOptions extends Simulation {
   clock: Clock;
   /** Its `gtfs/` directory holds the static archives. */
   sourceDirectory: string;
-  /** Default: any free port. */
-  port?: number;
-  errorStatus?: number;
 }
 
 /** The joint portal and De Lijn's own API, on one loopback origin. */
 export interface MockPortalServer {
   baseUrl: string;
   /** Counts the requests whose path starts with `pathPrefix`, refused ones included. The portal's is `/api/`. */
-  countRequests(pathPrefix?: string): number;
-  /** Answers every request with `status`, or normally again without one. */
-  setErrorStatus(status: number | undefined): void;
+  countRequests(pathPrefix: string): number;
+  /** Answers every later request with `status`. */
+  setErrorStatus(status: number): void;
   close(): Promise<void>;
 }
 
@@ -41,7 +38,7 @@ function isAuthorized(requestPath: string, { headers }: FastifyRequest): boolean
 
 export async function startMockPortalServer(options: MockPortalOptions): Promise<MockPortalServer> {
   const requestCountByPath = new Map<string, number>();
-  let { errorStatus } = options;
+  let errorStatus: number | undefined;
 
   // The portal answers HEAD with 404.
   const server = Fastify({ exposeHeadRoutes: false, forceCloseConnections: true });
@@ -58,8 +55,8 @@ export async function startMockPortalServer(options: MockPortalOptions): Promise
   registerStibRoutes(server, options, options.clock);
 
   return {
-    baseUrl: await server.listen({ host: '127.0.0.1', port: options.port ?? 0 }),
-    countRequests: (pathPrefix = '/') =>
+    baseUrl: await server.listen({ host: '127.0.0.1', port: 0 }),
+    countRequests: (pathPrefix) =>
       [...requestCountByPath]
         .filter(([requestPath]) => requestPath.startsWith(pathPrefix))
         .reduce((total, [, requestCount]) => total + requestCount, 0),

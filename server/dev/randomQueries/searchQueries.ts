@@ -1,4 +1,4 @@
-/** Generates search queries from a snapshot's own names, each with the result that its author means. */
+/** Generates search queries from a snapshot's own names, each with its expected result. */
 import { isDeepStrictEqual } from 'node:util';
 import type { Place } from '@transit/core';
 import { getHouseNumber, getLocality, getStreetNames, type AddressData } from '../../src/places/addressData';

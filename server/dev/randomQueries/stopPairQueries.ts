@@ -1,9 +1,9 @@
 import { getDistanceMeters, MINUTE_SEC, type Coordinate } from '@transit/core';
-import { createRandomSource, getRandomInteger } from '../seededRandom';
 import { listIndexes } from '../../src/arrays/listIndexes';
 import type { StopIndex } from '../../src/timetable/indexes';
 import type { TimeRange } from '../../src/timetable/timeRange';
 import type { Timetable } from '../../src/timetable/timetable';
+import { createRandomSource, getRandomInteger } from '../seededRandom';
 
 /** About 200 m. */
 const MAX_COORDINATE_OFFSET_DEGREES = 0.002;

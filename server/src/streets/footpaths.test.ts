@@ -21,7 +21,7 @@ function getFootpaths(timetableText: string, streets: StreetData | null): Record
   );
 }
 
-function createBusStops(positionA: string, positionB: string): string {
+function formatTwoStopTimetable(positionA: string, positionB: string): string {
   return `
     trip  A      B
     T1    10:00  10:05
@@ -31,13 +31,18 @@ function createBusStops(positionA: string, positionB: string): string {
 
 describe('buildFootpaths without street data', () => {
   it('measures the straight line times 1.35, in both directions', () => {
-    const footpaths = getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(200, 0)), null);
+    const footpaths = getFootpaths(
+      formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(200, 0)),
+      null,
+    );
 
     expect(footpaths).toEqual({ 'delijn:A delijn:B': 270, 'delijn:B delijn:A': 270 });
   });
 
   it('omits a walk of more than 600 m between bus stops', () => {
-    expect(getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(500, 0)), null)).toEqual({});
+    expect(getFootpaths(formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(500, 0)), null)).toEqual(
+      {},
+    );
   });
 
   it('allows a walk of up to 800 m to a train', () => {
@@ -66,7 +71,10 @@ describe('buildFootpaths along streets', () => {
   it('follows the streets around a corner', () => {
     const streets = buildWayGraph('0,0 300,0 300,200');
 
-    const footpaths = getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(300, 100)), streets);
+    const footpaths = getFootpaths(
+      formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(300, 100)),
+      streets,
+    );
 
     expect(footpaths['delijn:A delijn:B']).toBe(400);
   });
@@ -74,7 +82,10 @@ describe('buildFootpaths along streets', () => {
   it('walks directly between two stops on one long segment', () => {
     const streets = buildWayGraph('-2000,0 2000,0');
 
-    const footpaths = getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(200, 0)), streets);
+    const footpaths = getFootpaths(
+      formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(200, 0)),
+      streets,
+    );
 
     expect(footpaths['delijn:A delijn:B']).toBe(200);
   });
@@ -82,13 +93,18 @@ describe('buildFootpaths along streets', () => {
   it('has no transfer across a river whose bridge is far away', () => {
     const streets = buildWayGraph('0,0 0,2000', '300,0 300,2000', '0,2000 300,2000');
 
-    expect(getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(300, 0)), streets)).toEqual({});
+    expect(
+      getFootpaths(formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(300, 0)), streets),
+    ).toEqual({});
   });
 
   it('crosses a river by its nearby tunnel', () => {
     const streets = buildWayGraph('0,0 0,100', '300,0 300,100', '0,100 300,100');
 
-    const footpaths = getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(300, 0)), streets);
+    const footpaths = getFootpaths(
+      formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(300, 0)),
+      streets,
+    );
 
     expect(footpaths['delijn:A delijn:B']).toBe(500);
   });
@@ -96,14 +112,17 @@ describe('buildFootpaths along streets', () => {
   it('crosses a dual carriageway that has no mapped crossing', () => {
     const streets = buildWayGraph('0,0 2000,0 2000,20 0,20');
 
-    const footpaths = getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(0, 20)), streets);
+    const footpaths = getFootpaths(
+      formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(0, 20)),
+      streets,
+    );
 
     expect(footpaths['delijn:A delijn:B']).toBe(27);
   });
 
   it('connects the two sides of one stop although no street does', () => {
     const streets = buildWayGraph('0,0 2000,0 2000,100 0,100');
-    const timetable = createBusStops(
+    const timetable = formatTwoStopTimetable(
       `${formatMapPoint(0, 0)} name=Kerk`,
       `${formatMapPoint(0, 100)} name=Kerk`,
     );
@@ -138,7 +157,10 @@ describe('buildFootpaths along streets', () => {
   it('uses the straight line for stops outside the street data', () => {
     const streets = buildWayGraph('0,5000 300,5000');
 
-    const footpaths = getFootpaths(createBusStops(formatMapPoint(0, 0), formatMapPoint(200, 0)), streets);
+    const footpaths = getFootpaths(
+      formatTwoStopTimetable(formatMapPoint(0, 0), formatMapPoint(200, 0)),
+      streets,
+    );
 
     expect(footpaths['delijn:A delijn:B']).toBe(270);
   });

@@ -37,7 +37,7 @@ function getReachableStops(
     .map(({ stopIndex, distanceMeters }) => `${stops.getId(stopIndex)} ${distanceMeters}`);
 }
 
-function createSingleStop(position: string): string {
+function formatOneStopTimetable(position: string): string {
   return `
     trip  A      X
     T1    10:00  10:30
@@ -61,19 +61,21 @@ describe('findReachableStops', () => {
   it('reaches the nearest stop of a rural origin 2.4 km away', () => {
     const streets = buildWayGraph('0,0 1200,500 2400,0');
 
-    expect(getReachableStops(createSingleStop(formatMapPoint(2400, 0)), streets)).toEqual(['delijn:A 2600']);
+    expect(getReachableStops(formatOneStopTimetable(formatMapPoint(2400, 0)), streets)).toEqual([
+      'delijn:A 2600',
+    ]);
   });
 
   it('reaches no stop beyond 2.5 km', () => {
-    expect(getReachableStops(createSingleStop(formatMapPoint(2600, 0)), buildWayGraph('0,0 2600,0'))).toEqual(
-      [],
-    );
+    expect(
+      getReachableStops(formatOneStopTimetable(formatMapPoint(2600, 0)), buildWayGraph('0,0 2600,0')),
+    ).toEqual([]);
   });
 
   it('reaches no stop across a river without a crossing', () => {
     const streets = buildWayGraph('0,0 0,5000 300,5000 300,0');
 
-    expect(getReachableStops(createSingleStop(formatMapPoint(300, 0)), streets)).toEqual([]);
+    expect(getReachableStops(formatOneStopTimetable(formatMapPoint(300, 0)), streets)).toEqual([]);
   });
 
   it('keeps a distant stop only for a line that no nearer stop has', () => {
@@ -110,9 +112,9 @@ describe('findReachableStops', () => {
     ]);
   });
 
-  it('passes a bus stop to reach a station when only trains are allowed', () => {
+  it('ignores a nearer bus stop when only rail is allowed', () => {
     const timetable = `
-      ${createSingleStop(formatMapPoint(100, 0))}
+      ${formatOneStopTimetable(formatMapPoint(100, 0))}
       trip  P      Y     operator=nmbs
       T2    10:00  10:30
       stop  P  ${formatMapPoint(2000, 0)}`;
@@ -122,7 +124,7 @@ describe('findReachableStops', () => {
 });
 
 describe('findWalk', () => {
-  it('has the geometry of the shortest path, from door to door', () => {
+  it('has the geometry of the shortest path, including the links to its end points', () => {
     const { router } = createRouter(
       DISTANT_STOPS,
       buildWayGraph('0,0 300,0 300,400', '0,0 -200,600 300,400'),
@@ -146,7 +148,13 @@ describe('findWalk', () => {
 
     const walk = router.findWalk(ORIGIN, getMapCoordinate(1000, 0));
 
-    expect([walk?.distanceMeters, formatMapPath(walk?.geometry)]).toEqual([1350, '0,0 1000,0']);
+    expect(formatMapPath(walk?.geometry)).toBe('0,0 1000,0');
+  });
+
+  it('measures the straight line times 1.35 without street data', () => {
+    const { router } = createRouter(DISTANT_STOPS, null);
+
+    expect(router.findWalk(ORIGIN, getMapCoordinate(1000, 0))?.distanceMeters).toBe(1350);
   });
 
   it('returns nothing when the streets make the walk longer than the limit', () => {
@@ -163,7 +171,7 @@ describe('findWalk', () => {
     fc.assert(
       fc.property(fc.array(way, { minLength: 1 }), fc.nat(750), fc.nat(750), (ways, stopX, stopY) => {
         const { router } = createRouter(
-          createSingleStop(formatMapPoint(stopX, stopY)),
+          formatOneStopTimetable(formatMapPoint(stopX, stopY)),
           buildWayGraph(...ways),
         );
         const [{ stopIndex, distanceMeters }] = router.findReachableStops(ORIGIN);

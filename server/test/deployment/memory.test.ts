@@ -28,7 +28,7 @@ async function startSimulatedServer() {
   return { pollFor, getResidentBytes: () => server.getMetric('process_resident_memory_bytes') };
 }
 
-it('uses no more memory, worker threads included, after a day of polling than after 4 hours', async () => {
+it('uses under 15% more memory, worker threads included, after a day of polling than after 4 hours', async () => {
   const server = await startSimulatedServer();
   await server.pollFor(4 * HOUR_SEC);
   const earlyBytes = await server.getResidentBytes();

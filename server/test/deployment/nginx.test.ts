@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { startNginxDeployment } from './nginxDeployment';
 import { sendRequestsDuring } from './requestLoad';
+import type { ServerProcess } from './serverProcess';
 
 async function countPortalRequestsInOneMinute(replicaCount: number) {
   const { portal, pollAt } = await startNginxDeployment(replicaCount);
@@ -9,12 +10,8 @@ async function countPortalRequestsInOneMinute(replicaCount: number) {
   return portal.countRequests('/');
 }
 
-async function countRequests(replica, route: string) {
-  const metrics = await (await fetch(`${replica.url}/metrics`)).text();
-  const line = metrics
-    .split('\n')
-    .find((text) => text.startsWith(`http_request_duration_seconds_count{route="${route}"`));
-  return Number(line?.split(' ')[1] ?? 0);
+function countRequests(replica: ServerProcess, route: string) {
+  return replica.getMetric(`http_request_duration_seconds_count{route="${route}",status="200"}`);
 }
 
 describe('nginx in front of the replicas', () => {

@@ -8,7 +8,7 @@ import { REPOSITORY_DIRECTORY } from '../../src/commands/configuration';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
 import { parseTestTime } from '../testTime';
 import { createSampleDeployment } from './sampleDeployment';
-import { startServerProcess } from './serverProcess';
+import { startServerProcess, type ServerProcess } from './serverProcess';
 
 async function findFreePorts(count: number) {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
@@ -64,18 +64,17 @@ export async function startNginxDeployment(replicaCount: number) {
   const feedCacheUrl = `http://127.0.0.1:${feedCachePort}`;
   await vi.waitFor(() => fetch(`${url}/metrics`), { timeout: 10_000 });
 
-  const replicas = [];
+  const replicas: ServerProcess[] = [];
   for (const port of replicaPorts) {
-    replicas.push(
-      await startServerProcess('exec node --import tsx server/test/deployment/replica.ts', {
-        ...variables,
-        PORT: String(port),
-        PORTAL_BASE_URL: feedCacheUrl,
-        DELIJN_BASE_URL: feedCacheUrl,
-        START_SEC: String(nowSec),
-      }),
-    );
-    await replicas.at(-1).waitForLiveData();
+    const replica = await startServerProcess('exec node --import tsx server/test/deployment/replica.ts', {
+      ...variables,
+      PORT: String(port),
+      PORTAL_BASE_URL: feedCacheUrl,
+      DELIJN_BASE_URL: feedCacheUrl,
+      START_SEC: String(nowSec),
+    });
+    await replica.waitForLiveData();
+    replicas.push(replica);
     nowSec += 7;
   }
 

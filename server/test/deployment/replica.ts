@@ -1,4 +1,4 @@
-/** `serve` on a clock that stands still at START_SEC until the test sets another time. */
+/** `serve` on a clock that is fixed at START_SEC until the test sets another time. */
 import { pino } from 'pino';
 import { runCommand } from '../../src/commands/runCommand';
 import { startServer } from '../../src/commands/startServer';
@@ -13,11 +13,11 @@ async function registerClockRoute(httpServer, poller) {
   });
 }
 
-await runCommand((configuration) =>
-  startServer({
+await runCommand(async (configuration) => {
+  await startServer({
     configuration,
     clock: { getEpochMs: () => nowSec * 1000 },
     logger: pino(),
     beforeListen: registerClockRoute,
-  }),
-);
+  });
+});

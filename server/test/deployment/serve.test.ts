@@ -10,23 +10,28 @@ import { importTimetable } from '../../dev/importTimetable';
 import { createTemporaryDirectory } from '../createTemporaryDirectory';
 import { sendRequestsDuring } from './requestLoad';
 import { createSampleDeployment } from './sampleDeployment';
-import { spawnCommand, startServerProcess } from './serverProcess';
+import { spawnCommand, startServerProcess, type ServerProcess } from './serverProcess';
 
-const SERVE = packageJson.scripts.serve;
+const SERVE_COMMAND = packageJson.scripts.serve;
 
 async function startPollingServer() {
   const deployment = await createSampleDeployment();
-  const server = await startServerProcess(SERVE, deployment.variables);
+  const server = await startServerProcess(SERVE_COMMAND, deployment.variables);
   await server.waitForLiveData();
   return { ...deployment, server };
 }
 
+async function startServerWithoutKeys() {
+  const { variables } = await createSampleDeployment();
+  return startServerProcess(SERVE_COMMAND, { ...variables, PORTAL_API_KEY: '', DELIJN_API_KEY: '' });
+}
+
 /** Begins a request, sends SIGTERM, and then completes the request. Returns the raw response. */
-async function sendRequestAcrossSigterm(server: Awaited<ReturnType<typeof startServerProcess>>) {
+async function sendRequestAcrossSigterm(server: ServerProcess) {
   const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
   await once(socket, 'connect');
   socket.write('GET /plan?from=nmbs:S8892007&to=nmbs:S8813003 HTTP/1.1\r\nHost: localhost\r\n');
-  await server.getJson('/health');
+  await server.getHealth();
 
   server.child.kill('SIGTERM');
   await server.waitForOutput(/Draining/);
@@ -35,10 +40,10 @@ async function sendRequestAcrossSigterm(server: Awaited<ReturnType<typeof startS
 }
 
 describe('npm run serve', () => {
-  it('stops with the name of an invalid variable', async () => {
+  it('exits with the name of an invalid variable', async () => {
     const { variables } = await createSampleDeployment();
 
-    const command = spawnCommand(SERVE, { ...variables, PORT: 'eighty' });
+    const command = spawnCommand(SERVE_COMMAND, { ...variables, PORT: 'eighty' });
 
     expect(await command.exitCode).toBe(1);
     expect(command.getOutput()).toContain('PORT: expected an integer');
@@ -47,7 +52,7 @@ describe('npm run serve', () => {
   it('says how to create a missing snapshot', async () => {
     const { variables } = await createSampleDeployment();
 
-    const command = spawnCommand(SERVE, {
+    const command = spawnCommand(SERVE_COMMAND, {
       ...variables,
       SNAPSHOT_DIRECTORY: await createTemporaryDirectory(),
     });
@@ -56,13 +61,22 @@ describe('npm run serve', () => {
     expect(command.getOutput()).toContain('Run "npm run import" first');
   });
 
-  it('serves timetables without a key and says how to get one', async () => {
-    const { variables } = await createSampleDeployment();
+  it('serves the timetable without a key', async () => {
+    const server = await startServerWithoutKeys();
 
-    const server = await startServerProcess(SERVE, { ...variables, PORTAL_API_KEY: '', DELIJN_API_KEY: '' });
+    expect(await server.getStopName('nmbs:S8892007')).toBe('Gent-Sint-Pieters');
+  });
 
-    await server.waitForOutput(/PORTAL_API_KEY is not set.*data\.belgianmobility\.io/);
+  it('disables every feed without a key', async () => {
+    const server = await startServerWithoutKeys();
+
     expect(await server.getFeedStatuses()).toEqual(['disabled']);
+  });
+
+  it('says how to get a missing key', async () => {
+    const server = await startServerWithoutKeys();
+
+    await expect.poll(server.getOutput).toMatch(/PORTAL_API_KEY is not set.*data\.belgianmobility\.io/);
   });
 
   it('fails no request during a snapshot switch', async () => {
@@ -96,10 +110,7 @@ describe('npm run serve', () => {
     await mkdir(path.join(directories.snapshotDirectory, '000002-0123456789abcdef'));
     await server.waitForOutput(/Snapshot switch failed/);
 
-    expect(await server.getJson('/stops/nmbs:S8892007')).toHaveProperty(
-      'stop.localName',
-      'Gent-Sint-Pieters',
-    );
+    expect(await server.getStopName('nmbs:S8892007')).toBe('Gent-Sint-Pieters');
   });
 
   it('answers a request in progress after SIGTERM', async () => {
@@ -108,7 +119,7 @@ describe('npm run serve', () => {
     expect(await sendRequestAcrossSigterm(server)).toMatch(/^HTTP\/1.1 200/);
   });
 
-  it('exits with code 0 once that request is answered', async () => {
+  it('exits with code 0 after SIGTERM, once the request in progress is answered', async () => {
     const { server } = await startPollingServer();
 
     await sendRequestAcrossSigterm(server);
@@ -123,13 +134,13 @@ describe('npm run serve', () => {
     expect(await server.getMetric(series)).toBeGreaterThan(0);
   });
 
-  it('reports the quota use of the process before a crash', async () => {
+  it('adds its quota use to that of the process before a crash', async () => {
     const { server, variables } = await startPollingServer();
     const series = 'feed_quota_used_ratio{api="portal"}';
     const ratioBeforeCrash = await server.getMetric(series);
     server.child.kill('SIGKILL');
 
-    const restartedServer = await startServerProcess(SERVE, variables);
+    const restartedServer = await startServerProcess(SERVE_COMMAND, variables);
     await restartedServer.waitForLiveData();
 
     expect(await restartedServer.getMetric(series)).toBeGreaterThan(1.5 * ratioBeforeCrash);
@@ -137,10 +148,10 @@ describe('npm run serve', () => {
 
   it('puts no key in its log or metrics when the portal refuses it', async () => {
     const { variables } = await createSampleDeployment();
-    const server = await startServerProcess(SERVE, { ...variables, PORTAL_API_KEY: 'revoked-key' });
+    const server = await startServerProcess(SERVE_COMMAND, { ...variables, PORTAL_API_KEY: 'revoked-key' });
     await server.waitForOutput(/HTTP status 401/);
 
-    const metrics = await (await fetch(`${server.url}/metrics`)).text();
+    const metrics = await server.getMetricsText();
 
     expect(server.getOutput() + metrics).not.toContain('revoked-key');
   });

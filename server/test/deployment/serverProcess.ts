@@ -1,3 +1,4 @@
+import { healthResponseSchema, stopResponseSchema } from '@transit/core';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -36,20 +37,26 @@ export async function startServerProcess(command: string, variables: Record<stri
   const serverProcess = spawnCommand(command, { PORT: '0', ...variables });
   const [, url] = await serverProcess.waitForOutput(/Serving snapshot \w+ at (http:[^"]+)/);
   const getJson = async (path: string) => (await fetch(url + path)).json();
+  const getHealth = async () => healthResponseSchema.parse(await getJson('/health'));
+  const getMetricsText = async () => (await fetch(`${url}/metrics`)).text();
+
+  async function getStopName(stopId: string) {
+    return stopResponseSchema.parse(await getJson(`/stops/${stopId}`)).stop.localName;
+  }
 
   async function getFeedStatuses() {
-    const { feeds } = await getJson('/health');
+    const { feeds } = await getHealth();
     return [...new Set(feeds.map(({ status }) => status))];
   }
 
-  /** `series` is a metric's name with its labels. */
+  /** `series` is a metric's name with its labels. A series without observations is absent, and gives 0. */
   async function getMetric(series: string) {
-    const lines = (await (await fetch(`${url}/metrics`)).text()).split('\n');
-    return Number(lines.find((line) => line.startsWith(`${series} `))?.slice(series.length));
+    const lines = (await getMetricsText()).split('\n');
+    return Number(lines.find((line) => line.startsWith(`${series} `))?.slice(series.length) ?? 0);
   }
 
   async function assertFeedsAreUp() {
-    const { feeds } = await getJson('/health');
+    const { feeds } = await getHealth();
     expect(
       feeds.filter(({ status }) => status !== 'up'),
       serverProcess.getOutput(),
@@ -60,8 +67,13 @@ export async function startServerProcess(command: string, variables: Record<stri
     ...serverProcess,
     url,
     getJson,
+    getHealth,
+    getStopName,
     getFeedStatuses,
+    getMetricsText,
     getMetric,
     waitForLiveData: () => vi.waitFor(assertFeedsAreUp, WAIT_OPTIONS),
   };
 }
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

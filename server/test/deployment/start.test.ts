@@ -23,10 +23,7 @@ describe('npm start', () => {
       SNAPSHOT_DIRECTORY: await createTemporaryDirectory(),
     });
 
-    expect(await server.getJson('/stops/nmbs:S8892007')).toHaveProperty(
-      'stop.localName',
-      'Gent-Sint-Pieters',
-    );
+    expect(await server.getStopName('nmbs:S8892007')).toBe('Gent-Sint-Pieters');
   });
 
   it('switches to a newly published timetable', async () => {
@@ -36,7 +33,7 @@ describe('npm start', () => {
 
     const [, version] = await server.waitForOutput(/Switched to snapshot (\w+)/);
 
-    expect(await server.getJson('/health')).toHaveProperty('snapshotVersion', version);
+    expect(await server.getHealth()).toHaveProperty('snapshotVersion', version);
   });
 
   it("keeps an operator's timetable when it publishes a damaged archive", async () => {
@@ -47,10 +44,7 @@ describe('npm start', () => {
 
     await server.waitForOutput(/Switched to snapshot/);
 
-    expect(await server.getJson('/stops/nmbs:S8892007')).toHaveProperty(
-      'stop.localName',
-      'Gent-Sint-Pieters',
-    );
+    expect(await server.getStopName('nmbs:S8892007')).toBe('Gent-Sint-Pieters');
   });
 
   it('serves the existing snapshot while the portal is down', async () => {
@@ -60,6 +54,6 @@ describe('npm start', () => {
 
     await server.waitForOutput(/Download of gtfs\/tec.zip failed: HTTP 500/);
 
-    expect(await server.getJson('/health')).toHaveProperty('status', 'ok');
+    expect(await server.getHealth()).toHaveProperty('status', 'ok');
   });
 });

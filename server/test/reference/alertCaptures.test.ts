@@ -22,7 +22,7 @@ function applyCapture(feed: LiveFeed, relativePath: string) {
 describe('the NMBS alerts of 11 November', () => {
   const { alerts, context } = applyCapture(NMBS_ALERT_FEED, 'nmbs/alerts-2026-11-11.pb');
 
-  it('all name a station, so that none looks like a strike', () => {
+  it('all name a station, so that none is operator-wide', () => {
     expect(alerts.filter(({ informedEntities }) => informedEntities.length > 0)).toHaveLength(48);
   });
 
@@ -84,7 +84,7 @@ describe.each([
   });
 
   it('include none that is operator-wide', () => {
-    expect(getAlerts(context, {}).alerts[0].isOperatorWide).toBe(false);
+    expect(getAlerts(context, {}).alerts.map(({ isOperatorWide }) => isOperatorWide)).not.toContain(true);
   });
 
   it('appear at their stop under a derived header', () => {

@@ -72,7 +72,7 @@ describe.each([
     stopTime: { lineNumber: 2, stopSequence: 1, departureSec: 10 * 3600 + 7 * 60 },
   },
 ])('the file heads of $operatorId', ({ operatorId, ...expected }) => {
-  it('have no bad row', async () => {
+  it('have no invalid row', async () => {
     const { problems } = await readAllTables(operatorId);
 
     expect(problems.examples).toEqual([]);
@@ -81,7 +81,7 @@ describe.each([
   it('give a record for every row', async () => {
     const { stops, routes, tripRows, stopTimes } = await readAllTables(operatorId);
 
-    expect([stops.length, routes.length, tripRows.length, stopTimes.length]).toEqual(
+    expect([stops, routes, tripRows, stopTimes].map(({ length }) => length)).toEqual(
       Array(4).fill(ROW_COUNT),
     );
   });

@@ -59,10 +59,13 @@ describe('the imported timetable', () => {
     expect(getStopById(timetable, stopId).localName).toBe(expectedName);
   });
 
-  it('has no headsign that is empty or begins with a long word in capitals', () => {
+  it.each([
+    ['is empty', /^$/],
+    ['begins with a long word in capitals', /^\p{Lu}{6}/u],
+  ])('has no headsign that %s', (_, pattern) => {
     const headsigns = new Set(tripIndexes.map((index) => trips.getHeadsigns(index).headsign));
 
-    expect([...headsigns].filter((headsign) => /^$|^\p{Lu}{6}/u.test(headsign))).toEqual([]);
+    expect([...headsigns].filter((headsign) => pattern.test(headsign))).toEqual([]);
   });
 
   it('has both official names for every De Lijn and TEC stop in a bilingual group', () => {
@@ -83,7 +86,7 @@ describe('the imported timetable', () => {
     expect(timetable.findMinTransferSec(fromStopIndex, toStopIndex)).toBe(300);
   });
 
-  it('has no white line', () => {
+  it('has no route whose colour is white', () => {
     expect(timetable.data.routes.filter(({ color }) => color === '#FFFFFF')).toEqual([]);
   });
 

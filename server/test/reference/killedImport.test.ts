@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { cp, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import packageJson from '../../../package.json';
@@ -18,12 +19,14 @@ const interruptions = fc.sample(
 
 async function killImport(sourceDirectory: string, snapshotDirectory: string, step: string, delayMs: number) {
   const child = startImportCommand(sourceDirectory, snapshotDirectory);
-  child.stdout.on('data', async (output) => {
-    if (!String(output).includes(step)) return;
-    await setTimeout(delayMs);
+  const exit = once(child, 'exit');
+  for await (const line of createInterface(child.stdout)) {
+    if (!line.includes(step)) continue;
+    await sleep(delayMs);
     child.kill('SIGKILL');
-  });
-  await once(child, 'exit');
+    return exit;
+  }
+  throw new Error(`The import ended without printing the step "${step}"`);
 }
 
 async function getServerStatus(snapshotDirectory: string) {
@@ -33,7 +36,7 @@ async function getServerStatus(snapshotDirectory: string) {
     DELIJN_BASE_URL: 'http://127.0.0.1',
     PLANNER_WORKER_COUNT: '1',
   });
-  return (await server.getJson('/health')).status;
+  return (await server.getHealth()).status;
 }
 
 describe.each(interruptions)('an import killed $delayMs ms after $step', ({ step, delayMs }) => {

@@ -11,8 +11,7 @@ const railPatternIndexes = listIndexes(patterns.count).filter(
 const shapedPatternIndexes = railPatternIndexes.filter((patternIndex) => patterns.findShape(patternIndex));
 
 function countTrips(patternIndexes: PatternIndex[]): number {
-  const tripRanges = patternIndexes.map((patternIndex) => patterns.getTripRange(patternIndex));
-  return tripRanges.reduce((count, { start, end }) => count + end - start, 0);
+  return patternIndexes.reduce((count, patternIndex) => count + patterns.getTripCount(patternIndex), 0);
 }
 
 /** Returns track distance ÷ straight-line distance for each pair of consecutive stops on the shape. */

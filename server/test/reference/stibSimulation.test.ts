@@ -12,11 +12,11 @@ describe.each([1, 2, 3])('STIB matching in a simulated morning peak with seed %i
     console.info(scores);
   });
 
-  it('gives at least 97% of observations the right trip', () => {
+  it('gives at least 97% of observations the correct trip', () => {
     expect(scores.correctShare).toBeGreaterThanOrEqual(0.97);
   });
 
-  it('gives at least 88% the right trip without any previous poll', () => {
+  it('gives at least 88% the correct trip without any previous poll', () => {
     expect(scores.coldStartCorrectShare).toBeGreaterThanOrEqual(0.88);
   });
 

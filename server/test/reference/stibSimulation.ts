@@ -1,9 +1,13 @@
 /** Simulates a morning of STIB's timetable, and scores how well positions alone identify each vehicle's trip. */
 import { HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import { buildPositionRows } from '../../dev/mockPortal/formats/stibRows';
-import { createRandomSource } from '../../dev/seededRandom';
-import { findSegmentProgress, type SimulatedTrip } from '../../dev/mockPortal/simulation/simulatedTrip';
+import {
+  findSegmentProgress,
+  type SimulatedStopTime,
+  type SimulatedTrip,
+} from '../../dev/mockPortal/simulation/simulatedTrip';
 import { buildDelayedStopTimes } from '../../dev/mockPortal/simulation/tripDelays';
+import { createRandomSource } from '../../dev/seededRandom';
 import { groupBy } from '../../src/arrays/groupBy';
 import { parseVehiclePositions } from '../../src/operators/stib/live/vehiclePositions';
 import { matchVehicles, type Assignments } from '../../src/operators/stib/matching/matchVehicles';
@@ -28,17 +32,18 @@ interface Observation {
   matchedTripIndex: number | undefined;
 }
 
-/** Holds a vehicle back until the one scheduled before it on its line has left the stop. Modifies the stop times. */
+function getScheduledArrivalSec({ arrivalSec, delaySec }: SimulatedStopTime): number {
+  return arrivalSec - delaySec;
+}
+
+/** Delays a vehicle until the previous one of its line has departed from the stop. Modifies the stop times. */
 function preventOvertaking(trips: SimulatedTrip[]): void {
   const visits = trips
     .flatMap((trip) =>
       trip.stopTimes.map((stopTime, index) => ({ trip, stopTime, previous: trip.stopTimes[index - 1] })),
     )
     .sort(
-      (first, second) =>
-        first.stopTime.arrivalSec -
-        first.stopTime.delaySec -
-        (second.stopTime.arrivalSec - second.stopTime.delaySec),
+      (first, second) => getScheduledArrivalSec(first.stopTime) - getScheduledArrivalSec(second.stopTime),
     );
   const lastDepartureSecByStop = new Map<string, number>();
   for (const { trip, stopTime, previous } of visits) {
@@ -78,7 +83,7 @@ function simulateMorning(timetable: Timetable, seed: number): SimulatedTrip[] {
   return runningTrips;
 }
 
-/** Returns the trips that have a vehicle, in the order of the feed. Within a line that order reveals nothing. */
+/** Returns the trips that have a vehicle, in the order of the feed. Within a line that order is random. */
 function listVisibleTrips(trips: SimulatedTrip[], nowSec: number): SimulatedTrip[] {
   const random = createRandomSource(nowSec);
   const shuffledTrips = trips

@@ -2,12 +2,8 @@ import { DAY_SEC } from '@transit/core';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { Timetable } from '../../../src/timetable/timetable';
 import type { TripInstance } from '../../../src/timetable/tripTable';
-import { getDisruptionText, STRIKE_TEXT, type DisruptionText } from '../simulation/disruptionTexts';
-import {
-  getDayRange,
-  simulateDisruptions,
-  type SimulatedDisruption,
-} from '../simulation/simulateDisruptions';
+import { getAlertText, STRIKE_TEXT, type AlertText } from '../simulation/alertTexts';
+import { getDayRange, simulateAlerts, type SimulatedAlert } from '../simulation/simulateAlerts';
 import { findCancelledTrips } from '../simulation/simulateTrips';
 import type { Simulation } from '../simulation/simulation';
 import { buildTripDescriptor, formatLocalId, formatPortalId } from './feedIds';
@@ -21,7 +17,7 @@ const { CANCELED } = bindings.transit_realtime.TripDescriptor.ScheduleRelationsh
 const FIRST_NMBS_MESSAGE_ID = 100_000;
 const STRIKE_DAY_OFFSET = 6;
 
-function buildTextFields({ effect, header, description }: DisruptionText): transit_realtime.IAlert {
+function buildTextFields({ effect, header, description }: AlertText): transit_realtime.IAlert {
   return {
     effect: Effect[effect],
     headerText: buildTranslatedString(header),
@@ -29,27 +25,27 @@ function buildTextFields({ effect, header, description }: DisruptionText): trans
   };
 }
 
-/** A detour concerns its whole route; other disruptions concern the route at their stops. */
-function buildScopeFields({ stops }: Timetable, disruption: SimulatedDisruption): transit_realtime.IAlert {
-  const routeId = formatPortalId(disruption.route.id, 'route');
-  const stopEntities = disruption.stopIndexes.map((stopIndex) => ({
+/** A detour concerns its whole route; other alerts concern the route at their stops. */
+function buildScopeFields({ stops }: Timetable, alert: SimulatedAlert): transit_realtime.IAlert {
+  const routeId = formatPortalId(alert.route.id, 'route');
+  const stopEntities = alert.stopIndexes.map((stopIndex) => ({
     routeId,
     stopId: formatPortalId(stops.getId(stopIndex), 'stop'),
   }));
   return {
-    activePeriod: disruption.activePeriods,
-    informedEntity: disruption.kind === 'detour' ? [{ routeId }, ...stopEntities] : stopEntities,
+    activePeriod: alert.activePeriods,
+    informedEntity: alert.kind === 'detour' ? [{ routeId }, ...stopEntities] : stopEntities,
   };
 }
 
 /** Only the header names stations, and the entity id differs on each fetch. */
 export function buildNmbsAlertEntities(simulation: Simulation, nowSec: number): FeedEntity[] {
-  return simulateDisruptions(simulation, 'nmbs', nowSec).map((disruption) => {
-    const messageId = FIRST_NMBS_MESSAGE_ID + disruption.serialNumber;
+  return simulateAlerts(simulation, 'nmbs', nowSec).map((alert) => {
+    const messageId = FIRST_NMBS_MESSAGE_ID + alert.serialNumber;
     return {
-      id: `rs:nmbssncb:${(nowSec * 1000 + disruption.serialNumber).toString(16)}`,
+      id: `rs:nmbssncb:${(nowSec * 1000 + alert.serialNumber).toString(16)}`,
       alert: {
-        ...buildTextFields(getDisruptionText(simulation.timetable, disruption)),
+        ...buildTextFields(getAlertText(simulation.timetable, alert)),
         informedEntity: [{ agencyId: 'nmbssncb' }],
         url: buildTranslatedString({ fr: `http://nmbs.example/help.exe/fr?messageID=${messageId}&` }),
       },
@@ -59,12 +55,12 @@ export function buildNmbsAlertEntities(simulation: Simulation, nowSec: number): 
 
 /** Dutch only, with HTML in the description. */
 export function buildDeLijnAlertEntities(simulation: Simulation, nowSec: number): FeedEntity[] {
-  return simulateDisruptions(simulation, 'delijn', nowSec).map((disruption) => {
-    const { effect, header, description } = getDisruptionText(simulation.timetable, disruption);
+  return simulateAlerts(simulation, 'delijn', nowSec).map((alert) => {
+    const { effect, header, description } = getAlertText(simulation.timetable, alert);
     return {
-      id: `rs:delijn:${disruption.serialNumber}`,
+      id: `rs:delijn:${alert.serialNumber}`,
       alert: {
-        ...buildScopeFields(simulation.timetable, disruption),
+        ...buildScopeFields(simulation.timetable, alert),
         effect: Effect[effect],
         headerText: buildTranslatedString({ nl: header.nl }),
         descriptionText: buildTranslatedString({ nl: `<p>${description.nl}</p>` }),
@@ -109,11 +105,11 @@ export function buildTecAlertEntities(simulation: Simulation, nowSec: number): F
   };
   return [
     { id: 'rs:tec:strike', alert: strikeAlert },
-    ...simulateDisruptions(simulation, 'tec', nowSec).map((disruption) => ({
-      id: `rs:tec:${disruption.serialNumber}`,
+    ...simulateAlerts(simulation, 'tec', nowSec).map((alert) => ({
+      id: `rs:tec:${alert.serialNumber}`,
       alert: {
-        ...buildScopeFields(timetable, disruption),
-        ...buildTextFields(getDisruptionText(timetable, disruption)),
+        ...buildScopeFields(timetable, alert),
+        ...buildTextFields(getAlertText(timetable, alert)),
       },
     })),
     ...findCancelledTrips(simulation, 'tec', nowSec).map((instance) =>

@@ -1,5 +1,5 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
-import { PORTAL_SLUGS, type OperatorId } from '../../../src/operators/portal';
+import { PORTAL_SLUGS } from '../../../src/operators/portal';
 import { formatGtfsTime } from '../../../src/timetable/gtfsTime';
 import { getOperatorId } from '../../../src/timetable/publicId';
 import type { Timetable } from '../../../src/timetable/timetable';
@@ -7,6 +7,7 @@ import type { TripInstance } from '../../../src/timetable/tripTable';
 import { formatGtfsDate } from '../../gtfsValues';
 
 const PORTAL_PREFIXES = { stop: 'gs', trip: 'gt', route: 'gr' };
+const SLUGS_BY_OPERATOR_ID: Record<string, string> = PORTAL_SLUGS;
 
 export type FeedIdFormatter = (publicId: string, kind: keyof typeof PORTAL_PREFIXES) => string;
 
@@ -16,7 +17,7 @@ export function formatLocalId(publicId: string): string {
 }
 
 export const formatPortalId: FeedIdFormatter = (publicId, kind) =>
-  `${PORTAL_PREFIXES[kind]}:${PORTAL_SLUGS[getOperatorId(publicId) as OperatorId]}:${formatLocalId(publicId)}`;
+  `${PORTAL_PREFIXES[kind]}:${SLUGS_BY_OPERATOR_ID[getOperatorId(publicId)]}:${formatLocalId(publicId)}`;
 
 /** `startTimeErrorSec` falsifies `start_time`, except where it identifies a run from `frequencies.txt`. */
 export function buildTripDescriptor(

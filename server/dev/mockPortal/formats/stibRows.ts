@@ -3,9 +3,9 @@ import { formatIsoTime, getHeadsign, MINUTE_SEC } from '@transit/core';
 import { groupBy } from '../../../src/arrays/groupBy';
 import type { StopIndex } from '../../../src/timetable/indexes';
 import type { Timetable } from '../../../src/timetable/timetable';
-import { getDisruptionText } from '../simulation/disruptionTexts';
 import { createRandomSource } from '../../seededRandom';
-import { simulateDisruptions } from '../simulation/simulateDisruptions';
+import { getAlertText } from '../simulation/alertTexts';
+import { simulateAlerts } from '../simulation/simulateAlerts';
 import { findSegmentProgress, type SimulatedStopTime, type SimulatedTrip } from '../simulation/simulatedTrip';
 import type { Simulation } from '../simulation/simulation';
 import { formatLocalId } from './feedIds';
@@ -113,15 +113,13 @@ export function buildWaitingTimeRows(
 /** A notice has no title and no period. Unlike the other datasets, its stop ids keep their letter suffix. */
 export function buildNoticeRows(simulation: Simulation, nowSec: number): StibRow[] {
   const { timetable } = simulation;
-  return simulateDisruptions(simulation, 'stib', nowSec).map((disruption) => ({
-    content: JSON.stringify([
-      { text: [getDisruptionText(timetable, disruption).description], type: 'Description' },
-    ]),
+  return simulateAlerts(simulation, 'stib', nowSec).map((alert) => ({
+    content: JSON.stringify([{ text: [getAlertText(timetable, alert).description], type: 'Description' }]),
     type: 'LongText',
-    lines: JSON.stringify([{ id: disruption.route.shortName }]),
+    lines: JSON.stringify([{ id: alert.route.shortName }]),
     priority: 5,
     points: JSON.stringify(
-      disruption.stopIndexes.map((stopIndex) => ({ id: formatLocalId(timetable.stops.getId(stopIndex)) })),
+      alert.stopIndexes.map((stopIndex) => ({ id: formatLocalId(timetable.stops.getId(stopIndex)) })),
     ),
   }));
 }

@@ -17,7 +17,7 @@ interface DelayRange {
 
 export function getLateDelayRange(random: RandomSource, mode: TransitMode): DelayRange {
   const extraDelaySec = -Math.log(1 - random('endDelay')) * MEAN_DELAY_SEC[mode];
-  // A train often brings its delay from an earlier trip; other vehicles recover at the terminus.
+  // A train often inherits its delay from an earlier trip; other vehicles recover during the layover.
   const startShare = random('startDelay') * (mode === 'rail' ? 1 : 0.3);
   return {
     startDelaySec: MIN_VISIBLE_DELAY_SEC + extraDelaySec * startShare,

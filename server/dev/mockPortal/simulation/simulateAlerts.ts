@@ -5,29 +5,29 @@ import type { Timetable } from '../../../src/timetable/timetable';
 import { createRandomSource, getRandomInteger } from '../../seededRandom';
 import type { Simulation } from './simulation';
 
-const DISRUPTION_KINDS = ['detour', 'plannedWorks', 'movedStop'] as const;
-const DISRUPTED_ROUTE_SHARE = 0.04;
+const ALERT_KINDS = ['detour', 'plannedWorks', 'movedStop'] as const;
+const ROUTE_WITH_ALERT_SHARE = 0.04;
 
-export type DisruptionKind = (typeof DISRUPTION_KINDS)[number];
+export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /** Epoch seconds. */
-export interface DisruptionPeriod {
+export interface AlertPeriod {
   start: number;
   end: number;
 }
 
-export interface SimulatedDisruption {
+export interface SimulatedAlert {
   /** Unique within the operator. */
   serialNumber: number;
-  kind: DisruptionKind;
+  kind: AlertKind;
   route: Route;
   /** Consecutive member stops of the route. A moved stop has one. */
   stopIndexes: StopIndex[];
-  activePeriods: DisruptionPeriod[];
+  activePeriods: AlertPeriod[];
 }
 
 /** Returns the operating hours from `firstDayOffset` to `lastDayOffset` days after `nowSec`. */
-export function getDayRange(nowSec: number, firstDayOffset: number, lastDayOffset: number): DisruptionPeriod {
+export function getDayRange(nowSec: number, firstDayOffset: number, lastDayOffset: number): AlertPeriod {
   const date = getBelgianDate(nowSec);
   return {
     start: parseBelgianTime(addDays(date, firstDayOffset), '05:00'),
@@ -58,25 +58,22 @@ function getRandomSection(
 }
 
 /** The seed selects the routes and stops. The periods follow the date, so that both current and planned ones always exist. */
-export function simulateDisruptions(
+export function simulateAlerts(
   { timetable, seed }: Simulation,
   operatorId: OperatorId,
   nowSec: number,
-): SimulatedDisruption[] {
+): SimulatedAlert[] {
   const candidates = getMainPatternIndexes(timetable, operatorId).map((patternIndex) => {
     const route = timetable.patterns.getRoute(patternIndex);
     const random = createRandomSource(seed, route.id);
     return { patternIndex, route, random, rank: random('disruptionRank') };
   });
-  const disruptionCount = Math.max(
-    DISRUPTION_KINDS.length,
-    Math.round(candidates.length * DISRUPTED_ROUTE_SHARE),
-  );
+  const alertCount = Math.max(ALERT_KINDS.length, Math.round(candidates.length * ROUTE_WITH_ALERT_SHARE));
   return candidates
     .sort((first, second) => first.rank - second.rank)
-    .slice(0, disruptionCount)
+    .slice(0, alertCount)
     .map(({ patternIndex, route, random }, serialNumber) => {
-      const kind = DISRUPTION_KINDS[serialNumber % DISRUPTION_KINDS.length];
+      const kind = ALERT_KINDS[serialNumber % ALERT_KINDS.length];
       const dayCount = getRandomInteger(random('dayCount'), 2, 10);
       return {
         serialNumber,

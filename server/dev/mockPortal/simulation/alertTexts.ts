@@ -1,14 +1,14 @@
 import { getBelgianDate, getStopName, type AlertEffect, type Language } from '@transit/core';
 import type { Timetable } from '../../../src/timetable/timetable';
-import type { DisruptionKind, SimulatedDisruption } from './simulateDisruptions';
+import type { AlertKind, SimulatedAlert } from './simulateAlerts';
 
-export interface DisruptionText {
+export interface AlertText {
   effect: AlertEffect;
   header: Record<Language, string>;
   description: Record<Language, string>;
 }
 
-const PLANNED_WORKS_TEMPLATE: DisruptionText = {
+const PLANNED_WORKS_TEMPLATE: AlertText = {
   effect: 'NO_SERVICE',
   header: {
     nl: '{from} - {to}: vervangbussen',
@@ -22,7 +22,7 @@ const PLANNED_WORKS_TEMPLATE: DisruptionText = {
   },
 };
 
-const STREET_TEMPLATES: Record<DisruptionKind, DisruptionText> = {
+const STREET_TEMPLATES: Record<AlertKind, AlertText> = {
   plannedWorks: PLANNED_WORKS_TEMPLATE,
   detour: {
     effect: 'DETOUR',
@@ -45,7 +45,7 @@ const STREET_TEMPLATES: Record<DisruptionKind, DisruptionText> = {
 };
 
 /** Trains and metros are neither diverted by roadworks nor given a temporary stop. */
-const TRACK_TEMPLATES: Record<DisruptionKind, DisruptionText> = {
+const TRACK_TEMPLATES: Record<AlertKind, AlertText> = {
   plannedWorks: PLANNED_WORKS_TEMPLATE,
   detour: {
     effect: 'SIGNIFICANT_DELAYS',
@@ -71,7 +71,7 @@ const TRACK_TEMPLATES: Record<DisruptionKind, DisruptionText> = {
   },
 };
 
-export const STRIKE_TEXT: DisruptionText = {
+export const STRIKE_TEXT: AlertText = {
   effect: 'REDUCED_SERVICE',
   header: { nl: 'Staking aangekondigd', fr: 'Grève annoncée', en: 'Strike announced' },
   description: {
@@ -81,8 +81,8 @@ export const STRIKE_TEXT: DisruptionText = {
   },
 };
 
-export function getDisruptionText({ stops }: Timetable, disruption: SimulatedDisruption): DisruptionText {
-  const { kind, route, stopIndexes, activePeriods } = disruption;
+export function getAlertText({ stops }: Timetable, alert: SimulatedAlert): AlertText {
+  const { kind, route, stopIndexes, activePeriods } = alert;
   const stopNames = stopIndexes.map((stopIndex) => stops.getNames(stopIndex));
   const [, month, day] = getBelgianDate(activePeriods[0].start).split('-');
 
@@ -95,7 +95,7 @@ export function getDisruptionText({ stops }: Timetable, disruption: SimulatedDis
     };
     return template[language].replace(/\{(\w+)\}/g, (_, name: string) => values[name]);
   };
-  const fillLanguages = (template: Record<Language, string>): Record<Language, string> => ({
+  const fillTranslations = (template: Record<Language, string>): Record<Language, string> => ({
     nl: fillTemplate(template, 'nl'),
     fr: fillTemplate(template, 'fr'),
     en: fillTemplate(template, 'en'),
@@ -103,5 +103,5 @@ export function getDisruptionText({ stops }: Timetable, disruption: SimulatedDis
 
   const templates = route.mode === 'rail' || route.mode === 'metro' ? TRACK_TEMPLATES : STREET_TEMPLATES;
   const { effect, header, description } = templates[kind];
-  return { effect, header: fillLanguages(header), description: fillLanguages(description) };
+  return { effect, header: fillTranslations(header), description: fillTranslations(description) };
 }
