@@ -103,7 +103,7 @@ export interface TripData {
   directionIds: Int8Array;
   /** GTFS `wheelchair_accessible`. */
   wheelchairCodes: Uint8Array;
-  /** TripIndexes that continue the trip with riders aboard, on service dates when both run. */
+  /** TripIndexes that continue the trip with riders aboard. `getContinuations` gives their service dates. */
   continuationIndexes: IndexLists;
   /** The latest arrival of any trip, in seconds from the start of its service date. */
   maxTimeSec: number;

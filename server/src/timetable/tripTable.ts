@@ -1,7 +1,7 @@
 import type { Headsigns } from '@transit/core';
 import { getOrInsert } from '../arrays/getOrInsert';
 import { findIdIndex } from '../arrays/idTable';
-import { getIndexList, NO_INDEX } from '../arrays/indexLists';
+import { NO_INDEX } from '../arrays/indexLists';
 import { getString } from '../arrays/stringTable';
 import type { PatternIndex, StopPosition, TripIndex } from './indexes';
 import type { ServiceDay } from './serviceCalendar';
@@ -86,12 +86,5 @@ export class TripTable {
 
   getWheelchairAccess(tripIndex: TripIndex): boolean | null {
     return WHEELCHAIR_ACCESS_BY_CODE[this.data.wheelchairCodes[tripIndex]];
-  }
-
-  /** Returns the trips that continue this one with riders aboard. */
-  getContinuationIndexes({ tripIndex, serviceDay }: TripInstance): TripIndex[] {
-    return [...getIndexList(this.data.continuationIndexes, tripIndex)].filter((nextTripIndex) =>
-      this.isActive(nextTripIndex, serviceDay),
-    );
   }
 }

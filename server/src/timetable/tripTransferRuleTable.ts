@@ -2,14 +2,14 @@ import { getOrInsert } from '../arrays/getOrInsert';
 import type { StopIndex } from './indexes';
 import type { TransferEnd, TripTransferRule } from './timetableData';
 
-/** A trip at the member stop where a rider alights from it or boards it. */
+/** A trip at the member stop where a rider alights from it or boards it. An id that no rule names can be left out. */
 export interface TripAtStop {
   stopIndex: StopIndex;
-  tripId: string;
-  routeId: string;
+  tripId?: string;
+  routeId?: string;
 }
 
-function isMatch({ stopIndexes, tripId, routeId }: TransferEnd, trip: TripAtStop): boolean {
+export function isMatchingEnd({ stopIndexes, tripId, routeId }: TransferEnd, trip: TripAtStop): boolean {
   const isSelected =
     tripId === undefined ? routeId === undefined || routeId === trip.routeId : tripId === trip.tripId;
   return isSelected && stopIndexes.includes(trip.stopIndex);
@@ -17,23 +17,32 @@ function isMatch({ stopIndexes, tripId, routeId }: TransferEnd, trip: TripAtStop
 
 /** The rules of `transfers.txt` for particular trips or routes. */
 export class TripTransferRuleTable {
-  private readonly rulesByArrivalStop = new Map<StopIndex, TripTransferRule[]>();
+  private readonly rulesByStop = new Map<StopIndex, TripTransferRule[]>();
 
   constructor(rules: readonly TripTransferRule[]) {
     for (const rule of rules) {
-      for (const stopIndex of rule.from.stopIndexes)
-        getOrInsert(this.rulesByArrivalStop, stopIndex, (): TripTransferRule[] => []).push(rule);
+      for (const stopIndex of new Set([...rule.from.stopIndexes, ...rule.to.stopIndexes]))
+        getOrInsert(this.rulesByStop, stopIndex, (): TripTransferRule[] => []).push(rule);
     }
   }
 
-  hasRulesFrom(stopIndex: StopIndex): boolean {
-    return this.rulesByArrivalStop.has(stopIndex);
+  /** Returns the stops at either end of any rule. */
+  getStopIndexes(): Iterable<StopIndex> {
+    return this.rulesByStop.keys();
   }
 
-  /** Returns the `min_transfer_time` or `FORBIDDEN_TRANSFER_SEC` of the most specific rule that applies. */
-  findMinTransferSec(from: TripAtStop, to: TripAtStop): number | undefined {
-    return this.rulesByArrivalStop
-      .get(from.stopIndex)
-      ?.find((rule) => isMatch(rule.from, from) && isMatch(rule.to, to))?.minTransferSec;
+  hasRulesAt(stopIndex: StopIndex): boolean {
+    return this.rulesByStop.has(stopIndex);
+  }
+
+  getEndsAt(stopIndex: StopIndex): TransferEnd[] {
+    return (this.rulesByStop.get(stopIndex) ?? [])
+      .flatMap(({ from, to }) => [from, to])
+      .filter(({ stopIndexes }) => stopIndexes.includes(stopIndex));
+  }
+
+  /** Orders from the most to the least specific. */
+  getRulesFrom(from: TripAtStop): TripTransferRule[] {
+    return this.rulesByStop.get(from.stopIndex)?.filter((rule) => isMatchingEnd(rule.from, from)) ?? [];
   }
 }

@@ -2,6 +2,7 @@ import { getTripStatus, type LiveTrip } from '../realtime/liveTrips/liveTrip';
 import { inheritDelayIfContinuous, MAX_THROUGH_TRIP_LENGTH } from '../realtime/liveTrips/throughTrip';
 import { isTimetableTrip } from '../realtime/liveTrips/tripKey';
 import { getLiveTrip, type TripContext } from '../realtime/liveTrips/tripLookup';
+import { getContinuations } from '../timetable/continuations';
 import type { Timetable } from '../timetable/timetable';
 
 function isReturnTrip({ stops }: Timetable, previousTrip: LiveTrip, trip: LiveTrip): boolean {
@@ -27,9 +28,8 @@ function findContinuation(context: TripContext, trip: LiveTrip): LiveTrip | unde
   const { timetable } = context;
   if (!isTimetableTrip(trip)) return undefined;
 
-  const candidates = timetable.trips
-    .getContinuationIndexes(trip)
-    .map((tripIndex) => getLiveTrip(context, { tripIndex, serviceDay: trip.serviceDay }))
+  const candidates = getContinuations(timetable, trip)
+    .map((instance) => getLiveTrip(context, instance))
     .filter((nextTrip) => !isReturnTrip(timetable, trip, nextTrip));
   return candidates.length === 1 ? applyPreviousDelay(trip, candidates[0]) : undefined;
 }

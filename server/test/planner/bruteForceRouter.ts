@@ -1,9 +1,14 @@
 /** Tries every ride from every reachable state. It shares no search code or data layout with the router. */
 import type { JourneyContext } from '../../src/planner/journeys/journeyContext';
+import { getTransferLength, listStopsInReach } from '../../src/planner/network/transferLength';
 import type { RouterQuery } from '../../src/raptor/query';
 import { isServed, type LiveStopTime } from '../../src/realtime/liveTrips/liveTrip';
 import { getLiveTrip } from '../../src/realtime/liveTrips/tripLookup';
+import { ArrivalRules } from '../../src/timetable/arrivalRules';
+import { getContinuations } from '../../src/timetable/continuations';
+import { FORBIDDEN_TRANSFER_SEC } from '../../src/timetable/timetableData';
 import type { TripInstance } from '../../src/timetable/tripTable';
+import type { TripAtStop } from '../../src/timetable/tripTransferRuleTable';
 
 export interface PathSummary {
   departureSec: number;
@@ -11,14 +16,17 @@ export interface PathSummary {
   rideCount: number;
 }
 
-interface StopEvent {
-  stopIndex: number;
+interface StopEvent extends TripAtStop {
   timeSec: number;
 }
 
 interface PossibleRide {
   boarding: StopEvent;
   alighting: StopEvent;
+}
+
+function getTripIds({ timetable: { trips, patterns } }: JourneyContext, { tripIndex }: TripInstance) {
+  return { tripId: trips.getId(tripIndex), routeId: patterns.getRoute(trips.getPatternIndex(tripIndex)).id };
 }
 
 /** Returns where a rider who is aboard after `boardIndex` can alight, on this trip and those that continue it. */
@@ -30,8 +38,7 @@ function listAlightings(
 ): StopEvent[] {
   const { stopTimes } = getLiveTrip(context, instance);
   const lastStopTime = stopTimes[stopTimes.length - 1];
-  const laterAlightings = context.timetable.trips.getContinuationIndexes(instance).flatMap((tripIndex) => {
-    const nextInstance = { ...instance, tripIndex };
+  const laterAlightings = getContinuations(context.timetable, instance).flatMap((nextInstance) => {
     const [firstStopTime] = getLiveTrip(context, nextInstance).stopTimes;
     if (!isServed(lastStopTime) || !isServed(firstStopTime)) return [];
     const nextDelaySec = Math.max(0, lastStopTime.arrivalSec + extraDelaySec - firstStopTime.departureSec);
@@ -40,7 +47,11 @@ function listAlightings(
   return stopTimes
     .slice(boardIndex + 1)
     .filter((stopTime) => stopTime.canAlight && isServed(stopTime))
-    .map(({ stopIndex, arrivalSec }) => ({ stopIndex, timeSec: arrivalSec + extraDelaySec }))
+    .map(({ stopIndex, arrivalSec }) => ({
+      ...getTripIds(context, instance),
+      stopIndex,
+      timeSec: arrivalSec + extraDelaySec,
+    }))
     .concat(laterAlightings);
 }
 
@@ -51,7 +62,11 @@ function listRidesFrom(
   boardIndex: number,
 ): PossibleRide[] {
   if (!stopTime.canBoard || !isServed(stopTime)) return [];
-  const boarding = { stopIndex: stopTime.stopIndex, timeSec: stopTime.departureSec };
+  const boarding = {
+    ...getTripIds(context, instance),
+    stopIndex: stopTime.stopIndex,
+    timeSec: stopTime.departureSec,
+  };
   return listAlightings(context, instance, boardIndex).map((alighting) => ({ boarding, alighting }));
 }
 
@@ -69,18 +84,14 @@ function listRides(context: JourneyContext): PossibleRide[] {
     );
 }
 
-function canTransfer(
-  { transferTable, request }: JourneyContext,
-  from: StopEvent,
-  to: StopEvent,
-  minSlackSec: number,
-): boolean {
-  if (
-    to.timeSec < from.timeSec ||
-    !transferTable.getDepartureStopIndexes(from.stopIndex).includes(to.stopIndex)
-  )
+function canTransfer(context: JourneyContext, from: StopEvent, to: StopEvent, minSlackSec: number): boolean {
+  if (to.timeSec < from.timeSec || !listStopsInReach(context, from.stopIndex).includes(to.stopIndex))
     return false;
-  const { durationSec } = transferTable.getWalkLength(from.stopIndex, to.stopIndex, request.walkSpeedMps);
+  const minTransferSec = new ArrivalRules(context.timetable, from).findMinTransferSec(to);
+  if (minTransferSec === FORBIDDEN_TRANSFER_SEC) return false;
+
+  const rule = { from: from.stopIndex, to: to.stopIndex, minTransferSec };
+  const { durationSec } = getTransferLength(context, rule, context.request.walkSpeedMps);
   const slackSec = to.timeSec - from.timeSec - durationSec;
   return slackSec >= minSlackSec && (slackSec >= 0 || to.timeSec > from.timeSec);
 }

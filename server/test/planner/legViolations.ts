@@ -11,6 +11,7 @@ import {
 import { isServed, type LiveStopTime } from '../../src/realtime/liveTrips/liveTrip';
 import { findLiveTrip } from '../../src/realtime/liveTrips/tripLookup';
 import type { QueryContext } from '../../src/realtime/queryContext';
+import { ArrivalRules } from '../../src/timetable/arrivalRules';
 import { FORBIDDEN_TRANSFER_SEC } from '../../src/timetable/timetableData';
 
 /** Returns the names of the conditions that hold. */
@@ -48,10 +49,13 @@ function findTransitViolations(context: QueryContext, leg: TransitLeg, nextLeg: 
   });
 }
 
+function getTripIds({ tripId, routeId }: Leg) {
+  return { tripId: tripId ?? undefined, routeId: routeId ?? undefined };
+}
+
 function findTransferViolations(
   { timetable }: QueryContext,
-  leg: WalkLeg,
-  nextLeg: Leg,
+  [previousLeg, leg, nextLeg]: [Leg, WalkLeg, Leg],
   walkSpeedMps: number,
 ): string[] {
   const [fromIndex, toIndex] = [leg.fromStopId, leg.toStopId].flatMap(
@@ -59,7 +63,8 @@ function findTransferViolations(
   );
   const [from, to] = [fromIndex, toIndex].map((stopIndex) => timetable.stops.getStop(stopIndex));
   const isSameStation = from.parentStationId === to.parentStationId && from.operatorId === to.operatorId;
-  const minTransferSec = timetable.findMinTransferSec(fromIndex, toIndex) ?? 0;
+  const rules = new ArrivalRules(timetable, { ...getTripIds(previousLeg), stopIndex: fromIndex });
+  const minTransferSec = rules.findMinTransferSec({ ...getTripIds(nextLeg), stopIndex: toIndex }) ?? 0;
   const walkSec = Math.round(leg.walkMeters / walkSpeedMps) + (isSameStation ? 0 : STATION_CHANGE_SEC);
   const slackSec = parseIsoTime(nextLeg.depart) - parseIsoTime(leg.depart) - leg.walkSec;
   return listViolations({
@@ -89,7 +94,7 @@ export function findLegViolations(
     const violations = nextLeg ? findConnectionViolations(leg, nextLeg) : [];
     if (leg.mode !== 'walk') return [...violations, ...findTransitViolations(context, leg, nextLeg)];
     return index > 0 && nextLeg
-      ? [...violations, ...findTransferViolations(context, leg, nextLeg, walkSpeedMps)]
+      ? [...violations, ...findTransferViolations(context, [legs[index - 1], leg, nextLeg], walkSpeedMps)]
       : violations;
   });
 }

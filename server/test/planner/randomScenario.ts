@@ -1,4 +1,4 @@
-/** Random small networks with overtaking, loops, through trips, footpaths and live data, around midnight. */
+/** Random small networks with overtaking, loops, through trips, footpaths, transfer rules and live data, around midnight. */
 import { addDays, getServiceDateStartSec, HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import fc from 'fast-check';
 import { formatGtfsTime } from '../../src/timetable/gtfsTime';
@@ -32,7 +32,18 @@ const TRANSFER_LINES = [
 const DATES = ['2026-03-24', '2026-03-29', '2026-10-25'];
 const MAX_STOP_COUNT = 5;
 
+/** A transfer rule at the stop of a stop time. `{trip}` and `{route}` stand for the ids of that stop time. */
+const TRIP_RULES = [
+  'forbidden fromTrip={trip}',
+  'forbidden toTrip={trip}',
+  'forbidden fromRoute={route} toRoute=R2',
+  '480 toRoute={route}',
+  '0 fromTrip={trip} toRoute=R1',
+  '0 toTrip={trip}',
+];
+
 const stopTimeArbitrary = fc.record({
+  tripRule: fc.option(fc.constantFrom(...TRIP_RULES), { freq: 2 }),
   runMin: fc.integer({ min: 0, max: 25 }),
   dwellMin: fc.constantFrom(0, 0, 1, 6),
   change: fc.constantFrom(
@@ -93,15 +104,31 @@ function createTripUpdates(
   return [{ tripId, serviceDate, stops: Object.fromEntries(changes) }];
 }
 
+function formatRuleLines(
+  { stops }: RandomRoute,
+  routeId: string,
+  { tripId, stopTimes }: RandomTrip,
+): string[] {
+  return stops.flatMap(({ stopId }, position) => {
+    const rule = stopTimes[position].tripRule?.replace('{trip}', tripId).replace('{route}', routeId);
+    return rule ? `transfer ${stopId} ${stopId} ${rule}` : [];
+  });
+}
+
 function describeRoute(route: RandomRoute, routeIndex: number, date: string) {
   const trips = route.trips.map((trip, index) => ({
     ...trip,
     tripId: `T${routeIndex}.${index}`,
     serviceDate: trip.isPreviousDate ? addDays(date, -1) : date,
   }));
-  const header = `trip ${route.stops.map(({ stopId }) => stopId).join(' ')}`;
+  const routeId = `R${routeIndex + 1}`;
+  const header = `trip ${route.stops.map(({ stopId }) => stopId).join(' ')} route=${routeId}`;
   return {
-    lines: [header, ...trips.map((trip) => formatTripLine(route, trip))],
+    lines: [
+      header,
+      ...trips.map((trip) => formatTripLine(route, trip)),
+      ...trips.flatMap((trip) => formatRuleLines(route, routeId, trip)),
+    ],
     tripUpdates: trips.flatMap((trip) => createTripUpdates(route, trip)),
   };
 }

@@ -16,7 +16,7 @@ const resources = createPlannerResources(await loadReferenceSnapshot());
 const { timetable } = resources;
 const nowSec = parseBelgianTime('2026-03-24', '08:00');
 const context = { ...resources, nowSec, realtime: buildPeakRealtimeState(timetable, nowSec, 1) };
-const createLabels = () => new Labels(timetable.stops.count, MAX_RIDE_COUNT);
+const createLabels = () => new Labels(resources.routerStops.count, MAX_RIDE_COUNT);
 const labels = { main: createLabels(), opposite: createLabels(), path: createLabels() };
 
 function createSearch({ from, to, timeSec }: StopPairQuery, direction: Direction) {

@@ -27,8 +27,8 @@ function findMunicipality({ stops }: TextTimetable, coordinate: Coordinate): str
  *
  * Options of a table or one trip: `operator` (default delijn), `route` (R1, R2, … by table), `line` (the route's
  * short name), `mode` (rail for nmbs, else bus), `color`, `dates` (comma-separated; default 2026-03-24),
- * `headsign` (default the last stop), `number`, `block`, `direction`, `wheelchair`, `sequences` (default 1,2,3,…)
- * and `shape` (a `shape` line or `none`; default straight from stop to stop).
+ * `headsign` (default the last stop), `number`, `block`, `linkedTrip` (`transfer_type` 4), `direction`, `wheelchair`,
+ * `sequences` (default 1,2,3,…) and `shape` (a `shape` line or `none`; default straight from stop to stop).
  *
  * A `stop` line has an optional position (`lat,lon`, or metres east of another stop). By default stops lie 0.05°
  * (3.5 km) apart eastwards from 50.85,4 in order of appearance, and the platforms of a station coincide.

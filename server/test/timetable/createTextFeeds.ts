@@ -189,7 +189,9 @@ function createFeed(timetable: TextTimetable, operatorId: string, trips: TextTri
       .filter((transfer) => !isTripRule(transfer))
       .map((transfer) => createTransfer(transfer, stops, stations)),
     tripTransferRules: createTripTransferRules(timetable, stops, stations),
-    inSeatTransfers: [],
+    inSeatTransfers: trips.flatMap(({ id, options }) =>
+      options.linkedTrip ? { fromTripId: id, toTripId: options.linkedTrip, isAllowed: true } : [],
+    ),
     headwayPeriods: [],
   };
 }

@@ -1,5 +1,6 @@
 import type { Stop } from '@transit/core';
 import { listIndexes } from '../../src/arrays/listIndexes';
+import { getContinuations } from '../../src/timetable/continuations';
 import { formatGtfsTime } from '../../src/timetable/gtfsTime';
 import { UnknownIdError } from '../../src/timetable/queryErrors';
 import type { Timetable } from '../../src/timetable/timetable';
@@ -12,7 +13,8 @@ export function getStopGroup(timetable: Timetable, memberId: string): Stop {
   return timetable.stops.getStop(timetable.stops.getGroupIndex(timetable.stops.getIndex(memberId)));
 }
 
-export function inspectTrip({ trips, patterns, calendar }: Timetable, tripId: string) {
+export function inspectTrip(timetable: Timetable, tripId: string) {
+  const { trips, patterns, calendar } = timetable;
   const tripIndex = trips.findIndex(tripId);
   if (tripIndex === undefined) throw new UnknownIdError('trip', tripId);
   const patternIndex = trips.getPatternIndex(tripIndex);
@@ -33,8 +35,8 @@ export function inspectTrip({ trips, patterns, calendar }: Timetable, tripId: st
     shapeDistancesMeters: positions.map((position) =>
       Math.round(patterns.getShapeDistanceMeters(patternIndex, position)),
     ),
-    continuationIds: trips
-      .getContinuationIndexes({ tripIndex, serviceDay: serviceDays[0] })
-      .map((index) => trips.getId(index)),
+    continuationIds: getContinuations(timetable, { tripIndex, serviceDay: serviceDays[0] }).map(
+      (continuation) => trips.getId(continuation.tripIndex),
+    ),
   };
 }

@@ -1,10 +1,12 @@
-import { MINUTE_SEC } from '@transit/core';
+import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '@transit/core';
 import { getOrInsert } from '../../arrays/getOrInsert';
 import { groupBy } from '../../arrays/groupBy';
 import { NO_INDEX } from '../../arrays/indexLists';
 import type { FeedPattern, FeedStop, FeedTrip, GtfsFeed } from '../gtfs/gtfsFeed';
 
-const MAX_LAYOVER_SEC = 25 * MINUTE_SEC;
+const MAX_BLOCK_LAYOVER_SEC = 25 * MINUTE_SEC;
+/** Beyond this, a link to an earlier start time is a fault in the times rather than a link to the next date. */
+const MAX_NEXT_DATE_LAYOVER_SEC = 12 * HOUR_SEC;
 
 interface PatternTrip {
   pattern: FeedPattern;
@@ -18,10 +20,17 @@ function getStationOrStop(feed: GtfsFeed, stopIndex: number): FeedStop {
 
 function isBlockContinuation(feed: GtfsFeed, from: PatternTrip, to: PatternTrip): boolean {
   const layoverSec = to.trip.startTimeSec - from.trip.endTimeSec;
-  if (from === to || layoverSec < 0 || layoverSec > MAX_LAYOVER_SEC) return false;
+  if (from === to || layoverSec < 0 || layoverSec > MAX_BLOCK_LAYOVER_SEC) return false;
 
   const lastStopIndex = from.pattern.stopIndexes[from.pattern.stopIndexes.length - 1];
   return getStationOrStop(feed, lastStopIndex) === getStationOrStop(feed, to.pattern.stopIndexes[0]);
+}
+
+/** A link to an earlier start time refers to the next service date. */
+function isPossibleLink(fromTrip: FeedTrip, toTrip: FeedTrip): boolean {
+  const layoverSec = toTrip.startTimeSec - fromTrip.endTimeSec;
+  const nextDateLayoverSec = layoverSec + DAY_SEC;
+  return layoverSec >= 0 || (nextDateLayoverSec >= 0 && nextDateLayoverSec <= MAX_NEXT_DATE_LAYOVER_SEC);
 }
 
 function findTrips(feed: GtfsFeed, isMatch: (trip: FeedTrip) => boolean): PatternTrip[] {
@@ -57,8 +66,7 @@ export function findContinuations(feed: GtfsFeed): Map<FeedTrip, Set<FeedTrip>> 
   for (const { fromTripId, toTripId, isAllowed } of feed.inSeatTransfers) {
     const fromTrip = tripsById.get(fromTripId);
     const toTrip = tripsById.get(toTripId);
-    // A link to an earlier start time refers to the next service date, which continuations do not span.
-    if (!fromTrip || !toTrip || toTrip.startTimeSec < fromTrip.endTimeSec) continue;
+    if (!fromTrip || !toTrip || !isPossibleLink(fromTrip, toTrip)) continue;
 
     const nextTrips = getOrInsert(continuations, fromTrip, () => new Set<FeedTrip>());
     if (isAllowed) nextTrips.add(toTrip);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs, parseGtfs } from '../../../test/import/importInMemory';
 import { inspectTrip } from '../../../test/timetable/inspectTimetable';
+import { ArrivalRules } from '../../timetable/arrivalRules';
 import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
 
 describe('transfers.txt', () => {
@@ -41,7 +42,7 @@ describe('transfers.txt', () => {
     ['no rule for another trip of the route', 'A,B,3,,T9,,R1,', undefined],
     ['no rule at other stops', 'A,C,3,,T1,T2,,', undefined],
   ])('chooses %s', async (_, rows, expectedSec) => {
-    const { stops, tripTransferRules } = await importGtfs({
+    const timetable = await importGtfs({
       tec: {
         'transfers.txt': `
           from_stop_id,to_stop_id,transfer_type,min_transfer_time,from_trip_id,to_trip_id,from_route_id,to_route_id
@@ -49,10 +50,10 @@ describe('transfers.txt', () => {
       },
     });
 
-    const minTransferSec = tripTransferRules.findMinTransferSec(
-      { stopIndex: stops.getIndex('tec:A'), tripId: 'tec:T1', routeId: 'tec:R1' },
-      { stopIndex: stops.getIndex('tec:B'), tripId: 'tec:T2', routeId: 'tec:R2' },
-    );
+    const from = { stopIndex: timetable.stops.getIndex('tec:A'), tripId: 'tec:T1', routeId: 'tec:R1' };
+    const to = { stopIndex: timetable.stops.getIndex('tec:B'), tripId: 'tec:T2', routeId: 'tec:R2' };
+
+    const minTransferSec = new ArrivalRules(timetable, from).findMinTransferSec(to);
 
     expect(minTransferSec).toBe(expectedSec);
   });

@@ -18,16 +18,13 @@ import {
 } from '../journeys/journey';
 import { getRideReference } from '../journeys/rideReference';
 import type { WalkLength } from '../network/walkLength';
-import { findFallbackJourney, type FallbackJourney } from '../search/fallbackJourney';
+import { findFallbackJourney } from '../search/fallbackJourney';
 import { encodeItineraryId } from './itineraryId';
 import { addSeconds, getArrivalTime, getDepartureTime } from './legTimes';
 import { createTransitLeg } from './transitLeg';
 import { createWalkLeg, type ItineraryContext } from './walkLeg';
 
-function formatFallbackDeparture(
-  timetable: Timetable,
-  { rides, arrivalSec }: FallbackJourney,
-): FallbackDeparture {
+function formatFallbackDeparture(timetable: Timetable, { rides, arrivalSec }: Journey): FallbackDeparture {
   const [ride] = rides;
   return {
     tripId: getTripId(timetable, ride.trip),

@@ -23,8 +23,8 @@ export interface Transfer extends WalkLength {
   fromRide: Ride;
   toRide: Ride;
   slackSec: number;
-  /** Set when `transfers.txt` is stricter for these two rides than the router assumes. */
-  restriction?: 'forbidden' | 'minTransferTime';
+  /** By `transfer_type` 3. */
+  isForbidden: boolean;
 }
 
 export interface Journey {

@@ -7,6 +7,7 @@ import type { TimetableData } from '../../timetable/timetableData';
 import { LayerCache } from '../network/layerCache';
 import type { RoutingData } from '../network/routingData';
 import { TransferTable } from '../network/transferTable';
+import { RouterStops } from '../network/virtualStops';
 
 /** The limit of an ordinary search. More rides rarely improve a journey, and make every search larger. */
 export const DEFAULT_MAX_RIDE_COUNT = 6;
@@ -26,6 +27,7 @@ export interface PlannerResources {
   timetable: Timetable;
   footpaths: FootpathData;
   walkRouter: WalkRouter;
+  routerStops: RouterStops;
   transferTable: TransferTable;
   layerCache: LayerCache;
   router: Router;
@@ -33,12 +35,14 @@ export interface PlannerResources {
 
 export function createPlannerResources(data: PlannerData): PlannerResources {
   const timetable = new Timetable(data.timetable);
+  const routerStops = new RouterStops(timetable, data.routing.virtualStops);
   return {
     timetable,
     footpaths: data.footpaths,
     walkRouter: new WalkRouter(timetable, data.streets, data.footpaths),
-    transferTable: new TransferTable(timetable, data.routing),
-    layerCache: new LayerCache(timetable),
-    router: new Router(timetable.stops.count, MAX_RIDE_COUNT),
+    routerStops,
+    transferTable: new TransferTable(data.routing),
+    layerCache: new LayerCache(timetable, routerStops),
+    router: new Router(routerStops.count, MAX_RIDE_COUNT),
   };
 }

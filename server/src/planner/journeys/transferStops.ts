@@ -2,6 +2,7 @@
 import { MIN_FEASIBLE_SLACK_SEC } from '@transit/core';
 import type { StopIndex } from '../../timetable/indexes';
 import { canAlightAt, canBoardAt, getRoutingStopIndex } from '../network/routingStop';
+import { listStopsInReach } from '../network/transferLength';
 import { createTransfer, isTransferPossible } from './createTransfer';
 import { isDoublingBack } from './doublingBack';
 import type { Ride, Transfer } from './journey';
@@ -31,7 +32,7 @@ function findTransferOptions(context: JourneyContext, fromRide: Ride, toRide: Ri
   for (let alightIndex = fromRide.boardIndex + 1; alightIndex < stopTimes.length; alightIndex++) {
     if (!canAlightAt(stopTimes[alightIndex])) continue;
     const fromStopIndex = getRoutingStopIndex(context.timetable, stopTimes[alightIndex]);
-    for (const toStopIndex of context.transferTable.getDepartureStopIndexes(fromStopIndex)) {
+    for (const toStopIndex of listStopsInReach(context, fromStopIndex)) {
       const boardIndex = boardIndexesByStop.get(toStopIndex);
       if (boardIndex === undefined) continue;
       if (toRide.trip.stopTimes[boardIndex].departureSec <= stopTimes[alightIndex].arrivalSec) continue;

@@ -3,9 +3,10 @@ import type { TripContext, TripState } from '../../realtime/liveTrips/tripLookup
 import type { ServiceDay } from '../../timetable/serviceCalendar';
 import type { TimeRange } from '../../timetable/timeRange';
 import type { Timetable } from '../../timetable/timetable';
-import { buildScheduledLayer, createScheduledTripSet } from './scheduledLayer';
+import { buildScheduledLayers, createScheduledTripSet, type ScheduledLayers } from './scheduledLayer';
 import { buildThroughLayer, buildUpdatedLayer, excludeUpdatedTrips } from './stateLayers';
 import type { TripLayer } from './tripLayer';
+import type { RouterStops } from './virtualStops';
 
 const MAX_CACHED_DAY_COUNT = 8;
 /** The current realtime state and `SCHEDULED_STATE`. */
@@ -25,18 +26,21 @@ function isRunningIn({ layer: { startSec, endSec } }: TripLayer, range: TimeRang
 
 /** Builds layers on first use. A new realtime state reuses the scheduled layers. */
 export class LayerCache {
-  private readonly scheduledLayersByDay: LRUCache<ServiceDay, TripLayer>;
+  private readonly scheduledLayersByDay: LRUCache<ServiceDay, ScheduledLayers>;
   private readonly layersByVersion = new LRUCache<number, StateLayers, TripState>({
     max: MAX_CACHED_STATE_COUNT,
     memoMethod: (_version, _staleLayers, { context: realtime }) =>
       this.createStateLayers({ timetable: this.timetable, realtime }),
   });
 
-  constructor(private readonly timetable: Timetable) {
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly routerStops: RouterStops,
+  ) {
     const tripSet = createScheduledTripSet(timetable);
     this.scheduledLayersByDay = new LRUCache({
       max: MAX_CACHED_DAY_COUNT,
-      memoMethod: (serviceDay) => buildScheduledLayer(timetable, tripSet, serviceDay),
+      memoMethod: (serviceDay) => buildScheduledLayers(timetable, routerStops, tripSet, serviceDay),
     });
   }
 
@@ -59,12 +63,12 @@ export class LayerCache {
 
   private createStateLayers(context: TripContext): StateLayers {
     return {
-      updatedLayer: buildUpdatedLayer(context),
+      updatedLayer: buildUpdatedLayer(context, this.routerStops),
       layersByDay: new LRUCache({
         max: MAX_CACHED_DAY_COUNT,
         memoMethod: (serviceDay) => [
-          excludeUpdatedTrips(context, this.scheduledLayersByDay.memo(serviceDay), serviceDay),
-          buildThroughLayer(context, serviceDay),
+          ...excludeUpdatedTrips(context, this.scheduledLayersByDay.memo(serviceDay), serviceDay),
+          buildThroughLayer(context, this.routerStops, serviceDay),
         ],
       }),
     };

@@ -5,8 +5,9 @@ import type { TripSet } from '../../raptor/network';
 import { isServed, type LiveStopTime, type LiveTrip } from '../../realtime/liveTrips/liveTrip';
 import { getModeMask } from '../../timetable/stopTable';
 import type { Timetable } from '../../timetable/timetable';
-import { canAlightAt, canBoardAt, getRoutingStopIndex } from './routingStop';
+import { canAlightAt, canBoardAt } from './routingStop';
 import type { TripLayer } from './tripLayer';
+import type { RouterStopIndex, RouterStops } from './virtualStops';
 
 /** A through trip is boarded on its first trip and left on its last: shorter rides have their own entries. */
 function joinStopTimes(trips: readonly LiveTrip[]): LiveStopTime[] {
@@ -21,9 +22,16 @@ function joinStopTimes(trips: readonly LiveTrip[]): LiveStopTime[] {
 }
 
 /** Packs a stop and its two flags into one integer, so that trips of one pattern give equal lists. */
-function getPatternStopKey(timetable: Timetable, stopTime: LiveStopTime): number {
-  const stopIndex = getRoutingStopIndex(timetable, stopTime);
+function getPatternStopKey(stopIndex: RouterStopIndex, stopTime: LiveStopTime): number {
   return (stopIndex << 2) | (Number(canBoardAt(stopTime)) << 1) | Number(canAlightAt(stopTime));
+}
+
+function getStopIndexes(routerStops: RouterStops, trips: readonly LiveTrip[]): RouterStopIndex[] {
+  const stopIndexes: RouterStopIndex[] = [];
+  for (const trip of trips) {
+    for (const stopTime of trip.stopTimes) stopIndexes.push(routerStops.getIndex(trip, stopTime));
+  }
+  return stopIndexes;
 }
 
 class TripSetBuilder {
@@ -39,16 +47,18 @@ class TripSetBuilder {
   private readonly arrivalOffsetsSec = new Int32List();
   private readonly departureOffsetsSec = new Int32List();
 
-  constructor(
-    private readonly timetable: Timetable,
-    private readonly baseSec: number,
-  ) {}
+  constructor(private readonly baseSec: number) {}
 
-  addTrip(modeMask: number, stopTimes: readonly LiveStopTime[]): void {
-    const patternKey = [modeMask];
-    for (const stopTime of stopTimes) patternKey.push(getPatternStopKey(this.timetable, stopTime));
+  /** `stopIndexes` is parallel to `stopTimes`. */
+  addTrip(
+    modeMask: number,
+    stopIndexes: readonly RouterStopIndex[],
+    stopTimes: readonly LiveStopTime[],
+  ): void {
+    const patternKey = stopTimes.map((stopTime, index) => getPatternStopKey(stopIndexes[index], stopTime));
+    patternKey.push(modeMask);
     const pattern = this.patternKeys.add(patternKey);
-    if (pattern === this.modeMasks.length) this.addPattern(modeMask, stopTimes);
+    if (pattern === this.modeMasks.length) this.addPattern(modeMask, stopIndexes, stopTimes);
     this.tripsByPattern[pattern].push(this.startTimesSec.length);
     this.addTimes(stopTimes);
   }
@@ -68,9 +78,13 @@ class TripSetBuilder {
     };
   }
 
-  private addPattern(modeMask: number, stopTimes: readonly LiveStopTime[]): void {
+  private addPattern(
+    modeMask: number,
+    stopIndexes: readonly RouterStopIndex[],
+    stopTimes: readonly LiveStopTime[],
+  ): void {
+    for (const stopIndex of stopIndexes) this.stopIndexes.push(stopIndex);
     for (const stopTime of stopTimes) {
-      this.stopIndexes.push(getRoutingStopIndex(this.timetable, stopTime));
       this.boardingFlags.push(Number(canBoardAt(stopTime)));
       this.alightingFlags.push(Number(canAlightAt(stopTime)));
     }
@@ -98,12 +112,17 @@ class TripSetBuilder {
  * Builds a layer of trips that the timetable's arrays do not describe. Each reader returns one trip or the
  * parts of one through trip. The layer keeps the readers, because their results would take far more memory.
  */
-export function buildLiveLayer(timetable: Timetable, tripReaders: readonly (() => LiveTrip[])[]): TripLayer {
-  const builder = new TripSetBuilder(timetable, timetable.calendar.days[0].startSec);
+export function buildLiveLayer(
+  timetable: Timetable,
+  routerStops: RouterStops,
+  tripReaders: readonly (() => LiveTrip[])[],
+): TripLayer {
+  const builder = new TripSetBuilder(timetable.calendar.days[0].startSec);
   for (const readTrips of tripReaders) {
     const trips = readTrips();
-    builder.addTrip(getModeMask([timetable.routes.getRoute(trips[0].routeIndex).mode]), joinStopTimes(trips));
+    const modeMask = getModeMask([timetable.routes.getRoute(trips[0].routeIndex).mode]);
+    builder.addTrip(modeMask, getStopIndexes(routerStops, trips), joinStopTimes(trips));
   }
-  const layer = buildLayer(builder.toTripSet(), builder.tripsByPattern, timetable.stops.count);
+  const layer = buildLayer(builder.toTripSet(), builder.tripsByPattern, routerStops.count);
   return { layer, readTrips: (routerTripIndex) => tripReaders[routerTripIndex]() };
 }

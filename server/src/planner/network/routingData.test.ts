@@ -37,6 +37,27 @@ describe('the walking time of a transfer', () => {
   });
 });
 
+it.each([
+  ['transfer B D 600', 1],
+  ['transfer B D 600 toTrip=T2', 1],
+  ['transfer B D 600 toTrip=T9', 0],
+  ['transfer D B 600', 0],
+])(
+  'joins two stops without a footpath under the rule "%s" in %i itineraries',
+  async (rule, expectedCount) => {
+    const planner = createTestPlanner({
+      timetable: `
+      trip  A      B      D      C
+      T1    10:00  10:10  -      -
+      T2    -      -      10:40  11:00
+      stop  D      B+1000m
+      ${rule}`,
+    });
+
+    expect(await planner.describePlan({ from: 'A', to: 'C' })).toHaveLength(expectedCount);
+  },
+);
+
 describe('no transfer is planned', () => {
   it('where the timetable forbids it', async () => {
     const planner = createTestPlanner({

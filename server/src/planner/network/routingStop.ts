@@ -1,6 +1,8 @@
-import { isServed, type LiveStopTime } from '../../realtime/liveTrips/liveTrip';
+import { getTripId, isServed, type LiveStopTime, type TripSummary } from '../../realtime/liveTrips/liveTrip';
 import type { StopIndex } from '../../timetable/indexes';
+import { stripRunSuffix } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
+import type { TripAtStop } from '../../timetable/tripTransferRuleTable';
 
 /**
  * Returns the stop whose footpaths apply to `stopTime`. A platform that no scheduled trip serves has none,
@@ -15,6 +17,16 @@ export function getRoutingStopIndex({ data, stops }: Timetable, stopTime: LiveSt
     .getMemberIndexes(stops.getGroupIndex(stopIndex))
     .filter((memberIndex) => stops.getOperatorId(memberIndex) === stops.getOperatorId(stopIndex));
   return [scheduledStopIndex, ...sameOperatorMembers].find((index) => modeMasks[index] !== 0) ?? stopIndex;
+}
+
+/** Reads the ids only where a rule can need them. */
+export function getTripAtStop(timetable: Timetable, trip: TripSummary, stopIndex: StopIndex): TripAtStop {
+  if (!timetable.tripTransferRules.hasRulesAt(stopIndex)) return { stopIndex };
+  return {
+    stopIndex,
+    tripId: stripRunSuffix(getTripId(timetable, trip)),
+    routeId: timetable.routes.getRoute(trip.routeIndex).id,
+  };
 }
 
 export function canBoardAt(stopTime: LiveStopTime): boolean {

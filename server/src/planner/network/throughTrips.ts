@@ -1,4 +1,5 @@
 import { MAX_THROUGH_TRIP_LENGTH } from '../../realtime/liveTrips/throughTrip';
+import { getContinuations } from '../../timetable/continuations';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
@@ -6,13 +7,13 @@ import type { TripInstance } from '../../timetable/tripTable';
 function findExtensions(timetable: Timetable, instances: readonly TripInstance[]): TripInstance[][] {
   if (instances.length === MAX_THROUGH_TRIP_LENGTH) return [];
   const lastInstance = instances[instances.length - 1];
-  return timetable.trips.getContinuationIndexes(lastInstance).flatMap((tripIndex) => {
-    const extension = [...instances, { tripIndex, serviceDay: lastInstance.serviceDay }];
+  return getContinuations(timetable, lastInstance).flatMap((continuation) => {
+    const extension = [...instances, continuation];
     return [extension, ...findExtensions(timetable, extension)];
   });
 }
 
-/** Returns every sequence of two or more trips that continue each other on `serviceDay`. */
+/** Returns every sequence of two or more trips that continue each other, whose first runs on `serviceDay`. */
 export function findThroughTrips(timetable: Timetable, serviceDay: ServiceDay): TripInstance[][] {
   const { starts } = timetable.data.trips.continuationIndexes;
   const throughTrips: TripInstance[][] = [];

@@ -3,12 +3,11 @@ import type { Direction } from '../../raptor/query';
 import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
 import { isDoublingBack } from '../journeys/doublingBack';
-import type { Journey, Ride } from '../journeys/journey';
+import type { Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT, MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { chooseTransferStops } from '../journeys/transferStops';
 import { removeOutperformed } from './journeyComparison';
-import { findPermittedJourney } from './permittedJourney';
 import { createRouterInput } from './routerInput';
 import { getSearchOrderSec, sortInSearchOrder } from './searchOrder';
 
@@ -36,17 +35,6 @@ export interface SearchResult {
   isExhaustive: boolean;
 }
 
-/** Returns nothing for a path that violates a transfer rule or doubles back. */
-function findPathJourney(
-  context: JourneyContext,
-  { range, minSlackSec }: JourneySearch,
-  routerRides: Ride[],
-): Journey | undefined {
-  const routerJourney = createJourney(context, chooseTransferStops(context, routerRides, minSlackSec));
-  const journey = findPermittedJourney(context, routerJourney, minSlackSec, range.endSec);
-  return journey && !isDoublingBack(context.timetable, journey.rides) ? journey : undefined;
-}
-
 export function findJourneysWithRideLimit(
   context: JourneyContext,
   search: JourneySearch,
@@ -66,8 +54,10 @@ export function findJourneysWithRideLimit(
 
   for (const { paths, searchedUntilSec } of steps) {
     for (const path of paths) {
-      const journey = findPathJourney(context, search, readRides(path.rides));
-      if (journey) (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
+      const rides = chooseTransferStops(context, readRides(path.rides), minSlackSec);
+      if (isDoublingBack(context.timetable, rides)) continue;
+      const journey = createJourney(context, rides);
+      (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
     }
     const requestedJourneys = removeOutperformed(acceptedJourneys, direction).filter(search.isRequested);
     journeys = sortInSearchOrder(requestedJourneys, direction).slice(0, journeyCount);

@@ -28,10 +28,9 @@ function isSelected(journey: Journey, { direction, timeSec, boundarySec }: Curso
 }
 
 /** A further page searches from this long before its cursor, to omit what the previous page outperforms. */
-export function getOverlapSec({ origin, destination }: JourneyContext, { direction }: Cursor): number {
-  return (
-    MIN_TRANSFER_SAVING_SEC + getMaxPenaltySec(getStopWalks(direction === FORWARD ? origin : destination))
-  );
+export function getOverlapSec(context: JourneyContext, { direction }: Cursor): number {
+  const endpoint = direction === FORWARD ? context.origin : context.destination;
+  return MIN_TRANSFER_SAVING_SEC + getMaxPenaltySec(getStopWalks(context, endpoint));
 }
 
 export function createPageSearch(cursor: Cursor, overlapSec: number, directWalk: DirectWalk): PageSearch {

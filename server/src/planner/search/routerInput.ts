@@ -17,12 +17,11 @@ interface RouterInput {
   readRides: (pathRides: readonly PathRide[]) => Ride[];
 }
 
-export function getStopWalks({ walksByStop }: Endpoint): StopWalk[] {
-  return Array.from(walksByStop, ([stopIndex, { durationSec }]) => ({
-    stopIndex,
-    durationSec,
-    penaltySec: Math.round(durationSec * WALK_PENALTY_FACTOR),
-  }));
+export function getStopWalks({ routerStops }: JourneyContext, { walksByStop }: Endpoint): StopWalk[] {
+  return [...walksByStop].flatMap(([memberIndex, { durationSec }]) => {
+    const penaltySec = Math.round(durationSec * WALK_PENALTY_FACTOR);
+    return routerStops.getIndexesAt(memberIndex).map((stopIndex) => ({ stopIndex, durationSec, penaltySec }));
+  });
 }
 
 /** A ride on a through trip becomes one ride for each of its trips. */
@@ -52,8 +51,8 @@ export function createRouterInput(
       ),
       ...transferTable.getRouterTransfers(request.walkSpeedMps),
     },
-    accessWalks: getStopWalks(context.origin),
-    egressWalks: getStopWalks(context.destination),
+    accessWalks: getStopWalks(context, context.origin),
+    egressWalks: getStopWalks(context, context.destination),
     earliestDepartureSec: range.startSec,
     latestArrivalSec: range.endSec,
     maxRideCount,

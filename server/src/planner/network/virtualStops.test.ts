@@ -45,6 +45,48 @@ describe('a transfer rule for trips or routes', () => {
     expect(await planner.describePlan({ from: 'A', to: 'C', time: '10:35', arriveBy: 'true' })).toEqual([]);
   });
 
+  it("shortens the stop's minimum time", async () => {
+    const planner = createPlanner('transfer B B 240 fromTrip=T1 toTrip=T2', 'transfer B B 480');
+
+    const { itineraries } = await planner.getPlan({ from: 'A', to: 'C' });
+
+    expect(itineraries[0].legs[1]).toMatchObject({ walkSec: 60, slackSec: 180 });
+  });
+
+  it("lifts the stop's prohibition", async () => {
+    const planner = createPlanner('transfer B B 0 toRoute=R3', 'transfer B B forbidden');
+
+    expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual([
+      'T1 A 10:00 B 10:10, feasible, T4 B 10:34 C 10:50',
+    ]);
+  });
+
+  it('leads to an earlier first ride that it does not restrict', async () => {
+    const planner = createPlanner('trip A B \n T0 09:58 10:08', 'transfer B B forbidden fromTrip=T1');
+
+    expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual([
+      'T0 A 09:58 B 10:08, feasible, T2 B 10:14 C 10:30',
+    ]);
+  });
+
+  it('follows a trip to another platform', async () => {
+    const planner = createTestPlanner({
+      timetable: `
+        trip  A      B1     B2     C      operator=nmbs
+        T1    10:00  10:10  -      -
+        T2    -      10:14  -      10:30
+        T3    -      -      10:24  10:40
+        stop  B1  station=B
+        stop  B2  station=B
+        transfer B B forbidden toTrip=T2`,
+      tripUpdates: [{ tripId: 'T2', stops: { B1: { assignedStopId: 'B2' } } }],
+    });
+
+    expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual([
+      'T1 A 10:00 B1 10:10, feasible, T3 B2 10:24 C 10:40',
+    ]);
+  });
+
   it('applies to the fallback departure', async () => {
     const { itineraries } = await createPlanner('transfer B B forbidden toTrip=T3').getPlan({
       from: 'A',

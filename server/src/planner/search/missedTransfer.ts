@@ -1,0 +1,80 @@
+import { MINUTE_SEC } from '@transit/core';
+import type { StopWalk } from '../../raptor/query';
+import { ArrivalRules } from '../../timetable/arrivalRules';
+import type { StopIndex } from '../../timetable/indexes';
+import { FORBIDDEN_TRANSFER_SEC } from '../../timetable/timetableData';
+import type { TripAtStop } from '../../timetable/tripTransferRuleTable';
+import { getTripAtAlighting, getTripAtBoarding } from '../journeys/createTransfer';
+import type { Endpoint } from '../journeys/endpoint';
+import { getAlighting, getBoarding, type EndpointWalk, type Ride, type Transfer } from '../journeys/journey';
+import type { JourneyContext } from '../journeys/journeyContext';
+import { canBoardAt, getRoutingStopIndex } from '../network/routingStop';
+import { getMinDurationSec, getTransferLength, listStopsInReach } from '../network/transferLength';
+import { getStopWalks } from './routerInput';
+
+/** Starts at the boarding stop at `startSec`. Walks are lengthened so that none reaches the missed trip in time. */
+function createMissedStopOrigin(context: JourneyContext, missedRide: Ride, startSec: number): Endpoint {
+  const { timetable, request } = context;
+  const from = getRoutingStopIndex(timetable, getBoarding(missedRide));
+  const walksByStop = new Map<StopIndex, EndpointWalk>();
+  for (const to of listStopsInReach(context, from)) {
+    const rule = { from, to, minTransferSec: from === to ? 0 : timetable.findMinTransferSec(from, to) };
+    walksByStop.set(to, { endpoint: from, ...getTransferLength(context, rule, request.walkSpeedMps) });
+  }
+  for (const stopTime of missedRide.trip.stopTimes) {
+    const walk = walksByStop.get(getRoutingStopIndex(timetable, stopTime));
+    if (walk) walk.durationSec = Math.max(walk.durationSec, stopTime.departureSec + 1 - startSec);
+  }
+  return { location: from, walksByStop };
+}
+
+/** A rider at the stop of a missed departure, to whom the transfer rules of the previous ride still apply. */
+export class MissedTransfer {
+  /** The first second at which the rider can leave. */
+  readonly startSec: number;
+  /** Has the missed stop as its origin. */
+  readonly context: JourneyContext;
+  private readonly arrivalSec: number;
+  private readonly rules: ArrivalRules;
+
+  constructor(context: JourneyContext, { fromRide, toRide, slackSec }: Transfer) {
+    const missedSec = getBoarding(toRide).departureSec;
+    // A departure within the minute of the missed one would be shown with the same time.
+    const nextMinuteSec = (Math.floor(missedSec / MINUTE_SEC) + 1) * MINUTE_SEC;
+    this.startSec = Math.max(nextMinuteSec, missedSec - slackSec);
+    this.context = { ...context, origin: createMissedStopOrigin(context, toRide, this.startSec) };
+    this.arrivalSec = getAlighting(fromRide).arrivalSec;
+    this.rules = new ArrivalRules(context.timetable, getTripAtAlighting(context, fromRide));
+  }
+
+  getAccessWalks(): StopWalk[] {
+    return getStopWalks(this.context, this.context.origin).flatMap((walk) => {
+      const readySec = this.findReadySec(this.context.routerStops.getTripAtStop(walk.stopIndex));
+      return readySec === undefined ? [] : { ...walk, durationSec: readySec - this.startSec };
+    });
+  }
+
+  /** The router boards at the first stop along a trip that it can reach, which need not be the nearest. */
+  boardAtNearestStop(ride: Ride): Ride {
+    let nearest = { ride, distanceMeters: Infinity };
+    for (let boardIndex = ride.boardIndex; boardIndex < ride.alightIndex; boardIndex++) {
+      const option = { ...ride, boardIndex };
+      const boarding = getBoarding(option);
+      const to = getTripAtBoarding(this.context, option);
+      const walk = this.context.origin.walksByStop.get(to.stopIndex);
+      if (!walk || !canBoardAt(boarding) || (this.findReadySec(to) ?? Infinity) > boarding.departureSec)
+        continue;
+      if (walk.distanceMeters < nearest.distanceMeters)
+        nearest = { ride: option, distanceMeters: walk.distanceMeters };
+    }
+    return nearest.ride;
+  }
+
+  /** Returns the epoch second from which the rider can board, or undefined when that is not possible. */
+  private findReadySec(to: TripAtStop): number | undefined {
+    const walk = this.context.origin.walksByStop.get(to.stopIndex);
+    const minTransferSec = this.rules.findMinTransferSec(to);
+    if (!walk || minTransferSec === FORBIDDEN_TRANSFER_SEC) return undefined;
+    return Math.max(this.startSec + walk.durationSec, this.arrivalSec + getMinDurationSec(minTransferSec));
+  }
+}
