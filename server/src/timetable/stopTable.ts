@@ -86,8 +86,9 @@ export class StopTable {
     return this.isGroup(stopIndex) ? [...getIndexList(this.data.memberIndexes, stopIndex)] : [stopIndex];
   }
 
-  isServed(stopIndex: StopIndex, modes: readonly TransitMode[] = TRANSIT_MODES): boolean {
-    return (this.data.modeMasks[stopIndex] & getModeMask(modes)) !== 0;
+  isServed(stopIndex: StopIndex, modes?: readonly TransitMode[]): boolean {
+    const modeMask = this.data.modeMasks[stopIndex];
+    return (modes ? modeMask & getModeMask(modes) : modeMask) !== 0;
   }
 
   isServedMember(stopIndex: StopIndex, modes?: readonly TransitMode[]): boolean {

@@ -22,7 +22,11 @@ function createGroupEntry(group: StopGroup, findMunicipality: MunicipalityFinder
   const { wheelchairCode } = members[0];
   const isWheelchairCodeShared = members.every((member) => member.wheelchairCode === wheelchairCode);
   return {
-    ...group,
+    id: group.id,
+    label: group.label,
+    lat: group.lat,
+    lon: group.lon,
+    members: group.members,
     municipality: findMunicipality(group),
     wheelchairCode: isWheelchairCodeShared ? wheelchairCode : UNKNOWN_WHEELCHAIR_CODE,
     modeMask: members.reduce((mask, member) => mask | member.modeMask, 0),

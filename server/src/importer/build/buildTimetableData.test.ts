@@ -69,4 +69,26 @@ describe('buildTimetableData', () => {
 
     expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 400, 1000, 1600, 2000]);
   });
+
+  it('locates a stop that is far from the shape', () => {
+    const timetable = buildTimetable(`
+      stop   A  51,4
+      stop   B  51.01,4.01
+      shape  S  A  A+2000m
+      trip   A      B      shape=S
+      T1     10:00  10:05`);
+
+    expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 702]);
+  });
+
+  it('locates a stop no earlier on the shape than the stop before it', () => {
+    const timetable = buildTimetable(`
+      stop   B  A+500m
+      stop   C  A+480m
+      shape  S  A  A+2000m
+      trip   A      B      C      shape=S
+      T1     10:00  10:02  10:03`);
+
+    expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 500, 500]);
+  });
 });

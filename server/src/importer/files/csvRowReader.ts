@@ -32,7 +32,11 @@ export class CsvRowReader {
     else splitLines(block).forEach((line) => this.readLine(line));
   }
 
-  readLine(line: TextLine): void {
+  assertNoOpenRow(): void {
+    if (this.openRow) throw this.createRowError(this.openRow, 'a quoted value is not closed');
+  }
+
+  private readLine(line: TextLine): void {
     const row = this.openRow ? { ...this.openRow, text: `${this.openRow.text} ${line.text}` } : line;
     const fields = this.parser.parseRow(row.text);
     // With an odd count, the quote that ended the open value was the opening quote of another row's value.
@@ -42,10 +46,6 @@ export class CsvRowReader {
     this.openRow = fields ? undefined : row;
     if (fields) this.emitRow(fields, row.lineNumber);
     else if (row.text.length > MAX_LINE_LENGTH) this.assertNoOpenRow();
-  }
-
-  assertNoOpenRow(): void {
-    if (this.openRow) throw this.createRowError(this.openRow, 'a quoted value is not closed');
   }
 
   private createRowError({ lineNumber }: TextLine, cause: string): InputError {

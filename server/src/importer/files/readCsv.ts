@@ -23,7 +23,12 @@ export async function readCsv(
     const { text, lineNumber } = lines[headerIndex];
     const columnNames = parseCsvHeader(text, requiredColumns, `${file.name} line ${lineNumber}`);
     const rowReader = new CsvRowReader(file.name, columnNames, onRow);
-    for (const line of lines.slice(headerIndex + 1)) rowReader.readLine(line);
+    const rowLines = lines.slice(headerIndex + 1);
+    rowReader.readBlock({
+      text: rowLines.map((line) => `${line.text}\n`).join(''),
+      firstLineNumber: lineNumber + 1,
+      lineCount: rowLines.length,
+    });
     return rowReader;
   }
 

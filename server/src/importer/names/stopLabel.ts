@@ -17,13 +17,25 @@ export function getSpellingKey(name: string): string {
   return splitSearchWords(name).join('');
 }
 
+export function isSameSpelling(first: string, second: string): boolean {
+  return first === second || getSpellingKey(first) === getSpellingKey(second);
+}
+
 export function createMonolingualNames(localName: string): OfficialNames {
   return { localName, nameNl: null, nameFr: null };
 }
 
 export function createBilingualNames(nameFr: string, nameNl: string): OfficialNames {
-  const isOneName = getSpellingKey(nameFr) === getSpellingKey(nameNl);
+  const isOneName = isSameSpelling(nameFr, nameNl);
   return { localName: isOneName ? nameFr : `${nameFr} / ${nameNl}`, nameNl, nameFr };
+}
+
+/** Lists each field, because a spread before further fields takes V8 several microseconds for each stop. */
+export function createStopLabel(
+  { localName, nameNl, nameFr }: OfficialNames,
+  { aliases, locality, platformCode }: Omit<StopLabel, keyof OfficialNames>,
+): StopLabel {
+  return { localName, nameNl, nameFr, aliases, locality, platformCode };
 }
 
 /** Returns the translations that differ from the official names and from each other. */
@@ -33,12 +45,12 @@ export function createAliases(
 ): StopAlias[] {
   const knownNames = [names.localName, names.nameNl, names.nameFr].filter((name) => name !== null);
   const aliases: StopAlias[] = [];
-  for (const [language, name] of translationSets.flatMap((translations = {}) =>
-    Object.entries(translations),
-  )) {
-    if (!name || knownNames.some((knownName) => getSpellingKey(knownName) === getSpellingKey(name))) continue;
-    knownNames.push(name);
-    aliases.push({ language, name });
+  for (const translations of translationSets) {
+    for (const [language, name] of Object.entries(translations ?? {})) {
+      if (!name || knownNames.some((knownName) => isSameSpelling(knownName, name))) continue;
+      knownNames.push(name);
+      aliases.push({ language, name });
+    }
   }
   return aliases;
 }

@@ -15,12 +15,9 @@ export function findRailStation(members: readonly MemberStop[]): Station | undef
   return members.find(({ station }) => station?.isRail)?.station;
 }
 
-function getCentroid(members: readonly MemberStop[]): Coordinate {
-  const getMean = (axis: keyof Coordinate): number =>
-    Number(
-      (members.reduce((sum, member) => sum + member[axis], 0) / members.length).toFixed(COORDINATE_DECIMALS),
-    );
-  return { lat: getMean('lat'), lon: getMean('lon') };
+function getMeanDegrees(members: readonly MemberStop[], axis: keyof Coordinate): number {
+  const sum = members.reduce((degrees, member) => degrees + member[axis], 0);
+  return Number((sum / members.length).toFixed(COORDINATE_DECIMALS));
 }
 
 /** An operator can translate the names of another region: De Lijn writes Luik where TEC writes Liège. */
@@ -50,7 +47,8 @@ export function describeGroup(members: MemberStop[]): StopGroup {
   return {
     id: lowestMemberId + GROUP_ID_SUFFIX,
     label: chooseLabel(representativeMembers),
-    ...getCentroid(representativeMembers),
+    lat: getMeanDegrees(representativeMembers, 'lat'),
+    lon: getMeanDegrees(representativeMembers, 'lon'),
     members,
   };
 }

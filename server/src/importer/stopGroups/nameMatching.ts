@@ -13,13 +13,6 @@ const RAILWAY_NAMES = new Set(['nmbs', 'sncb']);
 const STREET_TYPE_PATTERN =
   /^(avenue|boulevard|chaussee|place|rue|square)$|(laan|plaats|plein|square|straat)$/;
 
-export interface NameKeys {
-  /** Two stops have one name when they share one of these. */
-  exact: string[];
-  /** Without street types, which one operator writes and another omits: "Victor Hortaplein", "Victor Horta". */
-  loose: string[];
-}
-
 export function getNameWords(name: string): string[] {
   return splitSearchWords(name.replace(/\(.*?\)/g, ' '))
     .filter((word) => !IGNORED_WORDS.has(word))
@@ -34,15 +27,30 @@ export function getComparedNames({ localName, nameNl, nameFr, locality }: StopLa
 
 /** Keys ignore word order, and also spaces where the order is the same. */
 function createKeys(wordLists: readonly string[][]): string[] {
-  const keys = wordLists.flatMap((words) => [words.join(''), words.toSorted().join('')]);
-  return [...new Set(keys)].filter((key) => key !== '');
+  const keys: string[] = [];
+  for (const words of wordLists) keys.push(words.join(''), words.toSorted().join(''));
+  return keys.filter((key, index) => key !== '' && keys.indexOf(key) === index);
 }
 
-export function getNameKeys(label: StopLabel): NameKeys {
-  // The full name matches that of an operator whose names have no prefix: "Vilvoorde Station".
-  const wordLists = [...getComparedNames(label), label.localName].map(getNameWords);
-  return {
-    exact: createKeys(wordLists),
-    loose: createKeys(wordLists.map((words) => words.map((word) => word.replace(STREET_TYPE_PATTERN, '')))),
-  };
+export class NameKeys {
+  /** Two stops have one name when they share one of these. */
+  readonly exactKeys: string[];
+  private readonly wordLists: string[][];
+  private looseKeys: string[] | undefined;
+
+  constructor(label: StopLabel) {
+    // The full name matches that of an operator whose names have no prefix: "Vilvoorde Station".
+    this.wordLists = [...getComparedNames(label), label.localName].map(getNameWords);
+    this.exactKeys = createKeys(this.wordLists);
+  }
+
+  /**
+   * Returns keys without street types, which one operator writes and another omits: "Victor Hortaplein", "Victor Horta".
+   * Only stops near another operator's need them.
+   */
+  getLooseKeys(): string[] {
+    return (this.looseKeys ??= createKeys(
+      this.wordLists.map((words) => words.map((word) => word.replace(STREET_TYPE_PATTERN, ''))),
+    ));
+  }
 }

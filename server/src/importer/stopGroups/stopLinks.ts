@@ -2,9 +2,9 @@ import { getDistanceMeters } from '@transit/core';
 import type Flatbush from 'flatbush';
 import { getOrInsert } from '../../arrays/getOrInsert';
 import { groupBy } from '../../arrays/groupBy';
-import { getSpellingKey } from '../names/stopLabel';
+import { isSameSpelling } from '../names/stopLabel';
 import type { MemberStop } from './memberStop';
-import { getNameKeys, type NameKeys } from './nameMatching';
+import { NameKeys } from './nameMatching';
 import { findPointsAround } from './pointIndex';
 import { isNamedAfterStation } from './stationNames';
 
@@ -15,8 +15,9 @@ const MAX_ADJACENT_DISTANCE_METERS = 100;
 const MAX_PARTIAL_MATCH_DISTANCE_METERS = 40;
 const MIN_PARTIAL_KEY_LENGTH = 5;
 
-interface KeyedStop extends NameKeys {
+interface KeyedStop {
   stop: MemberStop;
+  keys: NameKeys;
 }
 
 /** Evidence that two stops belong to one group. */
@@ -52,24 +53,25 @@ function isPartOf(key: string, otherKey: string): boolean {
 }
 
 function isInOneLocality({ label: first }: MemberStop, { label: second }: MemberStop): boolean {
-  return (
-    !first.locality || !second.locality || getSpellingKey(first.locality) === getSpellingKey(second.locality)
-  );
+  return !first.locality || !second.locality || isSameSpelling(first.locality, second.locality);
 }
 
 /** The less alike two names are, the closer the stops must be. Returns undefined for unrelated names. */
 function findMaxLinkMeters(first: KeyedStop, second: KeyedStop): number | undefined {
-  if (first.exact.some((key) => second.exact.includes(key))) {
+  if (first.keys.exactKeys.some((key) => second.keys.exactKeys.includes(key))) {
     // Each village has its own "Kerk", but the two sides of a boundary street have two prefixes for one stop.
     return isInOneLocality(first.stop, second.stop)
       ? MAX_GROUP_DIAMETER_METERS
       : MAX_ADJACENT_DISTANCE_METERS;
   }
   if (first.stop.operatorId === second.stop.operatorId) return undefined;
-  if (first.loose.some((key) => second.loose.includes(key))) return MAX_ADJACENT_DISTANCE_METERS;
 
-  const isPartialMatch = first.loose.some((key) =>
-    second.loose.some((otherKey) => isPartOf(key, otherKey) || isPartOf(otherKey, key)),
+  const firstKeys = first.keys.getLooseKeys();
+  const secondKeys = second.keys.getLooseKeys();
+  if (firstKeys.some((key) => secondKeys.includes(key))) return MAX_ADJACENT_DISTANCE_METERS;
+
+  const isPartialMatch = firstKeys.some((key) =>
+    secondKeys.some((otherKey) => isPartOf(key, otherKey) || isPartOf(otherKey, key)),
   );
   return isPartialMatch ? MAX_PARTIAL_MATCH_DISTANCE_METERS : undefined;
 }
@@ -78,7 +80,7 @@ function addNameKeys(stops: readonly MemberStop[]): KeyedStop[] {
   const keysByName = new Map<string, NameKeys>();
   return stops.map((stop) => {
     const name = `${stop.operatorId}:${stop.label.localName}`;
-    return { stop, ...getOrInsert(keysByName, name, () => getNameKeys(stop.label)) };
+    return { stop, keys: getOrInsert(keysByName, name, () => new NameKeys(stop.label)) };
   });
 }
 

@@ -5,6 +5,7 @@ import { splitPlatformCode } from '../../importer/names/platformCode';
 import {
   createAliases,
   createMonolingualNames,
+  createStopLabel,
   getSpellingKey,
   type StopLabel,
 } from '../../importer/names/stopLabel';
@@ -35,12 +36,11 @@ function getStopLabel(stop: FeedStop, getLocalityName: LocalityNamer): StopLabel
   const prefix = LOCALITY_PATTERN.exec(name)?.[0] ?? '';
   const locality = prefix && getLocalityName(stop, prefix);
   const names = createMonolingualNames(locality + name.slice(prefix.length));
-  return {
-    ...names,
+  return createStopLabel(names, {
     aliases: createAliases(names, stop.translations),
     locality,
     platformCode,
-  };
+  });
 }
 
 /** A route with a white `route_color` has its real colour in `route_text_color`. */

@@ -3,7 +3,12 @@ import { labelFeed, localizeRouteNames, type LabelledFeed } from '../../importer
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
 import type { RailStation } from '../../importer/names/railStations';
-import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
+import {
+  createAliases,
+  createMonolingualNames,
+  createStopLabel,
+  type StopLabel,
+} from '../../importer/names/stopLabel';
 import type { NamingContext } from '../../importer/timetableAdapter';
 import { findStationCode } from './stationCode';
 import { completeTransfers } from './stationTransfers';
@@ -17,12 +22,11 @@ function getStopLabel(stop: FeedStop, railStation: RailStation | undefined): Sto
   // The feed's English and German entries join the French and Dutch names, so they add nothing.
   const feedTranslations = railStation ? undefined : { nl: stop.translations.nl };
   const feedPlatformCode = PLATFORM_CODE_PATTERN.test(stop.platformCode) ? stop.platformCode : '';
-  return {
-    ...names,
+  return createStopLabel(names, {
     aliases: createAliases(names, railStation?.translations, { fr: frenchName }, feedTranslations),
     locality: '',
     platformCode: splitPlatformCode(stop.name, feedPlatformCode).platformCode,
-  };
+  });
 }
 
 /** Every name in NMBS's feed is French, so the local names come from iRail's station list. */

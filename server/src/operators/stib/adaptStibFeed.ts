@@ -6,6 +6,7 @@ import {
   createAliases,
   createBilingualNames,
   createMonolingualNames,
+  createStopLabel,
   type OfficialNames,
   type StopLabel,
 } from '../../importer/names/stopLabel';
@@ -26,12 +27,11 @@ function getStopLabel(stop: FeedStop, { findLocality }: NamingContext): StopLabe
   const names =
     (isInFlanders ? null : findBilingualNames(stop.name, translations)) ??
     createMonolingualNames(translations.nl ?? translations.fr ?? toNormalCase(stop.name));
-  return {
-    ...names,
+  return createStopLabel(names, {
     aliases: createAliases(names, translations),
     locality: '',
     platformCode: splitPlatformCode(stop.name, stop.platformCode).platformCode,
-  };
+  });
 }
 
 /**

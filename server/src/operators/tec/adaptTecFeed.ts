@@ -2,7 +2,12 @@ import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
 import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
 import { splitPlatformCode } from '../../importer/names/platformCode';
-import { createAliases, createMonolingualNames, type StopLabel } from '../../importer/names/stopLabel';
+import {
+  createAliases,
+  createMonolingualNames,
+  createStopLabel,
+  type StopLabel,
+} from '../../importer/names/stopLabel';
 import type { NamingContext } from '../../importer/timetableAdapter';
 import { formatLocality, getLocalityPrefix, indexSpellings } from './tecLocality';
 
@@ -27,12 +32,11 @@ function getStopLabel(stop: FeedStop, spellings: ReadonlyMap<string, string>): S
   const names = createMonolingualNames(
     locality + name.slice(prefix.length).replace(LONG_UPPER_CASE_PATTERN, toNormalCase),
   );
-  return {
-    ...names,
+  return createStopLabel(names, {
     aliases: createAliases(names, stop.translations),
     locality,
     platformCode,
-  };
+  });
 }
 
 export function adaptTecFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
