@@ -21,6 +21,12 @@ export function isOperatorWide(table: AlertData, alertIndex: number): boolean {
   return alertIndex < table.operatorWideCount;
 }
 
+/** An operator-wide alert with selectors concerns only the routes of a route type. */
+export function appliesToAllRoutes(table: AlertData, alertIndex: number): boolean {
+  const { starts } = table.selectorRouteIndexes;
+  return isOperatorWide(table, alertIndex) && starts[alertIndex] === starts[alertIndex + 1];
+}
+
 export function hasSelector(table: AlertData, alertIndex: number, isMatch: SelectorPredicate): boolean {
   const { starts, values: routeIndexes } = table.selectorRouteIndexes;
   for (let index = starts[alertIndex]; index < starts[alertIndex + 1]; index++) {

@@ -3,7 +3,7 @@ import { NO_INDEX } from '../arrays/indexLists';
 import type { TripSummary } from '../realtime/liveTrips/liveTrip';
 import type { QueryContext } from '../realtime/queryContext';
 import type { StopIndex } from '../timetable/indexes';
-import { filterAlerts, hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
+import { appliesToAllRoutes, filterAlerts, hasSelector, type SelectorPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
 import { createTripMatcher, isDirectionServed } from './tripFilters';
 
@@ -48,7 +48,7 @@ export function findAlerts(
   };
 
   return filterAlerts(realtime.alertTables, scope.fromSec, (table, alertIndex) =>
-    isOperatorWide(table, alertIndex)
+    appliesToAllRoutes(table, alertIndex)
       ? operatorIds.has(table.operatorIds[alertIndex])
       : hasSelector(table, alertIndex, isInScope),
   )

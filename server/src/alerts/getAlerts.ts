@@ -4,7 +4,7 @@ import type { RealtimeState } from '../realtime/realtimeState';
 import type { Timetable } from '../timetable/timetable';
 import { readAlertPage } from './alertPage';
 import { getAlertReferences } from './alertReferences';
-import { hasSelector, isOperatorWide, type SelectorPredicate } from './filterAlerts';
+import { appliesToAllRoutes, hasSelector, type SelectorPredicate } from './filterAlerts';
 import { createBoundsFilter, createStopIdFilter } from './locationFilters';
 
 /** With both `bbox` and `stopIds`, either can match. */
@@ -26,7 +26,7 @@ function getOperatorIdsWithoutAlertFeed({ feedStatuses }: RealtimeState): string
     .map(({ operatorId }) => operatorId);
 }
 
-/** Lists current and planned alerts. Operator-wide ones pass the `bbox` and `stopIds` filters. */
+/** Lists current and planned alerts. Those on all routes of an operator pass the `bbox` and `stopIds` filters. */
 export function getAlerts({ timetable, realtime, nowSec }: QueryContext, query: AlertsQuery): AlertsResponse {
   const locationFilter = createLocationFilter(timetable, query);
   const isRequestedOperator = (operatorId: string): boolean =>
@@ -34,7 +34,9 @@ export function getAlerts({ timetable, realtime, nowSec }: QueryContext, query: 
   const page = readAlertPage(realtime.alertTables, nowSec, query, (table, alertIndex) => {
     if (!isRequestedOperator(table.operatorIds[alertIndex])) return false;
     return (
-      !locationFilter || isOperatorWide(table, alertIndex) || hasSelector(table, alertIndex, locationFilter)
+      !locationFilter ||
+      appliesToAllRoutes(table, alertIndex) ||
+      hasSelector(table, alertIndex, locationFilter)
     );
   });
 

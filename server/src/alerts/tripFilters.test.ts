@@ -63,6 +63,12 @@ describe('an alert on one trip', () => {
     ]);
   });
 
+  it('selects a modified trip by modified_trip', () => {
+    const context = buildContext({ trip: { modifiedTrip: { modificationsId: '1', affectedTripId: 'Out' } } });
+
+    expect(getTrip(context, 'delijn:Out').alerts).toHaveLength(1);
+  });
+
   it('names the route in the list of alerts', () => {
     expect(getAlerts(buildContext(selector), {}).alerts).toMatchObject([{ routeIds: ['delijn:R1'] }]);
   });

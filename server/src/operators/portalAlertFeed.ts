@@ -1,7 +1,7 @@
 import { MINUTE_SEC, type Language } from '@transit/core';
 import bindings from 'gtfs-realtime-bindings';
 import { resolveDuplicateIds } from '../realtime/alertDecoding/alertIds';
-import type { AlertEntity, AlertSource } from '../realtime/alertDecoding/readGtfsAlert';
+import { isCommunicated, type AlertEntity, type AlertSource } from '../realtime/alertDecoding/readGtfsAlert';
 import type { FeedAlert } from '../realtime/alerts/feedAlert';
 import { decodeEntityPart, decodeFeedMessage } from '../realtime/gtfs/feedMessage';
 import type { LiveFeed } from '../realtime/liveFeed';
@@ -31,7 +31,7 @@ export function createPortalAlertFeed({
       const { timestampSec, entities } = decodeFeedMessage(bodies);
       const alertEntities = entities.flatMap((entity) => {
         const alert = decodeEntityPart(bindings.transit_realtime.Alert, entity.alert);
-        return alert ? { id: entity.id ?? '', alert } : [];
+        return alert && isCommunicated(alert, nowSec) ? { id: entity.id ?? '', alert } : [];
       });
       const alerts = readAlerts(alertEntities, {
         timetable,

@@ -1,5 +1,6 @@
 /** What a feed adapter produces, whatever the wire format. All ids are public ids. */
 import type { Coordinate, Headsigns } from '@transit/core';
+import type { Shape } from '../timetable/shape';
 import type { FeedAlert } from './alerts/feedAlert';
 
 export interface TripDescriptor {
@@ -17,6 +18,8 @@ export interface TripDescriptor {
 export interface StopTimeEvent {
   timeSec?: number;
   delaySec?: number;
+  /** Replaces the timetable's time, in epoch seconds. */
+  scheduledTimeSec?: number;
 }
 
 export interface StopTimeUpdate {
@@ -47,11 +50,37 @@ export interface TripUpdate {
   shortName?: string;
   /** Replaces the timetable's value; null for unknown. */
   wheelchairAccess?: boolean | null;
+  /** Replaces the timetable's shape. */
+  shape?: Shape;
   /** Applies until the first stop time update. */
   delaySec?: number;
   /** True when stop sequences can differ from the timetable's. One then counts only where the stop id agrees. */
   hasOwnSequences?: boolean;
+  /** True when stop sequences and delays refer to the schedule after `TripModifications`. */
+  isOnModifiedSchedule?: boolean;
   stopTimeUpdates: StopTimeUpdate[];
+}
+
+/** `stopSequence` takes precedence over `stopId`. */
+export type StopSelector = Pick<StopTimeUpdate, 'stopSequence' | 'stopId'>;
+
+/** Replaces the stops from `startStop` through `endStop`. Without `endStop` it inserts before `startStop`. */
+export interface Modification {
+  startStop: StopSelector;
+  endStop?: StopSelector;
+  /** `travelTimeSec` counts from the arrival at the stop before `startStop`, or at the trip's first stop. */
+  replacementStops: { stopId: string; travelTimeSec?: number }[];
+  /** Added to the scheduled times of all later stops. */
+  propagatedDelaySec?: number;
+}
+
+/** A change to the schedule of several trips, such as a detour. */
+export interface TripModifications {
+  trips: { tripId: string; shape?: Shape }[];
+  /** Selects runs of a trip from `frequencies.txt`. Empty: all runs. */
+  startTimes: string[];
+  serviceDates: string[];
+  modifications: Modification[];
 }
 
 export interface VehicleReport {
@@ -69,6 +98,8 @@ export interface VehicleReport {
   currentStopId?: string;
   /** True once the vehicle has arrived at the current stop. */
   isAtStop?: boolean;
+  /** Replaces the trip's value; null for unknown. */
+  wheelchairAccess?: boolean | null;
 }
 
 export interface MatchCounts {
@@ -81,6 +112,7 @@ export interface FeedContent {
   timestampSec?: number;
   /** Iterated once, so that an adapter can decode each update just before it is applied. */
   tripUpdates: Iterable<TripUpdate>;
+  tripModifications?: TripModifications[];
   vehicleReports: VehicleReport[];
   alerts: FeedAlert[];
   /** From an adapter that infers the trips, whose updates all match. Absent: the trip updates are counted. */

@@ -49,9 +49,9 @@ export function createRealtimeState(
     applied ? { ...applied, operatorId, isCurrent: !isStale(applied.timestampSec, nowSec) } : [],
   );
   const currentFeeds = appliedFeeds.filter(({ isCurrent }) => isCurrent);
-  const tripTables = appliedFeeds.flatMap(
-    (feed) => (feed.isCurrent ? feed.tripTable : feed.cancellationTable) ?? [],
-  );
+  const tripTables = appliedFeeds
+    .flatMap((feed) => [feed.isCurrent ? feed.tripTable : feed.cancellationTable, feed.modifiedTripTable])
+    .filter((table) => table !== undefined);
   return {
     version: getVersion(tripTables, previous),
     tripTables,

@@ -23,13 +23,14 @@ import { findTripPath } from '../vehicles/tripPath';
 import { getTripProgress, type TripProgress } from '../vehicles/tripProgress';
 import { listContinuations } from './continuations';
 
-function formatTrip(timetable: Timetable, trip: LiveTrip): Trip {
+function formatTrip(timetable: Timetable, trip: LiveTrip, { report }: TripProgress): Trip {
   const { tripId, ...description } = describeTrip(timetable, trip);
   return {
     id: tripId,
     ...description,
     status: trip.status,
-    wheelchairAccessible: getWheelchairAccess(timetable, trip),
+    wheelchairAccessible:
+      report?.wheelchairAccess === undefined ? getWheelchairAccess(timetable, trip) : report.wheelchairAccess,
   };
 }
 
@@ -53,7 +54,7 @@ function formatTripDetails(context: QueryContext, trip: LiveTrip): TripDetails {
   const progress = getTripProgress(context, trip);
   const location = locateVehicle(context, trip, progress);
   return {
-    trip: formatTrip(timetable, trip),
+    trip: formatTrip(timetable, trip, progress),
     stopTimes: trip.stopTimes.map((stopTime) => formatStopTime(timetable, stopTime)),
     shape: encodeShape(timetable, trip),
     vehicle: location ? formatVehicle(timetable, trip, location) : null,

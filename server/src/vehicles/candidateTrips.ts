@@ -10,8 +10,8 @@ import type { ServiceDay } from '../timetable/serviceCalendar';
 import type { TimeRange } from '../timetable/timeRange';
 import type { Timetable } from '../timetable/timetable';
 import { BoundsIndex } from './boundsIndex';
-import { findPatternBounds } from './patternBounds';
 import { findReportedLocation } from './reportedLocation';
+import { findPatternBounds, getLiveShapeBounds } from './shapeBounds';
 
 /** The trip is a candidate only within its time range, which for a report starts at the report's timestamp. */
 export interface CandidateTrip extends TimeRange {
@@ -46,7 +46,9 @@ function createCandidate(
 ): CandidateTrip {
   const patternIndex =
     identity.tripIndex === null ? null : timetable.trips.getPatternIndex(identity.tripIndex);
-  const shapeBounds = patternIndex === null ? null : findPatternBounds(timetable, patternIndex);
+  const patternBounds = patternIndex === null ? null : findPatternBounds(timetable, patternIndex);
+  const liveShape = identity.overrides?.shape;
+  const shapeBounds = liveShape ? getLiveShapeBounds(liveShape) : patternBounds;
   return {
     key: getTripKey(timetable, identity),
     identity,

@@ -1,5 +1,6 @@
 import { BELGIUM_BOUNDS } from '@transit/core';
 import { describe, expect, it } from 'vitest';
+import type { TestTripUpdate } from '../../test/realtime/buildFeedContent';
 import { buildQueryContext, type TestContextOptions } from '../../test/realtime/buildQueryContext';
 import { parseTestTime } from '../../test/testTime';
 import { getVehicles } from './getVehicles';
@@ -62,7 +63,7 @@ describe('reported positions', () => {
     expect(vehicles).toMatchObject([createEstimateMatcher(4.03)]);
   });
 
-  it('leaves an old position in place without a shape', () => {
+  it('does not advance an old position without a shape', () => {
     const vehicles = listVehicles({
       timetable: createTimetable('shape=none'),
       vehicles: [{ ...report, lon: 4.01, ageSec: 240 }],
@@ -71,7 +72,7 @@ describe('reported positions', () => {
     expect(vehicles).toMatchObject([createEstimateMatcher(4.01)]);
   });
 
-  it('leaves an old position in place on a detour', () => {
+  it('does not advance an old position on a detour', () => {
     const vehicles = listVehicles({ timetable: BUS, vehicles: [{ ...report, lat: 50.86, ageSec: 240 }] });
 
     expect(vehicles).toMatchObject([{ positionSource: 'estimated', lat: 50.86 }]);
@@ -186,6 +187,36 @@ describe('estimated positions', () => {
     });
 
     expect(vehicles).toEqual([]);
+  });
+});
+
+describe('an added train', () => {
+  const timetable = `
+    trip   A      B        C      operator=nmbs shape=S1
+    T1     08:00  (08:10)  08:20
+    shape  S1     A 50.9,4.025 B C
+    stop   X      50.7,4.05 operator=nmbs`;
+
+  function listAddedVehicles(stops: TestTripUpdate['stops']) {
+    return listVehicles({
+      timetable,
+      now: '10:05',
+      tripUpdates: [{ tripId: 'Extra', relationship: 'added', stops }],
+    });
+  }
+
+  it('is estimated along the shape of a train that passes its stations', () => {
+    const vehicles = listAddedVehicles({ A: { time: '10:00' }, B: { time: '10:10' } });
+
+    expect(vehicles).toMatchObject([{ tripId: 'nmbs:Extra', lat: expect.closeTo(50.9, 3) }]);
+  });
+
+  it('is not drawn when no train passes its stations', () => {
+    expect(listAddedVehicles({ A: { time: '10:00' }, X: { time: '10:10' } })).toEqual([]);
+  });
+
+  it('is not drawn on the shape of the opposite direction', () => {
+    expect(listAddedVehicles({ C: { time: '10:00' }, A: { time: '10:10' } })).toEqual([]);
   });
 });
 

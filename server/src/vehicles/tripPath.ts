@@ -1,7 +1,14 @@
 /** Converts between time and distance along a trip's shape, at a constant speed from stop to stop. */
 import type { Coordinate } from '@transit/core';
 import CheapRuler from 'cheap-ruler';
-import type { LiveStopTime, LiveTrip } from '../realtime/liveTrips/liveTrip';
+import { getOrInsert } from '../arrays/getOrInsert';
+import {
+  isServed,
+  type LiveStopTime,
+  type LiveTrip,
+  type TripOverrides,
+} from '../realtime/liveTrips/liveTrip';
+import { projectStops } from '../streets/projectStops';
 import { sliceShape, type Shape } from '../timetable/shape';
 import type { Timetable } from '../timetable/timetable';
 
@@ -15,7 +22,10 @@ export interface TripPath {
   distancesMeters: (number | undefined)[];
 }
 
-export function findTripPath(
+/** Each trip of a feed table has its own overrides, so they identify the trip until the next poll. */
+const distancesByOverrides = new WeakMap<TripOverrides, Map<number, number>>();
+
+function findScheduledPath(
   { trips, patterns }: Timetable,
   { tripIndex }: LiveTrip,
   stopTimes: readonly LiveStopTime[],
@@ -27,6 +37,33 @@ export function findTripPath(
     position === null ? undefined : patterns.findShapeDistanceMeters(patternIndex, position),
   );
   return shape && { shape, stopTimes, distancesMeters };
+}
+
+/** Returns the `stopSequence` of each served stop → its metres along `shape`. */
+function projectServedStops({ stops }: Timetable, trip: LiveTrip, shape: Shape): Map<number, number> {
+  const stopTimes = trip.stopTimes.filter(isServed);
+  const coordinates = stopTimes.map(({ stopIndex }) => stops.getCoordinate(stopIndex));
+  const distancesMeters = projectStops(shape, coordinates, []);
+  return new Map(stopTimes.map(({ stopSequence }, index) => [stopSequence, distancesMeters[index]]));
+}
+
+/** `stopTimes` are any of the trip's stop times. */
+export function findTripPath(
+  timetable: Timetable,
+  trip: LiveTrip,
+  stopTimes: readonly LiveStopTime[],
+): TripPath | undefined {
+  const { overrides } = trip;
+  const shape = overrides?.shape;
+  if (!shape) return findScheduledPath(timetable, trip, stopTimes);
+  const distancesBySequence = getOrInsert(distancesByOverrides, overrides, () =>
+    projectServedStops(timetable, trip, shape),
+  );
+  return {
+    shape,
+    stopTimes,
+    distancesMeters: stopTimes.map(({ stopSequence }) => distancesBySequence.get(stopSequence)),
+  };
 }
 
 function interpolateValue(

@@ -1,11 +1,14 @@
 import { applyFeedContent } from '../../src/realtime/apply/applyFeedContent';
 import type { FeedContent } from '../../src/realtime/feedContent';
+import type { LiveFeed } from '../../src/realtime/liveFeed';
 import type { QueryContext } from '../../src/realtime/queryContext';
 import { createRealtimeState, type FeedRecord, type RealtimeState } from '../../src/realtime/realtimeState';
 import type { Timetable } from '../../src/timetable/timetable';
 import { parseTestTime } from '../testTime';
 import { buildTimetable } from '../timetable/buildTimetable';
 import { buildFeedContent, type TestLiveData } from './buildFeedContent';
+import { decodeFeedPage } from './decodeFeedPage';
+import { encodeFeedMessage, type TestEntity } from './encodeFeedMessage';
 
 export interface TestContextOptions extends TestLiveData {
   /** As for `buildTimetable`. */
@@ -58,4 +61,16 @@ export function buildFeedContext(
 ): QueryContext {
   const realtime = createRealtimeState([buildFeedRecord(timetable, operatorId, content, nowSec)], nowSec);
   return { timetable, realtime, nowSec };
+}
+
+/** Encodes the entities, and passes them through the feed's real adapter. */
+export function applyFeedEntities(
+  feed: LiveFeed,
+  timetable: Timetable,
+  entities: TestEntity[],
+  now = '09:55',
+): QueryContext {
+  const nowSec = parseTestTime(now);
+  const content = decodeFeedPage(feed, timetable, encodeFeedMessage(nowSec, entities), nowSec);
+  return buildFeedContext(timetable, feed.operatorId, content, nowSec);
 }

@@ -1,6 +1,7 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 export const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
+export const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
 export type TestEntity = Omit<transit_realtime.IFeedEntity, 'id'>;
 

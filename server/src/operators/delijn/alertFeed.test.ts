@@ -3,6 +3,7 @@ import protobuf from 'protobufjs';
 import { describe, expect, it } from 'vitest';
 import { buildTranslatedString } from '../../../dev/mockPortal/formats/translatedString';
 import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
+import { parseTestTime } from '../../../test/testTime';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { DELIJN_ALERT_FEED } from './alertFeed';
 
@@ -82,16 +83,29 @@ describe('a GTFS Realtime alert feed', () => {
     expect(decodeAlert({ informedEntity: [{ agencyId: 'delijn' }] }).informedEntities).toEqual([]);
   });
 
+  it('keeps an alert on the agency operator-wide when a second selector names a route', () => {
+    const alert = decodeAlert({ informedEntity: [{ agencyId: 'delijn' }, { routeId: 'R1' }] });
+
+    expect(alert.informedEntities).toEqual([]);
+  });
+
   it('applies an alert on a route type to the routes of that type', () => {
     const alert = decodeAlert({ informedEntity: [{ agencyId: 'delijn', routeType: 0 }] });
 
-    expect(alert.informedEntities).toEqual([{ routeId: 'delijn:Tram' }]);
+    expect(alert.informedEntities).toEqual([{ routeId: 'delijn:Tram', isOfRouteType: true }]);
   });
 
   it.each(['impactPeriod', 'communicationPeriod'])('prefers %s to activePeriod', (field) => {
-    const alert = decodeAlert({ activePeriod: [{ start: 100 }], [field]: [{ start: 200, end: 300 }] });
+    const alert = decodeAlert({ activePeriod: [{ start: 100 }], [field]: [{ start: 200 }] });
 
-    expect(alert.activePeriods).toEqual([{ activeFrom: 200, activeTo: 300 }]);
+    expect(alert.activePeriods).toEqual([{ activeFrom: 200, activeTo: null }]);
+  });
+
+  it.each([
+    ['before', { start: parseTestTime('10:00') }],
+    ['after', { end: parseTestTime('09:55') }],
+  ])('omits an alert %s its communication period', (_, period) => {
+    expect(decodeEntities({ id: '1', alert: { communicationPeriod: [period] } })).toEqual([]);
   });
 
   it('names the route of an alert on a trip', () => {
@@ -108,6 +122,15 @@ describe('a GTFS Realtime alert feed', () => {
     const alert = decodeAlert({ headerText: buildTranslatedString({ [languageTag]: 'Info' }) });
 
     expect(alert.header).toEqual({ [expectedLanguage]: 'Info' });
+  });
+
+  it.each([
+    ['the first text of a language', { 'nl-BE': 'Expected', 'nl-NL': 'Other' }],
+    ['a tagged text to an untagged one', { '': 'Other', nl: 'Expected' }],
+  ])('prefers %s', (_, textsByLanguage) => {
+    expect(decodeAlert({ headerText: buildTranslatedString(textsByLanguage) }).header).toEqual({
+      nl: 'Expected',
+    });
   });
 
   it('derives a missing header from the description', () => {

@@ -58,6 +58,12 @@ describe('the NMBS alert feed', () => {
     expect(findStationIds({ nl: 'Sint-Gillis: bushalte verplaatst' })).toEqual(['nmbs:Gillis']);
   });
 
+  it('limits an alert on the agency and a stop to that stop', () => {
+    const alert = { informedEntity: [{ agencyId: 'nmbssncb' }, { stopId: 'A' }] };
+
+    expect(decodeEntity({ id: '1', alert }).informedEntities).toEqual([{ stopId: 'nmbs:A' }]);
+  });
+
   it('does not make an alert on an unknown station operator-wide', () => {
     const alert = { headerText: buildTranslatedString({ nl: 'Roosendaal (NL): geen treinen' }) };
 

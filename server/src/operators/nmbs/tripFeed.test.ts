@@ -1,14 +1,12 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { expect, it } from 'vitest';
-import { buildFeedContext } from '../../../test/realtime/buildQueryContext';
-import { decodeFeedPage } from '../../../test/realtime/decodeFeedPage';
-import { encodeFeedMessage, TripRelationship } from '../../../test/realtime/encodeFeedMessage';
+import { applyFeedEntities } from '../../../test/realtime/buildQueryContext';
+import { TripRelationship } from '../../../test/realtime/encodeFeedMessage';
 import { parseTestTime } from '../../../test/testTime';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { getTrip } from '../../trips/getTrip';
 import { NMBS_TRIP_FEED } from './tripFeed';
 
-const nowSec = parseTestTime('09:55');
 const timetable = buildTimetable(`
   trip  8892007_10  8813003_3  operator=nmbs
   T1    10:00       10:36
@@ -18,16 +16,10 @@ const timetable = buildTimetable(`
   stop  8895000_1   station=S8895000 platform=1 operator=nmbs`);
 
 function getUpdatedTrain(tripId: string, tripUpdate: transit_realtime.ITripUpdate) {
-  const content = decodeFeedPage(
-    NMBS_TRIP_FEED,
-    timetable,
-    encodeFeedMessage(nowSec, [{ tripUpdate }]),
-    nowSec,
-  );
-  return getTrip(buildFeedContext(timetable, 'nmbs', content, nowSec), tripId);
+  return getTrip(applyFeedEntities(NMBS_TRIP_FEED, timetable, [{ tripUpdate }]), tripId);
 }
 
-function getStopTimesAfter(...stopTimeUpdate: transit_realtime.TripUpdate.IStopTimeUpdate[]) {
+function getUpdatedStopTimes(...stopTimeUpdate: transit_realtime.TripUpdate.IStopTimeUpdate[]) {
   return getUpdatedTrain('nmbs:T1', { trip: { tripId: 'gt:nmbssncb:T1' }, stopTimeUpdate }).stopTimes;
 }
 
@@ -39,19 +31,19 @@ it.each([
   ['S8892007', '10'],
   ['8892007_TE BEPAL', '10'],
 ])('matches stop %s on its station and shows platform %s', (stopId, platformCode) => {
-  const stopTimes = getStopTimesAfter({ stopId: `gs:nmbssncb:${stopId}`, departure: { delay: 60 } });
+  const stopTimes = getUpdatedStopTimes({ stopId: `gs:nmbssncb:${stopId}`, departure: { delay: 60 } });
 
   expect(stopTimes[0]).toMatchObject({ departureDelaySec: 60, platformCode, scheduledPlatformCode: '10' });
 });
 
 it('changes the platform of an update that also has a sequence', () => {
-  const stopTimes = getStopTimesAfter({ stopSequence: 1, stopId: 'gs:nmbssncb:8892007_11' });
+  const stopTimes = getUpdatedStopTimes({ stopSequence: 1, stopId: 'gs:nmbssncb:8892007_11' });
 
   expect(stopTimes[0].platformCode).toBe('11');
 });
 
 it('matches on the station when an added stop has shifted the sequences', () => {
-  const stopTimes = getStopTimesAfter(
+  const stopTimes = getUpdatedStopTimes(
     { stopSequence: 2, stopId: 'gs:nmbssncb:8895000_1', departure: { time: parseTestTime('10:15') } },
     { stopSequence: 3, stopId: 'gs:nmbssncb:8813003_3', arrival: { delay: 120 } },
   );
@@ -63,7 +55,7 @@ it('matches on the station when an added stop has shifted the sequences', () => 
 });
 
 it('does not apply an unknown added stop to the scheduled stop that has its sequence', () => {
-  const stopTimes = getStopTimesAfter({
+  const stopTimes = getUpdatedStopTimes({
     stopSequence: 2,
     stopId: 'gs:nmbssncb:8700000_9',
     departure: { time: parseTestTime('10:15') },
@@ -73,7 +65,7 @@ it('does not apply an unknown added stop to the scheduled stop that has its sequ
 });
 
 it('adds a stop whose platform is unknown without naming one', () => {
-  const stopTimes = getStopTimesAfter({
+  const stopTimes = getUpdatedStopTimes({
     stopId: 'gs:nmbssncb:8895000',
     departure: { time: parseTestTime('10:15') },
   });
@@ -82,7 +74,7 @@ it('adds a stop whose platform is unknown without naming one', () => {
 });
 
 it('marks no platform change at an added stop', () => {
-  const stopTimes = getStopTimesAfter({
+  const stopTimes = getUpdatedStopTimes({
     stopId: 'gs:nmbssncb:8895000_7',
     departure: { time: parseTestTime('10:15') },
   });

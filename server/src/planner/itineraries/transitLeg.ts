@@ -6,6 +6,7 @@ import { getPlatformCodes } from '../../realtime/liveTrips/platformCodes';
 import { isPassengerStop } from '../../realtime/liveTrips/scheduledTrip';
 import { sliceShape } from '../../timetable/shape';
 import type { Timetable } from '../../timetable/timetable';
+import { findTripPath } from '../../vehicles/tripPath';
 import { getAlighting, getBoarding, getRideStopTimes, type Ride } from '../journeys/journey';
 import { formatLegTimes, getArrivalTime, getDepartureTime } from './legTimes';
 
@@ -16,18 +17,11 @@ function getStatus(ride: Ride): StopTimeStatus {
   return stopTimes.some(({ status }) => status === 'live') ? 'live' : 'scheduled';
 }
 
-function findShapeGeometry({ trips, patterns }: Timetable, ride: Ride): LonLat[] | undefined {
-  const { tripIndex } = ride.trip;
-  const fromPosition = getBoarding(ride).position;
-  const toPosition = getAlighting(ride).position;
-  if (tripIndex === null || fromPosition === null || toPosition === null) return undefined;
-
-  const patternIndex = trips.getPatternIndex(tripIndex);
-  const shape = patterns.findShape(patternIndex);
-  const fromMeters = patterns.findShapeDistanceMeters(patternIndex, fromPosition);
-  const toMeters = patterns.findShapeDistanceMeters(patternIndex, toPosition);
-  if (!shape || fromMeters === undefined || toMeters === undefined) return undefined;
-  return sliceShape(shape, fromMeters, toMeters);
+function findShapeGeometry(timetable: Timetable, ride: Ride): LonLat[] | undefined {
+  const path = findTripPath(timetable, ride.trip, [getBoarding(ride), getAlighting(ride)]);
+  const [fromMeters, toMeters] = path?.distancesMeters ?? [];
+  if (!path || fromMeters === undefined || toMeters === undefined) return undefined;
+  return sliceShape(path.shape, fromMeters, toMeters);
 }
 
 function getStopGeometry({ stops }: Timetable, ride: Ride): LonLat[] {

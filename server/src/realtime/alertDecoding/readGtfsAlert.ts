@@ -19,18 +19,19 @@ export interface AlertSource extends SelectorSource {
 
 const effectSchema = alertEffectSchema.catch('UNKNOWN_EFFECT');
 
-/** `nl-BE` and `NL` become `nl`. A tagged text takes precedence over an untagged one. */
+/** `nl-BE` and `NL` become `nl`. The first text of a language counts, and a tagged one before an untagged one. */
 function readTranslatedString(
   translatedString: transit_realtime.ITranslatedString | null | undefined,
   defaultLanguage: Language,
 ): TranslatedText {
   const translatedText: TranslatedText = {};
+  const untaggedText: TranslatedText = {};
   for (const { language: languageTag, text } of translatedString?.translation ?? []) {
     const language = languageTag?.toLowerCase().match(/[a-z]{2,3}/)?.[0];
-    if (language) translatedText[language] = text;
-    else translatedText[defaultLanguage] ??= text;
+    if (language) translatedText[language] ??= text;
+    else untaggedText[defaultLanguage] ??= text;
   }
-  return mapTranslations(translatedText, convertToPlainText);
+  return mapTranslations({ ...untaggedText, ...translatedText }, convertToPlainText);
 }
 
 /** `impact_period` and `communication_period` supersede the deprecated `active_period`. */
@@ -44,6 +45,15 @@ export function readActivePeriods(alert: transit_realtime.IAlert): ActivePeriod[
   }));
 }
 
+/** An alert with a `communication_period` is shown only during it. */
+export function isCommunicated({ communicationPeriod }: transit_realtime.IAlert, nowSec: number): boolean {
+  if (!communicationPeriod?.length) return true;
+  return communicationPeriod.some(
+    ({ start, end }) =>
+      (findEpochSec(start) ?? -Infinity) <= nowSec && nowSec < (findEpochSec(end) ?? Infinity),
+  );
+}
+
 export function readGtfsAlert({ id, alert }: AlertEntity, source: AlertSource): FeedAlert {
   const description = readTranslatedString(alert.descriptionText, source.defaultLanguage);
   const content = {
@@ -55,11 +65,13 @@ export function readGtfsAlert({ id, alert }: AlertEntity, source: AlertSource): 
     effect: effectSchema.parse(alert.effect && bindings.transit_realtime.Alert.Effect[alert.effect]),
     activePeriods: readActivePeriods(alert),
   };
+  const entityLists = (alert.informedEntity ?? []).map((selector) =>
+    readInformedEntities(selector, content.activePeriods.length > 0, source),
+  );
+  const hasAgencySelector = entityLists.some((entities) => entities.length === 0);
   return {
     id: source.getPublicId(id || hashAlertContent(content)),
-    informedEntities: (alert.informedEntity ?? []).flatMap((selector) =>
-      readInformedEntities(selector, content.activePeriods.length > 0, source),
-    ),
+    informedEntities: hasAgencySelector ? [] : entityLists.flat(),
     ...content,
   };
 }

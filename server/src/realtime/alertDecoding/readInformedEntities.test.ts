@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createTestPlanner } from '../../../test/planner/createTestPlanner';
 import { buildQueryContext } from '../../../test/realtime/buildQueryContext';
 import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
@@ -16,10 +17,13 @@ const railTimetable = `
   stop    A1     station=A
   stop    A2     station=A`;
 
-function buildContext(selector: object, timetable: string = railTimetable) {
+function decodeAlerts(selector: object, timetable: string = railTimetable) {
   const message = encodeAlertMessage([{ id: '1', alert: { informedEntity: [selector] } }]);
-  const alerts = decodeAlertFeed(NMBS_ALERT_FEED, buildTimetable(timetable), message);
-  return buildQueryContext({ timetable, alerts });
+  return decodeAlertFeed(NMBS_ALERT_FEED, buildTimetable(timetable), message);
+}
+
+function buildContext(selector: object, timetable: string = railTimetable) {
+  return buildQueryContext({ timetable, alerts: decodeAlerts(selector, timetable) });
 }
 
 describe.each([
@@ -56,6 +60,26 @@ describe('an alert on the trains of a station', () => {
     ['B', 0],
   ])('gives stop %s an alert count of %i', (stopId, expectedCount) => {
     expect(getDepartures(context, `nmbs:${stopId}`).alerts).toHaveLength(expectedCount);
+  });
+});
+
+describe('an alert on all trains', () => {
+  const selector = { routeType: ROUTE_TYPES.rail };
+
+  it('is an operator-wide alert of a plan in which every train is cancelled', async () => {
+    const planner = createTestPlanner({
+      timetable: railTimetable,
+      alerts: decodeAlerts(selector),
+      tripUpdates: [{ tripId: 'Train', relationship: 'cancelled' }],
+    });
+
+    const { alerts } = await planner.getPlan({ from: 'A', to: 'B' });
+
+    expect(alerts).toMatchObject([{ isOperatorWide: true }]);
+  });
+
+  it('is not on a stop that only buses serve', () => {
+    expect(getDepartures(buildContext(selector), 'nmbs:A2').alerts).toEqual([]);
   });
 });
 

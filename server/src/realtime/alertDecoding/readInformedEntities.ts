@@ -1,12 +1,10 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { listIndexes } from '../../arrays/listIndexes';
-import type { RouteIndex, TripIndex } from '../../timetable/indexes';
+import type { RouteIndex } from '../../timetable/indexes';
 import { findRouteTypeMode } from '../../timetable/routeType';
 import type { Timetable } from '../../timetable/timetable';
 import { UNMATCHED_ENTITY, type InformedEntity, type TripFilter } from '../alerts/feedAlert';
-import { matchTripIndex } from '../apply/matchTrip';
-import { findNearestRun } from '../apply/nearestRun';
-import type { TripDescriptor } from '../feedContent';
+import { matchTripOrNearestRun } from '../apply/nearestRun';
 import { findNumber } from '../gtfs/feedMessage';
 import { findPublicId, readTripDescriptor, type IdMapper } from '../gtfs/readTripDescriptor';
 import { findTripInstance } from '../liveTrips/findTripInstance';
@@ -19,20 +17,15 @@ export interface SelectorSource {
   getPublicId: IdMapper;
 }
 
-/** Every response with an alert includes the routes that it lists, so an alert on all buses lists none. */
-const MAX_LISTED_ROUTE_COUNT = 100;
-
-function findTripIndex(timetable: Timetable, descriptor: TripDescriptor): TripIndex | undefined {
-  return matchTripIndex(timetable, findNearestRun(timetable, descriptor)?.descriptor ?? descriptor);
-}
-
 /** Returns the route that a selector names, or that of its trip. */
 export function findSelectorRouteId(
   { routeId, trip }: transit_realtime.IEntitySelector,
   { timetable, getPublicId }: SelectorSource,
 ): string | undefined {
   const { patterns, trips } = timetable;
-  const tripIndex = trip ? findTripIndex(timetable, readTripDescriptor(trip, getPublicId)) : undefined;
+  const tripIndex = trip
+    ? matchTripOrNearestRun(timetable, readTripDescriptor(trip, getPublicId))
+    : undefined;
   if (tripIndex !== undefined) return patterns.getRoute(trips.getPatternIndex(tripIndex)).id;
   return findPublicId(routeId || trip?.routeId, getPublicId);
 }
@@ -50,7 +43,7 @@ function findTripFilter(
   }
 
   const { serviceDate } = descriptor;
-  const tripIndex = findTripIndex(timetable, descriptor);
+  const tripIndex = matchTripOrNearestRun(timetable, descriptor);
   if (tripIndex === undefined) return { tripId: descriptor.tripId ?? null, serviceDate };
   const tripId = timetable.trips.getId(tripIndex);
   if (serviceDate !== undefined || hasPeriods) return { tripId, serviceDate };
@@ -73,8 +66,7 @@ function filterRouteIdsByType(
 function selectRoutesOfType(routeType: number, source: SelectorSource): InformedEntity[] {
   const routeIds = filterRouteIdsByType(listIndexes(source.timetable.routes.count), routeType, source);
   if (routeIds.length === 0) return [UNMATCHED_ENTITY];
-  if (routeIds.length <= MAX_LISTED_ROUTE_COUNT) return routeIds.map((routeId) => ({ routeId }));
-  return routeIds.map((routeId) => ({ routeId, isUnlisted: true }));
+  return routeIds.map((routeId) => ({ routeId, isOfRouteType: true }));
 }
 
 /** Selects member stops, so that an alert on the trains of a station omits its bus platforms. */

@@ -5,10 +5,13 @@ import type { RouteIndex, StopIndex } from '../../timetable/indexes';
 import { getOperatorId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import { getAlertSortKey } from './alertOrder';
-import type { FeedAlert, InformedEntity, TripFilter } from './feedAlert';
+import { isOperatorWideAlert, type FeedAlert, type InformedEntity, type TripFilter } from './feedAlert';
 
 /** A stop or route that the timetable lacks. It selects none, whereas `NO_INDEX` selects all. */
 const UNKNOWN_INDEX = -2;
+
+/** Every response with an alert includes the routes that it lists, so an alert on all buses lists none. */
+const MAX_LISTED_ROUTE_TYPE_SIZE = 100;
 
 /** The part of an alert that depends on neither the time nor the language of a request. */
 export type AlertRecord = Omit<Alert, 'activeFrom' | 'activeTo'>;
@@ -74,11 +77,16 @@ function getKnownIndexes(indexes: number[]): number[] {
   return [...new Set(indexes)].filter((index) => index >= 0);
 }
 
+function getListedSelectors(selectors: Selector[]): Selector[] {
+  const namedSelectors = selectors.filter(({ isOfRouteType }) => !isOfRouteType);
+  return selectors.length - namedSelectors.length > MAX_LISTED_ROUTE_TYPE_SIZE ? namedSelectors : selectors;
+}
+
 function resolveAlert(timetable: Timetable, alert: FeedAlert): ResolvedAlert {
   const { informedEntities, activePeriods, ...content } = alert;
   const operatorId = getOperatorId(alert.id);
   const selectors = informedEntities.flatMap((entity) => resolveEntity(timetable, entity));
-  const listedSelectors = selectors.filter(({ isUnlisted }) => !isUnlisted);
+  const listedSelectors = getListedSelectors(selectors);
   const routes = timetable.routes.getRoutes(
     getKnownIndexes(listedSelectors.map(({ routeIndex }) => routeIndex)),
   );
@@ -89,7 +97,7 @@ function resolveAlert(timetable: Timetable, alert: FeedAlert): ResolvedAlert {
       operatorIds: [operatorId],
       routeIds: routes.map((route) => route.id),
       stopIds: stopIndexes.map((stopIndex) => timetable.stops.getId(stopIndex)),
-      isOperatorWide: informedEntities.length === 0,
+      isOperatorWide: isOperatorWideAlert(alert),
       activePeriods: activePeriods.toSorted(
         (first, second) => (first.activeFrom ?? 0) - (second.activeFrom ?? 0),
       ),

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import type { AlertEffect, Route } from '@transit/core';
-import type { FeedAlert } from './feedAlert';
+import { isOperatorWideAlert, type FeedAlert } from './feedAlert';
 
 const EFFECTS_BY_SEVERITY: readonly AlertEffect[] = [
   'NO_SERVICE',
@@ -27,7 +27,7 @@ export const SORT_KEY_RANGE = (EFFECTS_BY_SEVERITY.length + 1) * LINE_NUMBER_RAN
  * no other alert, so that it remains valid as a paging cursor across polls and replicas.
  */
 export function getAlertSortKey(alert: FeedAlert, firstRoute: Route | undefined): number {
-  const rank = alert.informedEntities.length === 0 ? 0 : EFFECTS_BY_SEVERITY.indexOf(alert.effect) + 1;
+  const rank = isOperatorWideAlert(alert) ? 0 : EFFECTS_BY_SEVERITY.indexOf(alert.effect) + 1;
   const lineNumber = Number(firstRoute?.shortName.match(/\d{1,4}/)?.[0] ?? 0);
   return (rank * LINE_NUMBER_RANGE + lineNumber) * CHECKSUM_RANGE + crc32(alert.id);
 }

@@ -14,8 +14,8 @@ export interface InformedEntity {
   routeId?: string;
   stopId?: string;
   tripFilter?: TripFilter;
-  /** The alert applies to the entity, but omits it from `routeIds` and `stopIds`. */
-  isUnlisted?: boolean;
+  /** The route is one of all the operator's routes of a type, such as all trains. */
+  isOfRouteType?: boolean;
 }
 
 /** Selects nothing. It keeps an alert whose selector has no match in the timetable from being operator-wide. */
@@ -25,11 +25,16 @@ export const UNMATCHED_ENTITY: InformedEntity = {};
 export interface FeedAlert {
   /** A public id that is stable from poll to poll. */
   id: string;
-  /** Empty for an operator-wide alert. */
+  /** Empty for an alert on all routes of the operator. */
   informedEntities: InformedEntity[];
   header: TranslatedText;
   description: TranslatedText;
   effect: AlertEffect;
   /** Empty for an alert that is active while its feed lists it. */
   activePeriods: ActivePeriod[];
+}
+
+/** Tests that the alert concerns all routes of its operator, or all those of a route type. */
+export function isOperatorWideAlert({ informedEntities }: FeedAlert): boolean {
+  return informedEntities.length === 0 || informedEntities.some(({ isOfRouteType }) => isOfRouteType);
 }

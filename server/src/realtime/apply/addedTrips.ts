@@ -7,12 +7,12 @@ import { getOperatorId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripDescriptor, TripUpdate } from '../feedContent';
 import { getTripStatus, type LiveStopTime, type LiveTrip } from '../liveTrips/liveTrip';
-import { createLiveTrip, getScheduledStopTimes } from '../liveTrips/scheduledTrip';
 import { clampTimes } from './clampTimes';
+import { findRailShape } from './findRailShape';
 import { matchTripIndex } from './matchTrip';
 import { findTripOverrides } from './tripOverrides';
 import { createUnscheduledStopTime } from './unscheduledStops';
-import { updateStopTimes } from './updateStopTimes';
+import { updateTrip, type UpdateContext } from './updateTrip';
 
 function getRouteIndexesAtGroup({ stops, patterns }: Timetable, stopIndex: StopIndex): Set<RouteIndex> {
   return patterns.getRouteIndexesAtStops(stops.getMemberIndexes(stops.getGroupIndex(stopIndex)));
@@ -40,13 +40,9 @@ function findRouteIndex(
     .find((routeIndex) => timetable.routes.getRoute(routeIndex).operatorId === getOperatorId(tripId));
 }
 
-function createAddedStopTimes(
-  { stops }: Timetable,
-  update: TripUpdate,
-  feedTimestampSec: number,
-): LiveStopTime[] {
+function createAddedStopTimes({ stops }: Timetable, update: TripUpdate, tripTimeSec: number): LiveStopTime[] {
   const stopTimes = update.stopTimeUpdates.flatMap((stopTimeUpdate, index) => {
-    const stopTime = createUnscheduledStopTime(stops, stopTimeUpdate, feedTimestampSec);
+    const stopTime = createUnscheduledStopTime(stops, stopTimeUpdate, tripTimeSec);
     return stopTime ? [{ ...stopTime, stopSequence: stopTimeUpdate.stopSequence ?? index + 1 }] : [];
   });
   clampTimes(stopTimes);
@@ -54,12 +50,12 @@ function createAddedStopTimes(
 }
 
 export function createAddedTrip(
-  timetable: Timetable,
+  { timetable, feedTimestampSec }: UpdateContext,
   update: TripUpdate,
-  feedTimestampSec: number,
 ): LiveTrip | undefined {
   const { tripId, routeId, serviceDate } = update.trip;
-  const stopTimes = createAddedStopTimes(timetable, update, feedTimestampSec);
+  const statedDay = serviceDate === undefined ? undefined : timetable.calendar.findDay(serviceDate);
+  const stopTimes = createAddedStopTimes(timetable, update, statedDay?.startSec ?? feedTimestampSec);
   if (tripId === undefined || stopTimes.length < 2) return undefined;
   const serviceDay = timetable.calendar.findDay(
     serviceDate ?? getBelgianDate(stopTimes[0].scheduledDepartureSec),
@@ -69,13 +65,15 @@ export function createAddedTrip(
 
   const lastStopIndex = stopTimes[stopTimes.length - 1].stopIndex;
   const headsigns = update.headsigns ?? createHeadsigns(timetable.stops.getNames(lastStopIndex));
+  const isTrain = timetable.routes.getRoute(routeIndex).mode === 'rail';
+  const shape = update.shape ?? (isTrain ? findRailShape(timetable, stopTimes) : undefined);
   return {
     tripIndex: null,
     serviceDay,
     routeIndex,
     status: getTripStatus(stopTimes),
     isDeleted: false,
-    overrides: { ...findTripOverrides(update), addedTripId: tripId, headsigns },
+    overrides: { ...findTripOverrides(update), addedTripId: tripId, headsigns, shape },
     feedTimestampSec,
     stopTimes,
   };
@@ -89,11 +87,8 @@ export function isCopyOfScheduledTrip(timetable: Timetable, descriptor: TripDesc
   return startTimeSec !== timetable.trips.getDepartureTimeSec(tripIndex, 0);
 }
 
-export function createDuplicatedTrip(
-  timetable: Timetable,
-  update: TripUpdate,
-  feedTimestampSec: number,
-): LiveTrip | undefined {
+export function createDuplicatedTrip(context: UpdateContext, update: TripUpdate): LiveTrip | undefined {
+  const { timetable, feedTimestampSec } = context;
   const { duplicate } = update;
   const tripIndex = matchTripIndex(timetable, update.trip);
   const startTimeSec = parseGtfsTime(duplicate?.startTime ?? '');
@@ -102,10 +97,6 @@ export function createDuplicatedTrip(
 
   const shiftSec = startTimeSec - timetable.trips.getDepartureTimeSec(tripIndex, 0);
   const shiftedDay = { ...serviceDay, startSec: serviceDay.startSec + shiftSec };
-  const shiftedStopTimes = getScheduledStopTimes(timetable, { tripIndex, serviceDay: shiftedDay });
-  const stopTimes = updateStopTimes(timetable.stops, shiftedStopTimes, update, feedTimestampSec);
-  return {
-    ...createLiveTrip(timetable, { tripIndex, serviceDay }, stopTimes),
-    overrides: { ...findTripOverrides(update), addedTripId: duplicate.tripId },
-  };
+  const trip = updateTrip(context, { tripIndex, serviceDay: shiftedDay }, update);
+  return { ...trip, serviceDay, overrides: { ...trip.overrides, addedTripId: duplicate.tripId } };
 }

@@ -5,8 +5,10 @@ import { LiveTripTableBuilder } from '../liveTrips/liveTripTableBuilder';
 import type { LiveTripTable } from '../liveTrips/liveTripTable';
 import { applyTripUpdate } from './applyTripUpdate';
 import { findCancellation } from './findCancellation';
-import { assignUpdatesToRuns } from './headwayRuns';
+import { assignUpdatesToRuns, type RunAssignments } from './headwayRuns';
+import { matchModifiedTrips } from './matchModifiedTrips';
 import { matchVehicleReports, type VehicleTable } from './matchVehicleReports';
+import { updateTrip, type UpdateContext } from './updateTrip';
 
 /** One feed's content, resolved against one timetable. A table is absent when it would be empty. */
 export interface AppliedFeed {
@@ -15,6 +17,8 @@ export interface AppliedFeed {
   tripTable?: LiveTripTable;
   /** Replaces `tripTable` once the feed is stale. */
   cancellationTable?: LiveTripTable;
+  /** The modified trips that have no update. They hold no predictions, so they outlive a stale feed. */
+  modifiedTripTable?: LiveTripTable;
   vehicleTable?: VehicleTable;
   alertTable?: AlertData;
   hasCoordinates: boolean;
@@ -23,18 +27,17 @@ export interface AppliedFeed {
 
 type AppliedTripUpdates = Pick<AppliedFeed, 'tripTable' | 'cancellationTable' | 'matchCounts'>;
 
-function applyTripUpdates(
-  timetable: Timetable,
-  tripUpdates: Iterable<TripUpdate>,
-  timestampSec: number,
-): AppliedTripUpdates {
+const EMPTY_UPDATE: TripUpdate = { trip: {}, relationship: 'scheduled', stopTimeUpdates: [] };
+
+function applyTripUpdates(context: UpdateContext, tripUpdates: Iterable<TripUpdate>): AppliedTripUpdates {
+  const { timetable, feedTimestampSec } = context;
   const trips = new LiveTripTableBuilder(timetable);
   const cancellations = new LiveTripTableBuilder(timetable);
   let updateCount = 0;
   let matchedCount = 0;
-  for (const update of assignUpdatesToRuns(timetable, tripUpdates, timestampSec)) {
+  for (const update of tripUpdates) {
     updateCount++;
-    const trip = applyTripUpdate(timetable, update, timestampSec);
+    const trip = applyTripUpdate(context, update);
     if (!trip) continue;
     matchedCount++;
     if (trips.hasTrip(trip)) continue;
@@ -43,24 +46,40 @@ function applyTripUpdates(
     if (cancellation) cancellations.addTrip(cancellation);
   }
   return {
-    tripTable: trips.buildTable(timestampSec),
+    tripTable: trips.buildTable(feedTimestampSec),
     cancellationTable: cancellations.buildTable(null),
     matchCounts: { matchedCount, unmatchedCount: updateCount - matchedCount },
   };
 }
 
+function buildModifiedTripTable(
+  context: UpdateContext,
+  tripTable: LiveTripTable | undefined,
+): LiveTripTable | undefined {
+  const trips = new LiveTripTableBuilder(context.timetable);
+  for (const [key, { instance }] of context.modifiedTrips) {
+    if (!tripTable?.tripRowsByKey.has(key)) trips.addTrip(updateTrip(context, instance, EMPTY_UPDATE));
+  }
+  return trips.buildTable(null);
+}
+
+/** Adds to `runAssignments`. */
 export function applyFeedContent(
   timetable: Timetable,
   content: FeedContent,
   receivedAtSec: number,
+  runAssignments: RunAssignments = new Map(),
 ): AppliedFeed {
-  const { tripUpdates, vehicleReports, alerts } = content;
+  const { tripUpdates, tripModifications = [], vehicleReports, alerts } = content;
   const timestampSec = Math.min(content.timestampSec ?? receivedAtSec, receivedAtSec);
-  const vehicleTable = matchVehicleReports(timetable, vehicleReports, timestampSec, receivedAtSec);
-  const appliedUpdates = applyTripUpdates(timetable, tripUpdates, timestampSec);
+  const modifiedTrips = matchModifiedTrips(timetable, tripModifications, timestampSec);
+  const context = { timetable, modifiedTrips, runAssignments, feedTimestampSec: timestampSec };
+  const appliedUpdates = applyTripUpdates(context, assignUpdatesToRuns(context, tripUpdates));
+  const vehicleTable = matchVehicleReports(context, vehicleReports, receivedAtSec);
   return {
     timestampSec,
     ...appliedUpdates,
+    modifiedTripTable: buildModifiedTripTable(context, appliedUpdates.tripTable),
     matchCounts: content.matchCounts ?? appliedUpdates.matchCounts,
     vehicleTable: vehicleTable.size > 0 ? vehicleTable : undefined,
     alertTable: alerts.length > 0 ? buildAlertData(timetable, alerts) : undefined,

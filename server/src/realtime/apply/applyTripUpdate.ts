@@ -5,8 +5,7 @@ import type { LiveTrip } from '../liveTrips/liveTrip';
 import { createLiveTrip, getScheduledStopTimes, isPassengerStop } from '../liveTrips/scheduledTrip';
 import { createAddedTrip, createDuplicatedTrip, isCopyOfScheduledTrip } from './addedTrips';
 import { matchTripInstance } from './matchTrip';
-import { findTripOverrides } from './tripOverrides';
-import { updateStopTimes } from './updateStopTimes';
+import { updateTrip, type UpdateContext } from './updateTrip';
 
 function cancelTrip(timetable: Timetable, instance: TripInstance, isDeleted: boolean): LiveTrip {
   const stopTimes = getScheduledStopTimes(timetable, instance).filter(isPassengerStop);
@@ -14,42 +13,22 @@ function cancelTrip(timetable: Timetable, instance: TripInstance, isDeleted: boo
   return { ...createLiveTrip(timetable, instance, stopTimes), isDeleted };
 }
 
-function updateTrip(
-  timetable: Timetable,
-  instance: TripInstance,
-  update: TripUpdate,
-  feedTimestampSec: number,
-): LiveTrip {
-  const stopTimes = updateStopTimes(
-    timetable.stops,
-    getScheduledStopTimes(timetable, instance),
-    update,
-    feedTimestampSec,
-  );
-  return { ...createLiveTrip(timetable, instance, stopTimes), overrides: findTripOverrides(update) };
-}
-
 /** Returns nothing when the update matches no trip of the timetable and describes no usable new one. */
-export function applyTripUpdate(
-  timetable: Timetable,
-  update: TripUpdate,
-  feedTimestampSec: number,
-): LiveTrip | undefined {
+export function applyTripUpdate(context: UpdateContext, update: TripUpdate): LiveTrip | undefined {
+  const { timetable, feedTimestampSec } = context;
   const instance = matchTripInstance(timetable, update.trip, feedTimestampSec);
   switch (update.relationship) {
     case 'scheduled':
     case 'replacement':
-      return instance && updateTrip(timetable, instance, update, feedTimestampSec);
+      return instance && updateTrip(context, instance, update);
     case 'cancelled':
     case 'deleted':
       return instance && cancelTrip(timetable, instance, update.relationship === 'deleted');
     case 'added':
       if (isCopyOfScheduledTrip(timetable, update.trip)) return undefined;
       // A newer timetable can already hold the trip, which must not be listed twice.
-      return instance
-        ? updateTrip(timetable, instance, update, feedTimestampSec)
-        : createAddedTrip(timetable, update, feedTimestampSec);
+      return instance ? updateTrip(context, instance, update) : createAddedTrip(context, update);
     case 'duplicated':
-      return createDuplicatedTrip(timetable, update, feedTimestampSec);
+      return createDuplicatedTrip(context, update);
   }
 }

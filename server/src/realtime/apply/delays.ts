@@ -32,10 +32,8 @@ function applyStopTimeUpdate(
   propagatedDelaySec: number | undefined,
 ): number | undefined {
   if (update?.relationship === 'noData') return undefined;
-  if (update?.relationship === 'skipped') {
-    stopTime.status = 'skipped';
-    return propagatedDelaySec;
-  }
+  if (update?.relationship === 'skipped') stopTime.status = 'skipped';
+  if (stopTime.status === 'skipped') return propagatedDelaySec;
 
   const { scheduledArrivalSec, scheduledDepartureSec } = stopTime;
   const arrivalDelaySec = findEventDelaySec(update?.arrival, scheduledArrivalSec);
@@ -52,7 +50,7 @@ function applyStopTimeUpdate(
   return departureDelaySec;
 }
 
-/** `stopTimes` and `updates` are both indexed by StopPosition. `tripDelaySec` applies until the first update. */
+/** `updates` is parallel to `stopTimes`. `tripDelaySec` applies until the first update. */
 export function propagateDelays(
   stopTimes: readonly LiveStopTime[],
   updates: readonly (StopTimeUpdate | undefined)[],

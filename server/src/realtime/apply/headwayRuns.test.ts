@@ -1,18 +1,26 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
+import { createTestPoller } from '../../../test/polling/createTestPoller';
 import type { TestLiveData } from '../../../test/realtime/buildFeedContent';
 import { buildRealtimeState } from '../../../test/realtime/buildQueryContext';
+import { encodeFeedMessage, type TestEntity } from '../../../test/realtime/encodeFeedMessage';
 import { summarizeDepartures } from '../../../test/realtime/summarizeLiveData';
 import { parseTestTime } from '../../../test/testTime';
 import { getDepartures } from '../../departures/getDepartures';
+import { TEC_POSITION_FEED, TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
 import { getTrip } from '../../trips/getTrip';
+import type { LiveFeed } from '../liveFeed';
 
 /** Trip T1 has runs at 10:00 and 10:10, which take 5 minutes from A to B. */
-async function buildContext(liveData: TestLiveData, exactTimes = 0) {
+function importTimetable(exactTimes = 0) {
   const frequencies = `
     trip_id,start_time,end_time,headway_secs,exact_times
     T1,10:00:00,10:20:00,600,${exactTimes}`;
-  const timetable = await importGtfs({ tec: { 'frequencies.txt': frequencies } });
+  return importGtfs({ tec: { 'frequencies.txt': frequencies } });
+}
+
+async function buildContext(liveData: TestLiveData, exactTimes?: number) {
+  const timetable = await importTimetable(exactTimes);
   const nowSec = parseTestTime('09:55');
   return { timetable, nowSec, realtime: buildRealtimeState(timetable, liveData, nowSec) };
 }
@@ -85,6 +93,48 @@ describe('a vehicle on a trip without exact_times', () => {
     });
 
     expect(getTrip(context, `tec:${tripId}`).vehicle).toMatchObject({ lon: expectedLon });
+  });
+});
+
+describe('a run that a vehicle took over in an earlier poll', () => {
+  function buildUpdate(startTime: string): TestEntity {
+    return { tripUpdate: { trip: { tripId: 'T1', startTime }, delay: 0 } };
+  }
+
+  /** The vehicle of 10:04 takes over the run of 10:00. Then `feed` lists `entities`. */
+  async function applySecondPoll(feed: LiveFeed, entities: TestEntity[]) {
+    const { clock, attachTimetable } = createTestPoller('http://127.0.0.1', parseTestTime('09:55'));
+    const service = await attachTimetable(await importTimetable());
+    await service.applyBody(TEC_TRIP_FEED, TEC_TRIP_FEED.endpoints[0], [
+      encodeFeedMessage(clock.nowSec, [buildUpdate('10:04:00')]),
+    ]);
+    await service.applyBody(feed, feed.endpoints[0], [encodeFeedMessage(clock.nowSec, entities)]);
+    return service.getContext();
+  }
+
+  it('keeps that vehicle when a nearer one enters the feed', async () => {
+    const context = await applySecondPoll(TEC_TRIP_FEED, [buildUpdate('10:01:00'), buildUpdate('10:04:00')]);
+
+    expect(summarizeDepartures(getDepartures(context, 'tec:A'))).toBe(
+      'T1@10:01:00 10:01 +0, T1@10:00:00 10:00 +240, T1@10:10:00 10:10 scheduled',
+    );
+  });
+
+  it('keeps its id when another vehicle has exactly its start time', async () => {
+    const context = await applySecondPoll(TEC_TRIP_FEED, [buildUpdate('10:00:00'), buildUpdate('10:04:00')]);
+
+    expect(getTrip(context, 'tec:T1@10:00:00').stopTimes[0].departureDelaySec).toBe(240);
+  });
+
+  it('does not get the position of another vehicle from the position feed', async () => {
+    const vehicle = {
+      trip: { tripId: 'T1', startTime: '10:01:00' },
+      position: { latitude: 51, longitude: 4 },
+    };
+
+    const context = await applySecondPoll(TEC_POSITION_FEED, [{ vehicle }]);
+
+    expect(getTrip(context, 'tec:T1@10:00:00').vehicle).toBeNull();
   });
 });
 

@@ -2,19 +2,28 @@
  * A vehicle on a trip without `exact_times` has an arbitrary `start_time`. It takes over the nearest run of the
  * timetable, so that riders do not see both. Further vehicles near that run are extra trips.
  */
-import { groupBy } from '../../arrays/groupBy';
+import { getOrInsert } from '../../arrays/getOrInsert';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { StopTimeEvent, TripDescriptor, TripUpdate, VehicleReport } from '../feedContent';
-import { getTripKey } from '../liveTrips/tripKey';
+import { getTripKey, type TripKey } from '../liveTrips/tripKey';
 import { matchTripInstance } from './matchTrip';
 import { compareRuns, findNearestRun, type NearestRun } from './nearestRun';
 
+/** A run → the `offsetSec` of the vehicle that took it over. It outlives a poll, so that a vehicle keeps its id. */
+export type RunAssignments = Map<TripKey, number>;
+
+export interface RunContext {
+  timetable: Timetable;
+  feedTimestampSec: number;
+  /** Receives the runs that are taken over for the first time. */
+  runAssignments: RunAssignments;
+}
+
 /** Yields each entity of a feed, those on headway-based trips last and converted. */
 function* assignRuns<Entity extends { trip: TripDescriptor }>(
-  timetable: Timetable,
+  { timetable, feedTimestampSec, runAssignments }: RunContext,
   entities: Iterable<Entity>,
-  feedTimestampSec: number,
   convertToRun: (entity: Entity, run: NearestRun) => Entity,
   convertToExtraTrip: (entity: Entity, run: NearestRun, extraTrip: TripDescriptor) => Entity,
 ): Generator<Entity> {
@@ -27,15 +36,14 @@ function* assignRuns<Entity extends { trip: TripDescriptor }>(
   }
 
   candidates.sort((first, second) => compareRuns(first.run, second.run));
-  const candidatesByRun = groupBy(candidates, ({ instance }) => getTripKey(timetable, instance));
-  for (const runCandidates of candidatesByRun.values()) {
-    const nearestOffsetSec = runCandidates[0].run.offsetSec;
-    for (const { entity, run, instance } of runCandidates) {
-      const { serviceDate } = instance.serviceDay;
-      yield run.isWithinHeadway && run.offsetSec === nearestOffsetSec
-        ? convertToRun(entity, run)
-        : convertToExtraTrip(entity, run, { ...entity.trip, tripId: run.extraTripId, serviceDate });
-    }
+  for (const { entity, run, instance } of candidates) {
+    const { serviceDate } = instance.serviceDay;
+    const isAssigned =
+      run.isWithinHeadway &&
+      getOrInsert(runAssignments, getTripKey(timetable, instance), () => run.offsetSec) === run.offsetSec;
+    yield isAssigned
+      ? convertToRun(entity, run)
+      : convertToExtraTrip(entity, run, { ...entity.trip, tripId: run.extraTripId, serviceDate });
   }
 }
 
@@ -62,27 +70,25 @@ function convertUpdateToExtraTrip(
   run: NearestRun,
   extraTrip: TripDescriptor,
 ): TripUpdate {
-  if (update.relationship === 'cancelled' || update.relationship === 'deleted') return update;
+  if (update.relationship === 'cancelled' || update.relationship === 'deleted')
+    return { ...update, trip: extraTrip };
   return { ...update, trip: run.descriptor, relationship: 'duplicated', duplicate: extraTrip };
 }
 
 export function assignUpdatesToRuns(
-  timetable: Timetable,
+  context: RunContext,
   updates: Iterable<TripUpdate>,
-  feedTimestampSec: number,
 ): Iterable<TripUpdate> {
-  return assignRuns(timetable, updates, feedTimestampSec, convertUpdateToRun, convertUpdateToExtraTrip);
+  return assignRuns(context, updates, convertUpdateToRun, convertUpdateToExtraTrip);
 }
 
 export function assignReportsToRuns(
-  timetable: Timetable,
+  context: RunContext,
   reports: Iterable<VehicleReport>,
-  feedTimestampSec: number,
 ): Iterable<VehicleReport> {
   return assignRuns(
-    timetable,
+    context,
     reports,
-    feedTimestampSec,
     (report, run) => ({ ...report, trip: run.descriptor }),
     (report, _, extraTrip) => ({ ...report, trip: extraTrip }),
   );

@@ -8,7 +8,7 @@ export interface StopTimeMatch {
   update: StopTimeUpdate;
   /** The stop that `update.stopId` names; absent when it is unknown or the sequence alone decided. */
   stopIndex: StopIndex | undefined;
-  /** Absent when the update names no stop of the trip. */
+  /** The index among the trip's stop times; absent when the update names no stop of the trip. */
   position: StopPosition | undefined;
 }
 
@@ -47,13 +47,14 @@ function selectVisit(
   return candidates.find((position) => stopTimes[position].stopIndex === stopIndex) ?? candidates.at(0);
 }
 
-/** Matches by stop sequence, else by stop. `stopTimes` is indexed by StopPosition. */
+/** Matches by stop sequence, else by stop. */
 export function matchStopTimeUpdates(
   stops: StopTable,
   stopTimes: readonly LiveStopTime[],
   tripUpdate: TripUpdate,
 ): StopTimeMatch[] {
-  const hasOwnSequences = tripUpdate.hasOwnSequences === true || tripUpdate.relationship === 'replacement';
+  const isReplacement = tripUpdate.relationship === 'replacement';
+  const hasOwnSequences = tripUpdate.hasOwnSequences === true || isReplacement;
   const stopSequences = stopTimes.map(({ stopSequence }) => stopSequence);
   let startPosition = 0;
   return tripUpdate.stopTimeUpdates.map((update) => {
@@ -61,7 +62,11 @@ export function matchStopTimeUpdates(
     const stopId = position === undefined || hasOwnSequences ? update.stopId : undefined;
     const stopIndex = stopId === undefined ? undefined : stops.findIndex(stopId);
     if (stopIndex !== undefined) {
-      const visitPositions = getVisitPositions(stops, stopTimes, stopIndex);
+      // A replacement defines the order of its stops, so one that it visits out of order is an unscheduled stop.
+      const minPosition = isReplacement ? startPosition : 0;
+      const visitPositions = getVisitPositions(stops, stopTimes, stopIndex).filter(
+        (visit) => visit >= minPosition,
+      );
       if (position === undefined || !visitPositions.includes(position)) {
         position = selectVisit(stopTimes, visitPositions, stopIndex, startPosition);
       }

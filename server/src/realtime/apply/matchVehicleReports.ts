@@ -2,7 +2,7 @@ import { BELGIUM_BOUNDS, getBelgianDate, isInBounds, type BoundingBox } from '@t
 import type { Timetable } from '../../timetable/timetable';
 import type { TripDescriptor, VehicleReport } from '../feedContent';
 import { getTripKey, type TripIdentity, type TripKey } from '../liveTrips/tripKey';
-import { assignReportsToRuns } from './headwayRuns';
+import { assignReportsToRuns, type RunContext } from './headwayRuns';
 import { matchTripInstance } from './matchTrip';
 
 export type MatchedReport = Omit<VehicleReport, 'trip'> & { trip: TripIdentity; timestampSec: number };
@@ -32,13 +32,13 @@ function findTripIdentity(
 
 /** Keeps the newest report of each trip instance. */
 export function matchVehicleReports(
-  timetable: Timetable,
+  context: RunContext,
   reports: readonly VehicleReport[],
-  feedTimestampSec: number,
   receivedAtSec: number,
 ): VehicleTable {
+  const { timetable, feedTimestampSec } = context;
   const table: VehicleTable = new Map();
-  for (const report of assignReportsToRuns(timetable, reports, feedTimestampSec)) {
+  for (const report of assignReportsToRuns(context, reports)) {
     const identity = findTripIdentity(timetable, report.trip, feedTimestampSec);
     if (!identity || (report.coordinate && !isInBounds(report.coordinate, PLAUSIBLE_BOUNDS))) continue;
     const key = getTripKey(timetable, identity);

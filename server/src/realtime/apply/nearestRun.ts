@@ -1,8 +1,10 @@
 import { formatGtfsTime, parseGtfsTime } from '../../timetable/gtfsTime';
+import type { TripIndex } from '../../timetable/indexes';
 import { formatRunId } from '../../timetable/publicId';
 import type { Timetable } from '../../timetable/timetable';
 import type { HeadwayPeriod } from '../../timetable/timetableData';
 import type { TripDescriptor } from '../feedContent';
+import { matchTripIndex } from './matchTrip';
 
 export interface NearestRun {
   /** Selects the run in the timetable. */
@@ -18,6 +20,12 @@ function getNearestStartSec({ startSec, endSec, headwaySec }: HeadwayPeriod, tim
   const lastRunIndex = Math.ceil((endSec - startSec) / headwaySec) - 1;
   const runIndex = Math.round((timeSec - startSec) / headwaySec);
   return startSec + Math.min(Math.max(runIndex, 0), lastRunIndex) * headwaySec;
+}
+
+/** A vehicle that starts exactly with a run needs an id that differs from that run's. */
+function formatExtraTripId(tripId: string, startTime: string, isRunStart: boolean): string {
+  const extraTripId = formatRunId(tripId, startTime);
+  return isRunStart ? formatRunId(extraTripId, startTime) : extraTripId;
 }
 
 export function compareRuns(first: NearestRun, second: NearestRun): number {
@@ -36,10 +44,17 @@ export function findNearestRun(timetable: Timetable, descriptor: TripDescriptor)
       const runStartSec = getNearestStartSec(period, timeSec);
       return {
         descriptor: { ...descriptor, startTime: formatGtfsTime(runStartSec) },
-        extraTripId: formatRunId(tripId, startTime),
+        extraTripId: formatExtraTripId(tripId, startTime, timeSec === runStartSec),
         offsetSec: timeSec - runStartSec,
         isWithinHeadway: Math.abs(timeSec - runStartSec) <= period.headwaySec,
       };
     })
     .sort(compareRuns)[0];
+}
+
+export function matchTripOrNearestRun(
+  timetable: Timetable,
+  descriptor: TripDescriptor,
+): TripIndex | undefined {
+  return matchTripIndex(timetable, findNearestRun(timetable, descriptor)?.descriptor ?? descriptor);
 }

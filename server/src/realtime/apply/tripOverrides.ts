@@ -6,7 +6,8 @@ export function findTripOverrides({
   headsigns,
   shortName,
   wheelchairAccess,
+  shape,
 }: TripUpdate): TripOverrides | undefined {
-  const overrides = { headsigns, shortName, wheelchairAccess };
+  const overrides = { headsigns, shortName, wheelchairAccess, shape };
   return Object.values(overrides).some((value) => value !== undefined) ? overrides : undefined;
 }

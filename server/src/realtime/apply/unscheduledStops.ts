@@ -7,15 +7,19 @@ import { isServed, type LiveStopTime } from '../liveTrips/liveTrip';
 import { findPlausibleDelaySec } from './delays';
 import type { StopTimeMatch } from './matchStopTimeUpdates';
 
-const MAX_DISTANCE_FROM_FEED_TIME_SEC = 2 * DAY_SEC;
+const MAX_DISTANCE_FROM_TRIP_TIME_SEC = 2 * DAY_SEC;
 const STATUSES_BY_RELATIONSHIP = { scheduled: 'live', skipped: 'skipped', noData: 'scheduled' } as const;
+
+/** `tripTimeSec` is any time on the trip's service date. */
+export function isPlausibleTime(timeSec: number, tripTimeSec: number): boolean {
+  return Math.abs(timeSec - tripTimeSec) <= MAX_DISTANCE_FROM_TRIP_TIME_SEC;
+}
 
 function findTimedEvent(
   event: StopTimeEvent | undefined,
-  feedTimestampSec: number,
-): Required<StopTimeEvent> | undefined {
-  if (event?.timeSec === undefined) return undefined;
-  if (Math.abs(event.timeSec - feedTimestampSec) > MAX_DISTANCE_FROM_FEED_TIME_SEC) return undefined;
+  tripTimeSec: number,
+): { timeSec: number; delaySec: number } | undefined {
+  if (event?.timeSec === undefined || !isPlausibleTime(event.timeSec, tripTimeSec)) return undefined;
   return { timeSec: event.timeSec, delaySec: findPlausibleDelaySec(event.delaySec) ?? 0 };
 }
 
@@ -29,21 +33,21 @@ function findMemberIndex(stops: StopTable, stopIndex: StopIndex): StopIndex | un
   );
 }
 
-/** Returns nothing unless `update` names a known stop and an absolute time. */
+/** Returns nothing unless `update` names a known stop and a plausible absolute time. */
 export function createUnscheduledStopTime(
   stops: StopTable,
   update: StopTimeUpdate,
-  feedTimestampSec: number,
+  tripTimeSec: number,
 ): Omit<LiveStopTime, 'stopSequence'> | undefined {
   const stopId = update.assignedStopId ?? update.stopId;
   const namedStopIndex = stopId === undefined ? undefined : stops.findIndex(stopId);
   if (namedStopIndex === undefined) return undefined;
   const stopIndex = findMemberIndex(stops, namedStopIndex);
   const departure =
-    findTimedEvent(update.departure, feedTimestampSec) ?? findTimedEvent(update.arrival, feedTimestampSec);
+    findTimedEvent(update.departure, tripTimeSec) ?? findTimedEvent(update.arrival, tripTimeSec);
   if (stopIndex === undefined || !departure) return undefined;
 
-  const arrival = findTimedEvent(update.arrival, feedTimestampSec) ?? departure;
+  const arrival = findTimedEvent(update.arrival, tripTimeSec) ?? departure;
   const status = STATUSES_BY_RELATIONSHIP[update.relationship];
   return {
     stopIndex,
@@ -72,13 +76,12 @@ function getSequenceBetween(previous: LiveStopTime | undefined, next: LiveStopTi
 
 /**
  * Inserts each unscheduled stop after the stop that the feed lists before it. A feed can list only some stops, so
- * the stop's time orders it among the following ones. `scheduledStopTimes` is indexed by StopPosition.
+ * the stop's time orders it among the following ones.
  */
 export function insertUnscheduledStops(
   stops: StopTable,
   scheduledStopTimes: readonly LiveStopTime[],
   matches: readonly StopTimeMatch[],
-  feedTimestampSec: number,
 ): LiveStopTime[] {
   const stopTimes = [...scheduledStopTimes];
   let listedStopTime: LiveStopTime | undefined;
@@ -87,7 +90,7 @@ export function insertUnscheduledStops(
       listedStopTime = scheduledStopTimes[position];
       continue;
     }
-    const unscheduled = createUnscheduledStopTime(stops, update, feedTimestampSec);
+    const unscheduled = createUnscheduledStopTime(stops, update, scheduledStopTimes[0].scheduledDepartureSec);
     if (!unscheduled) continue;
     const previousIndex = stopTimes.findLastIndex(
       (stopTime) =>

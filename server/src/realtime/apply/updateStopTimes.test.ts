@@ -121,6 +121,43 @@ describe('diversions', () => {
     expect(summarizeStopTimes(trip)).toBe('A +0, B10 skipped, C skipped, D +60');
   });
 
+  it('follows a replacement trip that visits two stops in another order', () => {
+    const trip = getUpdatedTrip(RAILWAY, {
+      relationship: 'replacement',
+      stops: { A: { time: '10:00' }, C: { time: '10:20' }, B10: { time: '10:30' }, D: { time: '10:40' } },
+    });
+
+    expect(summarizeStopTimes(trip)).toBe('A +0, B10 skipped, C +0, B10 +0, D +0');
+  });
+
+  it("allows boarding where a replacement trip continues past the timetable's terminus", () => {
+    const trip = getUpdatedTrip(
+      `
+      trip  A      B       operator=nmbs
+      T1    10:00  10:10a
+      stop  X      operator=nmbs`,
+      {
+        relationship: 'replacement',
+        stops: { A: { time: '10:00' }, B: { time: '10:10' }, X: { time: '10:20' } },
+      },
+    );
+
+    expect(trip.stopTimes[1].canBoard).toBe(true);
+  });
+
+  it('moves a replacement trip to another member stop without a platform code', () => {
+    const trip = getUpdatedTrip(
+      `
+      trip  A      B1     operator=nmbs
+      T1    10:00  10:10
+      stop  B1     station=B
+      stop  B2     station=B operator=nmbs`,
+      { relationship: 'replacement', stops: { A: { time: '10:00' }, B2: { time: '10:10' } } },
+    );
+
+    expect(summarizeStopTimes(trip)).toBe('A +0, B2 +0');
+  });
+
   it('serves a passing point that a replacement trip lists', () => {
     const trip = getUpdatedTrip(RAILWAY, {
       relationship: 'replacement',
@@ -133,19 +170,19 @@ describe('diversions', () => {
 
 describe('any combination of stop time updates', () => {
   const timetable = buildTimetable(RAILWAY);
-  const event = fc.record(
+  const eventArbitrary = fc.record(
     {
       delaySec: fc.integer({ min: -4000, max: 4000 }),
       time: fc.integer({ min: 10, max: 59 }).map((minute) => `10:${minute}`),
     },
     { requiredKeys: [] },
   );
-  const stopTimes = fc
+  const stopTimesArbitrary = fc
     .dictionary(
       fc.constantFrom('A', 'B10', 'B11', 'P', 'C', 'D', 'X', 'Y', '#2', '#9'),
       fc.oneof(
         fc.constantFrom('skipped', 'noData'),
-        fc.record({ arrival: event, departure: event }, { requiredKeys: [] }),
+        fc.record({ arrival: eventArbitrary, departure: eventArbitrary }, { requiredKeys: [] }),
       ),
     )
     .map((stops) =>
@@ -155,7 +192,7 @@ describe('any combination of stop time updates', () => {
 
   it('gives times that never decrease', () => {
     fc.assert(
-      fc.property(stopTimes, (liveStopTimes) => {
+      fc.property(stopTimesArbitrary, (liveStopTimes) => {
         const timesSec = liveStopTimes
           .filter(isServed)
           .flatMap(({ arrivalSec, departureSec }) => [arrivalSec, departureSec]);
@@ -167,7 +204,7 @@ describe('any combination of stop time updates', () => {
 
   it('gives stop sequences that increase', () => {
     fc.assert(
-      fc.property(stopTimes, (liveStopTimes) => {
+      fc.property(stopTimesArbitrary, (liveStopTimes) => {
         const sequences = liveStopTimes.map(({ stopSequence }) => stopSequence);
 
         expect(sequences).toEqual([...new Set(sequences)].sort((first, second) => first - second));

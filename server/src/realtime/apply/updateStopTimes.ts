@@ -2,29 +2,39 @@ import type { StopIndex } from '../../timetable/indexes';
 import type { StopTable } from '../../timetable/stopTable';
 import type { StopTimeUpdate, TripUpdate } from '../feedContent';
 import type { LiveStopTime } from '../liveTrips/liveTrip';
-import { isPassengerStop } from '../liveTrips/scheduledTrip';
+import { isPassengerStop, setScheduledTimes } from '../liveTrips/scheduledTrip';
 import { clampTimes } from './clampTimes';
 import { propagateDelays } from './delays';
 import { matchStopTimeUpdates, type StopTimeMatch } from './matchStopTimeUpdates';
-import { insertUnscheduledStops } from './unscheduledStops';
+import { insertUnscheduledStops, isPlausibleTime } from './unscheduledStops';
 
-/** An update that names the station, or its member without a platform, keeps the scheduled platform. */
-function findLivePlatformIndex(
+/** An update that names the station, or its member without a platform, keeps a scheduled platform. */
+function getLiveStopIndex(
   stops: StopTable,
+  scheduledIndex: StopIndex,
   { update, stopIndex }: StopTimeMatch,
-): StopIndex | undefined {
+): StopIndex {
   const { assignedStopId } = update;
   const namedIndex = assignedStopId === undefined ? stopIndex : stops.findIndex(assignedStopId);
-  if (namedIndex === undefined || stops.isGroup(namedIndex)) return undefined;
-  return assignedStopId !== undefined || stops.getPlatformCode(namedIndex) !== null ? namedIndex : undefined;
+  if (namedIndex === undefined || stops.isGroup(namedIndex)) return scheduledIndex;
+  const omitsPlatform =
+    stops.getPlatformCode(namedIndex) === null && stops.getPlatformCode(scheduledIndex) !== null;
+  return omitsPlatform && assignedStopId === undefined ? scheduledIndex : namedIndex;
 }
 
-/** Returns the live stop times of a running trip. It modifies `scheduledStopTimes`, indexed by StopPosition. */
+function applyScheduledTimes(stopTime: LiveStopTime, { arrival, departure }: StopTimeUpdate): void {
+  const arrivalSec = arrival?.scheduledTimeSec ?? departure?.scheduledTimeSec;
+  if (arrivalSec === undefined) return;
+  const departureSec = departure?.scheduledTimeSec ?? arrivalSec;
+  if ([arrivalSec, departureSec].every((timeSec) => isPlausibleTime(timeSec, stopTime.scheduledArrivalSec)))
+    setScheduledTimes(stopTime, arrivalSec, departureSec);
+}
+
+/** Returns the live stop times of a running trip. It modifies `scheduledStopTimes`, which include passing points. */
 export function updateStopTimes(
   stops: StopTable,
   scheduledStopTimes: readonly LiveStopTime[],
   tripUpdate: TripUpdate,
-  feedTimestampSec: number,
 ): LiveStopTime[] {
   const matches = matchStopTimeUpdates(stops, scheduledStopTimes, tripUpdate);
   const isReplacement = tripUpdate.relationship === 'replacement';
@@ -33,23 +43,22 @@ export function updateStopTimes(
     : undefined;
   const updatesByPosition = scheduledStopTimes.map(() => unlistedStopUpdate);
   for (const match of matches) {
-    if (match.position === undefined) continue;
-    updatesByPosition[match.position] = match.update;
-    const stopTime = scheduledStopTimes[match.position];
+    const { update, position } = match;
+    if (position === undefined) continue;
+    updatesByPosition[position] = update;
+    const stopTime = scheduledStopTimes[position];
     // A replacement lists the stops that it serves, whereas another update can also time a passing point.
-    const isExtraStop =
-      isReplacement && !isPassengerStop(stopTime) && match.update.relationship !== 'skipped';
-    stopTime.canBoard = match.update.canBoard ?? (stopTime.canBoard || isExtraStop);
-    stopTime.canAlight = match.update.canAlight ?? (stopTime.canAlight || isExtraStop);
-    stopTime.liveHeadsign = match.update.headsign ?? null;
-    stopTime.stopIndex = findLivePlatformIndex(stops, match) ?? stopTime.stopIndex;
-    stopTime.unlistedPlatformCode = match.update.platformCode ?? null;
+    const isRegularStop = isReplacement && update.relationship !== 'skipped';
+    stopTime.canBoard = update.canBoard ?? (stopTime.canBoard || isRegularStop);
+    stopTime.canAlight = update.canAlight ?? (stopTime.canAlight || isRegularStop);
+    stopTime.liveHeadsign = update.headsign ?? null;
+    stopTime.stopIndex = getLiveStopIndex(stops, stopTime.stopIndex, match);
+    stopTime.unlistedPlatformCode = update.platformCode ?? null;
+    applyScheduledTimes(stopTime, update);
   }
   propagateDelays(scheduledStopTimes, updatesByPosition, tripUpdate.delaySec);
 
-  const stopTimes = insertUnscheduledStops(stops, scheduledStopTimes, matches, feedTimestampSec).filter(
-    isPassengerStop,
-  );
+  const stopTimes = insertUnscheduledStops(stops, scheduledStopTimes, matches).filter(isPassengerStop);
   clampTimes(stopTimes);
   return stopTimes;
 }

@@ -2,13 +2,13 @@ import bindings from 'gtfs-realtime-bindings';
 import { describe, expect, it } from 'vitest';
 import {
   encodeFeedMessage,
+  StopRelationship,
   TripRelationship,
   type TestEntity,
 } from '../../../test/realtime/encodeFeedMessage';
 import { decodeTripFeed } from './decodeTripFeed';
 
-const { FeedHeader, FeedMessage, TripUpdate, VehiclePosition } = bindings.transit_realtime;
-const StopRelationship = TripUpdate.StopTimeUpdate.ScheduleRelationship;
+const { FeedHeader, FeedMessage, VehiclePosition } = bindings.transit_realtime;
 const trip = { tripId: 'T1' };
 
 function decodePage(page: Uint8Array) {
@@ -66,7 +66,7 @@ describe('trip updates', () => {
     [{ delay: -45, time: 0 }, { delaySec: -45 }],
     [
       { time: 1060, scheduledTime: 1000 },
-      { timeSec: 1060, delaySec: 60 },
+      { timeSec: 1060, delaySec: 60, scheduledTimeSec: 1000 },
     ],
   ])('reads the event %j as %j', (departure, expected) => {
     const { tripUpdates } = decodeEntity({

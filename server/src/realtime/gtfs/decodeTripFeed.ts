@@ -1,27 +1,61 @@
 import bindings from 'gtfs-realtime-bindings';
-import type { FeedContent, TripUpdate } from '../feedContent';
+import type { FeedContent, TripModifications, TripUpdate } from '../feedContent';
 import type { FeedBodies } from '../liveFeed';
 import { decodeEntityPart, decodeFeedMessage, type EncodedEntity } from './feedMessage';
+import { readShapes, type ShapesById } from './readShapes';
 import type { IdMapper } from './readTripDescriptor';
+import { readTripModifications } from './readTripModifications';
 import { readTripUpdate } from './readTripUpdate';
 import { readVehicleReport } from './readVehicleReport';
 
+const messageTypes = bindings.transit_realtime;
+
 function* decodeTripUpdates(
   entities: readonly EncodedEntity[],
+  shapesById: ShapesById,
   getPublicId: IdMapper,
 ): Generator<TripUpdate> {
   for (const entity of entities) {
-    const update = decodeEntityPart(bindings.transit_realtime.TripUpdate, entity.tripUpdate);
-    // A modified trip has other stops and sequences. Its producer also sends an update for the scheduled trip.
-    if (update && !update.trip.modifiedTrip) yield readTripUpdate(update, getPublicId);
+    const update = decodeEntityPart(messageTypes.TripUpdate, entity.tripUpdate);
+    if (update) yield readTripUpdate(update, shapesById, getPublicId);
   }
 }
 
-/** Decodes the trip updates and vehicle positions of a GTFS Realtime feed. */
+/**
+ * A modified trip can have two updates, one on each schedule. The first update of a trip applies, so this yields
+ * the one on the original schedule last. It omits an update on a modified schedule that the feed does not define.
+ */
+function* prioritizeModifiedSchedules(
+  updates: Iterable<TripUpdate>,
+  tripModifications: readonly TripModifications[],
+): Generator<TripUpdate> {
+  const modifiedTripIds = new Set(
+    tripModifications.flatMap(({ trips }) => trips.map(({ tripId }) => tripId)),
+  );
+  const fallbackUpdates: TripUpdate[] = [];
+  for (const update of updates) {
+    const isModifiedTrip = modifiedTripIds.has(update.trip.tripId ?? '');
+    if (isModifiedTrip && !update.isOnModifiedSchedule) fallbackUpdates.push(update);
+    else if (isModifiedTrip || !update.isOnModifiedSchedule) yield update;
+  }
+  yield* fallbackUpdates;
+}
+
+/** Decodes the trip updates, trip modifications and vehicle positions of a GTFS Realtime feed. */
 export function decodeTripFeed(bodies: FeedBodies, getPublicId: IdMapper): FeedContent {
   const { timestampSec, entities } = decodeFeedMessage(bodies);
+  const shapesById = readShapes(
+    entities.flatMap(({ shape }) => decodeEntityPart(messageTypes.Shape, shape) ?? []),
+  );
+  const tripModifications = entities
+    .flatMap((entity) => decodeEntityPart(messageTypes.TripModifications, entity.tripModifications) ?? [])
+    .map((modifications) => readTripModifications(modifications, shapesById, getPublicId));
   const vehicleReports = entities
-    .flatMap(({ vehicle }) => decodeEntityPart(bindings.transit_realtime.VehiclePosition, vehicle) ?? [])
+    .flatMap(({ vehicle }) => decodeEntityPart(messageTypes.VehiclePosition, vehicle) ?? [])
     .flatMap((vehicle) => readVehicleReport(vehicle, getPublicId) ?? []);
-  return { timestampSec, tripUpdates: decodeTripUpdates(entities, getPublicId), vehicleReports, alerts: [] };
+  const tripUpdates = prioritizeModifiedSchedules(
+    decodeTripUpdates(entities, shapesById, getPublicId),
+    tripModifications,
+  );
+  return { timestampSec, tripUpdates, tripModifications, vehicleReports, alerts: [] };
 }

@@ -15,6 +15,8 @@ const ENVELOPE_TYPE = protobuf
       optional bytes trip_update = 3;
       optional bytes vehicle = 4;
       optional bytes alert = 5;
+      optional bytes shape = 6;
+      optional bytes trip_modifications = 8;
     }`,
   )
   .root.lookupType('FeedMessage');
@@ -25,6 +27,8 @@ export interface EncodedEntity {
   tripUpdate?: Uint8Array;
   vehicle?: Uint8Array;
   alert?: Uint8Array;
+  shape?: Uint8Array;
+  tripModifications?: Uint8Array;
 }
 
 interface Envelope {

@@ -11,15 +11,23 @@ export function findPublicId(feedId: string | null | undefined, getPublicId: IdM
   return feedId ? getPublicId(feedId) : undefined;
 }
 
+/** Pads the hours to two digits. */
+export function readStartTime(startTime: string): string {
+  return startTime.trim().padStart('HH:MM:SS'.length, '0');
+}
+
+/** `modified_trip` selects the timetable's trip that was modified. */
 export function readTripDescriptor(
-  trip: transit_realtime.ITripDescriptor,
+  descriptor: transit_realtime.ITripDescriptor,
   getPublicId: IdMapper,
 ): TripDescriptor {
+  const { modifiedTrip } = descriptor;
+  const { startDate, startTime } = modifiedTrip ?? descriptor;
   return {
-    tripId: findPublicId(trip.tripId, getPublicId),
-    serviceDate: parseGtfsDate(trip.startDate?.trim() ?? ''),
-    startTime: trip.startTime ? trip.startTime.trim().padStart('HH:MM:SS'.length, '0') : undefined,
-    routeId: findPublicId(trip.routeId, getPublicId),
-    directionId: findNumber(trip, 'directionId'),
+    tripId: findPublicId(modifiedTrip?.affectedTripId ?? descriptor.tripId, getPublicId),
+    serviceDate: parseGtfsDate(startDate?.trim() ?? ''),
+    startTime: startTime ? readStartTime(startTime) : undefined,
+    routeId: findPublicId(descriptor.routeId, getPublicId),
+    directionId: findNumber(descriptor, 'directionId'),
   };
 }

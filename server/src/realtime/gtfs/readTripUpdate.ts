@@ -3,11 +3,12 @@ import { createUntranslatedHeadsigns } from '../../timetable/headsigns';
 import { IS_AVAILABLE_BY_PICKUP_TYPE } from '../../timetable/pickupType';
 import type { StopTimeEvent, StopTimeUpdate, TripUpdate } from '../feedContent';
 import { findEpochSec, findNumber } from './feedMessage';
+import type { ShapesById } from './readShapes';
 import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescriptor';
+import { readWheelchairAccess } from './readWheelchairAccess';
 
 const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
-const { WheelchairAccessible } = bindings.transit_realtime.VehicleDescriptor;
 
 /** Any other value means `scheduled`. That includes UNSCHEDULED, which marks a run of `frequencies.txt`. */
 const TRIP_RELATIONSHIPS: Partial<Record<number, TripUpdate['relationship']>> = {
@@ -24,20 +25,18 @@ const STOP_RELATIONSHIPS: Partial<Record<number, StopTimeUpdate['relationship']>
   [StopRelationship.NO_DATA]: 'noData',
 };
 
-const WHEELCHAIR_ACCESS: Partial<Record<number, boolean | null>> = {
-  [WheelchairAccessible.UNKNOWN]: null,
-  [WheelchairAccessible.WHEELCHAIR_ACCESSIBLE]: true,
-  [WheelchairAccessible.WHEELCHAIR_INACCESSIBLE]: false,
-};
-
 function readEvent(
   event: transit_realtime.TripUpdate.IStopTimeEvent | null | undefined,
 ): StopTimeEvent | undefined {
   if (!event) return undefined;
   const timeSec = findEpochSec(event.time);
-  const scheduledSec = findEpochSec(event.scheduledTime);
-  const delaySec = timeSec && scheduledSec ? timeSec - scheduledSec : findNumber(event, 'delay');
-  return { timeSec: timeSec ?? (scheduledSec && scheduledSec + (delaySec ?? 0)), delaySec };
+  const scheduledTimeSec = findEpochSec(event.scheduledTime);
+  const delaySec = timeSec && scheduledTimeSec ? timeSec - scheduledTimeSec : findNumber(event, 'delay');
+  return {
+    timeSec: timeSec ?? (scheduledTimeSec && scheduledTimeSec + (delaySec ?? 0)),
+    delaySec,
+    scheduledTimeSec,
+  };
 }
 
 function findAvailability(
@@ -66,7 +65,11 @@ function readStopTimeUpdate(
   };
 }
 
-export function readTripUpdate(update: transit_realtime.ITripUpdate, getPublicId: IdMapper): TripUpdate {
+export function readTripUpdate(
+  update: transit_realtime.ITripUpdate,
+  shapesById: ShapesById,
+  getPublicId: IdMapper,
+): TripUpdate {
   const { trip, tripProperties } = update;
   const headsign = tripProperties?.tripHeadsign;
   return {
@@ -75,9 +78,12 @@ export function readTripUpdate(update: transit_realtime.ITripUpdate, getPublicId
     duplicate: tripProperties?.tripId ? readTripDescriptor(tripProperties, getPublicId) : undefined,
     headsigns: headsign ? createUntranslatedHeadsigns(headsign) : undefined,
     shortName: tripProperties?.tripShortName || undefined,
-    wheelchairAccess:
-      WHEELCHAIR_ACCESS[update.vehicle?.wheelchairAccessible ?? WheelchairAccessible.NO_VALUE],
+    wheelchairAccess: readWheelchairAccess(update.vehicle),
+    shape: shapesById.get(tripProperties?.shapeId ?? ''),
     delaySec: findNumber(update, 'delay'),
+    // A producer that does not know the trip id does not know the timetable's stop sequences either.
+    hasOwnSequences: !trip.tripId && !trip.modifiedTrip,
+    isOnModifiedSchedule: Boolean(trip.modifiedTrip),
     stopTimeUpdates: (update.stopTimeUpdate ?? []).map((stopUpdate) =>
       readStopTimeUpdate(stopUpdate, getPublicId),
     ),

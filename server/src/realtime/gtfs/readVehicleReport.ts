@@ -2,6 +2,7 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { VehicleReport } from '../feedContent';
 import { findEpochSec, findNumber } from './feedMessage';
 import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescriptor';
+import { readWheelchairAccess } from './readWheelchairAccess';
 
 const { STOPPED_AT } = bindings.transit_realtime.VehiclePosition.VehicleStopStatus;
 
@@ -17,17 +18,16 @@ export function readVehicleReport(
 ): VehicleReport | undefined {
   const { trip, position } = vehicle;
   if (!trip) return undefined;
-  const { modifiedTrip } = trip;
-  const scheduledTrip = modifiedTrip ? { ...modifiedTrip, tripId: modifiedTrip.affectedTripId } : trip;
   // The sequences of a modified trip are not those of the timetable.
-  const currentStopSequence = modifiedTrip ? undefined : findNumber(vehicle, 'currentStopSequence');
+  const currentStopSequence = trip.modifiedTrip ? undefined : findNumber(vehicle, 'currentStopSequence');
   return {
-    trip: readTripDescriptor(scheduledTrip, getPublicId),
+    trip: readTripDescriptor(trip, getPublicId),
     timestampSec: findEpochSec(vehicle.timestamp),
     coordinate: position ? { lat: position.latitude, lon: position.longitude } : undefined,
     bearing: position ? findBearing(position) : undefined,
     currentStopSequence,
     currentStopId: findPublicId(vehicle.stopId, getPublicId),
     isAtStop: currentStopSequence !== undefined && vehicle.currentStatus === STOPPED_AT,
+    wheelchairAccess: readWheelchairAccess(vehicle.vehicle),
   };
 }

@@ -2,6 +2,7 @@
 import type { Headsigns, StopTimeStatus, Trip } from '@transit/core';
 import type { RouteIndex, StopIndex, StopPosition, TripIndex } from '../../timetable/indexes';
 import type { ServiceDay } from '../../timetable/serviceCalendar';
+import type { Shape } from '../../timetable/shape';
 import type { Timetable } from '../../timetable/timetable';
 
 /** All times are epoch seconds. */
@@ -36,6 +37,7 @@ export interface TripOverrides {
   headsigns?: Headsigns;
   shortName?: string;
   wheelchairAccess?: boolean | null;
+  shape?: Shape;
 }
 
 export interface TripSummary {

@@ -9,6 +9,14 @@ export function isPassengerStop({ canBoard, canAlight }: LiveStopTime): boolean 
   return canBoard || canAlight;
 }
 
+/** Modifies a stop time that has no live times yet. */
+export function setScheduledTimes(stopTime: LiveStopTime, arrivalSec: number, departureSec: number): void {
+  stopTime.scheduledArrivalSec = arrivalSec;
+  stopTime.scheduledDepartureSec = departureSec;
+  stopTime.arrivalSec = arrivalSec;
+  stopTime.departureSec = departureSec;
+}
+
 export function getScheduledTripSummary(
   { trips, patterns }: Timetable,
   { tripIndex, serviceDay }: TripInstance,

@@ -11,7 +11,7 @@ import { getTripKey, isTimetableTrip, type TripIdentity } from './tripKey';
 export interface TripState {
   /** Changes exactly when `tripTables` does, which includes a feed going stale. */
   version: number;
-  /** One table for each feed that updates trips. */
+  /** The tables of the feeds that update or modify trips. A trip instance is in at most one table of a feed. */
   tripTables: readonly LiveTripTable[];
 }
 

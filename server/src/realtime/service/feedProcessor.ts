@@ -3,6 +3,7 @@ import { Piscina } from 'piscina';
 import { getLoaderOptions } from '../../files/entryFile';
 import type { Timetable } from '../../timetable/timetable';
 import { applyFeedContent, type AppliedFeed } from '../apply/applyFeedContent';
+import type { RunAssignments } from '../apply/headwayRuns';
 import { isStale } from '../feedAge';
 import type { FeedBodies, LiveFeed } from '../liveFeed';
 
@@ -13,6 +14,7 @@ const WORKER_MAX_HEAP_MB = 512;
 interface FeedTask {
   bodies: FeedBodies;
   previousState: unknown;
+  runAssignments?: RunAssignments;
 }
 
 export interface WorkerFeedTask extends FeedTask {
@@ -22,6 +24,8 @@ export interface WorkerFeedTask extends FeedTask {
 export interface ProcessedFeed {
   applied: AppliedFeed;
   adapterState: unknown;
+  /** Those of the task, and those that this feed added. */
+  runAssignments: RunAssignments;
 }
 
 export interface FeedProcessor {
@@ -40,7 +44,9 @@ export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask
     nowSec,
     previousState: task.previousState,
   });
-  return { applied: applyFeedContent(timetable, content, nowSec), adapterState: state };
+  const runAssignments = new Map(task.runAssignments);
+  const applied = applyFeedContent(timetable, content, nowSec, runAssignments);
+  return { applied, adapterState: state, runAssignments };
 }
 
 function createWorkerPool(workerUrl: URL, timetable: Timetable): WorkerPool {

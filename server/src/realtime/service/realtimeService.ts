@@ -1,5 +1,6 @@
 import { getEpochSec, type Clock } from '@transit/core';
 import type { Timetable } from '../../timetable/timetable';
+import type { RunAssignments } from '../apply/headwayRuns';
 import { isStale } from '../feedAge';
 import type { MatchCounts } from '../feedContent';
 import type { FeedApi, FeedBodies, FeedBody, FeedEndpoint, LiveFeed } from '../liveFeed';
@@ -27,6 +28,8 @@ interface TripUpdateCounts extends MatchCounts {
 export class RealtimeService {
   readonly serviceHours: ServiceHours;
   private readonly acceptedFeeds = new Map<LiveFeed, AcceptedFeed>();
+  /** Shared by all feeds, so that an operator's trip updates and positions agree. */
+  private runAssignments: RunAssignments = new Map();
   private context: QueryContext;
   /** Tasks run one at a time, because each builds on the bodies and adapter state of the one before. */
   private lastTask: Promise<unknown> = Promise.resolve();
@@ -112,11 +115,13 @@ export class RealtimeService {
     bodies: FeedBodies,
     previousState?: unknown,
   ): Promise<AcceptedFeed> {
-    return { bodies, ...(await this.options.processor.processFeed(feed, { bodies, previousState })) };
+    const task = { bodies, previousState, runAssignments: this.runAssignments };
+    return { bodies, ...(await this.options.processor.processFeed(feed, task)) };
   }
 
   private acceptFeed(feed: LiveFeed, accepted: AcceptedFeed): void {
     this.acceptedFeeds.set(feed, accepted);
+    this.runAssignments = accepted.runAssignments;
     this.context = this.createContext(this.context);
   }
 

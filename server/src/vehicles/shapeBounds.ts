@@ -7,6 +7,8 @@ import type { Timetable } from '../timetable/timetable';
 /** Filled on first use, because most patterns do not run on any one day. */
 const boundsByTimetable = new WeakMap<Timetable, Map<PatternIndex, BoundingBox | null>>();
 
+const boundsByLiveShape = new WeakMap<Shape, BoundingBox>();
+
 function getShapeBounds({ lats, lons }: Shape): BoundingBox {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (let pointIndex = 0; pointIndex < lats.length; pointIndex++) {
@@ -16,6 +18,11 @@ function getShapeBounds({ lats, lons }: Shape): BoundingBox {
     bounds.north = Math.max(bounds.north, lats[pointIndex]);
   }
   return bounds;
+}
+
+/** For a shape from a feed, which many trips can share. */
+export function getLiveShapeBounds(shape: Shape): BoundingBox {
+  return getOrInsert(boundsByLiveShape, shape, () => getShapeBounds(shape));
 }
 
 /** Returns the bounds of a pattern's shape, or null when it has none. */
