@@ -95,21 +95,28 @@ describe.each([
   ],
   ['more than 5 redirects', (response) => response.writeHead(302, { location: '/' }).end()],
 ])('a download that fails with "%s"', (cause, sendResponse) => {
+  const setUpFailingDownload = () => setUpDownload((_, response) => sendResponse(response));
+
   it('names the file and the cause', async () => {
-    const { runDownload } = await setUpDownload((_, response) => sendResponse(response));
+    const { runDownload } = await setUpFailingDownload();
 
     await expect(runDownload()).rejects.toThrow(`Download of tec.zip failed: ${cause}`);
   });
 
-  it('leaves only the previous file', async () => {
-    const { runDownload, filePath, sourceDirectory } = await setUpDownload((_, response) =>
-      sendResponse(response),
-    );
+  it('keeps the previous file', async () => {
+    const { runDownload, filePath } = await setUpFailingDownload();
     await writeFile(filePath, 'previous');
 
     await Promise.allSettled([runDownload()]);
 
-    expect(await readdir(sourceDirectory)).toEqual(['tec.zip']);
     expect(await readFile(filePath, 'utf8')).toBe('previous');
+  });
+
+  it('leaves no partial file', async () => {
+    const { runDownload, sourceDirectory } = await setUpFailingDownload();
+
+    await Promise.allSettled([runDownload()]);
+
+    expect(await readdir(sourceDirectory)).toEqual([]);
   });
 });

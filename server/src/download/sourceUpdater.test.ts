@@ -49,7 +49,7 @@ describe('SourceUpdater', () => {
     expect(getLaterPaths()).toEqual(expectedPaths);
   });
 
-  it('remembers its checks across a restart', async () => {
+  it('repeats no check after a restart', async () => {
     const { createUpdater, getLaterPaths } = await setUpUpdater();
 
     await createUpdater().downloadDueSources();
@@ -105,7 +105,7 @@ describe('SourceUpdater', () => {
     expect(getLaterPaths()).toEqual(expectedPaths);
   });
 
-  it('retries a failed download at only two of three restarts', async () => {
+  it('stops retrying at restarts after the third attempt', async () => {
     const { createUpdater, getLaterPaths } = await setUpUpdater({ failingPath: '/tec' });
 
     await createUpdater().downloadDueSources();

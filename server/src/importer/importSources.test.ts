@@ -2,7 +2,6 @@ import { mkdir, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createTestImporter } from '../../test/import/createTestImporter';
-import { createGtfsFiles, writeTextArchive } from '../../test/import/gtfsFiles';
 
 /** Returns an importer whose current snapshot has the routes `delijn: 'old'` and `tec: 'old'`. */
 async function createImporterWithSnapshot() {
@@ -39,7 +38,7 @@ describe('importSources', () => {
     await expect(importer.runImport()).rejects.toThrow('has no usable GTFS archive');
   });
 
-  it('does no work when no source has changed', async () => {
+  it('runs no step when no source has changed', async () => {
     const importer = await createImporterWithSnapshot();
 
     expect(await importer.runImport()).toMatchObject({ isNewSnapshot: false, steps: [] });
@@ -77,7 +76,7 @@ describe('importSources', () => {
     expect(await importer.loadRouteNames()).toEqual({ delijn: 'new', tec: 'old' });
   });
 
-  it('parses the last good archive again when its parsed data is gone', async () => {
+  it('parses the last good archive again when its parsed data was deleted', async () => {
     const importer = await createImporterWithSnapshot();
     await truncate(importer.getSourcePath('gtfs/tec.zip'));
     await importer.runImport();
@@ -103,8 +102,9 @@ describe('importSources', () => {
 
   it('rejects an archive that has expired before the last good one', async () => {
     const importer = await createImporterWithSnapshot();
-    const files = createGtfsFiles({ 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260101,1' });
-    await writeTextArchive(importer.getSourcePath('gtfs/tec.zip'), files);
+    await importer.writeArchive('tec', {
+      'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260101,1',
+    });
 
     expect(await importer.runImport()).toMatchObject({
       isNewSnapshot: false,
@@ -112,7 +112,7 @@ describe('importSources', () => {
     });
   });
 
-  it('keeps an operator whose archive has disappeared', async () => {
+  it('keeps an operator whose archive was deleted', async () => {
     const importer = await createImporterWithSnapshot();
     await rm(importer.getSourcePath('gtfs/tec.zip'));
 
@@ -142,17 +142,18 @@ describe('importSources', () => {
 describe("an archive that starts today, after one that has yesterday's trips", () => {
   async function createImporterWithNextArchive() {
     const importer = await createTestImporter({});
-    const files = createGtfsFiles({ 'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260323,1' });
-    await writeTextArchive(importer.getSourcePath('gtfs/tec.zip'), files);
+    await importer.writeArchive('tec', {
+      'calendar_dates.txt': 'service_id,date,exception_type\nS1,20260323,1',
+    });
     await importer.runImport();
     await importer.writeArchives({ tec: 'new' });
     return importer;
   }
 
   it.each([
-    ['00:30', false],
-    ['04:00', true],
-  ])('gives a new snapshot at %s: %s', async (clockTime, isNewSnapshot) => {
+    ['is not published', '00:30', false],
+    ['is published', '04:00', true],
+  ])('%s at %s', async (_, clockTime, isNewSnapshot) => {
     const importer = await createImporterWithNextArchive();
 
     expect(await importer.runImport(clockTime)).toMatchObject({ isNewSnapshot });

@@ -22,10 +22,11 @@ describe('getStop', () => {
     expect(getStop(timetable, 'nmbs:A').routes).toMatchObject([{ shortName: 'S2' }, { shortName: 'S10' }]);
   });
 
-  it('describes a member stop with only its own routes', () => {
-    expect(getStop(timetable, 'nmbs:A2')).toMatchObject({
-      stop: { id: 'nmbs:A2' },
-      routes: [{ shortName: 'S2' }],
-    });
+  it('returns a member stop rather than its group', () => {
+    expect(getStop(timetable, 'nmbs:A2').stop.id).toBe('nmbs:A2');
+  });
+
+  it("lists only a member stop's own routes", () => {
+    expect(getStop(timetable, 'nmbs:A2').routes).toMatchObject([{ shortName: 'S2' }]);
   });
 });

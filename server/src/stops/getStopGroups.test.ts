@@ -8,7 +8,7 @@ const timetable = buildTimetable(`
   T1    10:00  10:10
   trip  B      C      mode=bus
   T2    10:00  10:10
-  stop  A      50.85,4.00
+  stop  A         50.85,4.00
   stop  Unserved  50.95,4.00`);
 
 function getGroupNames(query) {

@@ -1,4 +1,4 @@
-import { transitModeSchema } from '@transit/core';
+import { HOUR_SEC, MINUTE_SEC, transitModeSchema } from '@transit/core';
 import { DistinctStrings } from '../../src/arrays/distinctStrings';
 import { groupBy } from '../../src/arrays/groupBy';
 import { NO_INDEX } from '../../src/arrays/indexLists';
@@ -84,12 +84,18 @@ function createRoute({ options }: TextTrip): FeedRoute {
   };
 }
 
+/** Returns the one or two times in a cell such as `10:05/10:07:30`. */
+function parseCellTimesSec(cell: string): number[] {
+  return [...cell.matchAll(/(\d+):(\d\d)(?::(\d\d))?/g)].map(
+    ([, hours, minutes, seconds = '0']) =>
+      Number(hours) * HOUR_SEC + Number(minutes) * MINUTE_SEC + Number(seconds),
+  );
+}
+
 function createStopTimes({ stopTimes, options }: TextTrip, stops: FeedStop[]): StopTimeRecord[] {
   const stopSequences = options.sequences?.split(',').map(Number);
   return stopTimes.map(({ stopId, cell }, position) => {
-    const [arrivalSec, departureSec = arrivalSec] = [...cell.matchAll(/(\d+):(\d\d)(?::(\d\d))?/g)].map(
-      ([, hours, minutes, seconds = '0']) => Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds),
-    );
+    const [arrivalSec, departureSec = arrivalSec] = parseCellTimesSec(cell);
     return {
       stopIndex: stops.findIndex(({ id }) => id === stopId),
       stopSequence: stopSequences?.[position] ?? position + 1,

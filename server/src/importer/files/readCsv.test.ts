@@ -22,6 +22,10 @@ describe('readCsv', () => {
     ]);
   });
 
+  it('counts blank lines before the header in line numbers', async () => {
+    expect(await readRows('\na,b\n1,2\n')).toEqual([[3, '1', '2']]);
+  });
+
   it('reads the missing fields of a short row as empty', async () => {
     expect(await readRows('a,b\n', '1\n3,4\n')).toEqual([
       [2, '1', ''],
@@ -88,10 +92,10 @@ describe('readCsv', () => {
     await expect(readRows(...chunks)).rejects.toThrow(expectedMessage);
   });
 
-  it('stops reading a line that never ends', async () => {
+  it('stops reading a line without an end', async () => {
     async function* readChunks() {
       yield Buffer.alloc(MAX_LINE_LENGTH * 5, 'x');
-      throw new Error('The reader asked for another chunk');
+      throw new Error('readCsv requested another chunk');
     }
 
     await expect(readCsv({ name: 'table.txt', readChunks }, [], () => {})).rejects.toThrow(

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { importGtfs, parseRailStations } from '../../../test/import/importInMemory';
 import { getStopGroup } from '../../../test/timetable/inspectTimetable';
 
-async function findAliases(stopName: string, ...stationRows: string[]) {
+async function importAliases(stopName: string, ...stationRows: string[]) {
   const timetable = await importGtfs(
     { delijn: { 'stops.txt': `stop_id,stop_name,stop_lat,stop_lon\nA,${stopName},51,4\nB,B,51,4.1` } },
     { railStations: await parseRailStations(...stationRows) },
@@ -12,13 +12,13 @@ async function findAliases(stopName: string, ...stationRows: string[]) {
 
 describe('a bus stop', () => {
   it("has the translations of the station with its city's name", async () => {
-    expect(await findAliases('De Panne Kerk', '8892338,De Panne,La Panne')).toEqual([
+    expect(await importAliases('De Panne Kerk', '8892338,De Panne,La Panne')).toEqual([
       { language: 'fr', name: 'La Panne Kerk' },
     ]);
   });
 
   it('has the translations of a city with several stations', async () => {
-    const aliases = await findAliases(
+    const aliases = await importAliases(
       'Gent Korenmarkt',
       '8892007,Gent-Sint-Pieters,Gand-Saint-Pierre,,Ghent-Sint-Pieters',
       '8893120,Gent-Dampoort,Gand-Dampoort',
@@ -34,6 +34,6 @@ describe('a bus stop', () => {
     const station =
       '8812062,Sint-Agatha-Berchem/Berchem-Sainte-Agathe,Berchem-Sainte-Agathe,Sint-Agatha-Berchem';
 
-    expect(await findAliases('Berchem Kerk', station)).toEqual([]);
+    expect(await importAliases('Berchem Kerk', station)).toEqual([]);
   });
 });

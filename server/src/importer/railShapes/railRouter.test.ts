@@ -19,7 +19,7 @@ describe('RailRouter', () => {
     expect(formatMapPath(shape?.positions)).toBe('4000,0 400,0');
   });
 
-  it('runs up to a stop just past the end of the first segment', () => {
+  it('reaches a stop 150 m beyond the end of the first segment', () => {
     const router = new RailRouter(buildWayGraph('0,0 3000,0 5000,0'));
 
     const shape = router.findShape([getMapCoordinate(1000, 0), getMapCoordinate(3150, 0)]);

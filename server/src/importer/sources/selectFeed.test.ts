@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestImporter } from '../../../test/import/createTestImporter';
-import { createGtfsFiles, writeTextArchive, type GtfsTexts } from '../../../test/import/gtfsFiles';
+import type { GtfsTexts } from '../../../test/import/gtfsFiles';
 import { buildRealtimeState } from '../../../test/realtime/buildQueryContext';
 import { summarizeDepartures } from '../../../test/realtime/summarizeLiveData';
 import { parseTestTime } from '../../../test/testTime';
@@ -8,13 +8,13 @@ import { getDepartures } from '../../departures/getDepartures';
 import { loadCurrentSnapshot } from '../../snapshot/loadSnapshot';
 import { Timetable } from '../../timetable/timetable';
 
-function createTripTexts(tripId: string, hours: number): GtfsTexts {
+function createTripTexts(tripId: string, startHour: number): GtfsTexts {
   return {
     'trips.txt': `trip_id,route_id,service_id\n${tripId},R1,S1`,
     'stop_times.txt': `
       trip_id,stop_id,stop_sequence,arrival_time,departure_time
-      ${tripId},A,1,${hours}:30:00,${hours}:30:00
-      ${tripId},B,2,${hours}:45:00,${hours}:45:00`,
+      ${tripId},A,1,${startHour}:30:00,${startHour}:30:00
+      ${tripId},B,2,${startHour}:45:00,${startHour}:45:00`,
   };
 }
 
@@ -27,9 +27,9 @@ const EARLIER_TEXTS = {
 /** Imports the earlier archive and then, at 04:00, one that starts on 24 March. */
 async function importNextArchive(texts: GtfsTexts) {
   const importer = await createTestImporter({});
-  await writeTextArchive(importer.getSourcePath('gtfs/tec.zip'), createGtfsFiles(EARLIER_TEXTS));
+  await importer.writeArchive('tec', EARLIER_TEXTS);
   await importer.runImport('2026-03-23 04:00');
-  await writeTextArchive(importer.getSourcePath('gtfs/tec.zip'), createGtfsFiles(texts));
+  await importer.writeArchive('tec', texts);
   await importer.runImport('04:00');
 
   async function listNightDepartures() {
@@ -47,13 +47,13 @@ describe("yesterday's trip that still runs when an archive starts", () => {
     ['lacks its id', createTripTexts('Day', 10), 'Night 04:30 scheduled'],
     ['has it from today', createTripTexts('Night', 28), 'Night 04:30 scheduled'],
     ['gives its id to another trip', createTripTexts('Night', 10), 'Night@28:30:00 04:30 scheduled'],
-  ])('stays when that archive %s', async (_, texts, expected) => {
+  ])('is kept when that archive %s', async (_, texts, expectedDepartures) => {
     const { listNightDepartures } = await importNextArchive(texts);
 
-    expect(await listNightDepartures()).toBe(expected);
+    expect(await listNightDepartures()).toBe(expectedDepartures);
   });
 
-  it('stays when that archive lacks its stop and route', async () => {
+  it('is kept when that archive lacks its stop and route', async () => {
     const { listNightDepartures } = await importNextArchive({
       'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nC,C,51,4.4\nB,B,51,4.1',
       'routes.txt': 'route_id,route_type\nR2,3',
@@ -67,7 +67,7 @@ describe("yesterday's trip that still runs when an archive starts", () => {
     expect(await listNightDepartures()).toBe('Night 04:30 scheduled');
   });
 
-  it('stays when the operator publishes again that morning', async () => {
+  it('is kept when the operator publishes again that morning', async () => {
     const importer = await importNextArchive(createTripTexts('Day', 10));
     await importer.writeArchives({ tec: 'corrected' });
 

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory';
 import { SourceCache } from './sourceCache';
 import { SourceSelector } from './sourceSelector';
@@ -17,20 +17,22 @@ async function selectTwice(error: Error) {
   return { parseFiles: source.parseFiles, rejections: selector.rejections };
 }
 
-it('parses an unusable source only once', async () => {
-  const { parseFiles } = await selectTwice(new Error('stops.txt is missing'));
+describe('SourceSelector', () => {
+  it('parses an unusable source only once', async () => {
+    const { parseFiles } = await selectTwice(new Error('stops.txt is missing'));
 
-  expect(parseFiles).toHaveBeenCalledOnce();
-});
+    expect(parseFiles).toHaveBeenCalledOnce();
+  });
 
-it('names the cause again in the next import', async () => {
-  const { rejections } = await selectTwice(new Error('stops.txt is missing'));
+  it('names the cause again in the next import', async () => {
+    const { rejections } = await selectTwice(new Error('stops.txt is missing'));
 
-  expect(rejections).toEqual(['feed.zip is rejected: stops.txt is missing']);
-});
+    expect(rejections).toEqual(['feed.zip is rejected: stops.txt is missing']);
+  });
 
-it('parses a source again after a disk error', async () => {
-  const { parseFiles } = await selectTwice(Object.assign(new Error('EIO'), { syscall: 'read' }));
+  it('parses a source again after a disk error', async () => {
+    const { parseFiles } = await selectTwice(Object.assign(new Error('EIO'), { syscall: 'read' }));
 
-  expect(parseFiles).toHaveBeenCalledTimes(2);
+    expect(parseFiles).toHaveBeenCalledTimes(2);
+  });
 });

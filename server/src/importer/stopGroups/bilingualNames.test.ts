@@ -60,7 +60,7 @@ describe('the group of a station with one name', () => {
     expect(getStopById(timetable, 'delijn:A').nameFr).toBe('Etterbeek Gare');
   });
 
-  it("leaves the platform with the station's name", () => {
+  it("keeps the station's name for its platform", () => {
     expect(getStopById(timetable, 'nmbs:P').localName).toBe('Etterbeek');
   });
 });
@@ -70,7 +70,7 @@ describe('the headsign of a De Lijn trip to Brussels', () => {
     ['Anderlecht Het Rad', 'Anderlecht', 'La Roue / Het Rad', 'La Roue / Het Rad'],
     ['Brussel Beurs', 'Brussel', 'Bourse / Beurs', 'Bruxelles Bourse / Brussel Beurs'],
     ['Brussel Noord', 'Brussel', 'Bruxelles-Nord / Brussel-Noord', 'Bruxelles-Nord / Brussel-Noord'],
-  ])('is for "%s" in %s, at the stop "%s", "%s"', (headsign, locality, officialName, expectedHeadsign) => {
+  ])('turns "%s" (%s, grouped with "%s") into "%s"', (headsign, locality, officialName, expectedHeadsign) => {
     const timetable = buildTimetable(`
       stop  S         name="${officialName}"
       stop  A  S+20m  name="${headsign} afstaphalte"  locality=${locality}

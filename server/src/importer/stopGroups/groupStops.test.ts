@@ -14,27 +14,34 @@ function isOneGroup(firstOperatorId: string, firstStop: string, secondStop: stri
   return getStopGroup(timetable, `${firstOperatorId}:A`).id === getStopGroup(timetable, 'delijn:B').id;
 }
 
-describe('a group of nearby stops', () => {
-  it('holds a STIB and a De Lijn stop of one name, under the bilingual name', async () => {
-    const timetable = await importGtfs({
-      stib: {
-        'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nA,LA ROUE,50.8200,4.3\nB,B,51,4',
-        'translations.txt': `
+describe('the group of a STIB and a De Lijn stop of one name', () => {
+  const textsByOperator = {
+    stib: {
+      'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nA,LA ROUE,50.8200,4.3\nB,B,51,4',
+      'translations.txt': `
           field_name,field_value,language,translation
           stop_name,LA ROUE,fr,La Roue
           stop_name,LA ROUE,nl,Het Rad`,
-      },
-      delijn: {
-        'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nA,Anderlecht Het Rad,50.8201,4.3\nB,B,51,4',
-      },
-    });
+    },
+    delijn: {
+      'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nA,Anderlecht Het Rad,50.8201,4.3\nB,B,51,4',
+    },
+  };
 
-    expect(getStopGroup(timetable, 'stib:A')).toMatchObject({
-      localName: 'La Roue / Het Rad',
-      operatorIds: ['delijn', 'stib'],
-    });
+  it('has both operators', async () => {
+    const timetable = await importGtfs(textsByOperator);
+
+    expect(getStopGroup(timetable, 'stib:A').operatorIds).toEqual(['delijn', 'stib']);
   });
 
+  it('has the bilingual name', async () => {
+    const timetable = await importGtfs(textsByOperator);
+
+    expect(getStopGroup(timetable, 'delijn:A').localName).toBe('La Roue / Het Rad');
+  });
+});
+
+describe('a group of nearby stops', () => {
   it.each([
     ['accents', 'Laîné', 'Vorst Lâiné', 300],
     ['word order', 'Kerk Vorst', 'Vorst Kerk', 300],
@@ -56,7 +63,7 @@ describe('a group of nearby stops', () => {
 
   it.each([
     ["another village's stop of that name", 'A+200m name="Mere Kerk" locality=Mere'],
-    ['a stop of that name that is far away', 'A+400m name="Erpe Kerk" locality=Erpe'],
+    ['a stop of that name at 400 m', 'A+400m name="Erpe Kerk" locality=Erpe'],
     ["the operator's own stop with a similar name", 'A+30m name="Erpe Kerkstraat" locality=Erpe'],
   ])('does not hold %s', (_, secondStop) => {
     expect(isOneGroup('delijn', 'name="Erpe Kerk" locality=Erpe', secondStop)).toBe(false);

@@ -76,18 +76,30 @@ describe('a bad row', () => {
 
     expect(problems).toMatchObject({ badRowCount: 1, droppedTripCount: 0 });
   });
+});
 
-  it('is counted beyond the three examples of its file', async () => {
-    const { problems } = await parseGtfs({
-      'transfers.txt': `from_stop_id,transfer_type\n${'X,3\n'.repeat(10)}`,
-    });
+describe('ten bad rows in one file', () => {
+  const texts = {
+    'frequencies.txt': `trip_id,start_time,end_time,headway_secs\n${'X,6:00:00,7:00:00,600\n'.repeat(10)}`,
+  };
 
-    expect([problems.badRowCount, problems.examples.length]).toEqual([10, 3]);
+  it('are all counted', async () => {
+    const { problems } = await parseGtfs(texts);
+
+    expect(problems.badRowCount).toBe(10);
+  });
+
+  it('give three examples', async () => {
+    const { problems } = await parseGtfs(texts);
+
+    expect(problems.examples).toHaveLength(3);
   });
 });
 
-it('reports an empty optional table, which a failed export can leave', async () => {
-  const { problems } = await parseGtfs({ 'calendar.txt': '' });
+describe('an empty optional table', () => {
+  it('is reported, because a failed export can leave one', async () => {
+    const { problems } = await parseGtfs({ 'calendar.txt': '' });
 
-  expect(problems.examples).toEqual(['calendar.txt line 1: the file is empty, and is read as absent']);
+    expect(problems.examples).toEqual(['calendar.txt line 1: the file is empty, and is read as absent']);
+  });
 });

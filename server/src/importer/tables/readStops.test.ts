@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
-import { getStopGroup, getStopById } from '../../../test/timetable/inspectTimetable';
+import { getStopById, getStopGroup } from '../../../test/timetable/inspectTimetable';
 
 describe('stops.txt', () => {
   const stops = `
@@ -10,13 +10,16 @@ describe('stops.txt', () => {
     E,Entrance,51,4.000,2,P,
     P,Central,51,4.000,1,,1`;
 
-  it('groups the platforms of a parent station under its name', async () => {
+  it('groups the platforms of a parent station', async () => {
     const timetable = await importGtfs({ tec: { 'stops.txt': stops } });
 
-    expect(getStopGroup(timetable, 'tec:B')).toMatchObject({
-      id: getStopGroup(timetable, 'tec:A').id,
-      localName: 'Central',
-    });
+    expect(getStopGroup(timetable, 'tec:B').id).toBe(getStopGroup(timetable, 'tec:A').id);
+  });
+
+  it('names the group of a platform after its parent station', async () => {
+    const timetable = await importGtfs({ tec: { 'stops.txt': stops } });
+
+    expect(getStopGroup(timetable, 'tec:B').localName).toBe('Central');
   });
 
   it('has no stop for an entrance', async () => {

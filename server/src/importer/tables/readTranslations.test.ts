@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { importGtfs } from '../../../test/import/importInMemory';
+import { importGtfs, parseGtfs } from '../../../test/import/importInMemory';
 import { getStopById, inspectTrip } from '../../../test/timetable/inspectTimetable';
 
 describe('translations.txt', () => {
@@ -22,7 +22,7 @@ describe('translations.txt', () => {
   it.each([
     ['tec:A', 'Bahnhof'],
     ['tec:B', 'Haltestelle'],
-  ])('applies record_id before field_value, so that %s is %s', async (stopId, name) => {
+  ])('applies record_id before field_value, so that %s is %s', async (stopId, expectedName) => {
     const timetable = await importGtfs({
       tec: {
         'stops.txt': 'stop_id,stop_name,stop_lat,stop_lon\nA,Gare,51,4\nB,Gare,51,4.1',
@@ -33,7 +33,7 @@ describe('translations.txt', () => {
       },
     });
 
-    expect(getStopById(timetable, stopId).aliases).toEqual([{ language: 'de', name }]);
+    expect(getStopById(timetable, stopId).aliases).toEqual([{ language: 'de', name: expectedName }]);
   });
 
   it('applies record_id to no other stop of the same name', async () => {
@@ -47,6 +47,12 @@ describe('translations.txt', () => {
     });
 
     expect(getStopById(timetable, 'tec:B').aliases).toEqual([]);
+  });
+
+  it('is reported when it has the columns that preceded the standard', async () => {
+    const { problems } = await parseGtfs({ 'translations.txt': 'trans_id,lang,translation\nA,de,Bahnhof' });
+
+    expect(problems.examples).toEqual(['translations.txt line 2: field_name "" is empty']);
   });
 
   it('applies field_value to no other field', async () => {

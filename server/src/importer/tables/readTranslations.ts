@@ -1,5 +1,5 @@
 import type { Translations } from '../gtfs/gtfsFeed';
-import { normalizeName } from './fieldValues';
+import { getText, normalizeName } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 
 /** Each of these occurs in one table only, so `table_name` adds nothing. */
@@ -50,7 +50,8 @@ export async function readTranslations(tables: GtfsTables): Promise<Translations
     stop_headsign: new FieldTranslations(),
   };
   await tables.readTable('translations.txt', ['translation'], (row) => {
-    const fieldName = TRANSLATED_FIELDS.find((name) => name === row.get('field_name'));
+    const rowFieldName = getText(row, 'field_name');
+    const fieldName = TRANSLATED_FIELDS.find((name) => name === rowFieldName);
     const translation = normalizeName(row.get('translation'));
     if (!fieldName || !translation) return;
 
