@@ -33,11 +33,17 @@ export async function openSnapshot(
   const timetable = new Timetable(snapshot.timetable);
   const tileArchive = snapshot.basemapPath ? await openTileArchive(snapshot.basemapPath) : null;
   const processor = createWorkerFeedProcessor(REALTIME_WORKER_URL, timetable);
-  const realtimeService = new RealtimeService({ timetable, apis: feedApis, clock, processor });
   const planner = createWorkerPlanner(snapshot, {
     workerCount: plannerWorkerCount,
     onWorkerError: (error) =>
       logger.error({ errorName: error.name }, 'A planner worker failed and is replaced'),
+  });
+  const realtimeService = new RealtimeService({
+    timetable,
+    apis: feedApis,
+    clock,
+    processor,
+    onTripsChange: (context) => planner.prepareLayers(context),
   });
   return {
     snapshot,
@@ -47,7 +53,9 @@ export async function openSnapshot(
     realtimeService,
     getContext: () => realtimeService.getContext(),
     async close() {
-      await Promise.all([planner.close(), realtimeService.close(), tileArchive?.close()]);
+      // A poll that is still being applied can start planner tasks.
+      await realtimeService.close();
+      await Promise.all([planner.close(), tileArchive?.close()]);
     },
   };
 }

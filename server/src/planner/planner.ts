@@ -14,6 +14,7 @@ import type { PlanRequest } from './search/createPlan';
 export interface PlannerExecutor {
   planItineraries(context: QueryContext, request: PlanRequest): Promise<PlanResult>;
   findItinerary(context: QueryContext, reference: ItineraryReference): Promise<Itinerary | undefined>;
+  prepareLayers?(context: QueryContext): void;
   close(): Promise<void>;
 }
 
@@ -45,6 +46,11 @@ export class Planner {
       itinerary: { ...itinerary, id },
       ...createResponseParts(context, [itinerary], { ...reference, lang }),
     };
+  }
+
+  /** Builds the layers of `context` in the background, so that the next search need not. */
+  prepareLayers(context: QueryContext): void {
+    this.executor.prepareLayers?.(context);
   }
 
   /** Resolves once the requests in progress have been answered. */

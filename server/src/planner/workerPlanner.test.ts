@@ -13,6 +13,7 @@ describe('a planner on a worker thread', () => {
   const query = planQuerySchema.parse({ from: 'delijn:A', to: 'delijn:B' });
   const planner = createWorkerPlanner(buildTestSnapshot(timetable), {
     workerCount: 1,
+    timeoutMs: 50_000,
     onWorkerError: vi.fn(),
   });
   afterAll(() => planner.close());

@@ -6,11 +6,11 @@ import { WorkerPool, type WorkerPoolOptions } from './workerPool';
 
 const MAX_PENDING_TASK_COUNT_PER_WORKER = 24;
 /** Below the app's timeout of 8 s, so that a rider gets the refusal. */
-const TIMEOUT_MS = 7000;
+const DEFAULT_TIMEOUT_MS = 7000;
 
 export function createWorkerPlanner(
   { timetable, streets, footpaths, routing }: PlannerData,
-  options: Pick<WorkerPoolOptions, 'workerCount' | 'onWorkerError'>,
+  options: Pick<WorkerPoolOptions, 'workerCount' | 'onWorkerError'> & { timeoutMs?: number },
 ): Planner {
   const pool = new WorkerPool<PlannerInput>(
     getEntryUrl('plannerWorker', import.meta.url),
@@ -18,12 +18,13 @@ export function createWorkerPlanner(
     {
       ...options,
       maxPendingTaskCount: options.workerCount * MAX_PENDING_TASK_COUNT_PER_WORKER,
-      timeoutMs: TIMEOUT_MS,
+      timeoutMs: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
     },
   );
   return new Planner({
     planItineraries: (context, request) => pool.runTask(context, { request }),
     findItinerary: (context, reference) => pool.runTask(context, { reference }),
+    prepareLayers: (context) => pool.runOnIdleWorkers(context, 'prepareLayers'),
     close: () => pool.close(),
   });
 }

@@ -6,9 +6,9 @@ import { WorkerPool } from './workerPool';
 
 const context = buildQueryContext({ timetable: 'trip A B \n T1 10:00 10:10' });
 
-function createPool() {
+function createPool(onWorkerError = vi.fn()) {
   const workerUrl = new URL('../../test/planner/faultyWorker.ts', import.meta.url);
-  const options = { workerCount: 1, maxPendingTaskCount: 2, timeoutMs: 50_000, onWorkerError: vi.fn() };
+  const options = { workerCount: 1, maxPendingTaskCount: 2, timeoutMs: 50_000, onWorkerError };
   const pool = new WorkerPool<FaultyInput>(workerUrl, undefined, options);
   onTestFinished(() => pool.close());
   return pool;
@@ -57,6 +57,27 @@ describe('WorkerPool', () => {
     await Promise.allSettled([pool.runTask(context, 'exit')]);
 
     expect(await pool.runTask(context, 'reply')).toBe('done');
+  });
+
+  it('reports the failure of a task on an idle worker', async () => {
+    const onWorkerError = vi.fn();
+    const pool = createPool(onWorkerError);
+
+    pool.runOnIdleWorkers(context, 'exit');
+    await pool.close();
+
+    expect(onWorkerError).toHaveBeenCalledWith(new Error('worker exited with code: 1'));
+  });
+
+  it('gives a busy worker no task for idle ones', async () => {
+    const onWorkerError = vi.fn();
+    const pool = createPool(onWorkerError);
+    void pool.runTask(context, 'reply');
+
+    pool.runOnIdleWorkers(context, 'exit');
+    await pool.close();
+
+    expect(onWorkerError).not.toHaveBeenCalled();
   });
 
   it('completes waiting tasks before it closes', async () => {

@@ -6,6 +6,8 @@ import type { WorkerReply, WorkerTask } from './workerTask';
 
 /** With fewer cores than threads, the main thread's short requests go first. */
 const WORKER_NICE_INCREMENT = 10;
+/** No request waits for a background task, which can include a worker's start-up. */
+const BACKGROUND_TIMEOUT_MS = 60_000;
 
 export interface WorkerPoolOptions {
   workerCount: number;
@@ -13,7 +15,7 @@ export interface WorkerPoolOptions {
   maxPendingTaskCount: number;
   /** Includes the time in the queue. A worker that exceeds it is replaced. */
   timeoutMs: number;
-  /** Receives the error of a worker that failed between tasks. Piscina replaces every failed worker. */
+  /** Receives the error of a worker that failed outside a request. Piscina replaces every failed worker. */
   onWorkerError: (error: Error) => void;
 }
 
@@ -39,8 +41,12 @@ export class WorkerPool<Input> {
     this.piscina.on('error', options.onWorkerError);
   }
 
-  async runTask<Output>(context: QueryContext, input: Input): Promise<Output> {
-    const { maxPendingTaskCount, timeoutMs } = this.options;
+  async runTask<Output>(
+    context: QueryContext,
+    input: Input,
+    timeoutMs: number = this.options.timeoutMs,
+  ): Promise<Output> {
+    const { maxPendingTaskCount } = this.options;
     // Piscina's own maxQueue does not count tasks that have an abort signal.
     if (this.pendingTasks.size >= maxPendingTaskCount) {
       throw new OverloadError(`The planner queue is at its limit of ${maxPendingTaskCount} requests`);
@@ -56,6 +62,14 @@ export class WorkerPool<Input> {
         : error;
     } finally {
       this.pendingTasks.delete(pendingTask);
+    }
+  }
+
+  /** Piscina gives simultaneous tasks to different workers. A failure goes to `onWorkerError`. */
+  runOnIdleWorkers(context: QueryContext, input: Input): void {
+    const idleWorkerCount = this.options.workerCount - this.pendingTasks.size;
+    for (let taskCount = 0; taskCount < idleWorkerCount; taskCount++) {
+      this.runTask(context, input, BACKGROUND_TIMEOUT_MS).catch(this.options.onWorkerError);
     }
   }
 

@@ -4,7 +4,8 @@ import { getModeMask } from '../../timetable/stopTable';
 import type { TimeRange } from '../../timetable/timeRange';
 import type { Endpoint } from '../journeys/endpoint';
 import type { Ride } from '../journeys/journey';
-import type { JourneyContext } from '../journeys/journeyContext';
+import type { JourneyContext, PlannerContext } from '../journeys/journeyContext';
+import { SCHEDULED_STATE } from '../network/layerCache';
 import { excludeLaterTrips, type TripLayer } from '../network/tripLayer';
 
 export const SEARCH_DURATION_SEC = 12 * HOUR_SEC;
@@ -35,6 +36,12 @@ function readPathRide(tripLayers: readonly TripLayer[], pathRide: PathRide): Rid
     startPosition += trip.stopTimes.length;
   }
   return rides;
+}
+
+/** Fills the cache with the layers that a search from now on reads. */
+export function prepareLayers({ layerCache, realtime, nowSec }: PlannerContext): void {
+  const range = { startSec: nowSec, endSec: nowSec + SEARCH_DURATION_SEC };
+  for (const state of [SCHEDULED_STATE, realtime]) layerCache.getLayers(state, range);
 }
 
 export function createRouterInput(

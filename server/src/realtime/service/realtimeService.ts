@@ -16,6 +16,8 @@ interface RealtimeServiceOptions {
   clock: Clock;
   /** Closed with the service. */
   processor: FeedProcessor;
+  /** Called when a feed has changed the trips of the realtime state. */
+  onTripsChange?: (context: QueryContext) => void;
 }
 
 export type BodyOutcome = 'applied' | 'unchanged' | 'outdated';
@@ -122,7 +124,9 @@ export class RealtimeService {
   private acceptFeed(feed: LiveFeed, accepted: AcceptedFeed): void {
     this.acceptedFeeds.set(feed, accepted);
     this.runAssignments = accepted.runAssignments;
+    const previousVersion = this.context.realtime.version;
     this.context = this.createContext(this.context);
+    if (this.context.realtime.version !== previousVersion) this.options.onTripsChange?.(this.context);
   }
 
   private createContext(previous?: QueryContext): QueryContext {
