@@ -19,7 +19,7 @@ test('Favourites, its menu and its dialog have no accessibility violations', asy
   await phone.getByRole('tab', { name: 'Favourites' }).click();
   await phone.getByRole('button', { name: 'Find a stop' }).click();
   await chooseSearchResult(phone, 'Poelaert');
-  await expectAccessibleScreen(phone.getByRole('button', { name: /^(Bus|Tram) .* to / }));
+  await expectAccessibleScreen(phone.getByRole('button', { name: /^(Bus|Tram) \w+, / }));
 
   await phone.getByRole('button', { name: 'Options for Poelaert' }).click();
   await expectAccessibleScreen(phone.getByRole('button', { name: 'Rename' }));

@@ -54,7 +54,7 @@ test('Delete all local data', async ({ phone }) => {
   await starStop(phone);
   await saveRoute(phone);
   await phone.getByRole('tab', { name: 'Favourites' }).click();
-  await expect(phone.getByRole('button', { name: /^From \d\d:\d\d to .*Train/ })).toHaveCount(1);
+  await expect(phone.getByRole('button', { name: /^\d\d:\d\d – .*Train/ })).toHaveCount(1);
 
   await phone.getByRole('tab', { name: 'Map' }).click();
   await phone.getByRole('button', { name: 'Settings' }).click();

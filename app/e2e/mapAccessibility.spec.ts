@@ -3,7 +3,7 @@ import { getAccessibilityViolations } from './support/accessibility';
 import { chooseSearchResult, test } from './support/previewTest';
 
 test('the map and its sheets have no accessibility violations', async ({ page, phone }) => {
-  const departures = phone.getByRole('button', { name: /^(Bus|Metro|Tram|Train) .* to .*, in \d+ minutes/ });
+  const departures = phone.getByRole('button', { name: /^(Bus|Metro|Tram|Train) \w+, .*, \d+ min, / });
 
   await test.step('country', async () => {
     await expect(phone.getByRole('button', { name: 'Turn on' })).toBeVisible();

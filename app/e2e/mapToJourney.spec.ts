@@ -26,7 +26,7 @@ test('a rider zooms from Belgium to a Brussels stop, opens a delayed vehicle and
 }, testInfo) => {
   const saveScreenshot = (name: string) => page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
   const stop = await getStopWithDelay(api);
-  const delayedDeparture = phone.getByRole('button', { name: / to .* minutes late/ }).first();
+  const delayedDeparture = phone.getByRole('button', { name: / → .*\+\d+ min/ }).first();
 
   await test.step('the country shows stations and trains', async () => {
     await expect.poll(() => map.getDrawnIds('station-discs')).not.toEqual([]);

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { chooseSearchResult, test } from './support/previewTest';
 
 test('Offline mode', async ({ page, phone }) => {
-  const firstTrain = phone.getByRole('button', { name: /^Train .* to / }).first();
+  const firstTrain = phone.getByRole('button', { name: /^Train \w+, / }).first();
   await phone.getByRole('button', { name: /^Search for a stop/ }).click();
   await chooseSearchResult(phone, 'Gent-Sint-Pieters');
   await phone.getByRole('button', { name: 'Add to favourites' }).click();

@@ -3,7 +3,7 @@ import { getAccessibilityViolations } from './support/accessibility';
 import { chooseSearchResult, test } from './support/previewTest';
 
 function getResultCards(phone: FrameLocator) {
-  return phone.getByRole('button', { name: /^From \d\d:\d\d to / });
+  return phone.getByRole('button', { name: /^\d\d:\d\d – / });
 }
 
 /** Plans from the preview's position, the Grand-Place in Brussels. */
@@ -37,7 +37,7 @@ test('an itinerary explains its transfer and what happens if it is missed', asyn
   await chooseSearchResult(phone, 'Gent-Sint-Pieters');
 
   await phone
-    .getByRole('button', { name: /Train .*Metro 5.*(Feasible|Tight)/ })
+    .getByRole('button', { name: /(Feasible|Tight).*Train .*Metro 5/ })
     .first()
     .click();
 
@@ -56,7 +56,7 @@ test('arrive-by results end before the time chosen on the wheels', async ({ phon
   await phone.getByRole('button', { name: 'Show journeys' }).click();
 
   await expect(phone.getByRole('button', { name: 'Arrive tomorrow 09:00' })).toBeVisible();
-  await expect(getResultCards(phone).last()).toHaveAccessibleName(/ to (0[78]:\d\d|09:00),.*Tomorrow/);
+  await expect(getResultCards(phone).last()).toHaveAccessibleName(/ – (0[78]:\d\d|09:00),.*Tomorrow/);
 });
 
 test('last connections say when to leave by', async ({ phone }) => {

@@ -26,7 +26,7 @@ async function followDeparture(page: Page, phone: FrameLocator, stopName: string
     .click();
   await chooseSearchResult(phone, stopName);
   await phone
-    .getByRole('button', { name: /^Tram .* to .*(On time|minutes? late)/ })
+    .getByRole('button', { name: /^Tram \w+, .*(On time|\+\d+ min)/ })
     .first()
     .click();
   await phone.getByRole('button', { name: 'Follow this ride' }).click();

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { findNextStopName, findTranslation, getHeadsign, getStopName } from './localization';
+import {
+  findMunicipalityName,
+  findNextStopName,
+  findTranslation,
+  getHeadsign,
+  getStopName,
+} from './localization';
 
 describe('getStopName', () => {
   it.each([
@@ -10,6 +16,18 @@ describe('getStopName', () => {
     const stop = { localName: 'Louise / Louiza', nameNl: 'Louiza', nameFr: 'Louise', nameEn: null };
 
     expect(getStopName(stop, language)).toBe(expected);
+  });
+});
+
+describe('findMunicipalityName', () => {
+  it.each([
+    ['Ixelles / Elsene', 'nl', 'Elsene'],
+    ['Ixelles / Elsene', 'fr', 'Ixelles'],
+    ['Ixelles / Elsene', 'en', 'Ixelles / Elsene'],
+    ['Liège', 'nl', 'Liège'],
+    [null, 'fr', null],
+  ])('names %s in %s %s', (municipality, language, expected) => {
+    expect(findMunicipalityName({ municipality }, language)).toBe(expected);
   });
 });
 

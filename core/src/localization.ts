@@ -9,6 +9,23 @@ export interface Translation {
   text: string;
 }
 
+const BILINGUAL_NAME_SEPARATOR = ' / ';
+
+/** Returns the French and the Dutch part of a Brussels name, or else only `name`. */
+export function splitBilingualName(name: string): string[] {
+  return name.split(BILINGUAL_NAME_SEPARATOR);
+}
+
+/** Unlike a stop name, a municipality has no localised fields: in Brussels it is "French / Dutch". */
+export function findMunicipalityName(
+  { municipality }: Pick<Stop, 'municipality'>,
+  language: Language,
+): string | null {
+  if (municipality === null) return null;
+  const [nameFr, nameNl] = splitBilingualName(municipality);
+  return { nl: nameNl, fr: nameFr, en: null }[language] ?? municipality;
+}
+
 export function getStopName(stop: StopNames, language: Language): string {
   return { nl: stop.nameNl, fr: stop.nameFr, en: stop.nameEn }[language] ?? stop.localName;
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/dom';
 import { ALERTS } from '../fixtures/alerts';
 import { LONG_ALERTS } from '../fixtures/longAlerts';
-import { failNextRefresh } from './mapSetup';
 import type { RootRoute, Scenario, ScenarioContext } from './scenario';
+import { disconnectAfterLoad, failRefreshAfterLoad } from './support/connectionSteps';
 
 const route: RootRoute = { name: 'Tabs', params: { screen: 'Disruptions' } };
 const { strike, manyLines, withoutPeriod, germanWithoutHeader, dutchOnly, linesOnly } = LONG_ALERTS;
@@ -72,11 +72,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     route,
-    async runSteps({ user, services, t }) {
-      await user.waitForElement(t('alerts.showOnMap'));
-      failNextRefresh(services);
-      await user.waitForElement(t('general.liveData.reconnecting'));
-    },
+    runSteps: (context) => failRefreshAfterLoad(context, context.t('alerts.showOnMap')),
   },
   {
     name: 'failed',
@@ -87,10 +83,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline',
     route,
-    async runSteps({ user, services, t }) {
-      await user.waitForElement(t('alerts.showOnMap'));
-      services.connectivity.isOnline.set(false);
-    },
+    runSteps: (context) => disconnectAfterLoad(context, context.t('alerts.showOnMap')),
   },
   { name: 'offline-without-cache', route, isOnline: false },
   { name: 'operator-down', route, data: { unavailableOperatorIds: ['delijn'] } },

@@ -1,12 +1,12 @@
 import { getFixtureTime } from '../fixtures/fixtureTime';
 import { ITINERARIES } from '../fixtures/itineraries';
+import { cancelLeg } from '../fixtures/itineraryChanges';
 import { LOCATION_TO_LEUVEN } from '../fixtures/journeys';
-import { cancelLeg } from '../fixtures/plannerItineraries';
 import { saveFavourites, saveMaxFavourites } from '../fixtures/savedData';
 import { buildStop, STOPS } from '../fixtures/stops';
 import { buildDeparture } from '../fixtures/tripBuilders';
-import { failNextRefresh } from './mapSetup';
 import type { RootRoute, Scenario, ScenarioContext } from './scenario';
+import { disconnectAfterLoad, failRefreshAfterLoad } from './support/connectionSteps';
 
 const route: RootRoute = { name: 'Tabs', params: { screen: 'Favourites' } };
 const savedList = { route, seedStorage: saveFavourites };
@@ -89,11 +89,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     ...savedList,
-    async runSteps({ user, services, t }) {
-      await user.waitForElement(t('planner.transfer.feasible'));
-      failNextRefresh(services);
-      await user.waitForElement(t('general.liveData.reconnecting'));
-    },
+    runSteps: (context) => failRefreshAfterLoad(context, context.t('planner.transfer.feasible')),
   },
   {
     name: 'unavailable',
@@ -104,10 +100,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline',
     ...savedList,
-    async runSteps({ user, services, t }) {
-      await user.waitForElement(t('planner.transfer.feasible'));
-      services.connectivity.isOnline.set(false);
-    },
+    runSteps: (context) => disconnectAfterLoad(context, context.t('planner.transfer.feasible')),
   },
   { name: 'offline-without-cache', ...savedList, isOnline: false },
   {

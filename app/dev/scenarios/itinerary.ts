@@ -1,16 +1,13 @@
 import type { Itinerary } from '@transit/core';
 import type { Journey } from '../../src/features/planner';
 import { ITINERARIES } from '../fixtures/itineraries';
+import { addDetourAlert, cancelLeg } from '../fixtures/itineraryChanges';
+import { buildItineraryToLeuven, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
 import { GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../fixtures/journeys';
-import {
-  addDetourAlert,
-  buildItineraryToLeuven,
-  cancelLeg,
-  PLANNER_ITINERARIES,
-} from '../fixtures/plannerItineraries';
 import type { Scenario } from './scenario';
+import { disconnectAfterLoad, triggerRefresh } from './support/connectionSteps';
 
-function showItinerary(itinerary: Itinerary, journey: Journey = GENT_TO_LOUISE): Omit<Scenario, 'name'> {
+function buildSetup(itinerary: Itinerary, journey: Journey = GENT_TO_LOUISE): Omit<Scenario, 'name'> {
   const params = { itineraryId: itinerary.id, journey };
   return {
     route: {
@@ -22,42 +19,38 @@ function showItinerary(itinerary: Itinerary, journey: Journey = GENT_TO_LOUISE):
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'tight', ...showItinerary(ITINERARIES.tight) },
-  { name: 'at-risk', ...showItinerary(ITINERARIES.atRisk) },
-  { name: 'feasible', ...showItinerary(ITINERARIES.feasible) },
+  { name: 'tight', ...buildSetup(ITINERARIES.tight) },
+  { name: 'at-risk', ...buildSetup(ITINERARIES.atRisk) },
+  { name: 'feasible', ...buildSetup(ITINERARIES.feasible) },
   {
     name: 'intermediate-stops',
-    ...showItinerary(ITINERARIES.tight),
+    ...buildSetup(ITINERARIES.tight),
     runSteps: ({ user }) => user.pressElement('Eupen'),
   },
-  { name: 'platform-change-and-alert', ...showItinerary(PLANNER_ITINERARIES.threeVehicles) },
+  { name: 'platform-change-and-alert', ...buildSetup(PLANNER_ITINERARIES.threeVehicles) },
   {
     name: 'new-alert',
-    ...showItinerary(ITINERARIES.atRisk),
-    async runSteps({ user, t, services: { backend, isInForeground } }) {
+    ...buildSetup(ITINERARIES.atRisk),
+    async runSteps({ user, t, services }) {
       await user.waitForElement(t('planner.detail.share'));
-      backend.data.itineraries = [addDetourAlert(ITINERARIES.atRisk)];
-      isInForeground.set(false);
-      isInForeground.set(true);
+      services.backend.data.itineraries = [addDetourAlert(ITINERARIES.atRisk)];
+      triggerRefresh(services);
       await user.waitForElement(t('planner.detail.newAlert'));
     },
   },
-  { name: 'last-connection', ...showItinerary(buildItineraryToLeuven(24, true), LOCATION_TO_LEUVEN) },
-  { name: 'staying-aboard', ...showItinerary(PLANNER_ITINERARIES.inSeatTransfer) },
-  { name: 'cancelled', ...showItinerary(cancelLeg(ITINERARIES.tight, 0)) },
+  { name: 'last-connection', ...buildSetup(buildItineraryToLeuven(24, true), LOCATION_TO_LEUVEN) },
+  { name: 'staying-aboard', ...buildSetup(PLANNER_ITINERARIES.inSeatTransfer) },
+  { name: 'cancelled', ...buildSetup(cancelLeg(ITINERARIES.tight, 0)) },
   {
     name: 'loading',
-    ...showItinerary(ITINERARIES.tight),
+    ...buildSetup(ITINERARIES.tight),
     setUpServices: ({ backend }) => backend.setFailure('noResponse', 'itinerary'),
   },
   {
     name: 'offline-with-cache',
-    ...showItinerary(ITINERARIES.tight),
-    async runSteps({ user, services }) {
-      await user.waitForElement('Eupen');
-      services.connectivity.isOnline.set(false);
-    },
+    ...buildSetup(ITINERARIES.tight),
+    runSteps: (context) => disconnectAfterLoad(context, 'Eupen'),
   },
-  { name: 'abroad', ...showItinerary(ITINERARIES.tight), deviceUtcOffsetSec: 0 },
-  { name: 'needs-connection', ...showItinerary(ITINERARIES.tight), isOnline: false },
+  { name: 'abroad', ...buildSetup(ITINERARIES.tight), deviceUtcOffsetSec: 0 },
+  { name: 'needs-connection', ...buildSetup(ITINERARIES.tight), isOnline: false },
 ];

@@ -1,5 +1,7 @@
-import { failNextRefresh, getMapRoute } from './mapSetup';
+import { getFixtureTime } from '../fixtures/fixtureTime';
 import type { Scenario } from './scenario';
+import { disconnectAfterLoad, failNextRefresh, failRefreshAfterLoad } from './support/connectionSteps';
+import { getMapRoute } from './support/routes';
 
 const NEARBY_HEADSIGN = 'Oostende';
 
@@ -26,7 +28,7 @@ export const scenarios: Scenario[] = [
       services.apiBaseUrl = window.location.origin;
     },
   },
-  { name: 'nothing-running', startTime: '2026-03-25T03:10:00+01:00', data: { vehicles: [] } },
+  { name: 'nothing-running', startTime: getFixtureTime('27:10'), data: { vehicles: [] } },
   {
     name: 'no-stops-nearby',
     locationPermission: 'granted',
@@ -58,11 +60,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     locationPermission: 'granted',
-    async runSteps({ user, services, t }) {
-      await user.waitForElement(NEARBY_HEADSIGN);
-      failNextRefresh(services);
-      await user.waitForElement(t('general.liveData.reconnecting'));
-    },
+    runSteps: (context) => failRefreshAfterLoad(context, NEARBY_HEADSIGN),
   },
   {
     name: 'unavailable',
@@ -76,10 +74,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline',
     locationPermission: 'granted',
-    async runSteps({ user, services }) {
-      await user.waitForElement(NEARBY_HEADSIGN);
-      services.connectivity.isOnline.set(false);
-    },
+    runSteps: (context) => disconnectAfterLoad(context, NEARBY_HEADSIGN),
   },
   { name: 'offline-without-cache', locationPermission: 'granted', isOnline: false },
   { name: 'operator-down', data: { unavailableOperatorIds: ['nmbs'], vehicles: [] } },

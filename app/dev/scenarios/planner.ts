@@ -1,24 +1,22 @@
 import { parseBelgianTime, type EmptyReason } from '@transit/core';
-import type { JourneyForm } from '../../src/features/planner';
 import { buildAlert } from '../fixtures/alerts';
 import { getFixtureTime } from '../fixtures/fixtureTime';
 import { ITINERARIES } from '../fixtures/itineraries';
+import { cancelLeg } from '../fixtures/itineraryChanges';
+import { buildItineraryToLeuven, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
 import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../fixtures/journeys';
-import { buildItineraryToLeuven, cancelLeg, PLANNER_ITINERARIES } from '../fixtures/plannerItineraries';
+import { saveSearchSuggestions } from '../fixtures/savedData';
 import { STOPS } from '../fixtures/stops';
-import type { RootRoute, Scenario } from './scenario';
-import { seedSearchSuggestions } from './search';
-
-function openPlanner(form?: JourneyForm): RootRoute {
-  return { name: 'Tabs', params: { screen: 'Plan', params: { screen: 'Planner', params: form } } };
-}
+import type { Scenario } from './scenario';
+import { disconnectAfterLoad } from './support/connectionSteps';
+import { getPlannerRoute } from './support/routes';
 
 function buildEmptyPlan(emptyReason: EmptyReason): Scenario['data'] {
   return { itineraries: [], emptyReason };
 }
 
-const route = openPlanner(GENT_TO_LOUISE);
-const lastConnectionsRoute = openPlanner({ ...LOCATION_TO_LEUVEN, time: { type: 'lastConnections' } });
+const route = getPlannerRoute(GENT_TO_LOUISE);
+const lastConnectionsRoute = getPlannerRoute({ ...LOCATION_TO_LEUVEN, time: { type: 'lastConnections' } });
 const firstMorningItinerary = buildItineraryToLeuven(29);
 const strike = buildAlert({
   isOperatorWide: true,
@@ -49,12 +47,12 @@ export const scenarios: Scenario[] = [
       alerts: [strike],
     },
   },
-  { name: 'empty-form', route: openPlanner() },
+  { name: 'empty-form', route: getPlannerRoute() },
   {
     name: 'suggestions',
-    route: openPlanner(),
+    route: getPlannerRoute(),
     seedStorage(storage) {
-      seedSearchSuggestions(storage);
+      saveSearchSuggestions(storage);
       storage.savedRoutes.addItem({ label: 'To the office', ...GENT_TO_LOUISE });
     },
   },
@@ -70,7 +68,7 @@ export const scenarios: Scenario[] = [
   { name: 'save-route', route, runSteps: ({ user, t }) => user.pressElement(t('planner.savedRoute.save')) },
   {
     name: 'walking-is-quicker',
-    route: openPlanner(buildJourney(null, STOPS.deBrouckere)),
+    route: getPlannerRoute(buildJourney(null, STOPS.deBrouckere)),
     data: { itineraries: [PLANNER_ITINERARIES.walkOnly] },
   },
   {
@@ -81,23 +79,23 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'morning-results-at-night',
-    route: openPlanner(LOCATION_TO_LEUVEN),
+    route: getPlannerRoute(LOCATION_TO_LEUVEN),
     startTime: getFixtureTime('25:00'),
     data: { itineraries: [firstMorningItinerary, buildItineraryToLeuven(30)] },
   },
-  { name: 'same-origin-and-destination', route: openPlanner(buildJourney(STOPS.namur, STOPS.namur)) },
+  { name: 'same-origin-and-destination', route: getPlannerRoute(buildJourney(STOPS.namur, STOPS.namur)) },
   { name: 'no-route', route, data: buildEmptyPlan('no_route') },
   { name: 'no-route-in-a-strike', route, data: { ...buildEmptyPlan('no_route'), alerts: [strike] } },
   {
     name: 'beyond-the-timetable',
-    route: openPlanner({
+    route: getPlannerRoute({
       ...GENT_TO_LOUISE,
       time: { type: 'arriveBy', timeSec: parseBelgianTime('2026-05-20', '09:00') },
     }),
     data: buildEmptyPlan('outside_timetable'),
   },
-  { name: 'location-refused', route: openPlanner(LOCATION_TO_LEUVEN), locationPermission: 'blocked' },
-  { name: 'needs-connection', route: openPlanner(buildJourney(null, STOPS.namur)), isOnline: false },
+  { name: 'location-refused', route: getPlannerRoute(LOCATION_TO_LEUVEN), locationPermission: 'blocked' },
+  { name: 'needs-connection', route: getPlannerRoute(buildJourney(null, STOPS.namur)), isOnline: false },
   { name: 'loading', route, setUpServices: ({ backend }) => backend.setFailure('noResponse', 'plan') },
   {
     name: 'reconnecting',
@@ -113,10 +111,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline-with-results',
     route,
-    async runSteps({ user, t, services }) {
-      await user.waitForElement(t('planner.results.earlier'));
-      services.connectivity.isOnline.set(false);
-    },
+    runSteps: (context) => disconnectAfterLoad(context, context.t('planner.results.earlier')),
   },
   { name: 'operator-down-abroad', route, data: { unavailableOperatorIds: ['stib'] }, deviceUtcOffsetSec: 0 },
 ];

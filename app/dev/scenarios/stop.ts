@@ -1,10 +1,12 @@
 import type { Departure } from '@transit/core';
 import { ALERTS } from '../fixtures/alerts';
 import { getFixtureTime } from '../fixtures/fixtureTime';
+import { ROUTES } from '../fixtures/routes';
 import { getMemberStop, STOPS } from '../fixtures/stops';
-import { buildDeparture } from '../fixtures/tripBuilders';
-import { failNextRefresh, getMapRoute } from './mapSetup';
+import { buildDeparture, buildTrip, type TripFixture } from '../fixtures/tripBuilders';
 import type { Scenario } from './scenario';
+import { disconnectAfterLoad, failRefreshAfterLoad } from './support/connectionSteps';
+import { getMapRoute } from './support/routes';
 
 const route = getMapRoute({ type: 'stop', stopId: STOPS.central.id });
 
@@ -14,6 +16,19 @@ function buildTrain(headsign: string, clockTime: string, fields: Partial<Departu
     headsign,
     scheduledTime: getFixtureTime(clockTime),
     ...fields,
+  });
+}
+
+function buildBus(headsign: string, clockTime: string, delaySec?: number): TripFixture {
+  return buildTrip({
+    id: `stib:${clockTime}`,
+    route: ROUTES.bus95,
+    headsign,
+    delaySec,
+    stops: [
+      [STOPS.royale, clockTime],
+      [STOPS.petitSablon, '18:30'],
+    ],
   });
 }
 
@@ -62,6 +77,18 @@ export const scenarios: Scenario[] = [
     }),
   },
   {
+    name: 'long-bilingual-names',
+    route: getMapRoute({ type: 'stop', stopId: STOPS.royale.id }),
+    data: {
+      trips: [
+        buildBus('Cimetière de Bruxelles / Begraafplaats van Brussel', '17:38', 120),
+        buildBus('Gare de l’Ouest / Weststation', '17:43', 0),
+        buildBus('Héros / Helden', '17:47'),
+        buildBus('Hôpital Militaire / Militair Hospitaal', '17:49', 360),
+      ],
+    },
+  },
+  {
     name: 'nothing-for-90-minutes',
     route,
     startTime: getFixtureTime('23:58'),
@@ -97,11 +124,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     route,
-    async runSteps({ user, services, t }) {
-      await user.waitForElement('Herrmann-Debroux');
-      failNextRefresh(services);
-      await user.waitForElement(t('general.liveData.reconnecting'));
-    },
+    runSteps: (context) => failRefreshAfterLoad(context, 'Herrmann-Debroux'),
   },
   {
     name: 'unavailable',
@@ -114,10 +137,7 @@ export const scenarios: Scenario[] = [
     route,
     data: { alerts: [] },
     seedStorage: ({ favourites }) => favourites.addItem(STOPS.central),
-    async runSteps({ user, services }) {
-      await user.waitForElement('Herrmann-Debroux');
-      services.connectivity.isOnline.set(false);
-    },
+    runSteps: (context) => disconnectAfterLoad(context, 'Herrmann-Debroux'),
   },
   { name: 'offline-without-cache', route, isOnline: false },
   {

@@ -1,14 +1,11 @@
+import { getFixtureTime } from '../fixtures/fixtureTime';
 import { STOPS } from '../fixtures/stops';
 import { THROUGH_TRAIN_TRIPS } from '../fixtures/throughTrain';
-import type { TripFixture } from '../fixtures/tripBuilders';
 import { skipStops } from '../fixtures/tripChanges';
 import { TRIPS } from '../fixtures/trips';
-import { failNextRefresh, getMapRoute } from './mapSetup';
-import type { RootRoute, Scenario } from './scenario';
-
-function getVehicleRoute({ trip }: TripFixture): RootRoute {
-  return getMapRoute({ type: 'vehicle', tripId: trip.id, serviceDate: trip.serviceDate });
-}
+import type { Scenario } from './scenario';
+import { disconnectAfterLoad, failRefreshAfterLoad } from './support/connectionSteps';
+import { getMapRoute, getVehicleRoute } from './support/routes';
 
 const route = getVehicleRoute(TRIPS.tram92);
 
@@ -33,7 +30,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'finished',
     route,
-    startTime: '2026-03-24T17:55:00+01:00',
+    startTime: getFixtureTime('17:55'),
     data: { vehicles: [], trips: [{ ...TRIPS.tram92, lastDepartedStopSequence: 8 }] },
   },
   {
@@ -46,11 +43,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reconnecting',
     route,
-    async runSteps({ user, services, t }) {
-      await user.waitForElement('Poelaert');
-      failNextRefresh(services);
-      await user.waitForElement(t('general.liveData.reconnecting'));
-    },
+    runSteps: (context) => failRefreshAfterLoad(context, 'Poelaert'),
   },
   {
     name: 'unavailable',
@@ -61,10 +54,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'offline',
     route,
-    async runSteps({ user, services }) {
-      await user.waitForElement('Poelaert');
-      services.connectivity.isOnline.set(false);
-    },
+    runSteps: (context) => disconnectAfterLoad(context, 'Poelaert'),
   },
   { name: 'offline-without-cache', route, isOnline: false },
   {

@@ -1,10 +1,12 @@
 import type { Browser, Page } from '@playwright/test';
+import { auditAccessibility } from './accessibilityAudit';
+import type { Screenshot } from './contactSheet';
 import type { Variant } from './variants';
 
 const SCENARIO_TIMEOUT_MS = 90_000;
 
-export interface Capture {
-  png: Buffer;
+export interface Capture extends Screenshot {
+  /** Page errors, failed scenario steps and accessibility violations. */
   errors: string[];
 }
 
@@ -22,12 +24,14 @@ export async function listScenarioIds(browser: Browser, previewUrl: string): Pro
   return ids;
 }
 
-export function openPhonePage(
+export async function openPhonePage(
   browser: Browser,
+  previewUrl: string,
   { viewport, colorScheme }: Variant,
   deviceScaleFactor: number,
 ): Promise<Page> {
-  return browser.newPage({
+  const context = await browser.newContext({
+    baseURL: previewUrl,
     viewport,
     colorScheme,
     deviceScaleFactor,
@@ -35,24 +39,24 @@ export function openPhonePage(
     timezoneId: 'Europe/Brussels',
     reducedMotion: 'reduce',
   });
+  return context.newPage();
 }
 
 export async function captureScenario(
   page: Page,
-  previewUrl: string,
   scenarioId: string,
-  { language, fontScale }: Variant,
+  { name, language, fontScale, viewport }: Variant,
 ): Promise<Capture> {
   const errors: string[] = [];
   const recordError = (error: Error): void => void errors.push(error.message);
   page.on('pageerror', recordError);
-  await page.goto(
-    `${previewUrl}phone.html?scenario=${scenarioId}&language=${language}&fontScale=${fontScale}`,
-  );
+  await page.goto(`/phone.html?scenario=${scenarioId}&language=${language}&fontScale=${fontScale}`);
   await page
     .locator('body[data-scenario-finished]')
     .waitFor({ timeout: SCENARIO_TIMEOUT_MS })
     .catch(recordError);
   page.off('pageerror', recordError);
-  return { png: await page.screenshot(), errors };
+  const png = await page.screenshot();
+  errors.push(...(await auditAccessibility(page)));
+  return { caption: `${scenarioId} (${name})`, png, widthPoints: viewport.width, errors };
 }

@@ -1,7 +1,9 @@
+import type { Language } from '@transit/core';
+
 export interface Variant {
   name: string;
   colorScheme: 'light' | 'dark';
-  language: string;
+  language: Language;
   fontScale: number;
   viewport: { width: number; height: number };
 }

@@ -80,6 +80,14 @@ export function formatOperatorNames(operatorIds: readonly string[]): string {
   return operatorIds.map(getOperatorName).join(', ');
 }
 
+/**
+ * Joins the parts of an accessibility label. That of a control must hold its visible words unbroken and in
+ * their order, because a voice control user speaks them (WCAG 2.5.3). Other words go before or after.
+ */
+export function formatSpokenParts(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

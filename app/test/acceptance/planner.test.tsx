@@ -32,7 +32,7 @@ describe('Transfer at risk', () => {
         stop  C      B+222m`,
     });
 
-    await pressControl(app, /^From 09:45 to 10:20, .*At risk/);
+    await pressControl(app, /^09:45 – 10:20, .*At risk/);
 
     expect(screen.getByText('At risk · 3 min short')).toBeOnTheScreen();
     expect(screen.getByText('3 min to change, 6 to walk (300 m)')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('Transfer at risk', () => {
       tripUpdates: [{ tripId: 'T1', stops: { B: { delaySec: 600 } } }],
     });
 
-    await pressControl(app, /^From 09:35 to 10:20, .*At risk/);
+    await pressControl(app, /^09:35 – 10:20, .*At risk/);
 
     expect(screen.getByText('At risk · 3 min short')).toBeOnTheScreen();
     expect(screen.getByText(/^If you miss it: .* at 10:33, arriving 10:50$/)).toBeOnTheScreen();

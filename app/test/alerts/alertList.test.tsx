@@ -92,12 +92,12 @@ describe('filters', () => {
 });
 
 describe('a card', () => {
-  it('reads as its header, effect, operator, lines, stops and period', async () => {
+  it('reads as its visible text, in order', async () => {
     await renderAlerts({ data: { alerts: [ALERTS.plannedStopMove] } });
 
     expect(
       screen.getByLabelText(
-        'Poelaert stop moves 80 m, Stop moved, STIB/MIVB, Tram 92, Tram 93, Poelaert, From Mon 30 March',
+        'Poelaert stop moves 80 m, Stop moved, STIB/MIVB, 92, 93, Board in front of number 67., Poelaert, From Mon 30 March, Show on map',
       ),
     ).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe('a card', () => {
   it('refers to its text when it has no period', async () => {
     await renderAlerts({ data: { alerts: [buildAlert({ activePeriods: [] })] } });
 
-    expect(screen.getByText('Any dates are in the text')).toBeOnTheScreen();
+    expect(screen.getByText('See the text for dates')).toBeOnTheScreen();
   });
 
   it('is listed again after Back on the map', async () => {

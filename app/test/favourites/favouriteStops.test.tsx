@@ -89,7 +89,7 @@ describe('after a new timetable', () => {
     await pressControl(app, 'Court, Poelaert');
 
     expect(screen.getByRole('heading', { name: 'Poelaert' })).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Tram 92 to Fort-Jaco.*2 minutes late/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Tram 92, .*Fort-Jaco.*\+2 min/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Remove from favourites')).toBeOnTheScreen();
   });
 

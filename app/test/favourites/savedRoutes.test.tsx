@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Itinerary } from '@transit/core';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
-import { buildItinerary, buildTransitLeg, ITINERARIES } from '../../dev/fixtures/itineraries';
+import { ITINERARIES } from '../../dev/fixtures/itineraries';
+import { buildItinerary, buildTransitLeg } from '../../dev/fixtures/itineraryBuilders';
 import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixtures/journeys';
 import { STOPS } from '../../dev/fixtures/stops';
 import { TRIPS } from '../../dev/fixtures/trips';
@@ -68,7 +69,7 @@ describe('when the 17:44 of the plan is due', () => {
 
     await app.advanceTime(31_000);
 
-    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^17:54/)]);
     expect(app.backend.getRequests('plan')).toHaveLength(1);
   });
 
@@ -79,7 +80,7 @@ describe('when the 17:44 of the plan is due', () => {
 
     await app.advanceTime(11_000);
 
-    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:48/)]);
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^17:48/)]);
   });
 
   it('plans again if it was the last itinerary', async () => {
@@ -88,7 +89,7 @@ describe('when the 17:44 of the plan is due', () => {
 
     await app.advanceTime(31_000);
 
-    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^17:54/)]);
   });
 
   it('does not plan again behind another tab', async () => {
@@ -123,14 +124,14 @@ describe('a route from the current location', () => {
 it('opens the itinerary that the card shows', async () => {
   const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
 
-  await pressControl(app, /^From 17:54/);
+  await pressControl(app, /^17:54/);
 
   expect(screen.getByRole('heading', { name: '17:54 – 18:42' })).toBeOnTheScreen();
 });
 
 it('does not reopen a closed itinerary on return to the Plan tab', async () => {
   const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
-  await pressControl(app, /^From 17:54/);
+  await pressControl(app, /^17:54/);
   await pressControl(app, 'Close');
 
   await pressControl(app, 'Map', 'tab');

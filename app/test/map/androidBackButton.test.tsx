@@ -17,7 +17,7 @@ it('closes the Stop sheet', async () => {
 
 it('returns from a vehicle to its stop', async () => {
   const app = await renderStopSheet();
-  await pressByLabel(app, /^Train IC to Oostende/);
+  await pressByLabel(app, /^Train IC, .*Oostende/);
 
   await pressBackButton();
 

@@ -144,7 +144,7 @@ describe('locate me', () => {
 
     await pressByLabel(app, 'Locate me');
 
-    expect(await screen.findByLabelText(/^Bus 95 to Wiener, in 8 minutes/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Bus 95, 8 min, Wiener/)).toBeOnTheScreen();
   });
 
   it('stays on the country for a rider who is abroad', async () => {
@@ -163,7 +163,7 @@ describe('locate me', () => {
     await pressByLabel(app, 'Locate me');
     await app.advanceTime(10_000);
 
-    expect(screen.getByText(/^Your position could not be found/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Can’t find your location/)).toBeOnTheScreen();
   });
 
   it('offers the system settings when the permission is blocked', async () => {

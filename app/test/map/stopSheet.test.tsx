@@ -9,8 +9,8 @@ import { renderSelection, renderStopSheet, renderStreetMap } from './renderMap';
 
 function getListedLines() {
   return screen
-    .queryAllByLabelText(/^\w+ \w+ to /)
-    .map(({ props }) => props.accessibilityLabel.split(' to ')[0]);
+    .queryAllByLabelText(/^(Train|Metro|Tram|Bus) \w+, .*\d\d:\d\d/)
+    .map(({ props }) => props.accessibilityLabel.split(', ')[0]);
 }
 
 it('opens from a stop on the map', async () => {
@@ -59,9 +59,7 @@ describe('a row', () => {
     await renderStopSheet({ data: { departures } });
 
     expect(
-      screen.getByLabelText(
-        'Train IC to Oostende, in 7 minutes, 17:43, 3 minutes late, Platform 5 instead of 3',
-      ),
+      screen.getByLabelText('Train IC, 7 min, Oostende, 17:40 → 17:43, +3 min, Platform 3 → 5'),
     ).toBeOnTheScreen();
   });
 

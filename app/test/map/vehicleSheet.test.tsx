@@ -13,14 +13,14 @@ import { getFeatureProperties, renderSelection, renderStopSheet, renderVehicleSh
 it('opens from a departure', async () => {
   const app = await renderStopSheet();
 
-  await pressByLabel(app, /^Train IC to Oostende/);
+  await pressByLabel(app, /^Train IC, .*Oostende/);
 
   expect(screen.getByText('Train 539 · NMBS/SNCB')).toBeOnTheScreen();
 });
 
 it('returns to its stop with Back', async () => {
   const app = await renderStopSheet();
-  await pressByLabel(app, /^Train IC to Oostende/);
+  await pressByLabel(app, /^Train IC, .*Oostende/);
 
   await pressByLabel(app, 'Back');
 
@@ -42,7 +42,7 @@ it.each([
 it('lists upcoming stops at their live time', async () => {
   await renderVehicleSheet(TRIPS.tram92);
 
-  expect(screen.getByLabelText('Poelaert, 17:41, 2 minutes late')).toBeOnTheScreen();
+  expect(screen.getByLabelText('17:41, (17:39), Poelaert, +2 min')).toBeOnTheScreen();
 });
 
 it('hides the departed stops', async () => {
@@ -87,7 +87,7 @@ it('names the day of a trip that starts after today', async () => {
 it('says where a train continues under another number', async () => {
   await renderVehicleSheet(TRIPS.trainToEupen, { data: { trips: THROUGH_TRAIN_TRIPS } });
 
-  expect(screen.getByText('Continues to Genk. You can stay aboard.')).toBeOnTheScreen();
+  expect(screen.getByText('Continues to Genk. You can stay on board.')).toBeOnTheScreen();
 });
 
 it('draws the route in grey behind the vehicle and in its colour ahead', async () => {
@@ -111,14 +111,14 @@ it('gives a white route a dark casing', async () => {
 });
 
 it('renders no stop row again when only the vehicle has moved', async () => {
-  const formatRowDelay = jest.spyOn(timeDisplay, 'formatSpokenDelay');
+  const getRowTimeColor = jest.spyOn(timeDisplay, 'getTimeColor');
   const app = await renderVehicleSheet(TRIPS.tram92, { data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
   const upcomingStopCount = 6;
 
   app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
   await app.advanceTime(60_000);
 
-  expect(formatRowDelay).toHaveBeenCalledTimes(upcomingStopCount);
+  expect(getRowTimeColor).toHaveBeenCalledTimes(upcomingStopCount);
 });
 
 it('moves the camera with the vehicle', async () => {

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ALERTS } from '../../dev/fixtures/alerts';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
-import {
-  addDetourAlert,
-  buildItineraryToLeuven,
-  cancelLeg,
-  PLANNER_ITINERARIES,
-} from '../../dev/fixtures/plannerItineraries';
+import { addDetourAlert, cancelLeg } from '../../dev/fixtures/itineraryChanges';
+import { buildItineraryToLeuven, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
 import { pressControl } from '../userActions';
 import { getResultLabels, renderItinerary } from './renderPlanner';
 
@@ -34,7 +30,7 @@ it('marks a changed platform', async () => {
 it('expands a leg to its intermediate stops', async () => {
   const app = await renderItinerary(ITINERARIES.tight);
 
-  await pressControl(app, /^Tram 92 towards Fort-Jaco/);
+  await pressControl(app, /^Tram 92, Fort-Jaco/);
 
   expect(screen.getByLabelText('18:41, Poelaert')).toBeOnTheScreen();
 });
@@ -86,7 +82,7 @@ it('returns to new results from a cancelled leg', async () => {
 
   await pressControl(app, 'Plan again');
 
-  expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);
+  expect(getResultLabels()).toEqual([expect.stringMatching(/^17:54/)]);
 });
 
 it('shares the journey as text', async () => {

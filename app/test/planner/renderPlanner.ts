@@ -7,7 +7,7 @@ import type { RenderOptions, TestApp } from '../renderWithRuntime';
 import { pressControl } from '../userActions';
 
 export const REFRESH_INTERVAL_MS = 20_000;
-const RESULT_CARD_LABEL = /^From \d\d:\d\d to /;
+const RESULT_CARD_LABEL = /^\d\d:\d\d – /;
 
 export function renderPlanner(form: JourneyForm = GENT_TO_LOUISE, options: RenderOptions = {}) {
   const params = { screen: 'Plan', params: { screen: 'Planner', params: form } };

@@ -2,12 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAlert } from '../../dev/fixtures/alerts';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
+import { cancelLeg } from '../../dev/fixtures/itineraryChanges';
+import { buildItineraryToLeuven, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
 import { GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixtures/journeys';
-import {
-  buildItineraryToLeuven,
-  cancelLeg,
-  PLANNER_ITINERARIES,
-} from '../../dev/fixtures/plannerItineraries';
 import * as summaryModule from '../../src/features/planner/summary/ItinerarySummary';
 import { pressControl } from '../userActions';
 import {
@@ -27,10 +24,10 @@ it('reads each card as one sentence with its delay and worst transfer', async ()
   await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [atRisk, feasible, tight, cancelled] } });
 
   expect(getResultLabels()).toEqual([
-    'From 17:44 to 18:23, 39 min, Train IC, Metro 6, 4 minutes late, Leaves in 8 min, Platform 8, 1 transfer, At risk · 1 min short',
-    'From 17:44 to 18:28, 44 min, Train IC, Metro 2, 4 minutes late, Leaves in 8 min, Platform 8, 1 transfer, Feasible',
-    'From 17:54 to 18:42, 48 min, Train IC, Tram 92, Leaves in 18 min, Platform 10, 1 transfer, Tight · 2 min spare',
-    'From 17:54 to 18:42, 48 min, Train IC, Tram 92, 1 transfer, Cancelled',
+    '17:44 – 18:23, +4 min, 39 min, Leaves in 8 min, Platform 8, 1 transfer, At risk · 1 min short, IC, 4, 6: Train IC, 4 min on foot, Metro 6',
+    '17:44 – 18:28, +4 min, 44 min, Leaves in 8 min, Platform 8, 1 transfer, Feasible, IC, 4, 2: Train IC, 4 min on foot, Metro 2',
+    '17:54 – 18:42, 48 min, Leaves in 18 min, Platform 10, 1 transfer, Tight · 2 min spare, IC, 8, 92: Train IC, 8 min on foot, Tram 92',
+    '17:54 – 18:42, 48 min, Cancelled, IC, 8, 92: Train IC, 8 min on foot, Tram 92',
   ]);
 });
 
@@ -102,7 +99,7 @@ describe('refresh', () => {
 
     await pressControl(app, 'Plan again');
 
-    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 17:54/)]);
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^17:54/)]);
   });
 });
 
@@ -149,7 +146,7 @@ describe('last connections', () => {
     await renderPlanner(LOCATION_TO_LEUVEN, { startTime: getFixtureTime('23:00'), data });
 
     expect(screen.getByText('Nothing more tonight')).toBeOnTheScreen();
-    expect(getResultLabels()).toEqual([expect.stringMatching(/^From 05:12 .*Tomorrow/)]);
+    expect(getResultLabels()).toEqual([expect.stringMatching(/^05:12 .*Tomorrow/)]);
   });
 });
 

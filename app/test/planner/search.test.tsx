@@ -25,7 +25,7 @@ it('shows the lines of a stop that is not a station', async () => {
 
   await typeSearchText(app, 'korenmarkt');
 
-  expect(screen.getByLabelText('Gent Korenmarkt, Gent · De Lijn, Tram T1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Gent Korenmarkt, Gent · De Lijn, T1')).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
-import { cancelLeg, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
+import { cancelLeg } from '../../dev/fixtures/itineraryChanges';
+import { PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
 import { STOPS } from '../../dev/fixtures/stops';
 import { CONTINUATION_TO_GENK, THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { cancelTrip, skipStops } from '../../dev/fixtures/tripChanges';
@@ -24,7 +25,7 @@ describe('the ride sheet', () => {
   it('counts down to the alighting stop', async () => {
     await renderRide();
 
-    expect(screen.getByLabelText(/^Get off at Janson, 17:49, 2 minutes late, 13 min/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Get off at Janson, 13 min, 17:47 → 17:49, \+2 min/)).toBeOnTheScreen();
   });
 
   it.each([
@@ -141,7 +142,7 @@ describe('the way back to the sheet', () => {
     await app.restartApp();
     await pressControl(app, 'Plan', 'tab');
 
-    await pressByLabel(app, 'Get off at Janson, 5 stops to go, 13 min');
+    await pressByLabel(app, 'Tram 92, Get off at Janson, 5 stops to go, 13 min');
 
     expect(screen.getByText('Next stop Poelaert')).toBeOnTheScreen();
   });
@@ -207,7 +208,7 @@ describe('a followed itinerary', () => {
     it('shows the next departure', async () => {
       await renderTransfer();
 
-      expect(screen.getByLabelText(/^Get on at Bruxelles-Midi \/ Brussel-Zuid, 18:24/)).toBeOnTheScreen();
+      expect(screen.getByLabelText(/^Get on at Bruxelles-Midi \/ Brussel-Zuid, .*18:24/)).toBeOnTheScreen();
     });
 
     it('shows the transfer status', async () => {

@@ -1,7 +1,7 @@
 import { getEpochSec } from '@transit/core';
 import type { FakeServiceOptions } from '../../dev/fakes/createFakeServices';
 import { FIXTURE_DATE, getFixtureSec, getFixtureTime } from '../../dev/fixtures/fixtureTime';
-import { buildItinerary, buildTransitLeg, connectLegs } from '../../dev/fixtures/itineraries';
+import { buildItinerary, buildTransitLeg, connectLegs } from '../../dev/fixtures/itineraryBuilders';
 import {
   createItineraryPlan,
   createVehicleLeg,

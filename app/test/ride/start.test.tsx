@@ -66,11 +66,11 @@ it.each([
   ['Keep my current ride', TRIPS.trainToMidi.trip.id],
 ])('follows one ride at a time after "%s"', async (answer, expectedTripId) => {
   const app = await renderPlanner(undefined, { notificationPermission: 'granted' });
-  await pressByLabel(app, /^From .*Feasible/);
+  await pressByLabel(app, /^\d\d:\d\d – .*Feasible/);
   await pressByLabel(app, 'Follow this journey');
   await pressControl(app, 'Plan', 'tab');
   await pressByLabel(app, 'Close');
-  await pressByLabel(app, /^From .*Tight/);
+  await pressByLabel(app, /^\d\d:\d\d – .*Tight/);
   await pressByLabel(app, 'Follow this journey');
 
   await pressByLabel(app, answer);

@@ -1,4 +1,4 @@
-import { TRANSIT_MODES, type Route } from '@transit/core';
+import { findMunicipalityName, TRANSIT_MODES, type Language, type Route } from '@transit/core';
 import type { TFunction } from 'i18next';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,11 +6,13 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatOperatorNames } from '../../i18n/formatters';
-import { useFormatters } from '../../i18n/useFormatters';
+import { formatOperatorNames, formatSpokenParts } from '../../i18n/formatters';
+import { useLanguage } from '../../storage/storageHooks';
 import {
+  formatLineList,
   IconDisc,
   InlineText,
+  LineBadgeList,
   MODE_ICONS,
   Row,
   SPACING,
@@ -21,7 +23,6 @@ import {
 } from '../../ui';
 import { splitMatchedSpans } from './matchedSpans';
 import type { SearchResult } from './searchSections';
-import { StopLines } from './StopLines';
 import { useGetEndpointName } from './useGetEndpointName';
 
 interface SearchResultRowProps {
@@ -56,21 +57,22 @@ function MatchedText({ text, searchText }: { text: string; searchText: string })
   );
 }
 
-function getDetails(
+function listDetails(
   { endpoint, place }: SearchResult,
   hasOtherName: boolean,
+  language: Language,
   t: TFunction,
 ): (string | null)[] {
   if (endpoint.type === 'stop') {
     const operatorNames = formatOperatorNames(endpoint.stop.operatorIds);
-    return [hasOtherName ? null : endpoint.stop.municipality, operatorNames];
+    return [hasOtherName ? null : findMunicipalityName(endpoint.stop, language), operatorNames];
   }
   const postcode = place?.postcode ?? null;
   const isVillage = endpoint.name !== endpoint.municipality;
   if (place?.isMunicipality && !isVillage) return [t('search.municipality'), postcode];
   const houseNumber = place?.unknownHouseNumber ?? null;
   return [
-    [postcode, endpoint.municipality].filter(Boolean).join(' '),
+    [postcode, findMunicipalityName(endpoint, language)].filter(Boolean).join(' '),
     houseNumber && t('search.unknownHouseNumber', { number: houseNumber }),
   ];
 }
@@ -82,15 +84,18 @@ function getIdentifyingRoutes({ routes = [] }: SearchResult): Route[] {
 
 export function SearchResultRow({ result, searchText, onPress }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLineName } = useFormatters();
+  const language = useLanguage();
   const name = useGetEndpointName()(result.endpoint);
   const title = result.favouriteLabel ?? name;
   const otherName = title.includes(name) ? (result.place?.matchedAlias ?? '') : name;
-  const subtitle = [otherName, ...getDetails(result, otherName !== '', t)].filter(Boolean).join(' · ');
+  const subtitle = [otherName, ...listDetails(result, otherName !== '', language, t)]
+    .filter(Boolean)
+    .join(' · ');
   const maxLineCount = useIsNarrowScreen() ? MAX_NARROW_LINE_COUNT : MAX_LINE_COUNT;
   const routes = getIdentifyingRoutes(result);
   const shownRoutes = listDistinctLines(routes.slice(0, maxLineCount));
-  const label = [title, subtitle, ...shownRoutes.map(formatLineName)].join(', ');
+  const lineList = { routes: shownRoutes, omittedCount: routes.length - shownRoutes.length };
+  const label = formatSpokenParts([title, subtitle, formatLineList(lineList)]);
 
   return (
     <Touchable feedback="highlight" aria-label={label} onPress={onPress}>
@@ -105,9 +110,7 @@ export function SearchResultRow({ result, searchText, onPress }: SearchResultRow
               <MatchedText text={otherName} searchText={searchText} />
               {subtitle.slice(otherName.length)}
             </Text>
-            {routes.length > 0 && (
-              <StopLines routes={shownRoutes} omittedCount={routes.length - shownRoutes.length} />
-            )}
+            <LineBadgeList {...lineList} isCompact />
           </Row>
         </View>
       </Row>

@@ -4,36 +4,37 @@ import {
   type FeedStatus,
   type OperatorCredit,
 } from '@transit/core';
-import type { LucideIcon } from 'lucide-react-native';
-import Database from 'lucide-react-native/icons/database';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import House from 'lucide-react-native/icons/house';
-import MapIcon from 'lucide-react-native/icons/map';
-import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatSpokenParts } from '../../i18n/formatters';
 import { useServices } from '../../services/servicesContext';
-import { Badge, IconNote, MODE_ICONS, SPACING, Touchable, useShowToast, type Tone } from '../../ui';
-import { ParagraphRow } from './ParagraphRow';
+import {
+  Badge,
+  IconNote,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+  useShowToast,
+  type Tone,
+} from '../../ui';
 
-const OPERATOR_ICONS: Partial<Record<string, LucideIcon>> = { nmbs: MODE_ICONS.rail, stib: MODE_ICONS.tram };
 const FEED_STATE_TONES = { up: 'positive', partial: 'warning', down: 'neutral' } as const;
-const SOURCE_PURPOSES = [
-  { id: 'portal', icon: Database },
-  { id: 'basemap', icon: MapIcon },
-  { id: 'streets', icon: MODE_ICONS.walk },
-  { id: 'addresses', icon: House },
-  { id: 'stations', icon: Signpost },
-] as const;
+const SOURCE_PURPOSES = ['portal', 'basemap', 'streets', 'addresses', 'stations'] as const;
+/** The page states this part of an attribution once for all operators, in the rider's language. */
+const MODIFICATION_NOTICE_PATTERN = /\. Contains data originally published by .*/;
+/** A line would otherwise break at a hyphen inside the date. */
+const SPACE_BEFORE_DATE_PATTERN = / (?=\d{4}-)/;
 
 interface CreditRowProps extends Omit<Attribution, 'id'> {
-  icon: LucideIcon;
   title: string;
   badge?: { label: string; tone: Tone };
 }
 
-function CreditRow({ icon, title, text, licence, url, badge }: CreditRowProps): ReactElement {
+function CreditRow({ title, text, licence, url, badge }: CreditRowProps): ReactElement {
   const { t } = useTranslation();
   const { openUrl } = useServices();
   const showToast = useShowToast();
@@ -49,24 +50,20 @@ function CreditRow({ icon, title, text, licence, url, badge }: CreditRowProps): 
     <Touchable
       role="link"
       feedback="highlight"
-      aria-label={[title, badge?.label, text, licenceText].filter(Boolean).join(', ')}
+      aria-label={formatSpokenParts([title, badge?.label, text, licenceText])}
       onPress={openLink}
+      style={styles.row}
     >
-      <ParagraphRow
-        icon={icon}
-        title={title}
-        text={text}
-        textVariant="detail"
-        badge={badge && <Badge {...badge} />}
-      >
-        <IconNote
-          icon={ExternalLink}
-          text={licenceText}
-          color="action"
-          weight="semibold"
-          style={styles.licence}
-        />
-      </ParagraphRow>
+      <Row isWrapping isSpread>
+        <Text variant="destination" style={styles.title}>
+          {title}
+        </Text>
+        {badge && <Badge {...badge} />}
+      </Row>
+      <Text variant="detail" color="secondary">
+        {text}
+      </Text>
+      <IconNote icon={ExternalLink} text={licenceText} color="action" weight="medium" />
     </Touchable>
   );
 }
@@ -86,13 +83,15 @@ interface OperatorRowProps {
 
 export function OperatorRow({ operator, isLive }: OperatorRowProps): ReactElement {
   const { t } = useTranslation();
-  const { id, displayName, attribution, licence, licenceUrl, feeds } = operator;
+  const { displayName, licence, licenceUrl, feeds } = operator;
+  const attribution = operator.attribution ?? formatOperatorAttribution(displayName, null);
+  const source = attribution.replace(MODIFICATION_NOTICE_PATTERN, '');
+  const isNarrow = useIsNarrowScreen();
   const feedState = isLive && feeds ? getFeedState(feeds) : undefined;
   return (
     <CreditRow
-      icon={OPERATOR_ICONS[id] ?? MODE_ICONS.bus}
       title={displayName}
-      text={attribution ?? formatOperatorAttribution(displayName, null)}
+      text={isNarrow ? source.replace(SPACE_BEFORE_DATE_PATTERN, '\n') : source}
       licence={licence}
       url={licenceUrl}
       badge={
@@ -108,14 +107,11 @@ export function OperatorRow({ operator, isLive }: OperatorRowProps): ReactElemen
 export function SourceRow({ source: { id, ...attribution } }: { source: Attribution }): ReactElement {
   const { t } = useTranslation();
   // A newer backend can credit a source that this version of the app does not know.
-  const purpose = SOURCE_PURPOSES.find((candidate) => candidate.id === id);
-  return (
-    <CreditRow
-      {...attribution}
-      icon={purpose?.icon ?? Database}
-      title={t(`settings.dataSources.purposes.${purpose?.id ?? 'other'}`)}
-    />
-  );
+  const purpose = SOURCE_PURPOSES.find((candidate) => candidate === id) ?? 'other';
+  return <CreditRow {...attribution} title={t(`settings.dataSources.purposes.${purpose}`)} />;
 }
 
-const styles = StyleSheet.create({ licence: { marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  title: { flexShrink: 1 },
+});

@@ -30,7 +30,7 @@ export function DataSourcesView({ onBack }: { onBack: () => void }): ReactElemen
         message={[lastRefreshText, validityText].filter(Boolean).join('\n')}
         style={styles.callout}
       />
-      <RowGroup title={t('settings.dataSources.operators')}>
+      <RowGroup title={t('settings.dataSources.operators')} inset={SPACING.gutter}>
         {OPERATOR_CREDITS.map((credit) => (
           <OperatorRow
             key={credit.id}
@@ -39,12 +39,15 @@ export function DataSourcesView({ onBack }: { onBack: () => void }): ReactElemen
           />
         ))}
       </RowGroup>
-      <RowGroup title={t('settings.dataSources.otherSources')}>
+      <Text variant="detail" color="secondary" style={styles.footnote}>
+        {t('settings.dataSources.modificationNotice')}
+      </Text>
+      <RowGroup title={t('settings.dataSources.otherSources')} inset={SPACING.gutter}>
         {(data?.attributions ?? SOURCE_ATTRIBUTIONS).map((source) => (
           <SourceRow key={source.id} source={source} />
         ))}
       </RowGroup>
-      <Text variant="detail" color="secondary" style={styles.disclaimer}>
+      <Text variant="detail" color="secondary" style={styles.footnote}>
         {t('settings.dataSources.disclaimer')}
       </Text>
     </SettingsPage>
@@ -53,5 +56,5 @@ export function DataSourcesView({ onBack }: { onBack: () => void }): ReactElemen
 
 const styles = StyleSheet.create({
   callout: { marginTop: SPACING.sm },
-  disclaimer: { paddingTop: SPACING.gutter, paddingHorizontal: SPACING.xs },
+  footnote: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

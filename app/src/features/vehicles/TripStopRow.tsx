@@ -1,13 +1,14 @@
 import { formatClockTime, type Route } from '@transit/core';
 import isDeepEqual from 'fast-deep-equal';
-import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatSpokenParts } from '../../i18n/formatters';
 import {
   Badge,
   DelayBadge,
-  formatPlatform,
+  formatDelay,
+  formatPlatformLabel,
   formatSpokenDelay,
   getTimeColor,
   PlatformLabel,
@@ -37,12 +38,6 @@ interface TripStopRowProps {
   onPress: (stopId: string) => void;
 }
 
-function formatSpokenStop(item: TripStopItem, route: Route, t: TFunction): string {
-  const status = item.isSkipped ? t('vehicles.skipped') : formatSpokenDelay(item.time, t);
-  const platform = formatPlatform({ ...item, mode: route.mode }, t);
-  return [item.name, formatClockTime(item.time.liveSec), status, platform].filter(Boolean).join(', ');
-}
-
 export const TripStopRow = memo(function TripStopRow({
   item,
   route,
@@ -58,16 +53,35 @@ export const TripStopRow = memo(function TripStopRow({
   const isCancelled = item.time.state === 'cancelled';
   const isInactive = item.isDeparted || isCancelled;
   const lineColor = item.isDeparted || (isCancelled && !item.isSkipped) ? muted : route.color;
-  const scheduledTime = item.time.delayMin !== 0 && !item.isDeparted && (
+  const platform = {
+    mode: route.mode,
+    platformCode: item.platformCode,
+    scheduledPlatformCode: item.scheduledPlatformCode,
+  };
+  const liveClockTime = formatClockTime(item.time.liveSec);
+  const scheduledClockTime =
+    item.time.delayMin !== 0 && !item.isDeparted && formatClockTime(item.time.scheduledSec);
+  const scheduledTime = scheduledClockTime !== false && (
     <Text variant="detail" color="secondary" isTabular isStruck>
-      {formatClockTime(item.time.scheduledSec)}
+      {scheduledClockTime}
     </Text>
   );
+  const spokenScheduledTime = scheduledClockTime && `(${scheduledClockTime})`;
+  const label = formatSpokenParts([
+    liveClockTime,
+    hasStackedTimes && spokenScheduledTime,
+    item.name,
+    !isInactive && formatPlatformLabel(platform, t),
+    item.isSkipped && t('vehicles.skipped'),
+    isNext && formatDelay(item.time, t),
+    !hasStackedTimes && spokenScheduledTime,
+    !isNext && !item.isSkipped && formatSpokenDelay(item.time, t),
+  ]);
 
   return (
     <Touchable
       feedback="highlight"
-      aria-label={formatSpokenStop(item, route, t)}
+      aria-label={label}
       onPress={() => onPress(item.stopGroupId)}
       style={isRiderStop && { backgroundColor: actionTint }}
     >
@@ -80,7 +94,7 @@ export const TripStopRow = memo(function TripStopRow({
               isTabular
               isStruck={isCancelled}
             >
-              {formatClockTime(item.time.liveSec)}
+              {liveClockTime}
             </Text>
             {hasStackedTimes && scheduledTime}
           </>
@@ -100,13 +114,7 @@ export const TripStopRow = memo(function TripStopRow({
             >
               {item.name}
             </Text>
-            {!isInactive && (
-              <PlatformLabel
-                mode={route.mode}
-                platformCode={item.platformCode}
-                scheduledPlatformCode={item.scheduledPlatformCode}
-              />
-            )}
+            {!isInactive && <PlatformLabel {...platform} />}
           </View>
           {item.isSkipped && <Badge tone="danger" label={t('vehicles.skipped')} />}
           {isNext && <DelayBadge time={item.time} />}

@@ -14,6 +14,7 @@ import {
   SPACING,
   StateView,
   useIsLargeText,
+  useIsNarrowScreen,
 } from '../../ui';
 import type { SheetLayout } from '../map';
 import { TripNotices } from './TripNotices';
@@ -24,8 +25,8 @@ import { TripStopList } from './TripStopList';
 import { VehicleHeader } from './VehicleHeader';
 
 const SNAP_POINTS = ['22%', '60%', '100%'];
-/** A state view needs more room than the first stops of a trip. */
-const STATE_SNAP_POINTS = ['22%', '72%', '100%'];
+/** For a state view, and for a small phone, where a banner would leave room for only one stop. */
+const TALL_SNAP_POINTS = ['22%', '76%', '100%'];
 
 interface VehicleSheetProps {
   tripQuery: QueryState<TripResponse>;
@@ -78,6 +79,7 @@ export function VehicleSheet({
 }: VehicleSheetProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const { status, refreshData, isRefreshing } = tripQuery;
   const response = status === 'notFound' ? undefined : tripQuery.data;
   const route = response?.routes.find(({ id }) => id === response.trip.routeId);
@@ -91,7 +93,7 @@ export function VehicleSheet({
   return (
     <Sheet
       {...layout.sheetProps}
-      snapPoints={hasStateView ? STATE_SNAP_POINTS : SNAP_POINTS}
+      snapPoints={hasStateView || isNarrow ? TALL_SNAP_POINTS : SNAP_POINTS}
       index={isLargeText ? 2 : 1}
       onBack={onBack ?? onClose}
       banner={<TripStatusBanner query={tripQuery} />}

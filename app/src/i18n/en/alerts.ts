@@ -27,7 +27,7 @@ export const alerts = {
     since: { time: 'Since {{instant}}', date: 'Since {{instant}}' },
     from: { time: 'From {{instant}}', date: 'From {{instant}}' },
     until: { time: 'Until {{instant}}', date: 'Until {{instant}}' },
-    unspecified: 'Any dates are in the text',
+    unspecified: 'See the text for dates',
     more_one: 'and {{count}} more period',
     more_other: 'and {{count}} more periods',
   },
@@ -62,11 +62,11 @@ export const alerts = {
     },
     locationFailed: {
       title: 'Can’t find your location',
-      message: 'Check that location is switched on, or choose Everywhere.',
+      message: 'Check that location is on, or choose Everywhere.',
     },
     outsideBelgium: {
       title: 'You are outside Belgium',
-      message: 'Only disruptions of the Belgian operators are listed.',
+      message: 'Only disruptions in Belgium are listed.',
     },
     offline: {
       title: 'You are offline',
@@ -74,7 +74,7 @@ export const alerts = {
     },
     unavailable: {
       title: 'Live data unavailable',
-      message: 'There may be disruptions, but the server is not answering right now.',
+      message: 'There may be disruptions, but the server is not responding right now.',
     },
     operatorDown: {
       title: 'Information is missing',

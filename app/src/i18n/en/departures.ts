@@ -1,12 +1,7 @@
 export const departures = {
   title: 'Departures',
   offlineMessage: 'No upcoming departures are saved for this stop. They load as soon as you are back online.',
-  row: {
-    lineTo: '{{line}} to {{headsign}}',
-    inMinutes_one: 'in {{count}} minute',
-    inMinutes_other: 'in {{count}} minutes',
-    previousDelay: 'was {{delay}}',
-  },
+  row: { previousDelay: 'was {{delay}}' },
   filters: { all: 'All', line: 'Line', memberStop: 'Direction', towards: 'Towards {{name}}' },
   favourite: {
     add: 'Add to favourites',
@@ -17,7 +12,7 @@ export const departures = {
   plan: { open: 'Plan trip', from: 'Plan from here', to: 'Plan to here' },
   wheelchair: { yes: 'Wheelchair accessible', no: 'No wheelchair access' },
   later: { open: 'Later departures', until: 'Shown until {{time}}' },
-  allCancelled: { message: 'All these departures are cancelled', action: 'Other ways' },
+  allCancelled: { message: 'All these departures are cancelled', action: 'Alternatives' },
   none: {
     title: 'Nothing for 90 minutes',
     next: 'Next departure: {{time}}, {{line}} to {{headsign}}.',
@@ -25,7 +20,7 @@ export const departures = {
   },
   noMatch: {
     title: 'Nothing for this filter',
-    message: 'Other departures do leave from this stop within 90 minutes.',
+    message: 'This stop has other departures in the next 90 minutes.',
     action: 'Show all',
   },
   notFound: {
@@ -35,8 +30,6 @@ export const departures = {
   },
   nearby: {
     title: 'Nearby',
-    walk_one: '{{count}} minute on foot',
-    walk_other: '{{count}} minutes on foot',
     nothingSaved: 'No saved departures',
     noStops: { title: 'No stops around here', message: 'Move the map, or search for a stop.' },
     notDownloaded: { title: 'No stops saved yet', message: 'They download as soon as you are online.' },

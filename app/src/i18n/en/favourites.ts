@@ -23,7 +23,7 @@ export const favourites = {
   addResults: {
     ok: '{{label}} added',
     duplicate: '{{label}} is already in your favourites.',
-    limitReached: '{{label}} no longer fits: the list is full.',
+    limitReached: 'No room for {{label}}: the list is full.',
   },
   stop: {
     line: 'Line {{name}}',

@@ -12,6 +12,7 @@ export const general = {
   undo: 'Undo',
   myLocation: 'My location',
   towards: 'towards {{name}}',
+  minutesOnFoot: '{{minutes}} min on foot',
   modes: { rail: 'Train', metro: 'Metro', tram: 'Tram', bus: 'Bus' },
   platform: { rail: 'Platform', road: 'Platform', changed: '{{platform}} instead of {{replacedCode}}' },
   units: {
@@ -36,7 +37,7 @@ export const general = {
   liveData: {
     reconnecting: 'Reconnecting…',
     unavailable: 'Live data unavailable',
-    unavailableMessage: 'The server is not answering right now. Try again in a moment.',
+    unavailableMessage: 'The server is not responding right now. Try again in a moment.',
     offline: 'Offline',
     asOf: 'as of {{time}}',
     operatorDown: 'No live data from {{operators}}. Showing the timetable.',

@@ -41,6 +41,6 @@ export const map = {
       action: 'Search',
     },
     approximate: 'Your location is approximate',
-    notFound: 'Your position could not be found. Check that location is on.',
+    notFound: 'Can’t find your location. Check that location is on.',
   },
 } as const;

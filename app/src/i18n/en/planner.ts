@@ -48,7 +48,6 @@ export const planner = {
     needsConnection: 'Needs connection · as of {{time}}',
   },
   summary: {
-    times: 'From {{departure}} to {{arrival}}',
     leavesIn: 'Leaves in',
     leaveIn: 'Leave in',
     leavesNow: 'Leaves now',
@@ -87,7 +86,7 @@ export const planner = {
     stops_other: '{{count}} stops',
     inSeatTransfer: 'Stay on board: it continues under another number',
     newAlert: 'New disruption',
-    showVehicle: 'Show on the map',
+    showVehicle: 'Show on map',
     cancelledTitle: 'No longer possible',
     cancelled: '{{line}} at {{time}} is cancelled.',
     skipped: '{{line}} at {{time}} skips one of your stops.',
@@ -114,7 +113,7 @@ export const planner = {
     },
     unavailable: {
       title: 'Live data unavailable',
-      message: 'The planner is not answering right now. Try again in a moment.',
+      message: 'The planner is not responding right now. Try again in a moment.',
     },
     notFound: {
       title: 'No longer in the timetable',
@@ -126,7 +125,7 @@ export const planner = {
     },
     locationFailed: {
       title: 'Can’t find your location',
-      message: 'Your phone gave no position. Check that location is switched on.',
+      message: 'Your phone gave no position. Check that location is on.',
     },
     same_origin_and_destination: {
       title: 'You are already there',
@@ -155,7 +154,7 @@ export const planner = {
     },
     noRouteForModes: {
       title: 'No route found',
-      message: 'Nothing connects these places with the kinds of transport that you chose.',
+      message: 'Nothing connects these places with the modes of transport you chose.',
     },
   },
 } as const;

@@ -79,7 +79,7 @@ export const ride = {
   notices: {
     refused: 'Notifications are off, so no alert will be sent.',
     refusedAction: 'Turn on',
-    inexact: 'Allow alarms, or your alert can be late.',
+    inexact: 'Allow alarms, or your alert may be late.',
     inexactAction: 'Allow',
     failed: 'Your alert could not be set. Keep this screen open.',
   },

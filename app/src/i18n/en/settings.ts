@@ -26,6 +26,8 @@ export const settings = {
       stations: 'Station names',
       other: 'Other data',
     },
+    modificationNotice:
+      'Contains data originally published by these operators, modified by Belgian Public Transport.',
     disclaimer: 'This app is not made or endorsed by the operators.',
     linkFailed: 'Could not open {{url}}',
   },

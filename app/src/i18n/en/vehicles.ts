@@ -18,7 +18,7 @@ export const vehicles = {
   stopsBeforeRider_one: '{{count}} stop before yours',
   stopsBeforeRider_other: '{{count}} stops before yours',
   hideEarlierStops: 'Hide earlier stops',
-  continuesTo: 'Continues to {{headsign}}. You can stay aboard.',
+  continuesTo: 'Continues to {{headsign}}. You can stay on board.',
   notFound: {
     title: 'This trip is no longer listed',
     message: 'The operator has removed it from the timetable.',

@@ -4,12 +4,7 @@ export const departures: Messages['departures'] = {
   title: 'Départs',
   offlineMessage:
     'Aucun départ n’est enregistré pour cet arrêt. Ils s’afficheront dès le retour de la connexion.',
-  row: {
-    lineTo: '{{line}} vers {{headsign}}',
-    inMinutes_one: 'dans {{count}} minute',
-    inMinutes_other: 'dans {{count}} minutes',
-    previousDelay: 'était à {{delay}}',
-  },
+  row: { previousDelay: 'était à {{delay}}' },
   filters: { all: 'Tout', line: 'Ligne', memberStop: 'Direction', towards: 'Vers {{name}}' },
   favourite: {
     add: 'Ajouter aux favoris',
@@ -18,7 +13,7 @@ export const departures: Messages['departures'] = {
     limitReached: 'Vous pouvez garder {{limit}} favoris. Supprimez-en un d’abord.',
   },
   plan: { open: 'Itinéraire', from: 'Partir d’ici', to: 'S’y rendre' },
-  wheelchair: { yes: 'Accessible en chaise roulante', no: 'Pas d’accès PMR' },
+  wheelchair: { yes: 'Accessible aux PMR', no: 'Pas d’accès PMR' },
   later: { open: 'Départs suivants', until: 'Affichés jusqu’à {{time}}' },
   allCancelled: { message: 'Tous ces départs sont supprimés', action: 'Alternatives' },
   none: {
@@ -38,8 +33,6 @@ export const departures: Messages['departures'] = {
   },
   nearby: {
     title: 'À proximité',
-    walk_one: '{{count}} minute à pied',
-    walk_other: '{{count}} minutes à pied',
     nothingSaved: 'Aucun départ enregistré',
     noStops: { title: 'Aucun arrêt à proximité', message: 'Déplacez la carte ou cherchez un arrêt.' },
     notDownloaded: {

@@ -14,6 +14,7 @@ export const general: Messages['general'] = {
   undo: 'Annuler',
   myLocation: 'Ma position',
   towards: 'vers {{name}}',
+  minutesOnFoot: '{{minutes}} min à pied',
   modes: { rail: 'Train', metro: 'Métro', tram: 'Tram', bus: 'Bus' },
   platform: { rail: 'Voie', road: 'Quai', changed: '{{platform}} au lieu de {{replacedCode}}' },
   units: {

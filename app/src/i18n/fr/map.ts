@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const map: Messages['map'] = {
   label: 'Carte',
-  search: 'Rechercher un arrêt, une gare ou une adresse',
+  search: 'Rechercher\u00A0: arrêt, gare, adresse',
   settings: 'Réglages',
   locate: 'Me localiser',
   offline: 'Hors ligne · pas de temps réel',

@@ -43,14 +43,13 @@ export const planner: Messages['planner'] = {
     nothingUntil: 'Ensuite, plus rien avant {{time}}',
     onlyAtRiskAfter: 'Ensuite, uniquement des trajets risqués',
     nothingAfter: 'Ensuite, plus rien cette nuit',
-    lastTonight: 'Le dernier cette nuit',
+    lastTonight: 'Dernier trajet de la nuit',
     lastCancelled: 'Le dernier est supprimé',
     firstLeavesAt: 'Premier départ à {{time}}',
     firstInMorning: 'Premier trajet du matin',
     needsConnection: 'Connexion requise · mise à jour\u00A0: {{time}}',
   },
   summary: {
-    times: 'De {{departure}} à {{arrival}}',
     leavesIn: 'Dans',
     leaveIn: 'Partez dans',
     leavesNow: 'Départ imminent',
@@ -120,7 +119,7 @@ export const planner: Messages['planner'] = {
     },
     notFound: {
       title: 'Retiré des horaires',
-      message: 'Un arrêt ou un voyage de ce trajet n’existe plus. Choisissez à nouveau vos arrêts.',
+      message: 'Un arrêt ou une étape de ce trajet n’existe plus. Choisissez à nouveau vos arrêts.',
     },
     locationRefused: {
       title: 'Localisation désactivée',
@@ -141,11 +140,11 @@ export const planner: Messages['planner'] = {
     },
     no_stop_near_origin: {
       title: 'Aucun arrêt près du départ',
-      message: 'Aucun arrêt ni aucune gare belge n’est accessible à pied depuis le départ.',
+      message: 'Aucun arrêt belge n’est accessible à pied depuis le départ.',
     },
     no_stop_near_destination: {
       title: 'Aucun arrêt près de l’arrivée',
-      message: 'Aucun arrêt ni aucune gare belge n’est accessible à pied depuis la destination.',
+      message: 'Aucun arrêt belge n’est accessible à pied depuis la destination.',
     },
     no_connection_tonight: {
       title: 'Plus rien cette nuit',

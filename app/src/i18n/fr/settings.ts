@@ -28,6 +28,8 @@ export const settings: Messages['settings'] = {
       stations: 'Noms des gares',
       other: 'Autres données',
     },
+    modificationNotice:
+      'Contient des données publiées par ces opérateurs, modifiées par Belgian Public Transport.',
     disclaimer: 'Cette app n’est ni éditée ni approuvée par les opérateurs.',
     linkFailed: 'Impossible d’ouvrir {{url}}',
   },
@@ -64,7 +66,7 @@ export const settings: Messages['settings'] = {
           'Ceux que vous ouvrez, ceux à proximité et vos favoris, pour leurs départs et perturbations.',
       },
       trip: {
-        title: 'Le voyage suivi',
+        title: 'Le trajet suivi',
         message:
           'Ainsi qu’un véhicule que vous ouvrez, pour ses horaires en temps réel, et les lignes d’une perturbation que vous ouvrez.',
       },

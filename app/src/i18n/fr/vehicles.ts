@@ -10,7 +10,7 @@ export const vehicles: Messages['vehicles'] = {
     none: 'pas de position',
   },
   phases: {
-    notStarted: 'Ce trajet circule {{day}}',
+    notStarted: 'Ce trajet a lieu {{day}}',
     finished: 'Ce trajet est terminé',
     cancelled: 'Ce trajet est supprimé',
   },

@@ -64,14 +64,14 @@ export const alerts: Messages['alerts'] = {
     locationRefused: {
       title: 'Locatie staat uit',
       message:
-        'Sta locatie toe om de storingen in je buurt te zien. Je exacte positie blijft op dit toestel.',
+        'Sta locatie toe om de storingen in je buurt te zien. Je exacte locatie blijft op dit toestel.',
     },
     locationFailed: {
       title: 'Locatie niet gevonden',
-      message: 'Kijk na of locatie aanstaat, of kies Overal.',
+      message: 'Controleer of locatie aanstaat, of kies Overal.',
     },
     outsideBelgium: {
-      title: 'Je bent buiten België',
+      title: 'Je bent niet in België',
       message: 'Je ziet hier alleen storingen van de Belgische vervoerders.',
     },
     offline: {

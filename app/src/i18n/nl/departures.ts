@@ -4,12 +4,7 @@ export const departures: Messages['departures'] = {
   title: 'Vertrektijden',
   offlineMessage:
     'Voor deze halte zijn geen vertrektijden bewaard. Ze verschijnen zodra je weer online bent.',
-  row: {
-    lineTo: '{{line}} naar {{headsign}}',
-    inMinutes_one: 'over {{count}} minuut',
-    inMinutes_other: 'over {{count}} minuten',
-    previousDelay: 'was {{delay}}',
-  },
+  row: { previousDelay: 'was {{delay}}' },
   filters: { all: 'Alles', line: 'Lijn', memberStop: 'Richting', towards: 'Richting {{name}}' },
   favourite: {
     add: 'Toevoegen aan favorieten',
@@ -18,7 +13,7 @@ export const departures: Messages['departures'] = {
     limitReached: 'Je kunt {{limit}} favorieten bewaren. Verwijder er eerst een.',
   },
   plan: { open: 'Plannen', from: 'Plan vanaf hier', to: 'Plan naar hier' },
-  wheelchair: { yes: 'Toegankelijk met een rolstoel', no: 'Niet rolstoeltoegankelijk' },
+  wheelchair: { yes: 'Rolstoeltoegankelijk', no: 'Niet rolstoeltoegankelijk' },
   later: { open: 'Latere vertrektijden', until: 'Getoond tot {{time}}' },
   allCancelled: { message: 'Al deze ritten zijn afgeschaft', action: 'Alternatief' },
   none: {
@@ -38,8 +33,6 @@ export const departures: Messages['departures'] = {
   },
   nearby: {
     title: 'In de buurt',
-    walk_one: '{{count}} minuut te voet',
-    walk_other: '{{count}} minuten te voet',
     nothingSaved: 'Geen bewaarde vertrektijden',
     noStops: { title: 'Geen haltes in de buurt', message: 'Verschuif de kaart of zoek een halte.' },
     notDownloaded: {

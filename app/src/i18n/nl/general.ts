@@ -14,6 +14,7 @@ export const general: Messages['general'] = {
   undo: 'Herstellen',
   myLocation: 'Mijn locatie',
   towards: 'richting {{name}}',
+  minutesOnFoot: '{{minutes}} min te voet',
   modes: { rail: 'Trein', metro: 'Metro', tram: 'Tram', bus: 'Bus' },
   platform: { rail: 'Spoor', road: 'Perron', changed: '{{platform}} in plaats van {{replacedCode}}' },
   units: {

@@ -18,7 +18,7 @@ export const map: Messages['map'] = {
   },
   location: {
     undetermined: {
-      title: 'Vertrek in je buurt',
+      title: 'Ritten in je buurt',
       message: 'Je exacte locatie blijft op dit toestel.',
       action: 'Aanzetten',
     },
@@ -33,7 +33,7 @@ export const map: Messages['map'] = {
       action: 'Wijzigen',
     },
     granted: {
-      title: 'Vertrek in je buurt',
+      title: 'Ritten in je buurt',
       message: 'Of zoom in om elders vertrektijden te zien.',
       action: 'Tonen',
     },

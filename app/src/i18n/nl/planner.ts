@@ -41,7 +41,7 @@ export const planner: Messages['planner'] = {
     walkingDetail: '{{distance}} wandelen, ongeveer {{duration}}',
     leaveBy: 'Vertrek ten laatste om {{time}}',
     nothingUntil: 'Daarna niets meer tot {{time}}',
-    onlyAtRiskAfter: 'Daarna enkel nog riskante verbindingen',
+    onlyAtRiskAfter: 'Daarna alleen nog riskante verbindingen',
     nothingAfter: 'Daarna rijdt er vannacht niets meer',
     lastTonight: 'Laatste van vannacht',
     lastCancelled: 'De laatste is afgeschaft',
@@ -50,7 +50,6 @@ export const planner: Messages['planner'] = {
     needsConnection: 'Internet nodig · info van {{time}}',
   },
   summary: {
-    times: 'Van {{departure}} tot {{arrival}}',
     leavesIn: 'Over',
     leaveIn: 'Vertrek over',
     leavesNow: 'Vertrekt nu',
@@ -89,7 +88,7 @@ export const planner: Messages['planner'] = {
     stops_other: '{{count}} haltes',
     inSeatTransfer: 'Blijf zitten: de rit gaat verder onder een ander nummer',
     newAlert: 'Nieuwe storing',
-    showVehicle: 'Toon op de kaart',
+    showVehicle: 'Toon op kaart',
     cancelledTitle: 'Niet meer mogelijk',
     cancelled: '{{line}} van {{time}} is afgeschaft.',
     skipped: '{{line}} van {{time}} slaat een van je haltes over.',
@@ -128,7 +127,7 @@ export const planner: Messages['planner'] = {
     },
     locationFailed: {
       title: 'Locatie niet gevonden',
-      message: 'Je toestel gaf geen positie door. Kijk na of locatie aanstaat.',
+      message: 'Je toestel gaf geen positie door. Controleer of locatie aanstaat.',
     },
     same_origin_and_destination: {
       title: 'Je bent er al',
@@ -153,7 +152,7 @@ export const planner: Messages['planner'] = {
     },
     no_route: {
       title: 'Geen route gevonden',
-      message: 'Binnen de 12 uur is er geen verbinding tussen deze plaatsen.',
+      message: 'Binnen 12 uur is er geen verbinding tussen deze plaatsen.',
     },
     noRouteForModes: {
       title: 'Geen route gevonden',

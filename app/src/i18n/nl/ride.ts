@@ -35,7 +35,7 @@ export const ride: Messages['ride'] = {
   },
   alighting: {
     title: 'Stap af aan de volgende halte',
-    expectedTitle: 'Normaal is je halte de volgende',
+    expectedTitle: 'Je halte zou de volgende moeten zijn',
     minutes_one: '{{stop}}, over ongeveer {{count}}\u00A0minuut',
     minutes_other: '{{stop}}, over ongeveer {{count}}\u00A0minuten',
     now: '{{stop}}, zo meteen',
@@ -93,7 +93,7 @@ export const ride: Messages['ride'] = {
     empty: 'Er zijn geen haltes meer waar je kunt afstappen.',
   },
   permission: {
-    title: 'Krijg een melding voor je halte',
+    title: 'Krijg een melding vóór je halte',
     message: 'Sta meldingen toe en we verwittigen je wanneer je moet afstappen, ook met je gsm op zak.',
     confirm: 'Doorgaan',
     skip: 'Niet nu',
@@ -101,7 +101,7 @@ export const ride: Messages['ride'] = {
   replace: {
     title: 'Liever deze rit volgen?',
     message: 'Je volgt al een rit naar {{stop}}. Daarvoor krijg je dan geen melding meer.',
-    confirm: 'Wissel naar deze rit',
+    confirm: 'Deze rit volgen',
     cancel: 'Huidige rit behouden',
   },
   notifications: {

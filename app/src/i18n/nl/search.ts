@@ -20,8 +20,8 @@ export const search: Messages['search'] = {
   municipality: 'Gemeente',
   unknownHouseNumber: 'nr.\u00A0{{number}} niet gevonden',
   stopsOnly: {
-    offline: 'Offline · enkel haltes en stations',
-    reconnecting: 'Opnieuw verbinden… Enkel haltes en stations',
+    offline: 'Offline · alleen haltes en stations',
+    reconnecting: 'Opnieuw verbinden… Alleen haltes en stations',
     unavailable: 'Adressen zoeken lukt momenteel niet',
   },
   start: {
@@ -31,7 +31,7 @@ export const search: Messages['search'] = {
   noMatch: {
     title: 'Niets gevonden',
     message:
-      'Kijk de spelling na. Zoek je een winkel, hotel of ziekenhuis? Typ dan de straat of een halte in de buurt.',
+      'Controleer de spelling. Zoek je een winkel, hotel of ziekenhuis? Typ dan de straat of een halte in de buurt.',
     cacheMessage: 'Niets gevonden tussen de haltes op dit toestel. Ga online om alles te doorzoeken.',
     action: 'Opnieuw zoeken',
   },

@@ -19,7 +19,7 @@ export const settings: Messages['settings'] = {
     operators: 'Vervoerders',
     otherSources: 'Portaal, kaart en adressen',
     licence: 'Licentie: {{licence}}',
-    feeds: { up: 'Realtime', partial: 'Deels realtime', down: 'Enkel dienstregeling' },
+    feeds: { up: 'Realtime', partial: 'Deels realtime', down: 'Alleen dienstregeling' },
     purposes: {
       portal: 'Opendataportaal',
       basemap: 'Kaart',
@@ -28,13 +28,14 @@ export const settings: Messages['settings'] = {
       stations: 'Stationsnamen',
       other: 'Andere gegevens',
     },
+    modificationNotice: 'Bevat gegevens van deze vervoerders, bewerkt door Belgian Public Transport.',
     disclaimer: 'Deze app is niet gemaakt of goedgekeurd door de vervoerders.',
     linkFailed: 'Kan {{url}} niet openen',
   },
   privacy: {
     title: 'Privacy',
     summary: 'Geen account, tracking of reclame',
-    introduction: 'De app maakt alleen verbinding met haar eigen server.',
+    introduction: 'De app maakt alleen verbinding met de eigen server.',
     sections: {
       local: 'Blijft op dit toestel',
       sent: 'Gaat naar onze server',
@@ -42,7 +43,7 @@ export const settings: Messages['settings'] = {
     },
     topics: {
       position: {
-        title: 'Je exacte positie',
+        title: 'Je exacte locatie',
         message:
           'Die wordt nooit verstuurd en nooit bewaard. Zolang je een reis volgt, onthoudt de app het vertrekpunt, afgerond tot ongeveer 100\u00A0m.',
       },

@@ -5,6 +5,7 @@ import { InlineIcon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { useIsLargeText } from '../theme/fontScale';
 import { useTheme } from '../theme/themeContext';
 import { TONE_COLORS } from '../theme/themes';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
@@ -27,6 +28,8 @@ interface ButtonProps extends TouchableProps {
 export function Button({ label, icon, variant = 'primary', isCompact, ...props }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
+  // Large text needs the whole width to stay on one line.
+  const isLargeText = useIsLargeText();
   return (
     <Touchable aria-label={label} {...props}>
       <Row
@@ -36,7 +39,7 @@ export function Button({ label, icon, variant = 'primary', isCompact, ...props }
           { backgroundColor: colors[background] },
         ]}
       >
-        {icon && <InlineIcon icon={icon} size={isCompact ? 16 : 20} color={foreground} />}
+        {icon && !isLargeText && <InlineIcon icon={icon} size={isCompact ? 16 : 20} color={foreground} />}
         <Text
           variant={isCompact ? 'body' : 'destination'}
           weight="semibold"

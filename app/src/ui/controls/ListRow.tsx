@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSpokenParts } from '../../i18n/formatters';
 import { Icon } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
 import { Row } from '../primitives/Row';
@@ -38,7 +39,7 @@ export function ListRow({
   trailing = <Icon icon={ChevronRight} size={18} color="secondary" />,
   ...props
 }: ListRowProps): ReactElement {
-  const label = [title, value, subtitle].filter(Boolean).join(', ');
+  const label = formatSpokenParts([title, value, subtitle]);
   return (
     <Touchable feedback="highlight" aria-label={label} {...props}>
       <Row gap={SPACING.md} style={styles.row}>

@@ -17,7 +17,7 @@ const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
 const TRANSITION_MS = 150;
 
-/** The whole row is one switch, so the track is a drawing and not a second control inside it. */
+/** The whole row is one switch, so the track is decorative and not a second control inside it. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : TRANSITION_MS;

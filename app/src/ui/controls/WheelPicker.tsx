@@ -25,7 +25,7 @@ interface WheelPickerProps {
 
 const OPTION_HEIGHT = SIZE.touchTarget;
 const SIDE_OPTION_COUNT = 2;
-const SETTLE_DELAY_MS = 120;
+const SELECTION_DEBOUNCE_MS = 120;
 const MAX_LABEL_SCALE = 1.3;
 
 /** A column that selects the option in its middle when it stops scrolling, or the option that is pressed. */
@@ -40,18 +40,18 @@ export function WheelPicker({ label, options, value, onChange, style }: WheelPic
     scrollViewRef.current?.scrollTo({ y: selectedIndex * OPTION_HEIGHT, animated });
   }
 
-  const followSelection = useEffectEvent(() => {
+  const syncScrollPosition = useEffectEvent(() => {
     if (middleIndex !== selectedIndex) scrollToSelection(isAnimated);
   });
-  useEffect(() => followSelection(), [selectedIndex]);
+  useEffect(() => syncScrollPosition(), [selectedIndex]);
 
   const selectMiddleOption = useEffectEvent(() => {
     const option = options[middleIndex];
     if (option && option.value !== value) onChange(option.value);
   });
   useEffect(() => {
-    const timer = setTimeout(() => selectMiddleOption(), SETTLE_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => selectMiddleOption(), SELECTION_DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
   }, [middleIndex]);
 
   return (

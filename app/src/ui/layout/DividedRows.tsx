@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { LIST_ROW_TEXT_INSET } from '../controls/ListRow';
 import { Divider } from './Divider';
 
-interface DividedRowsProps {
+export interface DividedRowsProps {
   /** Default: where the text of a row with an icon starts. */
   inset?: number;
   children: ReactNode;

@@ -1,15 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from './Card';
-import { DividedRows } from './DividedRows';
+import { DividedRows, type DividedRowsProps } from './DividedRows';
 import { SectionHeader } from './SectionHeader';
 
-/** A titled card of rows with icons, and the dividers between them. */
-export function RowGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+/** A titled card of rows, and the dividers between them. */
+export function RowGroup({ title, ...rowProps }: DividedRowsProps & { title: string }): ReactElement {
   return (
     <>
       <SectionHeader title={title} />
       <Card>
-        <DividedRows>{children}</DividedRows>
+        <DividedRows {...rowProps} />
       </Card>
     </>
   );

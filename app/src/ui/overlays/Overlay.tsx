@@ -5,10 +5,10 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Surface } from '../primitives/Surface';
 import { useBackButton } from '../primitives/useBackButton';
+import { useEntryAnimation } from '../primitives/useEntryAnimation';
 import { createThemedStyles } from '../theme/themeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { useModalAccessibility } from './OverlayProvider';
-import { useEntryAnimation } from '../primitives/useEntryAnimation';
 
 interface OverlayProps {
   label: string;

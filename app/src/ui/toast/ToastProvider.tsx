@@ -1,21 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
 import { createRequiredContext } from '../../services/createRequiredContext';
-import type { Action } from '../primitives/Touchable';
-import { Banner } from '../status/Banner';
-import { SIZE, SPACING } from '../theme/tokens';
-import { useEntryAnimation } from '../primitives/useEntryAnimation';
-
-interface Toast {
-  message: string;
-  isError?: boolean;
-  action?: Action;
-}
+import { ToastView, type Toast } from './ToastView';
 
 const CONFIRMATION_DURATION_MS = 4000;
 const ACTION_OR_ERROR_DURATION_MS = 8000;
@@ -38,38 +25,6 @@ export function useToastClearance(height: number): void {
   );
 }
 
-interface ToastViewProps {
-  toast: Toast;
-  footerHeight: number;
-  onDismiss: () => void;
-}
-
-function ToastView({ toast, footerHeight, onDismiss }: ToastViewProps): ReactElement {
-  const { message, isError, action } = toast;
-  const insets = useSafeAreaInsets();
-  const animation = useEntryAnimation(SPACING.md);
-  // An error can follow typing, when the keyboard hides the bottom of the screen.
-  const position = isError
-    ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + SIZE.tabBar + footerHeight + SPACING.md };
-
-  function runAction(): void {
-    onDismiss();
-    action?.onPress();
-  }
-
-  return (
-    <Animated.View style={[styles.toast, position, animation]}>
-      <Banner
-        tone="inverse"
-        icon={isError ? TriangleAlert : Check}
-        message={message}
-        action={action && { label: action.label, onPress: runAction }}
-      />
-    </Animated.View>
-  );
-}
-
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -78,8 +33,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     if (toast === null) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = toast.action || toast.isError ? ACTION_OR_ERROR_DURATION_MS : CONFIRMATION_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeoutId);
   }, [toast]);
 
   return (
@@ -89,7 +44,3 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     </ShowToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter },
-});

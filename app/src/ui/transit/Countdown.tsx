@@ -1,4 +1,4 @@
-import { formatClockTime, MINUTE_SEC } from '@transit/core';
+import { formatClockTime } from '@transit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +9,8 @@ import { useTheme } from '../theme/themeContext';
 import { TYPOGRAPHY } from '../theme/tokens';
 import { getTimeColor, type TimeDisplay } from './timeDisplay';
 
-const MAX_COUNTDOWN_MIN = 59;
 /** Fits a live "59 min", so that the text beside a countdown does not rewrap as it runs down. */
 const MIN_WIDTH = 66;
-
-/** Returns the difference between the two clock minutes, or undefined when a clock time is shown instead. */
-export function findCountdownMin(timeSec: number, nowSec: number): number | undefined {
-  const remainingMin = Math.floor(timeSec / MINUTE_SEC) - Math.floor(nowSec / MINUTE_SEC);
-  return remainingMin > MAX_COUNTDOWN_MIN ? undefined : Math.max(0, remainingMin);
-}
 
 function LiveMarker({ time }: { time: TimeDisplay }): ReactElement {
   const color = useTheme().colors[getTimeColor(time)];

@@ -28,6 +28,14 @@ export function formatPlatform(assignment: PlatformAssignment, t: TFunction): st
   return replacedCode === null ? platform : t('general.platform.changed', { platform, replacedCode });
 }
 
+/** Returns the text of a `PlatformLabel`: "Platform 5" or "Platform 3 → 5". */
+export function formatPlatformLabel(assignment: PlatformAssignment, t: TFunction): string | undefined {
+  const { mode, platformCode } = assignment;
+  if (platformCode === null) return undefined;
+  const codes = [findReplacedCode(assignment), platformCode].filter(Boolean);
+  return `${getPlatformWord(mode, t)} ${codes.join(' → ')}`;
+}
+
 /** A changed platform is always a warning badge with the scheduled code struck out. */
 export function PlatformLabel({
   isBadge,

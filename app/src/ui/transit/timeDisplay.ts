@@ -1,8 +1,15 @@
-import { getDelayMin, getDisplayedLiveTimeSec, parseIsoTime, type StopTimeStatus } from '@transit/core';
+import {
+  getDelayMin,
+  getDisplayedLiveTimeSec,
+  MINUTE_SEC,
+  parseIsoTime,
+  type StopTimeStatus,
+} from '@transit/core';
 import type { TFunction } from 'i18next';
 import { TONE_COLORS, type ColorName, type Tone } from '../theme/themes';
 
 const MIN_SEVERE_DELAY_MIN = 5;
+const MAX_COUNTDOWN_MIN = 59;
 
 /** How one arrival or departure is shown. Both times are whole minutes, so clock and badge agree. */
 export interface TimeDisplay {
@@ -43,6 +50,12 @@ export function getTimeDisplay(
     liveSec: getDisplayedLiveTimeSec(scheduledSec, appliedDelaySec),
     delayMin: getDelayMin(appliedDelaySec ?? 0),
   };
+}
+
+/** Returns the difference between the two clock minutes, or undefined when a clock time is shown instead. */
+export function findCountdownMin(timeSec: number, nowSec: number): number | undefined {
+  const remainingMin = Math.floor(timeSec / MINUTE_SEC) - Math.floor(nowSec / MINUTE_SEC);
+  return remainingMin > MAX_COUNTDOWN_MIN ? undefined : Math.max(0, remainingMin);
 }
 
 export function getTimeColor({ state }: TimeDisplay): ColorName {

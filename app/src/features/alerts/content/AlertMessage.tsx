@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../storage/storageHooks';
-import { IconNote, listDistinctLines, SPACING, Text } from '../../../ui';
+import { IconNote, LineBadgeList, listDistinctLines, SPACING, Text } from '../../../ui';
 import { formatPeriod, type PeriodFormat } from '../display/alertPeriod';
 import { getAlertText } from '../display/alertText';
 import { usePeriodFormat } from '../display/usePeriodFormat';
 import { AlertBadges } from './AlertBadges';
-import { AlertLines } from './AlertLines';
 
 const MAX_PERIOD_COUNT = 4;
 
@@ -32,7 +31,7 @@ export function AlertMessage({ alert, routes = [] }: { alert: Alert; routes?: Ro
         {title}
       </Text>
       <AlertBadges alert={alert}>
-        <AlertLines lines={listDistinctLines(routes)} />
+        <LineBadgeList routes={listDistinctLines(routes)} />
       </AlertBadges>
       {description !== '' && <Text style={styles.description}>{description}</Text>}
       <IconNote icon={Calendar} text={periodLines.join('\n') || t('alerts.period.unspecified')} />

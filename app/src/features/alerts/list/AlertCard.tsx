@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import type { TFunction } from 'i18next';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
@@ -6,11 +7,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { formatSpokenParts } from '../../../i18n/formatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
   Card,
+  formatLineList,
   IconNote,
+  LineBadgeList,
   listDistinctLines,
   Row,
   SPACING,
@@ -19,7 +22,6 @@ import {
   useIsLargeText,
 } from '../../../ui';
 import { AlertBadges } from '../content/AlertBadges';
-import { AlertLines } from '../content/AlertLines';
 import { canShowOnMap, listStopGroups, type AlertData } from '../display/alertData';
 import { getAlertText } from '../display/alertText';
 
@@ -27,6 +29,8 @@ export const ALERT_CARD_HEIGHT = 184;
 
 const MAX_LINE_COUNT = 5;
 const MAX_STOP_COUNT = 2;
+/** More than a card shows. It limits what a screen reader says before the stops and the period. */
+const MAX_EXCERPT_LENGTH = 240;
 
 interface AlertCardProps {
   data: AlertData;
@@ -35,9 +39,20 @@ interface AlertCardProps {
   onPress: (data: AlertData) => void;
 }
 
+function formatStopSummary(stopNames: string[], t: TFunction): string {
+  const names = stopNames.slice(0, MAX_STOP_COUNT).join(', ');
+  const count = stopNames.length - MAX_STOP_COUNT;
+  return count > 0 ? t('alerts.namesAndMore', { names, count }) : names;
+}
+
+function formatExcerpt(description: string): string {
+  const text = description.replace(/\s*\n\s*/g, ' ');
+  const endIndex = text.indexOf(' ', MAX_EXCERPT_LENGTH);
+  return endIndex === -1 ? text : `${text.slice(0, endIndex)}…`;
+}
+
 export const AlertCard = memo(function AlertCard({ data, period, onPress }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLineName } = useFormatters();
   const language = useLanguage();
   const maxTextLineCount = useIsLargeText() ? 6 : 3;
   const { title, description, effect, operatorNames, languageLabel } = getAlertText(data.alert, language, t);
@@ -47,34 +62,33 @@ export const AlertCard = memo(function AlertCard({ data, period, onPress }: Aler
     ? { icon: MapPin, text: t('alerts.showOnMap') }
     : { icon: Info, text: t('alerts.showDetail') };
 
-  function formatNames(names: string[], maxCount: number): string {
-    const listedNames = names.slice(0, maxCount).join(', ');
-    const count = names.length - maxCount;
-    return count > 0 ? t('alerts.namesAndMore', { names: listedNames, count }) : listedNames;
-  }
-
-  const stopSummary = formatNames(stopNames, MAX_STOP_COUNT);
-  const lineSummary = formatNames(lines.map(formatLineName), MAX_LINE_COUNT);
-  const spokenParts = [title, effect, operatorNames, lineSummary, stopSummary, period, languageLabel];
+  const lineList = { routes: lines.slice(0, MAX_LINE_COUNT), omittedCount: lines.length - MAX_LINE_COUNT };
+  const stopSummary = formatStopSummary(stopNames, t);
+  const excerpt = formatExcerpt(description);
+  const label = formatSpokenParts([
+    title,
+    effect,
+    languageLabel,
+    operatorNames,
+    formatLineList(lineList),
+    excerpt,
+    stopSummary,
+    period,
+    action.text,
+  ]);
 
   return (
     <Card>
-      <Touchable
-        feedback="highlight"
-        aria-label={spokenParts.filter(Boolean).join(', ')}
-        accessibilityHint={action.text}
-        onPress={() => onPress(data)}
-        style={styles.card}
-      >
+      <Touchable feedback="highlight" aria-label={label} onPress={() => onPress(data)} style={styles.card}>
         <Text variant="destination" numberOfLines={maxTextLineCount}>
           {title}
         </Text>
         <AlertBadges alert={data.alert}>
-          <AlertLines lines={lines} maxCount={MAX_LINE_COUNT} />
+          <LineBadgeList {...lineList} />
         </AlertBadges>
-        {description !== '' && (
+        {excerpt !== '' && (
           <Text color="secondary" numberOfLines={maxTextLineCount}>
-            {description.replace(/\s*\n\s*/g, ' ')}
+            {excerpt}
           </Text>
         )}
         {stopNames.length > 0 && <IconNote icon={CircleDot} text={stopSummary} />}

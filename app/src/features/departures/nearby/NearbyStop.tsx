@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDepartures } from '../../../api/hooks/useDepartures';
 import { useNowSec } from '../../../api/useNowSec';
+import { formatSpokenParts } from '../../../i18n/formatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
   Icon,
@@ -59,15 +60,13 @@ export function NearbyStop({
   const isLoading = query.data === undefined && !hasFailed;
   const minutes = walkSec === undefined ? undefined : Math.ceil(walkSec / MINUTE_SEC);
   const asOfText = asOf === undefined ? undefined : t('general.liveData.asOf', { time: asOf });
-  const label = [name, minutes && t('departures.nearby.walk', { count: minutes }), asOfText]
-    .filter(Boolean)
-    .join(', ');
+  const walkText = minutes !== undefined && t('general.minutesOnFoot', { minutes });
 
   return (
     <View>
       <Touchable
         feedback="highlight"
-        aria-label={label}
+        aria-label={formatSpokenParts([name, asOfText, walkText])}
         onPress={() => onStopPress(stop.id)}
         style={styles.header}
       >

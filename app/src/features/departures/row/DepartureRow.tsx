@@ -1,4 +1,4 @@
-import { formatClockTime } from '@transit/core';
+import { formatClockTime, splitBilingualName } from '@transit/core';
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +17,19 @@ import {
   Text,
   Touchable,
   useIsLargeText,
+  useIsNarrowScreen,
 } from '../../../ui';
 import type { DepartureItem } from './departureItems';
-import { formatBoardingPoint, formatOutdatedDelay, formatSpokenDeparture } from './departureText';
+import {
+  formatBoardingPoint,
+  formatOutdatedDelay,
+  formatSpokenDeparture,
+  hasLiveTimeDetail,
+} from './departureText';
+import { Headsign } from './Headsign';
 
 export const DEPARTURE_ROW_HEIGHT = 66;
+const MIN_NEXT_STOP_WIDTH = 120;
 
 interface DepartureRowProps {
   item: DepartureItem;
@@ -48,6 +56,8 @@ function MainTime({ display }: Pick<DepartureItem, 'display'>): ReactElement | n
 
 function BoardingPoint({ item }: { item: DepartureItem }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const { route, platformCode, scheduledPlatformCode } = item;
   if (item.nextStopName === null) {
     return (
@@ -58,8 +68,15 @@ function BoardingPoint({ item }: { item: DepartureItem }): ReactElement {
       />
     );
   }
+  // The first half of a bilingual name identifies the stop, so the second half gets no line of its own.
+  const isTruncated = !isLargeText && !isNarrow && splitBilingualName(item.nextStopName).length > 1;
   return (
-    <Text variant="detail" color="secondary">
+    <Text
+      variant="detail"
+      color="secondary"
+      numberOfLines={isTruncated ? 1 : undefined}
+      style={isTruncated ? styles.truncatedNextStop : styles.nextStop}
+    >
       {formatBoardingPoint(item, t)}
     </Text>
   );
@@ -77,7 +94,7 @@ function Details({ item }: { item: DepartureItem }): ReactElement {
   }
   return (
     <Row isWrapping isSpread>
-      {state === 'clockTime' && time.delayMin === 0 ? <DelayBadge time={time} /> : <LiveTime time={time} />}
+      {hasLiveTimeDetail(item.display) ? <LiveTime time={time} /> : <DelayBadge time={time} />}
       {state !== 'cancelled' && <BoardingPoint item={item} />}
     </Row>
   );
@@ -88,19 +105,11 @@ export const DepartureRow = memo(function DepartureRow({ item, onPress }: Depart
   const { formatLineName } = useFormatters();
   const isLargeText = useIsLargeText();
   const badge = <LineBadgeColumn route={item.route} />;
-  const headsign = (
-    <Text
-      variant="destination"
-      color={item.display.state === 'cancelled' ? 'secondary' : 'text'}
-      style={styles.headsign}
-    >
-      {item.headsign}
-    </Text>
-  );
+  const headsign = <Headsign text={item.headsign} isCancelled={item.display.state === 'cancelled'} />;
   return (
     <Touchable
       feedback="highlight"
-      aria-label={formatSpokenDeparture(item, formatLineName(item.route), t)}
+      aria-label={formatSpokenDeparture(item, { lineName: formatLineName(item.route), isLargeText }, t)}
       onPress={() => onPress(item)}
     >
       <Row gap={SPACING.md} style={styles.row}>
@@ -125,5 +134,6 @@ export function DepartureDivider(): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: DEPARTURE_ROW_HEIGHT, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
   lines: { flex: 1, gap: 2 },
-  headsign: { flexShrink: 1 },
+  nextStop: { maxWidth: '100%' },
+  truncatedNextStop: { flexGrow: 1, flexBasis: MIN_NEXT_STOP_WIDTH, textAlign: 'right' },
 });

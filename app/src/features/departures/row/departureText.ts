@@ -1,12 +1,13 @@
 import { formatClockTime } from '@transit/core';
 import type { TFunction } from 'i18next';
-import { formatDelay, formatPlatform, formatSpokenDelay, type TimeDisplay } from '../../../ui';
+import { formatSpokenParts } from '../../../i18n/formatters';
+import { formatDelay, formatLiveTime, formatPlatformLabel, type TimeDisplay } from '../../../ui';
 import type { DepartureItem } from './departureItems';
 
 /** Returns "Platform 4" or "towards Louise". */
 export function formatBoardingPoint(item: DepartureItem, t: TFunction): string | undefined {
   if (item.nextStopName !== null) return t('general.towards', { name: item.nextStopName });
-  return formatPlatform({ ...item, mode: item.route.mode }, t);
+  return formatPlatformLabel({ ...item, mode: item.route.mode }, t);
 }
 
 /** Returns "was +3 min". "On time" is no longer known, so it becomes "scheduled". */
@@ -15,18 +16,42 @@ export function formatOutdatedDelay(time: TimeDisplay, t: TFunction): string {
   return t('departures.row.previousDelay', { delay: formatDelay(time, t) });
 }
 
-function listSpokenTimeParts({ display }: DepartureItem, t: TFunction): string[] {
-  const { time } = display;
-  if (display.state === 'outdated') return [formatClockTime(time.scheduledSec), formatOutdatedDelay(time, t)];
-
-  const parts = [formatClockTime(time.liveSec), formatSpokenDelay(time, t)];
-  if (display.state !== 'countdown') return parts;
-  const count = display.remainingMin;
-  return [count === 0 ? t('general.time.now') : t('departures.row.inMinutes', { count }), ...parts];
+function formatMainTime({ display }: DepartureItem, t: TFunction): string | undefined {
+  switch (display.state) {
+    case 'countdown':
+      return display.remainingMin === 0
+        ? t('general.time.now')
+        : t('general.units.minutes', { minutes: display.remainingMin });
+    case 'clockTime':
+      return formatClockTime(display.time.liveSec);
+    case 'outdated':
+      return formatClockTime(display.time.scheduledSec);
+    case 'cancelled':
+      return undefined;
+  }
 }
 
-/** Returns the row as one sentence for a screen reader. */
-export function formatSpokenDeparture(item: DepartureItem, lineName: string, t: TFunction): string {
-  const line = t('departures.row.lineTo', { line: lineName, headsign: item.headsign });
-  return [line, ...listSpokenTimeParts(item, t), formatBoardingPoint(item, t)].filter(Boolean).join(', ');
+/** An undelayed clock time is the row's main time already, so the details omit it. */
+export function hasLiveTimeDetail({ state, time }: DepartureItem['display']): boolean {
+  return state !== 'clockTime' || time.delayMin !== 0;
+}
+
+function formatTimeDetail({ display }: DepartureItem, t: TFunction): string {
+  if (display.state === 'outdated') return formatOutdatedDelay(display.time, t);
+  return hasLiveTimeDetail(display) ? formatLiveTime(display.time, t) : formatDelay(display.time, t);
+}
+
+/** Returns the row as one sentence for a screen reader. In large text the main time precedes the headsign. */
+export function formatSpokenDeparture(
+  item: DepartureItem,
+  { lineName, isLargeText }: { lineName: string; isLargeText: boolean },
+  t: TFunction,
+): string {
+  const mainTime = formatMainTime(item, t);
+  return formatSpokenParts([
+    lineName,
+    ...(isLargeText ? [mainTime, item.headsign] : [item.headsign, mainTime]),
+    formatTimeDetail(item, t),
+    item.display.state !== 'cancelled' && formatBoardingPoint(item, t),
+  ]);
 }

@@ -55,7 +55,7 @@ export function StopDetails({ stop, onPlan, children }: StopDetailsProps): React
       )}
       <Row style={styles.buttons}>
         <TextButton
-          icon={isNarrow ? undefined : RouteIcon}
+          icon={isNarrow || isLargeText ? undefined : RouteIcon}
           label={t('departures.plan.open')}
           onPress={() => setIsMenuOpen(true)}
         />

@@ -1,19 +1,20 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Funnel from 'lucide-react-native/icons/funnel';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import { capitalizeText } from '../../../i18n/formatters';
+import { capitalizeText, formatSpokenParts } from '../../../i18n/formatters';
 import { truncateLabel } from '../../../storage/label';
 import type { LabelledRecord } from '../../../storage/records';
-import { ActionMenu, IconButton, Row, SPACING, Text, Touchable, type MenuAction } from '../../../ui';
+import { ActionMenu, Badge, IconButton, Row, SPACING, Text, Touchable, type MenuAction } from '../../../ui';
 import { LabelDialog } from './LabelDialog';
 import { SwipeableCard } from './SwipeableCard';
 import { useRecordActions, type StoredRecord } from './useRecordActions';
 
 interface RecordCardProps<Item extends LabelledRecord> extends StoredRecord<Item> {
   subtitle: string | undefined;
-  badge?: ReactNode;
+  filterName?: string;
   /** An icon button before the menu button. */
   headerButton?: ReactNode;
   /** Listed after Rename. */
@@ -29,7 +30,7 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
     repository,
     title,
     subtitle,
-    badge,
+    filterName,
     headerButton,
     extraActions = [],
     onPress,
@@ -58,7 +59,7 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
       <SwipeableCard action={deleteAction}>
         <Row gap={0} style={styles.header}>
           <Touchable
-            aria-label={[title, subtitle].filter(Boolean).join(', ')}
+            aria-label={formatSpokenParts([title, filterName, subtitle])}
             accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
             onAccessibilityAction={runAccessibilityAction}
             onPress={onPress}
@@ -69,7 +70,7 @@ export function RecordCard<Item extends LabelledRecord>(props: RecordCardProps<I
               <Text weight="semibold" style={styles.name}>
                 {title}
               </Text>
-              {badge}
+              {filterName !== undefined && <Badge icon={Funnel} label={filterName} color="secondary" />}
               {subtitle !== undefined && (
                 <Text variant="detail" color="secondary" style={styles.name}>
                   {subtitle}

@@ -9,7 +9,7 @@ import { useDepartures } from '../../../api/hooks/useDepartures';
 import type { DepartureFilter, FavouriteStop } from '../../../storage/records';
 import { useStorage } from '../../../storage/storageContext';
 import { useLanguage } from '../../../storage/storageHooks';
-import { Badge, IconButton, SIZE } from '../../../ui';
+import { IconButton, SIZE } from '../../../ui';
 import { hasFilterChoices, listFilterOptions } from '../../departures';
 import { isDefaultLabel } from '../card/defaultLabel';
 import { RecordCard } from '../card/RecordCard';
@@ -79,7 +79,7 @@ export const FavouriteStopCard = memo(function FavouriteStopCard({
       repository={favourites}
       title={hasOwnLabel ? label : stopName}
       subtitle={hasOwnLabel ? stopName : undefined}
-      badge={filter && <Badge icon={Funnel} label={formatFilter(filter, t)} color="secondary" />}
+      filterName={filter ? formatFilter(filter, t) : undefined}
       extraActions={canFilter ? [filterAction] : []}
       headerButton={alertButton}
       onPress={openStop}

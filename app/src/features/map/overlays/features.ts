@@ -1,4 +1,10 @@
-import { getStopName, type Coordinate, type Language, type StopNames } from '@transit/core';
+import {
+  getStopName,
+  splitBilingualName,
+  type Coordinate,
+  type Language,
+  type StopNames,
+} from '@transit/core';
 import type { Feature, Point } from 'geojson';
 
 /** The properties of a feature that the rider can press. */
@@ -18,7 +24,7 @@ export function buildPointFeature<Properties extends object>(
 
 /** A bilingual name takes one line per language. */
 export function formatStackedStopName(stop: StopNames, language: Language): string {
-  return getStopName(stop, language).replace(' / ', '\n');
+  return splitBilingualName(getStopName(stop, language)).join('\n');
 }
 
 export function buildStopFeatures(stops: readonly MapStop[], language: Language): Feature[] {

@@ -1,7 +1,8 @@
 import { formatClockTime } from '@transit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { formatSpokenParts } from '../../../i18n/formatters';
 import {
   formatPlatform,
   formatSpokenDelay,
@@ -11,6 +12,7 @@ import {
   SPACING,
   Text,
   TYPOGRAPHY,
+  useIsLargeText,
   type PlatformAssignment,
   type TimeDisplay,
 } from '../../../ui';
@@ -36,6 +38,7 @@ export function StopRow({
   ...tracks
 }: StopRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCancelled = time.state === 'cancelled';
   const hasDelay = time.delayMin !== 0;
   const spokenParts = [
@@ -45,7 +48,7 @@ export function StopRow({
     platform && formatPlatform(platform, t),
     note,
   ];
-  const timeColumn = (
+  const times = (
     <>
       <Text
         variant={isIntermediate ? 'detail' : 'body'}
@@ -58,32 +61,45 @@ export function StopRow({
         {formatClockTime(time.liveSec)}
       </Text>
       {hasDelay && !isIntermediate && (
-        <Text variant="detail" color="secondary" isTabular isStruck style={styles.scheduledTime}>
+        <Text
+          variant="detail"
+          color="secondary"
+          isTabular
+          isStruck
+          style={!isLargeText && styles.scheduledTime}
+        >
           {formatClockTime(time.scheduledSec)}
         </Text>
       )}
     </>
+  );
+  const nameText = (
+    <Text
+      variant={isIntermediate || isLargeText ? 'body' : 'destination'}
+      weight={isIntermediate ? 'regular' : 'semibold'}
+      isStruck={isIntermediate && isCancelled}
+      style={!isLargeText && [styles.firstLine, styles.name]}
+    >
+      {name}
+    </Text>
   );
 
   return (
     <TimelineRow
       accessible
       role="group"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
-      time={timeColumn}
+      aria-label={formatSpokenParts(spokenParts)}
+      time={times}
       marker={isIntermediate ? 'intermediate' : 'main'}
       {...tracks}
     >
-      <Row isWrapping isSpread style={[styles.heading, isIntermediate && styles.intermediate]}>
-        <Text
-          variant={isIntermediate ? 'body' : 'destination'}
-          isStruck={isIntermediate && isCancelled}
-          style={[styles.firstLine, styles.name]}
-        >
-          {name}
-        </Text>
-        {platform && <PlatformLabel isBadge {...platform} />}
-      </Row>
+      <View style={isIntermediate && styles.intermediate}>
+        <Row isWrapping isSpread style={styles.heading}>
+          {isLargeText ? <Row>{times}</Row> : nameText}
+          {platform && <PlatformLabel isBadge {...platform} />}
+        </Row>
+        {isLargeText && nameText}
+      </View>
       {note !== undefined && (
         <Text variant="detail" color="secondary">
           {note}

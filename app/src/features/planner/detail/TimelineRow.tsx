@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { needsOutline, RADIUS, useFontScale, useTheme } from '../../../ui';
+import { needsOutline, RADIUS, SPACING, useFontScale, useIsLargeText, useTheme } from '../../../ui';
 import { DottedLine } from '../itinerary/DottedLine';
 
 /** The line that a leg draws: solid in the colour of its route, or dotted for a walk. */
 export type Track = { type: 'transit'; color: string } | { type: 'walk' };
 
 interface TimelineRowProps extends Pick<ViewProps, 'accessible' | 'aria-label' | 'role'> {
+  /** Not shown in large text, where the content needs the whole width. */
   time?: ReactNode;
   trackAbove: Track | undefined;
   trackBelow: Track | undefined;
@@ -43,13 +44,14 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const { colors } = useTheme();
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const markerColor = useVisibleColor(trackBelow?.type === 'transit' ? trackBelow : trackAbove);
   const firstLineHeight = FIRST_LINE_HEIGHT * fontScale;
 
   return (
     <View {...viewProps} style={styles.row}>
-      <View style={{ width: TIME_COLUMN_WIDTH * fontScale }}>{time}</View>
-      <View style={styles.trackColumn}>
+      {!isLargeText && <View style={{ width: TIME_COLUMN_WIDTH * fontScale }}>{time}</View>}
+      <View style={[styles.trackColumn, isLargeText && styles.leadingTrackColumn]}>
         {marker && <TrackLine track={trackAbove} style={{ height: firstLineHeight / 2 }} />}
         <TrackLine track={trackBelow} style={styles.rest} />
         {marker && (
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   rest: { flex: 1 },
   trackColumn: { width: 34, alignItems: 'center' },
+  leadingTrackColumn: { marginLeft: -SPACING.sm },
   solidTrack: { width: TRACK_WIDTH, borderLeftWidth: 1, borderRightWidth: 1 },
   markerFrame: { position: 'absolute', top: 0, justifyContent: 'center' },
   main: { width: 18, height: 18, borderWidth: 4, borderRadius: RADIUS.capsule },

@@ -7,11 +7,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getRoute, getStop } from '../../../api/references';
+import { formatSpokenParts } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
   DelayBadge,
-  formatSpokenDelay,
+  formatDelay,
   getTimeDisplay,
   Icon,
   IconButton,
@@ -61,19 +62,21 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
     t('planner.detail.stops', { count: stopTimes.filter(({ status }) => status !== 'skipped').length + 1 }),
     formatDuration(getArrivalDisplay(leg).liveSec - departure.liveSec),
   ];
-  const spokenParts = [
-    `${formatLineName(route)} ${t('general.towards', { name: headsign })}`,
-    formatSpokenDelay(departure, t),
-    serviceName,
-    ...details,
-  ];
+  // Large text names the operator only when expanded, which keeps the summary on one line.
+  const summaryParts = [(isExpanded || !isLargeText) && serviceName, details.join(' · ')].filter(Boolean);
+  const label = formatSpokenParts([
+    formatLineName(route),
+    headsign,
+    formatDelay(departure, t),
+    ...summaryParts,
+  ]);
   const newAlertButton = alerts.length > 0 && !isBannerShown && (
     <IconButton
       icon={TriangleAlert}
       tone="warning"
       label={t('planner.detail.newAlert')}
       onPress={() => setIsBannerShown(true)}
-      style={styles.newAlert}
+      style={isLargeText ? styles.trailingNewAlert : styles.newAlert}
     />
   );
 
@@ -81,7 +84,7 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
     <>
       <TimelineRow time={newAlertButton} {...tracks}>
         <Touchable
-          aria-label={spokenParts.join(', ')}
+          aria-label={label}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.vehicle}
@@ -97,11 +100,12 @@ export function TransitLegRows({ data, leg, track, onShowVehicle }: TransitLegRo
           </Row>
           <Row gap={SPACING.xs}>
             <Text variant="detail" color="secondary" style={styles.shrinking}>
-              {serviceName + detailSeparator + details.join(' · ')}
+              {summaryParts.join(detailSeparator)}
             </Text>
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="secondary" />
           </Row>
         </Touchable>
+        {isLargeText && newAlertButton}
         {isBannerShown && <AlertsBanner alerts={alerts} style={styles.alerts} />}
       </TimelineRow>
       {isExpanded && (
@@ -133,5 +137,6 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   // Clears the scheduled time, which extends into this row from the one above.
   newAlert: { alignSelf: 'flex-start', marginTop: TYPOGRAPHY.detail.lineHeight, marginLeft: -SPACING.xs },
+  trailingNewAlert: { position: 'absolute', right: -SPACING.sm, bottom: SPACING.sm },
   alerts: { paddingBottom: SPACING.gutter },
 });

@@ -1,3 +1,4 @@
+import { findMunicipalityName } from '@transit/core';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import History from 'lucide-react-native/icons/history';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -6,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getEndpointKey } from '../../../storage/endpoints';
-import { useFavourites, useRecentSearches, useSavedRoutes } from '../../../storage/storageHooks';
+import { useFavourites, useLanguage, useRecentSearches, useSavedRoutes } from '../../../storage/storageHooks';
 import { ListRow, RowGroup, StateView, type RowContent } from '../../../ui';
 import { buildSuggestionSections, useGetEndpointName } from '../../search';
 import type { Journey, JourneyForm } from './journeyForm';
@@ -43,6 +44,7 @@ export function JourneySuggestions({
   onEdit,
 }: JourneySuggestionsProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const getEndpointName = useGetEndpointName();
 
   const routeRows = useSavedRoutes().map((route) => ({
@@ -58,7 +60,8 @@ export function JourneySuggestions({
     .map(({ endpoint, favouriteLabel }) => ({
       icon: favouriteLabel === undefined ? History : Star,
       title: favouriteLabel ?? getEndpointName(endpoint),
-      subtitle: (endpoint.type === 'stop' ? endpoint.stop : endpoint).municipality ?? undefined,
+      subtitle:
+        findMunicipalityName(endpoint.type === 'stop' ? endpoint.stop : endpoint, language) ?? undefined,
       onPress: () => onChange({ destination: endpoint }),
     }));
 

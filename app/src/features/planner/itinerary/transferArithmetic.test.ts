@@ -1,6 +1,5 @@
 import { findWorstTransfer } from '@transit/core';
-import { buildItinerary, connectLegs } from '../../../../dev/fixtures/itineraries';
-import { defineLeg } from '../../../../dev/fixtures/plannerItineraries';
+import { buildItinerary, connectLegs, defineLeg } from '../../../../dev/fixtures/itineraryBuilders';
 import { ROUTES } from '../../../../dev/fixtures/routes';
 import { STOPS } from '../../../../dev/fixtures/stops';
 import { getTransferArithmetic } from './transferArithmetic';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { capitalizeText } from '../../../i18n/formatters';
+import { useFormatters } from '../../../i18n/useFormatters';
 import {
   Badge,
   DelayBadge,
@@ -17,6 +18,7 @@ import {
   useIsNarrowScreen,
 } from '../../../ui';
 import { LegBar } from './LegBar';
+import { formatSpokenSummary } from './spokenSummary';
 import type { SummaryContent } from './useSummaryContent';
 
 interface ItinerarySummaryProps {
@@ -69,7 +71,6 @@ function DepartureLine({ departure, boarding }: SummaryContent): ReactElement {
 
 function TransferRow({ state, transferCount, direction, badge }: SummaryContent): ReactElement {
   const isStacked = useIsLargeText();
-  const isNarrow = useIsNarrowScreen();
   return (
     <Row gap={6} isWrapping={isStacked} style={!isStacked && styles.transferRow}>
       {state !== 'cancelled' && (
@@ -82,7 +83,7 @@ function TransferRow({ state, transferCount, direction, badge }: SummaryContent)
           {[transferCount, direction].filter(Boolean).join(' · ')}
         </Text>
       )}
-      {badge && <Badge {...badge} label={(isNarrow && badge.shortLabel) || badge.label} />}
+      {badge && <Badge {...badge} />}
     </Row>
   );
 }
@@ -90,21 +91,24 @@ function TransferRow({ state, transferCount, direction, badge }: SummaryContent)
 /** The times, legs and worst transfer of an itinerary. */
 export function ItinerarySummary({ content, onPress, onPlanAgain }: ItinerarySummaryProps): ReactElement {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const isStacked = useIsLargeText();
   const sidePadding = { paddingHorizontal: useIsNarrowScreen() ? SPACING.md : SPACING.gutter };
   return (
     <View>
       <Touchable
         feedback="highlight"
-        aria-label={content.spokenText}
+        aria-label={formatSpokenSummary(content, formatters, t)}
         onPress={onPress}
         style={[styles.summary, sidePadding]}
       >
         <TimeRow {...content} />
-        <LegBar segments={content.segments} />
-        <View style={styles.notes}>
-          <DepartureLine {...content} />
-          <TransferRow {...content} />
+        <View style={styles.details}>
+          <View style={styles.notes}>
+            <DepartureLine {...content} />
+            <TransferRow {...content} />
+          </View>
+          <LegBar segments={content.segments} />
         </View>
       </Touchable>
       {content.state === 'cancelled' && (
@@ -124,6 +128,8 @@ const styles = StyleSheet.create({
   timeRange: { flexShrink: 1 },
   duration: { marginLeft: 'auto' },
   dayOffset: { alignSelf: 'flex-start', marginLeft: -SPACING.xs },
+  // The leg bar is drawn above the notes, but is last in reading order, as in the label.
+  details: { flexDirection: 'column-reverse', gap: SPACING.sm },
   notes: { gap: 2 },
   // Both lines keep their height without text or badge, so that a refresh does not change the card's height.
   departure: { minHeight: TYPOGRAPHY.detail.lineHeight },

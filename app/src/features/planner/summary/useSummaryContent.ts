@@ -1,16 +1,16 @@
-import { findWorstTransfer, formatClockTime, getHeadsign, getStopName } from '@transit/core';
+import { findWorstTransfer, getHeadsign, getStopName } from '@transit/core';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { getRoute, getStop } from '../../../api/references';
+import { getStop } from '../../../api/references';
 import { useNowSec } from '../../../api/useNowSec';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLanguage } from '../../../storage/storageHooks';
 import {
   formatPlatform,
-  formatSpokenDelay,
   getTimeColor,
+  useIsNarrowScreen,
   type ColorName,
   type TimeDisplay,
   type Tone,
@@ -42,23 +42,21 @@ export interface SummaryContent {
   /** "towards Eupen", given where the absence of a transfer leaves room for it. */
   direction: string | undefined;
   /** Undefined for a direct itinerary that runs. */
-  badge: { label: string; shortLabel?: string; tone: Tone; icon: LucideIcon } | undefined;
+  badge: { label: string; tone: Tone; icon: LucideIcon } | undefined;
   /** "Platform 6" or "from Bourse · Platform B". Undefined for a walk. */
   boarding: string | undefined;
-  /** The whole summary as one sentence for screen readers. */
-  spokenText: string;
 }
 
 export function useSummaryContent(data: ItineraryData): SummaryContent {
   const { t } = useTranslation();
   const language = useLanguage();
   const nowSec = useNowSec();
-  const { formatDay, formatLineName } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
+  const { formatDay } = useFormatters();
   const { formatSlack, formatTimeRange, formatTotalDuration, formatTransferCount } = useItineraryFormatters();
   const { itinerary } = data;
   const { departSec, arriveSec } = getDisplayedTimes(itinerary);
-  const transitLegs = getTransitLegs(itinerary);
-  const [firstLeg] = transitLegs;
+  const [firstLeg] = getTransitLegs(itinerary);
   const startsWithWalk = itinerary.legs[0]?.mode === 'walk';
   const isCancelled = findCancelledLeg(itinerary) !== undefined;
 
@@ -88,34 +86,15 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
     const transfer = findWorstTransfer(itinerary);
     if (!transfer) return undefined;
     const status = transfer.transferStatus;
-    const shortLabel = t(`planner.transfer.${status}`);
     const label =
-      status === 'feasible' ? shortLabel : formatSlack(getTransferArithmetic(itinerary, transfer));
-    return { label, shortLabel, ...TRANSFER_STYLES[status] };
-  }
-
-  function formatSpokenText(content: Omit<SummaryContent, 'spokenText'>): string {
-    const { duration, delay, departure, transferCount, direction, badge, boarding } = content;
-    const parts = [
-      t('planner.summary.times', {
-        departure: formatClockTime(departSec),
-        arrival: formatClockTime(arriveSec),
-      }),
-      duration,
-      ...transitLegs.map(({ routeId }) => formatLineName(getRoute(data, routeId))),
-      delay && formatSpokenDelay(delay, t),
-      [departure?.text, departure?.countdown].filter(Boolean).join(' '),
-      boarding,
-      transferCount,
-      direction,
-      badge?.label,
-      transitLegs.some(({ alertIds }) => alertIds.length > 0) && t('planner.summary.hasAlerts'),
-    ];
-    return parts.filter(Boolean).join(', ');
+      status === 'feasible' || isNarrow
+        ? t(`planner.transfer.${status}`)
+        : formatSlack(getTransferArithmetic(itinerary, transfer));
+    return { label, ...TRANSFER_STYLES[status] };
   }
 
   const timeState = departSec < nowSec ? 'departed' : 'upcoming';
-  const content: Omit<SummaryContent, 'spokenText'> = {
+  return {
     state: isCancelled ? 'cancelled' : timeState,
     timeRange: formatTimeRange(itinerary),
     arrivalDayOffset: getArrivalDayOffset(departSec, arriveSec, nowSec),
@@ -131,5 +110,4 @@ export function useSummaryContent(data: ItineraryData): SummaryContent {
     badge: findBadge(),
     boarding: findBoardingText(),
   };
-  return { ...content, spokenText: formatSpokenText(content) };
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSpokenParts } from '../../../i18n/formatters';
+import { useFormatters } from '../../../i18n/useFormatters';
 import {
   InlineText,
   LineBadge,
@@ -46,6 +48,7 @@ interface RideBarProps {
 
 export function RideBar({ snapshot, surfaceName, onPress }: RideBarProps): ReactElement {
   const translator = useTranslator();
+  const { formatLineName } = useFormatters();
   const display = useRideDisplay(snapshot);
   const isLargeText = useIsLargeText();
   const tone = PHASE_TONES[display.phase];
@@ -53,7 +56,12 @@ export function RideBar({ snapshot, surfaceName, onPress }: RideBarProps): React
   const { title, detail } = getRideSummary(display, translator);
   const { countdown } = getRideTarget(display);
   const countdownParts = countdown && formatCountdown(countdown, translator.t);
-  const label = [title, detail, formatCountdownText(countdown, translator.t)].filter(Boolean).join(', ');
+  const label = formatSpokenParts([
+    formatLineName(display.route),
+    title,
+    detail,
+    formatCountdownText(countdown, translator.t),
+  ]);
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_TEXT_SCALE, numberOfLines: 2 };
 
   return (

@@ -1,5 +1,4 @@
-import { findCountdownMin } from '../../../ui/transit/Countdown';
-import { getTimeDisplay, type TimeDisplay } from '../../../ui/transit/timeDisplay';
+import { findCountdownMin, getTimeDisplay, type TimeDisplay } from '../../../ui/transit/timeDisplay';
 import type { LegStop } from '../model/legStops';
 import { isBeforeBoarding, type RideDisplay } from './rideDisplay';
 

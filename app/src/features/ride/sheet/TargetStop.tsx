@@ -1,10 +1,11 @@
-import { formatClockTime, getStopName } from '@transit/core';
+import { getStopName } from '@transit/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSpokenParts } from '../../../i18n/formatters';
 import {
-  formatPlatform,
-  formatSpokenDelay,
+  formatLiveTime,
+  formatPlatformLabel,
   Icon,
   LiveTime,
   PlatformLabel,
@@ -64,15 +65,13 @@ export function TargetStop({ display, onChangeStop }: TargetStopProps): ReactEle
   const platformCode = time.state === 'cancelled' ? null : legStop.platformCode;
   const platform = { ...legStop, mode: display.route.mode, platformCode };
   const isEditable = !isBeforeBoarding(display) && display.phase !== 'cancelled';
-  const labelParts = [
+  const label = formatSpokenParts([
     `${caption} ${getStopName(legStop.stop, language)}`,
-    formatClockTime(time.liveSec),
-    formatSpokenDelay(time, t),
-    formatPlatform(platform, t),
     formatCountdownText(countdown, t),
+    formatLiveTime(time, t),
+    formatPlatformLabel(platform, t),
     isEditable && t('ride.changeStop'),
-  ];
-  const label = labelParts.filter(Boolean).join(', ');
+  ]);
 
   const content = (
     <>
