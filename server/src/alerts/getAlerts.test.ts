@@ -79,7 +79,7 @@ describe('getAlerts', () => {
     ]);
   });
 
-  it('adds up the matches of bbox and stopIds', () => {
+  it('gives the union of the matches of bbox and stopIds', () => {
     const query = { bbox: BOUNDS_AROUND_A, stopIds: ['tec:C'] };
 
     expect(requestAlertIds([DELIJN_ROUTE_ALERT, TEC_STOP_ALERT], query)).toHaveLength(2);
@@ -90,7 +90,7 @@ describe('getAlerts', () => {
   });
 
   it.each([{ bbox: BOUNDS_AROUND_A }, { stopIds: ['delijn:A'] }])(
-    'passes an operator-wide alert through %j',
+    'lists an operator-wide alert with the filter %j',
     (query) => {
       expect(requestAlertIds([{ id: 'tec:strike', informedEntities: [] }], query)).toEqual(['tec:strike']);
     },

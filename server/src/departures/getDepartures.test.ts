@@ -95,7 +95,7 @@ describe('live times', () => {
     expect(departures).toBe('T1 09:20 +420');
   });
 
-  it('drops a vehicle that left early', () => {
+  it('omits a vehicle that left early', () => {
     const departures = listDepartures('delijn:A', {
       timetable,
       now: '09:59',
@@ -173,7 +173,7 @@ describe('stop times that are no departure', () => {
     expect(departures).toBe('');
   });
 
-  it('lists a loop bus only when it leaves the stop at which it also ends', () => {
+  it('lists a loop trip at its first stop, and not at that stop as its terminus', () => {
     const departures = listDepartures('delijn:A', {
       timetable: `
         trip  A      B      A
@@ -185,7 +185,7 @@ describe('stop times that are no departure', () => {
     expect(departures).toBe('T2 10:08 scheduled');
   });
 
-  it('lists a trip once when it calls at a stop twice in a row', () => {
+  it('lists a trip once when it has two consecutive stop times at one stop', () => {
     const departures = listDepartures('delijn:A', {
       timetable: `
         trip  A      A      B
@@ -285,7 +285,7 @@ describe('a stop without live data on a live trip', () => {
     ]);
   });
 
-  it('drops an early vehicle that has reached a later stop', () => {
+  it('omits an early vehicle that has reached a later stop', () => {
     const tripUpdates = [{ tripId: 'T1', stops: { C: { time: '10:03' } } }];
 
     expect(listDepartures('delijn:B', { timetable, now: '10:04', tripUpdates })).toBe('T2 10:15 scheduled');

@@ -56,7 +56,22 @@ it('omits the return trip of a vehicle that turns at its terminus', () => {
   expect(continuations).toEqual([]);
 });
 
-it('lists no continuation for a train that splits', () => {
+it.each(['number=1507', 'headsign=D'])(
+  'continues a train that splits as the part that keeps its %s',
+  (option) => {
+    const { continuations } = getTestTrip({
+      timetable: `
+      trip  A      B      C      D      operator=nmbs block=7
+      T1    10:00  10:10  -      -      ${option}
+      T2    -      10:12  10:20  -      number=1557
+      T3    -      10:14  -      10:30  ${option}`,
+    });
+
+    expect(continuations.map(({ trip }) => trip.id)).toEqual(['nmbs:T3']);
+  },
+);
+
+it('lists no continuation for a train that splits into parts with other numbers and headsigns', () => {
   const { continuations } = getTestTrip({
     timetable: `
       trip  A      B      C      D      operator=nmbs block=7

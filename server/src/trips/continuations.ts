@@ -1,3 +1,4 @@
+import { describeTrip } from '../realtime/liveTrips/describeTrip';
 import { getTripStatus, type LiveTrip } from '../realtime/liveTrips/liveTrip';
 import { inheritDelayIfContinuous, MAX_THROUGH_TRIP_LENGTH } from '../realtime/liveTrips/throughTrip';
 import { isTimetableTrip } from '../realtime/liveTrips/tripKey';
@@ -23,7 +24,23 @@ function applyPreviousDelay(previousTrip: LiveTrip, trip: LiveTrip): LiveTrip {
   };
 }
 
-/** Returns nothing for a train that splits, because the rider's carriage is unknown. */
+/** Of a train that splits, returns the one part that keeps its number, else the one that keeps its headsign. */
+function findMainPart(
+  timetable: Timetable,
+  trip: LiveTrip,
+  parts: readonly LiveTrip[],
+): LiveTrip | undefined {
+  const description = describeTrip(timetable, trip);
+  return (['tripShortName', 'headsign'] as const)
+    .map((field) =>
+      parts.filter(
+        (part) => description[field] && describeTrip(timetable, part)[field] === description[field],
+      ),
+    )
+    .find((matchingParts) => matchingParts.length === 1)
+    ?.at(0);
+}
+
 function findContinuation(context: TripContext, trip: LiveTrip): LiveTrip | undefined {
   const { timetable } = context;
   if (!isTimetableTrip(trip)) return undefined;
@@ -31,7 +48,8 @@ function findContinuation(context: TripContext, trip: LiveTrip): LiveTrip | unde
   const candidates = getContinuations(timetable, trip)
     .map((instance) => getLiveTrip(context, instance))
     .filter((nextTrip) => !isReturnTrip(timetable, trip, nextTrip));
-  return candidates.length === 1 ? applyPreviousDelay(trip, candidates[0]) : undefined;
+  const continuation = candidates.length === 1 ? candidates[0] : findMainPart(timetable, trip, candidates);
+  return continuation && applyPreviousDelay(trip, continuation);
 }
 
 /** Returns the trips that the vehicle of `trip` is to run next with riders aboard, cancelled ones included. */

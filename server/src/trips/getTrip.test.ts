@@ -19,7 +19,7 @@ describe('the trip', () => {
     expect(summarizeStopTimes(getTestTrip())).toBe('A scheduled, B scheduled, C scheduled, D scheduled');
   });
 
-  it('opens the instance that began yesterday when it is still running', () => {
+  it('gives the trip instance that began yesterday when it is still running', () => {
     const response = getTestTrip({
       timetable: `
         trip  Antwerpen  Gent   dates=2026-03-24,2026-03-25
@@ -52,6 +52,24 @@ describe('the trip', () => {
       [4, 50.85],
       [4.05, 50.85],
     ]);
+  });
+
+  it.each([
+    [0, null],
+    [1, true],
+    [2, false],
+  ])('gives wheelchair_accessible %i as %s', (wheelchairCode, expectedAccess) => {
+    const response = getTestTrip({ timetable: `${timetable} wheelchair=${wheelchairCode}` });
+
+    expect(response.trip.wheelchairAccessible).toBe(expectedAccess);
+  });
+
+  it('has no vehicle for a bus that no feed mentions', () => {
+    expect(getTestTrip({ now: '10:10' }).vehicle).toBeNull();
+  });
+
+  it('names its operator as unavailable when the feed is more than 5 minutes old', () => {
+    expect(getTestTrip({ feedAgeSec: 301 }).unavailableOperatorIds).toEqual(['delijn']);
   });
 
   it('includes the alerts of its route', () => {
@@ -124,7 +142,7 @@ describe('progress', () => {
     expect(response).toMatchObject({ lastDepartedStopSequence: 4, progressSource: 'live' });
   });
 
-  it('does not let the timetable overtake a vehicle that stops reporting', () => {
+  it('prefers an old report to the timetable', () => {
     const response = getTestTrip({
       now: '10:11',
       vehicles: [{ tripId: 'T1', currentStopSequence: 3, ageSec: 300 }],

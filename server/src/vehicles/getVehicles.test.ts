@@ -114,6 +114,10 @@ describe('reported positions', () => {
     expect(vehicles).toMatchObject([{ lon: 4.02 }]);
   });
 
+  it('hides the vehicles of a feed that is more than 5 minutes old', () => {
+    expect(listVehicles({ timetable: BUS, vehicles: [report], feedAgeSec: 301 })).toEqual([]);
+  });
+
   it('hides a vehicle on an unknown trip', () => {
     expect(listVehicles({ timetable: BUS, vehicles: [{ ...report, tripId: 'Unknown' }] })).toEqual([]);
   });

@@ -35,7 +35,7 @@ export function describeFailedPoll(name: string, { responder, expectedFault, ...
       expect(polling.getDownOperatorIds()).toEqual(['tec']);
     });
 
-    it('shows scheduled times in place of stale delays', async () => {
+    it('shows scheduled times instead of stale delays', async () => {
       const polling = await pollWithFaultAt('10:06');
 
       expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 scheduled');

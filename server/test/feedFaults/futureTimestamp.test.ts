@@ -19,7 +19,7 @@ it('uses a feed whose timestamp is in the future', async () => {
   expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +600');
 });
 
-it('ages such a feed from the time at which it was received', async () => {
+it('ages a feed with a future timestamp from the time at which it was received', async () => {
   const polling = await pollFutureFeed();
 
   await polling.pollAllAt('10:06');
@@ -36,7 +36,7 @@ it('accepts the next body with a correct timestamp', async () => {
   expect(polling.listDepartures('tec:B')).toBe('Bus 10:30 +60');
 });
 
-it('dates a position from the future at the time at which it was received', async () => {
+it('replaces the future timestamp of a position by the time of receipt', async () => {
   const polling = await startTestPolling();
   const vehicle = {
     trip: { tripId: 'Bus' },

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
-import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
 import { NMBS_TRIP_FEED } from '../../src/operators/nmbs/tripFeed';
+import { TEC_ALERT_FEED } from '../../src/operators/tec/alertFeed';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
+import type { Responder } from '../polling/feedServer';
 import { startTestPolling } from '../polling/startTestPolling';
 import { parseTestTime } from '../testTime';
 import { describeFailedPoll } from './describeFailedPoll';
@@ -23,10 +24,9 @@ it('retries a slowly polled feed at growing intervals', async () => {
 
 it('keeps polling the others while two operators answer 503 with Retry-After', async () => {
   const polling = await startTestPolling();
-  polling.setResponder(TEC_TRIP_FEED, (response) => response.writeHead(503, { 'retry-after': '3600' }).end());
-  polling.setResponder(NMBS_TRIP_FEED, (response) =>
-    response.writeHead(503, { 'retry-after': '3600' }).end(),
-  );
+  const responder: Responder = (response) => response.writeHead(503, { 'retry-after': '3600' }).end();
+  polling.setResponder(TEC_TRIP_FEED, responder);
+  polling.setResponder(NMBS_TRIP_FEED, responder);
 
   await polling.pollAllAt('10:00');
   await polling.pollAllAt('10:10');

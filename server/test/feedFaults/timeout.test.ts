@@ -7,7 +7,7 @@ const limits = { timeoutMs: 1000 };
 
 describeFailedPoll('a response that never starts', { limits, responder: () => {}, expectedFault: 'timeout' });
 
-it('also times out on a body that never ends', async () => {
+it('times out on a body that never ends', async () => {
   const polling = await startTestPolling({ limits });
   polling.setResponder(TEC_TRIP_FEED, (response) => response.write('first chunk'));
 

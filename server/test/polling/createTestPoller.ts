@@ -35,11 +35,11 @@ export function createTestPoller(baseUrl: string, startSec: number, options: Tes
     return service;
   }
 
-  /** Advances the clock in steps, and polls what is due at each. */
-  async function pollFor(durationSec: number, stepSec: number = 1) {
+  /** Advances the clock second by second, and polls what is due. */
+  async function pollFor(durationSec: number) {
     const endSec = clock.nowSec + durationSec;
-    for (; clock.nowSec < endSec; clock.nowSec += stepSec) await poller.pollDueTargets();
+    for (; clock.nowSec < endSec; clock.nowSec++) await poller.pollDueTargets();
   }
 
-  return { poller, clock, logLines, attachTimetable, pollFor };
+  return { apis, poller, clock, logLines, attachTimetable, pollFor };
 }

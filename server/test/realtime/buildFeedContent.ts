@@ -30,14 +30,20 @@ type TestStopUpdate =
       assignedStopId?: string;
     });
 
+type TestDescriptor = Omit<TripDescriptor, 'directionId'> & { tripId: string };
+
 export interface TestTripUpdate
-  extends TripDescriptor, Partial<Omit<TripUpdate, 'trip' | 'stopTimeUpdates'>> {
+  extends TestDescriptor, Partial<Pick<TripUpdate, 'relationship' | 'headsigns' | 'shortName' | 'delaySec'>> {
+  duplicate?: TestDescriptor;
   /** The key is a stop id, or `#3` for an update that has only stop sequence 3. */
   stops?: Record<string, TestStopUpdate>;
 }
 
 export interface TestVehicle
-  extends TripDescriptor, Partial<Coordinate>, Omit<VehicleReport, 'trip' | 'coordinate'> {
+  extends
+    TestDescriptor,
+    Partial<Coordinate>,
+    Omit<VehicleReport, 'trip' | 'coordinate' | 'wheelchairAccess'> {
   /** Default: the age of the feed. */
   ageSec?: number;
 }
@@ -51,7 +57,7 @@ export interface TestLiveData {
 }
 
 /** The operator that has the trip, else its first stop, else the first operator. */
-function findOperatorId(
+function getTripOperatorId(
   { datasets, trips, stops }: Timetable,
   trip: Pick<TestTripUpdate, 'tripId' | 'stops'>,
 ): string {
@@ -70,7 +76,7 @@ function findOperatorId(
 
 function buildDescriptor(
   operatorId: string,
-  { tripId, routeId, serviceDate, startTime }: TripDescriptor,
+  { tripId, routeId, serviceDate, startTime }: TestDescriptor,
 ): TripDescriptor {
   return {
     tripId: formatPublicId(operatorId, tripId),
@@ -135,7 +141,7 @@ export function buildFeedContent(
   { tripUpdates = [], vehicles = [], alerts = [], feedAgeSec = 0 }: TestLiveData,
   nowSec: number,
 ): FeedContent {
-  const isOfOperator = (trip: TestTripUpdate): boolean => findOperatorId(timetable, trip) === operatorId;
+  const isOfOperator = (trip: TestDescriptor): boolean => getTripOperatorId(timetable, trip) === operatorId;
   return {
     timestampSec: nowSec - feedAgeSec,
     tripUpdates: tripUpdates.filter(isOfOperator).map((update) => buildTripUpdate(operatorId, update)),

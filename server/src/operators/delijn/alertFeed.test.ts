@@ -35,18 +35,16 @@ function encodeEntityWithoutIdField(alert: object): Uint8Array {
 }
 
 describe('a GTFS Realtime alert feed', () => {
-  it('gives three plain text alerts when one has no id and one has HTML tags', () => {
-    const body = Buffer.concat([
-      encodeAlertMessage([
-        { id: '1', alert: buildHeader('Omleiding') },
-        { id: '2', alert: buildHeader('<b>Halte</b> verplaatst') },
-      ]),
-      encodeEntityWithoutIdField(buildHeader('Staking')),
+  it('reads an entity without an id field', () => {
+    const body = Buffer.concat([encodeAlertMessage([]), encodeEntityWithoutIdField(buildHeader('Staking'))]);
+
+    expect(decodeAlertFeed(DELIJN_ALERT_FEED, timetable, body)).toMatchObject([
+      { header: { nl: 'Staking' } },
     ]);
+  });
 
-    const alerts = decodeAlertFeed(DELIJN_ALERT_FEED, timetable, body);
-
-    expect(alerts.map(({ header }) => header.nl)).toEqual(['Omleiding', 'Halte verplaatst', 'Staking']);
+  it('converts HTML to plain text', () => {
+    expect(decodeAlert(buildHeader('<b>Halte</b> verplaatst')).header).toEqual({ nl: 'Halte verplaatst' });
   });
 
   it('removes the portal prefix from every id', () => {

@@ -201,7 +201,7 @@ describe('a STIB vehicle whose destination is before its last stop', () => {
 it.each([
   ['a vehicle on a trip as matched', 'B', '10:12', { matchedCount: 1, unmatchedCount: 0 }],
   ['a vehicle at an unknown stop as unmatched', 'New', '10:12', { matchedCount: 0, unmatchedCount: 1 }],
-  ['a vehicle that no trip explains as unmatched', 'B', '15:00', { matchedCount: 0, unmatchedCount: 1 }],
+  ['a vehicle that fits no trip as unmatched', 'B', '15:00', { matchedCount: 0, unmatchedCount: 1 }],
   ['no vehicle at a terminus', 'D', '15:00', { matchedCount: 0, unmatchedCount: 0 }],
 ])('counts %s', (_, pointId, time, expectedCounts) => {
   const body = {

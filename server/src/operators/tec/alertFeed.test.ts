@@ -85,11 +85,11 @@ describe('the TEC alert feed', () => {
     );
   });
 
-  it('does not say that a route has no service when one trip is cancelled', () => {
+  it('gives a cancelled trip the effect REDUCED_SERVICE', () => {
     expect(decodeEntities(buildCancellation('T1', 'R1'))[0].effect).toBe('REDUCED_SERVICE');
   });
 
-  it('leaves the closure of a whole route as it is', () => {
+  it('does not merge the closure of a whole route', () => {
     const closure = {
       id: 'rs:tec:1',
       alert: { informedEntity: [{ routeId: 'gr:tec:R1' }], effect: 'NO_SERVICE' },

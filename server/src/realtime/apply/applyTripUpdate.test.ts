@@ -30,14 +30,16 @@ describe('matching trips', () => {
     expect(getTrip(context, 'delijn:T1', { serviceDate: '2026-03-24' }).trip.status).toBe('live');
   });
 
-  it('updates only the trip instance of the stated service date', () => {
+  it.each([
+    ['2026-03-24', 'scheduled'],
+    ['2026-03-25', 'cancelled'],
+  ])('updates only the stated service date: the trip of %s is %s', (serviceDate, expectedStatus) => {
     const context = buildQueryContext({
       timetable: nightTrain,
       tripUpdates: [{ tripId: 'T1', serviceDate: '2026-03-25', relationship: 'cancelled' }],
     });
 
-    expect(getTrip(context, 'delijn:T1', { serviceDate: '2026-03-24' }).trip.status).toBe('scheduled');
-    expect(getTrip(context, 'delijn:T1', { serviceDate: '2026-03-25' }).trip.status).toBe('cancelled');
+    expect(getTrip(context, 'delijn:T1', { serviceDate }).trip.status).toBe(expectedStatus);
   });
 
   it('selects a frequency-based run by its start time', () => {

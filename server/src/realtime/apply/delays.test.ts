@@ -96,7 +96,7 @@ describe('a stop without data between two live stops', () => {
     expect(trip.lastDepartedStopSequence).toBe(1);
   });
 
-  it('has no delay of its own', () => {
+  it('has no delay', () => {
     expect(summarizeStopTimes(trip)).toBe('A +660, B scheduled, C scheduled, D +600');
   });
 });

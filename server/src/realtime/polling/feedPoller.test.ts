@@ -59,15 +59,18 @@ describe("with De Lijn's key", () => {
     expect(polling.listDepartures('delijn:H')).toBe('Tram 10:30 +45');
   });
 
-  it('sends only that key to its API', async () => {
+  it('sends that key to its API', async () => {
     const polling = await pollOwnApi();
 
-    const [{ headers }] = polling.getRequests(DELIJN_OWN_TRIP_FEED);
-
-    expect([headers['ocp-apim-subscription-key'], headers['bmc-partner-key']]).toEqual([
+    expect(polling.getRequests(DELIJN_OWN_TRIP_FEED)[0].headers['ocp-apim-subscription-key']).toBe(
       'delijn-key',
-      undefined,
-    ]);
+    );
+  });
+
+  it('does not send the portal key to its API', async () => {
+    const polling = await pollOwnApi();
+
+    expect(polling.getRequests(DELIJN_OWN_TRIP_FEED)[0].headers).not.toHaveProperty('bmc-partner-key');
   });
 
   it('spends no portal quota on its trip updates', async () => {
@@ -97,7 +100,7 @@ describe('starting and stopping', () => {
       .toEqual(new Set(['up']));
   });
 
-  it('abandons a request that is unanswered on stopping', async () => {
+  it('aborts a pending request on stopping', async () => {
     const polling = await startTestPolling();
     polling.setResponder(TEC_TRIP_FEED, () => {});
     polling.poller.start();
@@ -176,7 +179,7 @@ describe('status and counters', () => {
     ]);
   });
 
-  it('stops at the quota, less the 48 requests for timetables, even when told to poll', async () => {
+  it('stops at the quota, less the 48 requests for timetables, also in pollAllTargets', async () => {
     const polling = await startTestPolling({ dailyQuota: 58 });
 
     await polling.pollAllAt('10:00');
@@ -203,7 +206,7 @@ describe('a snapshot switch', () => {
     );
   });
 
-  it('decodes one feed at a time, so that none times out behind the others', async () => {
+  it('decodes one feed at a time, so that none times out in the queue', async () => {
     const polling = await startTestPolling();
     await polling.pollAllAt('10:00');
     const processFeed = vi.fn(() => new Promise(() => {}));

@@ -34,7 +34,7 @@ it('slows the fastest feed before any feed exceeds 3 minutes', () => {
   expect(getRunningIntervalsSec(demands, DAY_SEC / 120 + DAY_SEC / 180)).toEqual([120, 180]);
 });
 
-it('spends on running hours what it saves while no trip runs', () => {
+it('shortens the running interval with the requests that the idle interval saves', () => {
   const demands = [createDemand('tripUpdates', 60, { runningSec: 12 * HOUR_SEC })];
 
   const interval = getPollInterval(demands[0].endpoint, demands, DAY_SEC / 60);

@@ -25,7 +25,7 @@ it('has no counts for another key', async () => {
   expect(new RequestCountFile(filePath, { ...api, key: 'second-key' }, logger).readCounts()).toEqual([]);
 });
 
-it('has no counts when the file is damaged', async () => {
+it('has no counts when the file is truncated', async () => {
   const filePath = await createFileWithCounts();
   await writeFile(filePath, '{"acc');
 

@@ -35,7 +35,7 @@ describe.each(DATASETS)('the rows with $field', ({ field, item, parsePages }) =>
   const validRow = buildRow(JSON.stringify([item]));
   const parseResults = (...results: unknown[]) => parsePages([encodeStibPage(results)]);
 
-  it('survive any JSON value as a neighbouring row', () => {
+  it('are read beside any JSON value as another row', () => {
     fc.assert(
       fc.property(fc.jsonValue(), (row) => {
         expect(parseResults(row, validRow)).toHaveLength(1);
@@ -43,7 +43,7 @@ describe.each(DATASETS)('the rows with $field', ({ field, item, parsePages }) =>
     );
   });
 
-  it('survive any text in the nested JSON of a neighbouring row', () => {
+  it('are read beside any text in the nested JSON of another row', () => {
     fc.assert(
       fc.property(fc.oneof(fc.string(), fc.json()), (text) => {
         expect(parseResults(buildRow(text), validRow)).toHaveLength(1);
@@ -51,7 +51,7 @@ describe.each(DATASETS)('the rows with $field', ({ field, item, parsePages }) =>
     );
   });
 
-  it('survive any JSON value as a neighbouring item', () => {
+  it('are read beside any JSON value as another item', () => {
     fc.assert(
       fc.property(fc.jsonValue(), (otherItem) => {
         expect(parseResults(buildRow(JSON.stringify([otherItem, item])))).toHaveLength(1);

@@ -37,7 +37,7 @@ function matchPoll(
 }
 
 describe('matchVehicles', () => {
-  it('gives a vehicle the trip that is due where it is', () => {
+  it('gives a vehicle the trip that is scheduled at its position', () => {
     expect(matchPoll('10:17', [{ pointId: 'B' }]).tripIds).toEqual(['stib:T2']);
   });
 
@@ -85,7 +85,7 @@ describe('matchVehicles', () => {
     expect(matchPoll('10:30', [{ pointId: 'D' }]).tripIds).toEqual([undefined]);
   });
 
-  it('follows a vehicle into the last stop', () => {
+  it('keeps the trip of a vehicle that reaches the last stop', () => {
     const { assignments } = matchPoll('10:29:30', [{ pointId: 'C', distanceMeters: 3400 }]);
 
     expect(matchPoll('10:30', [{ pointId: 'D' }], assignments).tripIds).toEqual(['stib:T1']);
