@@ -2,16 +2,17 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { DistinctStrings } from '../../src/arrays/distinctStrings';
 import { NO_INDEX } from '../../src/arrays/indexLists';
 import { createDiskFile } from '../../src/importer/files/inputFile';
 import { GtfsTables } from '../../src/importer/tables/gtfsTables';
+import { HeadsignList } from '../../src/importer/tables/headsignList';
 import { readGtfsFeed } from '../../src/importer/tables/readGtfsFeed';
 import { readRoutes } from '../../src/importer/tables/readRoutes';
 import { readServices } from '../../src/importer/tables/readServices';
 import { readShapes } from '../../src/importer/tables/readShapes';
 import { readStops } from '../../src/importer/tables/readStops';
 import { readStopTimes } from '../../src/importer/tables/readStopTimes';
+import { readTranslations } from '../../src/importer/tables/readTranslations';
 import { readTrips } from '../../src/importer/tables/readTrips';
 import { stripPortalPrefix } from '../../src/operators/portal';
 import { MAX_SERVICE_DATE } from '../import/importInMemory';
@@ -39,12 +40,13 @@ async function resolveIds<Value>(
 
 async function readAllTables(operatorId: string) {
   const tables = await openTables(operatorId);
+  const translationsTable = await readTranslations(tables);
   const referenced = {
-    ...(await readStops(tables)),
+    ...(await readStops(tables, translationsTable.stop_name)),
     ...(await readRoutes(tables)),
     ...(await readServices(tables, MAX_SERVICE_DATE)),
     ...(await readShapes(tables)),
-    headsigns: new DistinctStrings(),
+    headsigns: new HeadsignList(translationsTable),
     routeIndexesById: await resolveIds(tables, 'trips.txt', 'route_id', () => 0),
     serviceIndexesById: await resolveIds(tables, 'trips.txt', 'service_id', () => 0),
     shapeIndexesById: await resolveIds(tables, 'trips.txt', 'shape_id', () => 0),
