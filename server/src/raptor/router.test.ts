@@ -17,7 +17,7 @@ const limitsArbitrary = fc.record({
   minSlackSec: fc.constantFrom(0, 0, MIN_FEASIBLE_SLACK_SEC, -300),
 });
 
-function createCase(scenario: RandomScenario, limits: { maxRideCount: number; minSlackSec: number }) {
+function createSearchInput(scenario: RandomScenario, limits: { maxRideCount: number; minSlackSec: number }) {
   const { from, to, timeSec, walkSpeedMps } = scenario;
   const resources = createPlannerResources(buildTestSnapshot(scenario.timetable));
   const context = createJourneyContext(
@@ -39,7 +39,7 @@ function ignoreDeparture<Value>(path: Value) {
 describe('Router', () => {
   it('finds the earliest arrivals of a brute-force search', () => {
     const property = fc.property(scenarioArbitrary, limitsArbitrary, (scenario, limits) => {
-      const { router, query, allPaths } = createCase(scenario, limits);
+      const { router, query, allPaths } = createSearchInput(scenario, limits);
 
       const paths = router.findEarliestArrivals(query).map(ignoreDeparture);
 
@@ -53,7 +53,7 @@ describe('Router', () => {
     ['arrive-by', BACKWARD],
   ] as const)('finds the Pareto set of a brute-force search for %s', (_name, direction) => {
     const property = fc.property(scenarioArbitrary, limitsArbitrary, (scenario, limits) => {
-      const { router, query, allPaths } = createCase(scenario, limits);
+      const { router, query, allPaths } = createSearchInput(scenario, limits);
 
       const steps = [
         ...router.searchRange({ ...query, direction, preferredSlackSec: MIN_FEASIBLE_SLACK_SEC }),

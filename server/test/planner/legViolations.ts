@@ -1,6 +1,7 @@
 /** Checks the legs of an itinerary against the live trips and the transfer arithmetic. */
 import {
   getTransferStatus,
+  MIN_FEASIBLE_SLACK_SEC,
   parseIsoTime,
   STATION_CHANGE_SEC,
   type Itinerary,
@@ -13,6 +14,8 @@ import { findLiveTrip } from '../../src/realtime/liveTrips/tripLookup';
 import type { QueryContext } from '../../src/realtime/queryContext';
 import { ArrivalRules } from '../../src/timetable/arrivalRules';
 import { FORBIDDEN_TRANSFER_SEC } from '../../src/timetable/timetableData';
+
+const MAX_RULE_TRANSFER_SEC = 480;
 
 /** Returns the names of the conditions that hold. */
 export function listViolations(conditions: Record<string, boolean>): string[] {
@@ -69,7 +72,9 @@ function findTransferViolations(
   const slackSec = parseIsoTime(nextLeg.depart) - parseIsoTime(leg.depart) - leg.walkSec;
   return listViolations({
     'a transfer is forbidden': minTransferSec === FORBIDDEN_TRANSFER_SEC,
-    'a transfer has a wrong walkSec': leg.walkSec !== Math.max(walkSec, Math.min(minTransferSec, 480) - 180),
+    'a transfer has a wrong walkSec':
+      leg.walkSec !==
+      Math.max(walkSec, Math.min(minTransferSec, MAX_RULE_TRANSFER_SEC) - MIN_FEASIBLE_SLACK_SEC),
     'a transfer has a wrong slack or status':
       leg.slackSec !== slackSec || leg.transferStatus !== getTransferStatus(slackSec),
   });

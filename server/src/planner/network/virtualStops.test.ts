@@ -25,7 +25,7 @@ describe('a transfer rule for trips or routes', () => {
     expect(itineraries).toEqual([`T1 A 10:00 B 10:10, feasible, ${expectedRide}`]);
   });
 
-  it('gives way to a more specific one', async () => {
+  it('is overridden by a more specific one', async () => {
     const planner = createPlanner('transfer B B 0 toTrip=T2', 'transfer B B forbidden toRoute=R2');
 
     expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual([
@@ -33,13 +33,13 @@ describe('a transfer rule for trips or routes', () => {
     ]);
   });
 
-  it('leaves no itinerary when it forbids every connection', async () => {
+  it('gives no itinerary when it forbids every connection', async () => {
     const planner = createPlanner('transfer B B forbidden fromTrip=T1');
 
     expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual([]);
   });
 
-  it('leaves no itinerary when the permitted ride misses the arrival time', async () => {
+  it('gives no itinerary when the permitted ride misses the arrival time', async () => {
     const planner = createPlanner('transfer B B forbidden toTrip=T2');
 
     expect(await planner.describePlan({ from: 'A', to: 'C', time: '10:35', arriveBy: 'true' })).toEqual([]);
@@ -53,7 +53,7 @@ describe('a transfer rule for trips or routes', () => {
     expect(itineraries[0].legs[1]).toMatchObject({ walkSec: 60, slackSec: 180 });
   });
 
-  it("lifts the stop's prohibition", async () => {
+  it('overrides a rule that forbids transfers at the stop', async () => {
     const planner = createPlanner('transfer B B 0 toRoute=R3', 'transfer B B forbidden');
 
     expect(await planner.describePlan({ from: 'A', to: 'C' })).toEqual([
@@ -69,7 +69,7 @@ describe('a transfer rule for trips or routes', () => {
     ]);
   });
 
-  it('follows a trip to another platform', async () => {
+  it('still applies after a platform change', async () => {
     const planner = createTestPlanner({
       timetable: `
         trip  A      B1     B2     C      operator=nmbs
@@ -97,14 +97,16 @@ describe('a transfer rule for trips or routes', () => {
   });
 });
 
-it.each([
-  ['forbidden fromTrip=T1 toTrip=T2', 'at_risk'],
-  ['forbidden', 'at_risk'],
-  ['300 toRoute=R2', 'tight'],
-])('refreshes an itinerary under the new rule "%s" as %s', async (rule, expectedStatus) => {
-  const { itineraries } = await createPlanner().getPlan({ from: 'A', to: 'C' });
+describe('an itinerary that was planned before a transfer rule existed', () => {
+  it.each([
+    ['forbidden fromTrip=T1 toTrip=T2', 'at_risk'],
+    ['forbidden', 'at_risk'],
+    ['300 toRoute=R2', 'tight'],
+  ])('is, under the rule "%s", %s', async (rule, expectedStatus) => {
+    const { itineraries } = await createPlanner().getPlan({ from: 'A', to: 'C' });
 
-  const { itinerary } = await createPlanner(`transfer B B ${rule}`).getItinerary(itineraries[0].id);
+    const { itinerary } = await createPlanner(`transfer B B ${rule}`).getItinerary(itineraries[0].id);
 
-  expect(describeItinerary(itinerary)).toBe(`T1 A 10:00 B 10:10, ${expectedStatus}, T2 B 10:14 C 10:30`);
+    expect(describeItinerary(itinerary)).toBe(`T1 A 10:00 B 10:10, ${expectedStatus}, T2 B 10:14 C 10:30`);
+  });
 });
