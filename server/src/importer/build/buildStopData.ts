@@ -1,4 +1,4 @@
-import { DistinctStrings } from '../../arrays/distinctStrings';
+import { getOrInsert } from '../../arrays/getOrInsert';
 import { groupBy } from '../../arrays/groupBy';
 import { createIdTable } from '../../arrays/idTable';
 import { createIndexLists, NO_INDEX } from '../../arrays/indexLists';
@@ -47,6 +47,14 @@ function createNameRecord({ label, municipality }: StopEntry): StopNameRecord {
   return { localName, nameNl, nameFr, nameEn: null, aliases, municipality };
 }
 
+function buildNameData(entries: readonly StopEntry[]): Pick<StopData, 'nameIndexes' | 'names'> {
+  const indexesByName = new Map<string, number>();
+  const nameIndexes = entries.map((entry) =>
+    getOrInsert(indexesByName, JSON.stringify(createNameRecord(entry)), () => indexesByName.size),
+  );
+  return { nameIndexes: new Int32Array(nameIndexes), names: createStringTable([...indexesByName.keys()]) };
+}
+
 function buildNonRailStationData(memberStops: readonly MemberStop[]): StationData {
   const stations = [...groupBy(memberStops, ({ station }) => station)].flatMap(([station, platforms]) =>
     station && !station.isRail ? { id: station.id, platforms } : [],
@@ -73,21 +81,18 @@ export function buildStopData(
   const groupIndexes = createGroupIndexes(entries);
   const nextStopIndexes = new Int32Array(entries.length).fill(NO_INDEX);
   nextStopIndexes.set(feeds.flatMap((feed) => findNextStopIndexes(feed, groupIndexes)));
-  const names = new DistinctStrings();
-  const nameIndexes = Int32Array.from(entries, (entry) => names.add(JSON.stringify(createNameRecord(entry))));
   return {
     ids: createIdTable(entries.map(({ id }) => id)),
-    lats: Float64Array.from(entries, ({ lat }) => lat),
-    lons: Float64Array.from(entries, ({ lon }) => lon),
+    lats: new Float64Array(entries.map(({ lat }) => lat)),
+    lons: new Float64Array(entries.map(({ lon }) => lon)),
     groupIndexes,
     memberIndexes: createIndexLists(
       entries.map(({ members = [] }) => members.map(({ stopIndex }) => stopIndex)),
     ),
-    modeMasks: Uint8Array.from(entries, ({ modeMask }) => modeMask),
-    dailyStopTimeCounts: Float32Array.from(entries, ({ dailyStopTimeCount }) => dailyStopTimeCount),
-    wheelchairCodes: Uint8Array.from(entries, ({ wheelchairCode }) => wheelchairCode),
-    nameIndexes,
-    names: createStringTable(names.values),
+    modeMasks: new Uint8Array(entries.map(({ modeMask }) => modeMask)),
+    dailyStopTimeCounts: new Float32Array(entries.map(({ dailyStopTimeCount }) => dailyStopTimeCount)),
+    wheelchairCodes: new Uint8Array(entries.map(({ wheelchairCode }) => wheelchairCode)),
+    ...buildNameData(entries),
     platformCodes: createStringTable(entries.map(({ label }) => label.platformCode)),
     nextStopIndexes,
     spatialIndex: new Uint8Array(createPointIndex(entries).data),

@@ -19,22 +19,27 @@ function createStations(feed: MergedFeed): Station[] {
   }));
 }
 
-function addServiceLevels(feed: MergedFeed, members: readonly MemberStop[]): void {
+/** Both arrays are parallel to `feed.stops`. */
+function getServiceLevels(feed: MergedFeed): { modeMasks: Uint8Array; dailyStopTimeCounts: Float64Array } {
+  const modeMasks = new Uint8Array(feed.stops.length);
+  const dailyStopTimeCounts = new Float64Array(feed.stops.length);
   const serviceDateCount = countTripsByDate(feed).size;
   for (const pattern of feed.patterns) {
     const modeMask = getModeMask([feed.routes[pattern.routeIndex].mode]);
     const dailyTripCount = countTripInstances(feed, pattern) / serviceDateCount;
     pattern.stopIndexes.forEach((stopIndex, position) => {
       if (pattern.stopFlags[position] === 0) return;
-      members[stopIndex].modeMask |= modeMask;
-      members[stopIndex].dailyStopTimeCount += dailyTripCount;
+      modeMasks[stopIndex] |= modeMask;
+      dailyStopTimeCounts[stopIndex] += dailyTripCount;
     });
   }
+  return { modeMasks, dailyStopTimeCounts };
 }
 
 export function createMemberStops(feed: MergedFeed, findMunicipality: MunicipalityFinder): MemberStop[] {
   const stations = createStations(feed);
-  const members = feed.stops.map(({ id, lat, lon, stationIndex, wheelchairCode }, stopIndex) => ({
+  const { modeMasks, dailyStopTimeCounts } = getServiceLevels(feed);
+  return feed.stops.map(({ id, lat, lon, stationIndex, wheelchairCode }, stopIndex) => ({
     id: formatPublicId(feed.operatorId, id),
     label: feed.stopLabels[stopIndex],
     lat,
@@ -44,9 +49,7 @@ export function createMemberStops(feed: MergedFeed, findMunicipality: Municipali
     municipality: findMunicipality({ lat, lon }),
     station: stations[stationIndex],
     wheelchairCode,
-    modeMask: 0,
-    dailyStopTimeCount: 0,
+    modeMask: modeMasks[stopIndex],
+    dailyStopTimeCount: dailyStopTimeCounts[stopIndex],
   }));
-  addServiceLevels(feed, members);
-  return members;
 }

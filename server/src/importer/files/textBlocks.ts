@@ -38,11 +38,20 @@ function createBlock(file: InputFile, bytes: Buffer, firstLineNumber: number): T
   return { text, firstLineNumber, lineCount };
 }
 
-export async function* readTextBlocks(file: InputFile): AsyncGenerator<TextBlock> {
-  let remainder = Buffer.alloc(0);
-  let lineNumber = 1;
+/** Splits each chunk after its first line, so that only that line is copied to join the previous chunk's remainder. */
+async function* readChunkParts(file: InputFile): AsyncGenerator<Buffer> {
   for await (const chunk of file.readChunks()) {
-    const bytes = Buffer.concat([remainder, chunk]);
+    const firstLineEnd = chunk.indexOf('\n') + 1;
+    yield chunk.subarray(0, firstLineEnd);
+    yield chunk.subarray(firstLineEnd);
+  }
+}
+
+export async function* readTextBlocks(file: InputFile): AsyncGenerator<TextBlock> {
+  let remainder: Buffer = Buffer.alloc(0);
+  let lineNumber = 1;
+  for await (const part of readChunkParts(file)) {
+    const bytes = remainder.length > 0 ? Buffer.concat([remainder, part]) : part;
     // A final \r stays in the remainder, because the next chunk can begin with its \n.
     const blockEnd = Math.max(bytes.lastIndexOf('\n'), bytes.subarray(0, -1).lastIndexOf('\r')) + 1;
     const block = createBlock(file, bytes.subarray(0, blockEnd), lineNumber);

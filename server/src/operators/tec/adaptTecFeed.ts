@@ -1,3 +1,4 @@
+import { getOrInsert } from '../../arrays/getOrInsert';
 import type { FeedStop, GtfsFeed } from '../../importer/gtfs/gtfsFeed';
 import { labelFeed, type LabelledFeed } from '../../importer/names/labelFeed';
 import { toNormalCase } from '../../importer/names/normalCase';
@@ -25,10 +26,10 @@ function listReferenceNames({ routes }: GtfsFeed, { railStations, localities }: 
   ];
 }
 
-function getStopLabel(stop: FeedStop, spellings: ReadonlyMap<string, string>): StopLabel {
+function getStopLabel(stop: FeedStop, getLocality: (prefix: string) => string): StopLabel {
   const { name, platformCode } = splitPlatformCode(stop.name, stop.platformCode);
   const prefix = getLocalityPrefix(name);
-  const locality = formatLocality(prefix, spellings);
+  const locality = getLocality(prefix);
   const names = createMonolingualNames(
     locality + name.slice(prefix.length).replace(LONG_UPPER_CASE_PATTERN, toNormalCase),
   );
@@ -41,8 +42,11 @@ function getStopLabel(stop: FeedStop, spellings: ReadonlyMap<string, string>): S
 
 export function adaptTecFeed(feed: GtfsFeed, context: NamingContext): LabelledFeed {
   const spellings = indexSpellings(listReferenceNames(feed, context));
+  const localitiesByPrefix = new Map<string, string>();
+  const getLocality = (prefix: string): string =>
+    getOrInsert(localitiesByPrefix, prefix, () => formatLocality(prefix, spellings));
   return {
-    ...labelFeed(feed, (stop) => getStopLabel(stop, spellings)),
+    ...labelFeed(feed, (stop) => getStopLabel(stop, getLocality)),
     routes: feed.routes.map((route) => ({ ...route, color: route.color ?? TEC_YELLOW })),
   };
 }
