@@ -3,7 +3,6 @@ const reactNativePreset = require('@react-native/jest-preset');
 /** These packages publish only ES modules, JSX or TypeScript. */
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@gorhom',
-  '@legendapp',
   '@maplibre',
   '@nanostores',
   '@react-native',
@@ -38,11 +37,22 @@ function createProject(platform) {
     testPathIgnorePatterns: ['<rootDir>/test/native/', ...IGNORED_TEST_PATHS_BY_PLATFORM[platform]],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+      // React Native publishes its large renderer compiled.
+      '/ReactFabric-dev\\.js$',
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeLibraries.ts'],
+    // Looking up a global is slow in Jest's sandbox, and React uses these for every element.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   };
 }
 
-// Each worker compiles React Native itself on a cold cache, so more than two gain little.
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testSequencer: '<rootDir>/test/support/entryPointSequencer.js',
+  // One for each project's transform cache.
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

@@ -9,6 +9,10 @@ import { FakeDatabases } from '../dev/fakes/fakeDatabases';
 import { setNitroDatabases } from './support/mockNitroModules';
 
 jest.mock('react-native-nitro-modules', () => require('./support/mockNitroModules'));
+jest.unmock('react-native-svg');
+
+/** On a cold cache, requiring index.js transforms the whole app. */
+const IMPORT_TIMEOUT_MS = 300_000;
 
 /** Runs index.js as Android does for a notification event, with no screen, and records its calls. */
 async function runEntryPoint() {
@@ -38,7 +42,7 @@ let entryPoint: Awaited<ReturnType<typeof runEntryPoint>>;
 
 beforeAll(async () => {
   entryPoint = await runEntryPoint();
-});
+}, IMPORT_TIMEOUT_MS);
 
 it('registers the foreground service only on Android', () => {
   expect(entryPoint.hasForegroundService).toBe(Platform.OS === 'android');

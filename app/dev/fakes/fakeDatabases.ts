@@ -36,7 +36,7 @@ export class FakeDatabases {
 
   /** Creates the file if it does not exist. */
   getFile(fileName: string): Database {
-    const file = this.filesByName.get(fileName) ?? new this.sqlJs.Database();
+    const file = this.filesByName.get(fileName) ?? this.createFile();
     this.filesByName.set(fileName, file);
     return file;
   }
@@ -45,6 +45,11 @@ export class FakeDatabases {
   corruptFile(fileName: string, startOffset: number = 0): void {
     const bytes = this.getFile(fileName).export().fill(0xff, startOffset);
     this.filesByName.set(fileName, new this.sqlJs.Database(bytes));
+  }
+
+  /** A journal file and file locks would take most of a small transaction's time in sql.js. */
+  private createFile(): Database {
+    return new this.sqlJs.Database().run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   }
 
   private runTransaction(file: Database, statements: SqlStatement[]): void {

@@ -73,24 +73,35 @@ describe('the stop cache', () => {
     expect(await storage.stops.searchStops('brussel')).toEqual([STOPS.central, STOPS.louise]);
   });
 
-  it('keeps the stops of a portion that the backend reports as not modified', async () => {
-    const { backend, services, storage, resumeAfter } = await startRuntime();
-    services.fetch = async (url, options) =>
-      new Response(await (await backend.fetch(url, options)).text(), { headers: { etag: '"1"' } });
-    await waitForSync();
-    backend.data.snapshotVersion = 'snapshot-2';
-    const fetchMock = jest
-      .fn(async () => new Response(null, { status: 304 }))
-      .mockImplementationOnce(backend.fetch);
-    services.fetch = fetchMock;
+  describe('with a portion that the backend reports as not modified', () => {
+    async function syncUnmodifiedPortions() {
+      const { backend, services, storage, resumeAfter } = await startRuntime();
+      services.fetch = async (url, options) =>
+        new Response(await (await backend.fetch(url, options)).text(), { headers: { etag: '"1"' } });
+      await waitForSync();
+      backend.data.snapshotVersion = 'snapshot-2';
+      const fetchMock = jest
+        .fn(async () => new Response(null, { status: 304 }))
+        .mockImplementationOnce(backend.fetch);
+      services.fetch = fetchMock;
+      await resumeAfter(25 * HOUR_MS);
+      return { fetchMock, storage };
+    }
 
-    await resumeAfter(25 * HOUR_MS);
+    it('sends the stored ETag', async () => {
+      const { fetchMock } = await syncUnmodifiedPortions();
 
-    expect(fetchMock.mock.lastCall).toMatchObject([
-      expect.any(String),
-      { headers: { 'If-None-Match': '"1"' } },
-    ]);
-    expect(await storage.stops.searchStops('brussel')).toEqual([STOPS.central, STOPS.bourse]);
+      expect(fetchMock.mock.lastCall).toMatchObject([
+        expect.any(String),
+        { headers: { 'If-None-Match': '"1"' } },
+      ]);
+    });
+
+    it('keeps its stops', async () => {
+      const { storage } = await syncUnmodifiedPortions();
+
+      expect(await storage.stops.searchStops('brussel')).toEqual([STOPS.central, STOPS.bourse]);
+    });
   });
 
   it('resumes an interrupted download with the missing portions only', async () => {
@@ -105,7 +116,7 @@ describe('the stop cache', () => {
     expect(backend.getRequests('stops')).toHaveLength(2);
   });
 
-  it('is downloaded again after damage', async () => {
+  it('is downloaded again after corruption', async () => {
     const { services, storage } = await startRuntime();
     await waitForSync();
     services.databases.getFile(CACHE_DATABASE_FILE_NAME).run("UPDATE stops SET stop_json = '{'");

@@ -28,19 +28,19 @@ function renderThemed(element: ReactElement, theme = THEMES.light) {
   );
 }
 
-describe('LineBadge', () => {
-  it.each([
-    { color: '#FFFFFF', theme: THEMES.light, expectedTextColor: '#000000' },
-    { color: '#101010', theme: THEMES.dark, expectedTextColor: '#FFFFFF' },
-  ])(
-    'outlines $color and keeps it readable in the $theme.name theme',
-    async ({ color, theme, expectedTextColor }) => {
-      await renderThemed(<LineBadge route={{ mode: 'bus', shortName: '12', color }} />, theme);
+describe.each([
+  { color: '#FFFFFF', theme: THEMES.light, expectedTextColor: '#000000' },
+  { color: '#101010', theme: THEMES.dark, expectedTextColor: '#FFFFFF' },
+])('LineBadge in $color on the $theme.name theme', ({ color, theme, expectedTextColor }) => {
+  beforeEach(() => renderThemed(<LineBadge route={{ mode: 'bus', shortName: '12', color }} />, theme));
 
-      expect(screen.getByLabelText('Bus 12')).toHaveStyle({ borderColor: theme.colors.muted });
-      expect(screen.getByText('12')).toHaveStyle({ color: expectedTextColor });
-    },
-  );
+  it('has an outline', () => {
+    expect(screen.getByLabelText('Bus 12')).toHaveStyle({ borderColor: theme.colors.muted });
+  });
+
+  it('has contrasting text', () => {
+    expect(screen.getByText('12')).toHaveStyle({ color: expectedTextColor });
+  });
 });
 
 describe('LiveTime', () => {
@@ -115,7 +115,7 @@ describe('Dialog', () => {
 });
 
 describe('ErrorBoundary', () => {
-  it('shows an error state, then mounts its children again', async () => {
+  it('mounts its children again from its error state', async () => {
     jest.spyOn(console, 'error').mockImplementation();
     const Content = jest.fn((): ReactElement => {
       throw new Error('render failed');

@@ -4,15 +4,12 @@ import { LONG_ALERTS } from '../../dev/fixtures/longAlerts';
 import { ROUTES } from '../../dev/fixtures/routes';
 import { STOPS } from '../../dev/fixtures/stops';
 import { getFeatureIds } from '../map/renderMap';
-import { renderApp } from '../renderApp';
+import { renderTab } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
 import { pressControl } from '../userActions';
 
 function renderAlerts(options: RenderOptions = {}) {
-  return renderApp({
-    ...options,
-    initialState: { routes: [{ name: 'Tabs', params: { screen: 'Disruptions' } }] },
-  });
+  return renderTab('Disruptions', options);
 }
 
 describe('filters', () => {
@@ -36,10 +33,15 @@ describe('filters', () => {
     return screen.queryAllByText(/^Works in /).map(({ props }) => props.children);
   }
 
-  it('start on Everywhere without asking for the location', async () => {
-    const app = await renderAlerts({ data: { alerts } });
+  it('start on Everywhere', async () => {
+    await renderAlerts({ data: { alerts } });
 
     expect(getListedTitles()).toHaveLength(2);
+  });
+
+  it('do not prompt for the location permission at the start', async () => {
+    const app = await renderAlerts({ data: { alerts } });
+
     expect(app.services.location.permission).toBe('undetermined');
   });
 
@@ -135,12 +137,30 @@ describe('a card', () => {
     expect(screen.getByRole('tab', { name: 'Disruptions' })).toBeSelected();
   });
 
-  it('opens its detail in place when it names no line or stop', async () => {
+  it('opens its detail on the same tab when it names no line or stop', async () => {
     const app = await renderAlerts({ data: { alerts: [LONG_ALERTS.strike] } });
 
     await pressControl(app, /^Strike on Monday/);
 
     expect(screen.getByRole('heading', { name: 'Strike on Monday' })).toBeOnTheScreen();
+  });
+});
+
+describe("an English rider's card of an alert that has only French text", () => {
+  const alert = buildAlert({
+    header: { fr: 'Travaux' },
+    description: { fr: 'Le bus est dévié.' },
+    effect: 'DETOUR',
+  });
+
+  it.each([
+    ['the French description', 'Le bus est dévié.'],
+    ['the name of that language', 'In French'],
+    ['the effect in English', 'Detour'],
+  ])('shows %s', async (_description, expectedText) => {
+    await renderAlerts({ data: { alerts: [alert] } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 

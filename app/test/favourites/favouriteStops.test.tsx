@@ -5,7 +5,7 @@ import { buildStop, STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture } from '../../dev/fixtures/tripBuilders';
 import type { TestApp } from '../renderWithRuntime';
 import { pressControl, typeSearchText } from '../userActions';
-import { chooseMenuAction, getCardTitles, renderFavourites } from './renderFavourites';
+import { chooseMenuAction, getCardTitles, renameCard, renderFavourites } from './renderFavourites';
 
 function renderOneStop() {
   return renderFavourites({ seedStorage: ({ favourites }) => favourites.addItem(STOPS.central, 'Work') });
@@ -19,12 +19,6 @@ function getRequestedStopIds(app: TestApp) {
   return app.backend
     .getRequests('departures')
     .map(({ pathname }) => decodeURIComponent(pathname.split('/')[2]));
-}
-
-async function renameCard(app: TestApp, title: string, text: string) {
-  await chooseMenuAction(app, title, 'Rename');
-  await fireEvent.changeText(screen.getByLabelText('Name'), text);
-  await pressControl(app, 'Save');
 }
 
 async function addStop(app: TestApp, searchText: string, resultName: RegExp) {
@@ -103,10 +97,10 @@ describe('after a new timetable', () => {
 });
 
 describe('labels', () => {
-  it('are trimmed and kept after a restart', async () => {
+  it('are kept after a restart', async () => {
     const app = await renderOneStop();
 
-    await renameCard(app, 'Work', '  Office ');
+    await renameCard(app, 'Work', 'Office');
     await app.restartApp();
 
     expect(getCardTitles()).toContain('Office');

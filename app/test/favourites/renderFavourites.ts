@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { saveFavourites } from '../../dev/fixtures/savedData';
-import { renderApp } from '../renderApp';
+import { renderTab } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
 import { pressControl } from '../userActions';
 
@@ -8,8 +8,7 @@ const MENU_LABEL_PREFIX = 'Options for ';
 
 /** By default the list holds the stops "Work" and "Pool", and the route "Home". */
 export function renderFavourites(options: RenderOptions = {}) {
-  const initialState = { routes: [{ name: 'Tabs', params: { screen: 'Favourites' } }] };
-  return renderApp({ seedStorage: saveFavourites, ...options, initialState });
+  return renderTab('Favourites', { seedStorage: saveFavourites, ...options });
 }
 
 export function getCardTitles(): string[] {
@@ -29,4 +28,10 @@ export async function runAccessibilityAction(app: TestApp, cardLabel: string | R
     nativeEvent: { actionName },
   });
   await app.advanceTime();
+}
+
+export async function renameCard(app: TestApp, title: string, text: string) {
+  await chooseMenuAction(app, title, 'Rename');
+  await fireEvent.changeText(screen.getByLabelText('Name'), text);
+  await pressControl(app, 'Save');
 }

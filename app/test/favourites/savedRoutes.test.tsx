@@ -4,13 +4,14 @@ import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
 import { ITINERARIES } from '../../dev/fixtures/itineraries';
 import { buildItinerary, buildTransitLeg } from '../../dev/fixtures/itineraryBuilders';
 import { buildJourney, GENT_TO_LOUISE, LOCATION_TO_LEUVEN } from '../../dev/fixtures/journeys';
-import { STOPS } from '../../dev/fixtures/stops';
+import { buildStop, STOPS } from '../../dev/fixtures/stops';
 import { TRIPS } from '../../dev/fixtures/trips';
 import type { Journey } from '../../src/features/planner';
-import { getLastPlanQuery, getResultLabels } from '../planner/renderPlanner';
+import type { AppStorage } from '../../src/storage/appStorage';
+import { getLastPlanQuery, getResultLabels, renderPlanner } from '../planner/renderPlanner';
 import type { RenderOptions } from '../renderWithRuntime';
 import { pressControl } from '../userActions';
-import { renderFavourites } from './renderFavourites';
+import { chooseMenuAction, getCardTitles, renameCard, renderFavourites } from './renderFavourites';
 
 function renderSavedRoute(journey: Journey, options: RenderOptions = {}) {
   return renderFavourites({
@@ -19,17 +20,26 @@ function renderSavedRoute(journey: Journey, options: RenderOptions = {}) {
   });
 }
 
+function saveThirtyRoutes({ savedRoutes }: AppStorage) {
+  for (let index = 0; index < 30; index++) {
+    const origin = buildStop({ id: `tec:${index}`, localName: `Stop ${index}` });
+    savedRoutes.addItem({ ...buildJourney(origin, STOPS.louise), label: origin.localName });
+  }
+}
+
 describe('the next journey', () => {
-  it('is planned once and then refreshed by its id', async () => {
+  it.each([
+    { endpoint: 'plan', expectedCount: 1 },
+    { endpoint: 'itinerary', expectedCount: 3 },
+  ] as const)('sends $expectedCount $endpoint requests in 41 s', async ({ endpoint, expectedCount }) => {
     const app = await renderSavedRoute(GENT_TO_LOUISE);
 
     await app.advanceTime(41_000);
 
-    expect(app.backend.getRequests('plan')).toHaveLength(1);
-    expect(app.backend.getRequests('itinerary')).toHaveLength(3);
+    expect(app.backend.getRequests(endpoint)).toHaveLength(expectedCount);
   });
 
-  it('is not the one at risk when another works', async () => {
+  it('is not the one at risk when another is feasible', async () => {
     await renderSavedRoute(GENT_TO_LOUISE, {
       data: { itineraries: [ITINERARIES.atRisk, ITINERARIES.feasible] },
     });
@@ -121,48 +131,74 @@ describe('a route from the current location', () => {
   });
 });
 
-it('opens the itinerary that the card shows', async () => {
-  const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
+describe('a saved route', () => {
+  it('opens the itinerary that the card shows', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
 
-  await pressControl(app, /^17:54/);
+    await pressControl(app, /^17:54/);
 
-  expect(screen.getByRole('heading', { name: '17:54 – 18:42' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('heading', { name: '17:54 – 18:42' })).toBeOnTheScreen();
+  });
 
-it('does not reopen a closed itinerary on return to the Plan tab', async () => {
-  const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
-  await pressControl(app, /^17:54/);
-  await pressControl(app, 'Close');
+  it('does not reopen a closed itinerary on return to the Plan tab', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE, { data: { itineraries: [ITINERARIES.tight] } });
+    await pressControl(app, /^17:54/);
+    await pressControl(app, 'Close');
 
-  await pressControl(app, 'Map', 'tab');
-  await pressControl(app, 'Plan', 'tab');
+    await pressControl(app, 'Map', 'tab');
+    await pressControl(app, 'Plan', 'tab');
 
-  expect(screen.queryByRole('heading', { name: '17:54 – 18:42' })).not.toBeOnTheScreen();
-});
+    expect(screen.queryByRole('heading', { name: '17:54 – 18:42' })).not.toBeOnTheScreen();
+  });
 
-it('runs the planner when it is pressed', async () => {
-  const app = await renderSavedRoute(GENT_TO_LOUISE);
+  it('runs the planner when it is pressed', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE);
 
-  await pressControl(app, /^Home, /);
+    await pressControl(app, /^Home, /);
 
-  expect(screen.getByLabelText('From: Gent-Sint-Pieters')).toBeOnTheScreen();
-  expect(getResultLabels()).toHaveLength(3);
-});
+    expect(screen.getByLabelText('From: Gent-Sint-Pieters')).toBeOnTheScreen();
+    expect(getResultLabels()).toHaveLength(3);
+  });
 
-it('plans the return journey after it is reversed', async () => {
-  const app = await renderSavedRoute(GENT_TO_LOUISE);
+  it('plans the return journey after it is reversed', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE);
 
-  await pressControl(app, 'Reverse Home');
+    await pressControl(app, 'Reverse Home');
 
-  expect(getLastPlanQuery(app)).toMatchObject({ from: STOPS.louise.id, to: STOPS.gentSintPieters.id });
-});
+    expect(getLastPlanQuery(app)).toMatchObject({ from: STOPS.louise.id, to: STOPS.gentSintPieters.id });
+  });
 
-it('is not reversed when the return route is already saved', async () => {
-  const app = await renderSavedRoute(GENT_TO_LOUISE);
-  const returnRoute = { ...buildJourney(STOPS.louise, STOPS.gentSintPieters), label: 'Work' };
-  await act(() => app.runtime.storage.savedRoutes.addItem(returnRoute));
+  it('is not reversed when the return route is already saved', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE);
+    const returnRoute = { ...buildJourney(STOPS.louise, STOPS.gentSintPieters), label: 'Work' };
+    await act(() => app.runtime.storage.savedRoutes.addItem(returnRoute));
 
-  await pressControl(app, 'Reverse Home');
+    await pressControl(app, 'Reverse Home');
 
-  expect(screen.getByText('The return route is already saved.')).toBeOnTheScreen();
+    expect(screen.getByText('The return route is already saved.')).toBeOnTheScreen();
+  });
+
+  it('is renamed from its menu', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE);
+
+    await renameCard(app, 'Home', 'Office');
+
+    expect(getCardTitles()).toEqual(['Office']);
+  });
+
+  it('is deleted from its menu', async () => {
+    const app = await renderSavedRoute(GENT_TO_LOUISE);
+
+    await chooseMenuAction(app, 'Home', 'Delete');
+
+    expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+  });
+
+  it('is refused with the limit when 30 are saved', async () => {
+    const app = await renderPlanner(GENT_TO_LOUISE, { seedStorage: saveThirtyRoutes });
+
+    await pressControl(app, 'Save this route');
+
+    expect(screen.getByText(/^You have 30 saved routes/)).toBeOnTheScreen();
+  });
 });

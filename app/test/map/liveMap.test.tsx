@@ -8,6 +8,21 @@ import { renderApp } from '../renderApp';
 import { pressByLabel } from '../userActions';
 import { getFeatureIds, getFeatureProperties, renderStreetMap } from './renderMap';
 
+it('credits the base map', async () => {
+  await renderApp();
+
+  expect(screen.getByText('© OpenMapTiles © OpenStreetMap contributors')).toBeOnTheScreen();
+});
+
+it("lists the stops around the centre of the map, not around the rider's position", async () => {
+  const app = await renderApp({ locationPermission: 'granted' });
+
+  await app.services.map.moveCamera({ center: STOPS.gentZuid, zoom: 15 });
+  await app.advanceTime();
+
+  expect(await screen.findByRole('button', { name: 'Gent Zuid' })).toBeOnTheScreen();
+});
+
 describe('layers', () => {
   it('are valid for MapLibre', async () => {
     const app = await renderApp();
@@ -23,13 +38,13 @@ describe('layers', () => {
     expect(getFeatureProperties(app, 'vehicles')).toMatchObject([{ label: 'IC' }, { label: 'IC' }]);
   });
 
-  it('hold every stop closer in', async () => {
+  it('hold every stop at street zoom', async () => {
     const app = await renderStreetMap();
 
     expect(getFeatureIds(app, 'stops')).toContain(STOPS.poelaert.id);
   });
 
-  it('come from the cache at start-up while the server does not answer', async () => {
+  it('come from the cache at start-up while the server does not respond', async () => {
     const app = await renderApp();
     app.backend.setFailure('noResponse');
 
@@ -41,12 +56,12 @@ describe('layers', () => {
   it('do not send the stops again when vehicles refresh and the clock ticks', async () => {
     const app = await renderStreetMap({ data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
     const countStopRenders = () => ['stops', 'stations'].map(app.services.map.getSourceRenderCount);
-    const countsBefore = countStopRenders();
+    const expectedCounts = countStopRenders();
 
     app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
     await app.advanceTime(60_000);
 
-    expect(countStopRenders()).toEqual(countsBefore);
+    expect(countStopRenders()).toEqual(expectedCounts);
   });
 });
 
@@ -96,7 +111,7 @@ describe('vehicles', () => {
     expect(screen.getByText('Offline · no live data')).toBeOnTheScreen();
   });
 
-  it('are not called absent while their operator is down', async () => {
+  it('are not reported as not running while their operator is down', async () => {
     await renderApp({ data: { vehicles: [], unavailableOperatorIds: ['nmbs'] } });
 
     expect(screen.getByText('No live data from NMBS/SNCB')).toBeOnTheScreen();
@@ -105,13 +120,22 @@ describe('vehicles', () => {
 });
 
 describe('a style that fails to load', () => {
-  it('leaves the stops on a plain background, without text layers', async () => {
+  async function renderFailedStyle() {
     const app = await renderApp();
-
     await app.services.map.failStyle();
     await app.advanceTime();
+    return app;
+  }
+
+  it('is replaced by a plain background', async () => {
+    const app = await renderFailedStyle();
 
     expect(app.services.map.getViewProps().mapStyle).toMatchObject({ layers: [{ type: 'background' }] });
+  });
+
+  it('leaves the stations as circles without text layers', async () => {
+    const app = await renderFailedStyle();
+
     expect(app.services.map.getSource('stations').layers).toMatchObject([
       { type: 'circle', beforeId: undefined },
     ]);
@@ -119,8 +143,7 @@ describe('a style that fails to load', () => {
   });
 
   it('is loaded again from its banner', async () => {
-    const app = await renderApp();
-    await app.services.map.failStyle();
+    const app = await renderFailedStyle();
 
     await pressByLabel(app, 'Retry');
 
@@ -156,7 +179,7 @@ describe('locate me', () => {
     expect(screen.getByText('You are outside Belgium')).toBeOnTheScreen();
   });
 
-  it('says so when no position arrives', async () => {
+  it('reports that no position arrives', async () => {
     const app = await renderApp();
     app.services.location.position.set(null);
 

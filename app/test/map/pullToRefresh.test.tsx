@@ -5,7 +5,7 @@ it.each([
   { sheet: 'Stop', renderSheet: renderStopSheet, endpoint: 'departures' },
   { sheet: 'Nearby', renderSheet: renderStreetMap, endpoint: 'departures' },
   { sheet: 'Vehicle', renderSheet: renderVehicleSheet, endpoint: 'trip' },
-])('requests $endpoint again when the $sheet sheet is pulled', async ({ renderSheet, endpoint }) => {
+] as const)('requests $endpoint again when the $sheet sheet is pulled', async ({ renderSheet, endpoint }) => {
   const app = await renderSheet();
   const previousRequestCount = app.backend.getRequests(endpoint).length;
   const [scrollView] = screen.container.queryAll(({ props }) => props.onRefresh !== undefined);

@@ -1,12 +1,11 @@
 import { STOPS } from '../../dev/fixtures/stops';
 import { TRIPS } from '../../dev/fixtures/trips';
 import type { MapSelection } from '../../src/navigation/routes/paramLists';
-import { renderApp } from '../renderApp';
+import { renderApp, renderTab } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
 
 export function renderSelection(selection: MapSelection, options: RenderOptions = {}) {
-  const initialState = { routes: [{ name: 'Tabs', params: { screen: 'Map', params: { selection } } }] };
-  return renderApp({ ...options, initialState });
+  return renderTab('Map', options, { selection });
 }
 
 /** Opens the Stop sheet of Brussel-Centraal. */

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { ALERTS } from '../../dev/fixtures/alerts';
 import { getFixtureTime } from '../../dev/fixtures/fixtureTime';
-import { getMemberStop, STOPS } from '../../dev/fixtures/stops';
+import { ROUTES } from '../../dev/fixtures/routes';
+import { saveMaxFavourites } from '../../dev/fixtures/savedData';
+import { buildStop, getMemberStop, STOPS } from '../../dev/fixtures/stops';
 import { buildDeparture } from '../../dev/fixtures/tripBuilders';
 import * as departureText from '../../src/features/departures/row/departureText';
 import { pressByLabel } from '../userActions';
@@ -31,6 +33,25 @@ it("shows the stop's alert", async () => {
   await renderStopSheet({ data: { departures: [], alerts: [ALERTS.detour] } });
 
   expect(screen.getByText('Works: bus 71 is diverted')).toBeOnTheScreen();
+});
+
+it.each([
+  { wheelchairBoarding: true, expectedSymbolCount: 1 },
+  { wheelchairBoarding: false, expectedSymbolCount: 0 },
+  { wheelchairBoarding: null, expectedSymbolCount: 0 },
+])(
+  'has $expectedSymbolCount wheelchair symbols for wheelchairBoarding $wheelchairBoarding',
+  async ({ wheelchairBoarding, expectedSymbolCount }) => {
+    await renderStopSheet({ data: { stops: [{ ...STOPS.central, wheelchairBoarding }], departures: [] } });
+
+    expect(screen.queryAllByLabelText('Wheelchair accessible')).toHaveLength(expectedSymbolCount);
+  },
+);
+
+it('names an operator whose live data is down', async () => {
+  await renderStopSheet({ data: { departures: [], unavailableOperatorIds: ['nmbs'] } });
+
+  expect(screen.getByText('No live data from NMBS/SNCB. Showing the timetable.')).toBeOnTheScreen();
 });
 
 describe('a row', () => {
@@ -63,6 +84,15 @@ describe('a row', () => {
     ).toBeOnTheScreen();
   });
 
+  it("gives a Brussels headsign in the rider's language", async () => {
+    await renderStopSheet({
+      data: { departures: [buildDeparture({ headsign: 'Bruxelles-Midi / Brussel-Zuid' })] },
+      seedStorage: ({ settings }) => settings.updateValues({ language: 'nl' }),
+    });
+
+    expect(screen.getByText('Brussel-Zuid')).toBeOnTheScreen();
+  });
+
   it('gives the side of the road for a tram', async () => {
     await renderSelection({ type: 'stop', stopId: STOPS.faider.id });
 
@@ -86,7 +116,7 @@ describe('a row', () => {
 });
 
 describe('filters', () => {
-  it('by mode', async () => {
+  it('select by mode', async () => {
     const app = await renderStopSheet();
 
     await pressByLabel(app, 'Metro');
@@ -94,7 +124,7 @@ describe('filters', () => {
     expect(getListedLines().sort()).toEqual(['Metro 1', 'Metro 5']);
   });
 
-  it('by line', async () => {
+  it('select by line', async () => {
     const app = await renderStopSheet();
 
     await pressByLabel(app, 'Line');
@@ -103,16 +133,40 @@ describe('filters', () => {
     expect(getListedLines()).toEqual(['Bus 71']);
   });
 
-  it('by a member stop pressed on the map, which then carries the marker', async () => {
+  it('select by a member stop that is pressed on the map', async () => {
+    const app = await renderStopSheet();
+
+    await app.services.map.pressFeature('member-stops', getMemberStop(STOPS.central, '6').id);
+
+    expect(getListedLines()).toEqual(['Train S1']);
+  });
+
+  it('move the selection marker to their member stop', async () => {
     const platform = getMemberStop(STOPS.central, '6');
     const app = await renderStopSheet();
 
     await app.services.map.pressFeature('member-stops', platform.id);
 
-    expect(getListedLines()).toEqual(['Train S1']);
     expect(app.services.map.getSource('selection').data.features).toMatchObject([
       { geometry: { coordinates: [platform.lon, platform.lat] } },
     ]);
+  });
+
+  it('label a member stop without a platform code with its next stop', async () => {
+    const departure = buildDeparture({ stopId: 'stib:south', routeId: ROUTES.tram92.id });
+    const memberStop = buildStop({
+      id: 'stib:south',
+      localName: 'Faider',
+      parentStationId: STOPS.faider.id,
+      nextStopName: 'Janson',
+    });
+
+    await renderSelection(
+      { type: 'stop', stopId: STOPS.faider.id, filter: { type: 'memberStop', stopId: memberStop.id } },
+      { data: { stops: [STOPS.faider, memberStop], departures: [departure] } },
+    );
+
+    expect(screen.getByRole('button', { name: 'Towards Janson' })).toBeOnTheScreen();
   });
 
   it('are remembered by a favourite', async () => {
@@ -135,6 +189,18 @@ it('restores a removed favourite with Undo', async () => {
   await pressByLabel(app, 'Undo');
 
   expect(app.runtime.storage.favourites.items.get()).toMatchObject([{ label: 'Work' }]);
+});
+
+it('names the limit when the rider stars a 51st stop', async () => {
+  const stop = buildStop({ id: 'stib:extra', localName: 'Extra', lat: 50.5, lon: 5.5 });
+  const app = await renderSelection(
+    { type: 'stop', stopId: stop.id },
+    { data: { stops: [stop] }, seedStorage: saveMaxFavourites },
+  );
+
+  await pressByLabel(app, 'Add to favourites');
+
+  expect(screen.getByText('You can keep 50 favourites. Delete one first.')).toBeOnTheScreen();
 });
 
 it('gives the next departure when nothing leaves for 90 minutes', async () => {

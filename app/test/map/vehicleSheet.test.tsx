@@ -4,6 +4,7 @@ import { ROUTES } from '../../dev/fixtures/routes';
 import { STOPS } from '../../dev/fixtures/stops';
 import { THROUGH_TRAIN_TRIPS } from '../../dev/fixtures/throughTrain';
 import { buildVehicle } from '../../dev/fixtures/tripBuilders';
+import { skipStops } from '../../dev/fixtures/tripChanges';
 import { TRIPS } from '../../dev/fixtures/trips';
 import { THEMES } from '../../src/ui';
 import * as timeDisplay from '../../src/ui/transit/timeDisplay';
@@ -43,6 +44,12 @@ it('lists upcoming stops at their live time', async () => {
   await renderVehicleSheet(TRIPS.tram92);
 
   expect(screen.getByLabelText('17:41, (17:39), Poelaert, +2 min')).toBeOnTheScreen();
+});
+
+it('strikes out a skipped stop', async () => {
+  await renderVehicleSheet(TRIPS.tram92, { data: { trips: [skipStops(TRIPS.tram92, [7])] } });
+
+  expect(screen.getByText('Janson')).toHaveStyle({ textDecorationLine: 'line-through' });
 });
 
 it('hides the departed stops', async () => {
@@ -123,12 +130,12 @@ it('renders no stop row again when only the vehicle has moved', async () => {
 
 it('moves the camera with the vehicle', async () => {
   const app = await renderVehicleSheet(TRIPS.tram92, { data: { vehicles: [buildVehicle({ lat: 50.839 })] } });
-  const latBefore = app.services.map.getCamera().center.lat;
+  const previousLat = app.services.map.getCamera().center.lat;
 
   app.backend.data.vehicles = [buildVehicle({ lat: 50.838 })];
   await app.advanceTime(20_000);
 
-  expect(app.services.map.getCamera().center.lat).toBeLessThan(latBefore);
+  expect(app.services.map.getCamera().center.lat).toBeLessThan(previousLat);
 });
 
 it('leaves the camera where the rider has moved it', async () => {

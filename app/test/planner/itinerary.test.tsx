@@ -4,12 +4,12 @@ import { ITINERARIES } from '../../dev/fixtures/itineraries';
 import { addDetourAlert, cancelLeg } from '../../dev/fixtures/itineraryChanges';
 import { buildItineraryToLeuven, PLANNER_ITINERARIES } from '../../dev/fixtures/plannerItineraries';
 import { pressControl } from '../userActions';
-import { getResultLabels, renderItinerary } from './renderPlanner';
+import { getResultLabels, refreshItinerary, renderItinerary } from './renderPlanner';
 
 it.each([
   ['its arithmetic', '10 min to change, 8 to walk (430 m)'],
   ['the next departure if it is missed', 'If you miss it: Tram 93 at 18:42, arriving 18:47'],
-])('gives for a transfer %s', async (_, expectedText) => {
+])('gives for a transfer %s', async (_description, expectedText) => {
   await renderItinerary(ITINERARIES.tight);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -41,11 +41,10 @@ it('shows the alert of a leg', async () => {
   expect(screen.getByText(ALERTS.detour.header.en)).toBeOnTheScreen();
 });
 
-describe('an alert that a refresh brings', () => {
+describe('an alert that a refresh adds', () => {
   async function renderNewAlert() {
     const app = await renderItinerary(PLANNER_ITINERARIES.inSeatTransfer);
-    app.backend.data.itineraries = [addDetourAlert(PLANNER_ITINERARIES.inSeatTransfer)];
-    await app.advanceTime(20_000);
+    await refreshItinerary(app, addDetourAlert(PLANNER_ITINERARIES.inSeatTransfer));
   }
 
   it('inserts no banner', async () => {

@@ -2,7 +2,7 @@ import { getDefaultNormalizer, screen } from '@testing-library/react-native';
 import type { Itinerary } from '@transit/core';
 import { GENT_TO_LOUISE } from '../../dev/fixtures/journeys';
 import type { JourneyForm } from '../../src/features/planner';
-import { renderApp } from '../renderApp';
+import { renderTab } from '../renderApp';
 import type { RenderOptions, TestApp } from '../renderWithRuntime';
 import { pressControl } from '../userActions';
 
@@ -10,8 +10,7 @@ export const REFRESH_INTERVAL_MS = 20_000;
 const RESULT_CARD_LABEL = /^\d\d:\d\d – /;
 
 export function renderPlanner(form: JourneyForm = GENT_TO_LOUISE, options: RenderOptions = {}) {
-  const params = { screen: 'Plan', params: { screen: 'Planner', params: form } };
-  return renderApp({ ...options, initialState: { routes: [{ name: 'Tabs', params }] } });
+  return renderTab('Plan', options, { screen: 'Planner', params: form });
 }
 
 /** Plans, with `itinerary` as the only result, and opens it. */
@@ -21,7 +20,7 @@ export async function renderItinerary(itinerary: Itinerary, form: JourneyForm = 
   return app;
 }
 
-/** Has the next refresh answer with `itinerary`. */
+/** Serves `itinerary` and waits for the next refresh. */
 export function refreshItinerary(app: TestApp, itinerary: Itinerary) {
   app.backend.data.itineraries = [itinerary];
   return app.advanceTime(REFRESH_INTERVAL_MS);

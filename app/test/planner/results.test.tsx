@@ -31,7 +31,7 @@ it('reads each card as one sentence with its delay and worst transfer', async ()
   ]);
 });
 
-it('adds earlier and later itineraries around the first ones', async () => {
+it('adds earlier and later itineraries to the list', async () => {
   const data = { earlierItineraries: [atRisk], itineraries: [feasible], laterItineraries: [tight] };
   const app = await renderPlanner(GENT_TO_LOUISE, { data });
 
@@ -52,6 +52,22 @@ it('notes that times are Belgian on a phone in London', async () => {
 
   expect(screen.getByText('17:54 – 18:42')).toBeOnTheScreen();
   expect(screen.getByText(/^Belgian time/)).toBeOnTheScreen();
+});
+
+describe('a result card', () => {
+  it('says that one of its legs has an alert', async () => {
+    await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [PLANNER_ITINERARIES.threeVehicles] } });
+
+    expect(getResultLabels()).toEqual([expect.stringContaining('Disruption on this journey')]);
+  });
+
+  it('marks the last connection', async () => {
+    const itineraries = [buildItineraryToLeuven(23), buildItineraryToLeuven(24, true)];
+
+    await renderPlanner(GENT_TO_LOUISE, { data: { itineraries } });
+
+    expect(screen.getAllByText('Last one tonight')).toHaveLength(1);
+  });
 });
 
 describe('refresh', () => {
@@ -125,13 +141,13 @@ describe('last connections', () => {
   it.each([
     ['the time to leave by', 'Leave by 00:12'],
     ['the first departure of the morning', 'After that, nothing until 05:12'],
-  ])('give %s', async (_, expectedText) => {
+  ])('give %s', async (_description, expectedText) => {
     await renderLastConnections();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('says when the last one becomes cancelled', async () => {
+  it('say when the last one becomes cancelled', async () => {
     const lastConnection = buildItineraryToLeuven(24, true);
     const app = await renderPlanner(GENT_TO_LOUISE, { data: { itineraries: [lastConnection] } });
 
@@ -140,8 +156,8 @@ describe('last connections', () => {
     expect(screen.getByText('The last one is cancelled')).toBeOnTheScreen();
   });
 
-  it('lists the morning journey apart when nothing more runs tonight', async () => {
-    const data = { itineraries: [], emptyReason: 'no_connection_tonight', firstMorningItinerary };
+  it('list the morning journey separately when nothing more runs tonight', async () => {
+    const data = { itineraries: [], emptyReason: 'no_connection_tonight' as const, firstMorningItinerary };
 
     await renderPlanner(LOCATION_TO_LEUVEN, { startTime: getFixtureTime('23:00'), data });
 
@@ -151,7 +167,7 @@ describe('last connections', () => {
 });
 
 describe('failures', () => {
-  it('plans by itself when the connection returns', async () => {
+  it('plans automatically when the connection returns', async () => {
     const app = await renderPlanner(GENT_TO_LOUISE, { isOnline: false });
 
     await app.setIsOnline(true);

@@ -35,7 +35,7 @@ it.each([
     { name: 'Pelgrimweg', unknownHouseNumber: '7' },
     'Pelgrimweg, 3212 Lubbeek · no. 7 not found',
   ],
-])('names %s', async (_, fields, expectedLabel) => {
+])('names %s', async (_description, fields, expectedLabel) => {
   const address = {
     ...buildBackendData().addresses[0],
     postcode: '3212',

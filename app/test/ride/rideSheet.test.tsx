@@ -16,7 +16,7 @@ describe('the ride sheet', () => {
     ['the headsign', 'Fort-Jaco'],
     ['the next stop', 'Next stop Poelaert'],
     ['the source of progress', 'Progress is calculated from live times.'],
-  ])('shows %s', async (_, expectedText) => {
+  ])('shows %s', async (_description, expectedText) => {
     await renderRide();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -31,13 +31,16 @@ describe('the ride sheet', () => {
   it.each([
     [1, false],
     [0, true],
-  ])('has %i notes about a locked phone with canRunInBackground %s', async (count, canRunInBackground) => {
-    await renderRide(TRIPS.tram92, 'Janson', {
-      setUpServices: ({ notifications }) => (notifications.canRunInBackground = canRunInBackground),
-    });
+  ])(
+    'has %i notes about a locked phone with canRunInBackground %s',
+    async (expectedCount, canRunInBackground) => {
+      await renderRide(TRIPS.tram92, 'Janson', {
+        setUpServices: ({ notifications }) => (notifications.canRunInBackground = canRunInBackground),
+      });
 
-    expect(screen.queryAllByText(/^A locked iPhone/)).toHaveLength(count);
-  });
+      expect(screen.queryAllByText(/^A locked iPhone/)).toHaveLength(expectedCount);
+    },
+  );
 
   it('keeps the screen awake', async () => {
     const app = await renderRide();
@@ -114,7 +117,7 @@ describe('the ride sheet', () => {
     expect(app.runtime.storage.settings.values.get().isArrivalReminderEnabled).toBe(true);
   });
 
-  it('says so when the system rejects the scheduled notification', async () => {
+  it('shows an error when the system rejects the scheduled notification', async () => {
     const app = await renderRide();
     jest
       .spyOn(app.services.notifications, 'scheduleNotification')
@@ -125,7 +128,7 @@ describe('the ride sheet', () => {
     expect(screen.getByText(/^Your alert could not be set/)).toBeOnTheScreen();
   });
 
-  it('leads to the exact alarm setting while that is off', async () => {
+  it('opens the exact alarm setting while that is off', async () => {
     const app = await renderRide(TRIPS.tram92, 'Janson', {
       setUpServices: ({ notifications }) => (notifications.hasExactAlarmPermission = false),
     });
@@ -136,8 +139,26 @@ describe('the ride sheet', () => {
   });
 });
 
-describe('the way back to the sheet', () => {
-  it('is the ride bar on another tab, also after a restart', async () => {
+describe('the camera', () => {
+  it('has no button while it follows the ride', async () => {
+    await renderRide();
+
+    expect(screen.queryByLabelText('Centre on my ride')).toBeNull();
+  });
+
+  it('returns to the ride from where the rider has panned', async () => {
+    const app = await renderRide();
+    const rideCamera = app.services.map.getCamera();
+    await app.services.map.moveCamera({ center: { lat: 50.82, lon: 4.37 }, zoom: 14 });
+
+    await pressByLabel(app, 'Centre on my ride');
+
+    expect(app.services.map.getCamera()).toEqual(rideCamera);
+  });
+});
+
+describe('the sheet reopens', () => {
+  it('from the ride bar on another tab, also after a restart', async () => {
     const app = await renderRide();
     await app.restartApp();
     await pressControl(app, 'Plan', 'tab');
@@ -147,7 +168,7 @@ describe('the way back to the sheet', () => {
     expect(screen.getByText('Next stop Poelaert')).toBeOnTheScreen();
   });
 
-  it('is a tap on the notification', async () => {
+  it('from a press on the notification', async () => {
     const app = await renderRide();
     await pressByLabel(app, 'Minimise');
 
@@ -160,18 +181,21 @@ describe('the way back to the sheet', () => {
   it.each([
     ['Minimise', 'Next stop Poelaert'],
     ['End', 'See what leaves near you'],
-  ])('is a tap that launches the app, which after "%s" shows "%s"', async (buttonLabel, expectedText) => {
-    const app = await renderRide();
-    await pressByLabel(app, buttonLabel);
-    jest.spyOn(app.services.notifications, 'addPressListener').mockImplementationOnce((listener) => {
-      listener();
-      return () => undefined;
-    });
+  ])(
+    'at a launch from the notification unless the ride has ended: after "%s" the app shows "%s"',
+    async (buttonLabel, expectedText) => {
+      const app = await renderRide();
+      await pressByLabel(app, buttonLabel);
+      jest.spyOn(app.services.notifications, 'addPressListener').mockImplementationOnce((listener) => {
+        listener();
+        return () => undefined;
+      });
 
-    await app.restartApp();
+      await app.restartApp();
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('a followed itinerary', () => {
@@ -189,14 +213,24 @@ describe('a followed itinerary', () => {
     });
   });
 
-  it('marks a cancelled later leg and offers a new plan', async () => {
-    const app = await renderJourney(ITINERARIES.feasible);
+  describe('with a cancelled later leg', () => {
+    async function renderCancelledLeg() {
+      const app = await renderJourney(ITINERARIES.feasible);
+      app.backend.data.itineraries = [cancelLeg(ITINERARIES.feasible, 2)];
+      await updateTrip(app, TRIPS.trainToMidi);
+    }
 
-    app.backend.data.itineraries = [cancelLeg(ITINERARIES.feasible, 2)];
-    await updateTrip(app, TRIPS.trainToMidi);
+    it('marks that leg', async () => {
+      await renderCancelledLeg();
 
-    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
-    expect(screen.getByLabelText('New plan')).toBeOnTheScreen();
+      expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    });
+
+    it('offers a new plan', async () => {
+      await renderCancelledLeg();
+
+      expect(screen.getByLabelText('New plan')).toBeOnTheScreen();
+    });
   });
 
   describe('during a transfer', () => {

@@ -1,4 +1,3 @@
-import type { BatchQueryCommand } from 'react-native-nitro-sqlite';
 import type { FakeDatabases } from '../../dev/fakes/fakeDatabases';
 import type { SqlDatabase, SqlValue } from '../../src/services/sqlDatabase';
 
@@ -13,8 +12,8 @@ function execute(name: string, sql: string, parameters?: SqlValue[]) {
   return { results: connectionsByName[name].queryRows({ sql, parameters }) };
 }
 
-function executeBatch(name: string, commands: BatchQueryCommand[]) {
-  const statements = commands.map(({ query, params }) => ({ sql: query, parameters: params as SqlValue[] }));
+function executeBatch(name: string, commands: { query: string; params?: SqlValue[] }[]) {
+  const statements = commands.map(({ query, params }) => ({ sql: query, parameters: params }));
   connectionsByName[name].runTransaction(statements);
 }
 

@@ -1,13 +1,16 @@
 /** Replaces only the native side of the libraries, so that their own JavaScript runs. Import this first. */
 import { NativeModules } from 'react-native';
 
-function stubModule<MethodName extends string>(moduleName: string, methodNames: MethodName[]) {
+function stubModule<MethodName extends string>(
+  moduleName: string,
+  methodNames: MethodName[],
+): Record<MethodName, jest.Mock> {
   const methods = [...methodNames, 'addListener', 'removeListeners'].map((name) => [
     name,
     jest.fn(async () => null),
   ]);
   NativeModules[moduleName] = Object.fromEntries(methods);
-  return NativeModules[moduleName] as Record<MethodName, jest.Mock>;
+  return NativeModules[moduleName];
 }
 
 export const notifyKitModule = stubModule('NotifeeApiModule', [

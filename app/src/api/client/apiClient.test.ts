@@ -41,7 +41,7 @@ it('encodes a stop id with reserved characters', async () => {
   expect((await client.getStop(stop.id)).stop).toEqual(stop);
 });
 
-it("does not take a captive portal's 404 for an unknown stop", async () => {
+it("does not treat a captive portal's 404 as an unknown stop", async () => {
   const { client, services } = await createClient();
   services.fetch = async () => new Response('<h1>Not Found</h1>', { status: 404 });
 

@@ -59,15 +59,20 @@ describe('polling', () => {
     expect(await getRequestCountAfter(45_000)).toBe(4);
   });
 
-  it('stops after the backend says that the stop does not exist', async () => {
+  it('stops after status 404', async () => {
     const app = await renderDepartures({ failure: 'notFound' });
 
     expect(await app.getRequestCountAfter(60_000)).toBe(1);
-    expect(app.getResult().status).toBe('notFound');
   });
 });
 
 describe('failures', () => {
+  it('has the status notFound for an unknown stop', async () => {
+    const app = await renderDepartures({ failure: 'notFound' });
+
+    expect(app.getResult().status).toBe('notFound');
+  });
+
   it.each([
     [7900, 'loading'],
     [8000, 'reconnecting'],
@@ -108,7 +113,7 @@ describe('failures', () => {
     expect(app.getResult().status).toBe('unavailable');
   });
 
-  it('recovers by itself', async () => {
+  it('recovers at the next poll', async () => {
     const app = await renderDepartures({ failure: 'serverError' });
     await app.advanceTime(14_000);
 
@@ -119,7 +124,7 @@ describe('failures', () => {
   });
 });
 
-describe('the saved copy', () => {
+describe('the cached response', () => {
   it('shows offline after a restart, with the time of its response', async () => {
     const app = await renderDepartures();
     await app.setIsOnline(false);

@@ -17,7 +17,6 @@ Object.assign(NativeModules.MLRNOfflineModule, {
   initialize: jest.fn(),
   getPacks: async () => [],
 });
-Object.assign(NativeModules.MLRNLogModule, { onLog: () => ({ remove: jest.fn() }) });
 
 const viewProps = {
   mapStyle: 'https://backend.invalid/map/style.json',
@@ -109,7 +108,7 @@ it('does not report the camera while the style loads', async () => {
   expect(viewProps.onCameraChange).not.toHaveBeenCalled();
 });
 
-it('leaves the camera alone when it renders with the same transition', async () => {
+it('does not move the camera when it renders with the same transition', async () => {
   await renderMap();
 
   await screen.rerender(<MapView {...viewProps} />);
@@ -117,7 +116,7 @@ it('leaves the camera alone when it renders with the same transition', async () 
   expect(setStop).not.toHaveBeenCalled();
 });
 
-it('reports where the camera comes to rest', async () => {
+it('reports the camera when a movement ends', async () => {
   await renderMap();
 
   await emitMapEvent('regionDidChange', { center: [3.72, 51.05], zoom: 12 });

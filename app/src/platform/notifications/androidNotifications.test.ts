@@ -83,7 +83,7 @@ it('accepts a delay that has already passed', async () => {
   await expect(createNotifications().scheduleNotification(NOTIFICATION, -1)).resolves.toBeUndefined();
 });
 
-it('does not let a cancellation overtake the scheduling before it', async () => {
+it('runs a cancellation after the pending scheduling call', async () => {
   const notifications = createNotifications();
 
   await Promise.all([
@@ -137,5 +137,10 @@ it('stops the foreground service when it removes all notifications', async () =>
   await notifications.removeAll();
 
   expect(notifyKitModule.stopForegroundService).toHaveBeenCalled();
+});
+
+it('removes scheduled and displayed notifications', async () => {
+  await createNotifications().removeAll();
+
   expect(notifyKitModule.cancelAllNotifications).toHaveBeenCalled();
 });

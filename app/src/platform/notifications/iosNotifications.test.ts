@@ -15,10 +15,19 @@ it.each([
   expect(await notifications.getPermission()).toBe(expectedPermission);
 });
 
-it('prompts without registering for remote push', async () => {
+it('reports a refused prompt as blocked', async () => {
   notifyKitModule.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
 
   expect(await notifications.requestPermission()).toBe('blocked');
+});
+
+it('prompts without registering for remote push', async () => {
+  notifyKitModule.requestPermission.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.AUTHORIZED,
+  });
+
+  await notifications.requestPermission();
+
   expect(pushNotificationModule.requestPermissions).not.toHaveBeenCalled();
 });
 

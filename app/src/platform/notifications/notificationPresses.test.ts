@@ -3,6 +3,10 @@ import { DeviceEventEmitter } from 'react-native';
 import { EventType } from 'react-native-notify-kit';
 import { observeNotificationPresses } from './notificationPresses';
 
+function emitEvents(types: EventType[]) {
+  for (const type of types) DeviceEventEmitter.emit('app.notifee.notification-event', { type, detail: {} });
+}
+
 it.each([
   [[EventType.PRESS], 1],
   [[EventType.PRESS, EventType.PRESS], 2],
@@ -11,7 +15,7 @@ it.each([
   const listener = jest.fn();
   observeNotificationPresses()(listener);
 
-  types.forEach((type) => DeviceEventEmitter.emit('app.notifee.notification-event', { type, detail: {} }));
+  emitEvents(types);
 
   expect(listener).toHaveBeenCalledTimes(expectedPressCount);
 });

@@ -15,7 +15,7 @@ it('shows the other direction rather than the same one twice', () => {
 });
 
 it.each(['countdown', 'outdated'])(
-  'leaves out a departure that the rider cannot reach even by running (%s)',
+  'omits a departure that the rider cannot reach even by running (%s)',
   (state) => {
     const items = [buildBus('Wiener', 1, state), buildBus('Wiener', 7, state)];
     const walkSec = 600;

@@ -15,7 +15,7 @@ it('treats a removed stop as no connection failure', () => {
   expect(getListStatus([buildCard('notFound')]).status).toBe('live');
 });
 
-it('dates the list by its oldest stale card', () => {
+it('takes asOfSec from the oldest stale card', () => {
   const cards = [buildCard('offline', '17:30'), buildCard('offline', '17:10')];
 
   expect(getListStatus(cards).asOfSec).toBe(getFixtureSec('17:10'));

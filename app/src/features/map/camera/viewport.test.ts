@@ -36,8 +36,8 @@ it('centres the focus in the part of the map above the sheet', () => {
 });
 
 it('loads the same area after a small pan', () => {
-  const before = getViewport({ center: { lat: 50.85, lon: 4.35 }, zoom: 15 }, FRAME);
-  const after = getViewport({ center: { lat: 50.851, lon: 4.352 }, zoom: 15 }, FRAME);
+  const viewport = getViewport({ center: { lat: 50.85, lon: 4.35 }, zoom: 15 }, FRAME);
+  const pannedViewport = getViewport({ center: { lat: 50.851, lon: 4.352 }, zoom: 15 }, FRAME);
 
-  expect(findLoadingBounds(after)).toEqual(findLoadingBounds(before));
+  expect(findLoadingBounds(pannedViewport)).toEqual(findLoadingBounds(viewport));
 });

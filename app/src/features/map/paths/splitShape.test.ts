@@ -12,11 +12,11 @@ it('splits at the point of the shape nearest to the vehicle', () => {
   });
 });
 
-it('puts a vehicle on the way back once it has passed the far end of a loop', () => {
-  const farEndStop = { lat: 50, lon: 4.02 };
+it('matches a vehicle to the inbound half of a loop once it has passed the turning stop', () => {
+  const turningStop = { lat: 50, lon: 4.02 };
   const shape: LonLat[] = [WEST, [4.015, 50], EAST, [4.015, 50], WEST];
 
-  const { ahead } = splitShape(shape, [farEndStop, { lat: 50, lon: 4.01 }]);
+  const { ahead } = splitShape(shape, [turningStop, { lat: 50, lon: 4.01 }]);
 
   expect(ahead).toEqual([MIDDLE, WEST]);
 });

@@ -15,7 +15,7 @@ it.each([
   expect(marker.geometry.coordinates[0]).toBeCloseTo(expectedLon);
 });
 
-it('turns through north rather than the long way round', () => {
+it('interpolates the bearing over the smaller angle', () => {
   const [marker] = easeVehicles([buildMarker({ bearing: 350 })], [buildMarker({ bearing: 30 })], 0.5);
 
   expect(marker.properties.bearing).toBeCloseTo(10);
@@ -31,7 +31,7 @@ it('needs no steps when no vehicle has moved', () => {
   expect(countEasingSteps([buildMarker({ lon: 4 })], [buildMarker({ lon: 4 })])).toBe(0);
 });
 
-it('takes fewer steps for a crowded view', () => {
+it('takes fewer steps for 800 vehicles', () => {
   const ends = Array.from({ length: 800 }, () => buildMarker({ lon: 5 }));
 
   expect(countEasingSteps([buildMarker({ lon: 4 })], ends)).toBe(3);

@@ -10,7 +10,7 @@ it.each([
   { departure: '10:06:00', status: 'tight', availableMin: 6, walkMin: 4, slackMin: 2 },
   { departure: '10:03:10', status: 'tight', availableMin: 3, walkMin: 3, slackMin: 0 },
   { departure: '10:03:09', status: 'at_risk', availableMin: 3, walkMin: 4, slackMin: -1 },
-])('shows $availableMin − $walkMin = $slackMin min for a $status transfer at $departure', (example) => {
+])('shows $availableMin − $walkMin = $slackMin min for a $status transfer at $departure', (testCase) => {
   const bus = { route: ROUTES.bus71, headsign: 'Delta' };
   const arrivingLeg = defineLeg({
     ...bus,
@@ -22,16 +22,16 @@ it.each([
   const departingLeg = defineLeg({
     ...bus,
     stops: [
-      [STOPS.royale, example.departure],
+      [STOPS.royale, testCase.departure],
       [STOPS.flagey, '10:30'],
     ],
   });
   const itinerary = buildItinerary(connectLegs(arrivingLeg, 84, departingLeg));
 
   expect(getTransferArithmetic(itinerary, findWorstTransfer(itinerary))).toEqual({
-    status: example.status,
-    availableSec: example.availableMin * 60,
-    walkSec: example.walkMin * 60,
-    slackSec: example.slackMin * 60,
+    status: testCase.status,
+    availableSec: testCase.availableMin * 60,
+    walkSec: testCase.walkMin * 60,
+    slackSec: testCase.slackMin * 60,
   });
 });

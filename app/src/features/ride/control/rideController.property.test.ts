@@ -10,18 +10,19 @@ const STOPS = { A: '10:00', B: '10:02', C: '10:04', D: '10:06', E: '10:08' };
 
 const actionArbitrary = fc.record({
   type: fc.constantFrom(
-    'delay',
+    'addDelay',
     'disconnect',
     'connect',
-    'fail',
-    'recover',
-    'reorder',
+    'failRequests',
+    'serveRequests',
+    'replayResponse',
     'lock',
     'unlock',
     'restart',
-    'edit',
+    'changeStop',
   ),
-  amount: fc.integer({ min: 0, max: 120 }),
+  /** Seconds for `addDelay` and `restart`, an index for `replayResponse` and `changeStop`. */
+  operand: fc.integer({ min: 0, max: 120 }),
   waitSec: fc.oneof(
     fc.integer({ min: 6, max: 40 }),
     fc.integer({ min: 6, max: 90 }),
@@ -56,23 +57,23 @@ class RideSimulation {
     };
   }
 
-  async applyAll(actions: Action[]) {
+  async applyActions(actions: Action[]) {
     for (const action of actions) await this.applyAction(action);
   }
 
-  private async applyAction({ type, amount, waitSec }: Action) {
+  private async applyAction({ type, operand, waitSec }: Action) {
     const { phone } = this;
     const operations = {
-      delay: () => phone.updateTrip({ delaySec: (this.delaySec += amount) }),
+      addDelay: () => phone.updateTrip({ delaySec: (this.delaySec += operand) }),
       disconnect: () => phone.setIsOnline(false),
       connect: () => phone.setIsOnline(true),
-      fail: () => phone.services.backend.setFailure('serverError'),
-      recover: () => phone.services.backend.setFailure(null),
-      reorder: () => (this.nextTripBody = this.tripBodies[amount % this.tripBodies.length]),
+      failRequests: () => phone.services.backend.setFailure('serverError'),
+      serveRequests: () => phone.services.backend.setFailure(null),
+      replayResponse: () => (this.nextTripBody = this.tripBodies[operand % this.tripBodies.length]),
       lock: () => phone.setIsLocked(true),
       unlock: () => phone.setIsLocked(false),
-      restart: () => this.restartAfter(amount),
-      edit: () => this.chooseStop(amount),
+      restart: () => this.restartAfter(operand),
+      changeStop: () => this.chooseStop(operand),
     };
     await operations[type]();
     await jest.advanceTimersByTimeAsync(waitSec * 1000);
@@ -107,7 +108,7 @@ class RideSimulation {
 async function simulateRide({ platform, alightAt, actions }) {
   const phone = await followTrip({ now: '09:59', trip: { stops: STOPS }, alightAt, platform });
   const simulation = new RideSimulation(phone, alightAt);
-  await simulation.applyAll(actions);
+  await simulation.applyActions(actions);
   return simulation;
 }
 
@@ -132,7 +133,7 @@ it('sends nothing after the rider ends the ride', async () => {
     const previousNotifications = phone.getNotifications();
 
     phone.controller.endRide();
-    await simulation.applyAll(ride.actions.slice(actionCount));
+    await simulation.applyActions(ride.actions.slice(actionCount));
     await simulation.runToTerminus();
 
     expect(phone.getNotifications()).toEqual(previousNotifications);

@@ -36,13 +36,22 @@ describe('storage', () => {
     expect(phone.getNotifications()).toHaveLength(1);
   });
 
-  it('discards a ride that it cannot read, with its scheduled notification', async () => {
+  async function restartWithInvalidContext() {
     const phone = await followTrip({ now: '10:11', trip: { stops }, alightAt: 'C' });
     phone.runtime.storage.ride.saveValue({ ...phone.getStoredRide(), context: { legs: 'unknown' } });
-
     await phone.restartApp();
+    return phone;
+  }
+
+  it('discards a ride with an invalid context', async () => {
+    const phone = await restartWithInvalidContext();
 
     expect(phone.getStoredRide()).toBeNull();
+  });
+
+  it('cancels the scheduled notification of a ride with an invalid context', async () => {
+    const phone = await restartWithInvalidContext();
+
     expect(phone.getScheduledTimes()).toEqual([]);
   });
 

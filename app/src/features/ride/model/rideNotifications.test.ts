@@ -178,7 +178,7 @@ describe.each(['ios', 'android'] as const)('a %s phone that is locked at 10:00',
 });
 
 describe('the arrival reminder', () => {
-  const REMINDER = 'You are almost there: D · arrives at 10:30 · Platform 4';
+  const EXPECTED_REMINDER = 'You are almost there: D · arrives at 10:30 · Platform 4';
 
   it('is off by default', async () => {
     const phone = await followTrip({ now: '10:26', trip: { stops }, alightAt: 'D' });
@@ -194,7 +194,15 @@ describe('the arrival reminder', () => {
     phone.runtime.storage.settings.updateValues({ isArrivalReminderEnabled: true });
     await phone.runUntil('10:27');
 
-    expect(phone.getNotifications()).toEqual([expect.stringMatching(/^Get off/), REMINDER]);
+    expect(phone.getNotifications()).toEqual([expect.stringMatching(/^Get off/), EXPECTED_REMINDER]);
+  });
+
+  it('is no longer scheduled once it is sent directly', async () => {
+    const phone = await followTrip({ now: '10:26', trip: { stops }, alightAt: 'D' });
+
+    phone.runtime.storage.settings.updateValues({ isArrivalReminderEnabled: true });
+    await phone.runUntil('10:27');
+
     expect(phone.getScheduledTimes()).toEqual([]);
   });
 

@@ -3,7 +3,7 @@ import { followItinerary } from '../../../../test/ride/rideTestPhone';
 
 const FIRST_TRIP = { id: 'T1', stops: { A: '10:00', B: '10:02', C: '10:04' } };
 const SECOND_TRIP = { id: 'T2', stops: { C: '10:07', D: '10:09', E: '10:11' } };
-const ONE_PER_LEG = [expect.stringContaining(': C'), expect.stringContaining(': E')];
+const EXPECTED_LEG_NOTIFICATIONS = [expect.stringContaining(': C'), expect.stringContaining(': E')];
 
 it('advances to the next leg when the vehicle reaches the transfer stop', async () => {
   const phone = await followItinerary({ now: '10:03', trips: [FIRST_TRIP, SECOND_TRIP] });
@@ -28,7 +28,7 @@ it('sends one notification per leg', async () => {
   await phone.runUntil('10:11');
 
   expect(phone.getState()).toBe('arrived');
-  expect(phone.getNotifications()).toEqual(ONE_PER_LEG);
+  expect(phone.getNotifications()).toEqual(EXPECTED_LEG_NOTIFICATIONS);
 });
 
 it('sends one notification per leg on an iPhone that stays locked', async () => {
@@ -39,7 +39,7 @@ it('sends one notification per leg on an iPhone that stays locked', async () => 
   await phone.setIsLocked(false);
 
   expect(phone.getState()).toBe('alerted');
-  expect(phone.getNotifications()).toEqual(ONE_PER_LEG);
+  expect(phone.getNotifications()).toEqual(EXPECTED_LEG_NOTIFICATIONS);
 });
 
 it('schedules nothing beyond a transfer that is at risk', async () => {
