@@ -31,7 +31,7 @@ export const alertSchema = z.object({
   operatorIds: z.array(z.string()),
   routeIds: z.array(z.string()),
   stopIds: z.array(z.string()),
-  isOperatorWide: z.boolean(),
+  isOperatorWide: z.boolean().describe("On all of an operator's routes, or all those of one route type"),
   header: translatedTextSchema,
   description: translatedTextSchema,
   effect: alertEffectSchema,

@@ -133,6 +133,19 @@ describe('reported positions', () => {
 
     expect(vehicles).toMatchObject([{ tripId: 'delijn:Extra', positionSource: 'reported' }]);
   });
+
+  it('shows the vehicle of an added trip without a service date after midnight', () => {
+    const stops = { A: { time: '23:50' }, B: { time: '2026-03-25 00:20' } };
+
+    const vehicles = listVehicles({
+      timetable: createTimetable('dates=2026-03-24,2026-03-25'),
+      now: '2026-03-25 00:10',
+      tripUpdates: [{ tripId: 'Extra', relationship: 'added', stops }],
+      vehicles: [{ ...report, tripId: 'Extra' }],
+    });
+
+    expect(vehicles).toMatchObject([{ tripId: 'delijn:Extra', serviceDate: '2026-03-24' }]);
+  });
 });
 
 describe('estimated positions', () => {

@@ -1,4 +1,4 @@
-import { BELGIUM_BOUNDS, getBelgianDate, isInBounds, type BoundingBox } from '@transit/core';
+import { BELGIUM_BOUNDS, DAY_SEC, getBelgianDate, isInBounds, type BoundingBox } from '@transit/core';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripDescriptor, VehicleReport } from '../feedContent';
 import { getTripKey, type TripIdentity, type TripKey } from '../liveTrips/tripKey';
@@ -18,16 +18,25 @@ const PLAUSIBLE_BOUNDS: BoundingBox = {
   north: BELGIUM_BOUNDS.north + BORDER_MARGIN_DEGREES,
 };
 
-/** A trip that the timetable lacks may be one that the operator's trip update feed adds. */
-function findTripIdentity(
+/**
+ * A trip that the timetable lacks may be one that the operator's trip update feed adds. Without a service date, it
+ * can have begun yesterday or today.
+ */
+function listTripIdentities(
   timetable: Timetable,
   descriptor: TripDescriptor,
   feedTimestampSec: number,
-): TripIdentity | undefined {
+): TripIdentity[] {
   const instance = matchTripInstance(timetable, descriptor, feedTimestampSec);
-  if (instance || descriptor.tripId === undefined) return instance;
-  const serviceDay = timetable.calendar.findDay(descriptor.serviceDate ?? getBelgianDate(feedTimestampSec));
-  return serviceDay && { tripIndex: null, serviceDay, overrides: { addedTripId: descriptor.tripId } };
+  if (instance) return [instance];
+  const { tripId, serviceDate } = descriptor;
+  if (tripId === undefined) return [];
+  const serviceDates = serviceDate
+    ? [serviceDate]
+    : [getBelgianDate(feedTimestampSec - DAY_SEC), getBelgianDate(feedTimestampSec)];
+  return serviceDates
+    .flatMap((date) => timetable.calendar.findDay(date) ?? [])
+    .map((serviceDay) => ({ tripIndex: null, serviceDay, overrides: { addedTripId: tripId } }));
 }
 
 /** Keeps the newest report of each trip instance. */
@@ -39,12 +48,13 @@ export function matchVehicleReports(
   const { timetable, feedTimestampSec } = context;
   const table: VehicleTable = new Map();
   for (const report of assignReportsToRuns(context, reports)) {
-    const identity = findTripIdentity(timetable, report.trip, feedTimestampSec);
-    if (!identity || (report.coordinate && !isInBounds(report.coordinate, PLAUSIBLE_BOUNDS))) continue;
-    const key = getTripKey(timetable, identity);
+    if (report.coordinate && !isInBounds(report.coordinate, PLAUSIBLE_BOUNDS)) continue;
     const timestampSec = Math.min(report.timestampSec ?? feedTimestampSec, receivedAtSec);
-    if (timestampSec >= (table.get(key)?.timestampSec ?? 0))
-      table.set(key, { ...report, trip: identity, timestampSec });
+    for (const identity of listTripIdentities(timetable, report.trip, feedTimestampSec)) {
+      const key = getTripKey(timetable, identity);
+      if (timestampSec >= (table.get(key)?.timestampSec ?? 0))
+        table.set(key, { ...report, trip: identity, timestampSec });
+    }
   }
   return table;
 }

@@ -1,67 +1,29 @@
-import {
-  BELGIUM_BOUNDS,
-  decodePolyline,
-  encodePolyline,
-  formatClockTime,
-  parseIsoTime,
-  planQuerySchema,
-} from '@transit/core';
-import type { transit_realtime } from 'gtfs-realtime-bindings';
+import { BELGIUM_BOUNDS, formatClockTime, parseIsoTime, planQuerySchema } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { formatLocalId } from '../../../dev/mockPortal/formats/feedIds';
 import { createSameThreadPlanner } from '../../../test/planner/sameThreadPlanner';
-import { applyFeedEntities, buildFeedContext } from '../../../test/realtime/buildQueryContext';
+import { buildFeedContext } from '../../../test/realtime/buildQueryContext';
 import { decodeFeedPage } from '../../../test/realtime/decodeFeedPage';
 import {
-  encodeFeedMessage,
-  TripRelationship,
-  type TestEntity,
-} from '../../../test/realtime/encodeFeedMessage';
+  applyEntities,
+  buildModificationsEntity,
+  DETOUR,
+  snapshot,
+  STOP_B_SPAN,
+  timetable,
+  type Modification,
+} from '../../../test/realtime/detourFixture';
+import { encodeFeedMessage } from '../../../test/realtime/encodeFeedMessage';
 import { summarizeDepartures, summarizeStopTimes } from '../../../test/realtime/summarizeLiveData';
 import { parseTestTime } from '../../../test/testTime';
-import { buildTestSnapshot } from '../../../test/timetable/buildTestSnapshot';
 import { getDepartures } from '../../departures/getDepartures';
 import { TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
-import { Timetable } from '../../timetable/timetable';
 import { getTrip } from '../../trips/getTrip';
 import { getVehicles } from '../../vehicles/getVehicles';
 
-type Modification = transit_realtime.TripModifications.IModification;
-
-/** A to D are at latitude 50.85 and longitude 4, 4.05, 4.1 and 4.15. */
-const snapshot = buildTestSnapshot(`
-  trip        A      B      C      D      operator=tec sequences=10,20,30,40 dates=2026-03-24,2026-03-25
-  T1          10:00  10:10  10:20  10:30
-  F@14:00:00  14:00  14:10  14:20  14:30
-  F@14:10:00  14:10  14:20  14:30  14:40
-  stop        X      50.9,4.05 operator=tec
-  stop        Y      50.9,4.07 operator=tec`);
-const timetable = new Timetable(snapshot.timetable);
-
-const STOP_B_SPAN = { startStopSelector: { stopSequence: 20 }, endStopSelector: { stopSequence: 20 } };
-
-/** Replaces B by X at 10:12, and reaches C 5 minutes later. */
-const DETOUR: Modification = {
-  ...STOP_B_SPAN,
-  replacementStops: [{ stopId: 'X', travelTimeToStop: 720 }],
-  propagatedModificationDelay: 300,
-};
-
-function buildEntity(
-  modifications: Modification[],
-  fields: transit_realtime.ITripModifications = {},
-): TestEntity {
-  const selectedTrips = [{ tripIds: ['gt:tec:T1'], shapeId: 'Detour' }];
-  return { tripModifications: { selectedTrips, serviceDates: ['20260324'], modifications, ...fields } };
-}
-
-function applyEntities(entities: TestEntity[], now?: string) {
-  return applyFeedEntities(TEC_TRIP_FEED, timetable, entities, now);
-}
-
 /** Returns the served stops of T1 with their scheduled times: `A 10:00, X 10:12`. */
 function describeSchedule(...modifications: Modification[]): string {
-  return getTrip(applyEntities([buildEntity(modifications)]), 'tec:T1')
+  return getTrip(applyEntities([buildModificationsEntity(modifications)]), 'tec:T1')
     .stopTimes.filter(({ status }) => status !== 'skipped')
     .map(
       ({ stopId, scheduledArrival }) =>
@@ -138,7 +100,7 @@ describe('the schedule of a modified trip', () => {
 });
 
 describe('a modified trip without an update', () => {
-  const context = applyEntities([buildEntity([DETOUR])]);
+  const context = applyEntities([buildModificationsEntity([DETOUR])]);
 
   it.each([
     ['tec:B', 'T1 10:10 skipped'],
@@ -157,6 +119,20 @@ describe('a modified trip without an update', () => {
     );
   });
 
+  it('has an itinerary to a replacement stop that can be requested again by its id', async () => {
+    const replacementStops = [{ stopId: 'X' }, { stopId: 'Y' }];
+    const detourContext = applyEntities([buildModificationsEntity([{ ...STOP_B_SPAN, replacementStops }])]);
+    const planner = createSameThreadPlanner(snapshot);
+    const { itineraries } = await planner.getPlan(
+      detourContext,
+      planQuerySchema.parse({ from: 'tec:A', to: 'tec:X' }),
+    );
+
+    const { itinerary } = await planner.getItinerary(detourContext, { id: itineraries[0].id });
+
+    expect(itinerary.legs).toMatchObject([{ tripId: 'tec:T1', toStopId: 'tec:X' }]);
+  });
+
   it('is unchanged on another service date', () => {
     const trip = getTrip(context, 'tec:T1', { serviceDate: '2026-03-25' });
 
@@ -164,13 +140,13 @@ describe('a modified trip without an update', () => {
   });
 
   it('has no estimated vehicle, because it may never have left', () => {
-    const laterContext = applyEntities([buildEntity([DETOUR])], '10:30');
+    const laterContext = applyEntities([buildModificationsEntity([DETOUR])], '10:30');
 
     expect(getVehicles(laterContext, { bbox: BELGIUM_BOUNDS }).vehicles).toEqual([]);
   });
 
   it('stays modified when its feed is stale', () => {
-    const page = encodeFeedMessage(parseTestTime('08:00'), [buildEntity([DETOUR])]);
+    const page = encodeFeedMessage(parseTestTime('08:00'), [buildModificationsEntity([DETOUR])]);
     const content = decodeFeedPage(TEC_TRIP_FEED, timetable, page, context.nowSec);
 
     const staleContext = buildFeedContext(timetable, 'tec', content, context.nowSec);
@@ -184,108 +160,9 @@ it.each([
   [[], 'F@14:00:00 14:10 skipped, F@14:10:00 14:20 skipped'],
 ])('modifies the runs that the start times %j select', (startTimes, expected) => {
   const context = applyEntities(
-    [buildEntity([DETOUR], { selectedTrips: [{ tripIds: ['F'] }], startTimes })],
+    [buildModificationsEntity([DETOUR], { selectedTrips: [{ tripIds: ['F'] }], startTimes })],
     '14:00',
   );
 
   expect(summarizeDepartures(getDepartures(context, 'tec:B'))).toBe(expected);
-});
-
-describe('the live data of a modified trip', () => {
-  const modifiedTrip = { modificationsId: '0', affectedTripId: 'T1' };
-
-  function buildDelay(
-    trip: transit_realtime.ITripDescriptor,
-    stopSequence: number,
-    delay: number,
-  ): TestEntity {
-    return { tripUpdate: { trip, stopTimeUpdate: [{ stopSequence, arrival: { delay } }] } };
-  }
-
-  function describeStopTimes(...entities: TestEntity[]): string {
-    return summarizeStopTimes(getTrip(applyEntities(entities), 'tec:T1'));
-  }
-
-  it('numbers the stops from 1 in an update with modified_trip', () => {
-    expect(describeStopTimes(buildEntity([DETOUR]), buildDelay({ modifiedTrip }, 2, 60))).toBe(
-      'A scheduled, X +60, B skipped, C +60, D +60',
-    );
-  });
-
-  it('numbers a replacement stop that the timetable lacks too', () => {
-    const entity = buildEntity([{ ...STOP_B_SPAN, replacementStops: [{ stopId: 'Temporary' }] }]);
-
-    expect(describeStopTimes(entity, buildDelay({ modifiedTrip }, 4, 60))).toBe(
-      'A scheduled, B skipped, C scheduled, D +60',
-    );
-  });
-
-  it('counts a delay without modified_trip from the original schedule', () => {
-    expect(describeStopTimes(buildEntity([DETOUR]), buildDelay({ tripId: 'T1' }, 30, 360))).toBe(
-      'A scheduled, X scheduled, B skipped, C +60, D +60',
-    );
-  });
-
-  it('prefers the update with modified_trip to an earlier one without it', () => {
-    const updates = [buildDelay({ tripId: 'T1' }, 10, 600), buildDelay({ modifiedTrip }, 1, 60)];
-
-    expect(describeStopTimes(...updates, buildEntity([DETOUR]))).toBe(
-      'A +60, X +60, B skipped, C +60, D +60',
-    );
-  });
-
-  it('ignores an update with modified_trip when the feed lacks the modifications', () => {
-    const updates = [buildDelay({ modifiedTrip }, 10, 600), buildDelay({ tripId: 'T1' }, 10, 60)];
-
-    expect(describeStopTimes(...updates)).toBe('A +60, B +60, C +60, D +60');
-  });
-
-  it('lists the trip once when it is cancelled', () => {
-    const trip = { modifiedTrip, scheduleRelationship: TripRelationship.CANCELED };
-
-    const context = applyEntities([buildEntity([DETOUR]), { tripUpdate: { trip } }]);
-
-    expect(summarizeDepartures(getDepartures(context, 'tec:A'))).toBe('T1 10:00 cancelled');
-  });
-
-  it('takes the progress of its vehicle from the stop id, not the sequence', () => {
-    const vehicle = { trip: { modifiedTrip }, currentStopSequence: 40, stopId: 'X' };
-
-    const context = applyEntities([buildEntity([DETOUR]), { vehicle }]);
-
-    expect(getTrip(context, 'tec:T1').lastDepartedStopSequence).toBe(10);
-  });
-});
-
-describe('a Shape entity', () => {
-  const shape = {
-    shapeId: 'Detour',
-    encodedPolyline: encodePolyline([
-      [4, 50.85],
-      [4.05, 50.9],
-      [4.1, 50.85],
-      [4.15, 50.85],
-    ]),
-  };
-  const trip = { tripId: 'T1' };
-
-  it.each([
-    ['TripModifications', buildEntity([DETOUR])],
-    ['the trip properties', { tripUpdate: { trip, tripProperties: { shapeId: 'Detour' } } }],
-  ])('is the shape of a trip that names it in %s', (_, entity) => {
-    const response = getTrip(applyEntities([{ shape }, entity]), 'tec:T1');
-
-    expect(decodePolyline(response.shape ?? '')).toContainEqual([4.05, 50.9]);
-  });
-
-  it("has the estimated vehicle, also outside the bounds of the timetable's shape", () => {
-    const context = applyEntities(
-      [{ shape }, buildEntity([DETOUR]), { tripUpdate: { trip, delay: 0 } }],
-      '10:12',
-    );
-
-    const { vehicles } = getVehicles(context, { bbox: { ...BELGIUM_BOUNDS, south: 50.89 } });
-
-    expect(vehicles).toMatchObject([{ lat: 50.9, lon: 4.05 }]);
-  });
 });

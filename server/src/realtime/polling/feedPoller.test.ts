@@ -209,9 +209,9 @@ describe('a snapshot switch', () => {
   it('decodes one feed at a time, so that none times out in the queue', async () => {
     const polling = await startTestPolling();
     await polling.pollAllAt('10:00');
-    const processFeed = vi.fn(() => new Promise(() => {}));
+    const processFeed = vi.fn(() => new Promise<never>(() => {}));
 
-    void polling.attachTimetable(nextTimetable, { processFeed });
+    void polling.attachTimetable(nextTimetable, { processFeed, close: vi.fn() });
     await setImmediate();
 
     expect(processFeed).toHaveBeenCalledOnce();
@@ -221,7 +221,10 @@ describe('a snapshot switch', () => {
     const polling = await startTestPolling();
     await polling.pollAllAt('10:00');
 
-    await polling.attachTimetable(nextTimetable, { processFeed: () => Promise.reject(new RangeError()) });
+    await polling.attachTimetable(nextTimetable, {
+      processFeed: () => Promise.reject(new RangeError()),
+      close: vi.fn(),
+    });
 
     expect(polling.logLines.map((line) => JSON.parse(line))).toContainEqual(
       expect.objectContaining({ feedId: TEC_TRIP_FEED.id, reason: 'RangeError' }),
