@@ -19,6 +19,7 @@ async function setUpDownload(handleRequest) {
     url: server.url,
     secretHeaders: { 'api-key': 'secret' },
     maxBytes: 100,
+    checkIntervalDays: 1,
   };
   return {
     server,

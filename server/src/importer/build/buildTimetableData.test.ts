@@ -48,10 +48,13 @@ describe('buildTimetableData', () => {
     expect(getStopById(timetable, 'delijn:A').nextStopName).toBe('C');
   });
 
-  it('locates a stop beside the shape at its nearest point', () => {
+  it.each([
+    ['22 m', 51.0002],
+    ['1.1 km', 51.01],
+  ])('locates a stop %s from the shape at its nearest point', (_, lat) => {
     const timetable = buildTimetable(`
       stop   A  51,4
-      stop   B  51.0002,4.01
+      stop   B  ${lat},4.01
       shape  S  A  A+2000m
       trip   A      B      shape=S
       T1     10:00  10:05`);
@@ -68,17 +71,6 @@ describe('buildTimetableData', () => {
       T1     10:00  10:02  10:04  10:06  10:08`);
 
     expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 400, 1000, 1600, 2000]);
-  });
-
-  it('locates a stop that is far from the shape', () => {
-    const timetable = buildTimetable(`
-      stop   A  51,4
-      stop   B  51.01,4.01
-      shape  S  A  A+2000m
-      trip   A      B      shape=S
-      T1     10:00  10:05`);
-
-    expect(inspectTrip(timetable, 'delijn:T1').shapeDistancesMeters).toEqual([0, 702]);
   });
 
   it('locates a stop no earlier on the shape than the stop before it', () => {
