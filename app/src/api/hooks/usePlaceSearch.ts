@@ -3,6 +3,7 @@ import { MAX_SEARCH_TEXT_LENGTH, type PlacesResponse } from '@transit/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../services/servicesContext';
 import { useLanguage } from '../../storage/storageHooks';
+import { useApi } from '../apiContext';
 import { convertStopToPlace } from '../client/stopPlace';
 import { isConnectionFailure, useQueryState, type QueryState } from '../queryState';
 import { useStopCacheQuery } from './useStopCacheQuery';
@@ -30,6 +31,7 @@ function useDebouncedText(text: string): string {
 /** Keeps the previous results until new ones arrive. Without a connection it searches the cached stops. */
 export function usePlaceSearch(typedText: string): QueryState<PlacesResponse> {
   const { placeSearch } = useServices();
+  const { stopDownloader } = useApi();
   const language = useLanguage();
   const text = useDebouncedText(normalizeSearchText(typedText));
   const isSearchable = text.length >= MIN_SEARCH_TEXT_LENGTH;
@@ -47,7 +49,11 @@ export function usePlaceSearch(typedText: string): QueryState<PlacesResponse> {
   const isLocalSearch = isSearchable && isConnectionFailure(state.status);
   const stops = useStopCacheQuery(
     isLocalSearch
-      ? { scope: 'all', key: ['search', text], readStops: (cache) => cache.searchStops(text) }
+      ? {
+          scope: 'all',
+          key: ['search', text],
+          readStops: (cache) => cache.searchStops(text, stopDownloader.viewCenter),
+        }
       : null,
   );
   const localResults = useMemo(

@@ -1,6 +1,7 @@
-import { stopsResponseSchema, type Coordinate } from '@transit/core';
+import { stopsResponseSchema } from '@transit/core';
 import { z } from 'zod';
 import type { BackendConnection } from '../../services/appServices';
+import { BRUSSELS_CENTER } from '../../storage/cache/stopCache';
 import type { StopPortion, StopPortionRepository } from '../../storage/cache/stopPortionRepository';
 import { requestJson } from '../client/requestJson';
 import { CELL_PORTIONS, sortPortionsByPriority, STATIONS_PORTION } from './stopPortions';
@@ -9,13 +10,12 @@ import { CELL_PORTIONS, sortPortionsByPriority, STATIONS_PORTION } from './stopP
 export const STOP_BATCH_SIZE = 100;
 
 const PORTIONS = [STATIONS_PORTION, ...CELL_PORTIONS];
-const BRUSSELS_CENTER: Coordinate = { lat: 50.846, lon: 4.352 };
 
 const unvalidatedStopsSchema = z.object({ stops: z.array(z.unknown()) });
 
 /** Fills the stop cache one portion at a time. An interrupted download resumes at the missing portions. */
 export class StopDownloader {
-  /** The cells nearest to this coordinate are downloaded first. */
+  /** The centre of the area that the rider viewed last. The nearest cells are downloaded first. */
   viewCenter = BRUSSELS_CENTER;
 
   constructor(

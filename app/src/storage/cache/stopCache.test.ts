@@ -41,7 +41,7 @@ it.each([
   expect(await cache.searchStops(text)).toEqual([expectedStop]);
 });
 
-it('ranks stations first, then short names', async () => {
+it('ranks stations above other stops', async () => {
   const busStop = buildStop({ id: 'tec:1', localName: 'Ath Pont' });
   const athus = buildStop({ id: 'nmbs:1', localName: 'Athus-Frontière', modes: ['rail'] });
   const ath = buildStop({ id: 'nmbs:2', localName: 'Ath', modes: ['rail'] });
@@ -56,6 +56,55 @@ it('ranks a busier station above one with a shorter name', async () => {
   const cache = await createStopCache([dampoort, sintPieters]);
 
   expect(await cache.searchStops('gent')).toEqual([sintPieters, dampoort]);
+});
+
+describe('ranking around Leuven', () => {
+  function buildBusStop(localName: string, distanceKm: number, fields: Partial<Stop> = {}) {
+    const lat = STOPS.leuven.lat + distanceKm / 111;
+    return buildStop({ id: `delijn:${localName}`, localName, lat, lon: STOPS.leuven.lon, ...fields });
+  }
+
+  it.each([
+    {
+      rule: 'a whole name above a nearer part of a name',
+      first: buildBusStop('Gent Kerk', 50, { municipality: 'Gent' }),
+      second: buildBusStop('Oude Kerk', 1),
+    },
+    {
+      rule: 'a whole word above a nearer prefix',
+      first: buildBusStop('Oude Kerk', 50),
+      second: buildBusStop('Kerkhof', 1),
+    },
+    {
+      rule: 'a name above a nearer municipality',
+      first: buildBusStop('Kerkhof', 50),
+      second: buildBusStop('Dorp', 1, { municipality: 'Kerkom' }),
+    },
+    {
+      rule: 'the nearer of two equal matches first',
+      first: buildBusStop('Kerkstraat', 1),
+      second: buildBusStop('Kerkhof', 50),
+    },
+    {
+      rule: 'a metro stop above a slightly nearer bus stop',
+      first: buildBusStop('Kerkstraat', 3, { modes: ['metro'] }),
+      second: buildBusStop('Kerkhof', 2),
+    },
+  ])('ranks $rule', async ({ first, second }) => {
+    const cache = await createStopCache([second, first]);
+
+    expect(await cache.searchStops('kerk', STOPS.leuven)).toEqual([first, second]);
+  });
+
+  it.each([
+    ['the nearest stop', buildBusStop('Kerkhoflaan', 1)],
+    ['a distant whole name', buildBusStop('Kerk', 50)],
+  ])('finds %s among 200 matches', async (_description, expectedStop) => {
+    const otherStops = Array.from({ length: 200 }, (_, index) => buildBusStop(`Kerkweg ${index}`, 10));
+    const cache = await createStopCache([...otherStops, expectedStop]);
+
+    expect((await cache.searchStops('kerk', STOPS.leuven))[0]).toEqual(expectedStop);
+  });
 });
 
 it.each(['*', "' OR 1=1 --", 'ieters', 'a b '.repeat(50) + 'q'])('finds nothing for "%s"', async (text) => {

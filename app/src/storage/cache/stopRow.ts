@@ -12,9 +12,14 @@ export function markWordStart(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-function getSearchText({ localName, nameNl, nameFr, nameEn, municipality, aliases }: Stop): string {
-  const names = [localName, nameNl, nameFr, nameEn, municipality, ...aliases.map(({ name }) => name)];
-  const words = splitSearchWords(names.join(' '));
+export function listStopNames({ localName, nameNl, nameFr, nameEn, aliases }: Stop): string[] {
+  return [localName, nameNl, nameFr, nameEn, ...aliases.map(({ name }) => name)].filter(
+    (name) => name !== null,
+  );
+}
+
+function getSearchText(stop: Stop): string {
+  const words = splitSearchWords([...listStopNames(stop), stop.municipality].join(' '));
   return [...new Set(words.flatMap(getSynonyms))].map(markWordStart).join(' ');
 }
 
@@ -25,7 +30,7 @@ export function formatStopRow(stop: Stop, snapshotVersion: string): SqlRow {
     lon: stop.lon,
     is_station: Number(stop.modes.includes('rail')),
     importance: stop.importance ?? 0,
-    // A bilingual localName would rank every Brussels stop last.
+    // A rider types one language of a bilingual localName.
     name_length: (stop.nameFr ?? stop.localName).length,
     search_text: getSearchText(stop),
     snapshot_version: snapshotVersion,
