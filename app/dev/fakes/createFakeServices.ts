@@ -2,12 +2,7 @@ import { formatIsoTime, getUtcOffsetSec } from '@transit/core';
 import { atom, type WritableAtom } from 'nanostores';
 import type { SqlJsStatic } from 'sql.js';
 import { createBackendPlaceSearch } from '../../src/api/client/backendPlaceSearch';
-import type {
-  Appearance,
-  AppServices,
-  BackendConnection,
-  ConnectivityService,
-} from '../../src/services/appServices';
+import type { Appearance, AppServices, ConnectivityService } from '../../src/services/appServices';
 import type { MapService } from '../../src/services/map';
 import type { PermissionStatus } from '../../src/services/permission';
 import { buildBackendData, type BackendData } from '../fixtures/backendData';
@@ -20,8 +15,6 @@ import { FakeNotifications } from './fakeNotifications';
 
 export interface FakeServiceOptions {
   data?: Partial<BackendData>;
-  /** A real backend to use instead of the fake one. */
-  connection?: BackendConnection;
   /** An ISO time. Default: 17:36 on the fixtures' date. */
   startTime?: string;
   isOnline?: boolean;
@@ -32,8 +25,8 @@ export interface FakeServiceOptions {
   notificationPermission?: PermissionStatus;
 }
 
-export interface FakeServices<Map extends MapService = MapService> extends AppServices {
-  map: Map;
+export interface FakeServices<MapImplementation extends MapService = MapService> extends AppServices {
+  map: MapImplementation;
   backend: FakeBackend;
   databases: FakeDatabases;
   location: FakeLocation;
@@ -55,13 +48,13 @@ function recordCall(calls: string[], argument: string): Promise<void> {
   return Promise.resolve();
 }
 
-export function createFakeServices<Map extends MapService>(
-  options: FakeServiceOptions & { sqlJs: SqlJsStatic; map: Map },
-): FakeServices<Map> {
+export function createFakeServices<MapImplementation extends MapService>(
+  options: FakeServiceOptions & { sqlJs: SqlJsStatic; map: MapImplementation },
+): FakeServices<MapImplementation> {
   const deviceClock = new FakeClock(options.startTime ?? formatIsoTime(FIXTURE_NOW_SEC));
   const isOnline = atom(options.isOnline ?? true);
   const backend = new FakeBackend(buildBackendData(options.data), deviceClock, isOnline);
-  const connection = options.connection ?? { apiBaseUrl: FAKE_API_BASE_URL, fetch: backend.fetch };
+  const connection = { apiBaseUrl: FAKE_API_BASE_URL, fetch: backend.fetch };
   const databases = new FakeDatabases(options.sqlJs);
   const isKeptAwake = atom(false);
   const appearance = atom<Appearance>('system');

@@ -47,10 +47,10 @@ async function dragElement(name: ElementName, offset: { x: number; y: number }):
 }
 
 const user: ScenarioUser = {
-  waitForElement: waitForElement,
+  waitForElement,
   pressElement: async (name) => userEvent.click(await waitForElement(name), { pointerEventsCheck: 0 }),
   typeText: async (name, text) => userEvent.type(await waitForElement(name), text, { pointerEventsCheck: 0 }),
-  dragElement: dragElement,
+  dragElement,
   scrollToElement: async (name) => (await waitForElement(name)).scrollIntoView({ block: 'center' }),
 };
 

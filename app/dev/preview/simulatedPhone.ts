@@ -32,7 +32,7 @@ export class SimulatedPhone {
   setPermission(service: FakePermission, permission: PermissionStatus): void {
     service.permission = permission;
     service.promptResult = permission === 'denied' ? 'denied' : 'granted';
-    this.returnToApp();
+    this.reenterForeground();
   }
 
   /** Only Android has a foreground service, which keeps polling on a locked phone. */
@@ -53,12 +53,12 @@ export class SimulatedPhone {
     }
     this.services.deviceClock.advanceTime(MINUTE_SEC * 1000);
     this.services.notifications.deliverDue();
-    if (this.services.isInForeground.get()) this.returnToApp();
+    if (this.services.isInForeground.get()) this.reenterForeground();
     else this.runtime.get().rideController.poller.restartPolling();
   }
 
   /** On its return to the foreground the app reads the permissions again and refreshes at once. */
-  private returnToApp(): void {
+  private reenterForeground(): void {
     if (!this.services.isInForeground.get()) return;
     this.services.isInForeground.set(false);
     this.services.isInForeground.set(true);

@@ -19,23 +19,27 @@ import { FixtureResponses } from './fixtureResponses';
 
 export const FAKE_API_BASE_URL = 'https://backend.invalid';
 
-const PATH_PATTERNS = {
-  stops: /^\/stops$/,
-  stop: /^\/stops\/[^/]+$/,
-  departures: /^\/stops\/[^/]+\/departures$/,
-  routeStops: /^\/routes\/stops$/,
-  trip: /^\/trips\/[^/]+$/,
-  vehicles: /^\/vehicles$/,
-  alerts: /^\/alerts$/,
-  plan: /^\/plan$/,
-  itinerary: /^\/itinerary$/,
-  places: /^\/places$/,
-  operators: /^\/operators$/,
-};
-type Endpoint = keyof typeof PATH_PATTERNS;
-const ENDPOINTS = Object.keys(PATH_PATTERNS) as Endpoint[];
+const PATH_PATTERNS = [
+  ['stops', /^\/stops$/],
+  ['stop', /^\/stops\/[^/]+$/],
+  ['departures', /^\/stops\/[^/]+\/departures$/],
+  ['routeStops', /^\/routes\/stops$/],
+  ['trip', /^\/trips\/[^/]+$/],
+  ['vehicles', /^\/vehicles$/],
+  ['alerts', /^\/alerts$/],
+  ['plan', /^\/plan$/],
+  ['itinerary', /^\/itinerary$/],
+  ['places', /^\/places$/],
+  ['operators', /^\/operators$/],
+] as const;
+type Endpoint = (typeof PATH_PATTERNS)[number][0];
+const ENDPOINTS = PATH_PATTERNS.map(([endpoint]) => endpoint);
 
 type Failure = 'noResponse' | 'serverError' | 'notFound' | 'captivePortal' | 'malformedBody';
+
+function findEndpoint({ pathname }: URL): Endpoint | undefined {
+  return PATH_PATTERNS.find(([, pattern]) => pattern.test(pathname))?.[0];
+}
 
 function createErrorResponse(status: number, code: string): Response {
   return Response.json({ error: { code, message: code } }, { status });
@@ -72,7 +76,7 @@ export class FakeBackend {
   readonly fetch: BackendConnection['fetch'] = async (urlText, { signal }) => {
     const url = new URL(urlText);
     this.requests.push(url);
-    const endpoint = ENDPOINTS.find((name) => PATH_PATTERNS[name].test(url.pathname));
+    const endpoint = findEndpoint(url);
     if (!endpoint || !this.isOnline.get()) throw new TypeError('Network request failed');
 
     const failure = this.failuresByEndpoint.get(endpoint);
@@ -88,7 +92,7 @@ export class FakeBackend {
   }
 
   getRequests(endpoint: Endpoint): URL[] {
-    return this.requests.filter(({ pathname }) => PATH_PATTERNS[endpoint].test(pathname));
+    return this.requests.filter((url) => findEndpoint(url) === endpoint);
   }
 
   private async findBody(endpoint: Endpoint, url: URL, signal: AbortSignal): Promise<object | undefined> {
@@ -100,21 +104,21 @@ export class FakeBackend {
       case 'stops':
         return responses.getStops(areaQuerySchema.parse(query));
       case 'stop':
-        return responses.getStop(id);
+        return responses.findStop(id);
       case 'departures':
-        return responses.getDepartures(id, departuresQuerySchema.parse(query));
+        return responses.findDepartures(id, departuresQuerySchema.parse(query));
       case 'routeStops':
         return responses.getRouteStops(routeStopsQuerySchema.parse(query));
       case 'trip':
-        return responses.getTrip(id, tripQuerySchema.parse(query));
+        return responses.findTrip(id, tripQuerySchema.parse(query));
       case 'vehicles':
         return responses.getVehicles(areaQuerySchema.parse(query));
       case 'alerts':
         return responses.getAlerts(alertsQuerySchema.parse(query));
       case 'plan':
-        return responses.getPlan(planQuerySchema.parse(query));
+        return responses.findPlan(planQuerySchema.parse(query));
       case 'itinerary':
-        return responses.getItinerary(itineraryQuerySchema.parse(query));
+        return responses.findItinerary(itineraryQuerySchema.parse(query));
       case 'places':
         return createFakePlaceSearch(this.data).searchPlaces(
           placesQuerySchema.parse(query).q,

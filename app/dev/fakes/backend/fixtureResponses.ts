@@ -21,7 +21,7 @@ function keepBestLanguage(text: Api.TranslatedText, lang: Api.Language | undefin
   return translation ? { [translation.language]: translation.text } : text;
 }
 
-/** Answers one request from `data`. undefined stands for status 404. */
+/** Builds the response to one request from `data`. undefined means status 404. */
 export class FixtureResponses {
   private readonly stops: Api.Stop[];
   private readonly sharedFields: Api.LiveResponse & Pick<Api.PlanResponse, 'routes' | 'stops'>;
@@ -45,9 +45,9 @@ export class FixtureResponses {
     return { stops: groups.filter((stop) => !modes || stop.modes.some((mode) => modes.includes(mode))) };
   }
 
-  getStop(stopId: string): Api.StopResponse | undefined {
+  findStop(stopId: string): Api.StopResponse | undefined {
     const stop = this.stops.find(({ id }) => id === stopId);
-    const routeIds = this.findDepartures(stopId).map(({ routeId }) => routeId);
+    const routeIds = this.listDepartures(stopId).map(({ routeId }) => routeId);
     const members = this.stops.filter(({ parentStationId }) => parentStationId === stopId);
     return stop && { stop, members, routes: this.data.routes.filter(({ id }) => routeIds.includes(id)) };
   }
@@ -61,12 +61,12 @@ export class FixtureResponses {
     };
   }
 
-  getDepartures(
+  findDepartures(
     stopId: string,
     { time = this.nowSec, lang }: Api.DeparturesQuery,
   ): Api.DeparturesResponse | undefined {
-    if (!this.getStop(stopId)) return undefined;
-    const upcoming = this.findDepartures(stopId)
+    if (!this.findStop(stopId)) return undefined;
+    const upcoming = this.listDepartures(stopId)
       .filter((departure) => getExpectedDepartureSec(departure) >= time)
       .sort((first, second) => getExpectedDepartureSec(first) - getExpectedDepartureSec(second));
     const departures = upcoming.filter(
@@ -77,11 +77,11 @@ export class FixtureResponses {
     return { ...this.sharedFields, departures, nextDeparture, alerts };
   }
 
-  getTrip(tripId: string, { lang }: Api.TripQuery): Api.TripResponse | undefined {
+  findTrip(tripId: string, { lang }: Api.TripQuery): Api.TripResponse | undefined {
     const fixture = this.data.trips.find(({ trip }) => trip.id === tripId);
     if (!fixture) return undefined;
     const { continuationId } = fixture;
-    const continuation = continuationId === undefined ? undefined : this.getTrip(continuationId, { lang });
+    const continuation = continuationId === undefined ? undefined : this.findTrip(continuationId, { lang });
     return {
       realtimeTimestamp: fixture.trip.status === 'scheduled' ? null : this.nowSec,
       ...fixture,
@@ -132,8 +132,8 @@ export class FixtureResponses {
     return { ...this.sharedFields, alerts: alerts.slice(startIndex, endIndex), nextCursor };
   }
 
-  getPlan({ from, to, cursor, lastConnections, lang }: Api.PlanQuery): Api.PlanResponse | undefined {
-    if ([from, to].some((endpoint) => 'stopId' in endpoint && !this.getStop(endpoint.stopId)))
+  findPlan({ from, to, cursor, lastConnections, lang }: Api.PlanQuery): Api.PlanResponse | undefined {
+    if ([from, to].some((endpoint) => 'stopId' in endpoint && !this.findStop(endpoint.stopId)))
       return undefined;
     const { itineraries, earlierItineraries, laterItineraries, emptyReason, firstMorningItinerary } =
       this.data;
@@ -150,7 +150,7 @@ export class FixtureResponses {
     };
   }
 
-  getItinerary({ id, lang }: Api.ItineraryQuery): Api.ItineraryResponse | undefined {
+  findItinerary({ id, lang }: Api.ItineraryQuery): Api.ItineraryResponse | undefined {
     const { itineraries, earlierItineraries, laterItineraries, firstMorningItinerary } = this.data;
     const itinerary = [
       ...itineraries,
@@ -187,7 +187,7 @@ export class FixtureResponses {
     };
   }
 
-  private findDepartures(stopId: string): Api.Departure[] {
+  private listDepartures(stopId: string): Api.Departure[] {
     const stopIds = this.stops
       .filter((stop) => [stop.id, stop.parentStationId].includes(stopId))
       .map(({ id }) => id);

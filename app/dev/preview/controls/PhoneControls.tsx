@@ -4,7 +4,7 @@ import { Appearance, useColorScheme } from 'react-native';
 import { resolveLanguage } from '../../../src/i18n/resolveLanguage';
 import { GRAND_PLACE_POSITION } from '../../fakes/fakeLocation';
 import type { SimulatedPhone } from '../simulatedPhone';
-import { Choice } from './Choice';
+import { SelectField } from './SelectField';
 
 const POSITIONS = {
   brussels: GRAND_PLACE_POSITION,
@@ -61,37 +61,37 @@ export function PhoneControls({ phone, frame }: { phone: SimulatedPhone; frame: 
         Screen locked
         <input type="checkbox" checked={!isUnlocked} onChange={() => isInForeground.set(!isUnlocked)} />
       </label>
-      <Choice
+      <SelectField
         label="Notifications as on"
         labelsByValue={{ ios: 'iPhone', android: 'Android' }}
         value={notifications.canRunInBackground ? 'android' : 'ios'}
         onChange={(platform) => phone.setPlatform(platform)}
       />
-      <Choice
+      <SelectField
         label="Position"
         labelsByValue={POSITION_LABELS}
         value={positionName}
         onChange={changePosition}
       />
-      <Choice
+      <SelectField
         label="Location permission"
         labelsByValue={PERMISSION_LABELS}
         value={location.permission}
         onChange={(permission) => phone.setPermission(location, permission)}
       />
-      <Choice
+      <SelectField
         label="Notification permission"
         labelsByValue={PERMISSION_LABELS}
         value={notifications.permission}
         onChange={(permission) => phone.setPermission(notifications, permission)}
       />
-      <Choice
+      <SelectField
         label="System language"
         labelsByValue={{ nl: 'Nederlands', fr: 'Français', en: 'English' }}
         value={language}
         onChange={(tag) => systemLanguageTag.set(tag)}
       />
-      <Choice
+      <SelectField
         label="System theme"
         labelsByValue={{ light: 'Light', dark: 'Dark' }}
         value={themeName}

@@ -7,6 +7,7 @@ import { isNotFoundError } from './apiError';
 import { ServerClock } from './serverClock';
 
 const POSITION = { lat: 50.846731, lon: 4.352467 };
+const BOUNDS = getBoundsAround(POSITION, 100);
 
 async function createClient(deviceTime = '2026-03-24T17:36:00+01:00') {
   const services = await createTestServices({ startTime: '2026-03-24T17:36:00+01:00' });
@@ -14,16 +15,17 @@ async function createClient(deviceTime = '2026-03-24T17:36:00+01:00') {
   return { services, backend: services.backend, clock, client: new ApiClient(services, clock) };
 }
 
-it.each(['getStops', 'getVehicles', 'getAlerts'] as const)(
-  'widens the box of %s to the grid',
-  async (method) => {
-    const { client, backend } = await createClient();
+it.each([
+  ['stops', (client: ApiClient) => client.getStops({ bounds: BOUNDS })],
+  ['vehicles', (client: ApiClient) => client.getVehicles({ bounds: BOUNDS })],
+  ['alerts', (client: ApiClient) => client.getAlerts({ bounds: BOUNDS }, 'en')],
+])('widens the box of a request for %s to the grid', async (_endpoint, sendRequest) => {
+  const { client, backend } = await createClient();
 
-    await client[method]({ bounds: getBoundsAround(POSITION, 100) });
+  await sendRequest(client);
 
-    expect(backend.requests[0].searchParams.get('bbox')).toBe('4.34,50.84,4.36,50.86');
-  },
-);
+  expect(backend.requests[0].searchParams.get('bbox')).toBe('4.34,50.84,4.36,50.86');
+});
 
 it('rounds planner coordinates to 3 decimals', async () => {
   const { client, backend } = await createClient();

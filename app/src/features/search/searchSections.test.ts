@@ -1,18 +1,20 @@
+import type { Place } from '@transit/core';
 import { buildBackendData } from '../../../dev/fixtures/backendData';
 import { STOPS } from '../../../dev/fixtures/stops';
 import { buildResultSections, buildSuggestionSections } from './searchSections';
 
 const [STREET] = buildBackendData().addresses;
-const FLAGEY = { ...STREET, type: 'stop', name: 'Flagey', stopId: STOPS.flagey.id };
+const FLAGEY: Place = { ...STREET, type: 'stop', name: 'Flagey', stopId: STOPS.flagey.id };
 const HOME = { stop: STOPS.flagey, label: 'Home' };
 
-function getSectionNames(sections) {
+function getSectionNames(sections: { name: string }[]) {
   return sections.map(({ name }) => name);
 }
 
 it('moves a result that is a favourite to the top', () => {
   const sections = buildResultSections('ixelles', [HOME], {
     places: [STREET, FLAGEY],
+    routes: [],
     stops: [STOPS.flagey],
   });
 
@@ -22,13 +24,17 @@ it('moves a result that is a favourite to the top', () => {
 it.each(['hom', 'st pieters'])('finds the favourite Home at Gent-Sint-Pieters by "%s"', (searchText) => {
   const favourite = { stop: STOPS.gentSintPieters, label: 'Home' };
 
-  const sections = buildResultSections(searchText, [favourite], { places: [], stops: [] });
+  const sections = buildResultSections(searchText, [favourite], { places: [], routes: [], stops: [] });
 
   expect(getSectionNames(sections)).toEqual(['favourites']);
 });
 
 it('starts with the section of the best result', () => {
-  const sections = buildResultSections('gand', [], { places: [STREET, FLAGEY], stops: [STOPS.flagey] });
+  const sections = buildResultSections('gand', [], {
+    places: [STREET, FLAGEY],
+    routes: [],
+    stops: [STOPS.flagey],
+  });
 
   expect(getSectionNames(sections)).toEqual(['addresses', 'stops']);
 });
@@ -36,7 +42,7 @@ it('starts with the section of the best result', () => {
 it('puts a high-ranked stop above low-ranked addresses', () => {
   const places = [STREET, FLAGEY, ...Array(8).fill(STREET)];
 
-  const sections = buildResultSections('gand', [], { places, stops: [STOPS.flagey] });
+  const sections = buildResultSections('gand', [], { places, routes: [], stops: [STOPS.flagey] });
 
   expect(sections.map(({ name, results }) => `${results.length} ${name}`)).toEqual([
     '4 addresses',

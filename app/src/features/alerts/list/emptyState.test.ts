@@ -1,6 +1,13 @@
 import { getEmptyState } from './emptyState';
 
-const EMPTY_RESPONSE = { alerts: [], unavailableOperatorIds: [] };
+const EMPTY_RESPONSE = {
+  serverTime: '2026-03-24T17:36:00+01:00',
+  alerts: [],
+  routes: [],
+  stops: [],
+  nextCursor: null,
+  unavailableOperatorIds: [],
+};
 
 it.each([
   [{ scope: 'everywhere' }, 'none'],
@@ -18,7 +25,7 @@ it.each(['offline', 'unavailable'])(
 );
 
 it('does not report a response that lacks an operator as no alerts', () => {
-  const data = { alerts: [], unavailableOperatorIds: ['nmbs'] };
+  const data = { ...EMPTY_RESPONSE, unavailableOperatorIds: ['nmbs'] };
 
   expect(getEmptyState({ status: 'live', data }, { scope: 'everywhere' })).toBe('operatorDown');
 });

@@ -1,7 +1,7 @@
 import { buildPointFeature } from '../overlays/features';
 import { countEasingSteps, easeVehicles } from './easeVehicles';
 
-function buildMarker({ lon = 4, bearing = 0 }): VehicleFeature {
+function buildMarker({ lon = 4, bearing = 0 }) {
   return buildPointFeature({ lat: 50, lon }, { id: 'tram', bearing });
 }
 
