@@ -12,6 +12,9 @@ const FIRST_RETRY_DELAY_MS = 2000;
 /** For a query that reads SQLite instead of the network. */
 export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0 } as const;
 
+/** The first page is requested without a cursor. The type is that of every page's cursor. */
+export const FIRST_PAGE_CURSOR: string | undefined = undefined;
+
 /** Gives 2, 4 and 8 s. `failureCount` is 0 before the first retry. */
 export function getRetryDelayMs(failureCount: number): number {
   return FIRST_RETRY_DELAY_MS * 2 ** failureCount;

@@ -1,6 +1,7 @@
 import { buildStop, STOPS } from '../../dev/fixtures/stops';
 import { createTestStorage } from '../../test/support/createTestStorage';
 import type { FavouriteRepository } from './favouriteRepository';
+import type { DepartureFilter } from './records';
 
 async function createStorageWithFavourites(labels: string[]) {
   const storage = await createTestStorage();
@@ -10,15 +11,43 @@ async function createStorageWithFavourites(labels: string[]) {
 
 const getLabels = (favourites: FavouriteRepository) => favourites.items.get().map(({ label }) => label);
 
-it('keeps the stop, trimmed label and filter of a favourite after a restart', async () => {
+it('keeps the stop of a favourite after a restart', async () => {
   const { favourites, reopenStorage } = await createTestStorage();
 
-  favourites.addItem(STOPS.central, " Werk '); DROP TABLE settings; ");
-  favourites.setFilter(favourites.items.get()[0].id, { type: 'mode', mode: 'metro' });
+  favourites.addItem(STOPS.central);
 
-  expect(reopenStorage().favourites.items.get()).toMatchObject([
-    { stop: STOPS.central, label: "Werk '); DROP TABLE settings;", filter: { type: 'mode', mode: 'metro' } },
-  ]);
+  expect(reopenStorage().favourites.items.get()[0].stop).toEqual(STOPS.central);
+});
+
+it.each([
+  ['  Office ', 'Office'],
+  ["'); DROP TABLE settings;", "'); DROP TABLE settings;"],
+])('stores the label "%s" as "%s"', async (label, expectedLabel) => {
+  const { favourites, reopenStorage } = await createTestStorage();
+
+  favourites.addItem(STOPS.central, label);
+
+  expect(getLabels(reopenStorage().favourites)).toEqual([expectedLabel]);
+});
+
+it('trims a new label', async () => {
+  const { favourites, items } = await createStorageWithFavourites(['A']);
+
+  favourites.renameItem(items[0].id, '  Office ');
+
+  expect(getLabels(favourites)).toEqual(['Office']);
+});
+
+it.each<DepartureFilter>([
+  { type: 'mode', mode: 'metro' },
+  { type: 'route', operatorId: 'stib', shortName: '71' },
+  { type: 'memberStop', stopId: 'stib:8021' },
+])('keeps a $type filter after a restart', async (filter) => {
+  const { favourites, items, reopenStorage } = await createStorageWithFavourites(['A']);
+
+  favourites.setFilter(items[0].id, filter);
+
+  expect(reopenStorage().favourites.items.get()).toMatchObject([{ filter }]);
 });
 
 it('rejects a stop that is already a favourite', async () => {

@@ -7,7 +7,13 @@ import {
   type LabelledListDefinition,
   type RecordServices,
 } from './labelledList';
-import type { DepartureFilter, FavouriteStop, StopSummary } from './records';
+import {
+  departureFilterSchema,
+  stopSummarySchema,
+  type DepartureFilter,
+  type FavouriteStop,
+  type StopSummary,
+} from './records';
 
 export const MAX_FAVOURITE_COUNT = 50;
 
@@ -19,8 +25,8 @@ const FAVOURITE_LIST: LabelledListDefinition<FavouriteContent, FavouriteRow> = {
   maxItemCount: MAX_FAVOURITE_COUNT,
   getKey: ({ stop }) => stop.id,
   parseContent: (row) => ({
-    stop: JSON.parse(row.stop_json) as StopSummary,
-    filter: JSON.parse(row.filter_json) as DepartureFilter | null,
+    stop: stopSummarySchema.parse(JSON.parse(row.stop_json)),
+    filter: departureFilterSchema.nullable().parse(JSON.parse(row.filter_json)),
   }),
   formatContent: ({ stop, filter }) => ({
     stop_id: stop.id,

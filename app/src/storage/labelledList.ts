@@ -49,8 +49,8 @@ export function createLabelledList<Content, Row extends SqlRow>(
   const { value: items, saveValue } = createStoredTable<Item[], Row & LabelledRow>(database, {
     tableName,
     parseRows: (rows) =>
-      rows.map((row) => {
-        const { id, label, created_at: createdAt, sort_index: sortIndex } = row;
+      rows.map((row, sortIndex) => {
+        const { id, label, created_at: createdAt } = row;
         return { ...parseContent(row), id, label, createdAt, sortIndex };
       }),
     formatRows: (savedItems) =>

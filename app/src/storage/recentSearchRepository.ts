@@ -2,13 +2,13 @@ import type { ReadableAtom } from 'nanostores';
 import { createStoredTable, type TableMapping } from './database/storedTable';
 import type { UserDatabase, WriteResult } from './database/userDatabase';
 import { getEndpointKey, replaceEndpointStop } from './endpoints';
-import type { JourneyEndpoint, PlaceEndpoint, StopSummary } from './records';
+import { placeEndpointSchema, type JourneyEndpoint, type PlaceEndpoint, type StopSummary } from './records';
 
 const MAX_RECENT_SEARCH_COUNT = 10;
 
 const RECENT_SEARCH_TABLE: TableMapping<PlaceEndpoint[], { endpoint_json: string }> = {
   tableName: 'recent_searches',
-  parseRows: (rows) => rows.map((row) => JSON.parse(row.endpoint_json) as PlaceEndpoint),
+  parseRows: (rows) => rows.map((row) => placeEndpointSchema.parse(JSON.parse(row.endpoint_json))),
   formatRows: (endpoints) => endpoints.map((endpoint) => ({ endpoint_json: JSON.stringify(endpoint) })),
 };
 
@@ -22,7 +22,7 @@ export interface RecentSearchRepository {
 }
 
 export function createRecentSearchRepository(database: UserDatabase): RecentSearchRepository {
-  const { value: items, saveValue } = createStoredTable(database, RECENT_SEARCH_TABLE);
+  const { value: items, saveValue, deleteRows } = createStoredTable(database, RECENT_SEARCH_TABLE);
   const getItemsWithout = (key: string): PlaceEndpoint[] =>
     items.get().filter((item) => getEndpointKey(item) !== key);
 
@@ -34,7 +34,7 @@ export function createRecentSearchRepository(database: UserDatabase): RecentSear
         [endpoint, ...getItemsWithout(getEndpointKey(endpoint))].slice(0, MAX_RECENT_SEARCH_COUNT),
       );
     },
-    clear: () => saveValue([]),
+    clear: deleteRows,
     replaceStop(previousStopId, stop) {
       if (!items.get().map(getEndpointKey).includes(previousStopId)) return;
       saveValue(getItemsWithout(stop.id).map((item) => replaceEndpointStop(item, previousStopId, stop)));

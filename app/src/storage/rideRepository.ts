@@ -1,12 +1,12 @@
 import { createStoredTable, type StoredTable } from './database/storedTable';
 import type { UserDatabase } from './database/userDatabase';
-import type { RideFollow } from './records';
+import { rideStateSchema, type RideFollow } from './records';
 
 type RideRow = {
   id: string;
   trip_id: string;
   alight_stop_id: string;
-  state: RideFollow['state'];
+  state: string;
   notified_at: number | null;
   started_at: number;
   context_json: string;
@@ -17,7 +17,7 @@ function parseRide(row: RideRow): RideFollow {
     id: row.id,
     tripId: row.trip_id,
     alightStopId: row.alight_stop_id,
-    state: row.state,
+    state: rideStateSchema.parse(row.state),
     notifiedAt: row.notified_at,
     startedAt: row.started_at,
     context: JSON.parse(row.context_json),

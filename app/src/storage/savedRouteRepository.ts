@@ -7,7 +7,7 @@ import {
   type LabelledListDefinition,
   type RecordServices,
 } from './labelledList';
-import type { JourneyEndpoint, SavedRoute, StopSummary } from './records';
+import { journeyEndpointSchema, type SavedRoute, type StopSummary } from './records';
 
 export const MAX_SAVED_ROUTE_COUNT = 30;
 
@@ -19,8 +19,8 @@ const SAVED_ROUTE_LIST: LabelledListDefinition<RouteContent, RouteRow> = {
   maxItemCount: MAX_SAVED_ROUTE_COUNT,
   getKey: ({ origin, destination }) => `${getEndpointKey(origin)} ${getEndpointKey(destination)}`,
   parseContent: (row) => ({
-    origin: JSON.parse(row.origin_json) as JourneyEndpoint,
-    destination: JSON.parse(row.destination_json) as JourneyEndpoint,
+    origin: journeyEndpointSchema.parse(JSON.parse(row.origin_json)),
+    destination: journeyEndpointSchema.parse(JSON.parse(row.destination_json)),
   }),
   formatContent: ({ origin, destination }) => ({
     origin_json: JSON.stringify(origin),

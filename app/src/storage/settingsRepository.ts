@@ -2,7 +2,7 @@ import { DEFAULT_WALK_SPEED_MPS } from '@transit/core';
 import type { ReadableAtom } from 'nanostores';
 import { createStoredTable, type TableMapping } from './database/storedTable';
 import type { UserDatabase, WriteResult } from './database/userDatabase';
-import type { Settings } from './records';
+import { settingsSchema, type Settings } from './records';
 
 const DEFAULT_SETTINGS: Settings = {
   language: 'system',
@@ -15,10 +15,11 @@ const DEFAULT_SETTINGS: Settings = {
 
 const SETTINGS_TABLE: TableMapping<Settings, { name: string; value_json: string }> = {
   tableName: 'settings',
-  parseRows: (rows) => ({
-    ...DEFAULT_SETTINGS,
-    ...Object.fromEntries<unknown>(rows.map((row) => [row.name, JSON.parse(row.value_json)])),
-  }),
+  parseRows: (rows) =>
+    settingsSchema.loose().parse({
+      ...DEFAULT_SETTINGS,
+      ...Object.fromEntries<unknown>(rows.map((row) => [row.name, JSON.parse(row.value_json)])),
+    }),
   formatRows: (settings) =>
     Object.entries(settings).map(([name, value]) => ({ name, value_json: JSON.stringify(value) })),
 };

@@ -3,7 +3,7 @@ import type { AlertsResponse } from '@transit/core';
 import { useLanguage } from '../../storage/storageHooks';
 import { useApi } from '../apiContext';
 import { getAlertsParameters, type AlertsRequest } from '../client/apiClient';
-import { MINUTE_MS } from '../queryClient';
+import { FIRST_PAGE_CURSOR, MINUTE_MS } from '../queryClient';
 import { useIsQueryEnabled, useQueryState, type QueryOptions, type QueryState } from '../queryState';
 import { mergeById } from './mergeById';
 
@@ -32,7 +32,7 @@ export function useAlerts(filter: AlertsRequest | null, options?: QueryOptions):
     queryFn: filter
       ? ({ pageParam, signal }) => client.getAlerts({ ...filter, cursor: pageParam }, language, signal)
       : skipToken,
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: FIRST_PAGE_CURSOR,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
     enabled: useIsQueryEnabled(options),

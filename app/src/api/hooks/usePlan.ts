@@ -4,7 +4,7 @@ import { useLanguage } from '../../storage/storageHooks';
 import { useApi } from '../apiContext';
 import { getPlanParameters, type PlanRequest } from '../client/apiClient';
 import type { Api } from '../createApi';
-import { MINUTE_MS } from '../queryClient';
+import { FIRST_PAGE_CURSOR, MINUTE_MS } from '../queryClient';
 import { useIsQueryEnabled, useQueryState, type QueryOptions, type QueryState } from '../queryState';
 import { mergeById } from './mergeById';
 
@@ -56,8 +56,8 @@ function mergePages({ pages }: PlanPages): PlanResponse {
 
 /** A refetch starts from the first page's cursor, which after "Earlier" lies in the past. */
 function keepInitialPage({ pages, pageParams }: PlanPages): PlanPages {
-  const index = pageParams.indexOf(undefined);
-  return { pages: pages.slice(index, index + 1), pageParams: [undefined] };
+  const index = pageParams.indexOf(FIRST_PAGE_CURSOR);
+  return { pages: pages.slice(index, index + 1), pageParams: [FIRST_PAGE_CURSOR] };
 }
 
 export function usePlan(request: PlanRequest | null, options?: QueryOptions): PlanState {
@@ -69,7 +69,7 @@ export function usePlan(request: PlanRequest | null, options?: QueryOptions): Pl
     queryFn: request
       ? ({ pageParam, signal }) => requestPlan(api, { ...request, cursor: pageParam }, language, signal)
       : skipToken,
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: FIRST_PAGE_CURSOR,
     getPreviousPageParam: (page) => page.earlierCursor,
     getNextPageParam: (page) => page.laterCursor,
     select: mergePages,

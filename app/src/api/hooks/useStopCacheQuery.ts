@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { StopCache } from '../../storage/cache/stopCache';
 import { useStorage } from '../../storage/storageContext';
 import { useApi } from '../apiContext';
-import { STOP_CACHE_QUERY_KEY, type StopCacheScope } from '../offline/stopCacheQueries';
+import type { StopCacheScope } from '../offline/stopCacheQueries';
 import { LOCAL_QUERY_OPTIONS } from '../queryClient';
 
 interface StopCacheQuery<Result> {
@@ -28,7 +28,8 @@ export function useStopCacheQuery<Result>(query: StopCacheQuery<Result> | null):
   useDownloadPriority(query?.scope);
   const { data } = useQuery<Result>({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: query ? [STOP_CACHE_QUERY_KEY, query.scope, ...query.key] : [],
+    queryKey: query ? ['stopCache', query.scope, ...query.key] : [],
+    meta: { stopCacheScope: query?.scope },
     queryFn: query ? () => query.readStops(stops) : skipToken,
     placeholderData: keepPreviousData,
   });

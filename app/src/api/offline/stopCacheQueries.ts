@@ -1,11 +1,15 @@
 import type { BoundingBox } from '@transit/core';
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import type { StopPortion } from '../../storage/cache/stopPortionRepository';
 
-export const STOP_CACHE_QUERY_KEY = 'stopCache';
-
-/** The stops that a query on the stop cache reads. It is the second element of the query key. */
+/** The stops that a query on the stop cache reads. */
 export type StopCacheScope = 'all' | 'stations' | BoundingBox;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { stopCacheScope?: StopCacheScope };
+  }
+}
 
 function isAffected(scope: StopCacheScope, { bounds, isStationsOnly }: StopPortion): boolean {
   if (scope === 'all') return true;
@@ -22,10 +26,9 @@ export async function refreshStopCacheQueries(
   queryClient: QueryClient,
   changedPortion: StopPortion,
 ): Promise<void> {
-  const filters = {
-    queryKey: [STOP_CACHE_QUERY_KEY],
-    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
-      isAffected(queryKey[1] as StopCacheScope, changedPortion),
+  const filters: QueryFilters = {
+    predicate: ({ meta }) =>
+      meta?.stopCacheScope !== undefined && isAffected(meta.stopCacheScope, changedPortion),
   };
   // Invalidation alone does not restart a first read that is still pending.
   await queryClient.cancelQueries(filters);

@@ -14,7 +14,7 @@ async function createFilledStorage() {
 }
 
 describe('migrations', () => {
-  const FIRST = {
+  const FIRST_MIGRATION = {
     version: 1,
     statements: ['CREATE TABLE notes (text)', "INSERT INTO notes VALUES ('kept')"],
   };
@@ -22,18 +22,18 @@ describe('migrations', () => {
 
   it('applies only the migrations after the stored version', async () => {
     const database = (await createTestStorage()).services.openDatabase('notes.sqlite');
-    migrateDatabase(database, [FIRST]);
+    migrateDatabase(database, [FIRST_MIGRATION]);
 
-    migrateDatabase(database, [FIRST, { version: 2, statements: ['ALTER TABLE notes ADD color'] }]);
+    migrateDatabase(database, [FIRST_MIGRATION, { version: 2, statements: ['ALTER TABLE notes ADD color'] }]);
 
     expect(database.queryRows(SELECT_NOTES)).toEqual([{ text: 'kept', color: null }]);
   });
 
-  it('undoes a migration that fails halfway', async () => {
+  it('rolls back a migration whose second statement fails', async () => {
     const database = (await createTestStorage()).services.openDatabase('notes.sqlite');
-    const failing = { version: 2, statements: ['DELETE FROM notes', 'NOT SQL'] };
+    const failingMigration = { version: 2, statements: ['DELETE FROM notes', 'NOT SQL'] };
 
-    expect(() => migrateDatabase(database, [FIRST, failing])).toThrow('syntax error');
+    expect(() => migrateDatabase(database, [FIRST_MIGRATION, failingMigration])).toThrow('syntax error');
     expect(database.queryRows(SELECT_NOTES)).toEqual([{ text: 'kept' }]);
     expect(database.queryRows({ sql: 'PRAGMA user_version' })).toEqual([{ user_version: 1 }]);
   });
@@ -71,7 +71,7 @@ describe('a full disk', () => {
 describe.each([
   ['header', 0],
   ['tables', PAGE_SIZE_BYTES],
-])('a cache file with damaged %s', (_description, startOffset) => {
+])('a cache file with corrupt %s', (_description, startOffset) => {
   it('reads as empty', async () => {
     const { reopenStorage, databases } = await createFilledStorage();
     databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
@@ -79,7 +79,7 @@ describe.each([
     expect(await reopenStorage().stops.findStations()).toEqual([]);
   });
 
-  it('accepts stops again after a read has found the damage', async () => {
+  it('accepts stops again after a read has detected the corruption', async () => {
     const { reopenStorage, databases } = await createFilledStorage();
     databases.corruptFile(CACHE_DATABASE_FILE_NAME, startOffset);
     const { stops, stopPortions } = reopenStorage();
@@ -106,16 +106,21 @@ describe("the rider's database", () => {
     const file = databases.getFile(USER_DATABASE_FILE_NAME).run('PRAGMA user_version = 99');
     const expectedBytes = Buffer.from(file.export());
 
-    const { favourites, error } = reopenStorage();
-    favourites.addItem(STOPS.louise);
+    reopenStorage().favourites.addItem(STOPS.louise);
 
-    expect(error.get()).toBe('newerVersion');
     expect(expectedBytes.equals(file.export())).toBe(true);
   });
 
-  it('is not overwritten after one row could not be read', async () => {
+  it('reports that a newer app wrote it', async () => {
     const { reopenStorage, databases } = await createFilledStorage();
-    databases.getFile(USER_DATABASE_FILE_NAME).run("UPDATE favourite_stops SET stop_json = '{'");
+    databases.getFile(USER_DATABASE_FILE_NAME).run('PRAGMA user_version = 99');
+
+    expect(reopenStorage().error.get()).toBe('newerVersion');
+  });
+
+  it('is not overwritten after it could not be read', async () => {
+    const { reopenStorage, databases } = await createFilledStorage();
+    databases.corruptFile(USER_DATABASE_FILE_NAME, PAGE_SIZE_BYTES);
 
     const { favourites, error } = reopenStorage();
 
@@ -123,7 +128,7 @@ describe("the rider's database", () => {
     expect(error.get()).toBe('unreadable');
   });
 
-  it('works again after damage once the rider deletes all local data', async () => {
+  it('accepts writes after corruption once the rider deletes all local data', async () => {
     const { reopenStorage, databases } = await createFilledStorage();
     databases.corruptFile(USER_DATABASE_FILE_NAME);
     const { favourites, deleteAll } = reopenStorage();

@@ -25,14 +25,14 @@ export class UserDatabase {
     this.openConnection();
   }
 
-  /** Gives the result of `parseRows([])` when the database cannot be read. */
-  readValue<Row extends SqlRow, Value>(statement: SqlStatement, parseRows: (rows: Row[]) => Value): Value {
-    if (this.connection === null || this.blockingError !== null) return parseRows([]);
+  /** Returns no rows when the database cannot be read. */
+  readRows<Row extends SqlRow>(statement: SqlStatement): Row[] {
+    if (this.connection === null || this.blockingError !== null) return [];
     try {
-      return parseRows(this.connection.queryRows<Row>(statement));
+      return this.connection.queryRows<Row>(statement);
     } catch {
       this.setBlockingError('unreadable');
-      return parseRows([]);
+      return [];
     }
   }
 

@@ -1,6 +1,6 @@
 import { itineraryResponseSchema, tripResponseSchema } from '@transit/core';
 import { z } from 'zod';
-import type { JourneyEndpoint, RideFollow } from '../../../storage/records';
+import { journeyEndpointSchema, type RideFollow } from '../../../storage/records';
 
 const rideLegSchema = z.object({
   /** The latest response, or the latest one with live data if the trip has since lost it. */
@@ -23,7 +23,7 @@ export const rideSchema = z.object({
   /** null for a ride that was started from a vehicle, or whose stop the rider has changed. */
   itineraryResponse: itineraryResponseSchema.nullable(),
   /** Where a new plan leads. null means the alighting stop. */
-  destination: z.custom<JourneyEndpoint>().nullable(),
+  destination: journeyEndpointSchema.nullable(),
   isReminderEnabled: z.boolean(),
   /** The id comes from `getNotificationId`. */
   sentAtSecById: z.record(z.string(), z.number()),
