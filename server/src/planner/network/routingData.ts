@@ -42,6 +42,7 @@ export interface RoutingData {
 }
 
 function findRuleStopsOutOfReach(data: WalkData, from: StopIndex, rules: ArrivalRules): StopIndex[] {
+  if (!data.timetable.stops.isServedMember(from)) return [];
   return [...new Set(rules.listDepartureStopIndexes())].filter(
     (to) =>
       data.timetable.stops.isServedMember(to) &&
