@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import path from 'node:path';
 import { getChromiumLaunchOptions } from './dev/chromium';
-import { API_BASE_URL, PORT, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import { API_BASE_URL, PORT, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/urls';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 const runDirectory = path.join(__dirname, 'test-results', PORT);

@@ -1,12 +1,5 @@
-import { expect, type Locator } from '@playwright/test';
-import { getAccessibilityViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { chooseSearchResult, test } from './support/previewTest';
-
-/** Checks the screen once `content` is on it. */
-async function expectAccessibleScreen(content: Locator): Promise<void> {
-  await expect(content.first()).toBeVisible();
-  expect.soft(await getAccessibilityViolations(content.page())).toEqual([]);
-}
 
 test('Search has no accessibility violations', async ({ phone }) => {
   await phone.getByRole('button', { name: /^Search for a stop/ }).click();

@@ -1,6 +1,6 @@
 import { expect, type FrameLocator } from '@playwright/test';
 import { swipeLeft } from './support/gestures';
-import { chooseSearchResult, test } from './support/previewTest';
+import { chooseSearchResult, openStop, test } from './support/previewTest';
 
 const STOP_NAME = 'Gent-Sint-Pieters';
 
@@ -8,9 +8,8 @@ function getStopCard(phone: FrameLocator) {
   return phone.getByRole('button', { name: STOP_NAME, exact: true });
 }
 
-async function starStop(phone: FrameLocator): Promise<void> {
-  await phone.getByRole('button', { name: /^Search for a stop/ }).click();
-  await chooseSearchResult(phone, STOP_NAME);
+async function addFavouriteStop(phone: FrameLocator): Promise<void> {
+  await openStop(phone, STOP_NAME);
   await phone.getByRole('button', { name: 'Add to favourites' }).click();
   await phone.getByRole('button', { name: 'Close' }).click();
 }
@@ -28,7 +27,7 @@ async function deleteStopBySwipe(phone: FrameLocator): Promise<void> {
 }
 
 test('Add and delete a favourite', async ({ page, phone }) => {
-  await starStop(phone);
+  await addFavouriteStop(phone);
   await phone.getByRole('tab', { name: 'Favourites' }).click();
   await expect(getStopCard(phone)).toBeVisible();
 
@@ -40,7 +39,7 @@ test('Add and delete a favourite', async ({ page, phone }) => {
 });
 
 test('Undo after a swipe restores a card that opens its stop', async ({ phone }) => {
-  await starStop(phone);
+  await addFavouriteStop(phone);
   await phone.getByRole('tab', { name: 'Favourites' }).click();
   await deleteStopBySwipe(phone);
 
@@ -51,7 +50,7 @@ test('Undo after a swipe restores a card that opens its stop', async ({ phone })
 });
 
 test('Delete all local data', async ({ phone }) => {
-  await starStop(phone);
+  await addFavouriteStop(phone);
   await saveRoute(phone);
   await phone.getByRole('tab', { name: 'Favourites' }).click();
   await expect(phone.getByRole('button', { name: /^\d\d:\d\d – .*Train/ })).toHaveCount(1);

@@ -12,7 +12,7 @@ async function getStopWithDelay(api: APIRequestContext): Promise<Stop> {
   for (const stop of stops.filter(({ modes }) => !modes.includes('rail'))) {
     const response = await api.get(`/stops/${encodeURIComponent(stop.id)}/departures?limit=6`);
     const { departures }: DeparturesResponse = await response.json();
-    // The first departures can leave while the test runs.
+    // The first three departures can pass while the test runs.
     if (departures.slice(3).some(({ delaySec }) => (delaySec ?? 0) >= MIN_DELAY_SEC)) return stop;
   }
   throw new Error(`No tram stop in ${CENTRAL_BRUSSELS_BBOX} has a delayed departure`);

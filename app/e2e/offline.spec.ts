@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
-import { chooseSearchResult, test } from './support/previewTest';
+import { openStop, test } from './support/previewTest';
 
-test('Offline mode', async ({ page, phone }) => {
+test("Offline mode shows a favourite's cached departures", async ({ page, phone }) => {
   const firstTrain = phone.getByRole('button', { name: /^Train \w+, / }).first();
-  await phone.getByRole('button', { name: /^Search for a stop/ }).click();
-  await chooseSearchResult(phone, 'Gent-Sint-Pieters');
+  await openStop(phone, 'Gent-Sint-Pieters');
   await phone.getByRole('button', { name: 'Add to favourites' }).click();
   await phone.getByRole('radio', { name: 'Train' }).click();
   await expect(firstTrain).toBeVisible();
@@ -21,6 +20,10 @@ test('Offline mode', async ({ page, phone }) => {
   const sheetBanner = phone.getByRole('button', { name: 'Retry' }).locator('..');
   await expect(sheetBanner).toContainText(/Offline · as of \d\d:\d\d/);
   await expect(firstTrain).toBeVisible();
+});
+
+test('Offline mode says that the planner needs a connection', async ({ page, phone }) => {
+  await page.getByLabel('Offline').check();
 
   await phone.getByRole('tab', { name: 'Plan' }).click();
 

@@ -1,5 +1,5 @@
 import { expect, type FrameLocator } from '@playwright/test';
-import { getAccessibilityViolations } from './support/accessibility';
+import { expectAccessibleScreen } from './support/accessibility';
 import { chooseSearchResult, test } from './support/previewTest';
 
 function getResultCards(phone: FrameLocator) {
@@ -23,7 +23,7 @@ test('search finds a station by its misspelled French name', async ({ phone }) =
   await expect(phone.getByRole('heading', { name: 'Gent-Sint-Pieters' })).toBeVisible();
 });
 
-test('a journey to an address ends with a walk to the door', async ({ phone }) => {
+test('a journey to an address ends at that address', async ({ phone }) => {
   await planTo(phone, 'Meir 1');
 
   await getResultCards(phone).first().click();
@@ -67,12 +67,18 @@ test('last connections say when to leave by', async ({ phone }) => {
   await expect(phone.getByText(/^Leave by (2[23]|0[0-3]):\d\d$/)).toBeVisible();
 });
 
-test('results and their itinerary have no WCAG violation', async ({ page, phone }) => {
+test('the results have no accessibility violations', async ({ phone }) => {
   await planTo(phone, 'Antwerpen-Centraal');
-  expect(await getAccessibilityViolations(page)).toEqual([]);
+
+  await expectAccessibleScreen(getResultCards(phone));
+});
+
+test('an itinerary has no accessibility violations', async ({ phone }) => {
+  await planTo(phone, 'Antwerpen-Centraal');
+  const shareButton = phone.getByRole('button', { name: 'Share this journey' });
 
   await getResultCards(phone).first().click();
-  await expect(phone.getByRole('button', { name: 'Share this journey' })).toBeInViewport();
+  await expect(shareButton).toBeInViewport();
 
-  expect(await getAccessibilityViolations(page)).toEqual([]);
+  await expectAccessibleScreen(shareButton);
 });

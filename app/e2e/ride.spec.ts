@@ -1,8 +1,8 @@
 import { expect, type FrameLocator, type Page } from '@playwright/test';
 import type { TripResponse } from '@transit/core';
-import { chooseSearchResult, test } from './support/previewTest';
+import { openStop, test } from './support/previewTest';
 
-const MAX_RIDE_MINUTES = 90;
+const MAX_RIDE_DURATION_MIN = 90;
 
 const RIDES = [
   { feed: 'GTFS Realtime', operatorId: 'delijn', stopName: 'Korenmarkt' },
@@ -20,11 +20,7 @@ function parseStopOption(text: string) {
 
 /** Follows a live departure from `stopName`, and returns the name of the stop before the alighting stop. */
 async function followDeparture(page: Page, phone: FrameLocator, stopName: string): Promise<string> {
-  await phone
-    .getByRole('button', { name: /^Search/ })
-    .first()
-    .click();
-  await chooseSearchResult(phone, stopName);
+  await openStop(phone, stopName);
   await phone
     .getByRole('button', { name: /^Tram \w+, .*(On time|\+\d+ min)/ })
     .first()
@@ -32,7 +28,7 @@ async function followDeparture(page: Page, phone: FrameLocator, stopName: string
   await phone.getByRole('button', { name: 'Follow this ride' }).click();
   await expect(phone.getByRole('radio').first()).toBeVisible();
 
-  // One step of the clock must not jump over the whole last segment.
+  // One step of the clock must not skip the whole last segment.
   const options = (await phone.getByRole('radio').allTextContents()).map(parseStopOption);
   const previousIndex = options.findIndex(
     ({ arrivalMin }, index) => options[index + 1].arrivalMin - arrivalMin >= 2,
@@ -70,11 +66,11 @@ async function advanceUntil(
   page: Page,
   isDone: (trip: TripResponse) => boolean | Promise<boolean>,
 ): Promise<TripResponse> {
-  for (let minute = 0; minute < MAX_RIDE_MINUTES; minute++) {
+  for (let minute = 0; minute < MAX_RIDE_DURATION_MIN; minute++) {
     const trip = await advanceOneMinute(page);
     if (await isDone(trip)) return trip;
   }
-  throw new Error(`isDone was still false after ${MAX_RIDE_MINUTES} minutes`);
+  throw new Error(`isDone was still false after ${MAX_RIDE_DURATION_MIN} minutes`);
 }
 
 for (const { feed, operatorId, stopName } of RIDES) {

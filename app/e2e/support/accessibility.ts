@@ -1,10 +1,12 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
-export async function getAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+/** Audits the screen once `content` is visible. The assertion is soft, so that one flow reports all its screens. */
+export async function expectAccessibleScreen(content: Locator): Promise<void> {
+  await expect(content.first()).toBeVisible();
+  const { violations } = await new AxeBuilder({ page: content.page() })
     .include(['iframe', '.app'])
     .withTags(['wcag2a', 'wcag2aa'])
     .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }

@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 const SWIPE_DISTANCE_PIXELS = 150;
 const SWIPE_STEP_COUNT = 10;
 
-/** Sends touch events as a finger does, from the centre of `target`. Playwright itself can only tap. */
+/** Sends the touch events of a swipe from the centre of `target`. Playwright itself can only tap. */
 export async function swipeLeft(target: Locator): Promise<void> {
   await target.hover();
   const { x, y, width, height } = await target.boundingBox();

@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type APIRequestContext, type FrameLocator } from '@playwright/test';
-import { API_BASE_URL } from './addresses';
+import { API_BASE_URL } from './urls';
 import { PhoneMap } from './phoneMap';
 
 interface PreviewFixtures {
@@ -33,4 +33,10 @@ export async function chooseSearchResult(phone: FrameLocator, name: string): Pro
     .getByRole('button', { name: new RegExp(`^[^,]*${name},`) })
     .first()
     .click();
+}
+
+/** Opens the Stop sheet of `name` from the map's search bar. */
+export async function openStop(phone: FrameLocator, name: string): Promise<void> {
+  await phone.getByRole('button', { name: /^Search for a stop/ }).click();
+  await chooseSearchResult(phone, name);
 }

@@ -132,6 +132,8 @@ async function createPhone(
     ...options,
   });
   services.notifications.canRunInBackground = platform === 'android';
+  // A ride does not read the stop cache, whose download takes about 70 requests.
+  services.backend.setFailure('noResponse', 'stops');
   return new RideTestPhone(services, trips, clockErrorMs);
 }
 
