@@ -36,7 +36,7 @@ export async function openSnapshot(
   const planner = createWorkerPlanner(snapshot, {
     workerCount: plannerWorkerCount,
     onWorkerError: (error) =>
-      logger.error({ errorName: error.name }, 'A planner worker failed and is replaced'),
+      logger.error({ errorName: error.name }, 'A planner worker failed outside a request'),
   });
   const realtimeService = new RealtimeService({
     timetable,

@@ -1,13 +1,10 @@
-import { DAY_SEC, getEpochSec, getNightEndSec, HOUR_SEC } from '@transit/core';
+import { DAY_SEC, formatIsoTime, getEpochSec, getNightEndSec } from '@transit/core';
 import path from 'node:path';
 import type { Logger } from 'pino';
-import { recordAttempt } from './attemptLimit';
+import { ATTEMPT_INTERVAL_SEC, getNextAttemptSec, recordAttempt } from './attemptLimit';
 import { findDownloadRecord } from './downloadRecord';
 import { downloadSource, type DownloadOptions } from './downloadSource';
 import type { RemoteSource } from './remoteSource';
-
-/** Bounds retries and early checks to 12 requests per source and day. */
-const MIN_ATTEMPT_INTERVAL_SEC = 2 * HOUR_SEC;
 
 /** Above this share, an operator's live feed probably refers to a newer timetable than ours. */
 const MAX_UNMATCHED_SHARE = 0.1;
@@ -23,7 +20,7 @@ interface CheckOptions {
 
 /** Decides when a long-running process checks each source. */
 export class SourceUpdater {
-  private readonly lastAttemptSecBySource = new Map<RemoteSource, number>();
+  private readonly nextAttemptSecBySource = new Map<RemoteSource, number>();
 
   constructor(
     private readonly sources: readonly RemoteSource[],
@@ -36,10 +33,7 @@ export class SourceUpdater {
     let hasChanges = false;
     for (const source of this.sources) {
       try {
-        if (!(await this.isDue(source, unmatchedShares))) continue;
-        const nowSec = getEpochSec(this.options.clock);
-        this.lastAttemptSecBySource.set(source, nowSec);
-        await recordAttempt(this.getFilePath(source), nowSec);
+        if (!(await this.isDue(source, unmatchedShares)) || !(await this.claimAttempt(source))) continue;
         this.logger.info(`Checking ${source.fileName}`);
         const outcome = await downloadSource(source, {
           ...this.options,
@@ -62,15 +56,31 @@ export class SourceUpdater {
 
   private async isDue(source: RemoteSource, unmatchedShares: UnmatchedShares): Promise<boolean> {
     const nowSec = getEpochSec(this.options.clock);
-    const lastAttemptSec = this.lastAttemptSecBySource.get(source) ?? -Infinity;
-    if (nowSec - lastAttemptSec < MIN_ATTEMPT_INTERVAL_SEC) return false;
+    if (nowSec < (this.nextAttemptSecBySource.get(source) ?? nowSec)) return false;
 
     const record = await findDownloadRecord(this.getFilePath(source));
     if (!record) return true;
     const isOutdated = (unmatchedShares.get(source.operatorId ?? '') ?? 0) > MAX_UNMATCHED_SHARE;
-    if (isOutdated && nowSec - record.checkedAtSec >= MIN_ATTEMPT_INTERVAL_SEC) return true;
+    if (isOutdated && nowSec - record.checkedAtSec >= ATTEMPT_INTERVAL_SEC) return true;
     // Checks are due at 04:00, because a snapshot switch resets the assignment of vehicles to trips.
     return nowSec >= getNightEndSec(record.checkedAtSec + (source.checkIntervalDays - 1) * DAY_SEC);
+  }
+
+  /** Records an attempt, or returns false when the attempts of earlier processes postpone it. */
+  private async claimAttempt(source: RemoteSource): Promise<boolean> {
+    const nowSec = getEpochSec(this.options.clock);
+    const filePath = this.getFilePath(source);
+    const nextAttemptSec = await getNextAttemptSec(source, filePath, nowSec);
+    if (nowSec < nextAttemptSec) {
+      this.nextAttemptSecBySource.set(source, nextAttemptSec);
+      this.logger.warn(
+        `Download of ${source.fileName} is postponed until ${formatIsoTime(nextAttemptSec)} after repeated attempts; "npm run download" does not wait`,
+      );
+      return false;
+    }
+    this.nextAttemptSecBySource.set(source, nowSec + ATTEMPT_INTERVAL_SEC);
+    await recordAttempt(source, filePath, nowSec);
+    return true;
   }
 
   private createProgressLogger({ fileName }: RemoteSource): DownloadOptions['onProgress'] {

@@ -6,7 +6,7 @@ import type { WorkerReply, WorkerTask } from './workerTask';
 
 /** With fewer cores than threads, the main thread's short requests go first. */
 const WORKER_NICE_INCREMENT = 10;
-/** No request waits for a background task, which can include a worker's start-up. */
+/** Longer than the time limit of a request, because a background task can include the worker's start-up. */
 const BACKGROUND_TIMEOUT_MS = 60_000;
 
 export interface WorkerPoolOptions {
@@ -15,7 +15,7 @@ export interface WorkerPoolOptions {
   maxPendingTaskCount: number;
   /** Includes the time in the queue. A worker that exceeds it is replaced. */
   timeoutMs: number;
-  /** Receives the error of a worker that failed outside a request. Piscina replaces every failed worker. */
+  /** Receives the error of a background task or an idle worker. Piscina replaces a worker that has exited. */
   onWorkerError: (error: Error) => void;
 }
 

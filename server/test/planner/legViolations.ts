@@ -69,12 +69,14 @@ function findTransferViolations(
   const rules = new ArrivalRules(timetable, { ...getTripIds(previousLeg), stopIndex: fromIndex });
   const minTransferSec = rules.findMinTransferSec({ ...getTripIds(nextLeg), stopIndex: toIndex }) ?? 0;
   const walkSec = Math.round(leg.walkMeters / walkSpeedMps) + (isSameStation ? 0 : STATION_CHANGE_SEC);
+  const isInsideRailStation = isSameStation && [...from.modes, ...to.modes].includes('rail');
+  const minWalkSec = isInsideRailStation
+    ? Math.min(minTransferSec, MAX_RULE_TRANSFER_SEC) - MIN_FEASIBLE_SLACK_SEC
+    : minTransferSec;
   const slackSec = parseIsoTime(nextLeg.depart) - parseIsoTime(leg.depart) - leg.walkSec;
   return listViolations({
     'a transfer is forbidden': minTransferSec === FORBIDDEN_TRANSFER_SEC,
-    'a transfer has a wrong walkSec':
-      leg.walkSec !==
-      Math.max(walkSec, Math.min(minTransferSec, MAX_RULE_TRANSFER_SEC) - MIN_FEASIBLE_SLACK_SEC),
+    'a transfer has a wrong walkSec': leg.walkSec !== Math.max(walkSec, minWalkSec),
     'a transfer has a wrong slack or status':
       leg.slackSec !== slackSec || leg.transferStatus !== getTransferStatus(slackSec),
   });

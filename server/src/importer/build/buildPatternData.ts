@@ -7,6 +7,9 @@ import { NO_TRAVELED_DISTANCE, type FeedPattern, type FeedShape } from '../gtfs/
 import type { HeadsignCollector } from './headsignCollector';
 import type { MergedFeed } from './operatorFeed';
 
+/** A stop beyond this multiple of its shape's length has `shape_dist_traveled` in another unit. */
+const MAX_STATED_LENGTH_RATIO = 1.5;
+
 interface PatternEntry {
   feed: MergedFeed;
   pattern: FeedPattern;
@@ -25,10 +28,18 @@ function indexPatternsByStop(entries: readonly PatternEntry[], stopCount: number
   return createIndexLists(patternIndexesByStop);
 }
 
-/** Returns the segment of the shape on which `shape_dist_traveled` puts a stop. */
-function findStatedSegment({ traveledDistances }: FeedShape, traveledDistance: number): number | undefined {
-  if (!traveledDistances || traveledDistance === NO_TRAVELED_DISTANCE) return undefined;
-  return findLowerBound(traveledDistances, traveledDistance, 1, traveledDistances.length - 1) - 1;
+/** Returns, for each stop, the segment of the shape on which `shape_dist_traveled` puts it. */
+function findStatedSegments(shape: FeedShape, pattern: FeedPattern): (number | undefined)[] {
+  const pointDistances = shape.traveledDistances;
+  if (!pointDistances) return [];
+  const lastPoint = pointDistances.length - 1;
+  const maxDistance = pointDistances[lastPoint] * MAX_STATED_LENGTH_RATIO;
+  if (pattern.traveledDistances.some((distance) => distance > maxDistance)) return [];
+  return pattern.traveledDistances.map((distance) =>
+    distance === NO_TRAVELED_DISTANCE
+      ? undefined
+      : findLowerBound(pointDistances, distance, 1, lastPoint) - 1,
+  );
 }
 
 /** Returns each stop's metres along the pattern's shape. */
@@ -42,7 +53,7 @@ function measureStops({ feed, pattern }: PatternEntry, shape: Shape): number[] {
   return projectStops(
     shape,
     pattern.stopIndexes.map((stopIndex) => feed.stops[stopIndex]),
-    pattern.traveledDistances.map((distance) => findStatedSegment(feedShape, distance)),
+    findStatedSegments(feedShape, pattern),
   );
 }
 

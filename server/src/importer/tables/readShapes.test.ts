@@ -52,6 +52,10 @@ describe('shape_dist_traveled', () => {
     expect(await importStopDistances({ A: '', B: '21' })).toEqual([0, 21]);
   });
 
+  it('is ignored when its unit differs from that of the shape', async () => {
+    expect(await importStopDistances({ A: '100', B: '7000' })).toEqual([0, 7]);
+  });
+
   it.each([
     ['is far from the stop', '1'],
     ['is not a number', 'far'],

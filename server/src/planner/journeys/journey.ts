@@ -69,3 +69,8 @@ export function getWorstTransferStatus({ transfers }: Journey): TransferStatus {
 export function isAtRisk(journey: Journey): boolean {
   return getWorstTransferStatus(journey) === 'at_risk';
 }
+
+/** A platform change can put a transfer under a prohibition that the router did not apply. */
+export function hasForbiddenTransfer({ transfers }: Journey): boolean {
+  return transfers.some(({ isForbidden }) => isForbidden);
+}

@@ -65,7 +65,7 @@ function buildTransfersByArrivalStop(data: WalkData, routerStops: RouterStops): 
     stopIndexes.push(toIndex);
     distancesMeters.push(getTransferMeters(data, from, to));
     stationChangeTimesSec.push(getStationChangeSec(timetable, from, to));
-    minDurationsSec.push(getMinDurationSec(minTransferSec));
+    minDurationsSec.push(getMinDurationSec(timetable, { from, to, minTransferSec }));
   }
 
   /** Without `defaultMinTransferSec`, a transfer needs a rule. */

@@ -7,7 +7,9 @@ import type { StopIndex } from '../../timetable/indexes';
 import type { Timetable } from '../../timetable/timetable';
 import { getWalkSec, type WalkLength } from './walkLength';
 
-const MAX_MIN_TRANSFER_SEC = 480;
+const MAX_RAIL_STATION_TRANSFER_SEC = 480;
+/** The largest value of the router's `Uint16Array` of durations, which is longer than any search. */
+const MAX_TRANSFER_SEC = 0xffff;
 
 export interface WalkData {
   timetable: Timetable;
@@ -37,17 +39,31 @@ export function getTransferMeters(
     : footpaths.distancesMeters[footpaths.toStopIndexes.starts[from] + offset];
 }
 
-export function getStationChangeSec({ stops }: Timetable, from: StopIndex, to: StopIndex): number {
-  const isSameStation =
+function isSameStation({ stops }: Timetable, from: StopIndex, to: StopIndex): boolean {
+  return (
     from === to ||
     (stops.getGroupIndex(from) === stops.getGroupIndex(to) &&
-      stops.getOperatorId(from) === stops.getOperatorId(to));
-  return isSameStation ? 0 : STATION_CHANGE_SEC;
+      stops.getOperatorId(from) === stops.getOperatorId(to))
+  );
 }
 
-/** A change of exactly `min_transfer_time` is the operator's official connection, so it must be feasible. */
-export function getMinDurationSec(minTransferSec = 0): number {
-  return Math.max(0, Math.min(minTransferSec, MAX_MIN_TRANSFER_SEC) - MIN_FEASIBLE_SLACK_SEC);
+function isInsideRailStation(timetable: Timetable, from: StopIndex, to: StopIndex): boolean {
+  const hasRailPlatform = [from, to].some((stopIndex) => timetable.stops.isServed(stopIndex, ['rail']));
+  return hasRailPlatform && isSameStation(timetable, from, to);
+}
+
+export function getStationChangeSec(timetable: Timetable, from: StopIndex, to: StopIndex): number {
+  return isSameStation(timetable, from, to) ? 0 : STATION_CHANGE_SEC;
+}
+
+/** In a rail station, a change of exactly `min_transfer_time` is an official connection, so it must be feasible. */
+export function getMinDurationSec(
+  timetable: Timetable,
+  { from, to, minTransferSec = 0 }: StopPairRule,
+): number {
+  if (minTransferSec <= 0) return 0;
+  if (!isInsideRailStation(timetable, from, to)) return Math.min(minTransferSec, MAX_TRANSFER_SEC);
+  return Math.max(0, Math.min(minTransferSec, MAX_RAIL_STATION_TRANSFER_SEC) - MIN_FEASIBLE_SLACK_SEC);
 }
 
 export function getTransferSec(
@@ -59,18 +75,10 @@ export function getTransferSec(
   return Math.max(getWalkSec(distanceMeters, walkSpeedMps) + stationChangeSec, minDurationSec);
 }
 
-export function getTransferLength(
-  data: WalkData,
-  { from, to, minTransferSec }: StopPairRule,
-  walkSpeedMps: number,
-): WalkLength {
-  const distanceMeters = getTransferMeters(data, from, to);
-  const stationChangeSec = getStationChangeSec(data.timetable, from, to);
-  const durationSec = getTransferSec(
-    distanceMeters,
-    walkSpeedMps,
-    stationChangeSec,
-    getMinDurationSec(minTransferSec),
-  );
+export function getTransferLength(data: WalkData, rule: StopPairRule, walkSpeedMps: number): WalkLength {
+  const distanceMeters = getTransferMeters(data, rule.from, rule.to);
+  const stationChangeSec = getStationChangeSec(data.timetable, rule.from, rule.to);
+  const minDurationSec = getMinDurationSec(data.timetable, rule);
+  const durationSec = getTransferSec(distanceMeters, walkSpeedMps, stationChangeSec, minDurationSec);
   return { distanceMeters, durationSec };
 }

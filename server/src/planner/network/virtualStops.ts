@@ -84,21 +84,15 @@ export class RouterStops {
   getIndex(trip: TripSummary, stopTime: LiveStopTime): RouterStopIndex {
     const stopIndex = getRoutingStopIndex(this.timetable, stopTime);
     if (!this.timetable.tripTransferRules.hasRulesAt(stopIndex)) return stopIndex;
-    return (
-      this.findVirtualIndex(trip, stopIndex) ??
-      this.findVirtualIndex(trip, stopTime.scheduledStopIndex) ??
-      stopIndex
-    );
-  }
 
-  private findVirtualIndex(trip: TripSummary, stopIndex: StopIndex): RouterStopIndex | undefined {
     const { tripId, routeId } = getTripAtStop(this.timetable, trip, stopIndex);
-    const routeIndexes = this.virtualIndexesByStop
-      .get(stopIndex)
-      ?.filter((index) => this.getTripAtStop(index).routeId === routeId);
+    const routeVirtualIndexes = [...new Set([stopIndex, stopTime.scheduledStopIndex])]
+      .flatMap((platformIndex) => this.virtualIndexesByStop.get(platformIndex) ?? [])
+      .filter((index) => this.getTripAtStop(index).routeId === routeId);
     return (
-      routeIndexes?.find((index) => this.getTripAtStop(index).tripId === tripId) ??
-      routeIndexes?.find((index) => this.getTripAtStop(index).tripId === undefined)
+      routeVirtualIndexes.find((index) => this.getTripAtStop(index).tripId === tripId) ??
+      routeVirtualIndexes.find((index) => this.getTripAtStop(index).tripId === undefined) ??
+      stopIndex
     );
   }
 }

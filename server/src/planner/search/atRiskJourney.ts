@@ -3,7 +3,14 @@ import { FORWARD } from '../../raptor/query';
 import { isServed } from '../../realtime/liveTrips/liveTrip';
 import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
-import { getAlighting, getBoarding, isAtRisk, type Journey, type Ride } from '../journeys/journey';
+import {
+  getAlighting,
+  getBoarding,
+  hasForbiddenTransfer,
+  isAtRisk,
+  type Journey,
+  type Ride,
+} from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { findRides, getRideReference } from '../journeys/rideReference';
@@ -67,7 +74,7 @@ export function findAtRiskJourney(
 
   function isRequested(scheduledJourney: Journey): boolean {
     const journey = findLiveJourney(context, scheduledJourney, search.range);
-    if (!journey || !isAtRisk(journey)) return false;
+    if (!journey || !isAtRisk(journey) || hasForbiddenTransfer(journey)) return false;
     if (viableJourneys.some((other) => isOutperformed(journey, other, search.direction))) return false;
     return search.isAcceptable(journey) && search.isRequested(journey);
   }

@@ -1,6 +1,6 @@
 import { getNightEndSec, HOUR_SEC } from '@transit/core';
 import { createJourney } from '../journeys/createJourney';
-import type { Journey, Transfer } from '../journeys/journey';
+import { hasForbiddenTransfer, type Journey, type Transfer } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { MIN_TRANSFER_SAVING_SEC } from './journeyComparison';
@@ -30,6 +30,7 @@ function findNextJourney(
     .findEarliestArrivals({ ...query, accessWalks: missedTransfer.getAccessWalks() })
     .map((path) => readRides(path.rides))
     .map((rides) => createJourney(context, rides.with(0, missedTransfer.boardAtNearestStop(rides[0]))))
+    .filter((journey) => !hasForbiddenTransfer(journey))
     .filter(
       (journey) =>
         !hasOvernightWait(journey) && !isOvernightWait(journey.departureSec - startSec, journey.departureSec),

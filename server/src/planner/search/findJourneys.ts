@@ -3,7 +3,7 @@ import type { Direction } from '../../raptor/query';
 import type { TimeRange } from '../../timetable/timeRange';
 import { createJourney } from '../journeys/createJourney';
 import { isDoublingBack } from '../journeys/doublingBack';
-import type { Journey } from '../journeys/journey';
+import { hasForbiddenTransfer, type Journey } from '../journeys/journey';
 import type { JourneyContext } from '../journeys/journeyContext';
 import { DEFAULT_MAX_RIDE_COUNT, MAX_RIDE_COUNT } from '../journeys/plannerResources';
 import { chooseTransferStops } from '../journeys/transferStops';
@@ -57,6 +57,7 @@ export function findJourneysWithRideLimit(
       const rides = chooseTransferStops(context, readRides(path.rides), minSlackSec);
       if (isDoublingBack(context.timetable, rides)) continue;
       const journey = createJourney(context, rides);
+      if (hasForbiddenTransfer(journey)) continue;
       (search.isAcceptable(journey) ? acceptedJourneys : rejectedJourneys).push(journey);
     }
     const requestedJourneys = removeOutperformed(acceptedJourneys, direction).filter(search.isRequested);

@@ -35,6 +35,7 @@ export class MissedTransfer {
   /** Has the missed stop as its origin. */
   readonly context: JourneyContext;
   private readonly arrivalSec: number;
+  private readonly arrivalStopIndex: StopIndex;
   private readonly rules: ArrivalRules;
 
   constructor(context: JourneyContext, { fromRide, toRide, slackSec }: Transfer) {
@@ -44,7 +45,9 @@ export class MissedTransfer {
     this.startSec = Math.max(nextMinuteSec, missedSec - slackSec);
     this.context = { ...context, origin: createMissedStopOrigin(context, toRide, this.startSec) };
     this.arrivalSec = getAlighting(fromRide).arrivalSec;
-    this.rules = new ArrivalRules(context.timetable, getTripAtAlighting(context, fromRide));
+    const arrival = getTripAtAlighting(context, fromRide);
+    this.arrivalStopIndex = arrival.stopIndex;
+    this.rules = new ArrivalRules(context.timetable, arrival);
   }
 
   getAccessWalks(): StopWalk[] {
@@ -75,6 +78,8 @@ export class MissedTransfer {
     const walk = this.context.origin.walksByStop.get(to.stopIndex);
     const minTransferSec = this.rules.findMinTransferSec(to);
     if (!walk || minTransferSec === FORBIDDEN_TRANSFER_SEC) return undefined;
-    return Math.max(this.startSec + walk.durationSec, this.arrivalSec + getMinDurationSec(minTransferSec));
+    const rule = { from: this.arrivalStopIndex, to: to.stopIndex, minTransferSec };
+    const minDurationSec = getMinDurationSec(this.context.timetable, rule);
+    return Math.max(this.startSec + walk.durationSec, this.arrivalSec + minDurationSec);
   }
 }
