@@ -58,7 +58,7 @@ export function findContinuations(feed: GtfsFeed): Map<FeedTrip, Set<FeedTrip>> 
   const tripsById = new Map(
     findTrips(feed, ({ id }) => linkedTripIds.has(id)).map(({ trip }) => [trip.id, trip]),
   );
-  // The links from a trip name all its continuations.
+  // A trip with an in-seat transfer in transfers.txt has no continuation from its block.
   for (const { fromTripId, isAllowed } of feed.inSeatTransfers) {
     const fromTrip = tripsById.get(fromTripId);
     if (fromTrip && isAllowed) continuations.delete(fromTrip);

@@ -70,6 +70,16 @@ describe('transfers.txt', () => {
     expect(problems.badRowCount).toBe(expectedCount);
   });
 
+  it('is refused when its rules name too many trips at one stop', async () => {
+    const rows = Array.from({ length: 2300 }, (_, index) => `B,B,3,T${index}`);
+
+    const parsing = parseGtfs({
+      'transfers.txt': ['from_stop_id,to_stop_id,transfer_type,from_trip_id', ...rows].join('\n'),
+    });
+
+    await expect(parsing).rejects.toThrow('transfers.txt exceeds the limit of 5000000 pairs');
+  });
+
   it('replaces the continuation of a block by a linked trip', async () => {
     const timetable = await importGtfs({
       nmbs: {

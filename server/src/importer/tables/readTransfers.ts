@@ -9,6 +9,7 @@ import type { GtfsFeed, InSeatTransfer, StopTransfer } from '../gtfs/gtfsFeed';
 import { getInteger, getReference, getText, rejectField } from './fieldValues';
 import type { GtfsTables } from './gtfsTables';
 import type { StopsTable } from './readStops';
+import { assertRulePairLimit } from './transferRuleLimit';
 import { hasTripOrRoute, compareStopTransfers, compareTripTransferRules } from './transferSpecificity';
 
 const TRANSFER_TYPES = { recommended: 0, timed: 1, minimumTime: 2, forbidden: 3, inSeat: 4, notInSeat: 5 };
@@ -77,6 +78,7 @@ export async function readTransfers(
         minTransferSec,
       });
   });
+  assertRulePairLimit(tripTransferRules, stops);
   stopTransfers.sort(compareStopTransfers);
   tripTransferRules.sort(compareTripTransferRules);
   return { stopTransfers, tripTransferRules, inSeatTransfers };

@@ -59,25 +59,34 @@ export class MissedTransfer {
 
   /** The router boards at the first stop along a trip that it can reach, which need not be the nearest. */
   boardAtNearestStop(ride: Ride): Ride {
-    let nearest = { ride, distanceMeters: Infinity };
+    let nearestRide = ride;
+    let nearestMeters = Infinity;
     for (let boardIndex = ride.boardIndex; boardIndex < ride.alightIndex; boardIndex++) {
-      const option = { ...ride, boardIndex };
-      const boarding = getBoarding(option);
-      const to = getTripAtBoarding(this.context, option);
-      const walk = this.context.origin.walksByStop.get(to.stopIndex);
-      if (!walk || !canBoardAt(boarding) || (this.findReadySec(to) ?? Infinity) > boarding.departureSec)
-        continue;
-      if (walk.distanceMeters < nearest.distanceMeters)
-        nearest = { ride: option, distanceMeters: walk.distanceMeters };
+      const candidate = { ...ride, boardIndex };
+      const distanceMeters = this.findWalkMeters(candidate);
+      if (distanceMeters === undefined || distanceMeters >= nearestMeters) continue;
+      nearestRide = candidate;
+      nearestMeters = distanceMeters;
     }
-    return nearest.ride;
+    return nearestRide;
+  }
+
+  /** Returns the distance to the boarding stop of `ride`, or undefined when the rider cannot board there in time. */
+  private findWalkMeters(ride: Ride): number | undefined {
+    const boarding = getBoarding(ride);
+    const to = getTripAtBoarding(this.context, ride);
+    const isInTime = (this.findReadySec(to) ?? Infinity) <= boarding.departureSec;
+    if (!canBoardAt(boarding) || !isInTime) return undefined;
+    return this.context.origin.walksByStop.get(to.stopIndex)?.distanceMeters;
   }
 
   /** Returns the epoch second from which the rider can board, or undefined when that is not possible. */
   private findReadySec(to: TripAtStop): number | undefined {
     const walk = this.context.origin.walksByStop.get(to.stopIndex);
+    if (!walk) return undefined;
     const minTransferSec = this.rules.findMinTransferSec(to);
-    if (!walk || minTransferSec === FORBIDDEN_TRANSFER_SEC) return undefined;
+    if (minTransferSec === FORBIDDEN_TRANSFER_SEC) return undefined;
+
     const rule = { from: this.arrivalStopIndex, to: to.stopIndex, minTransferSec };
     const minDurationSec = getMinDurationSec(this.context.timetable, rule);
     return Math.max(this.startSec + walk.durationSec, this.arrivalSec + minDurationSec);
