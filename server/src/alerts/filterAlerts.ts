@@ -21,7 +21,7 @@ export function isOperatorWide(table: AlertData, alertIndex: number): boolean {
   return alertIndex < table.operatorWideCount;
 }
 
-/** An operator-wide alert with selectors concerns only the routes of a route type. */
+/** An operator-wide alert with selectors concerns only the routes of a route type or of one agency. */
 export function appliesToAllRoutes(table: AlertData, alertIndex: number): boolean {
   const { starts } = table.selectorRouteIndexes;
   return isOperatorWide(table, alertIndex) && starts[alertIndex] === starts[alertIndex + 1];

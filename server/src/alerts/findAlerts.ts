@@ -5,7 +5,7 @@ import type { QueryContext } from '../realtime/queryContext';
 import type { StopIndex } from '../timetable/indexes';
 import { appliesToAllRoutes, filterAlerts, hasSelector, type SelectorPredicate } from './filterAlerts';
 import { readAlert } from './readAlert';
-import { createTripMatcher, isDirectionServed } from './tripFilters';
+import { createTripMatcher, hasDirection, isDirectionServed } from './tripFilters';
 
 export interface AlertScope {
   /** Member stops. */
@@ -26,11 +26,14 @@ export function findAlerts(
 ): Alert[] {
   const { trip, departingTrips = [] } = scope;
   const stopIndexes = new Set(scope.stopIndexes);
-  const routeIndexes = trip
-    ? new Set([trip.routeIndex])
-    : timetable.patterns.getRouteIndexesAtStops(stopIndexes);
+  const trips = trip ? [trip] : departingTrips;
+  // An added or diverted trip can bring its route to a stop where the timetable lacks it.
+  const routeIndexes = new Set([
+    ...trips.map(({ routeIndex }) => routeIndex),
+    ...(trip ? [] : timetable.patterns.getRouteIndexesAtStops(stopIndexes)),
+  ]);
   const operatorIds = new Set(timetable.routes.getRoutes(routeIndexes).map((route) => route.operatorId));
-  const isNamedTrip = createTripMatcher(timetable, trip ? [trip] : departingTrips);
+  const isNamedTrip = createTripMatcher(timetable, trips);
 
   const isAtRouteAndStop: SelectorPredicate = (routeIndex, stopIndex) => {
     if (stopIndex === NO_INDEX) return routeIndex === NO_INDEX || routeIndexes.has(routeIndex);
@@ -43,8 +46,14 @@ export function findAlerts(
     if (!tripFilter) return true;
     const { directionId } = tripFilter;
     if (directionId === undefined) return isNamedTrip(tripFilter);
-    if (trip) return trip.tripIndex === null || timetable.trips.hasDirection(trip.tripIndex, directionId);
-    return stopIndex !== NO_INDEX || isDirectionServed(timetable, stopIndexes, routeIndex, directionId);
+    if (trip) return hasDirection(timetable, trip, directionId);
+    return (
+      stopIndex !== NO_INDEX ||
+      isDirectionServed(timetable, stopIndexes, routeIndex, directionId) ||
+      trips.some(
+        (departing) => departing.routeIndex === routeIndex && hasDirection(timetable, departing, directionId),
+      )
+    );
   };
 
   return filterAlerts(realtime.alertTables, scope.fromSec, (table, alertIndex) =>

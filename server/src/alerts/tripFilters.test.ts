@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestPlanner } from '../../test/planner/createTestPlanner';
-import { buildQueryContext } from '../../test/realtime/buildQueryContext';
+import { buildFeedContext, buildQueryContext } from '../../test/realtime/buildQueryContext';
 import { decodeAlertFeed, encodeAlertMessage } from '../../test/realtime/decodeAlertFeed';
 import { parseTestTime } from '../../test/testTime';
 import { buildTimetable } from '../../test/timetable/buildTimetable';
@@ -16,7 +16,8 @@ const timetable = `
   F@14:00:00  14:00  14:05
   F@14:10:00  14:10  14:15
   trip        C      D      route=R1 direction=1
-  Back        10:00  10:05`;
+  Back        10:00  10:05
+  stop        X`;
 
 function decodeAlerts(selector: object, fields: object = {}) {
   const message = encodeAlertMessage([{ id: '1', alert: { informedEntity: [selector], ...fields } }]);
@@ -25,6 +26,22 @@ function decodeAlerts(selector: object, fields: object = {}) {
 
 function buildContext(selector: object, fields?: object) {
   return buildQueryContext({ timetable, alerts: decodeAlerts(selector, fields) });
+}
+
+/** Adds the trip New from X to B on route R1. */
+function buildNewTripContext(selector: object, directionId: number) {
+  const nowSec = parseTestTime('09:55');
+  const tripUpdate = {
+    trip: { tripId: 'delijn:New', routeId: 'delijn:R1', directionId },
+    relationship: 'added' as const,
+    stopTimeUpdates: ['X', 'B'].map((stopId, index) => ({
+      relationship: 'scheduled' as const,
+      stopId: `delijn:${stopId}`,
+      departure: { timeSec: nowSec + (index + 1) * 600 },
+    })),
+  };
+  const content = { tripUpdates: [tripUpdate], vehicleReports: [], alerts: decodeAlerts(selector) };
+  return buildFeedContext(buildTimetable(timetable), 'delijn', content, nowSec);
 }
 
 describe('an alert on one trip', () => {
@@ -112,6 +129,27 @@ describe('an alert on one direction of a route', () => {
   ])('gives trip %s an alert count of %i', (tripId, expectedCount) => {
     expect(getTrip(buildContext(selector), `delijn:${tripId}`).alerts).toHaveLength(expectedCount);
   });
+
+  it.each([
+    [0, 1],
+    [1, 0],
+  ])('gives a NEW trip in direction %i an alert count of %i', (directionId, expectedCount) => {
+    expect(getTrip(buildNewTripContext(selector, directionId), 'delijn:New').alerts).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  it.each([
+    [0, 1],
+    [1, 0],
+  ])(
+    'gives a stop that only a NEW trip in direction %i serves an alert count of %i',
+    (directionId, expectedCount) => {
+      expect(getDepartures(buildNewTripContext(selector, directionId), 'delijn:X').alerts).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it.each([
     ['A', 1],

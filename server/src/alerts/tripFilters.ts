@@ -5,6 +5,16 @@ import type { RouteIndex, StopIndex } from '../timetable/indexes';
 import { stripRunSuffix } from '../timetable/publicId';
 import type { Timetable } from '../timetable/timetable';
 
+/** A trip whose direction is unknown has both. */
+export function hasDirection(
+  { trips }: Timetable,
+  { tripIndex, overrides }: TripSummary,
+  directionId: number,
+): boolean {
+  if (tripIndex !== null) return trips.hasDirection(tripIndex, directionId);
+  return (overrides?.directionId ?? directionId) === directionId;
+}
+
 /** Tests whether any trip of the route serves one of the member stops in that direction. */
 export function isDirectionServed(
   { patterns, trips }: Timetable,

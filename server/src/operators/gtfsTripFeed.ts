@@ -28,6 +28,11 @@ export function createGtfsTripFeed(operatorId: OperatorId, endpoint: FeedEndpoin
     id: endpoint.id,
     operatorId,
     endpoints: [endpoint],
-    decodeBodies: ({ bodies }) => ({ content: decodeTripFeed(bodies, createIdMapper(operatorId)) }),
+    decodeBodies: (input) => {
+      const content = decodeTripFeed(input, createIdMapper(operatorId));
+      if (endpoint.kinds.includes('tripUpdates')) return { content };
+      // A position feed can repeat the modifications of its vehicles, which would list those trips twice.
+      return { content: { ...content, tripModifications: [] } };
+    },
   };
 }

@@ -92,7 +92,7 @@ export interface VehicleReport {
   bearing?: number;
   /** Metres from the start of the trip's shape, from a feed that has no coordinates. */
   shapeDistanceMeters?: number;
-  /** The first stop that the vehicle has not yet departed. */
+  /** The first stop that the vehicle has not yet departed. Absent where a feed renumbers the timetable's stops. */
   currentStopSequence?: number;
   /** Identifies the current stop when `currentStopSequence` is absent. */
   currentStopId?: string;

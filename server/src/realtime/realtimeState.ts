@@ -50,7 +50,7 @@ export function createRealtimeState(
   );
   const currentFeeds = appliedFeeds.filter(({ isCurrent }) => isCurrent);
   const tripTables = appliedFeeds
-    .flatMap((feed) => [feed.isCurrent ? feed.tripTable : feed.cancellationTable, feed.modifiedTripTable])
+    .flatMap((feed) => [feed.isCurrent ? feed.tripTable : feed.staleTripTable, feed.modifiedTripTable])
     .filter((table) => table !== undefined);
   return {
     version: getVersion(tripTables, previous),

@@ -8,7 +8,7 @@ import { buildStreetLinks, type StreetLinks } from './streetLinks';
 import { createWalkNetwork } from './streetNetwork';
 
 /** The router's work grows with the square of this distance. */
-const MAX_FOOTPATH_METERS = 600;
+export const MAX_FOOTPATH_METERS = 600;
 /** Riders walk farther for a train, and a rural station is often outside its village. */
 const MAX_RAIL_FOOTPATH_METERS = 800;
 

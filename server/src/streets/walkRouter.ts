@@ -24,7 +24,7 @@ interface AccessRange extends WalkRange {
 }
 
 const DEFAULT_MAX_WALK_METERS = 5000;
-const SHORT_ACCESS_METERS = 1000;
+export const SHORT_ACCESS_METERS = 1000;
 
 const ACCESS_RANGES: readonly AccessRange[] = [
   {

@@ -162,6 +162,8 @@ export interface TimetableData {
   datasets: OperatorDataset[];
   /** RouteIndex → route. */
   routes: Route[];
+  /** RouteIndex → the public id of its agency; null when the operator's feed has only one. */
+  routeAgencyIds: (string | null)[];
   /** Distinct `Headsigns` as JSON. */
   headsigns: StringTable;
   stops: StopData;
@@ -169,6 +171,8 @@ export interface TimetableData {
   trips: TripData;
   calendar: CalendarData;
   shapes: ShapeData;
+  /** Shape index → its public id; empty for a shape that is not from `shapes.txt`. */
+  shapeIds: StringTable;
   transferRules: TransferRuleData;
   /** Each operator's rules are ordered from the most to the least specific. */
   tripTransferRules: TripTransferRule[];

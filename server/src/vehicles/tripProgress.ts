@@ -41,6 +41,15 @@ function findCurrentStopSequence(
     .at(0)?.stopSequence;
 }
 
+/** An unscheduled stop has a fractional sequence, so a report by sequence names the scheduled stop after it instead. */
+function isUnscheduledStopAhead(
+  { stopSequence, departureSec }: LiveStopTime,
+  report: MatchedReport,
+): boolean {
+  const isInTransitBySequence = report.currentStopSequence !== undefined && !report.isAtStop;
+  return isInTransitBySequence && !Number.isInteger(stopSequence) && departureSec > report.timestampSec;
+}
+
 /** Returns nothing when the report names no stop of the trip. */
 function countDepartedByReport(
   timetable: Timetable,
@@ -57,7 +66,11 @@ function countDepartedByReport(
   const servedStopTimes = stopTimes.filter(isServed);
   if (report.isAtStop && currentSequence === servedStopTimes.at(-1)?.stopSequence)
     return servedStopTimes.length;
-  return servedStopTimes.findLastIndex(({ stopSequence }) => stopSequence < currentSequence) + 1;
+  return (
+    servedStopTimes.findLastIndex(
+      (stopTime) => stopTime.stopSequence < currentSequence && !isUnscheduledStopAhead(stopTime, report),
+    ) + 1
+  );
 }
 
 /** Progress comes from the vehicle's report, else from live times, else from the timetable. */

@@ -2,9 +2,11 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { TEC_TRIP_FEED } from '../../src/operators/tec/tripFeeds';
 import { Timetable } from '../../src/timetable/timetable';
+import { parseTestTime } from '../testTime';
 import { buildTestSnapshot } from '../timetable/buildTestSnapshot';
-import { applyFeedEntities } from './buildQueryContext';
-import type { TestEntity } from './encodeFeedMessage';
+import { applyFeedEntities, buildFeedContext } from './buildQueryContext';
+import { decodeFeedPage } from './decodeFeedPage';
+import { encodeFeedMessage, type TestEntity } from './encodeFeedMessage';
 
 export type Modification = transit_realtime.TripModifications.IModification;
 
@@ -39,4 +41,11 @@ export function buildModificationsEntity(
 
 export function applyEntities(entities: TestEntity[], now?: string) {
   return applyFeedEntities(TEC_TRIP_FEED, timetable, entities, now);
+}
+
+/** The feed's timestamp is 08:00, and the time is 09:55. */
+export function applyStaleEntities(entities: TestEntity[]) {
+  const nowSec = parseTestTime('09:55');
+  const page = encodeFeedMessage(parseTestTime('08:00'), entities);
+  return buildFeedContext(timetable, 'tec', decodeFeedPage(TEC_TRIP_FEED, timetable, page, nowSec), nowSec);
 }

@@ -1,4 +1,5 @@
 import { getReadableTextColor, type Route } from '@transit/core';
+import { createStringTable } from '../../arrays/stringTable';
 import { formatPublicId } from '../../timetable/publicId';
 import type { HeadwayPeriod, OperatorDataset, TimetableData } from '../../timetable/timetableData';
 import { getServicePeriod } from '../gtfs/feedStatistics';
@@ -25,10 +26,30 @@ function createDataset(feed: OperatorFeed): OperatorDataset {
 
 function createRoutes({ operatorId, routes }: OperatorFeed): Route[] {
   return routes.map((route) => {
+    const { shortName, longName, mode } = route;
     const color = route.color ?? DEFAULT_ROUTE_COLOR;
     const textColor = route.textColor ?? getReadableTextColor(color);
-    return { ...route, id: formatPublicId(operatorId, route.id), operatorId, color, textColor };
+    return {
+      id: formatPublicId(operatorId, route.id),
+      operatorId,
+      shortName,
+      longName,
+      mode,
+      color,
+      textColor,
+    };
   });
+}
+
+function listRouteAgencyIds({ operatorId, routes }: OperatorFeed): (string | null)[] {
+  const hasSeveralAgencies = new Set(routes.flatMap(({ agencyId }) => agencyId ?? [])).size > 1;
+  return routes.map(({ agencyId }) =>
+    hasSeveralAgencies && agencyId ? formatPublicId(operatorId, agencyId) : null,
+  );
+}
+
+function listShapeIds({ operatorId, shapes }: OperatorFeed): string[] {
+  return shapes.map(({ id }) => (id === undefined ? '' : formatPublicId(operatorId, id)));
 }
 
 function createHeadwayPeriods({ operatorId, headwayPeriods }: OperatorFeed): HeadwayPeriod[] {
@@ -54,12 +75,14 @@ export function buildTimetableData(
   return {
     datasets,
     routes: feeds.flatMap(createRoutes),
+    routeAgencyIds: feeds.flatMap(listRouteAgencyIds),
     headsigns: headsigns.toStringTable(),
     stops,
     patterns,
     trips,
     calendar: buildCalendarData(feeds, datasets),
     shapes,
+    shapeIds: createStringTable(feeds.flatMap(listShapeIds)),
     transferRules: buildTransferRuleData(feeds, stops.lats.length),
     tripTransferRules: feeds.flatMap(buildTripTransferRules),
     headwayPeriods: feeds.flatMap(createHeadwayPeriods),

@@ -22,6 +22,7 @@ export interface FeedHeadsign {
 }
 
 export interface FeedRoute extends Pick<Route, 'id' | 'shortName' | 'longName' | 'mode'> {
+  agencyId?: string;
   color: string | null;
   textColor: string | null;
 }
@@ -60,6 +61,8 @@ export interface FeedTrip {
 }
 
 export interface FeedShape {
+  /** Absent for a shape that was routed through its stops. */
+  id?: string;
   lats: Float32Array;
   lons: Float32Array;
   /** Point → `shape_dist_traveled` in the unit of `FeedPattern.traveledDistances`, when every point has one. */

@@ -33,6 +33,7 @@ export async function readRoutes(tables: GtfsTables): Promise<RoutesTable> {
     }
     routes.push({
       id: tables.getLocalId(feedId),
+      agencyId: tables.getLocalId(row.get('agency_id')) || undefined,
       shortName,
       longName,
       mode,

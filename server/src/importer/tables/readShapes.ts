@@ -64,7 +64,11 @@ export async function readShapes(tables: GtfsTables): Promise<ShapesTable> {
   const table: ShapesTable = { shapes: [], shapeIndexesById: new Map() };
   for (const [idIndex, shapeId] of shapeIds.values.entries()) {
     const shape = store.findShape(idIndex);
-    if (shape) table.shapeIndexesById.set(shapeId, table.shapes.push(shape) - 1);
+    if (shape)
+      table.shapeIndexesById.set(
+        shapeId,
+        table.shapes.push({ ...shape, id: tables.getLocalId(shapeId) }) - 1,
+      );
   }
   return table;
 }

@@ -90,7 +90,7 @@ describe('a GTFS Realtime alert feed', () => {
   it('applies an alert on a route type to the routes of that type', () => {
     const alert = decodeAlert({ informedEntity: [{ agencyId: 'delijn', routeType: 0 }] });
 
-    expect(alert.informedEntities).toEqual([{ routeId: 'delijn:Tram', isOfRouteType: true }]);
+    expect(alert.informedEntities).toEqual([{ routeId: 'delijn:Tram', isImplicit: true }]);
   });
 
   it.each(['impactPeriod', 'communicationPeriod'])('prefers %s to activePeriod', (field) => {

@@ -1,4 +1,4 @@
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { restrictUnlocatedAlert } from '../../realtime/alertDecoding/alertScope';
 import { readGtfsAlert, type AlertEntity } from '../../realtime/alertDecoding/readGtfsAlert';
 import { createPortalAlertFeed } from '../portalAlertFeed';
@@ -29,8 +29,7 @@ export const NMBS_ALERT_FEED = createPortalAlertFeed({
       );
       const stations = findNamedStationIds(stationNameIndex, alert.header).map((stopId) => ({ stopId }));
       const stationAlert = { ...alert, informedEntities: [...alert.informedEntities, ...stations] };
-      const isStrike = entity.alert.cause === bindings.transit_realtime.Alert.Cause.STRIKE;
-      return isStrike ? stationAlert : restrictUnlocatedAlert(stationAlert);
+      return restrictUnlocatedAlert(stationAlert, entity.alert.cause);
     });
   },
 });

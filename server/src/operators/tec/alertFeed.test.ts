@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { buildTranslatedString } from '../../../dev/mockPortal/formats/translatedString';
+import { importGtfs } from '../../../test/import/importInMemory';
 import { decodeAlertFeed, encodeAlertMessage } from '../../../test/realtime/decodeAlertFeed';
 import { buildTimetable } from '../../../test/timetable/buildTimetable';
+import { isOperatorWideAlert, UNMATCHED_ENTITY } from '../../realtime/alerts/feedAlert';
 import { TEC_ALERT_FEED } from './alertFeed';
 
 const timetable = buildTimetable(`
@@ -96,5 +98,56 @@ describe('the TEC alert feed', () => {
     };
 
     expect(decodeEntities(closure)).toMatchObject([{ id: 'tec:1', effect: 'NO_SERVICE' }]);
+  });
+});
+
+describe("TEC's direction_id 0, which every selector has", () => {
+  function decodeAlert(selector: object, fields: object = {}) {
+    const informedEntity = [{ agencyId: 'tec', routeType: 3, directionId: 0, stopId: '', ...selector }];
+    return decodeEntities({ id: '1', alert: { informedEntity, ...fields } })[0];
+  }
+
+  it('does not limit an alert on a route to one direction', () => {
+    expect(decodeAlert({ routeId: 'R1' }).informedEntities).toEqual([{ routeId: 'tec:R1' }]);
+  });
+
+  it('does not make an alert without a route operator-wide', () => {
+    expect(isOperatorWideAlert(decodeAlert({}))).toBe(false);
+  });
+
+  it('leaves a strike without a route operator-wide', () => {
+    expect(isOperatorWideAlert(decodeAlert({}, { cause: 'STRIKE' }))).toBe(true);
+  });
+});
+
+describe('an alert in a feed with two agencies', async () => {
+  const regionalTimetable = await importGtfs({
+    tec: {
+      'routes.txt': `
+        route_id,agency_id,route_short_name,route_type
+        R1,L,1,3
+        R2,C,2,3
+        Metro,C,M2,1`,
+    },
+  });
+
+  function decodeInformedEntities(selector: object) {
+    const message = encodeAlertMessage([{ id: '1', alert: { informedEntity: [selector] } }]);
+    return decodeAlertFeed(TEC_ALERT_FEED, regionalTimetable, message)[0].informedEntities;
+  }
+
+  it.each([
+    [{ agencyId: 'C' }, ['tec:R2', 'tec:Metro']],
+    [{ agencyId: 'C', routeType: 3 }, ['tec:R2']],
+  ])('selects with %j the routes %j', (selector, expectedRouteIds) => {
+    expect(decodeInformedEntities(selector).map(({ routeId }) => routeId)).toEqual(expectedRouteIds);
+  });
+
+  it('is not at a stop that only the other agency serves', () => {
+    expect(decodeInformedEntities({ agencyId: 'C', stopId: 'A' })).toEqual([UNMATCHED_ENTITY]);
+  });
+
+  it('is operator-wide when no route has its agency_id', () => {
+    expect(decodeInformedEntities({ agencyId: 'tec' })).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import { groupBy } from '../../arrays/groupBy';
-import { readGtfsAlert } from '../../realtime/alertDecoding/readGtfsAlert';
 import { createPortalAlertFeed } from '../portalAlertFeed';
 import { findCancellationRouteId, mergeCancellations } from './cancellationAlerts';
+import { readTecAlert } from './readTecAlert';
 
 export const TEC_ALERT_FEED = createPortalAlertFeed({
   operatorId: 'tec',
@@ -9,7 +9,7 @@ export const TEC_ALERT_FEED = createPortalAlertFeed({
   readAlerts: (entities, source) =>
     [...groupBy(entities, (entity) => findCancellationRouteId(entity, source))].flatMap(([routeId, group]) =>
       routeId === undefined
-        ? group.map((entity) => readGtfsAlert(entity, source))
+        ? group.map((entity) => readTecAlert(entity, source))
         : (mergeCancellations(routeId, group, source) ?? []),
     ),
 });

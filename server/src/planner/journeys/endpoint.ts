@@ -1,8 +1,11 @@
-import type { PlanEndpoint, PlanQuery, TransitMode } from '@transit/core';
+import { getDistanceMeters, type PlanEndpoint, type PlanQuery, type TransitMode } from '@transit/core';
+import type { TripContext } from '../../realtime/liveTrips/tripLookup';
 import type { FootpathData } from '../../streets/footpaths';
 import { getEndpointCoordinate, type WalkEndpoint } from '../../streets/walkNetwork';
+import { SHORT_ACCESS_METERS } from '../../streets/walkRouter';
 import type { StopIndex } from '../../timetable/indexes';
 import type { Timetable } from '../../timetable/timetable';
+import { listLiveOnlyStops } from '../network/liveOnlyStops';
 import { getWalkSec } from '../network/walkLength';
 import type { EndpointWalk } from './journey';
 import type { PlannerResources } from './plannerResources';
@@ -80,14 +83,27 @@ function findMissingMembers(
   });
 }
 
+function findLiveOnlyStops(context: PlannerResources & TripContext, location: WalkEndpoint): NearbyStop[] {
+  const { stops } = context.timetable;
+  const coordinate = getEndpointCoordinate(stops, location);
+  return listLiveOnlyStops(context)
+    .filter(
+      (stopIndex) => getDistanceMeters(coordinate, stops.getCoordinate(stopIndex)) <= SHORT_ACCESS_METERS,
+    )
+    .flatMap((stopIndex) => {
+      const walk = context.walkRouter.findWalk(location, stopIndex, SHORT_ACCESS_METERS);
+      return walk ? { endpoint: location, stopIndex, distanceMeters: walk.distanceMeters } : [];
+    });
+}
+
 export function createEndpoint(
-  resources: PlannerResources,
+  resources: PlannerResources & TripContext,
   planEndpoint: PlanEndpoint,
   { modes, walkSpeedMps }: Pick<PlanQuery, 'modes' | 'walkSpeedMps'>,
 ): Endpoint {
   const location = resolveEndpoint(resources.timetable, planEndpoint);
   const nearbyStops = findNearbyStops(resources, location, modes);
-  nearbyStops.push(...findMissingMembers(resources, nearbyStops));
+  nearbyStops.push(...findMissingMembers(resources, nearbyStops), ...findLiveOnlyStops(resources, location));
 
   const walksByStop = new Map<StopIndex, EndpointWalk>();
   for (const { stopIndex, endpoint, distanceMeters } of nearbyStops) {

@@ -5,6 +5,7 @@ import { WalkRouter } from '../../streets/walkRouter';
 import { Timetable } from '../../timetable/timetable';
 import type { TimetableData } from '../../timetable/timetableData';
 import { LayerCache } from '../network/layerCache';
+import { LiveTransferTable } from '../network/liveTransferTable';
 import type { RoutingData } from '../network/routingData';
 import { TransferTable } from '../network/transferTable';
 import { RouterStops } from '../network/virtualStops';
@@ -28,7 +29,7 @@ export interface PlannerResources {
   footpaths: FootpathData;
   walkRouter: WalkRouter;
   routerStops: RouterStops;
-  transferTable: TransferTable;
+  transferTable: LiveTransferTable;
   layerCache: LayerCache;
   router: Router;
 }
@@ -41,7 +42,11 @@ export function createPlannerResources(data: PlannerData): PlannerResources {
     footpaths: data.footpaths,
     walkRouter: new WalkRouter(timetable, data.streets, data.footpaths),
     routerStops,
-    transferTable: new TransferTable(data.routing),
+    transferTable: new LiveTransferTable(
+      { timetable, footpaths: data.footpaths },
+      routerStops,
+      new TransferTable(data.routing),
+    ),
     layerCache: new LayerCache(timetable, routerStops),
     router: new Router(routerStops.count, MAX_RIDE_COUNT),
   };

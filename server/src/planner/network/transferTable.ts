@@ -5,7 +5,7 @@ import { getTransferSec } from './transferLength';
 
 const MAX_CACHED_WALK_SPEED_COUNT = 4;
 
-type RouterTransfers = Omit<Network, 'layers'>;
+export type RouterTransfers = Omit<Network, 'layers'>;
 
 function buildTransfers(data: TransferData, walkSpeedMps: number): Transfers {
   const { distancesMeters, stationChangeTimesSec, minDurationsSec } = data;

@@ -56,7 +56,7 @@ export function createRouterInput(
       layers: tripLayers.map(({ layer }) =>
         tripStartLimitSec === undefined ? layer : excludeLaterTrips(layer, tripStartLimitSec),
       ),
-      ...transferTable.getRouterTransfers(request.walkSpeedMps),
+      ...transferTable.getRouterTransfers(context.realtime, request.walkSpeedMps),
     },
     accessWalks: getStopWalks(context, context.origin),
     egressWalks: getStopWalks(context, context.destination),

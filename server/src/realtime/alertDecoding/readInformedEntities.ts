@@ -17,6 +17,8 @@ export interface SelectorSource {
   getPublicId: IdMapper;
 }
 
+type RouteFilter = (routeIndex: RouteIndex) => boolean;
+
 /** Returns the route that a selector names, or that of its trip. */
 export function findSelectorRouteId(
   { routeId, trip }: transit_realtime.IEntitySelector,
@@ -51,43 +53,41 @@ function findTripFilter(
   return { tripId, serviceDate: nearestInstance?.serviceDay.serviceDate };
 }
 
-function filterRouteIdsByType(
-  routeIndexes: Iterable<RouteIndex>,
-  routeType: number,
-  { timetable, operatorId }: SelectorSource,
-): string[] {
-  const mode = findRouteTypeMode(routeType);
-  return timetable.routes
-    .getRoutes(routeIndexes)
-    .filter((route) => route.operatorId === operatorId && route.mode === mode)
-    .map(({ id }) => id);
+/** Returns nothing unless `route_type`, or one of an operator's several agencies, limits the selector's routes. */
+function findRouteFilter(
+  selector: transit_realtime.IEntitySelector,
+  { timetable: { routes }, operatorId, getPublicId }: SelectorSource,
+): RouteFilter | undefined {
+  const routeType = findNumber(selector, 'routeType');
+  const agencyId = findPublicId(selector.agencyId, getPublicId);
+  const isAgencyLimited = agencyId !== undefined && routes.hasAgency(agencyId);
+  if (routeType === undefined && !isAgencyLimited) return undefined;
+  return (routeIndex) =>
+    routes.getRoute(routeIndex).operatorId === operatorId &&
+    (routeType === undefined || routes.getRoute(routeIndex).mode === findRouteTypeMode(routeType)) &&
+    (!isAgencyLimited || routes.getAgencyId(routeIndex) === agencyId);
 }
 
-function selectRoutesOfType(routeType: number, source: SelectorSource): InformedEntity[] {
-  const routeIds = filterRouteIdsByType(listIndexes(source.timetable.routes.count), routeType, source);
-  if (routeIds.length === 0) return [UNMATCHED_ENTITY];
-  return routeIds.map((routeId) => ({ routeId, isOfRouteType: true }));
+function selectRoutes({ routes }: Timetable, isSelected: RouteFilter): InformedEntity[] {
+  return routes
+    .getRoutes(listIndexes(routes.count).filter(isSelected))
+    .map(({ id }) => ({ routeId: id, isImplicit: true }));
 }
 
 /** Selects member stops, so that an alert on the trains of a station omits its bus platforms. */
-function selectRoutesOfTypeAtStop(
-  routeType: number,
+function selectRoutesAtStop(
+  { patterns, routes, stops }: Timetable,
+  isSelected: RouteFilter,
   stopId: string,
-  source: SelectorSource,
 ): InformedEntity[] {
-  const { patterns, stops } = source.timetable;
-  const memberIndexes = stops
+  return stops
     .findStopOrPlatformIndexes(stopId)
-    .flatMap((stopIndex) => stops.getMemberIndexes(stopIndex));
-  const entities = memberIndexes.flatMap((memberIndex) =>
-    filterRouteIdsByType(patterns.getRouteIndexesAtStops([memberIndex]), routeType, source).map(
-      (routeId) => ({
-        routeId,
-        stopId: stops.getId(memberIndex),
-      }),
-    ),
-  );
-  return entities.length > 0 ? entities : [UNMATCHED_ENTITY];
+    .flatMap((stopIndex) => stops.getMemberIndexes(stopIndex))
+    .flatMap((memberIndex) =>
+      routes
+        .getRoutes([...patterns.getRouteIndexesAtStops([memberIndex])].filter(isSelected))
+        .map(({ id }) => ({ routeId: id, stopId: stops.getId(memberIndex) })),
+    );
 }
 
 /** Returns nothing for an operator-wide selector. */
@@ -96,16 +96,19 @@ export function readInformedEntities(
   hasPeriods: boolean,
   source: SelectorSource,
 ): InformedEntity[] {
-  const stopId = findPublicId(selector.stopId, source.getPublicId);
+  const { timetable, getPublicId } = source;
+  const stopId = findPublicId(selector.stopId, getPublicId);
   if (selector.routeId || selector.trip) {
     const tripFilter = findTripFilter(selector, hasPeriods, source);
     return [{ routeId: findSelectorRouteId(selector, source), stopId, tripFilter }];
   }
-  const routeType = findNumber(selector, 'routeType');
-  if (routeType !== undefined)
-    return stopId
-      ? selectRoutesOfTypeAtStop(routeType, stopId, source)
-      : selectRoutesOfType(routeType, source);
+  const routeFilter = findRouteFilter(selector, source);
+  if (routeFilter) {
+    const entities = stopId
+      ? selectRoutesAtStop(timetable, routeFilter, stopId)
+      : selectRoutes(timetable, routeFilter);
+    return entities.length > 0 ? entities : [UNMATCHED_ENTITY];
+  }
   if (stopId) return [{ stopId }];
   return findNumber(selector, 'directionId') === undefined ? [] : [UNMATCHED_ENTITY];
 }

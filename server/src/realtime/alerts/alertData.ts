@@ -11,7 +11,7 @@ import { isOperatorWideAlert, type FeedAlert, type InformedEntity, type TripFilt
 const UNKNOWN_INDEX = -2;
 
 /** Every response with an alert includes the routes that it lists, so an alert on all buses lists none. */
-const MAX_LISTED_ROUTE_TYPE_SIZE = 100;
+const MAX_LISTED_IMPLICIT_ROUTE_COUNT = 100;
 
 /** The part of an alert that depends on neither the time nor the language of a request. */
 export type AlertRecord = Omit<Alert, 'activeFrom' | 'activeTo'>;
@@ -78,8 +78,10 @@ function getKnownIndexes(indexes: number[]): number[] {
 }
 
 function getListedSelectors(selectors: Selector[]): Selector[] {
-  const namedSelectors = selectors.filter(({ isOfRouteType }) => !isOfRouteType);
-  return selectors.length - namedSelectors.length > MAX_LISTED_ROUTE_TYPE_SIZE ? namedSelectors : selectors;
+  const namedSelectors = selectors.filter(({ isImplicit }) => !isImplicit);
+  return selectors.length - namedSelectors.length > MAX_LISTED_IMPLICIT_ROUTE_COUNT
+    ? namedSelectors
+    : selectors;
 }
 
 function resolveAlert(timetable: Timetable, alert: FeedAlert): ResolvedAlert {

@@ -14,8 +14,8 @@ export interface InformedEntity {
   routeId?: string;
   stopId?: string;
   tripFilter?: TripFilter;
-  /** The route is one of all the operator's routes of a type, such as all trains. */
-  isOfRouteType?: boolean;
+  /** The selector names the route's type or agency, such as all trains, and not the route itself. */
+  isImplicit?: boolean;
 }
 
 /** Selects nothing. It keeps an alert whose selector has no match in the timetable from being operator-wide. */
@@ -34,7 +34,7 @@ export interface FeedAlert {
   activePeriods: ActivePeriod[];
 }
 
-/** Tests that the alert concerns all routes of its operator, or all those of a route type. */
+/** Tests that the alert concerns all routes of its operator, or all those of a route type or agency. */
 export function isOperatorWideAlert({ informedEntities }: FeedAlert): boolean {
-  return informedEntities.length === 0 || informedEntities.some(({ isOfRouteType }) => isOfRouteType);
+  return informedEntities.length === 0 || informedEntities.some(({ isImplicit }) => isImplicit);
 }

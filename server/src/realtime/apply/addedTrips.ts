@@ -53,7 +53,7 @@ export function createAddedTrip(
   { timetable, feedTimestampSec }: UpdateContext,
   update: TripUpdate,
 ): LiveTrip | undefined {
-  const { tripId, routeId, serviceDate } = update.trip;
+  const { tripId, routeId, directionId, serviceDate } = update.trip;
   const statedDay = serviceDate === undefined ? undefined : timetable.calendar.findDay(serviceDate);
   const stopTimes = createAddedStopTimes(timetable, update, statedDay?.startSec ?? feedTimestampSec);
   if (tripId === undefined || stopTimes.length < 2) return undefined;
@@ -73,7 +73,7 @@ export function createAddedTrip(
     routeIndex,
     status: getTripStatus(stopTimes),
     isDeleted: false,
-    overrides: { ...findTripOverrides(update), addedTripId: tripId, headsigns, shape },
+    overrides: { ...findTripOverrides(update), addedTripId: tripId, directionId, headsigns, shape },
     feedTimestampSec,
     stopTimes,
   };

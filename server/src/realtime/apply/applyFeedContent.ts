@@ -4,19 +4,19 @@ import type { FeedContent, MatchCounts, TripUpdate } from '../feedContent';
 import { LiveTripTableBuilder } from '../liveTrips/liveTripTableBuilder';
 import type { LiveTripTable } from '../liveTrips/liveTripTable';
 import { applyTripUpdate } from './applyTripUpdate';
-import { findCancellation } from './findCancellation';
 import { assignUpdatesToRuns, type RunAssignments } from './headwayRuns';
 import { matchModifiedTrips } from './matchModifiedTrips';
 import { matchVehicleReports, type VehicleTable } from './matchVehicleReports';
-import { updateTrip, type UpdateContext } from './updateTrip';
+import { removePredictions } from './removePredictions';
+import { createScheduledTrip, type UpdateContext } from './updateTrip';
 
 /** One feed's content, resolved against one timetable. A table is absent when it would be empty. */
 export interface AppliedFeed {
   /** The feed's own timestamp, never later than the time at which it was received. */
   timestampSec: number;
   tripTable?: LiveTripTable;
-  /** Replaces `tripTable` once the feed is stale. */
-  cancellationTable?: LiveTripTable;
+  /** Replaces `tripTable` once the feed is stale: its cancellations, skipped stops and modifications. */
+  staleTripTable?: LiveTripTable;
   /** The modified trips that have no update. They hold no predictions, so they outlive a stale feed. */
   modifiedTripTable?: LiveTripTable;
   vehicleTable?: VehicleTable;
@@ -25,14 +25,12 @@ export interface AppliedFeed {
   matchCounts: MatchCounts;
 }
 
-type AppliedTripUpdates = Pick<AppliedFeed, 'tripTable' | 'cancellationTable' | 'matchCounts'>;
-
-const EMPTY_UPDATE: TripUpdate = { trip: {}, relationship: 'scheduled', stopTimeUpdates: [] };
+type AppliedTripUpdates = Pick<AppliedFeed, 'tripTable' | 'staleTripTable' | 'matchCounts'>;
 
 function applyTripUpdates(context: UpdateContext, tripUpdates: Iterable<TripUpdate>): AppliedTripUpdates {
   const { timetable, feedTimestampSec } = context;
   const trips = new LiveTripTableBuilder(timetable);
-  const cancellations = new LiveTripTableBuilder(timetable);
+  const staleTrips = new LiveTripTableBuilder(timetable);
   let updateCount = 0;
   let matchedCount = 0;
   for (const update of tripUpdates) {
@@ -42,12 +40,12 @@ function applyTripUpdates(context: UpdateContext, tripUpdates: Iterable<TripUpda
     matchedCount++;
     if (trips.hasTrip(trip)) continue;
     trips.addTrip(trip);
-    const cancellation = findCancellation(timetable, trip);
-    if (cancellation) cancellations.addTrip(cancellation);
+    const staleTrip = removePredictions(context, trip);
+    if (staleTrip) staleTrips.addTrip(staleTrip);
   }
   return {
     tripTable: trips.buildTable(feedTimestampSec),
-    cancellationTable: cancellations.buildTable(null),
+    staleTripTable: staleTrips.buildTable(null),
     matchCounts: { matchedCount, unmatchedCount: updateCount - matchedCount },
   };
 }
@@ -58,7 +56,7 @@ function buildModifiedTripTable(
 ): LiveTripTable | undefined {
   const trips = new LiveTripTableBuilder(context.timetable);
   for (const [key, { instance }] of context.modifiedTrips) {
-    if (!tripTable?.tripRowsByKey.has(key)) trips.addTrip(updateTrip(context, instance, EMPTY_UPDATE));
+    if (!tripTable?.tripRowsByKey.has(key)) trips.addTrip(createScheduledTrip(context, instance));
   }
   return trips.buildTable(null);
 }

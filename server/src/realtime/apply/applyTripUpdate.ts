@@ -1,16 +1,14 @@
-import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { TripUpdate } from '../feedContent';
 import type { LiveTrip } from '../liveTrips/liveTrip';
-import { createLiveTrip, getScheduledStopTimes, isPassengerStop } from '../liveTrips/scheduledTrip';
 import { createAddedTrip, createDuplicatedTrip, isCopyOfScheduledTrip } from './addedTrips';
 import { matchTripInstance } from './matchTrip';
-import { updateTrip, type UpdateContext } from './updateTrip';
+import { createScheduledTrip, updateTrip, type UpdateContext } from './updateTrip';
 
-function cancelTrip(timetable: Timetable, instance: TripInstance, isDeleted: boolean): LiveTrip {
-  const stopTimes = getScheduledStopTimes(timetable, instance).filter(isPassengerStop);
-  for (const stopTime of stopTimes) stopTime.status = 'cancelled';
-  return { ...createLiveTrip(timetable, instance, stopTimes), isDeleted };
+function cancelTrip(context: UpdateContext, instance: TripInstance, isDeleted: boolean): LiveTrip {
+  const trip = createScheduledTrip(context, instance);
+  for (const stopTime of trip.stopTimes) stopTime.status = 'cancelled';
+  return { ...trip, status: 'cancelled', isDeleted };
 }
 
 /** Returns nothing when the update matches no trip of the timetable and describes no usable new one. */
@@ -23,7 +21,7 @@ export function applyTripUpdate(context: UpdateContext, update: TripUpdate): Liv
       return instance && updateTrip(context, instance, update);
     case 'cancelled':
     case 'deleted':
-      return instance && cancelTrip(timetable, instance, update.relationship === 'deleted');
+      return instance && cancelTrip(context, instance, update.relationship === 'deleted');
     case 'added':
       if (isCopyOfScheduledTrip(timetable, update.trip)) return undefined;
       // A newer timetable can already hold the trip, which must not be listed twice.

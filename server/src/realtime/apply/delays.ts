@@ -5,7 +5,7 @@ import type { LiveStopTime } from '../liveTrips/liveTrip';
 
 /** A delay beyond these limits comes from a wrong date or clock at the producer. */
 const MIN_DELAY_SEC = -HOUR_SEC;
-const MAX_DELAY_SEC = 8 * HOUR_SEC;
+export const MAX_DELAY_SEC = 8 * HOUR_SEC;
 
 export function findPlausibleDelaySec(delaySec: number | undefined): number | undefined {
   return delaySec !== undefined && delaySec > MIN_DELAY_SEC && delaySec <= MAX_DELAY_SEC
@@ -13,7 +13,10 @@ export function findPlausibleDelaySec(delaySec: number | undefined): number | un
     : undefined;
 }
 
-function findEventDelaySec(event: StopTimeEvent | undefined, scheduledSec: number): number | undefined {
+export function findEventDelaySec(
+  event: StopTimeEvent | undefined,
+  scheduledSec: number,
+): number | undefined {
   return findPlausibleDelaySec(event?.timeSec === undefined ? event?.delaySec : event.timeSec - scheduledSec);
 }
 

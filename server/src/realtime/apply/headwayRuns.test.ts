@@ -1,3 +1,4 @@
+import { DAY_SEC } from '@transit/core';
 import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
 import { createTestPoller } from '../../../test/polling/createTestPoller';
@@ -10,6 +11,8 @@ import { getDepartures } from '../../departures/getDepartures';
 import { TEC_POSITION_FEED, TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
 import { getTrip } from '../../trips/getTrip';
 import type { LiveFeed } from '../liveFeed';
+import { processFeed } from '../service/feedProcessor';
+import type { RunAssignments } from './headwayRuns';
 
 /** Trip T1 has runs at 10:00 and 10:10, which take 5 minutes from A to B. */
 function importTimetable(exactTimes = 0) {
@@ -27,6 +30,10 @@ async function buildContext(liveData: TestLiveData, exactTimes?: number) {
 
 async function describeDepartures(tripUpdates: TestLiveData['tripUpdates'], exactTimes?: number) {
   return summarizeDepartures(getDepartures(await buildContext({ tripUpdates }, exactTimes), 'tec:A'));
+}
+
+function buildUpdate(startTime: string): TestEntity {
+  return { tripUpdate: { trip: { tripId: 'T1', startTime }, delay: 0 } };
 }
 
 describe('a vehicle on a trip without exact_times', () => {
@@ -97,10 +104,6 @@ describe('a vehicle on a trip without exact_times', () => {
 });
 
 describe('a run that a vehicle took over in an earlier poll', () => {
-  function buildUpdate(startTime: string): TestEntity {
-    return { tripUpdate: { trip: { tripId: 'T1', startTime }, delay: 0 } };
-  }
-
   /** The vehicle of 10:04 takes over the run of 10:00. Then `feed` lists `entities`. */
   async function applySecondPoll(feed: LiveFeed, entities: TestEntity[]) {
     const { clock, attachTimetable } = createTestPoller('http://127.0.0.1', parseTestTime('09:55'));
@@ -136,6 +139,21 @@ describe('a run that a vehicle took over in an earlier poll', () => {
 
     expect(getTrip(context, 'tec:T1@10:00:00').vehicle).toBeNull();
   });
+});
+
+it('removes the assignment of a run on the next day', async () => {
+  const timetable = await importTimetable();
+  const processEntities = (timeSec: number, entities: TestEntity[], runAssignments?: RunAssignments) => {
+    const bodies = new Map([
+      ['feed', { pages: [encodeFeedMessage(timeSec, entities)], changedAtSec: timeSec }],
+    ]);
+    return processFeed(timetable, TEC_TRIP_FEED, { bodies, previousState: undefined, runAssignments });
+  };
+  const { runAssignments } = processEntities(parseTestTime('09:55'), [buildUpdate('10:04:00')]);
+
+  const nextDay = processEntities(parseTestTime('09:55') + DAY_SEC, [], runAssignments);
+
+  expect([runAssignments.size, nextDay.runAssignments.size]).toEqual([1, 0]);
 });
 
 it('ignores a start time between the runs of a trip with exact_times', async () => {

@@ -6,12 +6,22 @@ import { getOrInsert } from '../../arrays/getOrInsert';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
 import type { StopTimeEvent, TripDescriptor, TripUpdate, VehicleReport } from '../feedContent';
+import { getScheduledTimeRange } from '../liveTrips/scheduledTrip';
 import { getTripKey, type TripKey } from '../liveTrips/tripKey';
+import { MAX_DELAY_SEC } from './delays';
 import { matchTripInstance } from './matchTrip';
 import { compareRuns, findNearestRun, type NearestRun } from './nearestRun';
 
-/** A run → the `offsetSec` of the vehicle that took it over. It outlives a poll, so that a vehicle keeps its id. */
-export type RunAssignments = Map<TripKey, number>;
+/** The vehicle that took over a run. */
+interface RunAssignment {
+  /** The vehicle's start time minus the run's. */
+  offsetSec: number;
+  /** The epoch second at which the run is scheduled to end. */
+  endSec: number;
+}
+
+/** They outlive a poll, so that a vehicle keeps its id. */
+export type RunAssignments = Map<TripKey, RunAssignment>;
 
 export interface RunContext {
   timetable: Timetable;
@@ -20,13 +30,33 @@ export interface RunContext {
   runAssignments: RunAssignments;
 }
 
+/** Returns a copy without the runs that have ended, however late they were. */
+export function removeEndedRuns(runAssignments: RunAssignments | undefined, nowSec: number): RunAssignments {
+  return new Map([...(runAssignments ?? [])].filter(([, { endSec }]) => endSec + MAX_DELAY_SEC >= nowSec));
+}
+
+/** Assigns a free run to the vehicle. Returns whether the run is now this vehicle's. */
+function assignRun(
+  { timetable, runAssignments }: RunContext,
+  { offsetSec, isWithinHeadway }: NearestRun,
+  instance: TripInstance,
+): boolean {
+  if (!isWithinHeadway) return false;
+  const assignment = getOrInsert(runAssignments, getTripKey(timetable, instance), () => ({
+    offsetSec,
+    endSec: getScheduledTimeRange(timetable, instance).endSec,
+  }));
+  return assignment.offsetSec === offsetSec;
+}
+
 /** Yields each entity of a feed, those on headway-based trips last and converted. */
 function* assignRuns<Entity extends { trip: TripDescriptor }>(
-  { timetable, feedTimestampSec, runAssignments }: RunContext,
+  context: RunContext,
   entities: Iterable<Entity>,
   convertToRun: (entity: Entity, run: NearestRun) => Entity,
   convertToExtraTrip: (entity: Entity, run: NearestRun, extraTrip: TripDescriptor) => Entity,
 ): Generator<Entity> {
+  const { timetable, feedTimestampSec } = context;
   const candidates: { entity: Entity; run: NearestRun; instance: TripInstance }[] = [];
   for (const entity of entities) {
     const run = findNearestRun(timetable, entity.trip);
@@ -38,10 +68,7 @@ function* assignRuns<Entity extends { trip: TripDescriptor }>(
   candidates.sort((first, second) => compareRuns(first.run, second.run));
   for (const { entity, run, instance } of candidates) {
     const { serviceDate } = instance.serviceDay;
-    const isAssigned =
-      run.isWithinHeadway &&
-      getOrInsert(runAssignments, getTripKey(timetable, instance), () => run.offsetSec) === run.offsetSec;
-    yield isAssigned
+    yield assignRun(context, run, instance)
       ? convertToRun(entity, run)
       : convertToExtraTrip(entity, run, { ...entity.trip, tripId: run.extraTripId, serviceDate });
   }

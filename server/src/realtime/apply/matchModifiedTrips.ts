@@ -1,8 +1,10 @@
+import { DAY_SEC } from '@transit/core';
 import { getOrInsert } from '../../arrays/getOrInsert';
 import { groupBy } from '../../arrays/groupBy';
 import { listIndexes } from '../../arrays/listIndexes';
 import type { TripIndex } from '../../timetable/indexes';
 import { stripRunSuffix } from '../../timetable/publicId';
+import type { ServiceDay } from '../../timetable/serviceCalendar';
 import type { Shape } from '../../timetable/shape';
 import type { Timetable } from '../../timetable/timetable';
 import type { TripInstance } from '../../timetable/tripTable';
@@ -10,8 +12,10 @@ import type { Modification, TripModifications } from '../feedContent';
 import { getTripKey, type TripKey } from '../liveTrips/tripKey';
 import { matchTripOrNearestRun } from './nearestRun';
 
-/** Bounds the time and memory of a poll: a feed can list hundreds of detours for a whole week. */
+/** These limits bound the time and memory of a poll, whose worker all operators share. */
 const MAX_MODIFIED_TRIP_COUNT = 20_000;
+const MAX_LOOKAHEAD_SEC = 14 * DAY_SEC;
+const MAX_CHANGE_COUNT_PER_TRIP = 100;
 
 export interface ModifiedTrip {
   instance: TripInstance;
@@ -31,25 +35,31 @@ function listRuns({ trips }: Timetable): Map<string, TripIndex[]> {
 }
 
 function matchTripIndexes(timetable: Timetable, tripId: string, startTimes: readonly string[]): TripIndex[] {
-  if (startTimes.length > 0)
-    return startTimes.flatMap((startTime) => matchTripOrNearestRun(timetable, { tripId, startTime }) ?? []);
   const tripIndex = timetable.trips.findIndex(tripId);
   if (tripIndex !== undefined) return [tripIndex];
-  return getOrInsert(runsByTimetable, timetable, () => listRuns(timetable)).get(tripId) ?? [];
+  const runIndexes = getOrInsert(runsByTimetable, timetable, () => listRuns(timetable)).get(tripId) ?? [];
+  if (runIndexes.length === 0 || startTimes.length === 0) return runIndexes;
+  return startTimes.flatMap((startTime) => matchTripOrNearestRun(timetable, { tripId, startTime }) ?? []);
 }
 
-function listModifiedTrips(
+/** Each modification and each replacement stop is one change. */
+function countChanges({ modifications }: TripModifications): number {
+  return modifications.reduce((count, { replacementStops }) => count + 1 + replacementStops.length, 0);
+}
+
+function* listModifiedTrips(
   timetable: Timetable,
   { trips, startTimes, serviceDates, modifications }: TripModifications,
-): ModifiedTrip[] {
-  const serviceDays = serviceDates.flatMap((serviceDate) => timetable.calendar.findDay(serviceDate) ?? []);
-  return trips.flatMap(({ tripId, shape }) =>
-    matchTripIndexes(timetable, tripId, startTimes).flatMap((tripIndex) =>
-      serviceDays
+  candidateDays: readonly ServiceDay[],
+): Generator<ModifiedTrip> {
+  const serviceDays = candidateDays.filter(({ serviceDate }) => serviceDates.includes(serviceDate));
+  for (const { tripId, shape } of trips) {
+    for (const tripIndex of matchTripIndexes(timetable, tripId, startTimes)) {
+      yield* serviceDays
         .filter((serviceDay) => timetable.trips.isActive(tripIndex, serviceDay))
-        .map((serviceDay) => ({ instance: { tripIndex, serviceDay }, modifications, shape })),
-    ),
-  );
+        .map((serviceDay) => ({ instance: { tripIndex, serviceDay }, modifications, shape }));
+    }
+  }
 }
 
 /** Returns the trip instances that are modified. Above the limit, those nearest to `feedTimestampSec` count. */
@@ -58,11 +68,22 @@ export function matchModifiedTrips(
   tripModifications: readonly TripModifications[],
   feedTimestampSec: number,
 ): Map<TripKey, ModifiedTrip> {
+  const candidateDays = timetable.calendar.getDaysInRange(
+    feedTimestampSec - DAY_SEC,
+    feedTimestampSec + MAX_LOOKAHEAD_SEC,
+  );
+  const tripsByKey = new Map<TripKey, ModifiedTrip>();
+  for (const modifications of tripModifications) {
+    if (countChanges(modifications) > MAX_CHANGE_COUNT_PER_TRIP) continue;
+    for (const trip of listModifiedTrips(timetable, modifications, candidateDays))
+      tripsByKey.set(getTripKey(timetable, trip.instance), trip);
+  }
+
   const getDistanceSec = ({ instance: { tripIndex, serviceDay } }: ModifiedTrip): number =>
     Math.abs(serviceDay.startSec + timetable.trips.getDepartureTimeSec(tripIndex, 0) - feedTimestampSec);
-  const modifiedTrips = tripModifications
-    .flatMap((modifications) => listModifiedTrips(timetable, modifications))
-    .sort((first, second) => getDistanceSec(first) - getDistanceSec(second))
-    .slice(0, MAX_MODIFIED_TRIP_COUNT);
-  return new Map(modifiedTrips.map((trip) => [getTripKey(timetable, trip.instance), trip]));
+  return new Map(
+    [...tripsByKey]
+      .sort(([, first], [, second]) => getDistanceSec(first) - getDistanceSec(second))
+      .slice(0, MAX_MODIFIED_TRIP_COUNT),
+  );
 }

@@ -2,10 +2,10 @@ import { BELGIUM_BOUNDS, formatClockTime, parseIsoTime, planQuerySchema } from '
 import { describe, expect, it } from 'vitest';
 import { formatLocalId } from '../../../dev/mockPortal/formats/feedIds';
 import { createSameThreadPlanner } from '../../../test/planner/sameThreadPlanner';
-import { buildFeedContext } from '../../../test/realtime/buildQueryContext';
-import { decodeFeedPage } from '../../../test/realtime/decodeFeedPage';
+import { applyFeedEntities } from '../../../test/realtime/buildQueryContext';
 import {
   applyEntities,
+  applyStaleEntities,
   buildModificationsEntity,
   DETOUR,
   snapshot,
@@ -13,11 +13,9 @@ import {
   timetable,
   type Modification,
 } from '../../../test/realtime/detourFixture';
-import { encodeFeedMessage } from '../../../test/realtime/encodeFeedMessage';
 import { summarizeDepartures, summarizeStopTimes } from '../../../test/realtime/summarizeLiveData';
-import { parseTestTime } from '../../../test/testTime';
 import { getDepartures } from '../../departures/getDepartures';
-import { TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
+import { TEC_POSITION_FEED } from '../../operators/tec/tripFeeds';
 import { getTrip } from '../../trips/getTrip';
 import { getVehicles } from '../../vehicles/getVehicles';
 
@@ -92,6 +90,16 @@ describe('the schedule of a modified trip', () => {
     );
   });
 
+  it('ignores a modification that overlaps an earlier one', () => {
+    expect(describeSchedule(DETOUR, DETOUR)).toBe('A 10:00, X 10:12, C 10:25, D 10:35');
+  });
+
+  it('ignores modifications with over 100 replacement stops', () => {
+    expect(describeSchedule({ ...DETOUR, replacementStops: Array(101).fill({ stopId: 'X' }) })).toBe(
+      'A 10:00, B 10:10, C 10:20, D 10:30',
+    );
+  });
+
   it('ignores a modification at a stop that the trip lacks', () => {
     expect(describeSchedule({ ...DETOUR, startStopSelector: { stopId: 'Y' } })).toBe(
       'A 10:00, B 10:10, C 10:20, D 10:30',
@@ -146,10 +154,7 @@ describe('a modified trip without an update', () => {
   });
 
   it('stays modified when its feed is stale', () => {
-    const page = encodeFeedMessage(parseTestTime('08:00'), [buildModificationsEntity([DETOUR])]);
-    const content = decodeFeedPage(TEC_TRIP_FEED, timetable, page, context.nowSec);
-
-    const staleContext = buildFeedContext(timetable, 'tec', content, context.nowSec);
+    const staleContext = applyStaleEntities([buildModificationsEntity([DETOUR])]);
 
     expect(summarizeDepartures(getDepartures(staleContext, 'tec:X'))).toBe('T1 10:12 scheduled');
   });
@@ -165,4 +170,10 @@ it.each([
   );
 
   expect(summarizeDepartures(getDepartures(context, 'tec:B'))).toBe(expected);
+});
+
+it('ignores the modifications of a position feed, so that a trip is in one feed only', () => {
+  const context = applyFeedEntities(TEC_POSITION_FEED, timetable, [buildModificationsEntity([DETOUR])]);
+
+  expect(context.realtime.tripTables).toEqual([]);
 });

@@ -1,4 +1,5 @@
 /** Applies `TripModifications` to a trip's scheduled stop times, as if the timetable had been changed. */
+import { NO_INDEX } from '../../arrays/indexLists';
 import type { StopTable } from '../../timetable/stopTable';
 import type { Modification, StopSelector, StopTimeUpdate } from '../feedContent';
 import { isServed, type LiveStopTime } from '../liveTrips/liveTrip';
@@ -22,24 +23,49 @@ interface Span {
 
 type ReplacementStop = StopTimeUpdate & { stopSequence: number };
 
+function findSelectedIndex(
+  stops: StopTable,
+  stopTimes: readonly LiveStopTime[],
+  { stopSequence, stopId = '' }: StopSelector,
+  minIndex: number,
+): number {
+  const stopIndex = stopSequence === undefined ? stops.findIndex(stopId) : undefined;
+  return stopTimes.findIndex(
+    (stopTime, index) =>
+      index >= minIndex && (stopTime.stopSequence === stopSequence || stopTime.stopIndex === stopIndex),
+  );
+}
+
 /** Returns nothing when the trip lacks a selected stop. */
 function findSpan(
   stops: StopTable,
   stopTimes: readonly LiveStopTime[],
   modification: Modification,
 ): Span | undefined {
-  const isSelected = (stopTime: LiveStopTime, { stopSequence, stopId }: StopSelector): boolean =>
-    stopSequence === undefined
-      ? stops.getId(stopTime.stopIndex) === stopId
-      : stopTime.stopSequence === stopSequence;
   const { startStop, endStop } = modification;
-  const startIndex = stopTimes.findIndex((stopTime) => isSelected(stopTime, startStop));
-  if (startIndex === -1) return undefined;
+  const startIndex = findSelectedIndex(stops, stopTimes, startStop, 0);
+  if (startIndex === NO_INDEX) return undefined;
   if (!endStop) return { modification, startIndex, endIndex: startIndex };
-  const lastIndex = stopTimes.findIndex(
-    (stopTime, index) => index >= startIndex && isSelected(stopTime, endStop),
-  );
-  return lastIndex === -1 ? undefined : { modification, startIndex, endIndex: lastIndex + 1 };
+  const lastIndex = findSelectedIndex(stops, stopTimes, endStop, startIndex);
+  return lastIndex === NO_INDEX ? undefined : { modification, startIndex, endIndex: lastIndex + 1 };
+}
+
+/** Returns the spans in the order of travel. It omits one that overlaps an earlier one, which the reference forbids. */
+function listSpans(
+  stops: StopTable,
+  stopTimes: readonly LiveStopTime[],
+  modifications: readonly Modification[],
+): Span[] {
+  const candidates = modifications
+    .flatMap((modification) => findSpan(stops, stopTimes, modification) ?? [])
+    .sort((first, second) => first.startIndex - second.startIndex);
+  const spans: Span[] = [];
+  for (const span of candidates) {
+    const previous = spans.at(-1);
+    if (!previous || span.startIndex >= Math.max(previous.endIndex, previous.startIndex + 1))
+      spans.push(span);
+  }
+  return spans;
 }
 
 /** A modification of only the shape begins after its start stop, which therefore keeps its times. */
@@ -83,11 +109,8 @@ export function modifySchedule(
   modifications: readonly Modification[],
 ): ModifiedSchedule {
   const scheduledStopTimes = originalStopTimes.map((stopTime) => ({ ...stopTime }));
-  const spans = modifications
-    .flatMap((modification) => findSpan(stops, scheduledStopTimes, modification) ?? [])
-    .sort((first, second) => first.startIndex - second.startIndex);
   const replacementStops: ReplacementStop[] = [];
-  for (const span of spans) {
+  for (const span of listSpans(stops, scheduledStopTimes, modifications)) {
     const referenceSec = scheduledStopTimes[Math.max(span.startIndex - 1, 0)].arrivalSec;
     for (const stopTime of scheduledStopTimes.slice(span.startIndex, span.endIndex))
       stopTime.status = 'skipped';

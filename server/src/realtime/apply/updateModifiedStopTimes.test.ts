@@ -1,8 +1,8 @@
-import { BELGIUM_BOUNDS, decodePolyline, encodePolyline } from '@transit/core';
-import type { transit_realtime } from 'gtfs-realtime-bindings';
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it } from 'vitest';
 import {
   applyEntities,
+  applyStaleEntities,
   buildModificationsEntity,
   DETOUR,
   STOP_B_SPAN,
@@ -11,7 +11,8 @@ import { TripRelationship, type TestEntity } from '../../../test/realtime/encode
 import { summarizeDepartures, summarizeStopTimes } from '../../../test/realtime/summarizeLiveData';
 import { getDepartures } from '../../departures/getDepartures';
 import { getTrip } from '../../trips/getTrip';
-import { getVehicles } from '../../vehicles/getVehicles';
+
+const { STOPPED_AT } = bindings.transit_realtime.VehiclePosition.VehicleStopStatus;
 
 describe('the live data of a modified trip', () => {
   const modifiedTrip = { modificationsId: '0', affectedTripId: 'T1' };
@@ -50,6 +51,21 @@ describe('the live data of a modified trip', () => {
     );
   });
 
+  it('predicts no replacement stop from an update without modified_trip', () => {
+    const trip = getTrip(
+      applyEntities([buildModificationsEntity([DETOUR]), buildDelay({ tripId: 'T1' }, 10, 600)]),
+      'tec:T1',
+    );
+
+    expect(trip.stopTimes[1]).toMatchObject({ stopId: 'tec:X', status: 'scheduled' });
+  });
+
+  it('propagates a delay without modified_trip along the original schedule', () => {
+    expect(
+      describeStopTimes(buildModificationsEntity([DETOUR]), buildDelay({ tripId: 'T1' }, 10, 600)),
+    ).toMatch(/C \+300, D \+300$/);
+  });
+
   it('prefers the update with modified_trip to an earlier one without it', () => {
     const updates = [buildDelay({ tripId: 'T1' }, 10, 600), buildDelay({ modifiedTrip }, 1, 60)];
 
@@ -64,12 +80,46 @@ describe('the live data of a modified trip', () => {
     expect(describeStopTimes(...updates)).toBe('A +60, B +60, C +60, D +60');
   });
 
-  it('lists the trip once when it is cancelled', () => {
+  it.each([
+    ['tec:A', 'T1 10:00 cancelled'],
+    ['tec:X', 'T1 10:12 cancelled'],
+    ['tec:C', 'T1 10:25 cancelled'],
+  ])('lists a cancellation at %s as "%s"', (stopId, expected) => {
     const trip = { modifiedTrip, scheduleRelationship: TripRelationship.CANCELED };
 
     const context = applyEntities([buildModificationsEntity([DETOUR]), { tripUpdate: { trip } }]);
 
-    expect(summarizeDepartures(getDepartures(context, 'tec:A'))).toBe('T1 10:00 cancelled');
+    expect(summarizeDepartures(getDepartures(context, stopId))).toBe(expected);
+  });
+
+  it('gives way to the modified schedule when its feed is stale', () => {
+    const context = applyStaleEntities([
+      buildModificationsEntity([{ ...DETOUR, endStopSelector: null }]),
+      buildDelay({ modifiedTrip }, 1, 60),
+    ]);
+
+    expect(summarizeDepartures(getDepartures(context, 'tec:X'))).toBe('T1 10:12 scheduled');
+  });
+
+  it('ends the trip when its vehicle has stopped at the terminus', () => {
+    const vehicle = {
+      trip: { modifiedTrip },
+      currentStopSequence: 4,
+      stopId: 'D',
+      currentStatus: STOPPED_AT,
+    };
+
+    const context = applyEntities([buildModificationsEntity([DETOUR]), { vehicle }]);
+
+    expect(getTrip(context, 'tec:T1').lastDepartedStopSequence).toBe(40);
+  });
+
+  it('is not past a replacement stop early because its vehicle names the next original stop', () => {
+    const vehicle = { trip: { tripId: 'T1' }, currentStopSequence: 30 };
+
+    const context = applyEntities([buildModificationsEntity([DETOUR]), { vehicle }], '10:02');
+
+    expect(getTrip(context, 'tec:T1').lastDepartedStopSequence).toBe(10);
   });
 
   it('takes the progress of its vehicle from the stop id, not the sequence', () => {
@@ -78,38 +128,5 @@ describe('the live data of a modified trip', () => {
     const context = applyEntities([buildModificationsEntity([DETOUR]), { vehicle }]);
 
     expect(getTrip(context, 'tec:T1').lastDepartedStopSequence).toBe(10);
-  });
-});
-
-describe('a Shape entity', () => {
-  const shape = {
-    shapeId: 'Detour',
-    encodedPolyline: encodePolyline([
-      [4, 50.85],
-      [4.05, 50.9],
-      [4.1, 50.85],
-      [4.15, 50.85],
-    ]),
-  };
-  const trip = { tripId: 'T1' };
-
-  it.each([
-    ['TripModifications', buildModificationsEntity([DETOUR])],
-    ['the trip properties', { tripUpdate: { trip, tripProperties: { shapeId: 'Detour' } } }],
-  ])('is the shape of a trip that names it in %s', (_, entity) => {
-    const response = getTrip(applyEntities([{ shape }, entity]), 'tec:T1');
-
-    expect(decodePolyline(response.shape ?? '')).toContainEqual([4.05, 50.9]);
-  });
-
-  it("has the estimated vehicle, also outside the bounds of the timetable's shape", () => {
-    const context = applyEntities(
-      [{ shape }, buildModificationsEntity([DETOUR]), { tripUpdate: { trip, delay: 0 } }],
-      '10:12',
-    );
-
-    const { vehicles } = getVehicles(context, { bbox: { ...BELGIUM_BOUNDS, south: 50.89 } });
-
-    expect(vehicles).toMatchObject([{ lat: 50.9, lon: 4.05 }]);
   });
 });

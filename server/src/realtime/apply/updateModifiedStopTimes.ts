@@ -1,31 +1,43 @@
 import type { StopTable } from '../../timetable/stopTable';
-import type { Modification, StopTimeEvent, StopTimeUpdate, TripUpdate } from '../feedContent';
+import type { Modification, StopTimeUpdate, TripUpdate } from '../feedContent';
 import type { LiveStopTime } from '../liveTrips/liveTrip';
+import { propagateDelays } from './delays';
 import { matchStopTimeUpdates } from './matchStopTimeUpdates';
 import { modifySchedule } from './modifySchedule';
 import { updateStopTimes } from './updateStopTimes';
 
-function convertDelayToTime(
-  event: StopTimeEvent | undefined,
-  scheduledSec: number,
-): StopTimeEvent | undefined {
-  return event?.delaySec === undefined ? event : { timeSec: event.timeSec ?? scheduledSec + event.delaySec };
-}
+const RELATIONSHIPS_BY_STATUS = {
+  live: 'scheduled',
+  scheduled: 'noData',
+  skipped: 'skipped',
+  cancelled: 'skipped',
+} as const;
 
-/** A delay on the original schedule includes the detour, which the modified schedule must not add again. */
-function convertOriginalDelays(
+/**
+ * An update on the original schedule predicts no replacement stop, and its delays include the detour. Returns an
+ * update with absolute times for each of `modifiedStopTimes`. It modifies `originalStopTimes`.
+ */
+function convertOriginalUpdate(
   stops: StopTable,
   originalStopTimes: readonly LiveStopTime[],
+  modifiedStopTimes: readonly LiveStopTime[],
   tripUpdate: TripUpdate,
 ): StopTimeUpdate[] {
-  return matchStopTimeUpdates(stops, originalStopTimes, tripUpdate).map(({ update, position }) => {
-    if (position === undefined) return update;
-    const { stopSequence, scheduledArrivalSec, scheduledDepartureSec } = originalStopTimes[position];
+  const updatesByPosition: (StopTimeUpdate | undefined)[] = [];
+  for (const { update, position } of matchStopTimeUpdates(stops, originalStopTimes, tripUpdate)) {
+    if (position !== undefined) updatesByPosition[position] = update;
+  }
+  propagateDelays(originalStopTimes, updatesByPosition, tripUpdate.delaySec);
+
+  return modifiedStopTimes.map(({ position, stopSequence }) => {
+    if (position === null) return { relationship: 'noData', stopSequence };
+    const { status, arrivalSec, departureSec } = originalStopTimes[position];
     return {
-      ...update,
+      ...updatesByPosition[position],
+      relationship: RELATIONSHIPS_BY_STATUS[status],
       stopSequence,
-      arrival: convertDelayToTime(update.arrival, scheduledArrivalSec),
-      departure: convertDelayToTime(update.departure, scheduledDepartureSec),
+      arrival: { timeSec: arrivalSec },
+      departure: { timeSec: departureSec },
     };
   });
 }
@@ -50,6 +62,6 @@ export function updateModifiedStopTimes(
   const { stopTimes, stopSequences } = modifySchedule(stops, originalStopTimes, modifications);
   const stopTimeUpdates = tripUpdate.isOnModifiedSchedule
     ? convertModifiedSequences(tripUpdate, stopSequences)
-    : convertOriginalDelays(stops, originalStopTimes, tripUpdate);
+    : convertOriginalUpdate(stops, originalStopTimes, stopTimes, tripUpdate);
   return updateStopTimes(stops, stopTimes, { ...tripUpdate, stopTimeUpdates });
 }

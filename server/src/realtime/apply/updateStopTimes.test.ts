@@ -158,6 +158,15 @@ describe('diversions', () => {
     expect(summarizeStopTimes(trip)).toBe('A +0, B2 +0');
   });
 
+  it('follows a replacement trip that runs two hours before the original', () => {
+    const trip = getUpdatedTrip(RAILWAY, {
+      relationship: 'replacement',
+      stops: { A: { time: '08:00' }, D: { time: '08:30' } },
+    });
+
+    expect(trip.stopTimes[0]).toMatchObject({ scheduledDeparture: expect.stringContaining('T08:00') });
+  });
+
   it('serves a passing point that a replacement trip lists', () => {
     const trip = getUpdatedTrip(RAILWAY, {
       relationship: 'replacement',

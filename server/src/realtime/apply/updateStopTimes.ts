@@ -4,7 +4,7 @@ import type { StopTimeUpdate, TripUpdate } from '../feedContent';
 import type { LiveStopTime } from '../liveTrips/liveTrip';
 import { isPassengerStop, setScheduledTimes } from '../liveTrips/scheduledTrip';
 import { clampTimes } from './clampTimes';
-import { propagateDelays } from './delays';
+import { findEventDelaySec, propagateDelays } from './delays';
 import { matchStopTimeUpdates, type StopTimeMatch } from './matchStopTimeUpdates';
 import { insertUnscheduledStops, isPlausibleTime } from './unscheduledStops';
 
@@ -22,12 +22,21 @@ function getLiveStopIndex(
   return omitsPlatform && assignedStopId === undefined ? scheduledIndex : namedIndex;
 }
 
-function applyScheduledTimes(stopTime: LiveStopTime, { arrival, departure }: StopTimeUpdate): void {
-  const arrivalSec = arrival?.scheduledTimeSec ?? departure?.scheduledTimeSec;
+/** `field` selects the times of the update that replace the timetable's. */
+function applyScheduledTimes(
+  stopTime: LiveStopTime,
+  { arrival, departure }: StopTimeUpdate,
+  field: 'scheduledTimeSec' | 'timeSec',
+): void {
+  const arrivalSec = arrival?.[field] ?? departure?.[field];
   if (arrivalSec === undefined) return;
-  const departureSec = departure?.scheduledTimeSec ?? arrivalSec;
+  const departureSec = departure?.[field] ?? arrivalSec;
   if ([arrivalSec, departureSec].every((timeSec) => isPlausibleTime(timeSec, stopTime.scheduledArrivalSec)))
     setScheduledTimes(stopTime, arrivalSec, departureSec);
+}
+
+function hasPlausibleDelay(stopTime: LiveStopTime, { arrival, departure }: StopTimeUpdate): boolean {
+  return findEventDelaySec(arrival ?? departure, stopTime.scheduledArrivalSec) !== undefined;
 }
 
 /** Returns the live stop times of a running trip. It modifies `scheduledStopTimes`, which include passing points. */
@@ -54,7 +63,10 @@ export function updateStopTimes(
     stopTime.liveHeadsign = update.headsign ?? null;
     stopTime.stopIndex = getLiveStopIndex(stops, stopTime.stopIndex, match);
     stopTime.unlistedPlatformCode = update.platformCode ?? null;
-    applyScheduledTimes(stopTime, update);
+    applyScheduledTimes(stopTime, update, 'scheduledTimeSec');
+    // A replacement is not bound to the original schedule, so its time counts even when it is no plausible delay.
+    if (isReplacement && !hasPlausibleDelay(stopTime, update))
+      applyScheduledTimes(stopTime, update, 'timeSec');
   }
   propagateDelays(scheduledStopTimes, updatesByPosition, tripUpdate.delaySec);
 

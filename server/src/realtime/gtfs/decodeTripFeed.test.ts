@@ -6,14 +6,18 @@ import {
   TripRelationship,
   type TestEntity,
 } from '../../../test/realtime/encodeFeedMessage';
+import { buildTimetable } from '../../../test/timetable/buildTimetable';
 import { decodeTripFeed } from './decodeTripFeed';
 
 const { FeedHeader, FeedMessage, VehiclePosition } = bindings.transit_realtime;
+const timetable = buildTimetable(`
+  trip  A      B
+  T1    10:00  10:05`);
 const trip = { tripId: 'T1' };
 
 function decodePage(page: Uint8Array) {
   const bodies = new Map([['feed', { pages: [page], changedAtSec: 0 }]]);
-  const content = decodeTripFeed(bodies, (feedId) => `tec:${feedId}`);
+  const content = decodeTripFeed({ bodies, timetable }, (feedId) => `tec:${feedId}`);
   return { ...content, tripUpdates: [...content.tripUpdates] };
 }
 
@@ -176,4 +180,12 @@ describe('vehicle positions', () => {
   it('omits a vehicle that is on no trip', () => {
     expect(decodeEntity({ vehicle: { position } }).vehicleReports).toEqual([]);
   });
+});
+
+it('omits the stop sequence of a vehicle on a REPLACEMENT trip, which numbers its own stops', () => {
+  const replacementTrip = { ...trip, scheduleRelationship: TripRelationship.REPLACEMENT };
+
+  const { vehicleReports } = decodeEntity({ vehicle: { trip: replacementTrip, currentStopSequence: 3 } });
+
+  expect(vehicleReports[0].currentStopSequence).toBeUndefined();
 });

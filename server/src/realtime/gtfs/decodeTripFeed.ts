@@ -1,23 +1,23 @@
 import bindings from 'gtfs-realtime-bindings';
 import type { FeedContent, TripModifications, TripUpdate } from '../feedContent';
-import type { FeedBodies } from '../liveFeed';
+import type { FeedInput } from '../liveFeed';
 import { decodeEntityPart, decodeFeedMessage, type EncodedEntity } from './feedMessage';
-import { readShapes, type ShapesById } from './readShapes';
 import type { IdMapper } from './readTripDescriptor';
 import { readTripModifications } from './readTripModifications';
 import { readTripUpdate } from './readTripUpdate';
 import { readVehicleReport } from './readVehicleReport';
+import { createShapeFinder, type ShapeFinder } from './shapeFinder';
 
 const messageTypes = bindings.transit_realtime;
 
 function* decodeTripUpdates(
   entities: readonly EncodedEntity[],
-  shapesById: ShapesById,
+  findShape: ShapeFinder,
   getPublicId: IdMapper,
 ): Generator<TripUpdate> {
   for (const entity of entities) {
     const update = decodeEntityPart(messageTypes.TripUpdate, entity.tripUpdate);
-    if (update) yield readTripUpdate(update, shapesById, getPublicId);
+    if (update) yield readTripUpdate(update, findShape, getPublicId);
   }
 }
 
@@ -42,19 +42,21 @@ function* prioritizeModifiedSchedules(
 }
 
 /** Decodes the trip updates, trip modifications and vehicle positions of a GTFS Realtime feed. */
-export function decodeTripFeed(bodies: FeedBodies, getPublicId: IdMapper): FeedContent {
+export function decodeTripFeed(
+  { bodies, timetable }: Pick<FeedInput<unknown>, 'bodies' | 'timetable'>,
+  getPublicId: IdMapper,
+): FeedContent {
   const { timestampSec, entities } = decodeFeedMessage(bodies);
-  const shapesById = readShapes(
-    entities.flatMap(({ shape }) => decodeEntityPart(messageTypes.Shape, shape) ?? []),
-  );
+  const shapeEntities = entities.flatMap(({ shape }) => decodeEntityPart(messageTypes.Shape, shape) ?? []);
+  const findShape = createShapeFinder(timetable, shapeEntities, getPublicId);
   const tripModifications = entities
     .flatMap((entity) => decodeEntityPart(messageTypes.TripModifications, entity.tripModifications) ?? [])
-    .map((modifications) => readTripModifications(modifications, shapesById, getPublicId));
+    .map((modifications) => readTripModifications(modifications, findShape, getPublicId));
   const vehicleReports = entities
     .flatMap(({ vehicle }) => decodeEntityPart(messageTypes.VehiclePosition, vehicle) ?? [])
     .flatMap((vehicle) => readVehicleReport(vehicle, getPublicId) ?? []);
   const tripUpdates = prioritizeModifiedSchedules(
-    decodeTripUpdates(entities, shapesById, getPublicId),
+    decodeTripUpdates(entities, findShape, getPublicId),
     tripModifications,
   );
   return { timestampSec, tripUpdates, tripModifications, vehicleReports, alerts: [] };

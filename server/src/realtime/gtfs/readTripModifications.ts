@@ -2,8 +2,8 @@ import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { parseGtfsDate } from '../../timetable/gtfsTime';
 import type { Modification, StopSelector, TripModifications } from '../feedContent';
 import { findNumber } from './feedMessage';
-import type { ShapesById } from './readShapes';
 import { findPublicId, readStartTime, type IdMapper } from './readTripDescriptor';
+import type { ShapeFinder } from './shapeFinder';
 
 function readStopSelector(selector: transit_realtime.IStopSelector, getPublicId: IdMapper): StopSelector {
   return {
@@ -30,14 +30,14 @@ function readModification(
 
 export function readTripModifications(
   { selectedTrips, startTimes, serviceDates, modifications }: transit_realtime.ITripModifications,
-  shapesById: ShapesById,
+  findShape: ShapeFinder,
   getPublicId: IdMapper,
 ): TripModifications {
   return {
     trips: (selectedTrips ?? []).flatMap(({ tripIds, shapeId }) =>
       (tripIds ?? []).map((tripId) => ({
         tripId: getPublicId(tripId),
-        shape: shapesById.get(shapeId ?? ''),
+        shape: findShape(shapeId),
       })),
     ),
     startTimes: (startTimes ?? []).map(readStartTime),

@@ -3,9 +3,9 @@ import { createUntranslatedHeadsigns } from '../../timetable/headsigns';
 import { IS_AVAILABLE_BY_PICKUP_TYPE } from '../../timetable/pickupType';
 import type { StopTimeEvent, StopTimeUpdate, TripUpdate } from '../feedContent';
 import { findEpochSec, findNumber } from './feedMessage';
-import type { ShapesById } from './readShapes';
 import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescriptor';
 import { readWheelchairAccess } from './readWheelchairAccess';
+import type { ShapeFinder } from './shapeFinder';
 
 const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
@@ -67,7 +67,7 @@ function readStopTimeUpdate(
 
 export function readTripUpdate(
   update: transit_realtime.ITripUpdate,
-  shapesById: ShapesById,
+  findShape: ShapeFinder,
   getPublicId: IdMapper,
 ): TripUpdate {
   const { trip, tripProperties } = update;
@@ -79,7 +79,7 @@ export function readTripUpdate(
     headsigns: headsign ? createUntranslatedHeadsigns(headsign) : undefined,
     shortName: tripProperties?.tripShortName || undefined,
     wheelchairAccess: readWheelchairAccess(update.vehicle),
-    shape: shapesById.get(tripProperties?.shapeId ?? ''),
+    shape: findShape(tripProperties?.shapeId),
     delaySec: findNumber(update, 'delay'),
     // A producer that does not know the trip id does not know the timetable's stop sequences either.
     hasOwnSequences: !trip.tripId && !trip.modifiedTrip,

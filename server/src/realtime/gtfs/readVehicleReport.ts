@@ -5,6 +5,7 @@ import { findPublicId, readTripDescriptor, type IdMapper } from './readTripDescr
 import { readWheelchairAccess } from './readWheelchairAccess';
 
 const { STOPPED_AT } = bindings.transit_realtime.VehiclePosition.VehicleStopStatus;
+const { REPLACEMENT } = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 
 function findBearing(position: transit_realtime.IPosition): number | undefined {
   const bearing = findNumber(position, 'bearing');
@@ -18,14 +19,14 @@ export function readVehicleReport(
 ): VehicleReport | undefined {
   const { trip, position } = vehicle;
   if (!trip) return undefined;
-  // The sequences of a modified trip are not those of the timetable.
-  const currentStopSequence = trip.modifiedTrip ? undefined : findNumber(vehicle, 'currentStopSequence');
+  const currentStopSequence = findNumber(vehicle, 'currentStopSequence');
+  const hasOwnSequences = Boolean(trip.modifiedTrip) || trip.scheduleRelationship === REPLACEMENT;
   return {
     trip: readTripDescriptor(trip, getPublicId),
     timestampSec: findEpochSec(vehicle.timestamp),
     coordinate: position ? { lat: position.latitude, lon: position.longitude } : undefined,
     bearing: position ? findBearing(position) : undefined,
-    currentStopSequence,
+    currentStopSequence: hasOwnSequences ? undefined : currentStopSequence,
     currentStopId: findPublicId(vehicle.stopId, getPublicId),
     isAtStop: currentStopSequence !== undefined && vehicle.currentStatus === STOPPED_AT,
     wheelchairAccess: readWheelchairAccess(vehicle.vehicle),

@@ -34,6 +34,8 @@ export interface LiveStopTime {
 export interface TripOverrides {
   /** Present exactly when the trip is added or duplicated. */
   addedTripId?: string;
+  /** Of an added trip. */
+  directionId?: number;
   headsigns?: Headsigns;
   shortName?: string;
   wheelchairAccess?: boolean | null;

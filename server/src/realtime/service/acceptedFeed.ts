@@ -20,7 +20,7 @@ export function hasSamePages(body: FeedBody, pages: readonly Uint8Array[]): bool
 export function isOutdated(candidate: AppliedFeed, accepted: AppliedFeed, nowSec: number): boolean {
   if (candidate.timestampSec < accepted.timestampSec) return true;
   if (accepted.alertTable) return isStale(candidate.timestampSec, nowSec, 'alerts');
-  return accepted.cancellationTable !== undefined && isStale(candidate.timestampSec, nowSec);
+  return accepted.staleTripTable !== undefined && isStale(candidate.timestampSec, nowSec);
 }
 
 export function createFeedRecord(

@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import { getLoaderOptions } from '../../files/entryFile';
 import type { Timetable } from '../../timetable/timetable';
 import { applyFeedContent, type AppliedFeed } from '../apply/applyFeedContent';
-import type { RunAssignments } from '../apply/headwayRuns';
+import { removeEndedRuns, type RunAssignments } from '../apply/headwayRuns';
 import { isStale } from '../feedAge';
 import type { FeedBodies, LiveFeed } from '../liveFeed';
 
@@ -24,7 +24,7 @@ export interface WorkerFeedTask extends FeedTask {
 export interface ProcessedFeed {
   applied: AppliedFeed;
   adapterState: unknown;
-  /** Those of the task, and those that this feed added. */
+  /** Those of the task that have not ended, and those that this feed added. */
   runAssignments: RunAssignments;
 }
 
@@ -44,7 +44,7 @@ export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask
     nowSec,
     previousState: task.previousState,
   });
-  const runAssignments = new Map(task.runAssignments);
+  const runAssignments = removeEndedRuns(task.runAssignments, nowSec);
   const applied = applyFeedContent(timetable, content, nowSec, runAssignments);
   return { applied, adapterState: state, runAssignments };
 }
