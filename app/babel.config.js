@@ -9,7 +9,7 @@ module.exports = (api) => {
       ['transform-define', { 'process.env.API_BASE_URL': apiBaseUrl }],
       // zod uses this syntax.
       '@babel/plugin-transform-export-namespace-from',
-      // This plugin must be the last. Jest mocks the worklet runtime, and would spend minutes compiling for it.
+      // This plugin must be the last. Jest mocks the worklet runtime, so tests do not need it.
       ...(api.env('test') ? [] : ['react-native-worklets/plugin']),
     ],
   };

@@ -16,6 +16,16 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'uuid',
 ];
 
+/** Sucrase transforms all other files, many times faster than Babel. */
+const BABEL_PATH_PATTERNS = [
+  // Sucrase cannot parse React Native's Flow syntax.
+  'node_modules/@?react-native/',
+  // It declares a top-level `module`, which Babel renames.
+  'node_modules/react-native-get-random-values/',
+  // Babel inlines API_BASE_URL.
+  'app/index\\.js$',
+];
+
 const IGNORED_TEST_PATHS_BY_PLATFORM = {
   ios: ['/android\\w+\\.test'],
   // These have no platform-specific code. The acceptance tests still render their screens as Android.
@@ -36,7 +46,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['<rootDir>/test/native/', ...IGNORED_TEST_PATHS_BY_PLATFORM[platform]],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      [BABEL_PATH_PATTERNS.join('|')]: 'babel-jest',
+      '\\.(js|mjs|ts|tsx)$': ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }],
+    },
     transformIgnorePatterns: [
       `node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
       // React Native publishes its large renderer compiled.

@@ -18,6 +18,9 @@ import { chooseSetting, deleteAllData, renderSettings } from './settings/renderS
 import { runServerScript } from './support/runServerScript';
 import { pressByLabel, pressControl } from './userActions';
 
+// React Native's Jest preset has a font scale of 2, so the other tests render the large-text layout.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
+
 describe('Fresh install, first open', () => {
   async function denyLocation() {
     const app = await renderApp();
