@@ -14,10 +14,11 @@ import { loadReferenceSnapshot } from './referenceData';
 
 const snapshot = await loadReferenceSnapshot();
 const timetable = new Timetable(snapshot.timetable);
-const planner = createSameThreadPlanner(snapshot);
 const nowSec = parseBelgianTime('2026-03-24', '08:00');
 
+// Each block has its own planner, because a planner caches layers by realtime version and both states have version 1.
 describe('a plan on timetable times', () => {
+  const planner = createSameThreadPlanner(snapshot);
   const context = { timetable, nowSec, realtime: createRealtimeState([], nowSec) };
 
   it.each([
@@ -41,6 +42,7 @@ describe('a plan on timetable times', () => {
 });
 
 describe('with every running trip delayed, no rule is broken by', () => {
+  const planner = createSameThreadPlanner(snapshot);
   const context = { timetable, nowSec, realtime: buildPeakRealtimeState(timetable, nowSec, 1) };
   const peakRange = { startSec: nowSec, endSec: nowSec + HOUR_SEC / 2 };
   const weekRange = { startSec: nowSec, endSec: nowSec + 7 * DAY_SEC };
