@@ -76,8 +76,9 @@ export function createFormatters(t: TFunction, language: string): Formatters {
   return { formatDuration, formatDistance, formatDate, formatDay, formatDayAndTime, formatLineName };
 }
 
+/** A no-break space keeps "De Lijn" on one line. */
 export function formatOperatorNames(operatorIds: readonly string[]): string {
-  return operatorIds.map(getOperatorName).join(', ');
+  return operatorIds.map((operatorId) => getOperatorName(operatorId).replace(' ', '\u00A0')).join(', ');
 }
 
 /**

@@ -6,7 +6,6 @@ import { useLanguage } from '../../storage/storageHooks';
 import {
   BOTTOM_BANNER_PROPS,
   Divider,
-  LIST_ROW_TEXT_INSET,
   ListRow,
   LiveDataBanner,
   SectionHeader,
@@ -14,6 +13,7 @@ import {
   SheetHeader,
   SheetList,
   SPACING,
+  useListRowTextInset,
 } from '../../ui';
 import type { SheetLayout } from '../map';
 import { AlertMessage } from './content/AlertMessage';
@@ -33,7 +33,7 @@ interface AlertSheetProps {
 }
 
 function StopDivider(): ReactElement {
-  return <Divider inset={LIST_ROW_TEXT_INSET} />;
+  return <Divider inset={useListRowTextInset()} />;
 }
 
 /** The detail of the alert whose stops the map highlights. */

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconDisc, Row, SPACING, Text } from '../../ui';
+import { IconDisc, Row, SPACING, Text, useIsLargeText } from '../../ui';
 
 interface ParagraphRowProps {
   icon: LucideIcon;
@@ -11,9 +11,10 @@ interface ParagraphRowProps {
 
 /** A row of a `RowGroup` whose text runs over several lines. */
 export function ParagraphRow({ icon, title, text }: ParagraphRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap={SPACING.md} style={styles.row}>
-      <IconDisc icon={icon} />
+      {!isLargeText && <IconDisc icon={icon} />}
       <View style={styles.body}>
         <Text variant="destination">{title}</Text>
         <Text color="secondary">{text}</Text>

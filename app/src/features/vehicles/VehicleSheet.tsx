@@ -26,7 +26,7 @@ import { VehicleHeader } from './VehicleHeader';
 
 const SNAP_POINTS = ['22%', '60%', '100%'];
 /** For a state view, and for a small phone, where a banner would leave room for only one stop. */
-const TALL_SNAP_POINTS = ['22%', '76%', '100%'];
+const TALL_SNAP_POINTS = ['22%', '72%', '100%'];
 
 interface VehicleSheetProps {
   tripQuery: QueryState<TripResponse>;

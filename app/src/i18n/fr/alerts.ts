@@ -6,7 +6,7 @@ export const alerts: Messages['alerts'] = {
   scopes: { nearMe: 'À proximité', favourites: 'Favoris', everywhere: 'Partout' },
   allOperators: 'Tous',
   sections: { operatorWide: 'Tout le réseau', current: 'En cours', planned: 'À venir' },
-  showOnMap: 'Voir sur la carte',
+  showOnMap: 'Voir la carte',
   showDetail: 'Détails',
   showMore: 'Afficher la suite',
   namesAndMore_one: '{{names}} et\u00A0{{count}}\u00A0autre',

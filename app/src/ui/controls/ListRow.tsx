@@ -9,11 +9,14 @@ import { IconDisc } from '../primitives/IconDisc';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { useIsLargeText } from '../theme/fontScale';
 import type { Tone } from '../theme/themes';
 import { SIZE, SPACING } from '../theme/tokens';
 
 /** Where the text of a row with an icon starts; dividers between such rows start there too. */
-export const LIST_ROW_TEXT_INSET = SPACING.gutter + SIZE.compactControl + SPACING.md;
+export function useListRowTextInset(): number {
+  return SPACING.gutter + (useIsLargeText() ? 0 : SIZE.compactControl + SPACING.md);
+}
 
 export interface RowContent {
   title: string;
@@ -39,11 +42,12 @@ export function ListRow({
   trailing = <Icon icon={ChevronRight} size={18} color="secondary" />,
   ...props
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const label = formatSpokenParts([title, value, subtitle]);
   return (
     <Touchable feedback="highlight" aria-label={label} {...props}>
       <Row gap={SPACING.md} style={styles.row}>
-        {icon && <IconDisc icon={icon} tone={iconTone} />}
+        {icon && !isLargeText && <IconDisc icon={icon} tone={iconTone} />}
         <View style={styles.text}>
           <Row isWrapping isSpread>
             <Text

@@ -7,13 +7,14 @@ import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
 import { useTheme } from '../theme/themeContext';
 import type { ColorName } from '../theme/themes';
-import { SPACING } from '../theme/tokens';
+import { MAX_FONT_SCALE, SPACING } from '../theme/tokens';
 
 interface TextButtonProps extends TouchableProps {
   label: string;
   icon?: LucideIcon;
   color?: ColorName;
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function TextButton({
@@ -21,6 +22,7 @@ export function TextButton({
   icon,
   color = 'action',
   isBusy = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   ...props
 }: TextButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -29,7 +31,12 @@ export function TextButton({
       <Row gap={SPACING.xs}>
         {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
         {!isBusy && icon && <InlineIcon icon={icon} size={18} color={color} />}
-        <Text weight="semibold" color={color} style={styles.label}>
+        <Text
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}
+        >
           {label}
         </Text>
       </Row>

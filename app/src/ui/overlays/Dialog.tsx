@@ -6,7 +6,7 @@ import { Button } from '../controls/Button';
 import { IconDisc } from '../primitives/IconDisc';
 import { Text } from '../primitives/Text';
 import type { Action } from '../primitives/Touchable';
-import { SPACING } from '../theme/tokens';
+import { MAX_SHEET_TITLE_SCALE, SPACING } from '../theme/tokens';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -31,7 +31,7 @@ export function DialogContent(props: DialogProps): ReactElement {
       contentContainerStyle={styles.content}
     >
       {icon && <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'action'} />}
-      <Text role="heading" variant="sheetTitle">
+      <Text role="heading" variant="sheetTitle" maxFontSizeMultiplier={MAX_SHEET_TITLE_SCALE}>
         {title}
       </Text>
       {message !== undefined && <Text color="secondary">{message}</Text>}

@@ -46,13 +46,12 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { foreground, backgroundColor } = useToneColors(tone);
-  const isStacked = useIsLargeText();
-  const maxLineCount = isStacked ? 4 : 2;
-  const actionButton = action && <TextButton {...action} color={ACTION_COLORS[tone] ?? foreground} />;
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
   const content = (
     <Row style={[styles.banner, { backgroundColor }]}>
-      <Icon icon={icon} size={18} color={foreground} />
-      <View style={styles.body}>
+      {!isLargeText && <Icon icon={icon} size={18} color={foreground} />}
+      <Row isWrapping={isLargeText} isSpread style={styles.body}>
         {/* Padding on the Text itself would reveal the line after numberOfLines. */}
         <View style={styles.messageArea}>
           <Text
@@ -64,10 +63,9 @@ export function Banner({
             {message}
           </Text>
         </View>
-        {isStacked && actionButton}
-      </View>
+        {action && <TextButton {...action} color={ACTION_COLORS[tone] ?? foreground} />}
+      </Row>
       {note !== undefined && <Text color={foreground}>{note}</Text>}
-      {!isStacked && actionButton}
       {onPress && <Icon icon={ChevronRight} size={18} color={foreground} />}
     </Row>
   );
@@ -84,7 +82,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md, borderRadius: RADIUS.control },
-  body: { flexGrow: 1, flexShrink: 1 },
-  messageArea: { paddingVertical: SPACING.sm },
+  body: { flexGrow: 1, flexShrink: 1, rowGap: 0 },
+  messageArea: { flexShrink: 1, paddingVertical: SPACING.sm },
   message: { fontSize: 14, lineHeight: 18 },
 });

@@ -6,6 +6,7 @@ import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../theme/fontScale';
 import { useToneColors } from '../theme/surfaceContext';
 import type { Tone } from '../theme/themes';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -33,10 +34,11 @@ export function Callout({
   style,
 }: CalloutProps): ReactElement {
   const { foreground, backgroundColor } = useToneColors(tone);
+  const isLargeText = useIsLargeText();
   const isHighlighted = tone === 'highlight';
   const content = (
     <Row gap={SPACING.md} style={[styles.callout, { backgroundColor }, style]}>
-      <Icon icon={icon} size={26} color={foreground} />
+      {!isLargeText && <Icon icon={icon} size={26} color={foreground} />}
       <View style={styles.body}>
         <View accessible aria-live="polite">
           <Text variant="destination" weight="bold" color={isHighlighted ? foreground : 'text'}>

@@ -67,8 +67,9 @@ export function LineBadge({
 
 /** Centres a badge in the column that aligns the rows of a list. */
 export function LineBadgeColumn({ route }: Pick<LineBadgeProps, 'route'>): ReactElement {
+  const minWidth = SIZE.lineBadgeColumn * useFontScale();
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { minWidth }]}>
       <LineBadge route={route} />
     </View>
   );
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
   tram: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.capsule },
   bus: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1, letterSpacing: -0.3 },
-  column: { minWidth: SIZE.lineBadgeColumn, alignItems: 'center' },
+  column: { alignItems: 'center' },
 });

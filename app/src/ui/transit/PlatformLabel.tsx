@@ -33,7 +33,7 @@ export function formatPlatformLabel(assignment: PlatformAssignment, t: TFunction
   const { mode, platformCode } = assignment;
   if (platformCode === null) return undefined;
   const codes = [findReplacedCode(assignment), platformCode].filter(Boolean);
-  return `${getPlatformWord(mode, t)} ${codes.join(' → ')}`;
+  return `${getPlatformWord(mode, t)} ${codes.join('\u00A0→\u00A0')}`;
 }
 
 /** A changed platform is always a warning badge with the scheduled code struck out. */

@@ -8,6 +8,7 @@ import {
   Countdown,
   DelayBadge,
   Divider,
+  LineBadge,
   LineBadgeColumn,
   LiveTime,
   PlatformLabel,
@@ -104,7 +105,6 @@ export const DepartureRow = memo(function DepartureRow({ item, onPress }: Depart
   const { t } = useTranslation();
   const { formatLineName } = useFormatters();
   const isLargeText = useIsLargeText();
-  const badge = <LineBadgeColumn route={item.route} />;
   const headsign = <Headsign text={item.headsign} isCancelled={item.display.state === 'cancelled'} />;
   return (
     <Touchable
@@ -113,10 +113,10 @@ export const DepartureRow = memo(function DepartureRow({ item, onPress }: Depart
       onPress={() => onPress(item)}
     >
       <Row gap={SPACING.md} style={styles.row}>
-        {!isLargeText && badge}
+        {!isLargeText && <LineBadgeColumn route={item.route} />}
         <View style={styles.lines}>
           <Row isSpread>
-            {isLargeText ? badge : headsign}
+            {isLargeText ? <LineBadge route={item.route} /> : headsign}
             <MainTime display={item.display} />
           </Row>
           {isLargeText && headsign}

@@ -4,7 +4,7 @@ import type { MapCamera } from '../../../services/map';
 const TILE_SIZE_POINTS = 512;
 /** At Belgium's latitude. */
 const METERS_PER_POINT_AT_ZOOM_0 = 49_700;
-const MIN_UNCOVERED_HEIGHT_POINTS = 80;
+const MIN_UNCOVERED_HEIGHT_POINTS = 48;
 const DEFAULT_MAX_ZOOM = 16;
 const DEFAULT_MARGIN_POINTS = 48;
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import {
   createThemedStyles,
   Icon,
+  MAX_MAP_TEXT_SCALE,
   RADIUS,
   Row,
   SIZE,
   SPACING,
   Text,
   TextButton,
-  useIsLargeText,
   type BannerProps,
 } from '../../../ui';
 
@@ -20,14 +20,21 @@ export function MapBanner({
 }: Pick<BannerProps, 'icon' | 'message' | 'action'>): ReactElement {
   const styles = useStyles();
   return (
-    <Row aria-live="polite" gap={SPACING.md} isWrapping={useIsLargeText()} style={styles.banner}>
+    <Row aria-live="polite" gap={SPACING.md} style={styles.banner}>
       <Row style={styles.content}>
         <Icon icon={icon} size={16} color="onInverse" />
-        <Text weight="semibold" color="onInverse" style={styles.message}>
+        <Text
+          weight="semibold"
+          color="onInverse"
+          maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
       </Row>
-      {action && <TextButton {...action} color="actionOnInverse" />}
+      {action && (
+        <TextButton {...action} color="actionOnInverse" maxFontSizeMultiplier={MAX_MAP_TEXT_SCALE} />
+      )}
     </Row>
   );
 }

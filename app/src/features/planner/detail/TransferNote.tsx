@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getRoute } from '../../../api/references';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { InlineIcon, MODE_ICONS, RADIUS, Row, SPACING, Text, useToneColors } from '../../../ui';
+import {
+  InlineIcon,
+  MODE_ICONS,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  useIsLargeText,
+  useToneColors,
+} from '../../../ui';
 import type { ItineraryData } from '../itinerary/itineraryData';
 import { getTransferArithmetic } from '../itinerary/transferArithmetic';
 import { TRANSFER_STYLES } from '../itinerary/transferStyles';
@@ -26,6 +35,7 @@ export function TransferNote({ data, transfer, isCancelled }: TransferNoteProps)
   const { formatSlack } = useItineraryFormatters();
   const { tone, icon } = isCancelled ? CANCELLED_STYLE : TRANSFER_STYLES[transfer.transferStatus];
   const { foreground, backgroundColor } = useToneColors(tone);
+  const isLargeText = useIsLargeText();
   const arithmetic = getTransferArithmetic(data.itinerary, transfer);
   const { fallbackDeparture, walkMeters } = transfer;
 
@@ -51,8 +61,13 @@ export function TransferNote({ data, transfer, isCancelled }: TransferNoteProps)
   return (
     <View accessible style={[styles.note, { backgroundColor }]}>
       <Row gap={6}>
-        <InlineIcon icon={icon} size={16} color={foreground} />
-        <Text weight="semibold" color={foreground} style={styles.title}>
+        {!isLargeText && <InlineIcon icon={icon} size={16} color={foreground} />}
+        <Text
+          variant={isLargeText ? 'detail' : 'body'}
+          weight="semibold"
+          color={foreground}
+          style={styles.title}
+        >
           {isCancelled ? t('planner.transfer.title') : formatSlack(arithmetic)}
         </Text>
       </Row>

@@ -16,6 +16,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey, JourneyForm } from './journeyForm';
@@ -45,6 +46,7 @@ function EndpointField({
 }: EndpointFieldsProps & { field: keyof Journey }): ReactElement {
   const { t } = useTranslation();
   const getEndpointName = useGetEndpointName();
+  const isLargeText = useIsLargeText();
   const endpoint = form[field];
   const name = endpoint ? getEndpointName(endpoint) : t(`search.placeholders.${field}`);
   const suffix = getMunicipalitySuffix(endpoint);
@@ -57,7 +59,7 @@ function EndpointField({
       <Row gap={SPACING.md} style={styles.field}>
         <Icon {...FIELD_ICONS[field]} size={ICON_SIZE} />
         <Text
-          variant="destination"
+          variant={isLargeText ? 'body' : 'destination'}
           weight="medium"
           color={endpoint ? 'text' : 'secondary'}
           numberOfLines={2}

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../../services/servicesContext';
-import { Sheet, SHEET_HANDLE_HEIGHT, SheetScrollView } from '../../../ui';
+import { Sheet, SHEET_HANDLE_HEIGHT, SheetScrollView, useIsLargeText } from '../../../ui';
 import type { SheetLayout } from '../../map';
 import { useRideSnapshot } from '../control/rideContext';
 import { RideCard, type RideActions } from './RideCard';
@@ -23,13 +23,14 @@ function useKeepAwake(): void {
   );
 }
 
-/** Rests at the height of its card, and closes when the ride ends. */
+/** Rests at the height of its card, or at full height in large text, and closes when the ride ends. */
 export function RideSheet({ layout, ...actions }: RideActions & { layout: SheetLayout }): ReactElement {
   const { onClose } = actions;
   const snapshot = useRideSnapshot();
   const [cardHeight, setCardHeight] = useState(INITIAL_CARD_HEIGHT);
   const maxRestingHeight = useWindowDimensions().height * MAX_RESTING_WINDOW_FRACTION;
   const restingHeight = Math.min(cardHeight + SHEET_HANDLE_HEIGHT, maxRestingHeight);
+  const isLargeText = useIsLargeText();
   useKeepAwake();
 
   useEffect(() => {
@@ -40,7 +41,7 @@ export function RideSheet({ layout, ...actions }: RideActions & { layout: SheetL
     <Sheet
       {...layout.sheetProps}
       snapPoints={[COLLAPSED_HEIGHT, restingHeight, '100%']}
-      index={1}
+      index={isLargeText ? 2 : 1}
       onBack={onClose}
     >
       <SheetScrollView>
