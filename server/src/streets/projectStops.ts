@@ -67,6 +67,12 @@ function projectOntoSegment(
   return { segment, fraction, cost: previous.cost + distanceDegrees, previous };
 }
 
+export function isNearShape(shape: Shape, stop: Coordinate, radiusDegrees: number): boolean {
+  return findSegments(shape, stop, radiusDegrees).some(
+    (segment) => projectOntoSegment(shape, segment, stop, START).cost <= radiusDegrees,
+  );
+}
+
 /** Prefers `first` when the costs are equal. */
 function chooseCheaper(first: Projection | undefined, second: Projection): Projection {
   return first && first.cost <= second.cost ? first : second;

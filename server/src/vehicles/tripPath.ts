@@ -1,16 +1,10 @@
 /** Converts between time and distance along a trip's shape, at a constant speed from stop to stop. */
 import type { Coordinate } from '@transit/core';
 import CheapRuler from 'cheap-ruler';
-import { getOrInsert } from '../arrays/getOrInsert';
-import {
-  isServed,
-  type LiveStopTime,
-  type LiveTrip,
-  type TripOverrides,
-} from '../realtime/liveTrips/liveTrip';
-import { projectStops } from '../streets/projectStops';
+import type { LiveStopTime, LiveTrip } from '../realtime/liveTrips/liveTrip';
 import { sliceShape, type Shape } from '../timetable/shape';
 import type { Timetable } from '../timetable/timetable';
+import { findLiveShapeDistances } from './liveShapeDistances';
 
 /** A vehicle farther from its shape is on a detour. */
 const MAX_DISTANCE_FROM_SHAPE_METERS = 150;
@@ -21,9 +15,6 @@ export interface TripPath {
   /** Parallel to `stopTimes`: metres along the shape. An unscheduled stop, or one abroad, is not on the shape. */
   distancesMeters: (number | undefined)[];
 }
-
-/** Each trip of a feed table has its own overrides, so they identify the trip until the next poll. */
-const distancesByOverrides = new WeakMap<TripOverrides, Map<number, number>>();
 
 function findScheduledPath(
   { trips, patterns }: Timetable,
@@ -39,26 +30,16 @@ function findScheduledPath(
   return shape && { shape, stopTimes, distancesMeters };
 }
 
-/** Returns the `stopSequence` of each served stop → its metres along `shape`. */
-function projectServedStops({ stops }: Timetable, trip: LiveTrip, shape: Shape): Map<number, number> {
-  const stopTimes = trip.stopTimes.filter(isServed);
-  const coordinates = stopTimes.map(({ stopIndex }) => stops.getCoordinate(stopIndex));
-  const distancesMeters = projectStops(shape, coordinates, []);
-  return new Map(stopTimes.map(({ stopSequence }, index) => [stopSequence, distancesMeters[index]]));
-}
-
 /** `stopTimes` are any of the trip's stop times. */
 export function findTripPath(
   timetable: Timetable,
   trip: LiveTrip,
   stopTimes: readonly LiveStopTime[],
 ): TripPath | undefined {
-  const { overrides } = trip;
-  const shape = overrides?.shape;
+  const shape = trip.overrides?.shape;
   if (!shape) return findScheduledPath(timetable, trip, stopTimes);
-  const distancesBySequence = getOrInsert(distancesByOverrides, overrides, () =>
-    projectServedStops(timetable, trip, shape),
-  );
+  const distancesBySequence = findLiveShapeDistances(timetable.stops, trip, shape);
+  if (!distancesBySequence) return undefined;
   return {
     shape,
     stopTimes,

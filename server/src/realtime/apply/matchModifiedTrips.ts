@@ -14,6 +14,7 @@ import { matchTripOrNearestRun } from './nearestRun';
 
 /** These limits bound the time and memory of a poll, whose worker all operators share. */
 const MAX_MODIFIED_TRIP_COUNT = 20_000;
+const MAX_TOTAL_CHANGE_COUNT = 100_000;
 const MAX_LOOKAHEAD_SEC = 14 * DAY_SEC;
 const MAX_CHANGE_COUNT_PER_TRIP = 100;
 
@@ -43,7 +44,7 @@ function matchTripIndexes(timetable: Timetable, tripId: string, startTimes: read
 }
 
 /** Each modification and each replacement stop is one change. */
-function countChanges({ modifications }: TripModifications): number {
+function countChanges({ modifications }: Pick<TripModifications, 'modifications'>): number {
   return modifications.reduce((count, { replacementStops }) => count + 1 + replacementStops.length, 0);
 }
 
@@ -62,7 +63,19 @@ function* listModifiedTrips(
   }
 }
 
-/** Returns the trip instances that are modified. Above the limit, those nearest to `feedTimestampSec` count. */
+/** Returns as many of the first entries as the limits allow. */
+function limitTrips(entries: readonly [TripKey, ModifiedTrip][]): Map<TripKey, ModifiedTrip> {
+  const tripsByKey = new Map<TripKey, ModifiedTrip>();
+  let changeCount = 0;
+  for (const [key, trip] of entries.slice(0, MAX_MODIFIED_TRIP_COUNT)) {
+    changeCount += countChanges(trip);
+    if (changeCount > MAX_TOTAL_CHANGE_COUNT) break;
+    tripsByKey.set(key, trip);
+  }
+  return tripsByKey;
+}
+
+/** Returns the trip instances that are modified. Above the limits, those nearest to `feedTimestampSec` count. */
 export function matchModifiedTrips(
   timetable: Timetable,
   tripModifications: readonly TripModifications[],
@@ -81,9 +94,7 @@ export function matchModifiedTrips(
 
   const getDistanceSec = ({ instance: { tripIndex, serviceDay } }: ModifiedTrip): number =>
     Math.abs(serviceDay.startSec + timetable.trips.getDepartureTimeSec(tripIndex, 0) - feedTimestampSec);
-  return new Map(
-    [...tripsByKey]
-      .sort(([, first], [, second]) => getDistanceSec(first) - getDistanceSec(second))
-      .slice(0, MAX_MODIFIED_TRIP_COUNT),
+  return limitTrips(
+    [...tripsByKey].sort(([, first], [, second]) => getDistanceSec(first) - getDistanceSec(second)),
   );
 }

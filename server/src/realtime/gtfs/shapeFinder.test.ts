@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { importGtfs } from '../../../test/import/importInMemory';
 import { applyFeedEntities } from '../../../test/realtime/buildQueryContext';
 import { applyEntities, buildModificationsEntity, DETOUR } from '../../../test/realtime/detourFixture';
+import { StopRelationship } from '../../../test/realtime/encodeFeedMessage';
 import { TEC_TRIP_FEED } from '../../operators/tec/tripFeeds';
 import { getTrip } from '../../trips/getTrip';
 import { getVehicles } from '../../vehicles/getVehicles';
@@ -21,7 +22,16 @@ describe('a Shape entity', () => {
 
   it.each([
     ['TripModifications', buildModificationsEntity([DETOUR])],
-    ['the trip properties', { tripUpdate: { trip, tripProperties: { shapeId: 'Detour' } } }],
+    [
+      'the trip properties',
+      {
+        tripUpdate: {
+          trip,
+          tripProperties: { shapeId: 'Detour' },
+          stopTimeUpdate: [{ stopId: 'B', scheduleRelationship: StopRelationship.SKIPPED }],
+        },
+      },
+    ],
   ])('is the shape of a trip that names it in %s', (_, entity) => {
     const response = getTrip(applyEntities([{ shape }, entity]), 'tec:T1');
 
@@ -37,6 +47,14 @@ describe('a Shape entity', () => {
     const { vehicles } = getVehicles(context, { bbox: { ...BELGIUM_BOUNDS, south: 50.89 } });
 
     expect(vehicles).toMatchObject([{ lat: 50.9, lon: 4.05 }]);
+  });
+
+  it('gives no estimated vehicle when it is far from a stop of the trip', () => {
+    const tripUpdate = { trip, delay: 0, tripProperties: { shapeId: 'Detour' } };
+
+    const context = applyEntities([{ shape }, { tripUpdate }], '10:12');
+
+    expect(getTrip(context, 'tec:T1').vehicle).toBeNull();
   });
 
   it.each<[string, LonLat[]]>([
