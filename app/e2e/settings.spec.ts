@@ -10,5 +10,7 @@ test('Data sources credited', async ({ api, phone }) => {
 
   const credits = phone.getByRole('link', { name: /Source: .*Licence: CC BY 4\.0/ });
   await expect(credits).toHaveCount(4);
-  await expect(credits).toContainText(operators.map(({ attribution }) => attribution));
+  // The page gives the second sentence of an attribution, the modification notice, once for all operators.
+  await expect(credits).toContainText(operators.map(({ attribution }) => attribution.split('. ')[0]));
+  await expect(phone.getByText(/modified/)).toBeVisible();
 });
