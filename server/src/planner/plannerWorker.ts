@@ -23,9 +23,12 @@ function handleInput(context: PlannerContext, input: PlannerInput): unknown {
 }
 
 export default function runTask(task: WorkerTask<PlannerInput>): WorkerReply<unknown> {
-  const { input, nowSec, realtimeVersion, tripTables } = task;
-  if (tripTables) realtime = { version: realtimeVersion, tripTables };
-  if (realtime.version !== realtimeVersion) return 'needsTripTables';
+  const { input, nowSec, realtimeVersion, liveData } = task;
+  if (liveData) {
+    realtime = { version: realtimeVersion, tripTables: liveData.tripTables };
+    resources.timetable.stops.liveStops = liveData.liveStops;
+  }
+  if (realtime.version !== realtimeVersion) return 'needsLiveData';
 
   return { output: handleInput({ ...resources, realtime, nowSec }, input) };
 }

@@ -79,15 +79,15 @@ export class WorkerPool<Input> {
   }
 
   private async runWithRealtime<Output>(
-    { realtime, nowSec }: QueryContext,
+    { timetable, realtime, nowSec }: QueryContext,
     input: Input,
     signal: AbortSignal,
   ): Promise<Output> {
     const task: WorkerTask<Input> = { input, nowSec, realtimeVersion: realtime.version };
     for (;;) {
       const reply = (await this.piscina.run(task, { signal })) as WorkerReply<Output>;
-      if (reply !== 'needsTripTables') return reply.output;
-      task.tripTables = realtime.tripTables;
+      if (reply !== 'needsLiveData') return reply.output;
+      task.liveData = { tripTables: realtime.tripTables, liveStops: timetable.stops.liveStops };
     }
   }
 }

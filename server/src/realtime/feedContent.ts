@@ -1,5 +1,6 @@
 /** What a feed adapter produces, whatever the wire format. All ids are public ids. */
 import type { Coordinate, Headsigns } from '@transit/core';
+import type { LiveStop } from '../timetable/liveStopTable';
 import type { Shape } from '../timetable/shape';
 import type { FeedAlert } from './alerts/feedAlert';
 
@@ -113,6 +114,7 @@ export interface FeedContent {
   /** Iterated once, so that an adapter can decode each update just before it is applied. */
   tripUpdates: Iterable<TripUpdate>;
   tripModifications?: TripModifications[];
+  stops?: LiveStop[];
   vehicleReports: VehicleReport[];
   alerts: FeedAlert[];
   /** From an adapter that infers the trips, whose updates all match. Absent: the trip updates are counted. */

@@ -39,8 +39,8 @@ function findUnmeasuredStops(stops: StopTable, fromStopIndex: StopIndex): StopIn
 export function buildFootpaths({ stops }: Timetable, streets: StreetData | null): FootpathData {
   const streetLinks = buildStreetLinks(stops, streets);
   const network = createWalkNetwork(stops, streets, streetLinks);
-  const stopIndexLists = Array.from({ length: stops.count }, (): StopIndex[] => []);
-  const distanceLists = Array.from({ length: stops.count }, (): number[] => []);
+  const stopIndexLists = Array.from({ length: stops.indexCount }, (): StopIndex[] => []);
+  const distanceLists = Array.from({ length: stops.indexCount }, (): number[] => []);
 
   function addFootpath(fromStopIndex: StopIndex, toStopIndex: StopIndex, distanceMeters: number): void {
     stopIndexLists[fromStopIndex].push(toStopIndex);

@@ -1,5 +1,6 @@
 import type { TransitMode } from '@transit/core';
 import { createIndexLists, getIndexList, type IndexLists } from '../arrays/indexLists';
+import type { LiveStopTable } from '../timetable/liveStopTable';
 import type { StopTable } from '../timetable/stopTable';
 import { projectCoordinate } from './planarPoint';
 import {
@@ -29,9 +30,9 @@ function getSnapLimits(stops: StopTable, endpoint: WalkEndpoint): SnapLimits {
   return stops.isServed(endpoint, STATION_MODES) ? PLATFORM_LIMITS : ROADSIDE_LIMITS;
 }
 
-export function buildStreetLinks(stops: StopTable, streets: StreetData | null): StreetLinks {
+export function buildStreetLinks(stops: LiveStopTable, streets: StreetData | null): StreetLinks {
   const snapper = streets && new SegmentSnapper(streets);
-  const nodeIndexLists = Array.from({ length: stops.count }, (_, stopIndex) => {
+  const nodeIndexLists = Array.from({ length: stops.indexCount }, (_, stopIndex) => {
     if (!snapper || !stops.isServedMember(stopIndex)) return [];
     const point = projectCoordinate(stops.getCoordinate(stopIndex));
     return snapper.findSnapPoints(point, getSnapLimits(stops, stopIndex)).flatMap(getNodeIndexes);

@@ -112,13 +112,24 @@ export class StopTable {
   }
 
   private readStop(stopIndex: StopIndex): Stop {
+    const nextStopIndex = this.data.nextStopIndexes[stopIndex];
+    return this.describeStop(
+      stopIndex,
+      WHEELCHAIR_ACCESS_BY_CODE[this.data.wheelchairCodes[stopIndex]],
+      nextStopIndex === NO_INDEX ? undefined : this.getNames(nextStopIndex),
+    );
+  }
+
+  protected describeStop(
+    stopIndex: StopIndex,
+    wheelchairBoarding: boolean | null,
+    nextStopNames: StopNames | undefined,
+  ): Stop {
     const id = this.getId(stopIndex);
     const operatorId = getOperatorId(id);
     const memberOperatorIds = this.getMemberIndexes(stopIndex)
       .filter((memberIndex) => this.isServed(memberIndex))
       .map((memberIndex) => this.getOperatorId(memberIndex));
-    const nextStopIndex = this.data.nextStopIndexes[stopIndex];
-    const nextStopNames = nextStopIndex === NO_INDEX ? undefined : this.getNames(nextStopIndex);
     return {
       id,
       operatorId,
@@ -127,7 +138,7 @@ export class StopTable {
       ...this.getCoordinate(stopIndex),
       parentStationId: this.isGroup(stopIndex) ? null : this.getId(this.getGroupIndex(stopIndex)),
       modes: TRANSIT_MODES.filter((mode) => this.isServed(stopIndex, [mode])),
-      wheelchairBoarding: WHEELCHAIR_ACCESS_BY_CODE[this.data.wheelchairCodes[stopIndex]],
+      wheelchairBoarding,
       platformCode: this.getPlatformCode(stopIndex),
       nextStopName: nextStopNames?.localName ?? null,
       nextStopNameNl: nextStopNames?.nameNl ?? null,

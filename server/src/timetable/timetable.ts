@@ -3,11 +3,11 @@ import { getIndexList } from '../arrays/indexLists';
 import { listIndexes } from '../arrays/listIndexes';
 import { countStrings, getString } from '../arrays/stringTable';
 import type { StopIndex } from './indexes';
+import { LiveStopTable } from './liveStopTable';
 import { PatternTable } from './patternTable';
 import { RouteTable } from './routeTable';
 import { ServiceCalendar } from './serviceCalendar';
 import { getShape, type Shape } from './shape';
-import { StopTable } from './stopTable';
 import type { HeadwayPeriod, OperatorDataset, TimetableData } from './timetableData';
 import { TripTable } from './tripTable';
 import { TripTransferRuleTable } from './tripTransferRuleTable';
@@ -15,7 +15,7 @@ import { TripTransferRuleTable } from './tripTransferRuleTable';
 /** The read API over the timetable's arrays. Each thread creates its own from the shared `TimetableData`. */
 export class Timetable {
   readonly datasets: readonly OperatorDataset[];
-  readonly stops: StopTable;
+  readonly stops: LiveStopTable;
   readonly routes: RouteTable;
   readonly patterns: PatternTable;
   readonly trips: TripTable;
@@ -27,7 +27,7 @@ export class Timetable {
 
   constructor(readonly data: TimetableData) {
     this.datasets = data.datasets;
-    this.stops = new StopTable(data.stops);
+    this.stops = new LiveStopTable(data.stops);
     this.routes = new RouteTable(data.routes, data.routeAgencyIds);
     this.patterns = new PatternTable(data.patterns, data.shapes, this.routes);
     this.trips = new TripTable(data);

@@ -1,5 +1,6 @@
 import { getReadableTextColor, type Route } from '@transit/core';
 import { createStringTable } from '../../arrays/stringTable';
+import { LIVE_STOP_INDEX_COUNT } from '../../timetable/liveStopTable';
 import { formatPublicId } from '../../timetable/publicId';
 import type { HeadwayPeriod, OperatorDataset, TimetableData } from '../../timetable/timetableData';
 import { getServicePeriod } from '../gtfs/feedStatistics';
@@ -68,9 +69,10 @@ export function buildTimetableData(
   const bilingualLabels = findBilingualLabels(groups);
   const namedMemberStops = memberStops.map((member) => applyBilingualLabel(member, bilingualLabels));
   const stops = buildStopData(feeds, namedMemberStops, groups, findMunicipality);
+  const stopIndexCount = stops.lats.length + LIVE_STOP_INDEX_COUNT;
   const shapes = buildShapeData(feeds.flatMap((feed) => feed.shapes));
   const headsigns = new HeadsignCollector(createHeadsignNamer(bilingualLabels));
-  const patterns = buildPatternData(feeds, stops.lats.length, shapes, headsigns);
+  const patterns = buildPatternData(feeds, stopIndexCount, shapes, headsigns);
   const trips = buildTripData(feeds, headsigns);
   return {
     datasets,
@@ -83,7 +85,7 @@ export function buildTimetableData(
     calendar: buildCalendarData(feeds, datasets),
     shapes,
     shapeIds: createStringTable(feeds.flatMap(listShapeIds)),
-    transferRules: buildTransferRuleData(feeds, stops.lats.length),
+    transferRules: buildTransferRuleData(feeds, stopIndexCount),
     tripTransferRules: feeds.flatMap(buildTripTransferRules),
     headwayPeriods: feeds.flatMap(createHeadwayPeriods),
   };

@@ -78,7 +78,7 @@ export class LiveTransferTable {
     };
   }
 
-  /** Returns each live-only stop with each stop in use around it, in both directions. */
+  /** Returns each live-only stop with itself and each stop in use around it, in both directions. */
   private listStopPairs(liveOnlyIndexes: ReadonlySet<StopIndex>): [from: StopIndex, to: StopIndex][] {
     const { stops } = this.data.timetable;
     const pairs: [StopIndex, StopIndex][] = [];
@@ -86,8 +86,7 @@ export class LiveTransferTable {
       const bounds = getBoundsAround(stops.getCoordinate(stopIndex), MAX_FOOTPATH_METERS);
       for (const otherIndex of stops.findIndexesInBounds(bounds)) {
         if (stops.isServedMember(otherIndex)) pairs.push([stopIndex, otherIndex], [otherIndex, stopIndex]);
-        else if (liveOnlyIndexes.has(otherIndex) && otherIndex !== stopIndex)
-          pairs.push([stopIndex, otherIndex]);
+        else if (liveOnlyIndexes.has(otherIndex)) pairs.push([stopIndex, otherIndex]);
       }
     }
     return pairs;

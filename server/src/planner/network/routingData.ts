@@ -84,7 +84,7 @@ function buildTransfersByArrivalStop(data: WalkData, routerStops: RouterStops): 
   for (let fromIndex = 0; fromIndex < routerStops.count; fromIndex++) {
     const arrival = routerStops.getTripAtStop(fromIndex);
     const from = arrival.stopIndex;
-    if (!timetable.stops.isGroup(from)) {
+    if (from < timetable.stops.count && !timetable.stops.isGroup(from)) {
       const rules = new ArrivalRules(timetable, arrival);
       for (const to of listStopsInReach(data, from)) addTransfers(from, to, rules, 0);
       for (const to of findRuleStopsOutOfReach(data, from, rules)) addTransfers(from, to, rules);

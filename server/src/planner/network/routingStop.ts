@@ -8,15 +8,14 @@ import type { TripAtStop } from '../../timetable/tripTransferRuleTable';
  * Returns the stop whose footpaths apply to `stopTime`. A platform that no scheduled trip serves has none,
  * so the scheduled platform represents it, or else another member of its stop group.
  */
-export function getRoutingStopIndex({ data, stops }: Timetable, stopTime: LiveStopTime): StopIndex {
-  const { modeMasks } = data.stops;
+export function getRoutingStopIndex({ stops }: Timetable, stopTime: LiveStopTime): StopIndex {
   const { stopIndex, scheduledStopIndex } = stopTime;
-  if (modeMasks[stopIndex] !== 0) return stopIndex;
+  if (stops.isServed(stopIndex)) return stopIndex;
 
   const sameOperatorMembers = stops
     .getMemberIndexes(stops.getGroupIndex(stopIndex))
     .filter((memberIndex) => stops.getOperatorId(memberIndex) === stops.getOperatorId(stopIndex));
-  return [scheduledStopIndex, ...sameOperatorMembers].find((index) => modeMasks[index] !== 0) ?? stopIndex;
+  return [scheduledStopIndex, ...sameOperatorMembers].find((index) => stops.isServed(index)) ?? stopIndex;
 }
 
 /** Reads the ids only where a rule can need them. */

@@ -10,7 +10,7 @@ import type { Timetable } from '../../timetable/timetable';
 import type { TripAtStop } from '../../timetable/tripTransferRuleTable';
 import { getRoutingStopIndex, getTripAtStop } from './routingStop';
 
-/** A StopIndex, or the stop count plus an index into `VirtualStopData.stops`. */
+/** A StopIndex, or the count of those plus an index into `VirtualStopData.stops`. */
 export type RouterStopIndex = number;
 
 export interface VirtualStopData {
@@ -61,8 +61,8 @@ export class RouterStops {
     private readonly timetable: Timetable,
     private readonly data: VirtualStopData,
   ) {
-    this.count = timetable.stops.count + data.stops.length;
-    const virtualIndexes = data.stops.map((_, offset) => timetable.stops.count + offset);
+    this.count = timetable.stops.indexCount + data.stops.length;
+    const virtualIndexes = data.stops.map((_, offset) => timetable.stops.indexCount + offset);
     this.virtualIndexesByStop = groupBy(virtualIndexes, (index) => this.getTripAtStop(index).stopIndex);
   }
 
@@ -71,8 +71,8 @@ export class RouterStops {
   }
 
   getTripAtStop(index: RouterStopIndex): TripAtStop {
-    const stopCount = this.timetable.stops.count;
-    return index < stopCount ? { stopIndex: index } : this.data.stops[index - stopCount];
+    const stopIndexCount = this.timetable.stops.indexCount;
+    return index < stopIndexCount ? { stopIndex: index } : this.data.stops[index - stopIndexCount];
   }
 
   /** Returns a stop and its virtual copies. */

@@ -61,7 +61,7 @@ function buildModifiedTripTable(
   return trips.buildTable(null);
 }
 
-/** Adds to `runAssignments`. */
+/** Adds to `runAssignments` and to the timetable's live stops. */
 export function applyFeedContent(
   timetable: Timetable,
   content: FeedContent,
@@ -69,6 +69,7 @@ export function applyFeedContent(
   runAssignments: RunAssignments = new Map(),
 ): AppliedFeed {
   const { tripUpdates, tripModifications = [], vehicleReports, alerts } = content;
+  timetable.stops.addLiveStops(content.stops ?? []);
   const timestampSec = Math.min(content.timestampSec ?? receivedAtSec, receivedAtSec);
   const modifiedTrips = matchModifiedTrips(timetable, tripModifications, timestampSec);
   const context = { timetable, modifiedTrips, runAssignments, feedTimestampSec: timestampSec };

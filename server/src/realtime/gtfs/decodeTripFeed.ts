@@ -2,6 +2,7 @@ import bindings from 'gtfs-realtime-bindings';
 import type { FeedContent, TripModifications, TripUpdate } from '../feedContent';
 import type { FeedInput } from '../liveFeed';
 import { decodeEntityPart, decodeFeedMessage, type EncodedEntity } from './feedMessage';
+import { readStop } from './readStop';
 import type { IdMapper } from './readTripDescriptor';
 import { readTripModifications } from './readTripModifications';
 import { readTripUpdate } from './readTripUpdate';
@@ -41,7 +42,7 @@ function* prioritizeModifiedSchedules(
   yield* fallbackUpdates;
 }
 
-/** Decodes the trip updates, trip modifications and vehicle positions of a GTFS Realtime feed. */
+/** Decodes the trip updates, trip modifications, stops and vehicle positions of a GTFS Realtime feed. */
 export function decodeTripFeed(
   { bodies, timetable }: Pick<FeedInput<unknown>, 'bodies' | 'timetable'>,
   getPublicId: IdMapper,
@@ -55,9 +56,12 @@ export function decodeTripFeed(
   const vehicleReports = entities
     .flatMap(({ vehicle }) => decodeEntityPart(messageTypes.VehiclePosition, vehicle) ?? [])
     .flatMap((vehicle) => readVehicleReport(vehicle, getPublicId) ?? []);
+  const stops = entities
+    .flatMap(({ stop }) => decodeEntityPart(messageTypes.Stop, stop) ?? [])
+    .flatMap((stop) => readStop(stop, getPublicId) ?? []);
   const tripUpdates = prioritizeModifiedSchedules(
     decodeTripUpdates(entities, findShape, getPublicId),
     tripModifications,
   );
-  return { timestampSec, tripUpdates, tripModifications, vehicleReports, alerts: [] };
+  return { timestampSec, tripUpdates, tripModifications, stops, vehicleReports, alerts: [] };
 }

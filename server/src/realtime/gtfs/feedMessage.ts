@@ -16,6 +16,7 @@ const ENVELOPE_TYPE = protobuf
       optional bytes vehicle = 4;
       optional bytes alert = 5;
       optional bytes shape = 6;
+      optional bytes stop = 7;
       optional bytes trip_modifications = 8;
     }`,
   )
@@ -28,6 +29,7 @@ export interface EncodedEntity {
   vehicle?: Uint8Array;
   alert?: Uint8Array;
   shape?: Uint8Array;
+  stop?: Uint8Array;
   tripModifications?: Uint8Array;
 }
 

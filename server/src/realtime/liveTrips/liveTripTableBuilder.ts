@@ -113,7 +113,7 @@ export class LiveTripTableBuilder {
       tripRowsByKey: this.tripRowsByKey,
       trips: buildTripColumns(this.trips, this.stopTimeCounts),
       stopTimes,
-      stopTimeRowsByGroup: groupIndexesByKey(groupIndexes, stops.count),
+      stopTimeRowsByGroup: groupIndexesByKey(groupIndexes, stops.indexCount),
     };
   }
 }

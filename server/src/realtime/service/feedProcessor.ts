@@ -1,6 +1,7 @@
 /** Decodes a feed's bodies and applies them to the timetable: the expensive step of a poll. */
 import { Piscina } from 'piscina';
 import { getLoaderOptions } from '../../files/entryFile';
+import type { LiveStop } from '../../timetable/liveStopTable';
 import type { Timetable } from '../../timetable/timetable';
 import { applyFeedContent, type AppliedFeed } from '../apply/applyFeedContent';
 import { removeEndedRuns, type RunAssignments } from '../apply/headwayRuns';
@@ -15,6 +16,7 @@ interface FeedTask {
   bodies: FeedBodies;
   previousState: unknown;
   runAssignments?: RunAssignments;
+  liveStops?: readonly LiveStop[];
 }
 
 export interface WorkerFeedTask extends FeedTask {
@@ -26,6 +28,8 @@ export interface ProcessedFeed {
   adapterState: unknown;
   /** Those of the task that have not ended, and those that this feed added. */
   runAssignments: RunAssignments;
+  /** Those of the task, and those that this feed added. */
+  liveStops: readonly LiveStop[];
 }
 
 export interface FeedProcessor {
@@ -38,6 +42,7 @@ type WorkerPool = Piscina<WorkerFeedTask | undefined, ProcessedFeed>;
 export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask): ProcessedFeed {
   const nowSec = Math.max(...[...task.bodies.values()].map(({ changedAtSec }) => changedAtSec));
   const bodies = new Map([...task.bodies].filter(([, body]) => !isStale(body.changedAtSec, nowSec)));
+  timetable.stops.liveStops = task.liveStops ?? [];
   const { content, state } = feed.decodeBodies({
     bodies,
     timetable,
@@ -46,7 +51,7 @@ export function processFeed(timetable: Timetable, feed: LiveFeed, task: FeedTask
   });
   const runAssignments = removeEndedRuns(task.runAssignments, nowSec);
   const applied = applyFeedContent(timetable, content, nowSec, runAssignments);
-  return { applied, adapterState: state, runAssignments };
+  return { applied, adapterState: state, runAssignments, liveStops: timetable.stops.liveStops };
 }
 
 function createWorkerPool(workerUrl: URL, timetable: Timetable): WorkerPool {

@@ -117,13 +117,15 @@ export class RealtimeService {
     bodies: FeedBodies,
     previousState?: unknown,
   ): Promise<AcceptedFeed> {
-    const task = { bodies, previousState, runAssignments: this.runAssignments };
+    const { liveStops } = this.options.timetable.stops;
+    const task = { bodies, previousState, runAssignments: this.runAssignments, liveStops };
     return { bodies, ...(await this.options.processor.processFeed(feed, task)) };
   }
 
   private acceptFeed(feed: LiveFeed, accepted: AcceptedFeed): void {
     this.acceptedFeeds.set(feed, accepted);
     this.runAssignments = accepted.runAssignments;
+    this.options.timetable.stops.liveStops = accepted.liveStops;
     const previousVersion = this.context.realtime.version;
     this.context = this.createContext(this.context);
     if (this.context.realtime.version !== previousVersion) this.options.onTripsChange?.(this.context);
