@@ -41,11 +41,13 @@ export function getOperatorName(operatorId: string): string {
   return OPERATOR_CREDITS.find(({ id }) => id === operatorId)?.displayName ?? operatorId;
 }
 
+/** Returns the end of an attribution, from the full stop after its source. */
+export function formatModificationNotice(displayName: string): string {
+  return `. Contains data originally published by ${displayName}, modified by Belgian Public Transport.`;
+}
+
 /** Returns the text that the portal's licence requires. `datasetDate` is null when it is unknown. */
 export function formatOperatorAttribution(displayName: string, datasetDate: string | null): string {
   const dateSuffix = datasetDate === null ? '' : ` – ${datasetDate}`;
-  return (
-    `Source: ${displayName} – Open Data${dateSuffix}. ` +
-    `Contains data originally published by ${displayName}, modified by Belgian Public Transport.`
-  );
+  return `Source: ${displayName} – Open Data${dateSuffix}${formatModificationNotice(displayName)}`;
 }

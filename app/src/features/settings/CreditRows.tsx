@@ -1,4 +1,5 @@
 import {
+  formatModificationNotice,
   formatOperatorAttribution,
   type Attribution,
   type FeedStatus,
@@ -24,8 +25,6 @@ import {
 
 const FEED_STATE_TONES = { up: 'positive', partial: 'warning', down: 'neutral' } as const;
 const SOURCE_PURPOSES = ['portal', 'basemap', 'streets', 'addresses', 'stations'] as const;
-/** The page states this part of an attribution once for all operators, in the rider's language. */
-const MODIFICATION_NOTICE_PATTERN = /\. Contains data originally published by .*/;
 /** A line would otherwise break at a hyphen inside the date. */
 const SPACE_BEFORE_DATE_PATTERN = / (?=\d{4}-)/;
 
@@ -85,7 +84,8 @@ export function OperatorRow({ operator, isLive }: OperatorRowProps): ReactElemen
   const { t } = useTranslation();
   const { displayName, licence, licenceUrl, feeds } = operator;
   const attribution = operator.attribution ?? formatOperatorAttribution(displayName, null);
-  const source = attribution.replace(MODIFICATION_NOTICE_PATTERN, '');
+  // The page states the notice once for all operators, in the rider's language.
+  const source = attribution.replace(formatModificationNotice(displayName), '');
   const isNarrow = useIsNarrowScreen();
   const feedState = isLive && feeds ? getFeedState(feeds) : undefined;
   return (
