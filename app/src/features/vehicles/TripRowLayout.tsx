@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { needsOutline, SIZE, SPACING, useFontScale, useTheme } from '../../ui';
+import { needsOutline, Row, SIZE, SPACING, useFontScale, useIsLargeText, useTheme } from '../../ui';
 
 const TIME_COLUMN_WIDTH = 46;
 const LINE_COLUMN_WIDTH = 36;
@@ -25,7 +25,7 @@ function LineHalf({ color }: { color: string | undefined }): ReactElement {
   );
 }
 
-/** One row of a trip: a time, the line with a marker on it, and text. */
+/** One row of a trip: a time, the line with a marker on it, and text. Large text has the time above it. */
 export function TripRowLayout({
   time,
   marker,
@@ -33,15 +33,20 @@ export function TripRowLayout({
   lowerColor,
   children,
 }: TripRowLayoutProps): ReactElement {
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <View style={[styles.time, { width: TIME_COLUMN_WIDTH * useFontScale() }]}>{time}</View>
+      {!isLargeText && <View style={[styles.time, { width: TIME_COLUMN_WIDTH * fontScale }]}>{time}</View>}
       <View style={styles.lineColumn}>
         <LineHalf color={upperColor} />
         <LineHalf color={lowerColor} />
         <View style={styles.marker}>{marker}</View>
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {isLargeText && time !== undefined && <Row isWrapping>{time}</Row>}
+        {children}
+      </View>
     </View>
   );
 }
@@ -59,5 +64,5 @@ const styles = StyleSheet.create({
   lineHalf: { flex: 1, marginVertical: -0.5, width: LINE_WIDTH },
   cased: { borderLeftWidth: 1, borderRightWidth: 1 },
   marker: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  content: { flex: 1, paddingVertical: 6, paddingLeft: 2 },
+  content: { flex: 1, gap: 2, paddingVertical: 6, paddingLeft: 2 },
 });

@@ -49,7 +49,7 @@ export const TripStopRow = memo(function TripStopRow({
   const { actionTint, muted } = useTheme().colors;
   const fontScale = useFontScale();
   const isNarrow = useIsNarrowScreen();
-  const hasStackedTimes = useIsLargeText() || isNarrow;
+  const hasAdjacentTimes = useIsLargeText() || isNarrow;
   const isCancelled = item.time.state === 'cancelled';
   const isInactive = item.isDeparted || isCancelled;
   const lineColor = item.isDeparted || (isCancelled && !item.isSkipped) ? muted : route.color;
@@ -69,12 +69,12 @@ export const TripStopRow = memo(function TripStopRow({
   const spokenScheduledTime = scheduledClockTime && `(${scheduledClockTime})`;
   const label = formatSpokenParts([
     liveClockTime,
-    hasStackedTimes && spokenScheduledTime,
+    hasAdjacentTimes && spokenScheduledTime,
     item.name,
     !isInactive && formatPlatformLabel(platform, t),
     item.isSkipped && t('vehicles.skipped'),
     isNext && formatDelay(item.time, t),
-    !hasStackedTimes && spokenScheduledTime,
+    !hasAdjacentTimes && spokenScheduledTime,
     !isNext && !item.isSkipped && formatSpokenDelay(item.time, t),
   ]);
 
@@ -96,7 +96,7 @@ export const TripStopRow = memo(function TripStopRow({
             >
               {liveClockTime}
             </Text>
-            {hasStackedTimes && scheduledTime}
+            {hasAdjacentTimes && scheduledTime}
           </>
         }
         marker={<StopMarker route={route} isMuted={isInactive} />}
@@ -118,7 +118,7 @@ export const TripStopRow = memo(function TripStopRow({
           </View>
           {item.isSkipped && <Badge tone="danger" label={t('vehicles.skipped')} />}
           {isNext && <DelayBadge time={item.time} />}
-          {!hasStackedTimes && scheduledTime}
+          {!hasAdjacentTimes && scheduledTime}
         </Row>
       </TripRowLayout>
     </Touchable>

@@ -14,6 +14,7 @@ import {
   SPACING,
   Text,
   useIsLargeText,
+  useIsNarrowScreen,
 } from '../../../ui';
 import { useGetEndpointName } from '../../search';
 import type { Journey } from '../form/journeyForm';
@@ -53,18 +54,16 @@ export function ItineraryDetail({
   const points = buildTimelinePoints(data, names, useLanguage());
   const { departSec } = getDisplayedTimes(itinerary);
   const isToday = getBelgianDate(departSec) === getBelgianDate(nowSec);
-  const details = [
-    !isToday && capitalizeText(formatDay(departSec, nowSec)),
-    formatTotalDuration(itinerary),
-    formatTransferCount(itinerary),
-  ];
+  const timing = [!isToday && capitalizeText(formatDay(departSec, nowSec)), formatTotalDuration(itinerary)];
+  // A narrow header would break the line just after the separator.
+  const separator = useIsNarrowScreen() && itinerary.transfers > 0 ? '\n' : ' · ';
   const subtitle = findCancelledLeg(itinerary) ? (
     <Text variant="detail" weight="semibold" color="danger">
       {t('planner.detail.cancelledTitle')}
     </Text>
   ) : (
     <Text variant="detail" color="secondary">
-      {details.filter(Boolean).join(' · ')}
+      {[timing.filter(Boolean).join(' · '), formatTransferCount(itinerary)].join(separator)}
     </Text>
   );
   const actions = (

@@ -9,7 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { Button, Callout, Icon, SPACING, Touchable } from '../../../ui';
+import { Button, Callout, Icon, SPACING, Touchable, useIsLargeText } from '../../../ui';
 import { useItineraryFormatters } from '../../planner';
 import { useGetEndpointName } from '../../search';
 import type { RideDisplay } from '../display/rideDisplay';
@@ -68,6 +68,14 @@ function RidingCallout({ display, canNotify }: RideCalloutProps): ReactElement {
   );
 }
 
+function AlightingCallout({ display, title }: RideCalloutProps & { title: string }): ReactElement {
+  const translator = useTranslator();
+  // The message repeats the sheet's heading. In large text it would push the transfer's banner out of view.
+  const isMessageOmitted = useIsLargeText() && Boolean(display.transfer) && !display.isLost;
+  const message = isMessageOmitted ? undefined : formatTimeToAlight(display, translator);
+  return <Callout tone="highlight" icon={BellRing} title={title} message={message} />;
+}
+
 function ArrivedCallout({ display: { ride } }: RideCalloutProps): ReactElement {
   const { t } = useTranslator();
   const { formatWalk } = useItineraryFormatters();
@@ -122,14 +130,7 @@ export function RideCallout(props: RideCalloutProps): ReactElement {
     case 'riding':
       return <RidingCallout {...props} />;
     case 'alighting':
-      return (
-        <Callout
-          tone="highlight"
-          icon={BellRing}
-          title={title}
-          message={formatTimeToAlight(display, translator)}
-        />
-      );
+      return <AlightingCallout {...props} title={title} />;
     case 'arrived':
       return <ArrivedCallout {...props} />;
     case 'cancelled':
